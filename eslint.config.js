@@ -1,0 +1,53 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+const typescript = require('typescript-eslint');
+
+// Each folder may import only from those after it.
+const layers = ['navigation', 'screens', 'hooks', 'runtime', 'device', 'storage', 'panel', 'utils'];
+const oneWay = layers.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: layers.slice(0, index + 1).map((above) => `./src/${above}`),
+}));
+const knowNoPanel = {
+  target: ['./src/components', './src/pages', './src/styles', './src/constants'],
+  from: layers.slice(0, -1).map((layer) => `./src/${layer}`),
+};
+const shipsWithoutDev = { target: ['./src', './index.ts', './modules'], from: ['./dev', './test'] };
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'build', '**/generated', '**/expo-env.d.ts']),
+  expo,
+  {
+    // The type check covers these, and they parse every dependency.
+    rules: {
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: typescript.configs.strict.at(-1).rules,
+  },
+  {
+    files: ['src/**', 'modules/**', 'index.ts'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-console': 'error',
+      'import/no-restricted-paths': ['error', { zones: [...oneWay, knowNoPanel, shipsWithoutDev] }],
+    },
+  },
+  {
+    files: ['src/panel/**', 'src/storage/**', 'src/runtime/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [{ regex: '^(react|expo|@expo|@react-)' }] }],
+    },
+  },
+  {
+    files: ['**/*.js', '**/*.mjs', 'test/**', '**/*.test.*'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
+]);
