@@ -46,8 +46,8 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.js', '**/*.mjs', 'test/**', '**/*.test.*'],
+    files: ['**/*.js', '**/*.mjs', '*.config.ts', 'test/**', '**/*.test.*'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
-    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
 ]);

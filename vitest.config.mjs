@@ -1,8 +1,16 @@
 import { defineConfig } from 'vitest/config';
 
+const project = (name, include, timeout) => ({
+  test: { name, include, testTimeout: timeout, hookTimeout: timeout },
+});
+
 export default defineConfig({
   test: {
-    include: ['{src,dev,modules}/**/*.test.ts', 'test/{contract,faults,recordings}/**/*.test.ts'],
-    testTimeout: 30_000,
+    projects: [
+      project('unit', ['{src,dev,modules}/**/*.test.ts', 'test/!(native|restore)/**/*.test.ts'], 30_000),
+      // These need a JDK and MariaDB, so `npm test` leaves them out.
+      project('native', ['test/native/**/*.test.ts'], 600_000),
+      project('restore', ['test/restore/**/*.test.ts'], 300_000),
+    ],
   },
 });

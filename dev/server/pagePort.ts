@@ -1,0 +1,1 @@
+export const pagePort = Number(process.env.PORT || 8081);

@@ -1,0 +1,34 @@
+// Published as ES modules or as source, which Jest cannot load as they are.
+const untranspiled = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@noble',
+  'color',
+  'entities',
+  'p-queue',
+  'p-timeout',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  testMatch: ['**/*.test.tsx'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${untranspiled.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.js'],
+});
+
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  // With an empty cache, a file's first test also compiles the libraries that it draws with.
+  testTimeout: 300_000,
+};

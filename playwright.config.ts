@@ -1,0 +1,59 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+import { pagePort } from './dev/server/pagePort';
+
+const { CI, CHROMIUM, PATH = '', SKIP_BUILD } = process.env;
+
+const chromiumOnPath = PATH.split(delimiter)
+  .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)))
+  .find((path) => existsSync(path));
+
+const layouts = {
+  phone: {},
+  narrow: { viewport: { width: 320, height: 568 } },
+  'large-text': { textScale: 2 },
+  landscape: { viewport: { width: 844, height: 390 } },
+  tablet: { viewport: { width: 1180, height: 820 } },
+  chinese: { captureLanguage: 'zh-CN' },
+};
+
+export default defineConfig({
+  outputDir: 'build/test-results',
+  fullyParallel: true,
+  forbidOnly: Boolean(CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  reportSlowTests: null,
+  use: {
+    baseURL: `http://127.0.0.1:${pagePort}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-US',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    launchOptions: { executablePath: CHROMIUM ?? chromiumOnPath, args: ['--disable-gpu', '--disable-quic'] },
+  },
+  projects: [
+    { name: 'flows', testDir: 'test/flows', testMatch: '*.spec.ts' },
+    { name: 'bench', testDir: 'test/bench', testMatch: '*.bench.ts', timeout: 600_000, workers: 1 },
+    ...Object.entries(layouts).map(([name, use]) => ({
+      name,
+      testDir: 'test/scenes',
+      testMatch: '*.scenes.ts',
+      timeout: 600_000,
+      use: { deviceScaleFactor: 2, ...use },
+    })),
+  ],
+  webServer: {
+    command: SKIP_BUILD ? 'npm run serve:web' : 'npm run preview',
+    port: pagePort,
+    reuseExistingServer: !CI,
+    timeout: 900_000,
+  },
+});

@@ -1,0 +1,18 @@
+const { configure } = require('@testing-library/react-native');
+
+configure({ asyncUtilTimeout: 30_000 });
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+
+// FlashList's set-up gives lists a size, but also swaps the list for an export that this release lacks.
+require('@shopify/flash-list/jestSetup');
+jest.dontMock('@shopify/flash-list');
