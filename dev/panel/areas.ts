@@ -1,0 +1,31 @@
+import type { Area } from './area';
+import { databases } from './databases';
+import { editor } from './editor';
+import { files } from './files';
+import { ftp } from './ftp';
+import { logs } from './logs';
+import { monitoring } from './monitoring';
+import { processes } from './processes';
+import { services } from './services';
+import { sites } from './sites';
+import { system } from './system';
+import { tables } from './tables';
+import { tasks } from './tasks';
+import { terminal } from './terminal';
+
+/** In the order in which they are seeded, and asked about a route that they share. */
+export const areas: Area[] = [
+  system,
+  processes,
+  services,
+  tables,
+  sites,
+  databases,
+  ftp,
+  files,
+  editor,
+  tasks,
+  monitoring,
+  logs,
+  terminal,
+];

@@ -1,0 +1,99 @@
+import { DateTime } from 'luxon';
+
+import type { Area, Row, Table } from '../area';
+import { type EditionName, editions } from '../editions';
+import { Disk } from './disk';
+import { Gate } from './gate';
+import { Processes } from './processes';
+import { defaultProfile, type Profile } from './profile';
+import { Rows } from './rows';
+import { createServices } from './services';
+
+export interface Backup {
+  id: number;
+  /** 0 for a site's, 1 for a database's. */
+  type: 0 | 1;
+  /** The id of that site or database. */
+  pid: number;
+  name: string;
+  /** The archive's path on `disk`, from which the list takes `size` and `localexist`. */
+  filename: string;
+  addtime: string;
+  ps: string;
+  /** The scheduled task that made it. */
+  cron_id?: number;
+}
+
+export interface Operation {
+  id: number;
+  uid: number;
+  username: string;
+  type: string;
+  log: string;
+  addtime: string;
+}
+
+/** All that areas share of one server. An area keeps the rest with `machineState`. */
+export class Machine {
+  readonly profile: Profile;
+  readonly gate: Gate;
+  readonly disk: Disk;
+  readonly processes: Processes;
+  readonly services: ReturnType<typeof createServices>;
+  readonly backups = new Rows<Backup>();
+  readonly operations = new Rows<Operation>();
+  readonly tables: Record<string, Table>;
+  /** The panel's version; change it to play an upgrade. */
+  version: string;
+  bootedAt: DateTime;
+  mysqlRootPassword = 'StandIn-Root-7f3a';
+
+  constructor(
+    readonly edition: EditionName,
+    areas: Area[],
+    profile: Partial<Profile> = {},
+  ) {
+    this.profile = { ...defaultProfile(edition), ...profile };
+    this.gate = new Gate(edition);
+    this.disk = new Disk(() => Math.floor(this.nowMs() / 1000));
+    this.processes = new Processes(this.disk);
+    this.services = createServices(this.disk, this.processes);
+    this.tables = Object.fromEntries(areas.flatMap((area) => Object.entries(area.tables ?? {})));
+    this.version = editions[edition].version;
+    this.bootedAt = this.now().minus({ hours: this.profile.uptimeDays * 24 });
+    for (const area of areas) area.seed?.(this);
+  }
+
+  get isBaota(): boolean {
+    return this.edition === 'baota-11.7';
+  }
+
+  /** The words of this edition's language. */
+  say(english: string, chinese: string): string {
+    return this.isBaota ? chinese : english;
+  }
+
+  /** The server's clock, in the server's zone. */
+  now(): DateTime {
+    return DateTime.fromMillis(this.nowMs(), { zone: this.profile.zone, locale: 'en-US' });
+  }
+
+  /** A time as the panel writes it in rows: `2027-01-07 19:16:02`. */
+  localTime(time = this.now()): string {
+    return time.setZone(this.profile.zone).toFormat('yyyy-MM-dd HH:mm:ss');
+  }
+
+  /** Adds a row to the panel's operation log. */
+  log(type: string, text: string, time = this.now()): void {
+    this.operations.add({ uid: 1, username: 'system', type, log: text, addtime: this.localTime(time) });
+  }
+
+  /** The stored rows of any area's table. */
+  rows(table: string): Row[] {
+    return this.tables[table]?.rows(this) ?? [];
+  }
+
+  private nowMs(): number {
+    return Date.now() + this.gate.clockSkewMs;
+  }
+}
