@@ -17,6 +17,7 @@ const FOLDERS = [
 export const system: Area = {
   routes: {
     '/system?action=GetNetWork': (_, machine) => network(machine),
+    '/v2/system?action=GetNetWork': (_, machine) => envelope(machine, network(machine)),
     '/system?action=GetSystemTotal': (_, machine) => systemTotal(machine),
     '/v2/system?action=GetSystemTotal': (_, machine) => envelope(machine, systemTotal(machine)),
     '/system?action=GetLoadAverage': (_, machine) => loadAverage(machine),
