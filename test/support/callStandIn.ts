@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { request as httpRequest } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { createGunzip } from 'node:zlib';
 
 import { sign } from '../../dev/panel/core/gatekeeper';
 import type { StandIn } from '../../dev/panel/standIn';
@@ -31,7 +32,7 @@ export async function callStandIn(
     agent: false,
   });
   const [response] = await once(request.end(body), 'response');
-  const bytes = await buffer(response);
+  const bytes = await buffer(response.headers['content-encoding'] ? response.pipe(createGunzip()) : response);
   const text = bytes.toString();
   return {
     status: response.statusCode,
