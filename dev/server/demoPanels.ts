@@ -1,0 +1,24 @@
+import { demoFleet, demoUrl } from '../demo/fleet';
+import { DEMO_KEY } from '../demoKey';
+import { startStandIn } from '../panel/standIn';
+import { pagePort } from './pagePort';
+
+/** Starts the demo fleet and prints how to reach it. The panels end with the process. */
+export async function startDemoPanels(host: string) {
+  const fleet = demoFleet(pagePort);
+  await Promise.all(
+    fleet.filter(({ offline }) => !offline).map((server) => startStandIn({ ...server, host })),
+  );
+
+  console.log('\nDemo panels');
+  for (const server of fleet) {
+    const note = server.offline ? 'offline' : server.edition;
+    console.log(`  ${server.name.padEnd(14)}${demoUrl(server, '127.0.0.1').padEnd(25)}${note}`);
+  }
+  console.log(`  ${'API key'.padEnd(14)}${DEMO_KEY}\n`);
+}
+
+export function printPageAddresses() {
+  console.log(`With the demo fleet  http://localhost:${pagePort}`);
+  console.log(`As a new install     http://localhost:${pagePort}/?fresh\n`);
+}
