@@ -22,6 +22,8 @@ async function buildPage(name) {
     write: false,
   });
   const output = (extension) => outputFiles.find(({ path }) => path.endsWith(extension))?.text ?? '';
+  // A comment opener inside a script can hide the script's end from the HTML parser.
+  const script = output('.js').replaceAll('<!--', '\\x3C!--');
   const html = `<!doctype html>
 <html>
 <head>
@@ -30,7 +32,7 @@ async function buildPage(name) {
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <style>${output('.css')}</style>
 </head>
-<body><script>${output('.js')}</script></body>
+<body><script>${script}</script></body>
 </html>`;
   await writeFile(join(outputFolder, `${name}.ts`), `export const html: string = ${JSON.stringify(html)};\n`);
 }
