@@ -1,6 +1,4 @@
 // Bare servers and calls for testing a transport, with nothing of a panel about them.
-import { execFileSync } from 'node:child_process';
-import { createHash, X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
@@ -9,12 +7,12 @@ import { buffer } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 import { WebSocketServer } from 'ws';
 
-const pem = execFileSync('openssl', 'req -x509 -newkey rsa:2048 -nodes -keyout - -subj /CN=x'.split(' '), {
-  stdio: 'pipe',
-});
+import { testCertificate } from '../../dev/certificates';
+
+const { key, cert, fingerprint } = testCertificate('self-signed');
 
 export async function serve(answer, { secure = false } = {}) {
-  const server = secure ? https.createServer({ key: pem, cert: pem }) : http.createServer();
+  const server = secure ? https.createServer({ key, cert }) : http.createServer();
   const requests = [];
   server.on('request', (request) => requests.push(request)).on('request', answer);
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -25,7 +23,7 @@ export async function serve(answer, { secure = false } = {}) {
     requests,
     close,
     url: `${secure ? 'https' : 'http'}://127.0.0.1:${server.address().port}`,
-    fingerprint: createHash('sha256').update(new X509Certificate(pem).raw).digest('hex'),
+    fingerprint,
   };
 }
 

@@ -1,0 +1,75 @@
+import { test as base, expect, type Page } from '@playwright/test';
+
+import { demoKeyMark } from '../../dev/browser/stores';
+import type { EditionName } from '../../dev/panel/editions';
+import type { StandIn, StandInOptions } from '../../dev/panel/standIn';
+import { createPanelPool, saveStandIns, type TestServer } from './fleet';
+import { memoryKeyStore, memoryTextStore } from './memoryServices';
+
+export { expect };
+
+interface Fixtures {
+  startPanel: (edition?: EditionName, options?: Partial<StandInOptions>) => Promise<StandIn>;
+  /** Opens a new install with these servers saved. `page.reload()` then restarts the app. */
+  openApp: (servers?: TestServer[]) => Promise<void>;
+  /** Ends on the Overview of one server, "Shop": a new stand-in of an edition, or one that is ready. */
+  openServer: (panel?: EditionName | StandIn, options?: Partial<StandInOptions>) => Promise<StandIn>;
+  /** Any left here when the test ends fail it. */
+  pageErrors: string[];
+}
+
+export const test = base.extend<Fixtures>({
+  pageErrors: [
+    async ({ page }, provide) => {
+      const errors: string[] = [];
+      page.on('pageerror', (error) => errors.push(error.stack || error.message));
+      await provide(errors);
+      expect(errors, 'uncaught errors in the page').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  async startPanel({}, provide) {
+    const panels = createPanelPool();
+    await provide(panels.start);
+    await panels.closeAll();
+  },
+
+  async openApp({ page }, provide) {
+    await provide(async (servers = []) => {
+      const [textStore, keyStore] = [memoryTextStore(), memoryKeyStore()];
+      await saveStandIns({ textStore, keyStore }, servers);
+      const marks = [...keyStore.items.keys()].map((ref) => [demoKeyMark(ref), 'true']);
+      const seeding = await page.addInitScript(
+        (items) => {
+          sessionStorage.clear();
+          for (const [key, value] of items) sessionStorage.setItem(key, value);
+        },
+        [...textStore.items, ...marks],
+      );
+      await page.goto('/?fresh');
+      await seeding.dispose();
+    });
+  },
+
+  async openServer({ page, startPanel, openApp }, provide) {
+    await provide(async (panel, options) => {
+      const standIn = typeof panel === 'object' ? panel : await startPanel(panel, options);
+      await openApp([standIn]);
+      await goTo(page, 'Open Shop');
+      await expect(control(page, 'Overview')).toBeVisible();
+      return standIn;
+    });
+  },
+});
+
+/** The tab, row, button or menu item with exactly this name. */
+export function control(page: Page, name: string) {
+  const byRole = (role) => page.getByRole(role, { name, exact: true });
+  return byRole('tab').or(byRole('button')).or(byRole('menuitem'));
+}
+
+/** Taps each in turn: `goTo(page, 'More', 'Databases')`. */
+export async function goTo(page: Page, ...names: string[]) {
+  for (const name of names) await control(page, name).click();
+}

@@ -1,0 +1,36 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+
+import type { EditionName } from '../../dev/panel/editions';
+import type { StandIn } from '../../dev/panel/standIn';
+import { createApp } from '../../src/App';
+import { createPanelPool, saveStandIns, type TestServer } from './fleet';
+import { createMemoryServices } from './memoryServices';
+
+const panels = createPanelPool();
+afterEach(panels.closeAll);
+
+export const startPanel = panels.start;
+
+/** Mounts the whole app with these servers saved. */
+export async function renderApp(servers: TestServer[] = [], services = createMemoryServices()) {
+  await saveStandIns(services, servers);
+  const App = createApp(services);
+  // Replies come over real sockets at any moment, so React must not expect each update inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  render(<App />);
+  return services;
+}
+
+/** Presses the tab, row or button with each name in turn: `goTo('More', 'Databases')`. */
+export async function goTo(...names: string[]) {
+  for (const name of names)
+    await userEvent.press(await screen.findByRole(/^(tab|button|menuitem)$/, { name }));
+}
+
+/** Ends on the Overview of one server, "Shop": a new stand-in of an edition, or one that is ready. */
+export async function renderServer(panel?: EditionName | StandIn, services = createMemoryServices()) {
+  const standIn = typeof panel === 'object' ? panel : await startPanel(panel);
+  await renderApp([standIn], services);
+  await goTo('Open Shop');
+  return { standIn, services };
+}
