@@ -50,4 +50,9 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { '@typescript-eslint/no-non-null-assertion': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
+  {
+    // Playwright reads a fixture's needs from its first parameter, even when there are none.
+    files: ['test/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 ]);
