@@ -21,7 +21,7 @@ export interface Records<T> {
   state: StoreApi<Record<string, T>>;
   loaded: Promise<void>;
   put(id: string, record: T): Promise<void>;
-  /** Runs after the load and after earlier changes. Returning undefined removes the record. */
+  /** Waits for the load, and resolves once stored. Returning undefined removes the record. */
   update(id: string, change: (current: T | undefined) => T | undefined): Promise<void>;
   remove(id: string): Promise<void>;
 }
@@ -56,21 +56,20 @@ export function openRecords<T>(store: TextStore, kind: RecordKind<T>): Records<T
     state.setState(records, true);
   });
 
-  const update: Records<T>['update'] = (id, change) =>
-    inTurn.add(async () => {
-      await loaded;
-      const { [id]: current, ...others } = state.getState();
-      const next = change(current);
-      if (next === current) return;
-      if (next === undefined) {
-        await store.multiRemove([prefix + id]);
-        state.setState(others, true);
-      } else {
-        // Parsing drops what the schema does not name, and refuses what the next launch could not read.
-        await store.setItem(prefix + id, JSON.stringify({ version, data: kind.schema.parse(next) }));
-        state.setState({ [id]: next });
-      }
-    });
+  const update: Records<T>['update'] = async (id, change) => {
+    await loaded;
+    const { [id]: current, ...others } = state.getState();
+    const next = change(current);
+    if (next === current) return;
+    if (next === undefined) {
+      state.setState(others, true);
+      return inTurn.add(() => store.multiRemove([prefix + id]));
+    }
+    // Parsing drops what the schema does not name, and refuses what the next launch could not read.
+    const text = JSON.stringify({ version, data: kind.schema.parse(next) });
+    state.setState({ [id]: next });
+    return inTurn.add(() => store.setItem(prefix + id, text));
+  };
 
   return {
     state,

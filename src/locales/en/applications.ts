@@ -1,0 +1,53 @@
+export const applications = {
+  title: 'Applications',
+  count_one: '{{count}} installed',
+  count_other: '{{count}} installed',
+  empty: 'No applications installed',
+  emptyHint: 'Install a web server, a database or PHP from the panel’s App Store, and it appears here.',
+  state: {
+    running: 'running',
+    stopped: 'stopped',
+    unknown: 'unknown',
+    checking: 'checking',
+    working: 'working',
+  },
+  kind: {
+    web: 'Web server',
+    database: 'Database',
+    php: 'PHP-FPM',
+    ftp: 'FTP server',
+    cache: 'Cache',
+  },
+  start: {
+    action: 'Start',
+    title: 'Start {{name}}',
+    question: 'Start {{name}}?',
+    message: 'It starts with its current configuration.',
+    done: '{{name}} is running',
+  },
+  stop: {
+    action: 'Stop',
+    title: 'Stop {{name}}',
+    question: 'Stop {{name}}?',
+    message: 'Everything that depends on it stops working until it is started again.',
+    done: '{{name}} is stopped',
+  },
+  restart: {
+    action: 'Restart',
+    title: 'Restart {{name}}',
+    question: 'Restart {{name}}?',
+    message: 'Open connections are cut, and it is away for a moment.',
+    done: 'Restart accepted; {{name}} is running',
+  },
+  reload: {
+    action: 'Reload',
+    title: 'Reload {{name}}',
+    question: 'Reload {{name}}?',
+    message: 'It reads its configuration again without stopping.',
+    done: 'Reload accepted; {{name}} is running',
+  },
+  not: {
+    running: 'The panel reported success, but {{name}} is not running. Check its configuration.',
+    stopped: 'The panel reported success, but {{name}} is still running.',
+  },
+};

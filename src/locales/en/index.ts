@@ -1,0 +1,39 @@
+import { activity } from './activity';
+import { applications } from './applications';
+import { databases } from './databases';
+import { editor } from './editor';
+import { files } from './files';
+import { ftp } from './ftp';
+import { help } from './help';
+import { logs } from './logs';
+import { monitoring } from './monitoring';
+import { overview } from './overview';
+import { problems } from './problems';
+import { processes } from './processes';
+import { servers } from './servers';
+import { settings } from './settings';
+import { shared } from './shared';
+import { sites } from './sites';
+import { tasks } from './tasks';
+import { terminal } from './terminal';
+
+export const en = {
+  ...shared,
+  problems,
+  servers,
+  help,
+  overview,
+  applications,
+  sites,
+  databases,
+  files,
+  editor,
+  terminal,
+  monitoring,
+  logs,
+  tasks,
+  ftp,
+  settings,
+  activity,
+  processes,
+};

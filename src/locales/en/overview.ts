@@ -1,0 +1,21 @@
+export const overview = {
+  cpu: 'CPU',
+  memory: 'Memory',
+  disk: 'Disk',
+  load: 'Load',
+  network: 'Network',
+  disks: 'Disks',
+  up: 'up {{span}}',
+  cores_one: '{{count}} core',
+  cores_other: '{{count}} cores',
+  usedOf: '{{used}} of {{total}}',
+  loads: '5 min {{five}} · 15 min {{fifteen}}',
+  down: 'Down {{rate}}',
+  upRate: 'Up {{rate}}',
+  attention: {
+    title: 'Needs attention',
+    dismiss: 'Dismiss “{{title}}”',
+    disk: 'Disk {{path}} is {{percent}} full',
+    stopped: '{{name}} is stopped',
+  },
+};

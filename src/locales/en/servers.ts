@@ -1,0 +1,68 @@
+export const servers = {
+  title: 'Servers',
+  add: 'Add Server',
+  edit: 'Edit Server',
+  open: 'Open {{name}}',
+  search: 'Search servers',
+  empty: 'No servers yet',
+  emptyHint: 'Add a server that runs aaPanel or BaoTa. You need the panel’s address and its API key.',
+  gone: 'That server is no longer saved.',
+  status: {
+    online: 'online',
+    offline: 'offline',
+    auth_error: 'auth error',
+    unknown: 'checking',
+  },
+  count: '{{count}} {{status}}',
+  family: {
+    aapanel: 'aaPanel',
+    baota: 'BaoTa',
+  },
+  updated: 'Updated {{ago}}',
+  lastUpdated: 'Last updated {{when}}',
+  neverReached: 'Not reached yet',
+  diskFull: 'Disk almost full',
+  plainHttp: 'not encrypted',
+  moveUp: 'Move up',
+  moveDown: 'Move down',
+  saved: 'Saved {{name}}',
+  delete: {
+    title: 'Delete {{name}}?',
+    message:
+      'Its key, trusted certificate, history and drafts are removed from this phone. Nothing changes on the server.',
+    done: 'Deleted {{name}}',
+  },
+  form: {
+    name: 'Display name',
+    url: 'Panel URL',
+    urlHint: 'Paste the address you open the panel with',
+    key: 'API key',
+    keyHint: 'In the panel: Settings › API',
+    keyKept: 'Leave empty to keep the saved key',
+    keyForNewHost: 'Enter the key again: a saved key is not sent to another host.',
+    selfSigned: 'Allow self-signed certificate',
+    selfSignedHint: 'Trusts this server’s certificate only',
+    test: 'Test Connection',
+    saveName: 'Save the name only',
+    whitelist:
+      'Add this phone’s public IP to the panel’s API whitelist. If you don’t know it, test anyway: the panel names the address it sees.',
+    help: 'How to connect',
+  },
+  http: {
+    title: 'Connect without encryption?',
+    message:
+      'Over plain http, anyone on the way can copy the signed request and use it to control this server until you reset the API key.',
+    proceed: 'Use http anyway',
+  },
+  rules: {
+    name: 'Enter a name of 1 to 40 characters.',
+    keyLength: 'An API key has 32 characters; this has {{length}}.',
+    keyCharacters: 'An API key has only Latin letters and digits.',
+    url: {
+      empty: 'Enter the panel’s address, such as https://203.0.113.10:7800.',
+      scheme: 'The address must start with http or https.',
+      host: 'That is not a valid host name or IP address.',
+      port: 'The port must be a number from 1 to 65535. An IPv6 address goes in [brackets].',
+    },
+  },
+};

@@ -1,0 +1,4 @@
+import type { databases as english } from '../en/databases';
+import type { Translation } from '../translation';
+
+export const databases: Translation<typeof english> = {};

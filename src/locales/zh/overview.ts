@@ -1,0 +1,23 @@
+import type { overview as english } from '../en/overview';
+import type { Translation } from '../translation';
+
+export const overview: Translation<typeof english> = {
+  cpu: 'CPU',
+  memory: '内存',
+  disk: '磁盘',
+  load: '负载',
+  network: '网络',
+  disks: '磁盘',
+  up: '已运行 {{span}}',
+  cores_other: '{{count}} 核',
+  usedOf: '{{used}} / {{total}}',
+  loads: '5 分钟 {{five}} · 15 分钟 {{fifteen}}',
+  down: '下行 {{rate}}',
+  upRate: '上行 {{rate}}',
+  attention: {
+    title: '需要关注',
+    dismiss: '忽略“{{title}}”',
+    disk: '磁盘 {{path}} 已用 {{percent}}',
+    stopped: '{{name}} 已停止',
+  },
+};

@@ -1,0 +1,4 @@
+import type { processes as english } from '../en/processes';
+import type { Translation } from '../translation';
+
+export const processes: Translation<typeof english> = {};

@@ -1,0 +1,68 @@
+import type { servers as english } from '../en/servers';
+import type { Translation } from '../translation';
+
+export const servers: Translation<typeof english> = {
+  title: '服务器',
+  add: '添加服务器',
+  edit: '编辑服务器',
+  open: '打开 {{name}}',
+  search: '搜索服务器',
+  empty: '还没有服务器',
+  emptyHint: '添加一台运行宝塔面板或 aaPanel 的服务器，需要面板地址和 API 密钥。',
+  gone: '该服务器已被删除。',
+  status: {
+    online: '在线',
+    offline: '离线',
+    auth_error: '验证失败',
+    unknown: '检查中',
+  },
+  count: '{{count}} 台{{status}}',
+  family: {
+    aapanel: 'aaPanel',
+    baota: '宝塔',
+  },
+  updated: '{{ago}}更新',
+  lastUpdated: '上次更新：{{when}}',
+  neverReached: '尚未连接',
+  diskFull: '磁盘将满',
+  plainHttp: '未加密',
+  moveUp: '上移',
+  moveDown: '下移',
+  saved: '已保存 {{name}}',
+  delete: {
+    title: '删除 {{name}}？',
+    message: '其密钥、已信任的证书、历史记录和草稿将从本机移除，服务器本身不受影响。',
+    done: '已删除 {{name}}',
+  },
+  form: {
+    name: '显示名称',
+    url: '面板地址',
+    urlHint: '粘贴您打开面板时使用的地址',
+    key: 'API 密钥',
+    keyHint: '位于面板的“设置 › API 接口”',
+    keyKept: '留空则沿用已保存的密钥',
+    keyForNewHost: '请重新输入密钥：已保存的密钥不会发送到其他主机。',
+    selfSigned: '允许自签名证书',
+    selfSignedHint: '仅信任此服务器的证书',
+    test: '测试连接',
+    saveName: '仅保存名称',
+    whitelist: '请将本机的公网 IP 加入面板的 API 白名单。如果不清楚，可直接测试，面板会告知它看到的地址。',
+    help: '如何连接',
+  },
+  http: {
+    title: '不加密连接？',
+    message: '使用 http 时，链路上的任何人都能复制签名请求，并在您重置 API 密钥之前一直控制这台服务器。',
+    proceed: '仍使用 http',
+  },
+  rules: {
+    name: '请输入 1 到 40 个字符的名称。',
+    keyLength: 'API 密钥应为 32 个字符，当前为 {{length}} 个。',
+    keyCharacters: 'API 密钥只包含英文字母和数字。',
+    url: {
+      empty: '请输入面板地址，例如 https://203.0.113.10:8888。',
+      scheme: '地址必须以 http 或 https 开头。',
+      host: '主机名或 IP 地址无效。',
+      port: '端口必须是 1 到 65535 之间的数字。IPv6 地址需放在 [方括号] 中。',
+    },
+  },
+};

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { t } from '../../locales';
+import { sleep } from '../../utils/sleep';
+import { PanelError } from '../client/errors';
+import type { Panel } from '../client/panel';
+import { checked } from '../client/rules';
+import { verified } from '../client/verified';
+import { readState, type Application } from './list';
+
+export const commands = ['start', 'stop', 'restart', 'reload'] as const;
+export type Command = (typeof commands)[number];
+
+/** A database can take this long to stop or to give up starting. */
+const INIT_SCRIPT_MS = 120_000;
+/** An init script can return a moment before its daemon has written or removed the pid file. */
+const SETTLE_MS = 700;
+
+// Both values reach a root shell, and an unknown name is answered with success.
+const controlRule = z.object({
+  name: z.string().regex(/^(nginx|httpd|webserver|mysqld|pure-ftpd|redis|php-fpm-\d+)$/),
+  type: z.enum(commands),
+});
+
+export async function controlApplication(panel: Panel, { id, name }: Application, command: Command) {
+  const params = checked(controlRule, { name: id, type: command });
+  const wanted = command === 'stop' ? 'stopped' : 'running';
+
+  async function isAsWanted() {
+    const state = await readState(panel, id);
+    if (state === 'unknown') throw new PanelError('bad-reply');
+    return state === wanted;
+  }
+
+  return verified({
+    send: () => panel.write('/system?action=ServiceAdmin', params, { timeoutMs: INIT_SCRIPT_MS }),
+    readBack: async () => (await isAsWanted()) || sleep(SETTLE_MS).then(isAsWanted),
+    heldBefore: command === 'restart' || command === 'reload',
+    noEffect: t(`applications.not.${wanted}`, { name }),
+  });
+}

@@ -1,0 +1,91 @@
+import { t } from '../../locales';
+import type { Admission, CallGate } from './callGate';
+import { decodeBody, type Decoded } from './decode';
+import { diagnoseFailure, diagnoseMessage, diagnosePage, diagnoseRedirect } from './diagnose';
+import { noAccess, PanelError } from './errors';
+import type { Params } from './http';
+import { isBlocking, type Problem } from './problem';
+import { TransportError, type Reply, type TransportFailure } from './transport';
+
+export interface Call extends Admission {
+  send: (signature: Params) => Promise<Reply>;
+  isWrite?: boolean;
+  /** The status call cannot crash, so a page in place of its answer is the gate's doing. */
+  isStatus?: boolean;
+  /** The panel answers nothing else while it works on this. */
+  stallsPanel?: boolean;
+}
+
+export type Answer = Extract<Decoded, { kind: 'data' | 'refusal' }>;
+
+const mayHaveArrived: TransportFailure[] = ['timeout', 'dropped', 'too-large'];
+
+interface CallerParts {
+  gate: CallGate;
+  sign: () => Promise<Params>;
+  sendStatus: Call['send'];
+  isHttps: boolean;
+}
+
+/** Sends calls through the gate, and tells the gate what each one shows about access to the panel. */
+export function createCaller({ gate, sign, sendStatus, isHttps }: CallerParts) {
+  let stallingCalls = 0;
+  let accessCheck: Promise<unknown> | null = null;
+
+  function shutOut(problem: Problem) {
+    gate.failed(problem);
+    return noAccess(problem);
+  }
+
+  function explain(error: unknown, { isWrite, lane }: Call) {
+    if (error instanceof PanelError && error.problem) return shutOut(error.problem);
+    if (!(error instanceof TransportError)) return error;
+    if (isWrite && mayHaveArrived.includes(error.failure)) return new PanelError('unknown');
+    if (error.failure === 'local-file') return new PanelError('failed', t('errors.localFile'));
+
+    const problem = diagnoseFailure(error, isHttps);
+    if (!problem) return new PanelError(error.failure === 'cancelled' ? 'cancelled' : 'too-large');
+    const isBusy = lane === 'long' || (problem.cause === 'timeout' && stallingCalls > 0);
+    return isBusy && !isBlocking(problem) ? noAccess(problem) : shutOut(problem);
+  }
+
+  /** A page can be the gate's or a crashed handler's. One status call, shared by all who ask, tells which. */
+  async function explainPage(reply: Reply, { isWrite, isStatus }: Call) {
+    const problem = diagnoseRedirect(reply, isHttps) ?? (isStatus ? diagnosePage(reply) : null);
+    if (problem) return shutOut(problem);
+
+    gate.doubt();
+    accessCheck ??= exchange({ send: sendStatus, isStatus: true }).finally(() => (accessCheck = null));
+    try {
+      await accessCheck;
+    } catch (error) {
+      if (!isWrite) return error;
+    }
+    if (isWrite) return new PanelError('unknown');
+    return new PanelError(reply.status === 200 ? 'bad-reply' : 'unsupported');
+  }
+
+  async function exchange(call: Call): Promise<Answer> {
+    let reply: Reply;
+    if (call.stallsPanel) stallingCalls += 1;
+    try {
+      reply = await call.send(await sign());
+    } catch (error) {
+      throw explain(error, call);
+    } finally {
+      if (call.stallsPanel) stallingCalls -= 1;
+    }
+
+    const decoded: Decoded = reply.status === 200 ? decodeBody(reply.body) : { kind: 'not-json' };
+    if (decoded.kind === 'not-json') throw await explainPage(reply, call);
+    const problem = decoded.kind === 'refusal' && diagnoseMessage(decoded.message, reply.headers.date);
+    if (problem) throw shutOut(problem);
+    if (call.isStatus && decoded.kind !== 'data') throw shutOut({ cause: 'not-a-panel' });
+
+    gate.answered(call);
+    if (decoded.kind === 'traceback') throw new PanelError(call.isWrite ? 'unknown' : 'unsupported');
+    return decoded;
+  }
+
+  return (call: Call) => gate.admit(() => exchange(call), call);
+}

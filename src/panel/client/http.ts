@@ -1,0 +1,83 @@
+import axios, { type AxiosAdapter } from 'axios';
+
+import { t } from '../../locales';
+import { PanelError } from './errors';
+import type { DownloadRequest, Endpoint, Reply, SocketListener, Transport, UploadRequest } from './transport';
+
+/** Fixed, because panels turn away any agent that holds "bot", as some phone models do. */
+const USER_AGENT = 'Pilotlight/1.0';
+/** Three times the largest reply that a screen needs: 31 days of CPU rows. */
+export const LARGEST_REPLY_BYTES = 16 * 1024 * 1024;
+
+export type Params = Record<string, string | number>;
+type Limits = { timeout: number; signal?: AbortSignal };
+type Transfer<Request> = Omit<Request, keyof Endpoint>;
+
+function encodeForm(params: Params) {
+  try {
+    return Object.entries(params)
+      .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+      .join('&');
+  } catch {
+    throw new PanelError('invalid', t('rules.notUnicode'));
+  }
+}
+
+export type Http = ReturnType<typeof createHttp>;
+
+/** One server's address, pin and cookie, applied to all that is sent to it. */
+export function createHttp(transport: Transport, baseUrl: string, pin: string | null) {
+  // Each call without its cookie leaves one more file on the server.
+  const cookies = new Map<string, string>();
+
+  const endpoint = (path: string, cookie = [...cookies.values()].join('; ')): Endpoint => ({
+    url: baseUrl + path,
+    headers: { 'User-Agent': USER_AGENT, ...(cookie && { Cookie: cookie }) },
+    pin,
+  });
+
+  const adapter =
+    (repeatable: boolean): AxiosAdapter =>
+    async (config) => {
+      const isPost = config.method === 'post';
+      const { url, headers } = endpoint(config.url ?? '', isPost ? undefined : '');
+      const reply = await transport.request({
+        url,
+        pin,
+        method: isPost ? 'POST' : 'GET',
+        headers: isPost ? { ...headers, 'Content-Type': 'application/x-www-form-urlencoded' } : headers,
+        body: config.data,
+        idleTimeoutMs: config.timeout ?? 0,
+        maxBytes: LARGEST_REPLY_BYTES,
+        signal: config.signal as AbortSignal | undefined,
+        repeatable,
+      });
+      return { data: reply, status: reply.status, statusText: '', headers: {}, config };
+    };
+  const reads = axios.create({ adapter: adapter(true) });
+  const writes = axios.create({ adapter: adapter(false) });
+
+  return {
+    async post(route: string, params: Params, { isWrite, ...limits }: Limits & { isWrite: boolean }) {
+      const { data: reply } = await (isWrite ? writes : reads).post<Reply>(route, encodeForm(params), limits);
+      for (const cookie of reply.cookies) cookies.set(cookie.split('=')[0] ?? '', cookie);
+      return reply;
+    },
+
+    /** Leaves the server's cookie alone: a login cookie on a signed call makes it fail. */
+    async get(path: string, query: Params, limits: Limits) {
+      return (await writes.get<Reply>(`${path}?${encodeForm(query)}`, limits)).data;
+    },
+
+    download: (path: string, query: Params, transfer: Transfer<DownloadRequest>) =>
+      transport.download({ ...endpoint(`${path}?${encodeForm(query)}`), ...transfer }),
+
+    upload: (route: string, transfer: Transfer<UploadRequest>) =>
+      transport.upload({ ...endpoint(route), ...transfer }),
+
+    openSocket(path: string, query: Params, listener: SocketListener, cookie?: string) {
+      const target = endpoint(`${path}?${encodeForm(query)}`, cookie);
+      return transport.openSocket({ ...target, url: target.url.replace(/^http/, 'ws') }, listener);
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import type { z } from 'zod';
+
+import type { Edition } from './edition';
+import type { Params } from './http';
+import type { ProgressListener, Reply, Socket, SocketListener, UploadRequest } from './transport';
+
+export interface CallOptions {
+  /** `long` lifts the 10 s limit for work done inside the request; `stalling` also blocks the panel. */
+  pace?: 'long' | 'stalling';
+  /** A limit of this call's own, in place of its pace's. */
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+export interface ReadOptions extends CallOptions {
+  /** Hands a reply with a false status to the schema, for calls where that is a state. */
+  falseIsData?: boolean;
+}
+
+export interface TransferOptions {
+  onProgress?: ProgressListener;
+  signal?: AbortSignal;
+}
+
+/** One server's panel. A route is written as recorded, such as `/site?action=SiteStop`. */
+export interface Panel {
+  readonly edition: Edition;
+  /** The same panel, for reads that no one is waiting for. */
+  readonly background: Panel;
+  /** `asked` sends the call even after a refusal, and lifts the block if it is answered. */
+  status<T>(schema: z.ZodType<T>, asked?: boolean): Promise<T>;
+  /** The schema keeps only the fields that it names, which is how secrets in a reply are dropped. */
+  read<T>(route: string, params: Params, schema: z.ZodType<T>, options?: ReadOptions): Promise<T>;
+  /** Sent once. Its answer proves little, so call it inside `verified`. */
+  write(route: string, params: Params, options?: CallOptions): Promise<unknown>;
+  upload(
+    route: string,
+    params: Params,
+    part: UploadRequest['part'],
+    options?: TransferOptions,
+  ): Promise<unknown>;
+  download(serverPath: string, fileUri: string, options?: TransferOptions): Promise<void>;
+  /** Signed in the query, unless a `login` cookie and query are given. */
+  openSocket(
+    path: string,
+    listener: SocketListener,
+    login?: { cookie: string; query: Params },
+  ): Promise<Socket>;
+  /** An unsigned GET whose cookies are not kept. */
+  visit(path: string, query: Params): Promise<Reply>;
+  /** Shares one result of `load` for a while, for facts that seldom change. */
+  remember<T>(load: (panel: Panel) => Promise<T>): Promise<T>;
+  /** After a pause or a change of network: the next call goes alone, and the rest wait for it. */
+  doubt(): void;
+}

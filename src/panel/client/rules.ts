@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { t } from '../../locales';
+import { PanelError } from './errors';
+
+/** Applies a form's own rule once more where the value is sent, since the panel checks almost nothing. */
+export function checked<Rule extends z.ZodType>(rule: Rule, input: z.input<Rule>): z.output<Rule> {
+  const result = rule.safeParse(input);
+  if (!result.success) throw new PanelError('invalid', result.error.issues[0]?.message);
+  return result.data;
+}
+
+/** Folds full-width characters, and drops the invisible ones and outer spaces that come with pasted text. */
+export const tidy = (typed: string) =>
+  typed
+    .normalize('NFKC')
+    .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
+    .trim();
+
+export const typedText = z.string().overwrite(tidy);
+
+/** For new database and FTP users. Names that exist are never held to it. */
+export const newUserNameRule = typedText
+  .toLowerCase()
+  .regex(/^[a-z0-9_]{3,16}$/, { error: () => t('rules.userName') });
+
+export const absolutePathRule = z
+  .string()
+  .trim()
+  .overwrite((path) => path.replace(/\/+/g, '/').replace(/(.)\/$/, '$1'))
+  .refine((path) => path.startsWith('/'), { error: () => t('rules.pathAbsolute') })
+  .refine((path) => !path.includes('..'), { error: () => t('rules.pathDots') });
+
+/** For a folder that the panel hands to a root shell unquoted, as it does a site's or an FTP account's. */
+export const shellSafePathRule = absolutePathRule
+  .regex(/^[A-Za-z0-9._/-]*$/, { error: () => t('rules.pathCharacters') })
+  .refine((path) => !/\.(\/|$)/.test(path), { error: () => t('rules.pathEndsInDot') });
+
+export const noteRule = z
+  .string()
+  .overwrite((note) => note.replace(/\s+/g, ' ').trim())
+  .max(200, { error: () => t('rules.noteLength') });

@@ -1,0 +1,68 @@
+import { DateTime, FixedOffsetZone, IANAZone, type Zone } from 'luxon';
+
+import { nullIfAbsent, PanelError } from '../client/errors';
+import type { Panel } from '../client/panel';
+import { knownSetup } from './setup';
+import { readSystemFile } from './systemFile';
+
+/** Turns the panel's server-local texts into milliseconds since 1970, or null where there is no time. */
+export interface ServerClock {
+  zone: Zone;
+  /** `2027-01-07 19:16:02`, also with slashes in the date. */
+  parse(text: string): number | null;
+  /** `01/07 19:16`, which has no year: takes the year that puts it nearest to `near`. */
+  parseYearless(text: string, near: number): number | null;
+}
+
+const HOUR_MS = 3_600_000;
+
+export function createClock(zone: Zone): ServerClock {
+  // Looking a named zone up is slow, and a month's chart asks thousands of times.
+  const offsetByHour = new Map<number, number>();
+
+  function fromWallTime(wallMs: number) {
+    const hour = Math.floor(wallMs / HOUR_MS);
+    const offset =
+      offsetByHour.get(hour) ??
+      DateTime.fromMillis(wallMs, { zone: 'utc' }).setZone(zone, { keepLocalTime: true }).offset;
+    offsetByHour.set(hour, offset);
+    return wallMs - offset * 60_000;
+  }
+
+  const numbersIn = (pattern: RegExp, text: string) => pattern.exec(text)?.slice(1).map(Number);
+  const wallTime = ([year = 0, month = 1, ...rest]: number[]) => Date.UTC(year, month - 1, ...rest);
+
+  return {
+    zone,
+    parse(text) {
+      const parts = numbersIn(/^\s*([1-9]\d{3})[-/](\d\d)[-/](\d\d)[ T](\d\d):(\d\d):(\d\d)/, text);
+      return parts ? fromWallTime(wallTime(parts)) : null;
+    },
+    parseYearless(text, near) {
+      const parts = numbersIn(/^(\d\d)\/(\d\d) (\d\d):(\d\d)/, text);
+      if (!parts) return null;
+      const year = new Date(near).getUTCFullYear();
+      const nearest = [year - 1, year, year + 1]
+        .map((candidate) => wallTime([candidate, ...parts]))
+        .reduce((best, next) => (Math.abs(next - near) < Math.abs(best - near) ? next : best));
+      return fromWallTime(nearest);
+    },
+  };
+}
+
+async function readClock(panel: Panel) {
+  const [{ systemDate }, zoneName] = await Promise.all([
+    knownSetup(panel),
+    readSystemFile(panel, '/etc/timezone').catch(nullIfAbsent),
+  ]);
+  // The letters in `2027-01-08 02:12:52 CST +0800` are ambiguous; the offset is not.
+  const now = DateTime.fromSQL(systemDate.trim().replace(/ \S+ (?=[+-]\d{4}$)/, ' '), { setZone: true });
+  if (!now.isValid) throw new PanelError('bad-reply');
+
+  // A name knows about summer time, but the file can be left over from an earlier setting.
+  const named = IANAZone.create(zoneName?.trim() ?? '');
+  const nameHolds = named.isValid && named.offset(now.toMillis()) === now.offset;
+  return createClock(nameHolds ? named : FixedOffsetZone.instance(now.offset));
+}
+
+export const serverClock = (panel: Panel) => panel.remember(readClock);

@@ -1,0 +1,143 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { t } from '../locales';
+import { hasCode, PanelError } from '../panel/client/errors';
+import type { Job } from '../panel/client/job';
+import type { Changed } from '../panel/client/verified';
+import { activityRecords, addActivity, type ActivityEntry } from '../storage/activity';
+import type { Storage } from '../storage/storage';
+import { errorMessage } from '../utils/errorMessage';
+import type { Change, Ending, Resumer } from './change';
+import type { Connections } from './connections';
+import type { Questions } from './questions';
+import { createRunningJobs, jobKey } from './runningJobs';
+import type { Toasts } from './toasts';
+
+interface RunnerParts {
+  storage: Storage;
+  queries: QueryClient;
+  connections: Connections;
+  toasts: Toasts;
+  questions: Questions;
+  uuid: () => string;
+}
+
+const failure = (error: unknown) => ({ kind: 'failed', error, message: errorMessage(error) }) as const;
+
+function outcomeOf(ending: Ending<Changed>): ActivityEntry['outcome'] {
+  if (ending.kind === 'done') return ending.result.verified ? 'done' : 'accepted';
+  if (ending.kind === 'skipped') return 'cancelled';
+  return hasCode(ending.error, 'unknown') ? 'unknown' : 'failed';
+}
+
+/** The one way in which the app changes a server. A change outlives its screen and is never sent again. */
+export function createChangeRunner({ storage, queries, connections, toasts, questions, uuid }: RunnerParts) {
+  const activity = storage.open(activityRecords);
+  const running = createRunningJobs();
+  const amendEntry = (id: string, news: Partial<ActivityEntry>) =>
+    activity.update(id, (entry) => entry && { ...entry, ...news });
+
+  function announce<Result extends Changed>(
+    serverId: string,
+    change: Change<Result>,
+    ending: Ending<Result>,
+  ) {
+    if (ending.kind === 'skipped') return ending;
+    const accepted = t('changes.accepted', { title: change.title });
+    const text =
+      ending.kind === 'failed'
+        ? ending.message
+        : ending.result.verified
+          ? change.done(ending.result)
+          : accepted;
+    const offer = change.offer?.(ending);
+    const action = offer && { label: offer.label, onPress: () => void start(serverId, offer.change) };
+    if (text) toasts.show({ text, serverId, isError: ending.kind === 'failed', action });
+    return ending;
+  }
+
+  async function carryOut<Result extends Changed>(entry: ActivityEntry, change: Change<Result>) {
+    const { id, serverId, title, startedAt } = entry;
+    const key = jobKey(serverId, change.target);
+    const canceller = new AbortController();
+    const cancel = change.cancellable ? () => canceller.abort() : undefined;
+    running.add({
+      serverId,
+      target: change.target,
+      entryId: id,
+      title,
+      startedAt,
+      showsToast: !!change.long,
+      cancel,
+    });
+
+    let trail = entry.trail;
+    const job: Job = {
+      signal: canceller.signal,
+      step: (step, fraction) => running.amend(key, { step, fraction }),
+      leaveTrail: (kind, data) => amendEntry(id, { trail: (trail = { kind, data }) }),
+    };
+
+    let ending: Ending<Result>;
+    let isCutOff = false;
+    try {
+      // A phone with a full disk must still be able to mend a server.
+      if (!change.unlisted) await addActivity(activity, entry).catch(() => undefined);
+      ending = { kind: 'done', result: await change.run(connections.panelOf(serverId), job) };
+    } catch (error) {
+      isCutOff =
+        trail !== undefined && hasCode(error, 'no-access', 'unknown') && !connections.isInTouch(serverId);
+      if (hasCode(error, 'cancelled')) ending = { kind: 'skipped' };
+      else ending = failure(isCutOff ? new PanelError('unknown', t('changes.cutOff', { title })) : error);
+    }
+
+    const detail = ending.kind === 'failed' ? ending.message : undefined;
+    const news = { outcome: outcomeOf(ending), detail, trail: isCutOff ? trail : undefined };
+    await amendEntry(id, news).catch(() => undefined);
+    running.remove(key);
+    for (const read of change.refresh) void queries.invalidateQueries({ queryKey: [serverId, ...read] });
+    return announce(serverId, change, ending);
+  }
+
+  async function start<Result extends Changed>(
+    serverId: string,
+    change: Change<Result>,
+  ): Promise<Ending<Result>> {
+    const obstacle = (): Ending<Result> | null => {
+      const other = running.state.getState()[jobKey(serverId, change.target)];
+      if (other?.title === change.title) return { kind: 'skipped' };
+      if (!other && connections.canWrite(serverId)) return null;
+      const reason = other ? t('changes.busy', { title: other.title }) : t('changes.offline');
+      return announce(serverId, change, failure(new PanelError('invalid', reason)));
+    };
+
+    const early = obstacle();
+    if (early) return early;
+    const { confirm, title } = change;
+    if (confirm && !(await questions.confirm(confirm, connections.serverOf(serverId).name))) {
+      return { kind: 'skipped' };
+    }
+    const id = `${serverId}/${uuid()}`;
+    return obstacle() ?? carryOut({ id, serverId, title, startedAt: Date.now(), outcome: 'unknown' }, change);
+  }
+
+  /** Asks a server how the jobs ended that lost their link, or that the app was closed on. */
+  async function resume(serverId: string, resumers: () => Resumer[]) {
+    await activity.loaded;
+    for (const entry of Object.values(activity.state.getState())) {
+      const { trail } = entry;
+      if (entry.serverId !== serverId || !trail) continue;
+      try {
+        const change = resumers()
+          .find(({ kind }) => kind === trail.kind)
+          ?.resume(trail.data);
+        if (change && !running.has(jobKey(serverId, change.target))) void carryOut(entry, change);
+      } catch {
+        // A damaged trail leads nowhere, and the entry already says that the outcome is unknown.
+        await amendEntry(entry.id, { trail: undefined });
+      }
+    }
+  }
+
+  return { running, start, resume };
+}

@@ -1,0 +1,40 @@
+import { createStore } from 'zustand/vanilla';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  /** The verb on the confirming button. */
+  action: string;
+  destructive?: boolean;
+  /** A name that has to be typed before the button works. */
+  typedName?: string;
+  /** In place of "Cancel". */
+  decline?: string;
+}
+
+interface Question extends Confirmation {
+  id: number;
+  serverName?: string;
+  answer: (agreed: boolean) => void;
+}
+
+export type Questions = ReturnType<typeof createQuestions>;
+
+/** The one confirmation that is on screen. A new question declines the one before it. */
+export function createQuestions() {
+  const open = createStore<Question | null>(() => null);
+  let lastId = 0;
+
+  function confirm(confirmation: Confirmation, serverName?: string) {
+    open.getState()?.answer(false);
+    return new Promise<boolean>((resolve) => {
+      const answer = (agreed: boolean) => {
+        open.setState(null, true);
+        resolve(agreed);
+      };
+      open.setState({ ...confirmation, id: (lastId += 1), serverName, answer }, true);
+    });
+  }
+
+  return { open, confirm };
+}

@@ -1,0 +1,58 @@
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+import type { Services } from '../device/services';
+import { serverRecords, statusRecords } from '../storage/servers';
+import { settingsRecords } from '../storage/settings';
+import { createStorage } from '../storage/storage';
+import { createChangeRunner } from './changeRunner';
+import { createConnections } from './connections';
+import { createFleet } from './fleet';
+import { createQuestions } from './questions';
+import { createStatusRefresher } from './statusRefresher';
+import { createToasts } from './toasts';
+
+// By default a reply waits for a timer before it is drawn.
+notifyManager.setScheduler(queueMicrotask);
+
+export type Runtime = ReturnType<typeof createRuntime>;
+
+/** Everything that outlives a screen. */
+export function createRuntime(services: Services) {
+  const storage = createStorage(services.textStore);
+  // A retry after a refusal would count toward the panel's lock-out.
+  const queries = new QueryClient({ defaultOptions: { queries: { retry: false, gcTime: 30 * 60_000 } } });
+  const connections = createConnections(services, storage);
+  const toasts = createToasts();
+  const questions = createQuestions();
+
+  connections.onReached((serverId) => {
+    void queries.invalidateQueries(
+      { queryKey: [serverId], predicate: ({ state }) => state.status === 'error' },
+      { cancelRefetch: false },
+    );
+  });
+
+  return {
+    services,
+    storage,
+    queries,
+    connections,
+    toasts,
+    questions,
+    fleet: createFleet(services, storage, connections, queries),
+    status: createStatusRefresher(storage, connections),
+    changes: createChangeRunner({
+      storage,
+      queries,
+      connections,
+      toasts,
+      questions,
+      uuid: services.crypto.uuid,
+    }),
+    loaded: Promise.all([
+      storage.open(serverRecords).loaded,
+      storage.open(statusRecords).loaded,
+      storage.open(settingsRecords).loaded,
+    ]),
+  };
+}

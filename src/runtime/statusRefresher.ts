@@ -1,0 +1,53 @@
+import { REFUSALS_BEFORE_WARNING } from '../panel/client/problem';
+import { identify } from '../panel/system/identify';
+import { readSnapshot, type Snapshot } from '../panel/system/status';
+import { serverRecords } from '../storage/servers';
+import type { Storage } from '../storage/storage';
+import type { Connections } from './connections';
+
+/**
+ * Whether a server that has refused us is called: never for `automatic`, always for `insisted` (Try again),
+ * and for `prompted` (a pull to refresh, a change of network) while a lock-out is still far off.
+ */
+export type Urge = 'automatic' | 'prompted' | 'insisted';
+
+export function createStatusRefresher(storage: Storage, connections: Connections) {
+  const servers = storage.open(serverRecords);
+  const underWay = new Map<string, Promise<Snapshot>>();
+
+  async function relearnEdition(serverId: string) {
+    const { edition } = await identify(connections.panelOf(serverId));
+    await servers.update(serverId, (server) => server && { ...server, edition });
+  }
+
+  async function takeSnapshot(serverId: string, urge: Urge) {
+    const isFarFromLockOut = connections.statusOf(serverId).refusals < REFUSALS_BEFORE_WARNING;
+    const asked = urge === 'insisted' || (urge === 'prompted' && isFarFromLockOut);
+    const snapshot = await readSnapshot(connections.panelOf(serverId), asked);
+    void connections.updateStatus(serverId, (status) => ({
+      ...status,
+      lastSnapshot: { ...snapshot, os: snapshot.os || (status.lastSnapshot?.os ?? '') },
+      lastCheckedAt: Date.now(),
+    }));
+    if (snapshot.panelVersion !== connections.serverOf(serverId).edition.version)
+      await relearnEdition(serverId);
+    return snapshot;
+  }
+
+  /** One request, shared with any that is under way. */
+  function refresh(serverId: string, urge: Urge) {
+    const snapshot =
+      underWay.get(serverId) ?? takeSnapshot(serverId, urge).finally(() => underWay.delete(serverId));
+    underWay.set(serverId, snapshot);
+    return snapshot;
+  }
+
+  /** Each server's status holds its own failure, so none is thrown. */
+  async function refreshAll(urge: Urge) {
+    await Promise.allSettled(
+      Object.keys(servers.state.getState()).map((serverId) => refresh(serverId, urge)),
+    );
+  }
+
+  return { refresh, refreshAll };
+}

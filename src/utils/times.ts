@@ -1,0 +1,56 @@
+import { DateTime, type Zone } from 'luxon';
+
+import { t } from '../locales';
+
+// Patterns and plurals come from our own strings, because Hermes lacks Intl.RelativeTimeFormat.
+const at = (ms: number, zone?: Zone) => DateTime.fromMillis(ms, { zone, locale: 'en-US' });
+
+/** `14:02`. Here and below, times are on the phone's clock unless a zone is given. */
+export const formatTime = (ms: number, zone?: Zone) => at(ms, zone).toFormat('HH:mm');
+
+/** `5 Jan` */
+export const formatDay = (ms: number, zone?: Zone) => at(ms, zone).toFormat(t('time.dayPattern'));
+
+/** `5 Jan 2027` */
+export const formatDate = (ms: number, zone?: Zone) => at(ms, zone).toFormat(t('time.datePattern'));
+
+/** `5 Jan 2027 14:02:11` */
+export const formatExact = (ms: number, zone?: Zone) =>
+  at(ms, zone).toFormat(`${t('time.datePattern')} HH:mm:ss`);
+
+const nearDays = ['yesterday', 'today', 'tomorrow'] as const;
+const dayNumber = ({ year, month, day }: DateTime) => Date.UTC(year, month - 1, day) / 86_400_000;
+
+/** `Today 14:02`, `Yesterday 03:00`, `5 Jan 03:00`, `12 Dec 2026 03:00` */
+export function formatWhen(ms: number, zone?: Zone) {
+  const [then, now] = [at(ms, zone), at(Date.now(), zone)];
+  const near = nearDays[dayNumber(then) - dayNumber(now) + 1];
+  const pattern = then.year === now.year ? 'time.dayPattern' : 'time.datePattern';
+  return `${near ? t(`time.${near}`) : then.toFormat(t(pattern))} ${then.toFormat('HH:mm')}`;
+}
+
+const units = [
+  ['days', 86_400_000],
+  ['hours', 3_600_000],
+  ['minutes', 60_000],
+] as const;
+
+/** In its largest whole unit: `41 days`, `3 hours`, `12 s` */
+export function formatSpan(ms: number) {
+  const [unit, size] = units.find(([, length]) => ms >= length) ?? (['seconds', 1000] as const);
+  return t(`time.${unit}`, { count: Math.max(0, Math.floor(ms / size)) });
+}
+
+/** For use inside a sentence: `just now`, `3 hours ago`, and after a week `on 5 Jan 2027` */
+export function formatAgo(ms: number, now = Date.now()) {
+  if (now - ms < 60_000) return t('time.justNow');
+  if (now - ms < 7 * 86_400_000) return t('time.ago', { span: formatSpan(now - ms) });
+  return t('time.onDate', { date: formatDate(ms) });
+}
+
+/** `server time, UTC+1`; undefined when the phone's clock shows the same. */
+export function describeServerZone(zone: Zone) {
+  const there = at(Date.now(), zone);
+  if (there.offset === at(Date.now()).offset) return undefined;
+  return t('time.serverTime', { zone: there.offset === 0 ? 'UTC' : `UTC${there.toFormat('Z')}` });
+}
