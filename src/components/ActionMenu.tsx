@@ -1,0 +1,78 @@
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Menu } from 'react-native-paper';
+
+import { useText } from '../locales/useText';
+import { usePalette } from '../styles/theme';
+import { radius } from '../styles/tokens';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { useToggle, type Toggle } from './useToggle';
+import { Writable, type Availability } from './writable';
+
+export interface MenuAction extends Availability {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  destructive?: boolean;
+}
+
+interface Props {
+  /** What the menu acts on. Without it, the button is "More actions", as in a header. */
+  name?: string;
+  actions: (MenuAction | false | null | undefined)[];
+  /** For a button other than the three dots, such as a sort menu's. */
+  button?: { icon: IconName; label: string };
+  /** Lets the owner open the menu too, as on a long press. */
+  toggle?: Toggle;
+}
+
+export function ActionMenu({ name, actions, button, toggle }: Props) {
+  const t = useText();
+  const palette = usePalette();
+  const isWritable = useContext(Writable);
+  const ownToggle = useToggle();
+  const { isOn, turnOn, turnOff } = toggle ?? ownToggle;
+  const label = name === undefined ? t('common.moreActions') : t('common.actionsFor', { name });
+  const anchor = <IconButton icon="dots-vertical" label={label} {...button} onPress={turnOn} />;
+
+  // Mounted only while open: rows stay light, and Paper's menu jams if it is reopened as it fades.
+  if (!isOn) return anchor;
+  return (
+    <Menu
+      visible
+      anchor={anchor}
+      anchorPosition="bottom"
+      onDismiss={turnOff}
+      overlayAccessibilityLabel={t('common.close')}
+      contentStyle={[styles.menu, { borderColor: palette.line }]}
+    >
+      <View role="menu">
+        {actions.map((action) => {
+          if (!action) return null;
+          const disabled = action.disabled || (action.writes && !isWritable);
+          const isRed = action.destructive && !disabled;
+          return (
+            <Menu.Item
+              key={action.label}
+              title={action.label}
+              titleStyle={isRed && { color: palette.bad }}
+              leadingIcon={() => (
+                <Icon name={action.icon} tone={disabled ? 'disabled' : isRed ? 'bad' : 'icon'} />
+              )}
+              disabled={disabled}
+              onPress={() => {
+                turnOff();
+                action.onPress();
+              }}
+            />
+          );
+        })}
+      </View>
+    </Menu>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { borderRadius: radius.field, borderWidth: StyleSheet.hairlineWidth },
+});

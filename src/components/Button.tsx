@@ -1,0 +1,77 @@
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon, TouchableRipple } from 'react-native-paper';
+
+import { usePalette } from '../styles/theme';
+import { radius, space, TOUCH_TARGET } from '../styles/tokens';
+import type { IconName } from './Icon';
+import { Text } from './Text';
+import { useDisabled, type Availability } from './writable';
+
+export interface ButtonProps extends Availability {
+  label: string;
+  onPress: () => void;
+  look?: 'filled' | 'outlined' | 'text';
+  icon?: IconName;
+  destructive?: boolean;
+  loading?: boolean;
+  /** A fuller name for screen readers, where the label repeats down a list. */
+  spokenLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Keeps its size while it loads and, unlike Paper's, wraps a long label at large text sizes. */
+export function Button(props: ButtonProps) {
+  const { label, onPress, look = 'filled', icon, destructive, loading = false, spokenLabel, style } = props;
+  const palette = usePalette();
+  const disabled = useDisabled(props);
+  const filled = destructive
+    ? { ground: palette.bad, ink: palette.onBad }
+    : { ground: palette.fill, ink: palette.onFill };
+  const bareInk = destructive ? palette.bad : palette.accent;
+  const color = disabled ? palette.disabled : look === 'filled' ? filled.ink : bareInk;
+
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={spokenLabel ?? label}
+      aria-busy={loading}
+      borderless
+      disabled={disabled || loading}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        look === 'filled' && {
+          backgroundColor: disabled ? palette.tint.muted : filled.ground,
+          paddingHorizontal: 20,
+        },
+        look === 'outlined' && { borderWidth: 1, borderColor: palette.line },
+        style,
+      ]}
+    >
+      <View>
+        <View style={[styles.content, loading && styles.hidden]}>
+          {icon && <Icon source={icon} size={18} color={color} />}
+          <Text strong style={[styles.label, { color }]}>
+            {label}
+          </Text>
+        </View>
+        {loading && <ActivityIndicator aria-hidden color={color} style={StyleSheet.absoluteFill} />}
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    borderRadius: radius.pill,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    justifyContent: 'center',
+  },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  label: { flexShrink: 1, textAlign: 'center' },
+  hidden: { opacity: 0 },
+});

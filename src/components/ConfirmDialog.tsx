@@ -1,0 +1,60 @@
+import { useForm, useWatch } from 'react-hook-form';
+
+import { useText } from '../locales/useText';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { FormField } from './form/FormField';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  message: string;
+  action: string;
+  decline?: string;
+  destructive?: boolean;
+  typedName?: string;
+  serverName?: string;
+  answer: (agreed: boolean) => void;
+}
+
+/** A keyboard may add a capital or a space, or type full-width letters. */
+const folded = (name: string) => name.normalize('NFKC').trim().toLowerCase();
+
+export function ConfirmDialog({
+  message,
+  action,
+  decline,
+  destructive,
+  typedName,
+  answer,
+  ...dialog
+}: Props) {
+  const t = useText();
+  const { control } = useForm({ defaultValues: { typed: '' } });
+  const typed = useWatch({ control, name: 'typed' });
+  const isReady = typedName === undefined || folded(typed) === folded(typedName);
+
+  return (
+    <Dialog
+      {...dialog}
+      onDismiss={() => answer(false)}
+      buttons={
+        <>
+          <Button look="text" label={decline ?? t('common.cancel')} onPress={() => answer(false)} />
+          <Button label={action} destructive={destructive} disabled={!isReady} onPress={() => answer(true)} />
+        </>
+      }
+    >
+      <Text>{message}</Text>
+      {typedName !== undefined && (
+        <FormField
+          control={control}
+          name="typed"
+          label={t('common.typeToConfirm', { name: typedName })}
+          mono
+          autoFocus
+        />
+      )}
+    </Dialog>
+  );
+}

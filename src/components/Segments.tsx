@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '../styles/theme';
+import { space, TOUCH_TARGET } from '../styles/tokens';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+}
+
+interface Props<Value> {
+  label: string;
+  choices: Choice<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Breaks a long set into rows of this many. */
+  perRow?: number;
+}
+
+/** A choice among a few. Paper's segmented buttons cut their labels short on a narrow screen. */
+export function Segments<Value extends string | number>({
+  label,
+  choices,
+  value,
+  onChange,
+  perRow = choices.length,
+}: Props<Value>) {
+  const { outline: borderColor, tint } = usePalette();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, { borderColor }]}>
+      {choices.map((choice, index) => {
+        const isChosen = choice.value === value;
+        return (
+          <Touchable
+            key={choice.value}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(choice.value)}
+            style={[
+              styles.segment,
+              { borderColor, flexBasis: `${Math.floor(100 / perRow)}%` },
+              index % perRow > 0 && styles.afterAnother,
+              index >= perRow && styles.belowAnother,
+              isChosen && { backgroundColor: tint.accent },
+            ]}
+          >
+            <Text strong tone={isChosen ? 'accent' : 'text'} style={styles.label} maxFontSizeMultiplier={1.4}>
+              {choice.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderWidth: 1,
+    borderRadius: TOUCH_TARGET / 2,
+    overflow: 'hidden',
+  },
+  segment: { flexGrow: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', padding: space.xs },
+  afterAnother: { borderLeftWidth: 1 },
+  belowAnother: { borderTopWidth: 1 },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+
+import { useText } from '../locales/useText';
+import { usePalette } from '../styles/theme';
+import { palettes, radius, space, TOUCH_TARGET } from '../styles/tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  text: string;
+  isError?: boolean;
+  actions: { label: string; onPress: () => void }[];
+  onDismiss?: () => void;
+  /** From 0 to 1, or `unknown` for work of no known size. */
+  progress?: number | 'unknown';
+}
+
+export function ToastBar({ text, isError, actions, onDismiss, progress }: Props) {
+  const t = useText();
+  const palette = usePalette();
+  // A running job's time would be read out every second.
+  const isAnnounced = progress === undefined;
+
+  return (
+    <View
+      role={isError ? 'alert' : 'status'}
+      aria-live={isAnnounced ? 'polite' : 'off'}
+      style={[styles.toast, { backgroundColor: palette.toast }, isError && styles.error]}
+    >
+      <View style={styles.line}>
+        <Text numberOfLines={8} style={[styles.text, { color: palette.onToast }]}>
+          {text}
+        </Text>
+        {actions.map(({ label, onPress }) => (
+          <Touchable key={label} onPress={onPress} style={styles.action}>
+            <Text strong style={{ color: palette.toastAction }}>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+        {onDismiss && (
+          <IconButton icon="close" tone="onToast" label={t('common.dismiss')} onPress={onDismiss} />
+        )}
+      </View>
+      {progress !== undefined && (
+        <View aria-hidden style={styles.progress}>
+          <ProgressBar
+            color={palette.fill}
+            style={styles.track}
+            {...(progress === 'unknown' ? { indeterminate: true } : { progress })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { borderRadius: radius.field, overflow: 'hidden', boxShadow: '0 2px 8px rgba(0, 0, 0, 0.35)' },
+  error: { borderLeftWidth: 4, borderLeftColor: palettes.dark.bad },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingRight: space.xs,
+  },
+  text: { flexGrow: 1, flexBasis: 160, paddingVertical: 14, paddingLeft: space.lg, paddingRight: space.sm },
+  action: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+  },
+  progress: { height: 3 },
+  track: { height: 3, backgroundColor: 'transparent' },
+});

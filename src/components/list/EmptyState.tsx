@@ -1,0 +1,50 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { usePalette } from '../../styles/theme';
+import { radius, space, type Tone } from '../../styles/tokens';
+import { Button, type ButtonProps } from '../Button';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+  tone?: Tone;
+}
+
+export function EmptyState({ icon, title, message, action, tone = 'accent' }: EmptyStateProps) {
+  const backgroundColor = usePalette().tint[tone];
+  return (
+    <ScrollView contentContainerStyle={styles.state} keyboardShouldPersistTaps="handled">
+      <View style={[styles.disc, { backgroundColor }]}>
+        <Icon name={icon} size={40} tone={tone === 'accent' ? 'icon' : tone} />
+      </View>
+      <Text variant="title" strong style={styles.title}>
+        {title}
+      </Text>
+      {message !== undefined && (
+        <Text selectable tone="muted" style={styles.message}>
+          {message}
+        </Text>
+      )}
+      {action && <Button {...action} style={styles.action} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xxl },
+  disc: {
+    width: 88,
+    height: 88,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: space.sm,
+  },
+  title: { fontSize: 18, lineHeight: 24, textAlign: 'center', maxWidth: 360 },
+  message: { textAlign: 'center', maxWidth: 320 },
+  action: { marginTop: space.md },
+});

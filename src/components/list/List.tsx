@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { useText } from '../../locales/useText';
+import { layout } from '../../styles/layout';
+import { Button } from '../Button';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { Loaded, type Loadable } from './Loaded';
+import { usePullToRefresh } from './usePullToRefresh';
+
+export interface NextPage {
+  load: () => void;
+  isLoading: boolean;
+}
+
+export interface Listing<Item> extends Loadable<Item[]> {
+  /** Present while there is a further page. */
+  nextPage?: NextPage;
+}
+
+interface Props<Item> {
+  query: Listing<Item>;
+  keyOf: (item: Item) => string | number;
+  renderRow: (item: Item) => ReactElement;
+  empty: EmptyStateProps;
+  /** The search in force, which changes what an empty list says. */
+  search?: string;
+  /** Scrolls with the rows. */
+  header?: ReactElement;
+}
+
+/** A virtualised list with every state designed. Rows are recycled, so state inside one needs a key. */
+export function List<Item>({ query, keyOf, renderRow, empty, search, header }: Props<Item>) {
+  const t = useText();
+  const pull = usePullToRefresh(query.refetch);
+  const { nextPage } = query;
+  const nothing = search ? (
+    <EmptyState
+      icon="magnify"
+      title={t('common.noMatches', { search })}
+      message={t('common.noMatchesHint')}
+    />
+  ) : (
+    <EmptyState {...empty} />
+  );
+
+  return (
+    <Loaded query={query}>
+      {(items) =>
+        items.length === 0 && !header && !nextPage ? (
+          nothing
+        ) : (
+          <FlashList
+            data={items}
+            keyExtractor={(item) => String(keyOf(item))}
+            renderItem={({ item }) => renderRow(item)}
+            ListHeaderComponent={header}
+            ListEmptyComponent={nothing}
+            ListFooterComponent={
+              nextPage && (
+                <Button
+                  look="text"
+                  label={t('common.loadMore')}
+                  loading={nextPage.isLoading}
+                  onPress={nextPage.load}
+                />
+              )
+            }
+            onEndReached={nextPage?.load}
+            // Otherwise a new first row is added above the top of the screen, out of sight.
+            maintainVisibleContentPosition={{ disabled: true }}
+            refreshControl={<RefreshControl {...pull} />}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={layout.scrollEnd}
+          />
+        )
+      }
+    </Loaded>
+  );
+}

@@ -1,0 +1,87 @@
+import { DrawerActions, useNavigation, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useText } from '../../locales/useText';
+import { space } from '../../styles/tokens';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { useToggle } from '../useToggle';
+import { useFrame } from './frame';
+import { HeaderSearch, type Search } from './HeaderSearch';
+import { useIsWide } from './useIsWide';
+
+export interface HeaderProps {
+  title: string;
+  /** Follows the server's name. */
+  subtitle?: string;
+  /** A form is left by a cross rather than an arrow. */
+  isForm?: boolean;
+  /** In place of the menu or Back button, as when leaving a selection. */
+  leading?: ReactNode;
+  search?: Search;
+  /** The button that stands in for a pull to refresh. */
+  onRefresh?: () => void;
+  actions?: ReactNode;
+}
+
+function LeadingButton({ isForm }: Pick<HeaderProps, 'isForm'>) {
+  const t = useText();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const isWide = useIsWide();
+  const state = navigation.getState();
+
+  if (state?.type === 'stack' && state.routes[0]?.key !== key) {
+    const label = t(isForm ? 'common.close' : 'common.back');
+    return (
+      <IconButton
+        icon={isForm ? 'close' : 'arrow-left'}
+        tone="icon"
+        label={label}
+        onPress={navigation.goBack}
+      />
+    );
+  }
+  if (isWide) return null;
+  const openDrawer = () => navigation.dispatch(DrawerActions.openDrawer());
+  return <IconButton icon="menu" tone="icon" label={t('common.openMenu')} onPress={openDrawer} />;
+}
+
+export function Header({ title, subtitle, isForm, leading, search, onRefresh, actions }: HeaderProps) {
+  const t = useText();
+  const { serverName } = useFrame();
+  const searching = useToggle();
+  const secondLine = [serverName !== title && serverName, subtitle].filter(Boolean).join(' · ');
+
+  if (search && searching.isOn) {
+    return (
+      <View style={styles.header}>
+        <HeaderSearch {...search} onClose={searching.turnOff} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.header}>
+      {leading ?? <LeadingButton isForm={isForm} />}
+      <View style={styles.titles}>
+        <Text role="heading" variant="headline" strong oneLine maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
+        {secondLine !== '' && (
+          <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {secondLine}
+          </Text>
+        )}
+      </View>
+      {search && <IconButton icon="magnify" label={t('common.search')} onPress={searching.turnOn} />}
+      {onRefresh && <IconButton icon="refresh" label={t('common.refresh')} onPress={onRefresh} />}
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 64, paddingHorizontal: 6 },
+  titles: { flex: 1, paddingHorizontal: 10 },
+});

@@ -1,0 +1,73 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout } from '../../styles/layout';
+import { space } from '../../styles/tokens';
+import { useFrame } from './frame';
+import { Header, type HeaderProps } from './Header';
+
+interface Props extends HeaderProps {
+  children: ReactNode;
+  /** Floats at the bottom right, above any toast. */
+  fab?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Uses a tablet's whole width, as a grid, an editor or a terminal does. */
+  wide?: boolean;
+}
+
+function WhileInFront({ children }: { children: ReactNode }) {
+  return useIsFocused() ? children : null;
+}
+
+/** A header, the connection banner and toasts, around content kept clear of the keyboard and safe areas. */
+export function Screen({ children, fab, footer, wide, ...header }: Props) {
+  const { banner, toasts } = useFrame();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const safeArea = {
+    paddingTop: top,
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: isAboveTabs ? 0 : bottom,
+  };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-safeArea.paddingBottom}
+      style={layout.fill}
+    >
+      <View style={[layout.fill, safeArea]}>
+        <Header {...header} />
+        <View style={[layout.fill, !wide && layout.readable]}>
+          <WhileInFront>{banner}</WhileInFront>
+          <View style={layout.fill}>
+            {children}
+            <View style={styles.floating}>
+              {fab ? <View style={styles.fab}>{fab}</View> : null}
+              <WhileInFront>{toasts}</WhileInFront>
+            </View>
+          </View>
+          {footer}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  floating: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    bottom: space.md,
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  fab: { alignSelf: 'flex-end', margin: space.xs, pointerEvents: 'box-none' },
+});

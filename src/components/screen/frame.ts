@@ -1,0 +1,12 @@
+import { createContext, useContext, type ReactNode } from 'react';
+
+/** What the app puts around every screen, so that no screen can forget it. */
+interface FrameParts {
+  /** Inside a server, every header and dialog names it. */
+  serverName?: string;
+  banner?: ReactNode;
+  toasts?: ReactNode;
+}
+
+export const Frame = createContext<FrameParts>({});
+export const useFrame = () => useContext(Frame);

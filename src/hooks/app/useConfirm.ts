@@ -1,0 +1,10 @@
+import { useFrame } from '../../components/screen/frame';
+import type { Confirmation } from '../../runtime/questions';
+import { useRuntime } from './useRuntime';
+
+/** Asks in the shared dialog. A change to a server carries its own `confirm` instead. */
+export function useConfirm() {
+  const { questions } = useRuntime();
+  const { serverName } = useFrame();
+  return (confirmation: Confirmation) => questions.confirm(confirmation, serverName);
+}

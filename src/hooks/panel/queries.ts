@@ -1,0 +1,27 @@
+import { infiniteQueryOptions, queryOptions, type QueryKey } from '@tanstack/react-query';
+
+import type { Panel } from '../../panel/client/panel';
+import type { Page } from '../../panel/client/table';
+
+/** A read, described apart from any server. Its key starts with its area, such as `['sites', 'list']`. */
+export interface PanelQuery<Data> {
+  key: QueryKey;
+  /** Using `context.signal` makes the call stop when its screen is left: worth it for large replies only. */
+  read: (panel: Panel, context: { signal: AbortSignal }) => Promise<Data>;
+}
+
+export interface PagedQuery<Row> {
+  key: QueryKey;
+  readPage: (panel: Panel, page: number) => Promise<Page<Row>>;
+}
+
+export const singleRead = <Data>(serverId: string, getPanel: () => Panel, query: PanelQuery<Data>) =>
+  queryOptions({ queryKey: [serverId, ...query.key], queryFn: (context) => query.read(getPanel(), context) });
+
+export const pagedRead = <Row>(serverId: string, getPanel: () => Panel, query: PagedQuery<Row>) =>
+  infiniteQueryOptions({
+    queryKey: [serverId, ...query.key],
+    queryFn: ({ pageParam }) => query.readPage(getPanel(), pageParam),
+    initialPageParam: 1,
+    getNextPageParam: (last, _pages, lastNumber) => (last.hasMore ? lastNumber + 1 : undefined),
+  });

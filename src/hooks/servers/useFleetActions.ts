@@ -1,0 +1,42 @@
+import { t } from '../../locales';
+import { REFUSALS_BEFORE_WARNING } from '../../panel/client/problem';
+import type { Server } from '../../storage/servers';
+import { useRuntime } from '../app/useRuntime';
+import { useToast } from '../app/useToast';
+
+export function useFleetActions() {
+  const { fleet, status, questions, connections } = useRuntime();
+  const toast = useToast();
+
+  return {
+    refreshAll: () => status.refreshAll('prompted'),
+
+    /** A failure shows on the server's card and banner. */
+    refresh: (serverId: string) => status.refresh(serverId, 'prompted').catch(() => undefined),
+
+    async tryAgain({ id, name }: Server) {
+      const { refusals: count } = connections.statusOf(id);
+      const warning = {
+        title: t('problems.nearLockOut.title'),
+        message: t('problems.nearLockOut.message', { count }),
+        action: t('common.tryAgain'),
+        destructive: true,
+      };
+      if (count >= REFUSALS_BEFORE_WARNING && !(await questions.confirm(warning, name))) return;
+      await status.refresh(id, 'insisted').catch(() => undefined);
+    },
+
+    move: (serverId: string, by: -1 | 1) => fleet.move(serverId, by).catch(toast.failure),
+
+    async remove({ id, name }: Server) {
+      const agreed = await questions.confirm({
+        title: t('servers.delete.title', { name }),
+        message: t('servers.delete.message'),
+        action: t('common.delete'),
+        destructive: true,
+      });
+      if (agreed)
+        await fleet.remove(id).then(() => toast.show(t('servers.delete.done', { name })), toast.failure);
+    },
+  };
+}

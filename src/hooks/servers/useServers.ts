@@ -1,0 +1,41 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import {
+  inSortOrder,
+  serverRecords,
+  statusRecords,
+  unknownStatus,
+  type ServerStatus,
+} from '../../storage/servers';
+import { useIsConnected } from '../app/useLink';
+import { useStored } from '../app/useRecords';
+
+export const useServers = () => useStored(serverRecords, useShallow(inSortOrder));
+
+export const useSavedServer = (serverId: string | undefined) =>
+  useStored(serverRecords, (servers) => (serverId === undefined ? undefined : servers[serverId]));
+
+/** One field of a server's status, so that a poll redraws only what shows a field that changed. */
+export const useStatus = <Field extends keyof ServerStatus>(serverId: string, field: Field) =>
+  useStored(statusRecords, (statuses) => (statuses[serverId] ?? unknownStatus)[field]);
+
+export type Reach = ServerStatus['lastStatus'];
+
+/** No server is online to a phone without a connection, whatever its last answer was. */
+const reachOf = (lastStatus: Reach, isConnected: boolean) =>
+  isConnected || lastStatus === 'auth_error' ? lastStatus : 'offline';
+
+export const useReach = (serverId: string) => reachOf(useStatus(serverId, 'lastStatus'), useIsConnected());
+
+export function useReachCounts() {
+  const servers = useServers();
+  const isConnected = useIsConnected();
+  return useStored(
+    statusRecords,
+    useShallow((statuses) => {
+      const counts = { online: 0, offline: 0, auth_error: 0, unknown: 0 };
+      for (const { id } of servers) counts[reachOf(statuses[id]?.lastStatus ?? 'unknown', isConnected)] += 1;
+      return counts;
+    }),
+  );
+}
