@@ -6,6 +6,9 @@ import {
   type Transport,
 } from '../panel/client/transport';
 
+const MAX_UPLOAD_REPLY_BYTES = 1024 * 1024;
+const SOCKET_IDLE_TIMEOUT_MS = 20_000;
+
 // Shared by every transport, since the module has one table of what is running.
 let lastId = 0;
 
@@ -60,8 +63,12 @@ export function createNativeTransport(link: PanelLink): Transport {
       exchange((id) => link.request(id, { ...call, body }), signal),
     download: ({ signal, onProgress, ...call }) =>
       exchange((id) => link.download(id, call), signal, onProgress),
-    upload: ({ signal, onProgress, part, ...call }) =>
-      exchange((id) => link.upload(id, { ...call, ...part }), signal, onProgress),
+    upload: ({ signal, onProgress, part: { field, ...slice }, ...call }) =>
+      exchange(
+        (id) => link.upload(id, { ...call, ...slice, fileField: field, maxBytes: MAX_UPLOAD_REPLY_BYTES }),
+        signal,
+        onProgress,
+      ),
     openSocket({ url, headers, pin }, listener) {
       const id = ++lastId;
       const fail = () => {
@@ -69,7 +76,11 @@ export function createNativeTransport(link: PanelLink): Transport {
         void link.closeSocket(id);
       };
       sockets.set(id, listener);
-      link.openSocket(id, { url, headers, pin }).catch(fail);
+      // iOS crashes on a socket address whose scheme is not ws or wss.
+      const socketUrl = url.replace(/^http/, 'ws');
+      link
+        .openSocket(id, { url: socketUrl, headers, pin, idleTimeoutMs: SOCKET_IDLE_TIMEOUT_MS })
+        .catch(fail);
       return {
         send(text) {
           if (sockets.has(id)) link.sendText(id, text).catch(fail);

@@ -1,6 +1,6 @@
 import type {
   DownloadRequest,
-  Endpoint,
+  Exchange,
   Reply,
   TextRequest,
   TransportFailure,
@@ -27,6 +27,11 @@ interface Events {
 
 type Call<Request> = Required<Omit<Request, 'signal' | 'onProgress' | 'part'>>;
 
+interface UploadCall extends Call<UploadRequest>, Omit<UploadRequest['part'], 'field'> {
+  fileField: string;
+  maxBytes: number;
+}
+
 /**
  * The native module. Its functions start in the order in which they are called. A failure is a value,
  * because a rejection has no room for a certificate.
@@ -34,9 +39,10 @@ type Call<Request> = Required<Omit<Request, 'signal' | 'onProgress' | 'part'>>;
 export interface PanelLink {
   request(id: number, call: Call<TextRequest>): Promise<Outcome>;
   download(id: number, call: Call<DownloadRequest>): Promise<Outcome>;
-  upload(id: number, call: Call<UploadRequest> & UploadRequest['part']): Promise<Outcome>;
+  upload(id: number, call: UploadCall): Promise<Outcome>;
   cancel(id: number): Promise<void>;
-  openSocket(id: number, endpoint: Endpoint): Promise<void>;
+  /** `idleTimeoutMs` is the time between pings, and the wait for the upgrade and for each pong. */
+  openSocket(id: number, call: Call<Exchange>): Promise<void>;
   sendText(id: number, text: string): Promise<void>;
   closeSocket(id: number): Promise<void>;
   addListener<Name extends keyof Events>(name: Name, listener: (event: Events[Name]) => void): unknown;
