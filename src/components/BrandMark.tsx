@@ -7,7 +7,7 @@ const GLOW = '#FFE2B8';
 /** Decorative: the app's name stands beside it. */
 export function BrandMark({ size }: { size: number }) {
   return (
-    <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
+    <Svg width={size} height={size} viewBox="0 2 100 100" aria-hidden>
       <Path
         d="M22.4 84.9A43 43 0 1 1 77.6 84.9"
         fill="none"
