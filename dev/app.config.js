@@ -1,1 +1,2 @@
-module.exports = require('../app.json');
+// The paths in app.json start one folder up.
+module.exports = JSON.parse(JSON.stringify(require('../app.json')).replaceAll('"./', '"../'));
