@@ -63,10 +63,13 @@ export const test = base.extend<Fixtures>({
   },
 });
 
-/** The tab, row, button or menu item with exactly this name. */
+/** The tab, button or menu item with exactly this name, or the row with this title. */
 export function control(page: Page, name: string) {
   const byRole = (role) => page.getByRole(role, { name, exact: true });
-  return byRole('tab').or(byRole('button')).or(byRole('menuitem'));
+  const row = page
+    .getByRole('button', { name: new RegExp(`^${name.replace(/[$()*+./?[\\\]^{|}]/g, '\\$&')} `) })
+    .filter({ has: page.getByText(name, { exact: true }) });
+  return byRole('tab').or(byRole('button')).or(byRole('menuitem')).or(row);
 }
 
 /** Taps each in turn: `goTo(page, 'More', 'Databases')`. */
