@@ -4,6 +4,7 @@ import type { Services } from '../device/services';
 import { serverRecords, statusRecords } from '../storage/servers';
 import { settingsRecords } from '../storage/settings';
 import { createStorage } from '../storage/storage';
+import type { Resumer } from './change';
 import { createChangeRunner } from './changeRunner';
 import { createConnections } from './connections';
 import { createFleet } from './fleet';
@@ -17,15 +18,18 @@ notifyManager.setScheduler(queueMicrotask);
 export type Runtime = ReturnType<typeof createRuntime>;
 
 /** Everything that outlives a screen. */
-export function createRuntime(services: Services) {
+export function createRuntime(services: Services, resumers: () => Resumer[]) {
   const storage = createStorage(services.textStore);
   // A retry after a refusal would count toward the panel's lock-out.
   const queries = new QueryClient({ defaultOptions: { queries: { retry: false, gcTime: 30 * 60_000 } } });
   const connections = createConnections(services, storage);
   const toasts = createToasts();
   const questions = createQuestions();
+  const { uuid } = services.crypto;
+  const changes = createChangeRunner({ storage, queries, connections, toasts, questions, uuid });
 
   connections.onReached((serverId) => {
+    void changes.resume(serverId, resumers);
     void queries.invalidateQueries(
       { queryKey: [serverId], predicate: ({ state }) => state.status === 'error' },
       { cancelRefetch: false },
@@ -41,14 +45,7 @@ export function createRuntime(services: Services) {
     questions,
     fleet: createFleet(services, storage, connections, queries),
     status: createStatusRefresher(storage, connections),
-    changes: createChangeRunner({
-      storage,
-      queries,
-      connections,
-      toasts,
-      questions,
-      uuid: services.crypto.uuid,
-    }),
+    changes,
     loaded: Promise.all([
       storage.open(serverRecords).loaded,
       storage.open(statusRecords).loaded,

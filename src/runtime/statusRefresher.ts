@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import { REFUSALS_BEFORE_WARNING } from '../panel/client/problem';
 import { identify } from '../panel/system/identify';
 import { readSnapshot, type Snapshot } from '../panel/system/status';
@@ -26,7 +28,11 @@ export function createStatusRefresher(storage: Storage, connections: Connections
     const snapshot = await readSnapshot(connections.panelOf(serverId), asked);
     void connections.updateStatus(serverId, (status) => ({
       ...status,
-      lastSnapshot: { ...snapshot, os: snapshot.os || (status.lastSnapshot?.os ?? '') },
+      lastSnapshot: {
+        ...snapshot,
+        os: snapshot.os || (status.lastSnapshot?.os ?? ''),
+        disks: replaceEqualDeep(status.lastSnapshot?.disks, snapshot.disks),
+      },
       lastCheckedAt: Date.now(),
     }));
     if (snapshot.panelVersion !== connections.serverOf(serverId).edition.version)

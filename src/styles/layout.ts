@@ -17,6 +17,7 @@ export const layout = StyleSheet.create({
   stack: { gap: space.md },
   /** The screen's side margins, for what is not a row: rows bring their own. */
   margins: { marginHorizontal: space.lg },
+  aboveContent: { marginHorizontal: space.lg, marginBottom: space.sm },
   readable: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
   /** Lets the last row scroll clear of a floating button and a toast. */
   scrollEnd: { paddingBottom: 96 },

@@ -1,8 +1,7 @@
 import { useContext, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useText } from '../../locales/useText';
-import { space } from '../../styles/tokens';
+import { layout } from '../../styles/layout';
 import { errorMessage } from '../../utils/errorMessage';
 import { formatAgo } from '../../utils/times';
 import { Button } from '../Button';
@@ -34,13 +33,13 @@ function Age({ query, isReachable }: { query: Loadable<unknown>; isReachable: bo
   const age = t('common.staleData', { ago: formatAgo(query.dataUpdatedAt, useNow(30_000)) });
   if (!isReachable) {
     return (
-      <Text variant="caption" tone="muted" style={styles.age}>
+      <Text variant="caption" tone="muted" style={layout.aboveContent}>
         {age}
       </Text>
     );
   }
   return (
-    <Notice tone="warning" text={`${errorMessage(query.error)}\n${age}`} style={styles.age}>
+    <Notice tone="warning" text={`${errorMessage(query.error)}\n${age}`} style={layout.aboveContent}>
       <Button look="text" label={t('common.retry')} onPress={query.refetch} />
     </Notice>
   );
@@ -81,5 +80,3 @@ export function Loaded<Data>({ query, skeleton = <Skeleton />, children }: Props
     />
   );
 }
-
-const styles = StyleSheet.create({ age: { marginHorizontal: space.lg, marginBottom: space.sm } });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useText } from '../../locales/useText';
-import { space } from '../../styles/tokens';
+import { layout } from '../../styles/layout';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useToggle } from '../useToggle';
@@ -15,6 +15,8 @@ export interface HeaderProps {
   title: string;
   /** Follows the server's name. */
   subtitle?: string;
+  /** Ends the title's line, which leaves the second line its whole width. */
+  badge?: ReactNode;
   /** A form is left by a cross rather than an arrow. */
   isForm?: boolean;
   /** In place of the menu or Back button, as when leaving a selection. */
@@ -48,7 +50,7 @@ function LeadingButton({ isForm }: Pick<HeaderProps, 'isForm'>) {
   return <IconButton icon="menu" tone="icon" label={t('common.openMenu')} onPress={openDrawer} />;
 }
 
-export function Header({ title, subtitle, isForm, leading, search, onRefresh, actions }: HeaderProps) {
+export function Header({ title, subtitle, badge, isForm, leading, search, onRefresh, actions }: HeaderProps) {
   const t = useText();
   const { serverName } = useFrame();
   const searching = useToggle();
@@ -65,11 +67,21 @@ export function Header({ title, subtitle, isForm, leading, search, onRefresh, ac
     <View style={styles.header}>
       {leading ?? <LeadingButton isForm={isForm} />}
       <View style={styles.titles}>
-        <Text role="heading" variant="headline" strong oneLine maxFontSizeMultiplier={1.3}>
-          {title}
-        </Text>
+        <View style={layout.row}>
+          <Text
+            role="heading"
+            variant="headline"
+            strong
+            oneLine
+            maxFontSizeMultiplier={1.3}
+            style={layout.fill}
+          >
+            {title}
+          </Text>
+          {badge}
+        </View>
         {secondLine !== '' && (
-          <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {secondLine}
           </Text>
         )}

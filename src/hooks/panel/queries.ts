@@ -15,6 +15,8 @@ export interface PagedQuery<Row> {
   readPage: (panel: Panel, page: number) => Promise<Page<Row>>;
 }
 
+export type AnyQuery = PanelQuery<unknown> | PagedQuery<unknown>;
+
 export const singleRead = <Data>(serverId: string, getPanel: () => Panel, query: PanelQuery<Data>) =>
   queryOptions({ queryKey: [serverId, ...query.key], queryFn: (context) => query.read(getPanel(), context) });
 

@@ -15,7 +15,7 @@ interface Parts<Input, Output, Result extends Changed> {
   onDone: (result: Result, values: Output) => void;
 }
 
-/** A form that starts a change. `submit` and `failure` go straight to `FormDialog` or `FormScreen`. */
+/** A form that starts a change. Spread `submit` into the main button; a `FormDialog` also takes `failure`. */
 export function useChangeForm<Input extends FieldValues, Output, Result extends Changed>({
   rule,
   defaults,

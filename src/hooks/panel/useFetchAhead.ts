@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
 
 import { useRuntime } from '../app/useRuntime';
-import { pagedRead, singleRead, type PagedQuery, type PanelQuery } from './queries';
+import { pagedRead, singleRead, type AnyQuery } from './queries';
 import { useServer } from './useServer';
-
-export type AnyQuery = PanelQuery<unknown> | PagedQuery<unknown>;
 
 export function useFetchAhead() {
   const { queries, connections } = useRuntime();

@@ -1,6 +1,7 @@
 import { serverClock } from '../../panel/system/clock';
 import { usePanelQuery } from './usePanelQuery';
 
-/** Undefined for the moment before it is known. */
-export const useServerClock = () =>
-  usePanelQuery({ key: ['clock'], read: serverClock }, { structuralSharing: false }).data;
+export const clockQuery = { key: ['clock'], read: serverClock };
+
+/** Overview fetches it ahead, so it is seldom undefined. */
+export const useServerClock = () => usePanelQuery(clockQuery, { structuralSharing: false }).data;

@@ -14,6 +14,12 @@ export function useFleetActions() {
     /** A failure shows on the server's card and banner. */
     refresh: (serverId: string) => status.refresh(serverId, 'prompted').catch(() => undefined),
 
+    /** The call leaves first, so that the dashboard is built while it is on the wire. */
+    refreshThenOpen(serverId: string, open: () => void) {
+      status.refresh(serverId, 'automatic').catch(() => undefined);
+      setTimeout(open);
+    },
+
     async tryAgain({ id, name }: Server) {
       const { refusals: count } = connections.statusOf(id);
       const warning = {

@@ -2,9 +2,12 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { t } from '../../locales';
+import { noAccess } from '../../panel/client/errors';
+import { isBlocking } from '../../panel/client/problem';
 import { hostOf, isExposed, parsePanelUrl, withScheme } from '../../panel/servers/address';
 import { serverFormRule, type ServerForm } from '../../panel/servers/rules';
 import type { Server } from '../../storage/servers';
+import { useLeaveGuard } from '../app/useLeaveGuard';
 import { useRuleForm } from '../app/useRuleForm';
 import { useRuntime } from '../app/useRuntime';
 import { useToast } from '../app/useToast';
@@ -16,15 +19,22 @@ interface Consent {
 }
 
 export function useServerForm(existing: Server | undefined, onSaved: () => void) {
-  const { fleet } = useRuntime();
+  const { fleet, connections } = useRuntime();
   const toast = useToast();
   const { name = '', baseUrl = '', allowSelfSigned = false } = existing ?? {};
   const form = useRuleForm(serverFormRule(!!existing), { name, baseUrl, apiKey: '', allowSelfSigned });
   const [consent, setConsent] = useState<Consent | undefined>(existing);
-  const [failure, setFailure] = useState<{ error: unknown } & Consent>();
+  const [failure, setFailure] = useState<({ error: unknown } & Consent) | undefined>(() => {
+    const problem = existing && connections.statusOf(existing.id).problem;
+    return problem && isBlocking(problem)
+      ? { error: noAccess(problem), baseUrl, pin: existing.pin }
+      : undefined;
+  });
   const [exposedUrl, setExposedUrl] = useState<string>();
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
   function finish(savedName: string) {
+    allowLeaving();
     toast.show(t('servers.saved', { name: savedName }));
     onSaved();
   }

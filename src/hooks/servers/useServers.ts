@@ -1,5 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import type { Snapshot } from '../../panel/system/status';
 import {
   inSortOrder,
   serverRecords,
@@ -18,6 +19,13 @@ export const useSavedServer = (serverId: string | undefined) =>
 /** One field of a server's status, so that a poll redraws only what shows a field that changed. */
 export const useStatus = <Field extends keyof ServerStatus>(serverId: string, field: Field) =>
   useStored(statusRecords, (statuses) => (statuses[serverId] ?? unknownStatus)[field]);
+
+/** A part of the last snapshot, for what need not redraw with every poll. */
+export const useFromSnapshot = <Part>(serverId: string, select: (snapshot: Snapshot) => Part) =>
+  useStored(statusRecords, (statuses) => {
+    const snapshot = statuses[serverId]?.lastSnapshot;
+    return snapshot ? select(snapshot) : undefined;
+  });
 
 export type Reach = ServerStatus['lastStatus'];
 

@@ -10,9 +10,9 @@ export const overview = {
   cores_other: '{{count}} cores',
   usedOf: '{{used}} of {{total}}',
   loads: '5 min {{five}} · 15 min {{fifteen}}',
-  down: 'Down {{rate}}',
-  upRate: 'Up {{rate}}',
+  rates: 'Down {{down}}, up {{up}}',
   attention: {
+    more: 'Show {{count}} more',
     title: 'Needs attention',
     dismiss: 'Dismiss “{{title}}”',
     disk: 'Disk {{path}} is {{percent}} full',

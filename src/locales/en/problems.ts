@@ -90,10 +90,7 @@ export const problems = {
     title: 'The connection dropped',
     advice: 'The link broke before the answer came. Try again.',
   },
-  deviceTime: {
-    title: 'Check device time',
-    advice: 'This phone’s clock and the server’s disagree.',
-  },
+  deviceTime: 'Check device time. This phone’s clock and the server’s disagree.',
   address: 'This phone’s address',
   certificate: {
     fingerprint: 'SHA-256 fingerprint',
@@ -107,7 +104,6 @@ export const problems = {
   tryHttps: 'Try https',
   tryHttp: 'Use http',
   details: 'Details',
-  editServer: 'Edit server',
   offlineBanner: 'No connection. Showing saved data; changes are off.',
   nearLockOut: {
     title: 'Risk a lock-out?',

@@ -19,7 +19,7 @@ export const servers = {
     baota: 'BaoTa',
   },
   updated: 'Updated {{ago}}',
-  lastUpdated: 'Last updated {{when}}',
+  lastUpdated: 'Last updated: {{when}}',
   neverReached: 'Not reached yet',
   diskFull: 'Disk almost full',
   plainHttp: 'not encrypted',

@@ -33,6 +33,7 @@ export const shared = {
     save: 'Save',
     search: 'Search',
     closeDialog: 'Leave this dialog',
+    closeMenu: 'Close drawer',
     closeSearch: 'Close search',
     share: 'Share',
     undo: 'Undo',

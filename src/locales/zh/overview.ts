@@ -12,9 +12,9 @@ export const overview: Translation<typeof english> = {
   cores_other: '{{count}} 核',
   usedOf: '{{used}} / {{total}}',
   loads: '5 分钟 {{five}} · 15 分钟 {{fifteen}}',
-  down: '下行 {{rate}}',
-  upRate: '上行 {{rate}}',
+  rates: '下行 {{down}}，上行 {{up}}',
   attention: {
+    more: '显示其余 {{count}} 项',
     title: '需要关注',
     dismiss: '忽略“{{title}}”',
     disk: '磁盘 {{path}} 已用 {{percent}}',

@@ -84,10 +84,7 @@ export const problems: Translation<typeof english> = {
     title: '连接已中断',
     advice: '收到响应之前连接就已断开，请重试。',
   },
-  deviceTime: {
-    title: '请检查设备时间',
-    advice: '本机时间与服务器时间不一致。',
-  },
+  deviceTime: '请检查设备时间。本机时间与服务器时间不一致。',
   address: '本机地址',
   certificate: {
     fingerprint: 'SHA-256 指纹',
@@ -101,7 +98,6 @@ export const problems: Translation<typeof english> = {
   tryHttps: '尝试 https',
   tryHttp: '改用 http',
   details: '详情',
-  editServer: '编辑服务器',
   offlineBanner: '无网络连接。当前显示已保存的数据，无法进行更改。',
   nearLockOut: {
     title: '确定冒锁定的风险？',

@@ -36,6 +36,7 @@ export const shared: Translation<typeof english> = {
     save: '保存',
     search: '搜索',
     closeDialog: '关闭对话框',
+    closeMenu: '关闭菜单',
     closeSearch: '关闭搜索',
     share: '分享',
     undo: '撤销',

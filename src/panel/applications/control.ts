@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { t } from '../../locales';
-import { sleep } from '../../utils/sleep';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { checked } from '../client/rules';
@@ -13,8 +12,6 @@ export type Command = (typeof commands)[number];
 
 /** A database can take this long to stop or to give up starting. */
 const INIT_SCRIPT_MS = 120_000;
-/** An init script can return a moment before its daemon has written or removed the pid file. */
-const SETTLE_MS = 700;
 
 // Both values reach a root shell, and an unknown name is answered with success.
 const controlRule = z.object({
@@ -34,7 +31,8 @@ export async function controlApplication(panel: Panel, { id, name }: Application
 
   return verified({
     send: () => panel.write('/system?action=ServiceAdmin', params, { timeoutMs: INIT_SCRIPT_MS }),
-    readBack: async () => (await isAsWanted()) || sleep(SETTLE_MS).then(isAsWanted),
+    readBack: isAsWanted,
+    settles: true,
     heldBefore: command === 'restart' || command === 'reload',
     noEffect: t(`applications.not.${wanted}`, { name }),
   });

@@ -1,4 +1,7 @@
+import { sleep } from '../../utils/sleep';
 import { hasCode, PanelError } from './errors';
+
+const SETTLE_MS = 700;
 
 /** What every write returns. Without `verified`, all that may be said is that the panel accepted it. */
 export interface Changed {
@@ -11,12 +14,14 @@ interface Steps {
   readBack: () => Promise<boolean>;
   /** Set when `readBack` holds without the write too, as "running" does for a restart. */
   heldBefore?: boolean;
+  /** Set when the effect can lag a moment behind the answer, as a daemon's pid file does. */
+  settles?: boolean;
   /** What to say when the panel claims success and `readBack` disagrees. */
   noEffect?: string;
 }
 
 /** Sends a write once, then goes by what the server shows rather than by what the panel says. */
-export async function verified({ send, readBack, heldBefore, noEffect }: Steps): Promise<Changed> {
+export async function verified({ send, readBack, heldBefore, settles, noEffect }: Steps): Promise<Changed> {
   const look = () => readBack().catch(() => null);
   try {
     await send();
@@ -24,7 +29,8 @@ export async function verified({ send, readBack, heldBefore, noEffect }: Steps):
     if (hasCode(error, 'unknown') && !heldBefore && (await look())) return { verified: true };
     throw error;
   }
-  const holds = await look();
+  let holds = await look();
+  if (holds === false && settles) holds = await sleep(SETTLE_MS).then(look);
   if (holds === false) throw new PanelError('no-effect', noEffect);
   return { verified: holds === true };
 }

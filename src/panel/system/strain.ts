@@ -12,5 +12,5 @@ export const memoryPct = ({ memUsedMB, memTotalMB }: Snapshot) => (100 * memUsed
 /** Full at two waiting processes a core, which is the panel's own limit. */
 export const loadPct = ({ load1, cpuCores }: Snapshot) => (100 * load1) / (2 * (cpuCores || 1));
 
-export const fullDisks = ({ disks }: Snapshot): Disk[] =>
+export const fullDisks = ({ disks }: Pick<Snapshot, 'disks'>): Disk[] =>
   disks.filter((disk) => strainOf(disk.usedPct) === 'critical');

@@ -1,0 +1,54 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaperProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { Services } from './device/services';
+import { useChosenLanguage, useChosenTheme } from './hooks/app/useAppearance';
+import { useLinkWatcher } from './hooks/app/useLinkWatcher';
+import { RuntimeContext } from './hooks/app/useRuntime';
+import { useStartup } from './hooks/app/useStartup';
+import { allResumers } from './navigation/areas';
+import { RootNavigator } from './navigation/RootNavigator';
+import { createRuntime } from './runtime/runtime';
+import { AppLock } from './screens/shell/AppLock';
+import { AppShell } from './screens/shell/AppShell';
+
+function ThemedApp() {
+  const theme = useChosenTheme();
+  useChosenLanguage();
+  useLinkWatcher();
+  return (
+    <PaperProvider theme={theme}>
+      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      <AppLock>
+        <AppShell>
+          <RootNavigator theme={theme.navigation} />
+        </AppShell>
+      </AppLock>
+    </PaperProvider>
+  );
+}
+
+export function createApp(services: Services) {
+  void preventAutoHideAsync();
+  const runtime = createRuntime(services, allResumers);
+
+  return function App() {
+    const isReady = useStartup(runtime);
+    return (
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <RuntimeContext value={runtime}>
+              <QueryClientProvider client={runtime.queries}>{isReady && <ThemedApp />}</QueryClientProvider>
+            </RuntimeContext>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

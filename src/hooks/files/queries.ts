@@ -1,0 +1,3 @@
+import type { AnyQuery } from '../panel/queries';
+
+export const firstFileReads = (): AnyQuery[] => [];

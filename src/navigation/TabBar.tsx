@@ -1,0 +1,62 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { useText } from '../locales/useText';
+import { usePalette } from '../styles/theme';
+import { radius, space } from '../styles/tokens';
+import { tabs } from './tabs';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const t = useText();
+  const palette = usePalette();
+  const isLow = useWindowDimensions().height < 480;
+  const safeArea = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
+
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, safeArea, { backgroundColor: palette.card, borderColor: palette.line }]}
+    >
+      {tabs.map(({ name, label, icon }, index) => {
+        const isCurrent = state.index === index;
+        function open() {
+          // On the current tab, this event takes its stack back to the first screen.
+          navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
+          if (!isCurrent) navigation.navigate(name);
+        }
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-label={t(label)}
+            aria-selected={isCurrent}
+            onPress={open}
+            style={[styles.tab, isLow && styles.lowTab]}
+          >
+            <View style={[styles.pill, { backgroundColor: `${palette.fill}${isCurrent ? '26' : '00'}` }]}>
+              <Icon name={icon} tone={isCurrent ? 'icon' : 'muted'} />
+            </View>
+            <Text
+              variant="caption"
+              strong={isCurrent}
+              tone={isCurrent ? 'accent' : 'muted'}
+              maxFontSizeMultiplier={1.2}
+            >
+              {t(label)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs, paddingVertical: space.sm },
+  lowTab: { flexDirection: 'row' },
+  pill: { width: 56, height: 30, borderRadius: radius.card, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,65 @@
+import { ActionMenu } from '../../components/ActionMenu';
+import { Badge } from '../../components/Badge';
+import { Row } from '../../components/Row';
+import { useToggle } from '../../components/useToggle';
+import { applicationCommand, applicationTarget } from '../../hooks/applications/changes';
+import { applicationStateQuery } from '../../hooks/applications/queries';
+import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
+import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { useText } from '../../locales/useText';
+import { commands } from '../../panel/applications/control';
+import type { Application } from '../../panel/applications/list';
+
+const kindIcons = {
+  web: 'web',
+  database: 'database-outline',
+  php: 'language-php',
+  ftp: 'folder-network-outline',
+  cache: 'lightning-bolt-outline',
+} as const;
+const commandIcons = {
+  start: 'play',
+  stop: 'stop',
+  restart: 'restart',
+  reload: 'file-refresh-outline',
+} as const;
+const stateTones = {
+  running: 'good',
+  stopped: 'bad',
+  working: 'warning',
+  checking: 'muted',
+  unknown: 'muted',
+} as const;
+
+export function ApplicationRow({ application }: { application: Application }) {
+  const { id, kind, name, version, state: listedState } = application;
+  const t = useText();
+  const start = useStartChange();
+  const menu = useToggle();
+  const probe = usePanelQuery(applicationStateQuery(id), { enabled: listedState === null });
+  const isChanging = useIsChanging(applicationTarget(application));
+  const state = isChanging
+    ? 'working'
+    : (listedState ?? probe.data ?? (probe.isLoading ? 'checking' : 'unknown'));
+
+  const actions = commands.map((command) => ({
+    label: t(`applications.${command}.action`),
+    icon: commandIcons[command],
+    destructive: command === 'stop',
+    // aaPanel kills a running nginx before it starts it.
+    disabled: isChanging || state === (command === 'start' ? 'running' : 'stopped'),
+    writes: true,
+    onPress: () => start(applicationCommand(application, command)),
+  }));
+
+  return (
+    <Row
+      icon={kindIcons[kind]}
+      title={name}
+      detail={[t(`applications.kind.${kind}`), version].filter(Boolean).join(' · ')}
+      badge={<Badge label={t(`applications.state.${state}`)} tone={stateTones[state]} />}
+      onPress={menu.turnOn}
+      controls={<ActionMenu name={name} toggle={menu} actions={actions} />}
+    />
+  );
+}

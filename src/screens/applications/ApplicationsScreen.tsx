@@ -1,0 +1,28 @@
+import { List } from '../../components/list/List';
+import { Screen } from '../../components/screen/Screen';
+import { applicationsKey, applicationsQuery } from '../../hooks/applications/queries';
+import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { useRefresh } from '../../hooks/panel/useRefresh';
+import { useText } from '../../locales/useText';
+import { ApplicationRow } from './ApplicationRow';
+
+export function ApplicationsScreen() {
+  const t = useText();
+  const applications = usePanelQuery(applicationsQuery);
+  const refresh = useRefresh(applicationsKey);
+
+  return (
+    <Screen
+      title={t('applications.title')}
+      subtitle={applications.data && t('applications.count', { count: applications.data.length })}
+      onRefresh={refresh}
+    >
+      <List
+        query={{ ...applications, refetch: refresh }}
+        keyOf={({ id }) => id}
+        renderRow={(application) => <ApplicationRow application={application} />}
+        empty={{ icon: 'apps', title: t('applications.empty'), message: t('applications.emptyHint') }}
+      />
+    </Screen>
+  );
+}

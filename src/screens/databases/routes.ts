@@ -1,0 +1,4 @@
+export type DatabaseRoutes = {
+  Databases: undefined;
+  DatabaseDetail: { id: number; name: string };
+};

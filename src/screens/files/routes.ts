@@ -1,0 +1,3 @@
+export type FileRoutes = {
+  Files: { path: string } | undefined;
+};

@@ -1,0 +1,3 @@
+export type LogRoutes = {
+  Logs: { siteName: string } | { taskId: number } | undefined;
+};

@@ -1,0 +1,3 @@
+export type MonitoringRoutes = {
+  Monitoring: undefined;
+};

@@ -1,0 +1,24 @@
+import { Screen } from '../../components/screen/Screen';
+import { ScrollBody } from '../../components/screen/ScrollBody';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useText } from '../../locales/useText';
+import { DestinationRow } from './DestinationRow';
+
+export function MoreScreen() {
+  const t = useText();
+  return (
+    <Screen title={t('navigation.more')}>
+      <ScrollBody>
+        <SectionTitle>{t('more.data')}</SectionTitle>
+        <DestinationRow to="Databases" />
+        <DestinationRow to="FtpAccounts" />
+        <DestinationRow to="Tasks" />
+        <SectionTitle>{t('more.system')}</SectionTitle>
+        <DestinationRow to="Applications" />
+        <DestinationRow to="Processes" />
+        <DestinationRow to="Monitoring" />
+        <DestinationRow to="Logs" />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Gauge } from '../../components/Gauge';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useText } from '../../locales/useText';
+import type { Snapshot } from '../../panel/system/status';
+import { space } from '../../styles/tokens';
+import { useServerNavigation } from '../routes';
+import { readingsOf, toneOf } from '../servers/readings';
+import { usedOf } from './usedOf';
+
+const MB = 1024 * 1024;
+
+export function GaugeGrid({ snapshot, isLive }: { snapshot: Snapshot; isLive: boolean }) {
+  const t = useText();
+  const navigation = useServerNavigation();
+  const { cpuCores, memUsedMB, memTotalMB, load5, load15 } = snapshot;
+  const [disk] = snapshot.disks;
+  const gauges = {
+    cpu: {
+      caption: t('overview.cores', { count: cpuCores }),
+      open: () => navigation.navigate('Processes', { sortBy: 'cpuPct' }),
+    },
+    memory: {
+      caption: usedOf(memUsedMB * MB, memTotalMB * MB),
+      open: () => navigation.navigate('Processes', { sortBy: 'memoryPct' }),
+    },
+    disk: {
+      caption: disk && usedOf(disk.usedBytes, disk.totalBytes),
+      open: () => navigation.navigate('Files', { path: '/' }),
+    },
+    load: {
+      caption: t('overview.loads', { five: load5.toFixed(2), fifteen: load15.toFixed(2) }),
+      open: () => navigation.navigate('Monitoring'),
+    },
+  };
+
+  return (
+    <View style={styles.grid}>
+      {readingsOf(snapshot).map(({ name, percent, figure }) => (
+        <Card key={name} flush style={styles.card}>
+          <Touchable onPress={gauges[name].open} style={styles.content}>
+            <Gauge
+              percent={percent}
+              figure={figure}
+              label={t(`overview.${name}`)}
+              tone={toneOf(percent, isLive)}
+            />
+            <Text variant="caption" tone="muted" style={styles.caption}>
+              {gauges[name].caption}
+            </Text>
+          </Touchable>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  card: { flexGrow: 1, flexBasis: '40%' },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.md,
+    paddingHorizontal: space.xs,
+  },
+  caption: { textAlign: 'center' },
+});

@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '../../components/screen/Screen';
+import { ScrollBody } from '../../components/screen/ScrollBody';
+import { useNow } from '../../components/useNow';
+import { firstReads } from '../../hooks/firstReads';
+import { useBootTime } from '../../hooks/overview/useBootTime';
+import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
+import { useServer } from '../../hooks/panel/useServer';
+import { clockQuery } from '../../hooks/panel/useServerClock';
+import { useFleetActions } from '../../hooks/servers/useFleetActions';
+import { useFromSnapshot } from '../../hooks/servers/useServers';
+import { useStatusPoll } from '../../hooks/servers/useStatusPoll';
+import { useText } from '../../locales/useText';
+import { layout } from '../../styles/layout';
+import { space } from '../../styles/tokens';
+import { formatSpan } from '../../utils/times';
+import { DestinationRow } from '../more/DestinationRow';
+import { ReachBadge } from '../servers/ReachBadge';
+import { Attention } from './Attention';
+import { LiveFigures } from './LiveFigures';
+
+const POLL_MS = 3000;
+
+export function OverviewScreen() {
+  const t = useText();
+  const { id, name, edition } = useServer();
+  const { refresh } = useFleetActions();
+  const fetchAhead = useFetchAhead();
+  const hasGauges = useStatusPoll(id, POLL_MS, useIsFocused());
+  const os = useFromSnapshot(id, (snapshot) => snapshot.os);
+  const bootTime = useBootTime(hasGauges);
+  const now = useNow(30_000);
+
+  useEffect(() => {
+    if (hasGauges)
+      [...firstReads.Sites(), ...firstReads.Files(), clockQuery].forEach(fetchAhead.inBackground);
+  }, [hasGauges, fetchAhead]);
+
+  const panel = `${t(`servers.family.${edition.family}`)} ${edition.version}`;
+  const uptime = bootTime && t('overview.up', { span: formatSpan(now - bootTime) });
+  return (
+    <Screen
+      title={name}
+      subtitle={[os, panel, uptime].filter(Boolean).join(' · ')}
+      badge={<ReachBadge serverId={id} />}
+    >
+      <ScrollBody onRefresh={() => refresh(id)}>
+        <View style={[layout.margins, layout.stack, styles.cards]}>
+          <Attention isDue={hasGauges} />
+          <LiveFigures />
+        </View>
+        <DestinationRow to="Monitoring" />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { paddingTop: space.xs, paddingBottom: space.sm } });

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ActionMenu } from '../../components/ActionMenu';
+import { Meter } from '../../components/Meter';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useStartChange } from '../../hooks/panel/useChanges';
+import { processEnding } from '../../hooks/processes/changes';
+import { useText } from '../../locales/useText';
+import { isVital, type Process } from '../../panel/processes/processes';
+import { space } from '../../styles/tokens';
+import { toneOf } from '../servers/readings';
+
+export function ProcessRow({ process, percent }: { process: Process; percent: number }) {
+  const t = useText();
+  const start = useStartChange();
+  const { name, pid, user } = process;
+  const isProtected = isVital(process);
+
+  return (
+    <Row
+      icon={isProtected ? 'shield-outline' : 'application-cog-outline'}
+      title={name}
+      detail={[`PID ${pid}`, user, isProtected && t('processes.protected')].filter(Boolean).join(' · ')}
+      badge={
+        <View style={styles.use}>
+          <Text mono strong style={styles.figure}>{`${percent.toFixed(1)}%`}</Text>
+          <Meter percent={percent} tone={toneOf(percent, true)} />
+        </View>
+      }
+      controls={
+        <ActionMenu
+          name={name}
+          actions={[
+            {
+              label: t('processes.end.action'),
+              icon: 'close-octagon-outline',
+              destructive: true,
+              writes: true,
+              disabled: isProtected,
+              onPress: () => start(processEnding(process)),
+            },
+          ]}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ use: { minWidth: 60, gap: space.xs }, figure: { textAlign: 'right' } });

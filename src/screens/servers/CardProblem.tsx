@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useToggle } from '../../components/useToggle';
+import { useIsConnected } from '../../hooks/app/useLink';
+import { useStatus } from '../../hooks/servers/useServers';
+import { useText } from '../../locales/useText';
+import { isBlocking } from '../../panel/client/problem';
+import type { Server } from '../../storage/servers';
+import { layout } from '../../styles/layout';
+import { usePalette } from '../../styles/theme';
+import { space, TOUCH_TARGET } from '../../styles/tokens';
+import { useFleetNavigation } from '../routes';
+import { ProblemDialog } from './ProblemDialog';
+import { TryAgainButton } from './TryAgainButton';
+
+/** Why a server is not online, with the way to the whole explanation. */
+export function CardProblem({ server }: { server: Server }) {
+  const t = useText();
+  const borderColor = usePalette().line;
+  const navigation = useFleetNavigation();
+  const problem = useStatus(server.id, 'problem');
+  const details = useToggle();
+  if (!useIsConnected() || !problem) return null;
+  const needsUser = isBlocking(problem);
+
+  return (
+    <View style={[styles.problem, { borderColor }]}>
+      <Touchable onPress={details.turnOn} style={styles.cause}>
+        <Text tone={needsUser ? 'bad' : 'muted'} style={layout.fill}>
+          {t(`problems.${problem.cause}.title`)}
+        </Text>
+        <Icon name="chevron-right" tone="muted" size={20} />
+      </Touchable>
+      {needsUser && (
+        <View style={styles.buttons}>
+          <Button
+            look="outlined"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('ServerForm', { serverId: server.id })}
+          />
+          <TryAgainButton server={server} look="outlined" />
+        </View>
+      )}
+      {details.isOn && <ProblemDialog server={server} problem={problem} onDismiss={details.turnOff} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  problem: { borderTopWidth: 1 },
+  cause: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    paddingVertical: space.sm,
+  },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    padding: space.md,
+    paddingTop: 0,
+  },
+});

@@ -1,0 +1,113 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionMenu } from '../../components/ActionMenu';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useToggle } from '../../components/useToggle';
+import { Warning } from '../../components/Warning';
+import { useFleetActions } from '../../hooks/servers/useFleetActions';
+import { useReach } from '../../hooks/servers/useServers';
+import { useText } from '../../locales/useText';
+import { hostOf, isExposed } from '../../panel/servers/address';
+import type { Server } from '../../storage/servers';
+import { layout } from '../../styles/layout';
+import { usePalette } from '../../styles/theme';
+import { space, TOUCH_TARGET } from '../../styles/tokens';
+import { useFleetNavigation } from '../routes';
+import { CardFigures } from './CardFigures';
+import { CardProblem } from './CardProblem';
+import { ReachBadge } from './ReachBadge';
+
+interface Props {
+  server: Server;
+  canMoveUp: boolean;
+  canMoveDown: boolean;
+}
+
+export const ServerCard = memo(function ServerCard({ server, canMoveUp, canMoveDown }: Props) {
+  const { id: serverId, name, baseUrl } = server;
+  const t = useText();
+  const palette = usePalette();
+  const navigation = useFleetNavigation();
+  const fleet = useFleetActions();
+  const menu = useToggle();
+  const reach = useReach(serverId);
+  const isLive = reach === 'online';
+
+  return (
+    <Card
+      flush
+      style={[
+        styles.card,
+        !isLive && [styles.greyed, { backgroundColor: palette.background, borderColor: palette.line }],
+      ]}
+    >
+      <Touchable
+        aria-label={t('servers.open', { name })}
+        accessibilityHint={t(`servers.status.${reach}`)}
+        onPress={() => fleet.refreshThenOpen(serverId, () => navigation.navigate('Dashboard', { serverId }))}
+        onLongPress={menu.turnOn}
+        style={styles.content}
+      >
+        <View style={styles.heading}>
+          <View style={layout.fill}>
+            <Text variant="title" strong oneLine tone={isLive ? 'text' : 'muted'}>
+              {name}
+            </Text>
+            <Text variant="caption" mono tone="muted" oneLine>
+              {hostOf(baseUrl)}
+            </Text>
+            {isExposed(baseUrl) && <Warning icon="lock-open-variant-outline" text={t('servers.plainHttp')} />}
+          </View>
+          <ReachBadge serverId={serverId} />
+        </View>
+        <CardFigures serverId={serverId} isLive={isLive} />
+      </Touchable>
+      <View style={styles.menu}>
+        <ActionMenu
+          name={name}
+          toggle={menu}
+          actions={[
+            {
+              label: t('common.edit'),
+              icon: 'pencil-outline',
+              onPress: () => navigation.navigate('ServerForm', { serverId }),
+            },
+            canMoveUp && {
+              label: t('servers.moveUp'),
+              icon: 'arrow-up',
+              onPress: () => fleet.move(serverId, -1),
+            },
+            canMoveDown && {
+              label: t('servers.moveDown'),
+              icon: 'arrow-down',
+              onPress: () => fleet.move(serverId, 1),
+            },
+            {
+              label: t('common.delete'),
+              icon: 'delete-outline',
+              destructive: true,
+              onPress: () => fleet.remove(server),
+            },
+          ]}
+        />
+      </View>
+      {!isLive && <CardProblem server={server} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, margin: 6 },
+  greyed: { borderWidth: 1, boxShadow: 'none' },
+  content: { flexGrow: 1, padding: space.lg, paddingVertical: 14, gap: space.md },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginRight: TOUCH_TARGET - space.lg,
+  },
+  menu: { position: 'absolute', top: space.md, right: 0 },
+});

@@ -1,0 +1,60 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useServices } from '../../hooks/app/useRuntime';
+import { useText } from '../../locales/useText';
+import { hasCode } from '../../panel/client/errors';
+import { layout } from '../../styles/layout';
+import { usePalette } from '../../styles/theme';
+import { errorMessage } from '../../utils/errorMessage';
+import { ProblemDetails } from './ProblemDetails';
+
+interface Props extends Pick<ViewProps, 'onLayout'> {
+  error: unknown;
+  pin: string | null;
+  onTrust: (fingerprint: string) => void;
+  onRetryWith: (scheme: 'http' | 'https') => void;
+}
+
+export function TestFailure({ error, pin, onTrust, onRetryWith, onLayout }: Props) {
+  const t = useText();
+  const palette = usePalette();
+  const { canPin } = useServices().transport;
+  const problem = hasCode(error, 'no-access') ? error.problem : undefined;
+  const { cause, certificate } = problem ?? {};
+  const tone = cause === 'certificate-untrusted' ? 'warning' : 'bad';
+  const isAboutCertificate = cause?.startsWith('certificate');
+
+  return (
+    <Card role="alert" onLayout={onLayout} style={[styles.card, { borderColor: palette[tone] }]}>
+      <View style={layout.row}>
+        <Icon name={isAboutCertificate ? 'certificate-outline' : 'alert-circle-outline'} tone={tone} />
+        <Text variant="title" strong style={layout.fill}>
+          {errorMessage(error)}
+        </Text>
+      </View>
+      {problem && <ProblemDetails problem={problem} trustedPin={pin} />}
+      {isAboutCertificate && !canPin && <Notice text={t('problems.certificate.needsBuild')} />}
+      {certificate && canPin && (
+        <Button
+          look="outlined"
+          destructive={cause === 'certificate-changed'}
+          label={t('problems.certificate.trust')}
+          onPress={() => onTrust(certificate.fingerprint)}
+        />
+      )}
+      {(cause === 'needs-https' || cause === 'dropped-on-http') && (
+        <Button look="outlined" label={t('problems.tryHttps')} onPress={() => onRetryWith('https')} />
+      )}
+      {cause === 'not-tls' && (
+        <Button look="outlined" label={t('problems.tryHttp')} onPress={() => onRetryWith('http')} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { borderWidth: 1 } });

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+import { useStore } from 'zustand';
+
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Frame } from '../../components/screen/frame';
+import { Writable } from '../../components/writable';
+import { useIsConnected } from '../../hooks/app/useLink';
+import { useRuntime } from '../../hooks/app/useRuntime';
+import { OfflineBanner } from './OfflineBanner';
+import { ToastStack } from './ToastStack';
+
+const frame = { banner: <OfflineBanner />, toasts: <ToastStack /> };
+
+function OpenQuestion() {
+  const question = useStore(useRuntime().questions.open);
+  return question && <ConfirmDialog key={question.id} {...question} />;
+}
+
+export function AppShell({ children }: { children: ReactNode }) {
+  return (
+    <Frame value={frame}>
+      <Writable value={useIsConnected()}>
+        <Portal.Host>
+          {children}
+          <OpenQuestion />
+        </Portal.Host>
+      </Writable>
+    </Frame>
+  );
+}

@@ -1,0 +1,31 @@
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useToggle } from '../../components/useToggle';
+import { useIsConnected } from '../../hooks/app/useLink';
+import { useStatus } from '../../hooks/servers/useServers';
+import { useText } from '../../locales/useText';
+import { isBlocking } from '../../panel/client/problem';
+import type { Server } from '../../storage/servers';
+import { layout } from '../../styles/layout';
+import { ProblemDialog } from '../servers/ProblemDialog';
+import { TryAgainButton } from '../servers/TryAgainButton';
+import { CopyButton } from '../../components/CopyButton';
+import { OfflineBanner } from './OfflineBanner';
+
+export function ServerBanner({ server }: { server: Server }) {
+  const t = useText();
+  const problem = useStatus(server.id, 'problem');
+  const details = useToggle();
+  if (!useIsConnected()) return <OfflineBanner />;
+  if (!problem) return null;
+
+  const text = [t(`problems.${problem.cause}.title`), problem.address].filter(Boolean).join(': ');
+  return (
+    <Notice tone={isBlocking(problem) ? 'bad' : 'warning'} text={text} style={layout.aboveContent}>
+      {problem.address !== undefined && <CopyButton text={problem.address} />}
+      <Button look="text" label={t('problems.details')} onPress={details.turnOn} />
+      {isBlocking(problem) && <TryAgainButton server={server} look="text" />}
+      {details.isOn && <ProblemDialog server={server} problem={problem} onDismiss={details.turnOff} />}
+    </Notice>
+  );
+}

@@ -1,0 +1,37 @@
+import { useMemo, type ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { Frame } from '../../components/screen/frame';
+import { Writable } from '../../components/writable';
+import { ServerContext } from '../../hooks/panel/useServer';
+import { useReach } from '../../hooks/servers/useServers';
+import { useStatusPoll } from '../../hooks/servers/useStatusPoll';
+import type { Server } from '../../storage/servers';
+import { ServerBanner } from './ServerBanner';
+import { ToastStack } from './ToastStack';
+
+const RECOVERY_POLL_MS = 5000;
+
+/** Dialogs are hosted in here, so that they know their server and go away with it. */
+export function ServerShell({ server, children }: { server: Server; children: ReactNode }) {
+  const reach = useReach(server.id);
+  useStatusPoll(server.id, RECOVERY_POLL_MS, reach === 'offline');
+  const frame = useMemo(
+    () => ({
+      serverName: server.name,
+      banner: <ServerBanner server={server} />,
+      toasts: <ToastStack currentServerId={server.id} />,
+    }),
+    [server],
+  );
+
+  return (
+    <ServerContext value={server}>
+      <Frame value={frame}>
+        <Writable value={reach === 'online' || reach === 'unknown'}>
+          <Portal.Host>{children}</Portal.Host>
+        </Writable>
+      </Frame>
+    </ServerContext>
+  );
+}

@@ -1,0 +1,3 @@
+export type SiteRoutes = {
+  Sites: undefined;
+};

@@ -1,0 +1,3 @@
+export type TaskRoutes = {
+  Tasks: undefined;
+};

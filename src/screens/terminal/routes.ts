@@ -1,0 +1,3 @@
+export type TerminalRoutes = {
+  Terminal: { folder?: string } | undefined;
+};
