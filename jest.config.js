@@ -31,4 +31,6 @@ module.exports = {
   projects: ['ios', 'android'].map(project),
   // With an empty cache, a file's first test also compiles the libraries that it draws with.
   testTimeout: 300_000,
+  // An app is never shut down, so its cache's timers outlive the test that mounted it.
+  forceExit: true,
 };
