@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { paperSettings } from './components/Icon';
 import type { Services } from './device/services';
 import { useChosenLanguage, useChosenTheme } from './hooks/app/useAppearance';
 import { useLinkWatcher } from './hooks/app/useLinkWatcher';
@@ -22,7 +23,7 @@ function ThemedApp() {
   useChosenLanguage();
   useLinkWatcher();
   return (
-    <PaperProvider theme={theme}>
+    <PaperProvider theme={theme} settings={paperSettings}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       <AppLock>
         <AppShell>

@@ -17,7 +17,7 @@ export interface ServerSeed {
   status?: Partial<ServerStatus>;
 }
 
-const learntEdition = (name: EditionName): Edition => ({
+export const learntEdition = (name: EditionName): Edition => ({
   family: name === 'baota-11.7' ? 'baota' : 'aapanel',
   version: editions[name].version,
   hasV2: name === 'aapanel-8.10',

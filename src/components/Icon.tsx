@@ -15,3 +15,10 @@ interface Props {
 export function Icon({ name, size = 24, tone = 'icon' }: Props) {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
 }
+
+/** Paper's own icons are unnamed images to a screen reader; these are hidden from it. */
+export const paperSettings = {
+  icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
+    <MaterialCommunityIcons aria-hidden name={name as IconName} size={size} color={color} />
+  ),
+};

@@ -86,7 +86,7 @@ export function ServerFormScreen({ route }: { route: RouteProp<FleetRoutes, 'Ser
       {isOnlyRenamed && (
         <Button look="outlined" label={t('servers.form.saveName')} onPress={actions.saveName} />
       )}
-      <Notice text={t('servers.form.whitelist')} icon="ip-network-outline" tone="muted">
+      <Notice text={t('servers.form.whitelist')} icon="ip-network-outline">
         <Button
           look="text"
           label={t('servers.form.help')}

@@ -1,0 +1,35 @@
+import { fullEditionNames } from '../../dev/panel/editions';
+import { control, expect, goTo, test } from '../support/flow';
+
+for (const edition of fullEditionNames) {
+  test(`restarts the web server on ${edition}`, async ({ page, openServer }) => {
+    const standIn = await openServer(edition);
+    await goTo(page, 'More', 'Applications', 'Actions for nginx', 'Restart');
+    await expect(page.getByRole('dialog')).toContainText('On Shop');
+    expect(standIn.calls.filter(({ action }) => action === 'ServiceAdmin')).toEqual([]);
+
+    await goTo(page, 'Restart');
+    await expect(page.getByRole('status')).toContainText('nginx is running');
+    await expect(control(page, 'nginx')).toContainText('running');
+    const sent = standIn.calls.filter(({ action }) => action === 'ServiceAdmin');
+    expect(sent.map(({ params }) => params)).toEqual([{ name: 'nginx', type: 'restart' }]);
+  });
+}
+
+test('a stopped service needs attention, is started from there, and shows in Activity', async ({
+  page,
+  startPanel,
+  openServer,
+}) => {
+  const standIn = await startPanel();
+  standIn.machine.services.redis.crash();
+  await openServer(standIn);
+  await goTo(page, 'Redis is stopped', 'Actions for Redis', 'Start', 'Start');
+  await expect(control(page, 'Redis')).toContainText('running');
+
+  await goTo(page, 'Back');
+  await expect(control(page, 'Redis is stopped')).toBeHidden();
+  await goTo(page, 'Open menu', 'Activity');
+  await expect(page.getByText('Start Redis')).toBeVisible();
+  await expect(page.getByText('done', { exact: true })).toBeVisible();
+});

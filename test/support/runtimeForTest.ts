@@ -1,0 +1,24 @@
+import type { Resumer } from '../../src/runtime/change';
+import { createRuntime } from '../../src/runtime/runtime';
+import { activityRecords, newestFirst } from '../../src/storage/activity';
+import { saveStandIns, type TestServer } from './fleet';
+import { createMemoryServices } from './memoryServices';
+
+interface Options {
+  /** Hand in an earlier run's, with no servers, to restart the app. */
+  services?: ReturnType<typeof createMemoryServices>;
+  resumers?: Resumer[];
+}
+
+/** The app without its screens. Servers get the ids `server-1` and on, and every question is agreed to. */
+export async function runtimeForTest(
+  servers: TestServer[],
+  { services = createMemoryServices(), resumers = [] }: Options = {},
+) {
+  await saveStandIns(services, servers);
+  const runtime = createRuntime(services, () => resumers);
+  runtime.questions.open.subscribe((question) => question?.answer(true));
+  await runtime.loaded;
+  const activity = () => newestFirst(runtime.storage.open(activityRecords).state.getState());
+  return { ...runtime, services, activity };
+}
