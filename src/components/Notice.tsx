@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
-    flexBasis: 200,
+    flexBasis: 240,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { usePalette } from '../styles/theme';
-import { monoFont, type Tone } from '../styles/tokens';
+import { monoFont, monoText, type Tone } from '../styles/tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
@@ -36,6 +36,6 @@ const variants = StyleSheet.create({
 
 const faces = StyleSheet.create({
   strong: { fontWeight: '500' },
-  mono: { fontFamily: monoFont.regular },
-  monoBold: { fontFamily: monoFont.bold },
+  mono: monoText,
+  monoBold: { ...monoText, fontFamily: monoFont.bold },
 });

@@ -1,3 +1,5 @@
+import type { TextStyle } from 'react-native';
+
 const dark = {
   background: '#121212',
   card: '#2F2F2F',
@@ -70,3 +72,5 @@ export const TOUCH_TARGET = 44;
 /** On a tablet, forms and lists stop growing here. */
 export const READABLE_WIDTH = 720;
 export const monoFont = { regular: 'SpaceMono', bold: 'SpaceMonoBold' };
+/** Space Mono would join "fi" and "fl" into one cell. */
+export const monoText: TextStyle = { fontFamily: monoFont.regular, fontVariant: ['no-common-ligatures'] };

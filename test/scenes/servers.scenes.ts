@@ -1,3 +1,4 @@
+import { card } from '../support/flow';
 import { control, expect, goTo, scenes } from '../support/scenes';
 
 scenes('servers', async ({ page, startPanel, openApp, capture }) => {
@@ -21,7 +22,8 @@ scenes('servers', async ({ page, startPanel, openApp, capture }) => {
   await capture('refused');
   await goTo(page, 'Delete');
   await capture('delete');
-  await goTo(page, 'Cancel', 'Open Shop');
+  await goTo(page, 'Cancel');
+  await card(page, 'Shop').click();
   await capture('refused-overview');
   await goTo(page, 'Details');
   await capture('problem');

@@ -56,7 +56,7 @@ export const test = base.extend<Fixtures>({
     await provide(async (panel, options) => {
       const standIn = typeof panel === 'object' ? panel : await startPanel(panel, options);
       await openApp([standIn]);
-      await goTo(page, 'Open Shop');
+      await card(page, 'Shop').click();
       await expect(control(page, 'Overview')).toBeVisible();
       return standIn;
     });
@@ -71,6 +71,8 @@ export function control(page: Page, name: string) {
     .filter({ has: page.getByText(name, { exact: true }) });
   return byRole('tab').or(byRole('button')).or(byRole('menuitem')).or(row);
 }
+
+export const card = (page: Page, serverName: string) => page.getByTestId(`card ${serverName}`);
 
 /** Taps each in turn: `goTo(page, 'More', 'Databases')`. */
 export async function goTo(page: Page, ...names: string[]) {

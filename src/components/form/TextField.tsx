@@ -3,7 +3,7 @@ import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-nativ
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { useText } from '../../locales/useText';
-import { monoFont, radius } from '../../styles/tokens';
+import { monoText, radius } from '../../styles/tokens';
 import type { IconName } from '../Icon';
 import { useToggle } from '../useToggle';
 import { FieldNote } from './FieldNote';
@@ -63,5 +63,5 @@ export function TextField({ label, hint, error, mono, secret, button, ref, ...in
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radius.field },
-  mono: { fontFamily: monoFont.regular, fontSize: 14 },
+  mono: { ...monoText, fontSize: 14 },
 });

@@ -2,7 +2,6 @@ export const servers = {
   title: 'Servers',
   add: 'Add Server',
   edit: 'Edit Server',
-  open: 'Open {{name}}',
   search: 'Search servers',
   empty: 'No servers yet',
   emptyHint: 'Add a server that runs aaPanel or BaoTa. You need the panel’s address and its API key.',

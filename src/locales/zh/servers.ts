@@ -5,7 +5,6 @@ export const servers: Translation<typeof english> = {
   title: '服务器',
   add: '添加服务器',
   edit: '编辑服务器',
-  open: '打开 {{name}}',
   search: '搜索服务器',
   empty: '还没有服务器',
   emptyHint: '添加一台运行宝塔面板或 aaPanel 的服务器，需要面板地址和 API 密钥。',

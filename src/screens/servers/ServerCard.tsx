@@ -45,8 +45,7 @@ export const ServerCard = memo(function ServerCard({ server, canMoveUp, canMoveD
       ]}
     >
       <Touchable
-        aria-label={t('servers.open', { name })}
-        accessibilityHint={t(`servers.status.${reach}`)}
+        testID={`card ${name}`}
         onPress={() => fleet.refreshThenOpen(serverId, () => navigation.navigate('Dashboard', { serverId }))}
         onLongPress={menu.turnOn}
         style={styles.content}
