@@ -1,0 +1,46 @@
+import { control, expect, goTo, test } from '../support/flow';
+
+test('the demo fleet has four live servers, one nearly full, and one offline', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByText('4 online · 1 offline')).toBeVisible();
+  await expect(page.getByText('93%')).toBeVisible();
+  await expect(page.getByText('Last updated:')).toBeVisible();
+});
+
+test('a deleted demo server stays deleted', async ({ page }) => {
+  await page.goto('/');
+  await goTo(page, 'Actions for Mail', 'Delete');
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('Deleted Mail')).toBeVisible();
+  await page.reload();
+  await expect(control(page, 'Open Legacy')).toBeVisible();
+  await expect(control(page, 'Open Mail')).toHaveCount(0);
+});
+
+test('a new install is empty, outlasts a reload, and stores no real key', async ({
+  page,
+  context,
+  startPanel,
+}) => {
+  const standIn = await startPanel();
+  const realKey = (standIn.machine.gate.key = 'aRealKey'.repeat(4));
+  await page.goto('/');
+  await expect(control(page, 'Open Shop')).toBeVisible();
+
+  await page.goto('/?fresh');
+  await expect(page.getByText('No servers yet')).toBeVisible();
+  await control(page, 'Add Server').first().click();
+  await page.getByLabel('Display name').fill('Own');
+  await page.getByLabel('Panel URL').fill(standIn.url);
+  await page.getByLabel('API key', { exact: true }).fill(realKey);
+  await goTo(page, 'Test Connection');
+  await expect(page.getByText('Saved Own')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText('1 auth error')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))).not.toContain(realKey);
+
+  const otherTab = await context.newPage();
+  await otherTab.goto('/?fresh');
+  await expect(otherTab.getByText('No servers yet')).toBeVisible();
+});
