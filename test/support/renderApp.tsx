@@ -31,6 +31,6 @@ export async function goTo(...names: string[]) {
 export async function renderServer(panel?: EditionName | StandIn, services = createMemoryServices()) {
   const standIn = typeof panel === 'object' ? panel : await startPanel(panel);
   await renderApp([standIn], services);
-  fireEvent.press(await screen.findByTestId('card Shop'));
+  await userEvent.press(await screen.findByTestId('card Shop'));
   return { standIn, services };
 }
