@@ -1,0 +1,46 @@
+import type { Machine } from '../machine/machine';
+import { backUpSite } from './backups';
+import { addSite, bindDomain, proxiesOf } from './state';
+import { rewritePath, writeSetting } from './vhost';
+
+const SHOP_RULES = `location / {
+    try_files $uri $uri/ /index.php?$query_string;
+}
+location = /sale {
+    return 301 /offers;
+}
+`;
+
+export function seedSites(machine: Machine) {
+  const day = (days: number) => machine.now().plus({ days }).toFormat('yyyy-MM-dd');
+  const secured = (name: string, daysLeft: number, ...others: string[]) => ({
+    name,
+    certificate: { issuer: "Let's Encrypt", dns: [name, ...others], daysLeft },
+  });
+
+  const shopAliases = ['www.shop.example.test', 'm.shop.example.test'];
+  const shop = addSite(machine, { ...secured('shop.example.test', 71, ...shopAliases), ps: 'Storefront' });
+  addSite(machine, { ...secured('blog.example.test', 6), php: '82' });
+  const api = addSite(machine, secured('api.example.test', 48));
+  addSite(machine, { name: 'docs.example.test', php: '00', edate: day(174) });
+  addSite(machine, { name: 'old.example.test', php: '74', status: '0', edate: day(-37) });
+  addSite(machine, { name: 'wiki.example.test', php: '82' });
+  addSite(machine, { name: 'status.example.test', php: '00' });
+
+  for (const alias of shopAliases) bindDomain(machine, shop, alias);
+  writeSetting(machine, shop.name, 'index', 'index.php index.html');
+  machine.disk.write(rewritePath(shop.name), SHOP_RULES);
+  for (const days of [22, 15, 8, 1]) {
+    const time = machine.now().minus({ days }).set({ hour: 2, minute: 30, second: 4 });
+    backUpSite(machine, shop, time, 212_000_000 - days * 900_000);
+  }
+  proxiesOf(machine).add({
+    proxyname: 'events',
+    sitename: api.name,
+    proxydir: '/events/',
+    proxysite: 'http://127.0.0.1:3000',
+    todomain: '$host',
+    type: 1,
+    advanced: 1,
+  });
+}
