@@ -5,6 +5,7 @@ export const shared = {
     cancel: 'Cancel',
     close: 'Close',
     copy: 'Copy',
+    copyAll: 'Copy all',
     copied: 'Copied',
     copyNamed: 'Copy {{name}}',
     create: 'Create',

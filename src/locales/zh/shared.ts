@@ -8,6 +8,7 @@ export const shared: Translation<typeof english> = {
     cancel: '取消',
     close: '关闭',
     copy: '复制',
+    copyAll: '全部复制',
     copied: '已复制',
     copyNamed: '复制{{name}}',
     create: '创建',

@@ -1,0 +1,37 @@
+import { useText } from '../locales/useText';
+import { Button } from './Button';
+import { CopyButton } from './CopyButton';
+import { CopyField } from './CopyField';
+import { Dialog, type DialogProps } from './Dialog';
+
+export interface ConnectionDetail {
+  label: string;
+  value: string;
+  secret?: boolean;
+}
+
+interface Props extends Pick<DialogProps, 'title' | 'onDismiss'>, Partial<Pick<DialogProps, 'children'>> {
+  details: ConnectionDetail[];
+}
+
+/** What a client program needs in order to log in, to copy piece by piece or all at once. */
+export function ConnectionDialog({ details, children, ...dialog }: Props) {
+  const t = useText();
+  const everything = details.map(({ label, value }) => `${label}: ${value}`).join('\n');
+  return (
+    <Dialog
+      {...dialog}
+      buttons={
+        <>
+          <CopyButton text={everything} label={t('common.copyAll')} />
+          <Button label={t('common.done')} onPress={dialog.onDismiss} />
+        </>
+      }
+    >
+      {details.map((detail) => (
+        <CopyField key={detail.label} {...detail} />
+      ))}
+      {children}
+    </Dialog>
+  );
+}
