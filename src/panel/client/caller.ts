@@ -1,3 +1,5 @@
+import { isCancel } from 'axios';
+
 import { t } from '../../locales';
 import type { Admission, CallGate } from './callGate';
 import { decodeBody, type Decoded } from './decode';
@@ -39,6 +41,7 @@ export function createCaller({ gate, sign, sendStatus, isHttps }: CallerParts) {
 
   function explain(error: unknown, { isWrite, lane }: Call) {
     if (error instanceof PanelError && error.problem) return shutOut(error.problem);
+    if (isCancel(error)) return new PanelError('cancelled');
     if (!(error instanceof TransportError)) return error;
     if (isWrite && mayHaveArrived.includes(error.failure)) return new PanelError('unknown');
     if (error.failure === 'local-file') return new PanelError('failed', t('errors.localFile'));

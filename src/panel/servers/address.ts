@@ -25,7 +25,7 @@ export function parsePanelUrl(typed: string): { baseUrl: string } | { fault: Add
   if (!text) return { fault: 'empty' };
 
   // The panel's own `bt default` prints a label before the address.
-  const address = /https?:\/\/[^\s<>"']+$/i.exec(text.replace(/[>"']$/, ''))?.[0] ?? text;
+  const address = /^[^/?#]*?(https?:\/\/\S+?)[>"']?$/i.exec(text)?.[1] ?? text;
   const parts = addressParts.exec(
     address.replace(/\s*([:./])\s*/g, '$1').replace(/^(https?):\/(?!\/)/i, '$1://'),
   );

@@ -1,0 +1,121 @@
+import { describe, expect, test } from 'vitest';
+
+import { fullEditionNames } from '../../dev/panel/editions';
+import { controlApplication } from '../../src/panel/applications/control';
+import { listApplications, readState } from '../../src/panel/applications/list';
+import { listProcesses } from '../../src/panel/processes/processes';
+import { serverClock } from '../../src/panel/system/clock';
+import { readSetup } from '../../src/panel/system/setup';
+import { readSnapshot } from '../../src/panel/system/status';
+import { readBootTime } from '../../src/panel/system/uptime';
+import { replaying } from '../support/panel';
+import { recordedRequest, recordings } from '../support/recordings';
+
+const GB = 1024 ** 3;
+const ofRoute = (stem, edition, route) =>
+  recordings(stem, edition).filter((one) => recordedRequest(one).route === route);
+
+test.each([
+  [
+    'aapanel-8.10/system.network.second-call',
+    { panelVersion: '8.10.0', os: 'Debian 12', memUsedMB: 2934, netUpKBs: 2.17 },
+    38,
+  ],
+  [
+    'baota-11.7/system.network.after-3s',
+    { panelVersion: '11.7.0', os: 'Debian 12', memUsedMB: 2303, netUpKBs: 0.65 },
+    35.97,
+  ],
+  [
+    'aapanel-6.8/system.network.second',
+    { panelVersion: '6.8.37', os: 'Debian 12', memUsedMB: 3487, netUpKBs: 0.95 },
+    38,
+  ],
+  [
+    'aapanel-6.3/system.network.second',
+    { panelVersion: '6.3.3', os: '', memUsedMB: 698, netUpKBs: 0.34 },
+    33,
+  ],
+])('%s gives a snapshot, its interfaces not added to their total', async (name, figures, usedPct) => {
+  const snapshot = await readSnapshot(replaying(recordings('system', `${name}$`)).panel);
+  expect(snapshot).toMatchObject({
+    ...figures,
+    cpuCores: 4,
+    memTotalMB: 24101,
+    disks: [{ path: '/', usedPct }],
+  });
+  expect(snapshot.disks[0].totalBytes / GB).toBeCloseTo(252, 0);
+});
+
+describe.each(fullEditionNames)('%s', (edition) => {
+  const [config] = ofRoute('system', edition, '/system?action=GetConcifInfo');
+  const trueState = (...names) =>
+    names.flatMap((name) => recordings('services', `${edition}/services.true-state.${name}$`));
+
+  test('the set-up keeps neither the root password nor the entrance', async () => {
+    const { mysql_root, panel } = config.response.json;
+    const setup = JSON.stringify(await readSetup(replaying([config]).panel));
+    expect(setup).toContain('/www/wwwroot');
+    expect(setup).not.toContain(mysql_root);
+    expect(setup).not.toContain(panel.admin_path);
+  });
+
+  test('the clock has the recorded offset', async () => {
+    const clock = await serverClock(replaying([config, ...trueState('redis-stopped')]).panel);
+    const hoursAhead = { 'aapanel-8.10': 1, 'baota-11.7': 8, 'aapanel-6.8': -5 }[edition];
+    expect(clock.parse('2027-01-07 12:00:00')).toBe(Date.UTC(2027, 0, 7, 12 - hoursAhead));
+  });
+
+  test('uptime comes from /proc/uptime', async () => {
+    const [uptime] = ofRoute('system', `${edition}/system.uptime`, '/files?action=GetFileBody');
+    const { panel, sent } = replaying([uptime]);
+    const before = Date.now();
+    const bootTime = (await readBootTime(panel))! + parseFloat(uptime.response.json.data) * 1000;
+    expect(Math.round(bootTime)).toBeGreaterThanOrEqual(before);
+    expect(Math.round(bootTime)).toBeLessThanOrEqual(Date.now());
+    expect(sent).toEqual([recordedRequest(uptime)]);
+  });
+
+  test('applications are listed, and a restart is sent as recorded', async () => {
+    const restart = ofRoute('services', edition, '/system?action=ServiceAdmin').find(
+      ({ request, response }) =>
+        request.form.name === 'nginx' && request.form.type === 'restart' && response.json.status,
+    )!;
+    const { panel, sent } = replaying([config, restart, ...trueState('redis-version')]);
+    const applications = await listApplications(panel);
+    expect(applications.map(({ id, version }) => `${id} ${version}`)).toEqual([
+      'nginx 1.22.1',
+      'mysqld 10.11.18',
+      'php-fpm-82 8.2',
+      'pure-ftpd 1.0.50',
+      'redis 7.0.15',
+    ]);
+    await controlApplication(panel, applications[0], 'restart');
+    expect(sent).toContainEqual(recordedRequest(restart));
+  });
+
+  test.each([
+    ['redis', ['redis-pid', 'redis-running'], 'running'],
+    ['redis', ['redis-stopped'], 'stopped'],
+    ['redis', ['redis-pid', 'redis-stale-pid'], 'stopped'],
+    ['php-fpm-82', ['php-pid', 'php-running'], 'running'],
+    ['php-fpm-82', ['php-stopped'], 'stopped'],
+    ['php-fpm-82', ['php-pid', 'php-stale-pid'], 'stopped'],
+  ])('%s with %s is %s', async (id, names, state) => {
+    const { panel, sent } = replaying(trueState(...names));
+    expect(await readState(panel, id)).toBe(state);
+    expect(sent).toEqual(trueState(...names).map(recordedRequest));
+  });
+});
+
+test.each(recordings('processes', /processes\.list$/))('$edition lists its processes', async (recording) => {
+  const processes = await listProcesses(replaying([recording]).panel);
+  expect(processes).toHaveLength(recording.response.json.length);
+  expect(processes).toContainEqual({
+    name: 'BT-Panel',
+    user: 'root',
+    pid: expect.any(Number),
+    cpuPct: expect.any(Number),
+    memoryPct: expect.any(Number),
+  });
+});
