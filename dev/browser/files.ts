@@ -32,17 +32,21 @@ const kept: DeviceFiles['kept'] = {
 };
 
 export function createBrowserFiles(cache: FileCache): DeviceFiles {
+  function keep(file: File) {
+    const uri = reserve(file.name);
+    cache.set(uri, file);
+    return { uri, name: file.name, sizeBytes: file.size };
+  }
+
   return {
     kept,
     reserve,
+    stage: (name, text) => keep(new File([text], name)),
     discard: (uri) => cache.delete(uri),
 
     async pick() {
       const file = await chooseFile();
-      if (!file) return null;
-      const uri = reserve(file.name);
-      cache.set(uri, file);
-      return { uri, name: file.name, sizeBytes: file.size };
+      return file ? keep(file) : null;
     },
 
     async share(uri) {

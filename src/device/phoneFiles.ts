@@ -28,18 +28,26 @@ export function createPhoneFiles(): DeviceFiles {
   const downloadFolders = new Map<string, Directory>();
   const awaitingReceiver = new Set<string>();
 
+  function reserve(name: string) {
+    const folder = new Directory(downloads, randomUUID());
+    folder.create({ intermediates: true });
+    const { uri } = new File(folder, plainFileName(name));
+    downloadFolders.set(uri, folder);
+    return uri;
+  }
+
   return {
     async pick() {
       const picked = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
       // A cloud provider may state no size or an old one, so the copy is measured.
       return picked ? { uri: picked.uri, name: picked.name, sizeBytes: new File(picked.uri).size } : null;
     },
-    reserve(name) {
-      const folder = new Directory(downloads, randomUUID());
-      folder.create({ intermediates: true });
-      const { uri } = new File(folder, plainFileName(name));
-      downloadFolders.set(uri, folder);
-      return uri;
+    reserve,
+    stage(name, text) {
+      const uri = reserve(name);
+      const file = new File(uri);
+      file.write(text);
+      return { uri, name, sizeBytes: file.size };
     },
     async share(uri) {
       await shareAsync(uri);

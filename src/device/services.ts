@@ -33,8 +33,10 @@ export interface DeviceFiles {
   pick(): Promise<PickedFile | null>;
   /** The URI of a new, empty place in the cache for a download of this name. */
   reserve(name: string): string;
+  /** A new file in the cache with this text, to upload. */
+  stage(name: string, text: string): PickedFile;
   share(uri: string): Promise<void>;
-  /** Removes a picked or reserved file from the cache. */
+  /** Removes a picked, reserved or staged file from the cache. */
   discard(uri: string): void;
   /** Files that belong to one server and outlast a restart. */
   kept: {

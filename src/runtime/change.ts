@@ -1,9 +1,9 @@
 import type { QueryKey } from '@tanstack/react-query';
 
-import type { Job } from '../panel/client/job';
+import type { Services } from '../device/services';
+import type { Confirmation, Job } from '../panel/client/job';
 import type { Panel } from '../panel/client/panel';
 import type { Changed } from '../panel/client/verified';
-import type { Confirmation } from './questions';
 
 export type Ending<Result> =
   | { kind: 'done'; result: Result }
@@ -39,5 +39,5 @@ export interface Change<Result extends Changed = Changed> {
  */
 export interface Resumer {
   kind: string;
-  resume(data: unknown): Change;
+  resume(data: unknown, services: Services): Change;
 }

@@ -1,8 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { Services } from '../device/services';
 import { t } from '../locales';
 import { hasCode, PanelError } from '../panel/client/errors';
-import type { Job } from '../panel/client/job';
+import type { Confirmation, Job } from '../panel/client/job';
 import type { Changed } from '../panel/client/verified';
 import { activityRecords, addActivity, type ActivityEntry } from '../storage/activity';
 import type { Storage } from '../storage/storage';
@@ -19,7 +20,7 @@ interface RunnerParts {
   connections: Connections;
   toasts: Toasts;
   questions: Questions;
-  uuid: () => string;
+  services: Services;
 }
 
 const failure = (error: unknown) => ({ kind: 'failed', error, message: errorMessage(error) }) as const;
@@ -31,9 +32,18 @@ function outcomeOf(ending: Ending<Changed>): ActivityEntry['outcome'] {
 }
 
 /** The one way in which the app changes a server. A change outlives its screen and is never sent again. */
-export function createChangeRunner({ storage, queries, connections, toasts, questions, uuid }: RunnerParts) {
+export function createChangeRunner({
+  storage,
+  queries,
+  connections,
+  toasts,
+  questions,
+  services,
+}: RunnerParts) {
   const activity = storage.open(activityRecords);
   const running = createRunningJobs();
+  const ask = (serverId: string, confirmation: Confirmation) =>
+    questions.confirm(confirmation, connections.serverOf(serverId).name);
   const amendEntry = (id: string, news: Partial<ActivityEntry>) =>
     activity.update(id, (entry) => entry && { ...entry, ...news });
 
@@ -75,6 +85,7 @@ export function createChangeRunner({ storage, queries, connections, toasts, ques
     const job: Job = {
       signal: canceller.signal,
       step: (step, fraction) => running.amend(key, { step, fraction }),
+      confirm: (confirmation) => ask(serverId, confirmation),
       leaveTrail: (kind, data) => amendEntry(id, { trail: (trail = { kind, data }) }),
     };
 
@@ -114,10 +125,10 @@ export function createChangeRunner({ storage, queries, connections, toasts, ques
     const early = obstacle();
     if (early) return early;
     const { confirm, title } = change;
-    if (confirm && !(await questions.confirm(confirm, connections.serverOf(serverId).name))) {
+    if (confirm && !(await ask(serverId, confirm))) {
       return { kind: 'skipped' };
     }
-    const id = `${serverId}/${uuid()}`;
+    const id = `${serverId}/${services.crypto.uuid()}`;
     return obstacle() ?? carryOut({ id, serverId, title, startedAt: Date.now(), outcome: 'unknown' }, change);
   }
 
@@ -130,7 +141,7 @@ export function createChangeRunner({ storage, queries, connections, toasts, ques
       try {
         const change = resumers()
           .find(({ kind }) => kind === trail.kind)
-          ?.resume(trail.data);
+          ?.resume(trail.data, services);
         if (change && !running.has(jobKey(serverId, change.target))) void carryOut(entry, change);
       } catch {
         // A damaged trail leads nowhere, and the entry already says that the outcome is unknown.

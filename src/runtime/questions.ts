@@ -1,16 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-export interface Confirmation {
-  title: string;
-  message: string;
-  /** The verb on the confirming button. */
-  action: string;
-  destructive?: boolean;
-  /** A name that has to be typed before the button works. */
-  typedName?: string;
-  /** In place of "Cancel". */
-  decline?: string;
-}
+import type { Confirmation } from '../panel/client/job';
+
+export type { Confirmation };
 
 interface Question extends Confirmation {
   id: number;

@@ -25,8 +25,7 @@ export function createRuntime(services: Services, resumers: () => Resumer[]) {
   const connections = createConnections(services, storage);
   const toasts = createToasts();
   const questions = createQuestions();
-  const { uuid } = services.crypto;
-  const changes = createChangeRunner({ storage, queries, connections, toasts, questions, uuid });
+  const changes = createChangeRunner({ storage, queries, connections, toasts, questions, services });
 
   connections.onReached((serverId) => {
     void changes.resume(serverId, resumers);

@@ -26,7 +26,7 @@ export function createToasts() {
     shown.setState([...stillNeeded, { ...toast, id }].slice(-MOST_SHOWN), true);
     // A failure that offers a way out, such as Undo, waits for the user.
     if (toast.isError && toast.action) return;
-    setTimeout(() => dismiss(id), toast.isError || toast.action ? 10_000 : 4_000);
+    setTimeout(() => dismiss(id), toast.action ? 30_000 : toast.isError ? 12_000 : 4_000);
   }
 
   return { shown, show, dismiss };

@@ -7,7 +7,7 @@ import { recordings, type Recording } from '../support/recordings';
 // The first match wins. A recording that matches none was let in.
 const causes: [RegExp, string | null][] = [
   [/6\.3\/gate\.whitelist\./, 'not-whitelisted'],
-  [/8\.10\/gate\.whitelist\.cidr$/, null],
+  [/8\.10\/gate\.whitelist\.cidr$|double-slash|apsess/, null],
   [/8\.10\/gate\.whitelist\.(octet-star|short-range|ipv6-caller)/, 'not-whitelisted'],
   [/whitelist\.(cidr|octet-star|partial-star)/, 'api-off'],
   [/no-entrance\.(?!right-key)/, 'api-off'],
@@ -30,14 +30,14 @@ const causes: [RegExp, string | null][] = [
   ],
   [/(8\.10|6\.8)\/gate\.cors\.preflight/, 'panel-restarting'],
   [
-    /gate\.(api|entrance|url|route|path)\.|unsigned|without-signature|key\.json-body|contains-bot|cors\.preflight/,
+    /gate\.(api|entrance|url|route|path)\.|api-off|unsigned|without-signature|key\.json-body|contains-bot|cors\.preflight/,
     'api-off',
   ],
 ];
 
 /** These reached a handler, so they say nothing about access. */
 const failsOneCall =
-  /gate\.(crash|parameter)\.|action\.(v2-)?(unknown|missing)|status-code\.crash|v2-prefixed|without-cloud/;
+  /gate\.(crash|parameter|module)\.|action\.(v2-)?(unknown|missing)|status-code\.crash|v2-prefixed|without-cloud/;
 
 const label = ({ edition, name }: Recording) => `${edition}/${name}`;
 const all = recordings('gate').map((recording) => ({ ...recording, label: label(recording) }));

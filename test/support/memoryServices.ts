@@ -52,18 +52,22 @@ function testFiles() {
     return href;
   }
 
+  function stage(name: string, content: string | Uint8Array) {
+    const uri = reserve(name);
+    writeFileSync(fileURLToPath(uri), content);
+    return { uri, name, sizeBytes: Buffer.byteLength(content) };
+  }
+
   return {
     toPick,
     shared,
     cached,
     kept: memoryKeptFiles(),
     reserve,
+    stage,
     async pick() {
       const chosen = toPick.shift();
-      if (!chosen) return null;
-      const uri = reserve(chosen.name);
-      writeFileSync(fileURLToPath(uri), chosen.content);
-      return { uri, name: chosen.name, sizeBytes: Buffer.byteLength(chosen.content) };
+      return chosen ? stage(chosen.name, chosen.content) : null;
     },
     async share(uri: string) {
       const path = fileURLToPath(uri);

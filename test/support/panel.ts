@@ -37,6 +37,7 @@ export function watchedJob(signal = new AbortController().signal) {
     steps,
     trails,
     step: (label: string) => void steps.push(label),
+    confirm: async () => true,
     leaveTrail: async (kind: string, data: unknown) => void trails.push({ kind, data }),
   };
 }

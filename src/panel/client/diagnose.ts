@@ -28,7 +28,7 @@ export function diagnoseRedirect({ status, headers }: Reply, isHttps: boolean): 
   const location = headers.location ?? '';
   if (/\/close\b/.test(location)) return { cause: 'panel-closed' };
   if (/\/(login|bind)\b/.test(location)) return { cause: 'api-off' };
-  return { cause: !isHttps && location.startsWith('https:') ? 'needs-https' : 'not-a-panel' };
+  return { cause: !isHttps && /^https:.*\?action=/.test(location) ? 'needs-https' : 'not-a-panel' };
 }
 
 /** Only sound for the status call: on any other, the same pages also mean that its handler crashed. */

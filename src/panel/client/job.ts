@@ -1,7 +1,21 @@
+export interface Confirmation {
+  title: string;
+  message: string;
+  /** The verb on the confirming button. */
+  action: string;
+  destructive?: boolean;
+  /** A name that has to be typed before the button works. */
+  typedName?: string;
+  /** In place of "Cancel". */
+  decline?: string;
+}
+
 /** How work of several steps tells the app what it is doing. */
 export interface Job {
   /** Names the current step. `fraction` runs from 0 to 1 where the size of the work is known. */
   step(label: string, fraction?: number): void;
+  /** Asks the user midway, in a dialog that names the server. */
+  confirm(confirmation: Confirmation): Promise<boolean>;
   /** Aborted when the user cancels a job that allows it. */
   signal: AbortSignal;
   /**
