@@ -1,3 +1,37 @@
 import type { Area } from '../area';
+import { perEdition } from '../editions';
+import { copyFile, createDir, createFile, moveFile, setFileAccess } from './changes';
+import { fileAttributes, fileExists, getDir, getDirNew, pathSize } from './listing';
+import { deleteDir, deleteFile, listRecycleBin, purgeFromBin, restoreFromBin } from './recycleBin';
+import { seedFiles } from './seed';
+import { download, upload } from './transfers';
 
-export const files: Area = {};
+export const files: Area = {
+  routes: {
+    '/files?action=GetDir': getDir,
+    '/files?action=GetDirNew': (call, machine) =>
+      machine.edition.startsWith('aapanel-6') ? undefined : getDirNew(call, machine),
+    '/files?action=upload_file_exists': fileExists,
+    '/files?action=get_file_attribute': fileAttributes,
+    '/files?action=get_path_size': pathSize,
+    '/files?action=CreateFile': createFile,
+    '/files?action=CreateDir': createDir,
+    '/files?action=MvFile': moveFile,
+    '/files?action=CopyFile': copyFile,
+    '/files?action=SetFileAccess': setFileAccess,
+    '/files?action=DeleteFile': deleteFile,
+    '/files?action=DeleteDir': deleteDir,
+    '/files?action=Get_Recycle_bin': listRecycleBin,
+    '/files?action=Re_Recycle_bin': restoreFromBin,
+    '/files?action=Del_Recycle_bin': purgeFromBin,
+    '/files?action=upload': upload,
+    '/download': download,
+  },
+  answerMs: {
+    GetDir: perEdition(22, 73, 18),
+    GetDirNew: perEdition(25, 70, 16),
+    CreateFile: perEdition(72, 154, 139),
+    CreateDir: perEdition(58, 118, 63),
+  },
+  seed: seedFiles,
+};

@@ -1,3 +1,14 @@
+import type { Panel } from '../../panel/client/panel';
+import { findFolder } from '../../panel/files/listing';
+import { SITES_FOLDER } from '../../panel/files/paths';
 import type { AnyQuery } from '../panel/queries';
 
-export const firstFileReads = (): AnyQuery[] => [];
+export const filesKey = ['files'];
+
+/** Its data is null where there is no such folder. */
+export const folderQuery = (path: string, search = '') => ({
+  key: [...filesKey, 'folder', path, search],
+  read: (panel: Panel) => findFolder(panel, path, search),
+});
+
+export const firstFileReads = (path = SITES_FOLDER): AnyQuery[] => [folderQuery(path)];

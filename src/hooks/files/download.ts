@@ -1,0 +1,32 @@
+import type { DeviceFiles } from '../../device/services';
+import { t } from '../../locales';
+import { nameOf, pathForDownload } from '../../panel/files/paths';
+import { reportTransfer } from '../../panel/files/upload';
+import type { Change } from '../../runtime/change';
+
+/** Fetches a file into the cache, hands it to the share sheet, and then clears it away. */
+export function fileDownload(files: DeviceFiles, path: string): Change {
+  const name = nameOf(path);
+  return {
+    target: `download:${path}`,
+    title: t('files.download.title', { name }),
+    async run(panel, job) {
+      const uri = files.reserve(name);
+      try {
+        await panel.download(pathForDownload(path), uri, {
+          signal: job.signal,
+          onProgress: (done, total) => reportTransfer(job, done, total),
+        });
+        await files.share(uri);
+        return { verified: true };
+      } finally {
+        files.discard(uri);
+      }
+    },
+    done: () => null,
+    refresh: [],
+    long: true,
+    cancellable: true,
+    unlisted: true,
+  };
+}

@@ -1,0 +1,35 @@
+import type { Panel } from '../client/panel';
+import { checked } from '../client/rules';
+import { nameOf, sentPath } from './paths';
+import { movedNameRule, quotedRule, unquotedRule } from './rules';
+
+// Each of these reaches exactly its path or throws. None looks first or reads back: call them in `verified`.
+
+const fromAndTo = ({ edition }: Panel, from: string, to: string) => ({
+  sfile: sentPath(edition, from),
+  dfile: sentPath(edition, to),
+});
+
+/** Overwrites a file, and merges into a folder. */
+export const sendCopy = async (panel: Panel, from: string, to: string) =>
+  panel.write('/files?action=CopyFile', fromAndTo(panel, from, to), { pace: 'long' });
+
+/** Overwrites and merges like a copy, unless `onlyIfFree`. */
+export async function sendMove(panel: Panel, from: string, to: string, { onlyIfFree = false } = {}) {
+  checked(movedNameRule, nameOf(to));
+  const params = { ...fromAndTo(panel, from, to), ...(onlyIfFree && { rename: 'true' }) };
+  return panel.write('/files?action=MvFile', params, { pace: 'long' });
+}
+
+/** Makes missing parents too. What it makes belongs to www and can be read by all. */
+export async function sendCreate(panel: Panel, path: string, kind: 'File' | 'Dir') {
+  const params = { path: sentPath(panel.edition, checked(unquotedRule, path)) };
+  return panel.write(`/files?action=Create${kind}`, params);
+}
+
+/** Into the recycle bin, where that is on. The panel first unlocks a folder or a `.user.ini` in a shell. */
+export async function sendDelete(panel: Panel, path: string, kind: 'File' | 'Dir') {
+  if (kind === 'Dir') checked(unquotedRule, path);
+  else if (path.includes('.user.ini')) checked(quotedRule, path);
+  return panel.write(`/files?action=Delete${kind}`, { path: sentPath(panel.edition, path) }, { pace: 'long' });
+}

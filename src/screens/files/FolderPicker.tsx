@@ -1,0 +1,86 @@
+import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Loaded } from '../../components/list/Loaded';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { folderQuery } from '../../hooks/files/queries';
+import { useLocalPages } from '../../hooks/panel/useLocalPages';
+import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { useText } from '../../locales/useText';
+import type { Folder } from '../../panel/files/listing';
+import { parentOf } from '../../panel/files/paths';
+import { byName, sortEntries } from '../../panel/files/sorting';
+import { space } from '../../styles/tokens';
+import { Breadcrumbs } from './Breadcrumbs';
+import { ParentRow } from './ParentRow';
+
+interface Props {
+  title: string;
+  action: string;
+  /** Where this does not exist yet, the picker opens at the nearest folder above it. */
+  start: string;
+  accepts?: (path: string) => boolean;
+  onPick: (folder: Folder) => void;
+  onDismiss: () => void;
+}
+
+export function FolderPicker({ title, action, start, accepts, onPick, onDismiss }: Props) {
+  const t = useText();
+  const [path, setPath] = useState(start);
+  const query = usePanelQuery(folderQuery(path));
+  const { data: folder } = query;
+  if (folder === null && path !== '/') setPath(parentOf(path));
+
+  const subfolders = useMemo(() => {
+    const reachable = folder?.entries.filter(({ isDir, isAmbiguous }) => isDir && !isAmbiguous);
+    return reachable && sortEntries(reachable, byName);
+  }, [folder]);
+  const { nextPage, ...listing } = useLocalPages(query, subfolders);
+  // Fixed, so that the buttons stay under the thumb from one folder to the next.
+  const height = useWindowDimensions().height * 0.42;
+
+  return (
+    <Dialog
+      title={title}
+      onDismiss={onDismiss}
+      buttons={
+        <>
+          <Button look="text" label={t('common.cancel')} onPress={onDismiss} />
+          <Button
+            label={action}
+            disabled={!folder || accepts?.(path) === false}
+            onPress={() => folder && onPick(folder)}
+          />
+        </>
+      }
+    >
+      <View style={styles.browser}>
+        <Breadcrumbs path={path} onOpen={setPath} />
+        <ScrollView key={path} nestedScrollEnabled style={{ height }}>
+          <ParentRow path={path} onOpen={setPath} />
+          <Loaded query={listing}>
+            {(rows) =>
+              rows.map((row) => (
+                <Row key={row.name} icon="folder" title={row.name} onPress={() => setPath(row.path)} />
+              ))
+            }
+          </Loaded>
+          {subfolders?.length === 0 && (
+            <Text tone="muted" style={styles.nothing}>
+              {t('files.picker.noFolders')}
+            </Text>
+          )}
+          {nextPage && <Button look="text" label={t('common.loadMore')} onPress={nextPage.load} />}
+        </ScrollView>
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  browser: { marginHorizontal: -space.lg },
+  nothing: { textAlign: 'center', padding: space.xl },
+});
