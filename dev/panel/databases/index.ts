@@ -2,6 +2,8 @@ import { type Area, table } from '../area';
 import { v2 } from '../core/replies';
 import { perEdition } from '../editions';
 import { create, getAccess, remove, setAccess, setPassword, whileMysqlRuns } from './accounts';
+import { backUp, deleteBackup, importSql } from './backups';
+import { execShell } from './jobs';
 import { seedDatabases } from './seed';
 import { databasesOf } from './state';
 
@@ -25,6 +27,11 @@ export const databases: Area = {
     '/v2/database?action=ResDatabasePassword': v2(whileMysqlRuns(setPassword)),
     '/database?action=GetDatabaseAccess': whileMysqlRuns(getAccess),
     '/database?action=SetDatabaseAccess': whileMysqlRuns(setAccess),
+    '/database?action=ToBackup': whileMysqlRuns(backUp),
+    '/database?action=DelBackup': deleteBackup,
+    '/database?action=InputSql': whileMysqlRuns(importSql),
+    '/v2/database?action=InputSql': v2(whileMysqlRuns(importSql)),
+    '/files?action=ExecShell': execShell,
   },
   tables: { databases: databaseTable },
   seed: seedDatabases,

@@ -25,8 +25,14 @@ export interface StoredDatabase {
   /** The hosts and the password that MySQL really has. */
   login: { hosts: string[]; password: string; needsSsl: boolean };
   contents: Contents;
-  /** The recorded ways in which a database upsets a backup. */
-  oddity?: 'has-view' | 'unreadable-table' | 'missing-in-mysql';
+  /** The recorded ways in which a database upsets a backup or a restore. */
+  oddity?:
+    | 'has-view'
+    | 'unreadable-table'
+    | 'missing-in-mysql'
+    | 'socket-elsewhere'
+    | 'import-fails'
+    | 'trigger-does-not-fit';
 }
 
 export const databasesOf = machineState(() => new Rows<StoredDatabase>());
