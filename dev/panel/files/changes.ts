@@ -25,7 +25,8 @@ export const createFile = withPath((path, _call, machine) => {
 
 export const createDir = withPath((path, _call, machine) => {
   if (hasSpecialName(path)) return specialName(machine);
-  if (machine.disk.exists(path)) return failure(machine.say('Requested directory exists!', '指定目录已存在!'));
+  if (machine.disk.exists(path))
+    return failure(machine.say('Requested directory exists!', '指定目录已存在!'));
   machine.disk.makeFolder(path);
   for (const word of unquoted(machine, path)) giveToWebUser(machine, word);
   return success(machine.say('Successfully created directory!', '目录创建成功!'));

@@ -51,7 +51,13 @@ export const listRecycleBin: Handler = (call, machine) => {
       .map(({ name: stored, entry }) => {
         const [name, time] = stored.split('_bt_').at(-1)?.split('_t_') ?? [];
         const rname = garbled(stored);
-        const row = { rname, dname: originOf(rname), name, time: Math.floor(Number(time)), size: sizeOf(entry) };
+        const row = {
+          rname,
+          dname: originOf(rname),
+          name,
+          time: Math.floor(Number(time)),
+          size: sizeOf(entry),
+        };
         return machine.isBaota ? { ...row, is_dir: areFolders } : row;
       })
       .filter(({ time }) => !Number.isNaN(time))
@@ -66,7 +72,8 @@ const storedName = (sent: string) => decodeEntities(sent).replaceAll(';', '');
 
 export const restoreFromBin = withPath((sent, _call, machine) => {
   const name = storedName(sent);
-  if (!machine.disk.lstat(`${RECYCLE_BIN}/${name}`)) return failure(machine.say('Recovery failed!', '恢复失败!'));
+  if (!machine.disk.lstat(`${RECYCLE_BIN}/${name}`))
+    return failure(machine.say('Recovery failed!', '恢复失败!'));
   machine.disk.move(`${RECYCLE_BIN}/${name}`, originOf(name));
   return success(machine.say('Recovery succeeded!', '恢复成功!'));
 });
@@ -76,5 +83,7 @@ export const purgeFromBin = withPath((sent, _call, machine) => {
   if (!machine.disk.remove(path))
     return failure(machine.say(`Error deleting file : ${origin}`, `从回收站删除文件失败: ${origin}`));
   unquoted(machine, path);
-  return success(machine.say(`Parmanently deleted ${origin} from recycle bin!`, `已彻底从回收站删除${origin}!`));
+  return success(
+    machine.say(`Parmanently deleted ${origin} from recycle bin!`, `已彻底从回收站删除${origin}!`),
+  );
 });

@@ -46,7 +46,8 @@ export const download: Handler = (call, machine) => {
   const path = isOlder ? first : decodeEntities(second ?? first);
   const entry = machine.disk.stat(path);
   if (!entry) return failure(isOlder ? 'FILE_NOT_EXISTS' : machine.say('File not exists', '指定文件不存在!'));
-  if (entry.kind === 'folder') return failure(machine.say('The catalog is not downloadable', '目录不可以下载！'));
+  if (entry.kind === 'folder')
+    return failure(machine.say('The catalog is not downloadable', '目录不可以下载！'));
   const disposition = `attachment; filename*=UTF-8''${encodeURIComponent(posix.basename(path))}`;
   const headers = { 'content-type': 'application/octet-stream', 'content-disposition': disposition };
   return new RawReply(200, headers, entry.bytes);

@@ -58,7 +58,11 @@ export const files = {
     title: 'Create {{name}}',
     done: 'Created {{name}}',
   },
-  rename: { action: 'Rename', title: 'Rename {{name}} to {{newName}}', done: 'Renamed {{name}} to {{newName}}' },
+  rename: {
+    action: 'Rename',
+    title: 'Rename {{name}} to {{newName}}',
+    done: 'Renamed {{name}} to {{newName}}',
+  },
   copy: {
     action: 'Copy',
     title: 'Copy {{name}}',
@@ -154,7 +158,8 @@ export const files = {
     title: 'Upload {{name}}',
     done: 'Uploaded {{name}}',
     outOfStep: 'The panel did not take the whole file. Check the server’s free space.',
-    permissionsLost: '{{name}} was uploaded, but its mode {{perms}} and owner {{owner}} could not be put back.',
+    permissionsLost:
+      '{{name}} was uploaded, but its mode {{perms}} and owner {{owner}} could not be put back.',
   },
   download: { title: 'Download {{name}}' },
   refused: {
@@ -164,14 +169,16 @@ export const files = {
     inShell: 'The panel would pass {{what}} to a root shell here, and could reach other files.',
     inArchive: 'The panel cannot pack a name with {{what}} there. Pack the folder that holds it.',
     misread: 'This panel would misread {{path}} and could reach another file. Use the terminal for it.',
-    inexact: 'This panel does not give the true name of “{{name}}”, so another file could be hit. Use the terminal.',
+    inexact:
+      'This panel does not give the true name of “{{name}}”, so another file could be hit. Use the terminal.',
     noName: 'Enter a name.',
     endsInDot: 'The panel refuses a name that ends in a dot.',
     longName: 'A name holds at most 255 bytes.',
     noFolder: 'There is no folder at {{path}}.',
     gone: '{{name}} is no longer there, or is no longer what was listed.',
     taken: '{{name}} already exists in {{folder}}.',
-    otherKind: '{{name}} in {{folder}} cannot be replaced: one of the two is a link, or only one is a folder.',
+    otherKind:
+      '{{name}} in {{folder}} cannot be replaced: one of the two is a link, or only one is a folder.',
     intoItself: '{{name}} cannot go into itself.',
     sameFolder: '{{folder}} is the folder that already holds it.',
   },

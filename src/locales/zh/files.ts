@@ -70,7 +70,12 @@ export const files: Translation<typeof english> = {
     done: '已将 {{name}} 复制到 {{folder}}',
     incomplete: '面板报告成功，但 {{name}} 的副本不存在或不完整。',
   },
-  move: { action: '移动', title: '移动 {{name}}', here: '移动到此处', done: '已将 {{name}} 移动到 {{folder}}' },
+  move: {
+    action: '移动',
+    title: '移动 {{name}}',
+    here: '移动到此处',
+    done: '已将 {{name}} 移动到 {{folder}}',
+  },
   replace: {
     action: '覆盖',
     question: '覆盖 {{name}}？',
@@ -119,7 +124,8 @@ export const files: Translation<typeof english> = {
     ownerHint: '更换所有者时，用户组也会改为同名组',
     recursive: '应用到子目录和文件',
     question: '修改 {{name}} 中的全部内容？',
-    message: '{{path}} 中所有文件和目录的权限将设为 {{perms}}，所有者和用户组设为 {{owner}}。此操作无法撤销。',
+    message:
+      '{{path}} 中所有文件和目录的权限将设为 {{perms}}，所有者和用户组设为 {{owner}}。此操作无法撤销。',
     confirm: '全部修改',
     badMode: '请输入三位 0 到 7 的数字，例如 644。',
     badOwner: '请输入服务器上的用户名，例如 www。',

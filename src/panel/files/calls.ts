@@ -31,5 +31,9 @@ export async function sendCreate(panel: Panel, path: string, kind: 'File' | 'Dir
 export async function sendDelete(panel: Panel, path: string, kind: 'File' | 'Dir') {
   if (kind === 'Dir') checked(unquotedRule, path);
   else if (path.includes('.user.ini')) checked(quotedRule, path);
-  return panel.write(`/files?action=Delete${kind}`, { path: sentPath(panel.edition, path) }, { pace: 'long' });
+  return panel.write(
+    `/files?action=Delete${kind}`,
+    { path: sentPath(panel.edition, path) },
+    { pace: 'long' },
+  );
 }

@@ -37,7 +37,14 @@ export interface Folder {
 export const listsExactNames = (edition: Edition) =>
   !isOlderThan(edition, edition.family === 'baota' ? '11.1' : '7.39');
 
-const row = z.object({ sn: text, sz: numeric, mt: numeric, acc: text, user: optionalText, lnk: optionalText });
+const row = z.object({
+  sn: text,
+  sz: numeric,
+  mt: numeric,
+  acc: text,
+  user: optionalText,
+  lnk: optionalText,
+});
 
 const olderRow = z
   .string()

@@ -6,6 +6,11 @@ export function ParentRow({ path, onOpen }: { path: string; onOpen: (path: strin
   const t = useText();
   if (path === '/') return null;
   return (
-    <Row icon="arrow-left-top" title={t('files.parent')} controls={null} onPress={() => onOpen(parentOf(path))} />
+    <Row
+      icon="arrow-left-top"
+      title={t('files.parent')}
+      controls={null}
+      onPress={() => onOpen(parentOf(path))}
+    />
   );
 }
