@@ -29,7 +29,7 @@ async function buildPage(name) {
 <head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${policy}">
-<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
 <style>${output('.css')}</style>
 </head>
 <body><script>${script}</script></body>
