@@ -34,7 +34,7 @@ export type SocketHandler = (
   refusal: Refusal | null,
 ) => void;
 
-export type AnswerMs = number | Record<EditionName, number>;
+export type AnswerMs = number | Record<EditionName, number> | ((call: Call, machine: Machine) => number);
 
 export interface Row {
   id: number;

@@ -41,6 +41,8 @@ export function WebViewHost({ ref, html, label, onMessage, onGone }: PageHostPro
       bounces={false}
       overScrollMode="never"
       setBuiltInZoomControls={false}
+      // Pages apply the phone's text size themselves; Android's zoom would upset the terminal's grid.
+      textZoom={100}
     />
   );
 }

@@ -86,6 +86,9 @@ export function createChangeRunner({
       signal: canceller.signal,
       step: (step, fraction) => running.amend(key, { step, fraction }),
       confirm: (confirmation) => ask(serverId, confirmation),
+      refresh() {
+        for (const read of change.refresh) void queries.invalidateQueries({ queryKey: [serverId, ...read] });
+      },
       leaveTrail: (kind, data) => amendEntry(id, { trail: (trail = { kind, data }) }),
     };
 
@@ -106,7 +109,7 @@ export function createChangeRunner({
     const news = { outcome: outcomeOf(ending), detail, trail: isCutOff ? trail : undefined };
     await amendEntry(id, news).catch(() => undefined);
     running.remove(key);
-    for (const read of change.refresh) void queries.invalidateQueries({ queryKey: [serverId, ...read] });
+    job.refresh();
     return announce(serverId, change, ending);
   }
 

@@ -38,6 +38,7 @@ export function watchedJob(signal = new AbortController().signal) {
     trails,
     step: (label: string) => void steps.push(label),
     confirm: async () => true,
+    refresh() {},
     leaveTrail: async (kind: string, data: unknown) => void trails.push({ kind, data }),
   };
 }

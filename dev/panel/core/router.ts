@@ -21,6 +21,7 @@ export function answerMsFor(call: Call, machine: Machine): number {
   const listMs = call.action === 'getData' ? machine.tables[call.get('table') ?? '']?.answerMs : undefined;
   const listed = (key: string) => areas.map((area) => area.answerMs?.[key]).find(Boolean);
   const ms = listMs ?? listed(call.route) ?? listed(call.action) ?? USUAL_ANSWER_MS;
+  if (typeof ms === 'function') return ms(call, machine);
   return typeof ms === 'number' ? ms : ms[machine.edition];
 }
 

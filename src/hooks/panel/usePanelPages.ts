@@ -9,9 +9,15 @@ import { usePanelGetter, useServer } from './useServer';
 /** A list that the panel pages. The old rows stay while a new search loads. */
 export function usePanelPages<Row extends { id: number | string }>(
   query: PagedQuery<Row>,
+  options?: { refetchInterval?: number | false },
 ): Listing<Row> & { total: number | undefined } {
   const read = pagedRead(useServer().id, usePanelGetter(), query);
-  const result = useInfiniteQuery({ ...read, subscribed: useIsFocused(), placeholderData: keepPreviousData });
+  const result = useInfiniteQuery({
+    ...read,
+    subscribed: useIsFocused(),
+    placeholderData: keepPreviousData,
+    ...options,
+  });
   const { error, isPaused, dataUpdatedAt, refetch, hasNextPage, isFetchingNextPage: isLoading } = result;
   const pages = result.data?.pages;
 

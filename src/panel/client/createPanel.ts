@@ -58,9 +58,10 @@ export function createPanel(settings: PanelSettings): Panel {
   const remember = createMemory();
 
   const post = (route: string, params: Params, isWrite: boolean, options: CallOptions = {}): Call => {
-    const { pace, signal, timeoutMs: timeout = timeouts[pace ?? 'usual'] } = options;
+    const { pace, signal, multipart, timeoutMs: timeout = timeouts[pace ?? 'usual'] } = options;
     return {
-      send: (signature) => http.post(route, { ...params, ...signature }, { isWrite, timeout, signal }),
+      send: (signature) =>
+        http.post(route, { ...params, ...signature }, { isWrite, timeout, signal, multipart }),
       isWrite,
       stallsPanel: pace === 'stalling',
       ...(pace && { lane: 'long' }),

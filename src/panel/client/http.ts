@@ -1,7 +1,6 @@
 import axios, { type AxiosAdapter } from 'axios';
 
-import { t } from '../../locales';
-import { PanelError } from './errors';
+import { encodeQuery, multipartForm, urlEncodedForm } from './forms';
 import type { DownloadRequest, Endpoint, Reply, SocketListener, Transport, UploadRequest } from './transport';
 
 /** Fixed, because panels turn away any agent that holds "bot", as some phone models do. */
@@ -11,17 +10,8 @@ export const LARGEST_REPLY_BYTES = 16 * 1024 * 1024;
 
 export type Params = Record<string, string | number>;
 type Limits = { timeout: number; signal?: AbortSignal };
+type PostOptions = Limits & { isWrite: boolean; multipart?: boolean };
 type Transfer<Request> = Omit<Request, keyof Endpoint>;
-
-function encodeForm(params: Params) {
-  try {
-    return Object.entries(params)
-      .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
-      .join('&');
-  } catch {
-    throw new PanelError('invalid', t('rules.notUnicode'));
-  }
-}
 
 export type Http = ReturnType<typeof createHttp>;
 
@@ -45,7 +35,7 @@ export function createHttp(transport: Transport, baseUrl: string, pin: string | 
         url,
         pin,
         method: isPost ? 'POST' : 'GET',
-        headers: isPost ? { ...headers, 'Content-Type': 'application/x-www-form-urlencoded' } : headers,
+        headers: isPost ? { ...headers, 'Content-Type': String(config.headers['Content-Type']) } : headers,
         body: config.data,
         idleTimeoutMs: config.timeout ?? 0,
         maxBytes: LARGEST_REPLY_BYTES,
@@ -58,25 +48,27 @@ export function createHttp(transport: Transport, baseUrl: string, pin: string | 
   const writes = axios.create({ adapter: adapter(false) });
 
   return {
-    async post(route: string, params: Params, { isWrite, ...limits }: Limits & { isWrite: boolean }) {
-      const { data: reply } = await (isWrite ? writes : reads).post<Reply>(route, encodeForm(params), limits);
+    async post(route: string, params: Params, { isWrite, multipart, ...limits }: PostOptions) {
+      const { type, body } = (multipart ? multipartForm : urlEncodedForm)(params);
+      const config = { ...limits, headers: { 'Content-Type': type } };
+      const { data: reply } = await (isWrite ? writes : reads).post<Reply>(route, body, config);
       for (const cookie of reply.cookies) cookies.set(cookie.split('=')[0] ?? '', cookie);
       return reply;
     },
 
     /** Leaves the server's cookie alone: a login cookie on a signed call makes it fail. */
     async get(path: string, query: Params, limits: Limits) {
-      return (await writes.get<Reply>(`${path}?${encodeForm(query)}`, limits)).data;
+      return (await writes.get<Reply>(`${path}?${encodeQuery(query)}`, limits)).data;
     },
 
     download: (path: string, query: Params, transfer: Transfer<DownloadRequest>) =>
-      transport.download({ ...endpoint(`${path}?${encodeForm(query)}`), ...transfer }),
+      transport.download({ ...endpoint(`${path}?${encodeQuery(query)}`), ...transfer }),
 
     upload: (route: string, transfer: Transfer<UploadRequest>) =>
       transport.upload({ ...endpoint(route), ...transfer }),
 
     openSocket(path: string, query: Params, listener: SocketListener, cookie?: string) {
-      const target = endpoint(`${path}?${encodeForm(query)}`, cookie);
+      const target = endpoint(`${path}?${encodeQuery(query)}`, cookie);
       return transport.openSocket({ ...target, url: target.url.replace(/^http/, 'ws') }, listener);
     },
   };

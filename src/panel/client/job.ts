@@ -16,6 +16,8 @@ export interface Job {
   step(label: string, fraction?: number): void;
   /** Asks the user midway, in a dialog that names the server. */
   confirm(confirmation: Confirmation): Promise<boolean>;
+  /** Fetches the job's lists again now, to show a result that is already there. */
+  refresh(): void;
   /** Aborted when the user cancels a job that allows it. */
   signal: AbortSignal;
   /**

@@ -9,6 +9,8 @@ export interface CallOptions {
   pace?: 'long' | 'stalling';
   /** A limit of this call's own, in place of its pace's. */
   timeoutMs?: number;
+  /** For a large text: URL-encoding can triple it, and BaoTa limits such a form to 4 MiB. */
+  multipart?: boolean;
   signal?: AbortSignal;
 }
 

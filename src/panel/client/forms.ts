@@ -1,0 +1,30 @@
+import { t } from '../../locales';
+import { PanelError } from './errors';
+import type { Params } from './http';
+
+export function encodeQuery(params: Params) {
+  try {
+    return Object.entries(params)
+      .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+      .join('&');
+  } catch {
+    throw new PanelError('invalid', t('rules.notUnicode'));
+  }
+}
+
+export const urlEncodedForm = (params: Params) => ({
+  type: 'application/x-www-form-urlencoded',
+  body: encodeQuery(params),
+});
+
+export function multipartForm(params: Params) {
+  const fields = Object.entries(params).map(
+    ([name, value]) => `Content-Disposition: form-data; name="${name}"\r\n\r\n${value}`,
+  );
+  let boundary = 'pilotlight-form';
+  while (fields.some((field) => field.includes(boundary))) boundary += Math.floor(Math.random() * 10);
+  return {
+    type: `multipart/form-data; boundary=${boundary}`,
+    body: `${fields.map((field) => `--${boundary}\r\n${field}\r\n`).join('')}--${boundary}--\r\n`,
+  };
+}
