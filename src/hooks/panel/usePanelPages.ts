@@ -6,10 +6,18 @@ import type { Listing } from '../../components/list/List';
 import { pagedRead, type PagedQuery } from './queries';
 import { usePanelGetter, useServer } from './useServer';
 
+interface Options {
+  enabled?: boolean;
+  refetchInterval?: number | false;
+  gcTime?: number;
+  /** Pass undefined where one query's rows must not stand in for another's. */
+  placeholderData?: undefined;
+}
+
 /** A list that the panel pages. The old rows stay while a new search loads. */
 export function usePanelPages<Row extends { id: number | string }>(
   query: PagedQuery<Row>,
-  options?: { refetchInterval?: number | false },
+  options?: Options,
 ): Listing<Row> & { total: number | undefined } {
   const read = pagedRead(useServer().id, usePanelGetter(), query);
   const result = useInfiniteQuery({
