@@ -1,4 +1,63 @@
 import type { ftp as english } from '../en/ftp';
 import type { Translation } from '../translation';
 
-export const ftp: Translation<typeof english> = {};
+export const ftp: Translation<typeof english> = {
+  title: 'FTP',
+  count_other: '{{count}} 个账号',
+  search: '搜索账号',
+  empty: '暂无 FTP 账号',
+  emptyHint: '通过 FTP 账号可以在指定目录中上传和下载文件。',
+  gone: '该账号已不存在。',
+  noServer: '未安装 FTP 服务',
+  noServerHint: '请先在面板的软件商店安装 Pure-FTPd，之后才能创建和使用账号。',
+  stopped: 'FTP 服务已停止，所有账号都无法登录。',
+  state: { enabled: '已启用', disabled: '已停用', working: '处理中' },
+  host: '主机',
+  port: '端口',
+  username: '用户名',
+  path: '根目录',
+  connection: '连接信息',
+  disabledLogin: '该账号已停用，无法登录。',
+  form: {
+    usernameHint: '3 到 16 个字符，限 a–z、0–9 和 _',
+    usernameFixed: '账号无法重命名。',
+    newPassword: '新密码',
+    passwordHint: '至少 8 个字符',
+    keepPassword: '留空则保持当前密码。',
+    newOwner: '新建账号会把目录的所有者改为 www。目录不存在时将自动创建。',
+    movedOwner: '面板可能会把新目录的所有者改为 www。原有文件不会被移动。',
+  },
+  rules: {
+    passwordLength: '请使用 8 到 64 个字符。',
+    passwordAscii: '只能使用英文字母、数字和符号，各 FTP 客户端对其他字符的处理不一致。',
+    passwordAltered: '面板会改写含有 {{part}} 的密码，请将其去掉。',
+    systemFolder: '这是系统目录，把它交给 www 可能导致服务器故障。',
+    taken: '已存在名为 {{name}} 的账号。',
+    notAFolder: '{{path}} 是文件，不是目录。',
+    passwordFirst: '宝塔在修改根目录时会重设密码，而当前密码会被改写。请同时输入新密码。',
+  },
+  create: { action: '添加 FTP 账号', title: '添加 FTP 账号 {{name}}', done: '已添加 {{name}}' },
+  edit: {
+    action: '编辑 FTP 账号',
+    title: '编辑 FTP 账号 {{name}}',
+    done: '已保存 {{name}}',
+    partly: {
+      password: '密码已修改，但其余修改未完成：{{reason}}',
+      path: '其余修改已保存，但备注未完成：{{reason}}',
+    },
+  },
+  password: {
+    action: '修改密码',
+    title: '修改 {{name}} 的 FTP 密码',
+    message: '以 {{name}} 登录的程序都需要改用新密码。',
+    done: '已修改 {{name}} 的密码',
+  },
+  enable: { action: '启用', title: '启用 FTP 账号 {{name}}', done: '已启用 {{name}}' },
+  disable: { action: '停用', title: '停用 FTP 账号 {{name}}', done: '已停用 {{name}}' },
+  delete: {
+    title: '删除 FTP 账号 {{name}}',
+    question: '删除 {{name}}？',
+    message: '该账号将无法再登录，{{path}} 中的文件会保留。',
+    done: '已删除 {{name}}',
+  },
+};

@@ -1,0 +1,47 @@
+import type { DateTime } from 'luxon';
+
+import type { Machine } from '../machine/machine';
+import { backUpSite } from '../sites/backups';
+import { sitesOf } from '../sites/state';
+import { logPathOf, type TaskRow } from './state';
+
+const THIN_RULE = '-'.repeat(76);
+const THICK_RULE = '='.repeat(90);
+
+function backupReport({ sType, sName, save }: TaskRow, machine: Machine, stamp: string) {
+  const framed = (line: string) => [THICK_RULE, `${line}[${stamp}]`, THICK_RULE];
+  return [
+    ...framed(
+      machine.edition === 'aapanel-8.10' ? '★start backup' : machine.say('|-Start backup', '★开始备份'),
+    ),
+    sType === 'site'
+      ? machine.say(`|-Backup site: ${sName}`, `|-备份网站：${sName}`)
+      : machine.say(`|-Backup MySQL database: ${sName}`, `|-备份MySQL数据库：${sName}`),
+    machine.say(`|-Keep the latest number of backups: ${save} copies`, `|-保留最新的备份数：${save} 份`),
+    ...framed(machine.say('☆backup is complete', '☆备份完成')),
+  ];
+}
+
+/** Nothing is run: a script's output is taken to be what its plain `echo` lines say. */
+const echoesOf = ({ sBody }: TaskRow) =>
+  [...sBody.matchAll(/^echo ["']?(.*?)["']?$/gm)].map(([, words = '']) =>
+    words.replace(/shutdown|init 0|mkfs|passwd|--stdin|mke2fs/g, '[***]'),
+  );
+
+/** The panel takes a task's last run from its log. */
+export function logRun(machine: Machine, task: TaskRow, time: DateTime) {
+  const stamp = machine.localTime(time);
+  const lines = ['site', 'database'].includes(task.sType)
+    ? backupReport(task, machine, stamp)
+    : [...echoesOf(task), THIN_RULE, `★[${stamp}] Successful`, THIN_RULE];
+  const earlier = machine.disk.read(logPathOf(task))?.toString() ?? '';
+  machine.disk.write(logPathOf(task), `${earlier}${lines.join('\n')}\n`, { mtime: time.toUnixInteger() });
+}
+
+export function runNow(machine: Machine, task: TaskRow) {
+  const isTarget = ({ name }: { name: string }) => task.sName === 'ALL' || task.sName === name;
+  if (task.sType === 'site') {
+    for (const site of sitesOf(machine).all.filter(isTarget)) backUpSite(machine, site);
+  }
+  logRun(machine, task, machine.now());
+}

@@ -1,0 +1,63 @@
+import { t } from '../../locales';
+import { deleteTask, runTask, setTaskEnabled } from '../../panel/tasks/control';
+import type { Task } from '../../panel/tasks/list';
+import type { TaskInput } from '../../panel/tasks/rules';
+import { addTask, editTask } from '../../panel/tasks/save';
+import type { Change } from '../../runtime/change';
+import { tasksKey } from './queries';
+
+type Named = Pick<Task, 'id' | 'name'>;
+
+export const taskTarget = ({ id }: Named) => `task:${id}`;
+
+const reported = (verb: 'add' | 'edit' | 'enable' | 'disable' | 'delete', name: string) => ({
+  title: t(`tasks.${verb}.title`, { name }),
+  done: () => t(`tasks.${verb}.done`, { name }),
+  refresh: [tasksKey],
+});
+
+export const taskCreation = (input: TaskInput): Change => ({
+  ...reported('add', input.name),
+  target: `new-task:${input.name}`,
+  run: (panel) => addTask(panel, input),
+});
+
+export const taskEdit = (task: Named, input: TaskInput): Change => ({
+  ...reported('edit', input.name),
+  target: taskTarget(task),
+  run: (panel) => editTask(panel, task.id, input),
+});
+
+export const taskSwitch = (task: Named, enabled: boolean): Change => ({
+  ...reported(enabled ? 'enable' : 'disable', task.name),
+  target: taskTarget(task),
+  run: (panel) => setTaskEnabled(panel, task.id, enabled),
+});
+
+export const taskDeletion = (task: Named): Change => ({
+  ...reported('delete', task.name),
+  target: taskTarget(task),
+  confirm: {
+    title: t('tasks.delete.question', { name: task.name }),
+    message: t('tasks.delete.message'),
+    action: t('common.delete'),
+    destructive: true,
+  },
+  run: (panel) => deleteTask(panel, task.id),
+});
+
+export const taskRun = (task: Task): Change => ({
+  target: taskTarget(task),
+  title: t('tasks.run.title', { name: task.name }),
+  confirm: {
+    title: t('tasks.run.question', { name: task.name }),
+    message:
+      task.copies && (task.type === 'site' || task.type === 'database')
+        ? t('tasks.run.backupMessage', { count: task.copies })
+        : t('tasks.run.message'),
+    action: t('tasks.run.action'),
+  },
+  run: (panel) => runTask(panel, task.id),
+  done: () => null,
+  refresh: [tasksKey, ['logs']],
+});

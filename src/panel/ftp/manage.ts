@@ -1,0 +1,55 @@
+import { t } from '../../locales';
+import { PanelError } from '../client/errors';
+import type { Panel } from '../client/panel';
+import { checked } from '../client/rules';
+import { verified } from '../client/verified';
+import { listAllFtpAccounts, readFtpPassword, type FtpAccount } from './accounts';
+import { ftpPasswordRule, newFtpAccountRule, type FtpAccountInput } from './rules';
+
+/** Pure-FTPd takes about 3 s to hash a password, and much longer on a loaded server. */
+export const whileHashing = { timeoutMs: 60_000 };
+
+export const readFtpAccount = async (panel: Panel, id: number) =>
+  (await listAllFtpAccounts(panel)).find((account) => account.id === id);
+
+export async function createFtpAccount(panel: Panel, input: FtpAccountInput, siteId?: number) {
+  const { username, password, path, note } = checked(newFtpAccountRule, input);
+  const isListed = async () =>
+    (await listAllFtpAccounts(panel)).some((account) => account.username === username);
+  // After a lost answer, an older account of this name would pass for the new one.
+  if (await isListed()) throw new PanelError('invalid', t('ftp.rules.taken', { name: username }));
+
+  // Without `ps`, even an empty one, aaPanel makes a working account that it does not list.
+  const params = {
+    ftp_username: username,
+    ftp_password: password,
+    path,
+    ps: note,
+    ...(siteId && { pid: siteId }),
+  };
+  return verified({
+    send: () => panel.write('/ftp?action=AddUser', params, whileHashing),
+    readBack: isListed,
+  });
+}
+
+export const setFtpEnabled = (panel: Panel, { id, username }: FtpAccount, enabled: boolean) =>
+  verified({
+    send: () => panel.write('/ftp?action=SetStatus', { id, username, status: Number(enabled) }),
+    readBack: async () => (await readFtpAccount(panel, id))?.enabled === enabled,
+  });
+
+export async function setFtpPassword(panel: Panel, { id, username }: FtpAccount, typed: string) {
+  const password = checked(ftpPasswordRule, typed);
+  const params = { id, ftp_username: username, new_password: password };
+  return verified({
+    send: () => panel.write('/ftp?action=SetUserPassword', params, whileHashing),
+    readBack: async () => (await readFtpPassword(panel, id)) === password,
+  });
+}
+
+export const deleteFtpAccount = (panel: Panel, { id, username }: FtpAccount) =>
+  verified({
+    send: () => panel.write('/ftp?action=DeleteUser', { id, username }),
+    readBack: async () => !(await readFtpAccount(panel, id)),
+  });
