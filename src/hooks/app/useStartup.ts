@@ -5,11 +5,12 @@ import { loadAsync } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { t } from '../../locales';
 import type { Runtime } from '../../runtime/runtime';
 import { monoFont } from '../../styles/tokens';
 
 /** True once fonts and saved data are in. The servers are asked for their status without waiting for that. */
-export function useStartup({ loaded, status }: Runtime) {
+export function useStartup({ loaded, status, toasts }: Runtime) {
   const [isReady, setReady] = useState(false);
 
   useEffect(() => {
@@ -18,9 +19,12 @@ export function useStartup({ loaded, status }: Runtime) {
       [monoFont.regular]: SpaceMono_400Regular,
       [monoFont.bold]: SpaceMono_700Bold,
     });
-    const data = loaded.then(() => void status.refreshAll('automatic'));
+    const data = loaded.then(
+      () => void status.refreshAll('automatic'),
+      () => toasts.show({ text: t('errors.storage'), isError: true }),
+    );
     void Promise.allSettled([fonts, data]).then(() => setReady(true));
-  }, [loaded, status]);
+  }, [loaded, status, toasts]);
 
   useEffect(() => {
     if (isReady) hide();

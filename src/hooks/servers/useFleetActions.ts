@@ -1,8 +1,8 @@
 import { t } from '../../locales';
-import { REFUSALS_BEFORE_WARNING } from '../../panel/client/problem';
 import type { Server } from '../../storage/servers';
 import { useRuntime } from '../app/useRuntime';
 import { useToast } from '../app/useToast';
+import { mayCallAgain } from './lockOutWarning';
 
 export function useFleetActions() {
   const { fleet, status, questions, connections } = useRuntime();
@@ -21,14 +21,7 @@ export function useFleetActions() {
     },
 
     async tryAgain({ id, name }: Server) {
-      const { refusals: count } = connections.statusOf(id);
-      const warning = {
-        title: t('problems.nearLockOut.title'),
-        message: t('problems.nearLockOut.message', { count }),
-        action: t('common.tryAgain'),
-        destructive: true,
-      };
-      if (count >= REFUSALS_BEFORE_WARNING && !(await questions.confirm(warning, name))) return;
+      if (!(await mayCallAgain(questions, connections.statusOf(id).refusals, name))) return;
       await status.refresh(id, 'insisted').catch(() => undefined);
     },
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { t } from '../../locales';
-import { noAccess } from '../../panel/client/errors';
-import { isBlocking } from '../../panel/client/problem';
+import { hasCode, noAccess } from '../../panel/client/errors';
+import { isBlocking, isRefusal } from '../../panel/client/problem';
 import { hostOf, isExposed, parsePanelUrl, withScheme } from '../../panel/servers/address';
 import { serverFormRule, type ServerForm } from '../../panel/servers/rules';
 import type { Server } from '../../storage/servers';
@@ -11,6 +11,7 @@ import { useLeaveGuard } from '../app/useLeaveGuard';
 import { useRuleForm } from '../app/useRuleForm';
 import { useRuntime } from '../app/useRuntime';
 import { useToast } from '../app/useToast';
+import { mayCallAgain } from './lockOutWarning';
 
 /** What the user has agreed to. Each holds for one address only. */
 interface Consent {
@@ -19,7 +20,7 @@ interface Consent {
 }
 
 export function useServerForm(existing: Server | undefined, onSaved: () => void) {
-  const { fleet, connections } = useRuntime();
+  const { fleet, connections, questions } = useRuntime();
   const toast = useToast();
   const { name = '', baseUrl = '', allowSelfSigned = false } = existing ?? {};
   const form = useRuleForm(serverFormRule(!!existing), { name, baseUrl, apiKey: '', allowSelfSigned });
@@ -31,6 +32,7 @@ export function useServerForm(existing: Server | undefined, onSaved: () => void)
       : undefined;
   });
   const [exposedUrl, setExposedUrl] = useState<string>();
+  const [refusals, setRefusals] = useState(existing ? connections.statusOf(existing.id).refusals : 0);
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
   function finish(savedName: string) {
@@ -47,12 +49,14 @@ export function useServerForm(existing: Server | undefined, onSaved: () => void)
     }
     const agreed = given?.baseUrl === values.baseUrl ? given : undefined;
     if (isExposed(values.baseUrl) && !agreed) return setExposedUrl(values.baseUrl);
+    if (!(await mayCallAgain(questions, refusals, values.name))) return;
 
     const pin = (values.allowSelfSigned && agreed?.pin) || null;
     try {
       await fleet.testAndSave(values, pin, existing);
       finish(values.name);
     } catch (error) {
+      if (hasCode(error, 'no-access') && error.problem && isRefusal(error.problem)) setRefusals(refusals + 1);
       setFailure({ error, baseUrl: values.baseUrl, pin });
     }
   }

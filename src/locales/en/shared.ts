@@ -109,6 +109,7 @@ export const shared = {
     failed: 'Something went wrong.',
     unknown: 'No clear answer came, so this may or may not have happened. Check before trying again.',
     cancelled: 'Cancelled',
+    storage: 'The saved servers could not be read. Nothing was changed; restart the app.',
     localFile: 'The file on this phone could not be read or written. Check its free space.',
   },
   changes: {

@@ -112,6 +112,7 @@ export const shared: Translation<typeof english> = {
     failed: '出现错误。',
     unknown: '未收到明确答复，操作可能已生效，也可能没有。请先检查再重试。',
     cancelled: '已取消',
+    storage: '无法读取已保存的服务器。数据未被更改，请重启应用。',
     localFile: '无法读写手机上的文件，请检查剩余空间。',
   },
   changes: {
