@@ -89,6 +89,10 @@ export function createChangeRunner({
       refresh() {
         for (const read of change.refresh) void queries.invalidateQueries({ queryKey: [serverId, ...read] });
       },
+      commit() {
+        if (canceller.signal.aborted) throw new PanelError('cancelled');
+        running.amend(key, { cancel: undefined });
+      },
       leaveTrail: (kind, data) => amendEntry(id, { trail: (trail = { kind, data }) }),
     };
 

@@ -39,6 +39,7 @@ export function watchedJob(signal = new AbortController().signal) {
     step: (label: string) => void steps.push(label),
     confirm: async () => true,
     refresh() {},
+    commit() {},
     leaveTrail: async (kind: string, data: unknown) => void trails.push({ kind, data }),
   };
 }

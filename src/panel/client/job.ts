@@ -20,6 +20,8 @@ export interface Job {
   refresh(): void;
   /** Aborted when the user cancels a job that allows it. */
   signal: AbortSignal;
+  /** The point of no return: throws if the job has been cancelled, and takes Cancel away. */
+  commit(): void;
   /**
    * Stores what a resumer of this kind needs in order to find out, after a lost link or a restart of the
    * app, how the work ended. Await it before sending the write. It is kept as plain JSON: no secrets.
