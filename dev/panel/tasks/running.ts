@@ -1,5 +1,7 @@
 import type { DateTime } from 'luxon';
 
+import { addDatabaseBackup } from '../databases/backups';
+import { databasesOf } from '../databases/state';
 import type { Machine } from '../machine/machine';
 import { backUpSite } from '../sites/backups';
 import { sitesOf } from '../sites/state';
@@ -42,6 +44,10 @@ export function runNow(machine: Machine, task: TaskRow) {
   const isTarget = ({ name }: { name: string }) => task.sName === 'ALL' || task.sName === name;
   if (task.sType === 'site') {
     for (const site of sitesOf(machine).all.filter(isTarget)) backUpSite(machine, site);
+  }
+  if (task.sType === 'database') {
+    for (const database of databasesOf(machine).all.filter(isTarget))
+      addDatabaseBackup(machine, database, { taskId: task.id });
   }
   logRun(machine, task, machine.now());
 }

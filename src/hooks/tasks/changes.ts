@@ -8,7 +8,7 @@ import { tasksKey } from './queries';
 
 type Named = Pick<Task, 'id' | 'name'>;
 
-export const taskTarget = ({ id }: Named) => `task:${id}`;
+export const taskTarget = ({ id }: Pick<Task, 'id'>) => `task:${id}`;
 
 const reported = (verb: 'add' | 'edit' | 'enable' | 'disable' | 'delete', name: string) => ({
   title: t(`tasks.${verb}.title`, { name }),

@@ -8,10 +8,14 @@ export const tasksKey = ['tasks'];
 
 export const tasksQuery = { key: [...tasksKey, 'list'], read: listTasks };
 
+/** A script or a URL can hold a secret, so read it with `gcTime: 0`. */
 export const storedTaskQuery = (id: number) => ({
   key: [...tasksKey, 'stored', id],
   read: (panel: Panel) => readTask(panel, id),
 });
+
+/** Under a key of its own, so that a form never starts from what another screen read earlier. */
+export const taskToEditQuery = (id: number) => ({ ...storedTaskQuery(id), key: [...tasksKey, 'edited', id] });
 
 export const backupTargetsQuery = (type: BackupType) => ({
   key: [...tasksKey, 'targets', type],

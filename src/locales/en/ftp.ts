@@ -9,7 +9,6 @@ export const ftp = {
   noServer: 'No FTP server is installed',
   noServerHint: 'Install Pure-FTPd from the panel’s App Store. Until then no account can be created or used.',
   stopped: 'The FTP server is stopped, so no account can log in.',
-  state: { enabled: 'enabled', disabled: 'disabled', working: 'working' },
   host: 'Host',
   port: 'Port',
   username: 'Username',
@@ -41,9 +40,9 @@ export const ftp = {
     action: 'Edit FTP Account',
     title: 'Edit FTP account {{name}}',
     done: 'Saved {{name}}',
-    partly: {
-      password: 'The password was changed, but the rest did not go through: {{reason}}',
-      path: 'The note did not go through, though the rest was saved: {{reason}}',
+    saved: {
+      password: 'The new password was saved before that.',
+      path: 'The new path was saved before that.',
     },
   },
   password: {

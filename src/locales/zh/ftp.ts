@@ -11,7 +11,6 @@ export const ftp: Translation<typeof english> = {
   noServer: '未安装 FTP 服务',
   noServerHint: '请先在面板的软件商店安装 Pure-FTPd，之后才能创建和使用账号。',
   stopped: 'FTP 服务已停止，所有账号都无法登录。',
-  state: { enabled: '已启用', disabled: '已停用', working: '处理中' },
   host: '主机',
   port: '端口',
   username: '用户名',
@@ -41,10 +40,7 @@ export const ftp: Translation<typeof english> = {
     action: '编辑 FTP 账号',
     title: '编辑 FTP 账号 {{name}}',
     done: '已保存 {{name}}',
-    partly: {
-      password: '密码已修改，但其余修改未完成：{{reason}}',
-      path: '其余修改已保存，但备注未完成：{{reason}}',
-    },
+    saved: { password: '在此之前，新密码已保存。', path: '在此之前，新的根目录已保存。' },
   },
   password: {
     action: '修改密码',

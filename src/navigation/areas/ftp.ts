@@ -1,3 +1,5 @@
+import { FtpAccountsScreen } from '../../screens/ftp/FtpAccountsScreen';
+import { FtpFormScreen } from '../../screens/ftp/FtpFormScreen';
 import type { Area } from '../area';
 
-export const ftp: Area = { screens: {} };
+export const ftp: Area = { screens: { FtpAccounts: () => FtpAccountsScreen, FtpForm: () => FtpFormScreen } };

@@ -3,8 +3,9 @@ import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { checked } from '../client/rules';
 import { verified } from '../client/verified';
+import { statPath } from '../files/listing';
 import { listAllFtpAccounts, readFtpPassword, type FtpAccount } from './accounts';
-import { ftpPasswordRule, newFtpAccountRule, type FtpAccountInput } from './rules';
+import { ftpPasswordRule, isSystemFolder, newFtpAccountRule, type FtpAccountInput } from './rules';
 
 /** Pure-FTPd takes about 3 s to hash a password, and much longer on a loaded server. */
 export const whileHashing = { timeoutMs: 60_000 };
@@ -12,12 +13,22 @@ export const whileHashing = { timeoutMs: 60_000 };
 export const readFtpAccount = async (panel: Panel, id: number) =>
   (await listAllFtpAccounts(panel)).find((account) => account.id === id);
 
+/** The panel's chown would also take a file, and follows a link to wherever it leads. */
+export async function inspectFolder(panel: Panel, path: string) {
+  const entry = await statPath(panel, path);
+  if (entry && !entry.isDir) throw new PanelError('invalid', t('ftp.rules.notAFolder', { path }));
+  if (entry?.linkTarget && isSystemFolder(entry.linkTarget))
+    throw new PanelError('invalid', t('ftp.rules.systemFolder'));
+  return { exists: entry !== null };
+}
+
 export async function createFtpAccount(panel: Panel, input: FtpAccountInput, siteId?: number) {
   const { username, password, path, note } = checked(newFtpAccountRule, input);
   const isListed = async () =>
     (await listAllFtpAccounts(panel)).some((account) => account.username === username);
+  const [isTaken] = await Promise.all([isListed(), inspectFolder(panel, path)]);
   // After a lost answer, an older account of this name would pass for the new one.
-  if (await isListed()) throw new PanelError('invalid', t('ftp.rules.taken', { name: username }));
+  if (isTaken) throw new PanelError('invalid', t('ftp.rules.taken', { name: username }));
 
   // Without `ps`, even an empty one, aaPanel makes a working account that it does not list.
   const params = {

@@ -18,11 +18,12 @@ const sharedFolder = /^\/(home|media|mnt|opt|selinux|srv|tmp|var|www|www\/wwwlog
 const systemTree =
   /^\/(bin|boot|dev|etc|lib\w*|proc|root|run|sbin|sys|usr|var\/(lib|log|run|spool)|www\/(server|\.Recycle_bin))(\/|$)/;
 
+export const isSystemFolder = (path: string) => sharedFolder.test(path) || systemTree.test(path);
+
 /** The panel gives the folder to www. It guards few system folders when adding, and none when moving. */
-export const ftpPathRule = shellSafePathRule.refine(
-  (path) => !sharedFolder.test(path) && !systemTree.test(path),
-  { error: () => t('ftp.rules.systemFolder') },
-);
+export const ftpPathRule = shellSafePathRule.refine((path) => !isSystemFolder(path), {
+  error: () => t('ftp.rules.systemFolder'),
+});
 
 export const newFtpAccountRule = z.object({
   username: newUserNameRule,

@@ -51,3 +51,11 @@ export function nextRuns(schedule: Schedule, zone: Zone, now: number, count: num
   while (runs.length < count) runs.push(nextRun(schedule, zone, runs.at(-1) ?? now));
   return runs;
 }
+
+/** The kind of a schedule that will not run as regularly as its words suggest. */
+export function unevenKind(schedule: Schedule) {
+  if (schedule.kind === 'minutes') return 60 % schedule.every ? schedule.kind : null;
+  if (schedule.kind === 'hours') return 24 % schedule.every ? schedule.kind : null;
+  if (schedule.kind === 'days') return schedule.every > 1 ? schedule.kind : null;
+  return schedule.kind === 'monthly' && schedule.monthday > 28 ? schedule.kind : null;
+}

@@ -1,0 +1,45 @@
+import { t } from '../../locales';
+import type { FtpAccount } from '../../panel/ftp/accounts';
+import { editFtpAccount } from '../../panel/ftp/edit';
+import { createFtpAccount, deleteFtpAccount, setFtpEnabled, setFtpPassword } from '../../panel/ftp/manage';
+import type { FtpAccountInput } from '../../panel/ftp/rules';
+import type { Change } from '../../runtime/change';
+import { ftpKey } from './queries';
+
+type Named = Pick<FtpAccount, 'username'>;
+
+export const ftpTarget = ({ username }: Named) => `ftp:${username}`;
+
+const accountChange = (
+  verb: 'create' | 'edit' | 'password' | 'enable' | 'disable' | 'delete',
+  account: Named,
+  run: Change['run'],
+): Change => ({
+  target: ftpTarget(account),
+  title: t(`ftp.${verb}.title`, { name: account.username }),
+  run,
+  done: () => t(`ftp.${verb}.done`, { name: account.username }),
+  refresh: [ftpKey],
+});
+
+export const ftpCreation = (input: FtpAccountInput, siteId?: number) =>
+  accountChange('create', input, (panel) => createFtpAccount(panel, input, siteId));
+
+export const ftpEdit = (account: FtpAccount, input: FtpAccountInput) =>
+  accountChange('edit', account, (panel) => editFtpAccount(panel, account, input));
+
+export const ftpPasswordChange = (account: FtpAccount, password: string) =>
+  accountChange('password', account, (panel) => setFtpPassword(panel, account, password));
+
+export const ftpSwitch = (account: FtpAccount, enabled: boolean) =>
+  accountChange(enabled ? 'enable' : 'disable', account, (panel) => setFtpEnabled(panel, account, enabled));
+
+export const ftpDeletion = (account: FtpAccount): Change => ({
+  ...accountChange('delete', account, (panel) => deleteFtpAccount(panel, account)),
+  confirm: {
+    title: t('ftp.delete.question', { name: account.username }),
+    message: t('ftp.delete.message', { path: account.path }),
+    action: t('common.delete'),
+    destructive: true,
+  },
+});

@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+
+import { tidy } from '../../panel/client/rules';
+import { useLocalPages } from '../panel/useLocalPages';
+import { usePanelPages } from '../panel/usePanelPages';
+import { usePanelQuery } from '../panel/usePanelQuery';
+import { allFtpAccountsQuery, ftpAccountPages } from './queries';
+
+/** Filters on the phone: the panel cannot filter by site, and aaPanel's search misses names that hold `_`. */
+export function useFtpAccounts(search: string, siteId?: number) {
+  const isFiltered = search !== '' || siteId !== undefined;
+  const pages = usePanelPages(ftpAccountPages);
+  const all = usePanelQuery(allFtpAccountsQuery, { enabled: isFiltered });
+
+  const matches = useMemo(() => {
+    const sought = tidy(search).toLowerCase();
+    return all.data
+      ?.filter((account) => siteId === undefined || account.siteId === siteId)
+      .filter(({ username, path, note }) =>
+        tidy(`${username} ${path} ${note}`).toLowerCase().includes(sought),
+      );
+  }, [all.data, search, siteId]);
+  const filtered = useLocalPages(all, matches);
+
+  return isFiltered ? { ...filtered, total: matches?.length } : pages;
+}

@@ -1,0 +1,70 @@
+import { t } from '../../locales';
+import { PanelError } from '../client/errors';
+import type { Panel } from '../client/panel';
+import { checked } from '../client/rules';
+import { sendNote } from '../client/table';
+import { verified, type Changed } from '../client/verified';
+import { sendCreate } from '../files/calls';
+import { readFtpPassword, type FtpAccount } from './accounts';
+import { inspectFolder, readFtpAccount, setFtpPassword, whileHashing } from './manage';
+import { alteredInPassword, ftpEditRule, type FtpAccountInput } from './rules';
+
+/** BaoTa's call sets the password too, and needs the folder to be there already. */
+async function sendPathToBaota(panel: Panel, { id, username }: FtpAccount, path: string, exists: boolean) {
+  const password = await readFtpPassword(panel, id);
+  if (alteredInPassword.test(password)) throw new PanelError('invalid', t('ftp.rules.passwordFirst'));
+  if (!exists) await sendCreate(panel, path, 'Dir');
+  return panel.write(
+    '/ftp?action=SetUser',
+    { id, ftp_username: username, new_password: password, path },
+    whileHashing,
+  );
+}
+
+async function setPath(panel: Panel, account: FtpAccount, path: string) {
+  const { id, username } = account;
+  const { exists } = await inspectFolder(panel, path);
+  return verified({
+    send: () =>
+      panel.edition.family === 'baota'
+        ? sendPathToBaota(panel, account, path, exists)
+        : panel.write('/ftp?action=set_user_home', { id, ftp_username: username, path, migrate: 0 }),
+    readBack: async () => (await readFtpAccount(panel, id))?.path === path,
+  });
+}
+
+const setNote = (panel: Panel, { id }: FtpAccount, note: string) =>
+  verified({
+    send: () => sendNote(panel, 'ftps', id, note),
+    readBack: async () => (await readFtpAccount(panel, id))?.note === note,
+  });
+
+const setters = [
+  ['password', setFtpPassword],
+  ['path', setPath],
+  ['note', setNote],
+] as const;
+
+/** One call for each field that differs. A failure says what had already been changed. */
+export async function editFtpAccount(
+  panel: Panel,
+  account: FtpAccount,
+  input: FtpAccountInput,
+): Promise<Changed> {
+  const wanted = checked(ftpEditRule(account), input);
+  const before = { ...account, password: '' };
+  const saved: string[] = [];
+  let isVerified = true;
+
+  for (const [field, set] of setters) {
+    if (wanted[field] === before[field]) continue;
+    try {
+      if (!(await set(panel, account, wanted[field])).verified) isVerified = false;
+    } catch (error) {
+      if (!(error instanceof PanelError)) throw error;
+      throw new PanelError(error.code, [error.message, ...saved].join('\n'), error.problem);
+    }
+    if (field !== 'note') saved.push(t(`ftp.edit.saved.${field}`));
+  }
+  return { verified: isVerified };
+}

@@ -1,0 +1,70 @@
+import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
+import { EnabledBadge } from '../../components/EnabledBadge';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { ftpDeletion, ftpSwitch, ftpTarget } from '../../hooks/ftp/changes';
+import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
+import { useText } from '../../locales/useText';
+import type { FtpAccount } from '../../panel/ftp/accounts';
+import { useServerNavigation } from '../routes';
+
+interface Props {
+  account: FtpAccount;
+  onConnect: (account: FtpAccount) => void;
+  onChangePassword: (account: FtpAccount) => void;
+}
+
+export function FtpAccountRow({ account, onConnect, onChangePassword }: Props) {
+  const { username, path, note, enabled } = account;
+  const t = useText();
+  const navigation = useServerNavigation();
+  const start = useStartChange();
+  const isChanging = useIsChanging(ftpTarget(account));
+
+  const changes: MenuAction[] = [
+    {
+      label: t(enabled ? 'ftp.disable.action' : 'ftp.enable.action'),
+      icon: enabled ? 'pause-circle-outline' : 'check-circle-outline',
+      onPress: () => start(ftpSwitch(account, !enabled)),
+    },
+    { label: t('ftp.password.action'), icon: 'key-outline', onPress: () => onChangePassword(account) },
+    {
+      label: t('common.edit'),
+      icon: 'pencil-outline',
+      onPress: () => navigation.navigate('FtpForm', { account }),
+    },
+    {
+      label: t('common.delete'),
+      icon: 'delete-outline',
+      destructive: true,
+      onPress: () => start(ftpDeletion(account)),
+    },
+  ];
+  const actions: MenuAction[] = [
+    { label: t('ftp.connection'), icon: 'lan-connect', onPress: () => onConnect(account) },
+    ...changes.map((change) => ({ ...change, writes: true, disabled: isChanging })),
+  ];
+
+  return (
+    <Row
+      icon="folder-account-outline"
+      iconTone={enabled ? 'icon' : 'muted'}
+      title={username}
+      detail={
+        <>
+          <Text mono oneLine variant="caption" tone="muted">
+            {path}
+          </Text>
+          {note !== '' && (
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {note}
+            </Text>
+          )}
+        </>
+      }
+      badge={<EnabledBadge isEnabled={enabled} isChanging={isChanging} />}
+      onPress={() => onConnect(account)}
+      controls={<ActionMenu name={username} actions={actions} />}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import { Fab } from '../../components/Fab';
+import { List } from '../../components/list/List';
+import { Screen } from '../../components/screen/Screen';
+import { useFtpAccounts } from '../../hooks/ftp/useFtpAccounts';
+import { useFtpServer } from '../../hooks/ftp/useFtpServer';
+import { useText } from '../../locales/useText';
+import type { FtpAccount } from '../../panel/ftp/accounts';
+import { useServerNavigation, type ServerScreenProps } from '../routes';
+import { FtpAccountRow } from './FtpAccountRow';
+import { FtpConnectionDialog } from './FtpConnectionDialog';
+import { FtpPasswordDialog } from './FtpPasswordDialog';
+import { FtpServerNotice } from './FtpServerNotice';
+
+export function FtpAccountsScreen({ route }: ServerScreenProps<'FtpAccounts'>) {
+  const siteId = route.params?.siteId;
+  const t = useText();
+  const navigation = useServerNavigation();
+  const [search, setSearch] = useState('');
+  const [connecting, setConnecting] = useState<FtpAccount>();
+  const [changingPassword, setChangingPassword] = useState<FtpAccount>();
+  const accounts = useFtpAccounts(search, siteId);
+  const server = useFtpServer();
+  const refresh = () => Promise.all([accounts.refetch(), server.refetch()]);
+  const emptyStateExplains = server.isMissing && !accounts.total;
+  const create = {
+    label: t('ftp.create.action'),
+    writes: true,
+    onPress: () => navigation.navigate('FtpForm', siteId ? { site: { id: siteId } } : undefined),
+  };
+
+  return (
+    <Screen
+      title={t('ftp.title')}
+      subtitle={accounts.total === undefined ? undefined : t('ftp.count', { count: accounts.total })}
+      search={{ label: t('ftp.search'), onSearch: setSearch }}
+      onRefresh={refresh}
+      fab={!server.isMissing && accounts.total !== 0 && <Fab {...create} />}
+    >
+      {!emptyStateExplains && <FtpServerNotice />}
+      <List
+        query={{ ...accounts, refetch: refresh }}
+        search={search}
+        keyOf={({ id }) => id}
+        renderRow={(account) => (
+          <FtpAccountRow account={account} onConnect={setConnecting} onChangePassword={setChangingPassword} />
+        )}
+        empty={
+          server.isMissing
+            ? {
+                icon: 'server-off',
+                tone: 'warning',
+                title: t('ftp.noServer'),
+                message: t('ftp.noServerHint'),
+              }
+            : {
+                icon: 'folder-network-outline',
+                title: t('ftp.empty'),
+                message: t('ftp.emptyHint'),
+                action: create,
+              }
+        }
+      />
+      {connecting && <FtpConnectionDialog account={connecting} onDismiss={() => setConnecting(undefined)} />}
+      {changingPassword && (
+        <FtpPasswordDialog account={changingPassword} onDismiss={() => setChangingPassword(undefined)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { useRef, useState } from 'react';
+
+import { FormField } from '../../components/form/FormField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { PasswordField } from '../../components/form/PasswordField';
+import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
+import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
+import { ftpCreation, ftpEdit } from '../../hooks/ftp/changes';
+import { useChangeForm } from '../../hooks/panel/useChangeForm';
+import { useText } from '../../locales/useText';
+import { newUserNameRule } from '../../panel/client/rules';
+import { joinPath, SITES_FOLDER } from '../../panel/files/paths';
+import { ftpEditRule, newFtpAccountRule } from '../../panel/ftp/rules';
+import { FolderField } from '../files/FolderField';
+import { useServerNavigation, type ServerScreenProps } from '../routes';
+
+export function FtpFormScreen({ route }: ServerScreenProps<'FtpForm'>) {
+  const { account, site } = route.params ?? {};
+  const t = useText();
+  const navigation = useServerNavigation();
+  const generate = usePasswordGenerator();
+  const [defaults] = useState(() => ({
+    username: account?.username ?? '',
+    password: account ? '' : generate(),
+    path: account?.path ?? site?.path ?? '',
+    note: account?.note ?? '',
+  }));
+  const { form, submit } = useChangeForm({
+    rule: account ? ftpEditRule(account) : newFtpAccountRule,
+    defaults,
+    change: (input) => (account ? ftpEdit(account, input) : ftpCreation(input, site?.id)),
+    onDone() {
+      allowLeaving();
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const hasOwnPath = useRef(defaults.path !== '');
+
+  function suggestPath(typedName: string) {
+    if (hasOwnPath.current) return;
+    const name = newUserNameRule.safeParse(typedName).data;
+    form.setValue('path', name ? joinPath(SITES_FOLDER, name) : '');
+    form.clearErrors('path');
+  }
+
+  return (
+    <FormScreen
+      title={t(account ? 'ftp.edit.action' : 'ftp.create.action')}
+      submit={{ ...submit, label: t(account ? 'common.save' : 'common.create') }}
+    >
+      <FormField
+        mono
+        control={form.control}
+        name="username"
+        label={t('ftp.username')}
+        hint={t(account ? 'ftp.form.usernameFixed' : 'ftp.form.usernameHint')}
+        autoFocus={!account}
+        editable={!account}
+        onChangeText={suggestPath}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={account && t('ftp.form.newPassword')}
+        hint={t(account ? 'ftp.form.keepPassword' : 'ftp.form.passwordHint')}
+        generate={generate}
+      />
+      <FolderField
+        control={form.control}
+        name="path"
+        label={t('ftp.path')}
+        hint={t(account ? 'ftp.form.movedOwner' : 'ftp.form.newOwner')}
+        onChangeText={() => (hasOwnPath.current = true)}
+      />
+      <FormField control={form.control} name="note" label={t('common.note')} autoCapitalize="sentences" />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useController } from 'react-hook-form';
+
+import { Button } from '../../components/Button';
+import { SelectField } from '../../components/form/SelectField';
+import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { backupTargetsQuery } from '../../hooks/tasks/queries';
+import { useText } from '../../locales/useText';
+import { ALL_TARGETS } from '../../panel/tasks/list';
+import type { BackupType } from '../../panel/tasks/targets';
+import { retarget, type TaskFormState } from './taskFields';
+import { targetLabel } from './taskLook';
+
+export function TargetField({ form, type }: { form: TaskFormState; type: BackupType }) {
+  const t = useText();
+  const { data: names, error, refetch } = usePanelQuery(backupTargetsQuery(type));
+  const { field, fieldState } = useController({ control: form.control, name: 'target' });
+  const targets = names ? [...names, ALL_TARGETS] : [field.value].filter(Boolean);
+
+  return (
+    <>
+      <SelectField
+        label={t(`tasks.${type}.label`)}
+        choices={targets.map((value) => ({ value, label: targetLabel(type, value) }))}
+        value={field.value}
+        onChange={(target) => {
+          retarget(form, target);
+          form.clearErrors('target');
+        }}
+        hint={names ? undefined : t('common.loading')}
+        error={error?.message ?? fieldState.error?.message}
+      />
+      {error && <Button look="outlined" label={t('common.retry')} onPress={refetch} />}
+    </>
+  );
+}

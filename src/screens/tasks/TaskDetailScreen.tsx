@@ -1,0 +1,39 @@
+import { EmptyState } from '../../components/list/EmptyState';
+import { Loaded } from '../../components/list/Loaded';
+import { Screen } from '../../components/screen/Screen';
+import { ScrollBody } from '../../components/screen/ScrollBody';
+import { useRefresh } from '../../hooks/panel/useRefresh';
+import { tasksKey } from '../../hooks/tasks/queries';
+import { useTasks } from '../../hooks/tasks/useTasks';
+import { useText } from '../../locales/useText';
+import { describeServerZone } from '../../utils/times';
+import type { ServerScreenProps } from '../routes';
+import { TaskDetail } from './TaskDetail';
+import { taskLook } from './taskLook';
+
+export function TaskDetailScreen({ route }: ServerScreenProps<'TaskDetail'>) {
+  const t = useText();
+  const query = useTasks();
+  const refresh = useRefresh(tasksKey);
+  const task = query.data?.tasks.find(({ id }) => id === route.params.taskId);
+
+  return (
+    <Screen
+      title={task ? taskLook(task).type : t('tasks.title')}
+      subtitle={query.data && describeServerZone(query.data.zone)}
+      onRefresh={refresh}
+    >
+      <Loaded query={query}>
+        {({ zone }) =>
+          task ? (
+            <ScrollBody onRefresh={refresh}>
+              <TaskDetail task={task} zone={zone} />
+            </ScrollBody>
+          ) : (
+            <EmptyState icon="calendar-remove-outline" tone="muted" title={t('tasks.gone')} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

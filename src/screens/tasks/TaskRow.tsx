@@ -1,0 +1,62 @@
+import type { Zone } from 'luxon';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionMenu } from '../../components/ActionMenu';
+import { EnabledBadge } from '../../components/EnabledBadge';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Warning } from '../../components/Warning';
+import { useText } from '../../locales/useText';
+import type { Task } from '../../panel/tasks/list';
+import { nextRun } from '../../panel/tasks/nextRuns';
+import { space } from '../../styles/tokens';
+import { formatWhen } from '../../utils/times';
+import { useServerNavigation } from '../routes';
+import { taskLook } from './taskLook';
+import { useTaskActions } from './useTaskActions';
+
+export function TaskRow({ task, zone, now }: { task: Task; zone: Zone; now: number }) {
+  const { id, name, enabled, schedule, lastRunAt } = task;
+  const t = useText();
+  const navigation = useServerNavigation();
+  const { isChanging, run, toggle, viewLog, edit, remove } = useTaskActions(task);
+  const look = taskLook(task);
+  const nextRunAt = useMemo(
+    () => (enabled && schedule ? nextRun(schedule, zone, now) : null),
+    [enabled, schedule, zone, now],
+  );
+
+  return (
+    <Row
+      icon={look.icon}
+      iconTone={enabled ? 'icon' : 'muted'}
+      title={name}
+      detail={
+        <>
+          <Text variant="caption" tone="muted">
+            {`${look.type} · ${look.schedule}`}
+          </Text>
+          <View style={styles.runs}>
+            <Text variant="caption" tone="muted">
+              {t('tasks.last', {
+                when: lastRunAt === null ? t('common.never') : formatWhen(lastRunAt, zone),
+              })}
+            </Text>
+            {nextRunAt !== null && (
+              <Text variant="caption" tone="muted">
+                {t('tasks.next', { when: formatWhen(nextRunAt, zone) })}
+              </Text>
+            )}
+          </View>
+          {enabled && task.breaksCron && <Warning tone="bad" text={t('tasks.breaksCron')} />}
+        </>
+      }
+      badge={<EnabledBadge isEnabled={enabled} isChanging={isChanging} />}
+      onPress={() => navigation.navigate('TaskDetail', { taskId: id })}
+      controls={<ActionMenu name={name} actions={[run, toggle, viewLog, edit, remove]} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ runs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md } });

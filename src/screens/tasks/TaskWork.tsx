@@ -1,0 +1,46 @@
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Fact } from '../../components/Fact';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { storedTaskQuery } from '../../hooks/tasks/queries';
+import { t } from '../../locales';
+import { useText } from '../../locales/useText';
+import type { StoredTask } from '../../panel/tasks/stored';
+import { errorMessage } from '../../utils/errorMessage';
+import { targetLabel } from './taskLook';
+
+function factsOf({ type, target, copies, body, url, sudoUser, backupTo }: StoredTask) {
+  const isBackup = type === 'site' || type === 'database';
+  return [
+    isBackup
+      ? { label: t(`tasks.${type}.label`), value: targetLabel(type, target) }
+      : { label: t('tasks.target'), value: target },
+    { label: t('tasks.form.copies'), value: String(copies ?? '') },
+    { label: t('tasks.storedIn'), value: isBackup && backupTo !== 'localhost' ? backupTo : '' },
+    { label: t('tasks.form.url'), value: url, mono: true },
+    { label: t('tasks.runsAs'), value: sudoUser },
+    { label: t('tasks.form.script'), value: type === 'script' ? body : '', mono: true },
+  ].filter(({ value }) => value !== '');
+}
+
+/** What a task does: its script, its URL, or what it backs up. */
+export function TaskWork({ taskId }: { taskId: number }) {
+  const t = useText();
+  const { data: task, error, isPaused, refetch } = usePanelQuery(storedTaskQuery(taskId), { gcTime: 0 });
+
+  if (task) {
+    const facts = factsOf(task).map((fact) => <Fact key={fact.label} {...fact} />);
+    return facts.length > 0 && <Card>{facts}</Card>;
+  }
+  return error ? (
+    <Notice tone="warning" text={errorMessage(error)}>
+      <Button look="text" label={t('common.retry')} onPress={refetch} />
+    </Notice>
+  ) : (
+    <Card>
+      <Text tone="muted">{t(isPaused ? 'common.waitingForLink' : 'common.loading')}</Text>
+    </Card>
+  );
+}

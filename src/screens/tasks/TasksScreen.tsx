@@ -1,0 +1,54 @@
+import { useMemo, useState } from 'react';
+
+import { Fab } from '../../components/Fab';
+import { List } from '../../components/list/List';
+import { Screen } from '../../components/screen/Screen';
+import { useNow } from '../../components/useNow';
+import { useLocalPages } from '../../hooks/panel/useLocalPages';
+import { useTasks } from '../../hooks/tasks/useTasks';
+import { useText } from '../../locales/useText';
+import { describeServerZone } from '../../utils/times';
+import { useServerNavigation } from '../routes';
+import { TaskRow } from './TaskRow';
+
+export function TasksScreen() {
+  const t = useText();
+  const navigation = useServerNavigation();
+  const [search, setSearch] = useState('');
+  const now = useNow(30_000);
+  const query = useTasks();
+  const { tasks, zone } = query.data ?? {};
+  const rows = useMemo(
+    () =>
+      zone &&
+      tasks
+        ?.filter(({ name, target }) => `${name} ${target}`.toLowerCase().includes(search.toLowerCase()))
+        .map((task) => ({ task, zone, now })),
+    [tasks, zone, now, search],
+  );
+  const listing = useLocalPages(query, rows);
+  const add = { label: t('tasks.add.action'), writes: true, onPress: () => navigation.navigate('TaskForm') };
+
+  return (
+    <Screen
+      title={t('tasks.title')}
+      subtitle={tasks && zone && (describeServerZone(zone) ?? t('tasks.count', { count: tasks.length }))}
+      search={{ label: t('tasks.search'), onSearch: setSearch }}
+      onRefresh={query.refetch}
+      fab={tasks?.length !== 0 && <Fab {...add} />}
+    >
+      <List
+        query={listing}
+        search={search}
+        keyOf={({ task }) => task.id}
+        renderRow={(row) => <TaskRow {...row} />}
+        empty={{
+          icon: 'calendar-clock-outline',
+          title: t('tasks.empty'),
+          message: t('tasks.emptyHint'),
+          action: add,
+        }}
+      />
+    </Screen>
+  );
+}
