@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useFetchAhead } from '../hooks/panel/useFetchAhead';
 import { useText } from '../locales/useText';
 import { usePalette } from '../styles/theme';
 import { radius, space } from '../styles/tokens';
@@ -12,6 +13,7 @@ import { tabs } from './tabs';
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useText();
   const palette = usePalette();
+  const fetchAhead = useFetchAhead();
   const isLow = useWindowDimensions().height < 480;
   const safeArea = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
 
@@ -20,12 +22,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       role="tablist"
       style={[styles.bar, safeArea, { backgroundColor: palette.card, borderColor: palette.line }]}
     >
-      {tabs.map(({ name, label, icon }, index) => {
+      {tabs.map((tab, index) => {
+        const { name, label, icon } = tab;
         const isCurrent = state.index === index;
         function open() {
           // On the current tab, this event takes its stack back to the first screen.
           navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
-          if (!isCurrent) navigation.navigate(name);
+          if (isCurrent) return;
+          const isAtStart = !state.routes[index]?.state?.index;
+          fetchAhead.thenOpen('reads' in tab && isAtStart ? tab.reads() : [], () =>
+            navigation.navigate(name),
+          );
         }
         return (
           <Touchable

@@ -1,7 +1,9 @@
+import { firstReads } from '../hooks/firstReads';
+
 export const tabs = [
   { name: 'OverviewTab', label: 'navigation.overview', icon: 'gauge' },
-  { name: 'SitesTab', label: 'navigation.sites', icon: 'web' },
-  { name: 'FilesTab', label: 'navigation.files', icon: 'folder-outline' },
+  { name: 'SitesTab', label: 'navigation.sites', icon: 'web', reads: firstReads.Sites },
+  { name: 'FilesTab', label: 'navigation.files', icon: 'folder-outline', reads: firstReads.Files },
   { name: 'TerminalTab', label: 'navigation.terminal', icon: 'console' },
   { name: 'MoreTab', label: 'navigation.more', icon: 'dots-horizontal' },
 ] as const;

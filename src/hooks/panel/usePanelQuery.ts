@@ -7,7 +7,14 @@ import { usePanelGetter, useServer } from './useServer';
 /** Give `gcTime: 0` to a read that holds a password or a file's text, so that it goes with its screen. */
 type Options<Data> = Pick<
   UseQueryOptions<Data, Error, Data, unknown[]>,
-  'enabled' | 'gcTime' | 'staleTime' | 'refetchInterval' | 'placeholderData' | 'structuralSharing'
+  | 'enabled'
+  | 'gcTime'
+  | 'staleTime'
+  | 'refetchInterval'
+  | 'initialData'
+  | 'initialDataUpdatedAt'
+  | 'placeholderData'
+  | 'structuralSharing'
 >;
 
 /** Reads from this screen's server: again whenever the screen comes to the front, and never while hidden. */
