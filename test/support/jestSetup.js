@@ -2,6 +2,11 @@ const { configure } = require('@testing-library/react-native');
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// Replies come over real sockets at any moment, so React must not expect each update inside act().
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock(

@@ -15,8 +15,6 @@ export const startPanel = panels.start;
 export async function renderApp(servers: TestServer[] = [], services = createMemoryServices()) {
   await saveStandIns(services, servers);
   const App = createApp(services);
-  // Replies come over real sockets at any moment, so React must not expect each update inside act().
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(<App />);
   return services;
 }
