@@ -1,4 +1,4 @@
-import { control, expect, goTo, test } from '../support/flow';
+import { card, control, expect, goTo, test } from '../support/flow';
 
 test('the demo fleet has four live servers, one nearly full, and one offline', async ({ page }) => {
   await page.goto('/');
@@ -13,8 +13,8 @@ test('a deleted demo server stays deleted', async ({ page }) => {
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByText('Deleted Mail')).toBeVisible();
   await page.reload();
-  await expect(control(page, 'Open Legacy')).toBeVisible();
-  await expect(control(page, 'Open Mail')).toHaveCount(0);
+  await expect(card(page, 'Legacy')).toBeVisible();
+  await expect(card(page, 'Mail')).toHaveCount(0);
 });
 
 test('a new install is empty, outlasts a reload, and stores no real key', async ({
@@ -25,7 +25,7 @@ test('a new install is empty, outlasts a reload, and stores no real key', async 
   const standIn = await startPanel();
   const realKey = (standIn.machine.gate.key = 'aRealKey'.repeat(4));
   await page.goto('/');
-  await expect(control(page, 'Open Shop')).toBeVisible();
+  await expect(card(page, 'Shop')).toBeVisible();
 
   await page.goto('/?fresh');
   await expect(page.getByText('No servers yet')).toBeVisible();

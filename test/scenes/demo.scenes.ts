@@ -1,11 +1,11 @@
-import { expect, goTo, scenes } from '../support/scenes';
+import { card, expect, scenes } from '../support/scenes';
 
 scenes('demo', async ({ page, capture }) => {
   await page.goto('/');
   await expect(page.getByText('4 online')).toBeVisible();
   await capture('fleet');
 
-  await goTo(page, 'Open Shop');
+  await card(page, 'Shop').click();
   await expect(page.getByText('41 days')).toBeVisible();
   await capture('overview');
 });

@@ -6,7 +6,7 @@ import axe from 'axe-core';
 import { expect, test as flowTest } from './flow';
 import { scaleText, settle, switchLanguage } from './inPage';
 
-export { control, expect, goTo } from './flow';
+export { card, control, expect, goTo } from './flow';
 
 const picturesFolder = join(__dirname, '../../build/screenshots');
 
