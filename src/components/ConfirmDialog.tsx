@@ -2,6 +2,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { useText } from '../locales/useText';
 import { Button } from './Button';
+import { CodeBlock } from './CodeBlock';
 import { Dialog } from './Dialog';
 import { FormField } from './form/FormField';
 import { Text } from './Text';
@@ -9,6 +10,7 @@ import { Text } from './Text';
 interface Props {
   title: string;
   message: string;
+  code?: string;
   action: string;
   decline?: string;
   destructive?: boolean;
@@ -22,6 +24,7 @@ const folded = (name: string) => name.normalize('NFKC').trim().toLowerCase();
 
 export function ConfirmDialog({
   message,
+  code,
   action,
   decline,
   destructive,
@@ -46,6 +49,7 @@ export function ConfirmDialog({
       }
     >
       <Text>{message}</Text>
+      {code !== undefined && <CodeBlock>{code}</CodeBlock>}
       {typedName !== undefined && (
         <FormField
           control={control}

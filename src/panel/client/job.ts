@@ -1,6 +1,8 @@
 export interface Confirmation {
   title: string;
   message: string;
+  /** Shown under the message exactly as it will run. */
+  code?: string;
   /** The verb on the confirming button. */
   action: string;
   destructive?: boolean;
