@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { ALL_TARGETS, type Task } from '../tasks/list';
+import { wholeNumber } from '../tasks/schedule';
+
+export const dailyBackupRule = z.object({
+  time: z.object({ hour: z.number(), minute: z.number() }),
+  copies: wholeNumber(1, 9999),
+});
+
+/** The task that backs this database up, or else the one of its own that is switched off. */
+export function backupTaskFor(tasks: Task[], name: string) {
+  const find = (target: string, enabled: boolean) =>
+    tasks.find((task) => task.type === 'database' && task.target === target && task.enabled === enabled);
+  return find(name, true) ?? find(ALL_TARGETS, true) ?? find(name, false);
+}

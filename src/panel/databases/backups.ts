@@ -1,0 +1,59 @@
+import { listBackupRows, type BackupRow } from '../backups/backupRows';
+import type { Panel } from '../client/panel';
+import { verified } from '../client/verified';
+import { sendDelete } from '../files/calls';
+import { findFolder, statPath } from '../files/listing';
+import type { DatabaseRef } from './list';
+
+/** Notes that we leave on the panel's rows, where its web pages show them too. */
+export const backupMarks = { beforeRestore: 'before restore', failedCheck: 'failed its check' };
+
+export interface Backup extends Omit<BackupRow, 'id'> {
+  /** Null for a safety copy, which is only a file. */
+  id: number | null;
+}
+
+export const safetyFolder = (name: string) => `/www/backup/pilotlight/${name}`;
+
+async function listSafetyCopies(panel: Panel, name: string): Promise<Backup[]> {
+  const entries = (await findFolder(panel, safetyFolder(name), '.sql.gz'))?.entries ?? [];
+  return entries
+    .filter((entry) => !entry.isDir && entry.name.endsWith('.sql.gz'))
+    .map(({ name: fileName, path, sizeBytes, modifiedAt }) => ({
+      id: null,
+      fileName,
+      path,
+      sizeBytes,
+      madeAt: modifiedAt,
+      note: backupMarks.beforeRestore,
+      isScheduled: false,
+      isMissing: false,
+    }));
+}
+
+/** The panel's backups and our safety copies together, newest first. */
+export async function listBackups(panel: Panel, { id, name }: DatabaseRef): Promise<Backup[]> {
+  const [rows, copies] = await Promise.all([
+    listBackupRows(panel, 'database', id),
+    listSafetyCopies(panel, name),
+  ]);
+  return [...copies, ...rows].sort((one, other) => other.madeAt - one.madeAt);
+}
+
+/** The mark is only a label, so a failure to set it stops nothing. */
+export const markBackup = (panel: Panel, { id }: BackupRow, mark: keyof typeof backupMarks) =>
+  panel.write('/data?action=setPs', { table: 'backup', id, ps: backupMarks[mark] }).catch(() => undefined);
+
+export function deleteBackup(panel: Panel, database: DatabaseRef, { id, path }: Backup) {
+  if (id === null) {
+    return verified({
+      send: () => sendDelete(panel, path, 'File'),
+      readBack: async () => (await statPath(panel, path)) === null,
+    });
+  }
+  return verified({
+    send: () => panel.write('/database?action=DelBackup', { id }),
+    readBack: async () =>
+      (await listBackupRows(panel, 'database', database.id)).every((row) => row.id !== id),
+  });
+}

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+import { t } from '../../../locales';
+import { formatExact } from '../../../utils/times';
+import { hasCode } from '../../client/errors';
+import { numeric, text } from '../../client/fields';
+import type { Job } from '../../client/job';
+import type { Panel } from '../../client/panel';
+import { readTablePage } from '../../client/table';
+import { serverClock } from '../../system/clock';
+import { lastRowIdOf, makeCheckedBackup } from '../takeBackup';
+import { markBackup } from '../backups';
+import type { JobTools } from '../serverJob';
+import { cannotTell, halfDone, type Restored } from './outcome';
+import type { RestoreTrail } from './request';
+
+const logRow = z.object({ id: numeric, log: text });
+
+const recentLog = async (panel: Panel, { database }: RestoreTrail) =>
+  (await readTablePage(panel, { table: 'logs', search: database.name }, logRow, 1)).rows;
+
+/** Takes the backup that stands in for a safety copy. */
+export async function preparePanelRestore(
+  panel: Panel,
+  tools: JobTools,
+  job: Job,
+  trail: RestoreTrail,
+): Promise<RestoreTrail> {
+  const lastRowId = await lastRowIdOf(panel, trail.database);
+  const { row } = await makeCheckedBackup(panel, tools, job, { ...trail, lastRowId });
+  const [log, { zone }] = await Promise.all([
+    recentLog(panel, trail),
+    serverClock(panel),
+    markBackup(panel, row, 'beforeRestore'),
+  ]);
+  const label = t('databases.source.backup', { time: formatExact(row.madeAt, zone) });
+  return { ...trail, stage: 'panel', undo: { label, path: row.path }, lastLogId: log[0]?.id };
+}
+
+/** The panel's restore goes on after its call is cut, and leaves only a row in the operation log. */
+export async function findPanelRestore(panel: Panel, trail: RestoreTrail): Promise<Restored> {
+  const { database, lastLogId = 0, undo } = trail;
+  const endings = [`Successfully imported database [${database.name}]`, `导入数据库[${database.name}]成功`];
+  const rows = await recentLog(panel, trail);
+  const hasEnded = rows.some(({ id, log }) => id > lastLogId && endings.some((words) => log.includes(words)));
+  if (!hasEnded) throw cannotTell(trail);
+  return { verified: false, undo, remarks: [] };
+}
+
+/** Never more than accepted: the panel reports success after errors, and nothing can be read back. */
+export async function runPanelRestore(
+  panel: Panel,
+  job: Job,
+  trail: RestoreTrail,
+  file: string,
+): Promise<Restored> {
+  job.step(t('databases.job.steps.import'));
+  const route = `${panel.edition.hasV2 ? '/v2' : ''}/database?action=InputSql`;
+  try {
+    await panel.write(route, { name: trail.database.name, file }, { pace: 'long' });
+  } catch (error) {
+    if (hasCode(error, 'unknown')) return findPanelRestore(panel, trail);
+    throw hasCode(error, 'rejected') ? halfDone(trail, error.message) : error;
+  }
+  return { verified: false, undo: trail.undo, remarks: [] };
+}

@@ -1,0 +1,78 @@
+import { t } from '../../../locales';
+import { PanelError } from '../../client/errors';
+import type { Changed } from '../../client/verified';
+import { reached, wasInterrupted, type JobReport } from '../jobReport';
+import type { RestoreTrail, RestoreWay, ServerSource } from './request';
+
+export interface Restored extends Changed {
+  undo?: ServerSource;
+  /** Sentences that follow "Restored…". */
+  remarks: string[];
+}
+
+/** A restore that failed, and what can be done about it. */
+export class RestoreFailure extends PanelError {
+  constructor(
+    message: string,
+    readonly remedy: { undo?: ServerSource; retry?: Exclude<RestoreWay, 'safe'> },
+  ) {
+    super('failed', message);
+  }
+}
+
+export const unchanged = (
+  { database }: RestoreTrail,
+  cause: string,
+  retry?: RestoreFailure['remedy']['retry'],
+) => new RestoreFailure(t('databases.restore.unchanged', { name: database.name, cause }).trim(), { retry });
+
+export const halfDone = ({ database, undo }: RestoreTrail, cause: string) =>
+  new RestoreFailure(t('databases.restore.halfDone', { name: database.name, cause }).trim(), { undo });
+
+export const cannotTell = ({ database }: RestoreTrail) =>
+  new PanelError('unknown', t('databases.restore.cannotTell', { name: database.name }));
+
+export const failedItsCheck = (report: JobReport) => report.step === 'check' && !wasInterrupted(report);
+
+export function flawOfFile({ file, errors }: JobReport) {
+  if (file?.namesDatabase) return t('databases.restore.cause.namesDatabase');
+  const isMissing = errors.some((error) => error.endsWith('No such file or directory'));
+  return t(`databases.restore.cause.${isMissing ? 'missing' : 'damaged'}`);
+}
+
+function stoppedEarly(trail: RestoreTrail, report: JobReport) {
+  const error = report.errors.at(-1) ?? '';
+  if (wasInterrupted(report)) return unchanged(trail, t('databases.restore.cause.interrupted'));
+  switch (report.step) {
+    case 'lock':
+      return unchanged(trail, error || t('databases.restore.cause.locked'));
+    case 'check':
+      return unchanged(trail, flawOfFile(report));
+    case 'connect':
+      return unchanged(trail, t('databases.restore.cause.connect', { error }), 'panel');
+    case 'safety':
+    case 'keep-triggers':
+      return unchanged(trail, t('databases.restore.cause.safety', { error }), 'withoutSafety');
+    default:
+      return unchanged(trail, error);
+  }
+}
+
+/** What the job's output means. Throws unless the database was restored. */
+export function outcomeOf(trail: RestoreTrail, report: JobReport | null): Restored {
+  if (!report) throw unchanged(trail, t('databases.restore.cause.notStarted'));
+  if (!reached(report, 'import')) throw stoppedEarly(trail, report);
+  if (wasInterrupted(report)) throw halfDone(trail, t('databases.restore.cause.interrupted'));
+  const { exit, errors, triggers, file } = report;
+  if (exit !== 0 && exit !== 2)
+    throw halfDone(trail, errors.find((line) => /ERROR/.test(line)) ?? errors.at(-1) ?? '');
+
+  const remarks = [
+    triggers.length > 0 &&
+      t('databases.restore.keptTriggers', { count: triggers.length, names: triggers.join(', ') }),
+    exit === 2 && t('databases.restore.lostTrigger', { error: errors.at(-1) ?? '' }),
+    exit === 2 && trail.undo !== undefined && t('databases.restore.safetyCopyHasIt'),
+    !file?.isComplete && t('databases.restore.noLastLine'),
+  ];
+  return { verified: true, undo: trail.undo, remarks: remarks.filter((remark) => remark !== false) };
+}

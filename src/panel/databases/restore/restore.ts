@@ -1,0 +1,114 @@
+import { t } from '../../../locales';
+import { errorMessage } from '../../../utils/errorMessage';
+import { hasCode, PanelError } from '../../client/errors';
+import type { Job } from '../../client/job';
+import type { Panel } from '../../client/panel';
+import { uploadFile } from '../../files/upload';
+import { checkFile, jobFolder, removeJob, type JobTools } from '../serverJob';
+import { findJob, prepareJob, runJob } from './byJob';
+import { findPanelRestore, preparePanelRestore, runPanelRestore } from './byPanel';
+import { cannotTell, failedItsCheck, flawOfFile, RestoreFailure, unchanged, type Restored } from './outcome';
+import { RESTORE_TRAIL, restoreTrail, type RestoreRequest, type RestoreTrail } from './request';
+
+function refuseWhatPanelMisreads({ edition }: Panel, { source }: RestoreRequest) {
+  if ('path' in source && !/^\/[\p{L}\p{N}._/-]+$/u.test(source.path)) {
+    throw new PanelError('invalid', t('databases.job.unsafe', { word: source.path }));
+  }
+  // Older aaPanel looks inside a zip for a file of the zip's own name.
+  if (
+    'file' in source &&
+    source.uploadName.endsWith('.zip') &&
+    edition.family === 'aapanel' &&
+    !edition.hasV2
+  ) {
+    throw new PanelError('invalid', t('databases.import.refused.zipOnOldPanel'));
+  }
+}
+
+/** The job checks archives itself. Plain text has no checksum, and the panel's restore checks nothing. */
+async function checkAhead(
+  panel: Panel,
+  tools: JobTools,
+  job: Job,
+  { id, database, label }: RestoreTrail,
+  file: string,
+) {
+  const report = await checkFile(panel, tools, job, `${id}/check`, { database: database.name, file });
+  if (report && failedItsCheck(report)) throw new PanelError('failed', flawOfFile(report));
+  if (!report?.file || report.file.isComplete) return;
+  const agreed = await job.confirm({
+    title: t('databases.cutShort.question'),
+    message: t('databases.cutShort.message', { name: database.name, source: label }),
+    action: t('databases.cutShort.action'),
+    destructive: true,
+  });
+  if (!agreed) throw new PanelError('cancelled');
+}
+
+/** Everything before the call that changes the database. */
+async function prepare(
+  panel: Panel,
+  tools: JobTools,
+  job: Job,
+  request: RestoreRequest,
+  trail: RestoreTrail,
+) {
+  const { source, way } = request;
+  if (way === 'panel') refuseWhatPanelMisreads(panel, request);
+  await job.leaveTrail(RESTORE_TRAIL, trail);
+
+  const file = 'path' in source ? source.path : `${jobFolder(trail.id)}/${source.uploadName}`;
+  if ('file' in source) await uploadFile(panel, source.file, file, job);
+  if (way === 'panel' || (way === 'safe' && file.endsWith('.sql')))
+    await checkAhead(panel, tools, job, trail, file);
+
+  job.step(t('databases.job.steps.lock'));
+  const ready = await (way === 'panel'
+    ? preparePanelRestore(panel, tools, job, trail)
+    : prepareJob(panel, tools, trail, way === 'safe'));
+  job.commit();
+  await job.leaveTrail(RESTORE_TRAIL, ready);
+  return { ready, file };
+}
+
+/** Clears the job's folder away only once the outcome is known: until then, the work may still need it. */
+async function concluded(panel: Panel, trail: RestoreTrail, work: Promise<Restored>) {
+  try {
+    const restored = await work;
+    removeJob(panel, trail.id);
+    return restored;
+  } catch (error) {
+    if (!(error instanceof RestoreFailure)) throw cannotTell(trail);
+    removeJob(panel, trail.id);
+    throw error;
+  }
+}
+
+export async function restore(panel: Panel, tools: JobTools, job: Job, request: RestoreRequest) {
+  const { database, source, way } = request;
+  const trail = restoreTrail.parse({
+    id: tools.crypto.uuid(),
+    database,
+    label: source.label,
+    stage: 'preparing',
+  });
+  const { ready, file } = await prepare(panel, tools, job, request, trail).catch((error: unknown) => {
+    // With the link lost, the trail stays, so that an upload is cleared away when the server is back.
+    if (hasCode(error, 'no-access')) throw error;
+    removeJob(panel, trail.id);
+    if (hasCode(error, 'cancelled')) throw error;
+    throw unchanged(
+      trail,
+      hasCode(error, 'unknown') ? t('databases.restore.cause.notStarted') : errorMessage(error),
+    );
+  });
+  return concluded(panel, ready, (way === 'panel' ? runPanelRestore : runJob)(panel, job, ready, file));
+}
+
+/** Finds out how a restore ended, and never starts it again. */
+export async function resumeRestore(panel: Panel, job: Job, trail: RestoreTrail) {
+  if (trail.stage === 'job') return concluded(panel, trail, findJob(panel, job, trail));
+  if (trail.stage === 'panel') return concluded(panel, trail, findPanelRestore(panel, trail));
+  removeJob(panel, trail.id);
+  throw unchanged(trail, t('databases.restore.cause.notStarted'));
+}
