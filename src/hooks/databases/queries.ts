@@ -1,5 +1,14 @@
 import type { Panel } from '../../panel/client/panel';
-import { listAllDatabases, listDatabases } from '../../panel/databases/list';
+import { readAccess } from '../../panel/databases/access';
+import { listBackups } from '../../panel/databases/backups';
+import {
+  findDatabase,
+  listAllDatabases,
+  listDatabases,
+  type Database,
+  type DatabaseRef,
+} from '../../panel/databases/list';
+import { passwordObstacle, readPassword } from '../../panel/databases/password';
 import type { AnyQuery } from '../panel/queries';
 
 export const databasesKey = ['databases'];
@@ -10,5 +19,22 @@ export const databasesQuery = (search = '') => ({
 });
 
 export const allDatabasesQuery = { key: [...databasesKey, 'all'], read: listAllDatabases };
+
+const aboutOne =
+  <Subject extends DatabaseRef, Data>(
+    topic: string,
+    read: (panel: Panel, database: Subject) => Promise<Data>,
+  ) =>
+  (database: Subject) => ({
+    key: [...databasesKey, topic, database.id],
+    read: (panel: Panel) => read(panel, database),
+  });
+
+export const databaseQuery = aboutOne('row', findDatabase);
+export const backupsQuery = aboutOne('backups', listBackups);
+export const accessQuery = aboutOne('access', (panel, { username }: Database) => readAccess(panel, username));
+export const passwordObstacleQuery = aboutOne('password-obstacle', passwordObstacle);
+/** Use it with `gcTime: 0`. */
+export const passwordQuery = aboutOne('password', readPassword);
 
 export const firstDatabaseReads = (): AnyQuery[] => [databasesQuery()];

@@ -1,3 +1,14 @@
+import { databaseResumers } from '../../hooks/databases/jobs';
+import { CreateDatabaseScreen } from '../../screens/databases/CreateDatabaseScreen';
+import { DatabaseDetailScreen } from '../../screens/databases/DatabaseDetailScreen';
+import { DatabasesScreen } from '../../screens/databases/DatabasesScreen';
 import type { Area } from '../area';
 
-export const databases: Area = { screens: {} };
+export const databases: Area = {
+  screens: {
+    Databases: () => DatabasesScreen,
+    DatabaseDetail: () => DatabaseDetailScreen,
+    CreateDatabase: () => CreateDatabaseScreen,
+  },
+  resumers: () => databaseResumers,
+};

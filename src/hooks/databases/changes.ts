@@ -1,0 +1,69 @@
+import { t } from '../../locales';
+import { setAccess } from '../../panel/databases/access';
+import { deleteBackup, type Backup } from '../../panel/databases/backups';
+import type { Database, DatabaseRef } from '../../panel/databases/list';
+import { createDatabase, deleteDatabase, setDatabaseNote } from '../../panel/databases/manage';
+import { changePassword } from '../../panel/databases/password';
+import type { NewDatabase } from '../../panel/databases/rules';
+import type { Change } from '../../runtime/change';
+import { databasesKey } from './queries';
+
+/** One target for all of a database's changes, so that nothing is deleted from under a running job. */
+export const databaseTarget = ({ name }: { name: string }) => `database:${name}`;
+
+const reported = (verb: 'create' | 'password' | 'access' | 'note' | 'delete', name: string) => ({
+  target: databaseTarget({ name }),
+  title: t(`databases.${verb}.title`, { name }),
+  done: () => t(`databases.${verb}.done`, { name }),
+  refresh: [databasesKey],
+});
+
+export const databaseCreation = (input: NewDatabase, siteId?: number): Change => ({
+  ...reported('create', input.name),
+  run: (panel) => createDatabase(panel, input, siteId),
+});
+
+export const passwordChange = (database: Database, password: string): Change => ({
+  ...reported('password', database.name),
+  run: (panel) => changePassword(panel, database, password),
+});
+
+export const accessChange = ({ name, username }: Database, access: string): Change => ({
+  ...reported('access', name),
+  run: (panel) => setAccess(panel, username, access),
+});
+
+export const noteChange = (database: DatabaseRef, note: string): Change => ({
+  ...reported('note', database.name),
+  run: (panel) => setDatabaseNote(panel, database, note),
+});
+
+export const databaseDeletion = ({ id, name, backupCount }: Database): Change => ({
+  ...reported('delete', name),
+  confirm: {
+    title: t('databases.delete.question', { name }),
+    message: t(backupCount > 0 ? 'databases.delete.message' : 'databases.delete.messageNoBackup'),
+    action: t('common.delete'),
+    destructive: true,
+    typedName: name,
+  },
+  run: (panel) => deleteDatabase(panel, { id, name }),
+  long: true,
+});
+
+export function backupDeletion(database: DatabaseRef, backup: Backup, label: string): Change {
+  const named = { name: database.name, source: label, file: backup.fileName };
+  return {
+    target: databaseTarget(database),
+    title: t('databases.deleteBackup.title', named),
+    confirm: {
+      title: t('databases.deleteBackup.question', named),
+      message: t('databases.deleteBackup.message', named),
+      action: t('databases.deleteBackup.action'),
+      destructive: true,
+    },
+    run: (panel) => deleteBackup(panel, database, backup),
+    done: () => t('databases.deleteBackup.done', named),
+    refresh: [databasesKey],
+  };
+}

@@ -1,0 +1,103 @@
+import { useState } from 'react';
+
+import { EmptyState } from '../../components/list/EmptyState';
+import { List } from '../../components/list/List';
+import { Loaded } from '../../components/list/Loaded';
+import { Screen } from '../../components/screen/Screen';
+import { ScrollBody } from '../../components/screen/ScrollBody';
+import { SectionTitle } from '../../components/SectionTitle';
+import { backupsQuery, databaseQuery, databasesKey } from '../../hooks/databases/queries';
+import { useLocalPages } from '../../hooks/panel/useLocalPages';
+import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { useRefresh } from '../../hooks/panel/useRefresh';
+import { useServerClock } from '../../hooks/panel/useServerClock';
+import { tasksKey } from '../../hooks/tasks/queries';
+import { useText } from '../../locales/useText';
+import { describeServerZone } from '../../utils/times';
+import type { ServerScreenProps } from '../routes';
+import { AccessDialog } from './AccessDialog';
+import { BackupRow } from './BackupRow';
+import { ConnectionDetailsDialog } from './ConnectionDetailsDialog';
+import { DatabaseCard } from './DatabaseCard';
+import { DatabaseMenu } from './DatabaseMenu';
+import type { DatabaseDialog } from './dialogs';
+import { NoteDialog } from './NoteDialog';
+import { PasswordDialog } from './PasswordDialog';
+import { ScheduleDialog } from './ScheduleDialog';
+import { ScheduleSwitch } from './ScheduleSwitch';
+
+const dialogs = {
+  login: ConnectionDetailsDialog,
+  password: PasswordDialog,
+  access: AccessDialog,
+  note: NoteDialog,
+  schedule: ScheduleDialog,
+};
+
+export function DatabaseDetailScreen({ route: { params } }: ServerScreenProps<'DatabaseDetail'>) {
+  const t = useText();
+  const backups = usePanelQuery(backupsQuery(params));
+  const row = usePanelQuery(databaseQuery(params));
+  const pages = useLocalPages(backups, backups.data);
+  const zone = useServerClock()?.zone;
+  const [refreshDatabase, refreshTasks] = [useRefresh(databasesKey), useRefresh(tasksKey)];
+  const [dialog, setDialog] = useState<DatabaseDialog>();
+
+  const database = row.data;
+  const refresh = () => Promise.all([refreshDatabase(), refreshTasks()]);
+  const OpenDialog = dialog && dialogs[dialog];
+
+  function body() {
+    if (!database) {
+      return (
+        <Loaded query={{ ...row, refetch: refresh }}>
+          {() => <EmptyState icon="database-off-outline" tone="muted" title={t('databases.gone', params)} />}
+        </Loaded>
+      );
+    }
+    const count = backups.data?.length ?? 0;
+    const header = (
+      <>
+        <DatabaseCard database={database} onOpen={setDialog} />
+        <ScheduleSwitch name={database.name} onOpen={setDialog} />
+        {count > 0 && <SectionTitle>{t('databases.backups.count', { count })}</SectionTitle>}
+      </>
+    );
+    // The card stays of use while the backups load, and if they cannot be read.
+    if (!backups.data) {
+      return (
+        <ScrollBody onRefresh={refresh}>
+          {header}
+          <Loaded query={backups}>{() => null}</Loaded>
+        </ScrollBody>
+      );
+    }
+    return (
+      <List
+        query={{ ...pages, refetch: refresh }}
+        header={header}
+        keyOf={({ id, path }) => id ?? path}
+        renderRow={(backup) => <BackupRow database={database} backup={backup} zone={zone} />}
+        empty={{
+          icon: 'archive-outline',
+          title: t('databases.backups.empty'),
+          message: t('databases.backups.emptyHint'),
+        }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={params.name}
+      subtitle={zone && describeServerZone(zone)}
+      onRefresh={refresh}
+      actions={database && <DatabaseMenu database={database} onOpen={setDialog} />}
+    >
+      {body()}
+      {database && OpenDialog && (
+        <OpenDialog database={database} onOpen={setDialog} onDismiss={() => setDialog(undefined)} />
+      )}
+    </Screen>
+  );
+}

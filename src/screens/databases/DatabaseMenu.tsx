@@ -1,0 +1,43 @@
+import { ActionMenu } from '../../components/ActionMenu';
+import { databaseDeletion } from '../../hooks/databases/changes';
+import { useStartChange } from '../../hooks/panel/useChanges';
+import { useText } from '../../locales/useText';
+import { useServerNavigation } from '../routes';
+import type { DatabasePartProps } from './dialogs';
+
+const settings = [
+  { dialog: 'password', icon: 'key-outline' },
+  { dialog: 'access', icon: 'lan-connect' },
+  { dialog: 'note', icon: 'note-edit-outline' },
+] as const;
+
+export function DatabaseMenu({ database, onOpen }: DatabasePartProps) {
+  const t = useText();
+  const navigation = useServerNavigation();
+  const start = useStartChange();
+
+  async function remove() {
+    const ending = await start(databaseDeletion(database));
+    if (ending.kind === 'done' && navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <ActionMenu
+      actions={[
+        ...settings.map(({ dialog, icon }) => ({
+          label: t(`databases.${dialog}.action`),
+          icon,
+          writes: true,
+          onPress: () => onOpen(dialog),
+        })),
+        {
+          label: t('databases.delete.action'),
+          icon: 'trash-can-outline',
+          destructive: true,
+          writes: true,
+          onPress: remove,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { Fab } from '../../components/Fab';
+import { List } from '../../components/list/List';
+import { Screen } from '../../components/screen/Screen';
+import { databasesQuery } from '../../hooks/databases/queries';
+import { usePanelPages } from '../../hooks/panel/usePanelPages';
+import { useText } from '../../locales/useText';
+import { useServerNavigation } from '../routes';
+import { DatabaseRow } from './DatabaseRow';
+
+export function DatabasesScreen() {
+  const t = useText();
+  const navigation = useServerNavigation();
+  const [search, setSearch] = useState('');
+  const databases = usePanelPages(databasesQuery(search));
+  const create = {
+    label: t('databases.create.action'),
+    writes: true,
+    onPress: () => navigation.navigate('CreateDatabase'),
+  };
+
+  return (
+    <Screen
+      title={t('databases.title')}
+      subtitle={databases.total ? t('databases.count', { count: databases.total }) : undefined}
+      search={{ label: t('databases.search'), onSearch: setSearch }}
+      onRefresh={databases.refetch}
+      fab={(databases.total !== 0 || search !== '') && <Fab {...create} />}
+    >
+      <List
+        query={databases}
+        search={search}
+        keyOf={({ id }) => id}
+        renderRow={(database) => <DatabaseRow database={database} />}
+        empty={{
+          icon: 'database-outline',
+          title: t('databases.empty'),
+          message: t('databases.emptyHint'),
+          action: create,
+        }}
+      />
+    </Screen>
+  );
+}

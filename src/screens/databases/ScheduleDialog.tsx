@@ -1,0 +1,62 @@
+import { Controller } from 'react-hook-form';
+
+import { FormDialog } from '../../components/form/FormDialog';
+import { FormField } from '../../components/form/FormField';
+import { TimeField } from '../../components/form/TimeField';
+import { useBackupTask } from '../../hooks/databases/useBackupTask';
+import { useChangeForm } from '../../hooks/panel/useChangeForm';
+import { taskCreation, taskEdit } from '../../hooks/tasks/changes';
+import { useText } from '../../locales/useText';
+import { dailyBackupRule } from '../../panel/databases/backupTask';
+import type { DatabaseDialogProps } from './dialogs';
+
+const usual = { time: { hour: 3, minute: 0 }, copies: 7 };
+
+export function ScheduleDialog({ database: { name }, onDismiss }: DatabaseDialogProps) {
+  const t = useText();
+  const found = useBackupTask(name).task;
+  const task = found?.target === name ? found : undefined;
+  const title = t('databases.schedule.title', { name });
+
+  const { form, submit, failure } = useChangeForm({
+    rule: dailyBackupRule,
+    defaults: {
+      time: task?.schedule?.kind === 'daily' ? task.schedule : usual.time,
+      copies: String(task?.copies ?? usual.copies),
+    },
+    change({ time, copies }) {
+      const input = { type: 'database', target: name, copies, schedule: { kind: 'daily', ...time } } as const;
+      return task ? taskEdit(task, { ...input, name: task.name }) : taskCreation({ ...input, name: title });
+    },
+    onDone: onDismiss,
+  });
+
+  return (
+    <FormDialog
+      title={title}
+      failure={failure}
+      onDismiss={onDismiss}
+      submit={{ ...submit, label: t('common.save') }}
+    >
+      <Controller
+        control={form.control}
+        name="time"
+        render={({ field }) => (
+          <TimeField
+            label={t('databases.schedule.time')}
+            hint={t('databases.schedule.timeHint')}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormField
+        control={form.control}
+        name="copies"
+        label={t('databases.schedule.copies')}
+        hint={t('databases.schedule.copiesHint')}
+        keyboardType="number-pad"
+      />
+    </FormDialog>
+  );
+}
