@@ -1,5 +1,7 @@
 import type { Area } from '../area';
+import { v2 } from '../core/replies';
 import { perEdition } from '../editions';
+import { unfinishedTasks, unzip, zip } from './archives';
 import { copyFile, createDir, createFile, moveFile, setFileAccess } from './changes';
 import { fileAttributes, fileExists, getDir, getDirNew, pathSize } from './listing';
 import { deleteDir, deleteFile, listRecycleBin, purgeFromBin, restoreFromBin } from './recycleBin';
@@ -24,7 +26,11 @@ export const files: Area = {
     '/files?action=Get_Recycle_bin': listRecycleBin,
     '/files?action=Re_Recycle_bin': restoreFromBin,
     '/files?action=Del_Recycle_bin': purgeFromBin,
-    '/files?action=upload': upload,
+    '/files?action=Zip': zip,
+'/files?action=UnZip': unzip,
+'/v2/files?action=UnZip': v2(unzip),
+'/task?action=get_task_lists': unfinishedTasks,
+'/files?action=upload': upload,
     '/download': download,
   },
   answerMs: {

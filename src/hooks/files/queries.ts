@@ -1,6 +1,7 @@
 import type { Panel } from '../../panel/client/panel';
 import { findFolder } from '../../panel/files/listing';
 import { SITES_FOLDER } from '../../panel/files/paths';
+import { readBin } from '../../panel/files/recycleBin';
 import type { AnyQuery } from '../panel/queries';
 
 export const filesKey = ['files'];
@@ -10,5 +11,7 @@ export const folderQuery = (path: string, search = '') => ({
   key: [...filesKey, 'folder', path, search],
   read: (panel: Panel) => findFolder(panel, path, search),
 });
+
+export const binQuery = { key: [...filesKey, 'bin'], read: readBin };
 
 export const firstFileReads = (path = SITES_FOLDER): AnyQuery[] => [folderQuery(path)];

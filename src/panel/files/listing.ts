@@ -125,3 +125,15 @@ export const entryNamed = (folder: Folder | null, name: string) =>
 /** Null if nothing is there. The panels' own stat calls hash the whole file, or miss names beyond ASCII. */
 export const statPath = async (panel: Panel, path: string) =>
   entryNamed(await findFolder(panel, parentOf(path), nameOf(path)), nameOf(path));
+
+export const namesIn = ({ entries }: Folder) => new Set(entries.map(({ name }) => name));
+
+/** Then a listing cannot tell whether the one has replaced the other. */
+export const looksAlike = (one: FileEntry | null, other: FileEntry | null) =>
+  one?.sizeBytes === other?.sizeBytes && one?.modifiedAt === other?.modifiedAt;
+
+const measured = z.object({ size: numeric }).transform(({ size }) => size);
+
+/** The bytes of a file, or of all the files below a folder; 0 if nothing is there. */
+export const totalSize = async (panel: Panel, path: string) =>
+  panel.read('/files?action=get_path_size', { path: sentPath(panel.edition, path) }, measured, { pace: 'long' });

@@ -18,11 +18,10 @@ export function splitExtension(name: string) {
 }
 
 /** The name itself if it is free, or else `name-2.ext` and so on. */
-export function freeName(name: string, taken: { name: string }[]) {
-  const names = new Set(taken.map((entry) => entry.name));
+export function freeName(name: string, taken: Set<string>) {
   const { stem, extension } = splitExtension(name);
   let candidate = name;
-  for (let number = 2; names.has(candidate); number += 1) candidate = `${stem}-${number}${extension}`;
+  for (let number = 2; taken.has(candidate); number += 1) candidate = `${stem}-${number}${extension}`;
   return candidate;
 }
 

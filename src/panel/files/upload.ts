@@ -4,11 +4,14 @@ import { hasCode, PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { checked } from '../client/rules';
-import { verified, type Changed } from '../client/verified';
+import { verified } from '../client/verified';
 import { sendDelete } from './calls';
-import { entryNamed, findFolder, statPath, type FileEntry } from './listing';
+import { replacing } from './clashes';
+import { entryNamed, findFolder, looksAlike, statPath, type FileEntry } from './listing';
 import { nameOf, parentOf } from './paths';
-import { unquotedRule, uploadedNameRule } from './rules';
+import { setPermissions } from './permissions';
+import { quotedRule, unquotedRule, uploadedNameRule } from './rules';
+import { agreeOrCancel } from './selection';
 
 /** BaoTa turns away a request of 16 MB. */
 const PART_BYTES = 4 * 1024 * 1024;
@@ -46,26 +49,41 @@ async function sendParts(panel: Panel, { uri, sizeBytes }: LocalFile, path: stri
   } while (offset < sizeBytes);
 }
 
-/** Makes missing folders. The file takes its folder's owner, and overwrites another only if it `replaces`. */
+/** The panel gives an upload its folder's owner and an open mode, which would expose a private file. */
+async function putPermissionsBack(panel: Panel, old: FileEntry) {
+  const { name, path, perms, owner } = old;
+  try {
+    const now = await statPath(panel, path);
+    if (now && (now.perms !== perms || now.owner !== owner))
+      await setPermissions(panel, now, { perms, owner, isRecursive: false });
+  } catch {
+    throw new PanelError('failed', t('files.upload.permissionsLost', { name, perms, owner }));
+  }
+}
+
+/** Makes missing folders, and asks before it replaces a file. */
 export async function uploadFile(
   panel: Panel,
   file: LocalFile,
   path: string,
   job: Job,
-  { replaces = false } = {},
-): Promise<Changed & { replaced: FileEntry | null }> {
+) {
   const name = checked(uploadedNameRule, nameOf(path));
   if (path.includes('.user.ini')) checked(unquotedRule, path);
   const folder = await findFolder(panel, parentOf(path), name);
   const old = entryNamed(folder, name);
-  if (old && (!replaces || old.isDir || old.linkTarget !== null))
-    throw new PanelError('invalid', t('files.refused.taken', { name, folder: parentOf(path) }));
+  if (old) {
+    if (old.isDir || old.linkTarget !== null)
+      throw new PanelError('invalid', t('files.refused.otherKind', { name, folder: parentOf(path) }));
+    checked(quotedRule, path);
+    await agreeOrCancel(job, replacing([old]));
+  }
 
   // The panel would add to what is left of an earlier upload of this name and size, whatever that held.
   const partial = `${path}.${file.sizeBytes}.upload.tmp`;
   if (entryNamed(folder, nameOf(partial))) await sendDelete(panel, partial, 'File');
 
-  let looksAsBefore = false;
+  let isAsBefore = false;
   const result = await verified({
     send: () =>
       sendParts(panel, file, path, job).catch(async (error: unknown) => {
@@ -74,10 +92,11 @@ export async function uploadFile(
       }),
     async readBack() {
       const now = await statPath(panel, path);
-      looksAsBefore = now?.sizeBytes === old?.sizeBytes && now?.modifiedAt === old?.modifiedAt;
+      isAsBefore = looksAlike(now, old);
       return now?.sizeBytes === file.sizeBytes;
     },
     heldBefore: old?.sizeBytes === file.sizeBytes,
   });
-  return { verified: result.verified && !looksAsBefore, replaced: old };
+  if (old) await putPermissionsBack(panel, old);
+  return { verified: result.verified && !isAsBefore };
 }

@@ -1,0 +1,96 @@
+import { posix } from 'node:path';
+
+import type { Handler } from '../area';
+import { failure, success } from '../core/replies';
+import type { Machine } from '../machine/machine';
+import { machineState } from '../machine/state';
+import { membersOf, packMembers } from './archiveFormats';
+import { noSuchFile } from './changes';
+import { rewrittenFile, withPath } from './rewriting';
+import { giveToWebUser, survivesQuoting, unquoted } from './shell';
+import { filesOf } from './state';
+
+const MB = 1024 * 1024;
+
+interface QueuedTask {
+  row: { type: string; shell: string; other: object | string };
+  addedAt: number;
+  work(): void;
+}
+
+const queueOf = machineState(() => new Set<QueuedTask>());
+
+/** A task's work is done when it is first asked about after its time. */
+export const unfinishedTasks: Handler = (_call, machine) => {
+  const queue = queueOf(machine);
+  for (const task of queue) {
+    if (Date.now() - task.addedAt < filesOf(machine).queueMs) continue;
+    queue.delete(task);
+    task.work();
+  }
+  return [...queue].map(({ row }, index) => ({ id: index + 1, ...row, status: index === 0 ? -1 : 0, log: '' }));
+};
+
+export const zip = withPath((folder, call, machine) => {
+  const { disk } = machine;
+  const [sfile, dfile] = [rewrittenFile(call.need('sfile')), rewrittenFile(call.need('dfile'))];
+  const z_type = call.need('z_type');
+  const sources = sfile.split(',').map((name) => posix.join(folder, name));
+  if (sources.length === 1 && !sources.every((path) => disk.exists(path))) return noSuchFile(machine);
+
+  function work() {
+    filesOf(machine).shellAccidents.push(...sfile.split(',').filter((name) => name.startsWith('-')));
+    if (!survivesQuoting(machine, folder, sfile, dfile)) return;
+    const existing = z_type === 'zip' && disk.read(dfile);
+    const members = existing ? membersOf(dfile, existing) : {};
+    for (const path of sources.flatMap((source) => [source, ...disk.walk(source).map((item) => item.path)])) {
+      const [name, bytes] = [posix.relative(folder, path), disk.read(path)];
+      if (disk.exists(path)) members[bytes ? name : `${name}/`] = bytes ?? new Uint8Array();
+    }
+    if (z_type === 'zip' && Object.keys(members).length === 0) return;
+    disk.write(dfile, packMembers(members, z_type));
+    for (const path of machine.isBaota ? unquoted(machine, dfile) : [dfile]) giveToWebUser(machine, path);
+  }
+
+  const size = sources.reduce((sum, path) => sum + disk.size(path), 0);
+  if (size > (machine.isBaota ? 500 : 100) * MB) {
+    const row = { type: '3', shell: folder, other: { sfile, dfile, z_type } };
+    queueOf(machine).add({ row, addedAt: Date.now(), work });
+    const english = 'A compaction task has been added to the message queue!';
+    return success(machine.say(english, '已将压缩任务添加到消息队列!'));
+  }
+  work();
+  return success(machine.say('Compression succeeded!', '文件压缩成功!'));
+});
+
+export const unzip: Handler = (call, machine) => {
+  const { disk } = machine;
+  const [sfile, dfile] = [rewrittenFile(call.need('sfile')), rewrittenFile(call.need('dfile'))];
+  const password = call.get('password') ?? '';
+  const bytes = disk.read(sfile);
+  if (!bytes) return failure(machine.say('The specified archive does not exist!', '指定压缩包不存在!'));
+  disk.makeFolder(dfile);
+  if (password !== (filesOf(machine).passwords.get(sfile) ?? password))
+    return failure(machine.say('Decompression password error!', '解压密码错误!'));
+
+  const isOlderCode = !call.isV2 && !machine.isBaota;
+  const members = survivesQuoting(machine, sfile, dfile, password) ? membersOf(sfile, bytes) : {};
+  function work() {
+    const before = disk.list(dfile).map(({ path }) => path);
+    for (const [name, data] of Object.entries(members)) {
+      if (name.endsWith('/')) disk.makeFolder(posix.join(dfile, name));
+      else disk.write(posix.join(dfile, name), Buffer.from(data));
+    }
+    if (!dfile.includes('/www/wwwroot')) return void unquoted(machine, dfile);
+    const added = disk.list(dfile).flatMap(({ path }) => (before.includes(path) ? [] : path));
+    for (const path of isOlderCode ? [dfile] : added) giveToWebUser(machine, path);
+  }
+
+  if (disk.size(sfile) >= (isOlderCode ? 50 : 500) * MB) {
+    const row = { type: '2', shell: sfile, other: JSON.stringify({ dfile, password }) };
+    queueOf(machine).add({ row, addedAt: Date.now(), work });
+    return success(machine.say('Decompression task added to the message queue!', '已将解压任务添加到消息队列!'));
+  }
+  work();
+  return success(machine.say('Uncompression succeeded!', '文件解压成功!'));
+};

@@ -1,0 +1,72 @@
+import type { PickedFile } from '../../device/services';
+import { t } from '../../locales';
+import { checked } from '../../panel/client/rules';
+import { copyEntries } from '../../panel/files/copy';
+import type { FileEntry } from '../../panel/files/listing';
+import { moveEntries } from '../../panel/files/move';
+import { createEntry, renameEntry } from '../../panel/files/naming';
+import { joinPath } from '../../panel/files/paths';
+import { setPermissions } from '../../panel/files/permissions';
+import { uploadedNameRule, type Permissions } from '../../panel/files/rules';
+import { nameOrCount, type Selection } from '../../panel/files/selection';
+import { uploadFile } from '../../panel/files/upload';
+import type { Change } from '../../runtime/change';
+import { filesKey } from './queries';
+
+export const changeAt = (path: string) => ({ target: `file:${path}`, refresh: [filesKey] });
+
+export const entryCreation = (folder: string, name: string, kind: 'File' | 'Dir'): Change => ({
+  ...changeAt(joinPath(folder, name)),
+  title: t('files.create.title', { name }),
+  run: (panel) => createEntry(panel, folder, name, kind),
+  done: () => t('files.create.done', { name }),
+});
+
+export const entryRenaming = (entry: FileEntry, newName: string): Change => ({
+  ...changeAt(entry.path),
+  title: t('files.rename.title', { name: entry.name, newName }),
+  run: (panel) => renameEntry(panel, entry, newName),
+  done: () => t('files.rename.done', { name: entry.name, newName }),
+});
+
+export function copyOrMove(way: 'copy' | 'move', selection: Selection, folder: string): Change {
+  const name = nameOrCount(selection);
+  return {
+    ...changeAt(selection[0].path),
+    title: t(`files.${way}.title`, { name }),
+    run: (panel, job) => (way === 'copy' ? copyEntries : moveEntries)(panel, selection, folder, job),
+    done: () => t(`files.${way}.done`, { name, folder }),
+    long: true,
+    cancellable: selection.length > 1,
+  };
+}
+
+export function permissionsChange(entry: FileEntry, permissions: Permissions): Change {
+  const { perms, owner, isRecursive } = permissions;
+  const words = { name: entry.name, path: entry.path, perms, owner };
+  return {
+    ...changeAt(entry.path),
+    title: t('files.permissions.title', words),
+    ...(isRecursive && {
+      long: true,
+      confirm: {
+        title: t('files.permissions.question', words),
+        message: t('files.permissions.message', words),
+        action: t('files.permissions.confirm'),
+        destructive: true,
+      },
+    }),
+    run: (panel) => setPermissions(panel, entry, permissions),
+    done: () => t('files.permissions.done', words),
+  };
+}
+
+export const fileUpload = (file: PickedFile, folder: string): Change => ({
+  ...changeAt(joinPath(folder, file.name)),
+  title: t('files.upload.title', { name: file.name }),
+  // A document provider chooses the name, and a slash in it would lead to another folder.
+  run: async (panel, job) => uploadFile(panel, file, joinPath(folder, checked(uploadedNameRule, file.name)), job),
+  done: () => t('files.upload.done', { name: file.name }),
+  long: true,
+  cancellable: true,
+});

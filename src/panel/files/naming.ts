@@ -1,0 +1,36 @@
+import { t } from '../../locales';
+import { PanelError } from '../client/errors';
+import type { Panel } from '../client/panel';
+import { checked } from '../client/rules';
+import { verified } from '../client/verified';
+import { sendCreate, sendMove } from './calls';
+import { entryNamed, listFolder, statPath, type FileEntry } from './listing';
+import { joinPath, parentOf } from './paths';
+import { nameRule, newNameRule } from './rules';
+import { recheck } from './selection';
+
+/** Also throws if the folder is gone, which the panel would silently make again. */
+export async function freePath(panel: Panel, folder: string, name: string) {
+  if (entryNamed(await listFolder(panel, folder, name), name))
+    throw new PanelError('invalid', t('files.refused.taken', { name, folder }));
+  return joinPath(folder, name);
+}
+
+export async function createEntry(panel: Panel, folder: string, name: string, kind: 'File' | 'Dir') {
+  const path = await freePath(panel, folder, checked(newNameRule, name));
+  return verified({
+    send: () => sendCreate(panel, path, kind),
+    readBack: async () => (await statPath(panel, path)) !== null,
+  });
+}
+
+export async function renameEntry(panel: Panel, entry: FileEntry, name: string) {
+  const [path] = await Promise.all([
+    freePath(panel, parentOf(entry.path), checked(nameRule, name)),
+    recheck(panel, [entry]),
+  ]);
+  return verified({
+    send: () => sendMove(panel, entry.path, path, { onlyIfFree: true }),
+    readBack: async () => (await statPath(panel, path)) !== null,
+  });
+}
