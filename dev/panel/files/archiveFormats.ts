@@ -6,7 +6,9 @@ export type Members = Record<string, Uint8Array>;
 
 export function packMembers(members: Members, format: string): Buffer {
   if (format === 'zip') return Buffer.from(zipSync(members));
-  const items = Object.entries(members).map(([name, data]) => (name.endsWith('/') ? { name } : { name, data }));
+  const items = Object.entries(members).map(([name, data]) =>
+    name.endsWith('/') ? { name } : { name, data },
+  );
   return Buffer.from(gzipSync(createTar(items)));
 }
 

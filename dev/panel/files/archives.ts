@@ -2,7 +2,6 @@ import { posix } from 'node:path';
 
 import type { Handler } from '../area';
 import { failure, success } from '../core/replies';
-import type { Machine } from '../machine/machine';
 import { machineState } from '../machine/state';
 import { membersOf, packMembers } from './archiveFormats';
 import { noSuchFile } from './changes';
@@ -28,7 +27,12 @@ export const unfinishedTasks: Handler = (_call, machine) => {
     queue.delete(task);
     task.work();
   }
-  return [...queue].map(({ row }, index) => ({ id: index + 1, ...row, status: index === 0 ? -1 : 0, log: '' }));
+  return [...queue].map(({ row }, index) => ({
+    id: index + 1,
+    ...row,
+    status: index === 0 ? -1 : 0,
+    log: '',
+  }));
 };
 
 export const zip = withPath((folder, call, machine) => {
@@ -89,7 +93,9 @@ export const unzip: Handler = (call, machine) => {
   if (disk.size(sfile) >= (isOlderCode ? 50 : 500) * MB) {
     const row = { type: '2', shell: sfile, other: JSON.stringify({ dfile, password }) };
     queueOf(machine).add({ row, addedAt: Date.now(), work });
-    return success(machine.say('Decompression task added to the message queue!', '已将解压任务添加到消息队列!'));
+    return success(
+      machine.say('Decompression task added to the message queue!', '已将解压任务添加到消息队列!'),
+    );
   }
   work();
   return success(machine.say('Uncompression succeeded!', '文件解压成功!'));

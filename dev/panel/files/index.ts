@@ -3,7 +3,7 @@ import { v2 } from '../core/replies';
 import { perEdition } from '../editions';
 import { unfinishedTasks, unzip, zip } from './archives';
 import { copyFile, createDir, createFile, moveFile, setFileAccess } from './changes';
-import { fileAttributes, fileExists, getDir, getDirNew, pathSize } from './listing';
+import { fileAttributes, fileExists, getDir, getDirNew, listingMs, pathSize } from './listing';
 import { deleteDir, deleteFile, listRecycleBin, purgeFromBin, restoreFromBin } from './recycleBin';
 import { seedFiles } from './seed';
 import { download, upload } from './transfers';
@@ -27,15 +27,15 @@ export const files: Area = {
     '/files?action=Re_Recycle_bin': restoreFromBin,
     '/files?action=Del_Recycle_bin': purgeFromBin,
     '/files?action=Zip': zip,
-'/files?action=UnZip': unzip,
-'/v2/files?action=UnZip': v2(unzip),
-'/task?action=get_task_lists': unfinishedTasks,
-'/files?action=upload': upload,
+    '/files?action=UnZip': unzip,
+    '/v2/files?action=UnZip': v2(unzip),
+    '/task?action=get_task_lists': unfinishedTasks,
+    '/files?action=upload': upload,
     '/download': download,
   },
   answerMs: {
-    GetDir: perEdition(22, 73, 18),
-    GetDirNew: perEdition(25, 70, 16),
+    GetDir: listingMs,
+    GetDirNew: listingMs,
     CreateFile: perEdition(72, 154, 139),
     CreateDir: perEdition(58, 118, 63),
   },

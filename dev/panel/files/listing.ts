@@ -3,6 +3,7 @@ import { posix } from 'node:path';
 import type { Handler } from '../area';
 import type { Call } from '../core/call';
 import { failure } from '../core/replies';
+import { perEdition } from '../editions';
 import { type Listed, sizeOf } from '../machine/entries';
 import type { Machine } from '../machine/machine';
 import { paged } from '../tables/paging';
@@ -86,6 +87,12 @@ export const getDir = withPath((sent, call, machine) => {
   const FILE_RECYCLE = filesOf(machine).hasRecycleBin;
   return { PAGE: page, FILE_RECYCLE, DIR: lines(folders), FILES: lines(files), PATH: path };
 });
+
+/** From the recorded times of a few entries, and of 10,000. */
+export function listingMs(call: Call, { disk, edition }: Machine): number {
+  const rows = call.get('search') ? 1 : disk.list(call.need('path')).length;
+  return perEdition(25, 70, 18)[edition] + rows * perEdition(0.038, 0.047, 0.118)[edition];
+}
 
 const absent = (machine: Machine) => failure(machine.say('File does not exist!', '指定文件不存在!'));
 

@@ -57,7 +57,9 @@ export function seedFiles(machine: Machine): void {
     disk.write(`${SITES}/${path}`, bytes, { mtime, mode: path.endsWith('.env') ? 0o600 : 0o644 });
   }
   const release = { 'index.php': Buffer.from(frontController), 'src/Router.php': Buffer.from('<?php\n') };
-  disk.write(`${SITES}/shop.example.test/release-41.zip`, packMembers(release, 'zip'), { mtime: now.minus({ hours: 132 }).toUnixInteger() });
+  disk.write(`${SITES}/shop.example.test/release-41.zip`, packMembers(release, 'zip'), {
+    mtime: now.minus({ hours: 132 }).toUnixInteger(),
+  });
   disk.link(`${SITES}/api.example.test/current`, 'releases/18');
 
   for (const { path } of disk.list(SITES)) setThroughout(machine, path, { owner: 'www', group: 'www' });

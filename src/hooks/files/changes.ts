@@ -65,7 +65,8 @@ export const fileUpload = (file: PickedFile, folder: string): Change => ({
   ...changeAt(joinPath(folder, file.name)),
   title: t('files.upload.title', { name: file.name }),
   // A document provider chooses the name, and a slash in it would lead to another folder.
-  run: async (panel, job) => uploadFile(panel, file, joinPath(folder, checked(uploadedNameRule, file.name)), job),
+  run: async (panel, job) =>
+    uploadFile(panel, file, joinPath(folder, checked(uploadedNameRule, file.name)), job),
   done: () => t('files.upload.done', { name: file.name }),
   long: true,
   cancellable: true,

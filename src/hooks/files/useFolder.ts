@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { MOST_ENTRIES } from '../../panel/files/listing';
 import { sortEntries, type Order } from '../../panel/files/sorting';
@@ -6,7 +6,8 @@ import { usePanelQuery } from '../panel/usePanelQuery';
 import { folderQuery } from './queries';
 
 /** A folder's entries in order. A search runs on the phone, unless the folder is too large to come whole. */
-export function useFolder(path: string, order: Order, search: string) {
+export function useFolder(path: string, order: Order) {
+  const [search, setSearch] = useState('');
   const whole = usePanelQuery(folderQuery(path));
   const asksPanel = search !== '' && (whole.data?.total ?? 0) > MOST_ENTRIES;
   const matches = usePanelQuery(folderQuery(path, search), { enabled: asksPanel });
@@ -19,5 +20,5 @@ export function useFolder(path: string, order: Order, search: string) {
     return wanted ? sorted?.filter(({ name }) => name.toLowerCase().includes(wanted)) : sorted;
   }, [sorted, search]);
 
-  return { query, entries };
+  return { query, entries, search, setSearch };
 }

@@ -36,7 +36,8 @@ export const archiveTrail = z.object({
 export type ArchiveTrail = z.infer<typeof archiveTrail>;
 
 async function isResultThere(panel: Panel, { work, path }: ArchiveTrail) {
-  const amount = work === 'pack' ? (await statPath(panel, path))?.sizeBytes : (await findFolder(panel, path))?.total;
+  const amount =
+    work === 'pack' ? (await statPath(panel, path))?.sizeBytes : (await findFolder(panel, path))?.total;
   return Boolean(amount);
 }
 
@@ -63,7 +64,13 @@ export async function followArchiver(panel: Panel, trail: ArchiveTrail, job: Job
   return { verified: true };
 }
 
-export async function pack(panel: Panel, selection: Selection, name: string, format: ArchiveFormat, job: Job) {
+export async function pack(
+  panel: Panel,
+  selection: Selection,
+  name: string,
+  format: ArchiveFormat,
+  job: Job,
+) {
   const { edition } = panel;
   const folder = checked(unquotedRule, folderOf(selection));
   for (const entry of selection) checked(packedNameRule, entry.name);
@@ -100,7 +107,12 @@ export async function unpack(panel: Panel, archive: FileEntry, name: string, pas
     recheck(panel, [archive]),
   ]);
   try {
-    return await runArchiver(panel, { work: 'unpack', path }, job, unpackCall(panel, archive, path, password));
+    return await runArchiver(
+      panel,
+      { work: 'unpack', path },
+      job,
+      unpackCall(panel, archive, path, password),
+    );
   } catch (error) {
     if (hasCode(error, 'rejected', 'no-effect')) await removeIfEmpty(panel, path).catch(() => undefined);
     throw error;

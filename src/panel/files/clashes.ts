@@ -26,11 +26,11 @@ export const replacing = (existing: Selection): Confirmation => ({
 export async function findClashes(panel: Panel, placings: Placing[], folder: string) {
   const { found } = await lookUp(panel, folder, placings);
   return placings.flatMap(({ entry, name }) => {
-    if (isWithin(folder, entry.path)) throw new PanelError('invalid', t('files.refused.intoItself', { name }));
+    if (isWithin(folder, entry.path))
+      throw new PanelError('invalid', t('files.refused.intoItself', { name }));
     const other = found.get(name);
     if (other && (other.isDir !== entry.isDir || other.linkTarget || entry.linkTarget))
       throw new PanelError('invalid', t('files.refused.otherKind', { name, folder }));
     return other ?? [];
   });
 }
-

@@ -136,4 +136,6 @@ const measured = z.object({ size: numeric }).transform(({ size }) => size);
 
 /** The bytes of a file, or of all the files below a folder; 0 if nothing is there. */
 export const totalSize = async (panel: Panel, path: string) =>
-  panel.read('/files?action=get_path_size', { path: sentPath(panel.edition, path) }, measured, { pace: 'long' });
+  panel.read('/files?action=get_path_size', { path: sentPath(panel.edition, path) }, measured, {
+    pace: 'long',
+  });

@@ -23,10 +23,7 @@ const inodeOf = async (panel: Panel, folder: string) => {
 export async function moveEntries(panel: Panel, selection: Selection, folder: string, job: Job) {
   const source = folderOf(selection);
   const placings = selection.map((entry) => ({ entry, name: checked(movedNameRule, entry.name) }));
-  const [clashes] = await Promise.all([
-    findClashes(panel, placings, folder),
-    recheck(panel, selection),
-  ]);
+  const [clashes] = await Promise.all([findClashes(panel, placings, folder), recheck(panel, selection)]);
 
   if (isSelection(clashes)) {
     // Where a link makes the two folders one, the panel would delete the file in order to make room for it.
@@ -47,8 +44,9 @@ export async function moveEntries(panel: Panel, selection: Selection, folder: st
         lookUp(panel, folder, selection),
       ]);
       // A relative link can break on the way, and an older panel does not list it then.
-      return selection.every(({ name, linkTarget }) => !left.found.has(name) && (arrived.found.has(name) || linkTarget));
+      return selection.every(
+        ({ name, linkTarget }) => !left.found.has(name) && (arrived.found.has(name) || linkTarget),
+      );
     },
   });
 }
-

@@ -1,13 +1,24 @@
+import { z } from 'zod';
+
 import { t } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { checked } from '../client/rules';
 import { verified } from '../client/verified';
 import { sendCreate, sendMove } from './calls';
-import { entryNamed, listFolder, statPath, type FileEntry } from './listing';
-import { joinPath, parentOf } from './paths';
-import { nameRule, newNameRule } from './rules';
+import { entryNamed, listFolder, namesIn, statPath, type FileEntry, type Folder } from './listing';
+import { freeName, joinPath, parentOf } from './paths';
+import { nameRule, newNameRule, shellSyntax } from './rules';
 import { recheck } from './selection';
+
+/** A default for a form: like `name`, but free in the folder and fit to be a new name. */
+export const suggestName = (name: string, folder: Folder) =>
+  freeName(name.split(shellSyntax).filter(Boolean).join('-').replace('-.', '.'), namesIn(folder));
+
+export const unusedIn = (folder: Folder) =>
+  z.refine<string>((name) => !entryNamed(folder, name), {
+    error: ({ input }) => t('files.refused.taken', { name: String(input), folder: folder.path }),
+  });
 
 /** Also throws if the folder is gone, which the panel would silently make again. */
 export async function freePath(panel: Panel, folder: string, name: string) {

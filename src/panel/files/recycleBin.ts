@@ -1,8 +1,6 @@
 import { decodeHTML } from 'entities';
 import { z } from 'zod';
 
-import { t } from '../../locales';
-import { PanelError } from '../client/errors';
 import { flag, numeric } from '../client/fields';
 import type { Panel } from '../client/panel';
 import { checked } from '../client/rules';
@@ -43,10 +41,12 @@ const isOn = flag.catch(true);
 const bin = z
   .union([
     z.object({ list: z.array(row), status: isOn }),
-    z.object({ dirs: z.array(row), files: z.array(row), status: isOn }).transform(({ dirs, files, status }) => ({
-      list: [...dirs.map((folder) => ({ ...folder, is_dir: true })), ...files],
-      status,
-    })),
+    z
+      .object({ dirs: z.array(row), files: z.array(row), status: isOn })
+      .transform(({ dirs, files, status }) => ({
+        list: [...dirs.map((folder) => ({ ...folder, is_dir: true })), ...files],
+        status,
+      })),
   ])
   .transform(({ list, status }) => ({
     isOn: status,
@@ -59,7 +59,14 @@ const bin = z
           .replaceAll('_bt_', '/')
           .replaceAll('&#x27;', "'")
           .replaceAll('&quot;', '"');
-        return { id: rname, name: nameOf(path), path, isDir: is_dir, sizeBytes: size, deletedAt: time * 1000 };
+        return {
+          id: rname,
+          name: nameOf(path),
+          path,
+          isDir: is_dir,
+          sizeBytes: size,
+          deletedAt: time * 1000,
+        };
       })
       .sort((a, b) => b.deletedAt - a.deletedAt),
   }));

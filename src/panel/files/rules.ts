@@ -18,7 +18,8 @@ const without = (pattern: RegExp, reason: 'inName' | 'inShell' | 'inArchive') =>
     error: ({ input }) => t(`files.refused.${reason}`, { what: describe(pattern.exec(String(input))?.[0]) }),
   });
 
-const unquotedInShell = without(/[\s\p{Cc}"'`$&|;<>()[\]{}*?\\]/u, 'inShell');
+export const shellSyntax = /[\s\p{Cc}"'`$&|;<>()[\]{}*?\\]/u;
+const unquotedInShell = without(shellSyntax, 'inShell');
 
 /** For a path that the panel puts into a root shell's command as it is. */
 export const unquotedRule = z.string().check(unquotedInShell);

@@ -62,12 +62,7 @@ async function putPermissionsBack(panel: Panel, old: FileEntry) {
 }
 
 /** Makes missing folders, and asks before it replaces a file. */
-export async function uploadFile(
-  panel: Panel,
-  file: LocalFile,
-  path: string,
-  job: Job,
-) {
+export async function uploadFile(panel: Panel, file: LocalFile, path: string, job: Job) {
   const name = checked(uploadedNameRule, nameOf(path));
   if (path.includes('.user.ini')) checked(unquotedRule, path);
   const folder = await findFolder(panel, parentOf(path), name);

@@ -1,4 +1,4 @@
-import { Fragment, useRef, type ReactNode } from 'react';
+import { Fragment, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
@@ -13,11 +13,9 @@ const trailTo = (path: string): string[] => (path === '/' ? [path] : [...trailTo
 interface Props {
   path: string;
   onOpen: (path: string) => void;
-  /** Buttons at the end of the line. */
-  children?: ReactNode;
 }
 
-export function Breadcrumbs({ path, onOpen, children }: Props) {
+export function Breadcrumbs({ path, onOpen }: Props) {
   const t = useText();
   const scroller = useRef<ScrollView>(null);
 
@@ -50,14 +48,13 @@ export function Breadcrumbs({ path, onOpen, children }: Props) {
           </Fragment>
         ))}
       </ScrollView>
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, paddingRight: space.xs },
-  trail: { alignItems: 'center' },
+  bar: { borderBottomWidth: 1 },
+  trail: { alignItems: 'center', paddingRight: space.sm },
   crumb: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,

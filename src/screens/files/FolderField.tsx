@@ -32,7 +32,7 @@ export function FolderField<Values extends FieldValues, Output>(props: FormField
           action={t('files.picker.action')}
           start={absolutePathRule.safeParse(field.value).data ?? SITES_FOLDER}
           onDismiss={picking.turnOff}
-          onPick={({ path }) => {
+          onPick={(path) => {
             field.onChange(path);
             props.onChangeText?.(path);
             picking.turnOff();

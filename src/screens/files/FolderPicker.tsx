@@ -10,7 +10,6 @@ import { folderQuery } from '../../hooks/files/queries';
 import { useLocalPages } from '../../hooks/panel/useLocalPages';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useText } from '../../locales/useText';
-import type { Folder } from '../../panel/files/listing';
 import { parentOf } from '../../panel/files/paths';
 import { byName, sortEntries } from '../../panel/files/sorting';
 import { space } from '../../styles/tokens';
@@ -23,7 +22,7 @@ interface Props {
   /** Where this does not exist yet, the picker opens at the nearest folder above it. */
   start: string;
   accepts?: (path: string) => boolean;
-  onPick: (folder: Folder) => void;
+  onPick: (path: string) => void;
   onDismiss: () => void;
 }
 
@@ -52,7 +51,7 @@ export function FolderPicker({ title, action, start, accepts, onPick, onDismiss 
           <Button
             label={action}
             disabled={!folder || accepts?.(path) === false}
-            onPress={() => folder && onPick(folder)}
+            onPress={() => onPick(path)}
           />
         </>
       }

@@ -1,3 +1,4 @@
 export type FileRoutes = {
   Files: { path: string } | undefined;
+  RecycleBin: undefined;
 };

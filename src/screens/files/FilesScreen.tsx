@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { useHardwareBack } from '../../components/screen/useHardwareBack';
+import { firstFileReads } from '../../hooks/files/queries';
+import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
+import { absolutePathRule } from '../../panel/client/rules';
+import { parentOf, SITES_FOLDER } from '../../panel/files/paths';
+import { byName } from '../../panel/files/sorting';
+import type { ServerScreenProps } from '../routes';
+import { FolderScreen } from './FolderScreen';
+
+/** Back goes up a folder until it reaches the one where browsing began, and then leaves. */
+function Browser({ start }: { start: string }) {
+  const [path, setPath] = useState(start);
+  const [order, setOrder] = useState(byName);
+  const fetchAhead = useFetchAhead();
+  const openFolder = (next: string) => fetchAhead.thenOpen(firstFileReads(next), () => setPath(next));
+  useHardwareBack(path === start || path === '/' ? null : () => openFolder(parentOf(path)));
+
+  // The key leaves a folder's search, selection and scrolling behind.
+  return <FolderScreen key={path} path={path} order={order} onSort={setOrder} openFolder={openFolder} />;
+}
+
+export function FilesScreen({ route }: ServerScreenProps<'Files'>) {
+  const given = route.params?.path ?? SITES_FOLDER;
+  const start = absolutePathRule.safeParse(given).data ?? given;
+  return <Browser key={start} start={start} />;
+}

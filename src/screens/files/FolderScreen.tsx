@@ -1,0 +1,141 @@
+import { EmptyState } from '../../components/list/EmptyState';
+import { List } from '../../components/list/List';
+import { Screen } from '../../components/screen/Screen';
+import { SpeedDial, SpeedDialScrim } from '../../components/SpeedDial';
+import { useToggle } from '../../components/useToggle';
+import { useFolder } from '../../hooks/files/useFolder';
+import { useUpload } from '../../hooks/files/useUpload';
+import { useLocalPages } from '../../hooks/panel/useLocalPages';
+import { useText } from '../../locales/useText';
+import type { FileEntry } from '../../panel/files/listing';
+import { parentOf } from '../../panel/files/paths';
+import type { Order } from '../../panel/files/sorting';
+import { Breadcrumbs } from './Breadcrumbs';
+import { PromptDialog } from './dialogs/PromptDialog';
+import { GoToDialog } from './dialogs/GoToDialog';
+import { EntryRow } from './EntryRow';
+import { FolderMenu } from './FolderMenu';
+import { ListingNotice } from './ListingNotice';
+import { ParentRow } from './ParentRow';
+import { SelectionBar } from './SelectionBar';
+import { SortMenu } from './SortMenu';
+import { useEntryActions } from './useEntryActions';
+import { useSelection } from './useSelection';
+
+interface Props {
+  path: string;
+  order: Order;
+  onSort: (order: Order) => void;
+  openFolder: (path: string) => void;
+}
+
+export function FolderScreen({ path, order, onSort, openFolder }: Props) {
+  const t = useText();
+  const { query, entries, search, setSearch } = useFolder(path, order);
+  const { data: folder } = query;
+  const listing = useLocalPages(query, entries);
+  const selection = useSelection(entries);
+  const hasRecycleBin = folder?.hasRecycleBin ?? false;
+  const { prompt, ask, ...actions } = useEntryActions({ hasRecycleBin, openFolder, onActed: selection.end });
+  const dial = useToggle();
+  const goTo = useToggle();
+  const uploadInto = useUpload();
+
+  const upload = {
+    label: t('files.upload.action'),
+    icon: 'upload-outline',
+    writes: true,
+    onPress: () => uploadInto(path),
+  } as const;
+  const creating = (type: 'File' | 'Dir') => ({
+    label: t(`files.create.${type}`),
+    onPress: () => ask({ kind: 'create', type }),
+  });
+  const keyOf = (entry: FileEntry) => (entry.isAmbiguous ? `/${folder?.entries.indexOf(entry)}` : entry.name);
+
+  return (
+    <Screen
+      title={t('navigation.files')}
+      subtitle={folder ? t('files.items', { count: folder.total }) : undefined}
+      search={{ label: t('files.search'), onSearch: setSearch }}
+      actions={
+        <>
+          <SortMenu order={order} onChange={onSort} />
+          <FolderMenu path={path} onRefresh={query.refetch} onGoTo={goTo.turnOn} onSelect={selection.begin} />
+        </>
+      }
+      fab={
+        folder &&
+        !selection.isOn && (
+          <SpeedDial
+            label={t('files.create.add')}
+            toggle={dial}
+            actions={[
+              upload,
+              { ...creating('Dir'), icon: 'folder-plus-outline' },
+              { ...creating('File'), icon: 'file-plus-outline' },
+            ]}
+          />
+        )
+      }
+      footer={
+        selection.isOn && (
+          <SelectionBar
+            count={selection.entries.length}
+            actions={actions.forSeveral(selection.entries)}
+            onSelectAll={selection.takeAll}
+            onLeave={selection.end}
+          />
+        )
+      }
+    >
+      <Breadcrumbs path={path} onOpen={(step) => (step === path ? goTo.turnOn() : openFolder(step))} />
+      {folder === null ? (
+        <EmptyState
+          icon="folder-alert-outline"
+          tone="bad"
+          title={t('files.missing.title')}
+          message={t('files.refused.noFolder', { path })}
+          action={{
+            label: t('files.missing.action'),
+            look: 'outlined',
+            onPress: () => openFolder(parentOf(path)),
+          }}
+        />
+      ) : (
+        <List
+          key={`${order.by} ${order.isDescending}`}
+          query={listing}
+          search={search}
+          keyOf={keyOf}
+          header={
+            <>
+              {folder && <ListingNotice folder={folder} />}
+              <ParentRow path={path} onOpen={openFolder} />
+            </>
+          }
+          renderRow={(entry) => (
+            <EntryRow
+              entry={entry}
+              isSelected={selection.has(entry)}
+              menu={actions.forOne(entry)}
+              onOpen={() => actions.open(entry)}
+              onSelect={() => selection.flip(entry)}
+            />
+          )}
+          empty={{
+            icon: 'folder-open-outline',
+            title: t('files.empty.title'),
+            message: t('files.empty.message'),
+            action: upload,
+          }}
+        />
+      )}
+      <SpeedDialScrim toggle={dial} />
+      {goTo.isOn && (
+        <GoToDialog path={path} openFolder={openFolder} openEntry={actions.open} onDismiss={goTo.turnOff} />
+      )}
+      {prompt && folder && <PromptDialog prompt={prompt} folder={folder} ask={ask} onActed={selection.end} />}
+    </Screen>
+  );
+}

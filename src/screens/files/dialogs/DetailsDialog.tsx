@@ -1,0 +1,47 @@
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
+import { Notice } from '../../../components/Notice';
+import { useServices } from '../../../hooks/app/useRuntime';
+import { fileDownload } from '../../../hooks/files/download';
+import { useText } from '../../../locales/useText';
+import { isArchive } from '../../../panel/files/archives';
+import type { FileEntry } from '../../../panel/files/listing';
+import type { Change } from '../../../runtime/change';
+import { EntryFacts } from '../EntryFacts';
+import { isBrokenLink, isReachable, whyNotEditable } from '../kinds';
+
+interface Props {
+  entry: FileEntry;
+  onUnpack: () => void;
+  onStart: (change: Change) => void;
+  onDismiss: () => void;
+}
+
+export function DetailsDialog({ entry, onUnpack, onStart, onDismiss }: Props) {
+  const t = useText();
+  const { files } = useServices();
+  const isReachableFile = !entry.isDir && isReachable(entry);
+
+  return (
+    <Dialog
+      title={entry.name}
+      onDismiss={onDismiss}
+      buttons={
+        <>
+          <Button look="text" label={t('common.close')} onPress={onDismiss} />
+          {isReachableFile && isArchive(entry) && (
+            <Button look="text" writes label={t('files.unpack.action')} onPress={onUnpack} />
+          )}
+          {isReachableFile && (
+            <Button label={t('common.download')} onPress={() => onStart(fileDownload(files, entry.path))} />
+          )}
+        </>
+      }
+    >
+      <EntryFacts entry={entry} />
+      {entry.isAmbiguous && <Notice tone="warning" text={t('files.refused.inexact', { name: entry.name })} />}
+      {isBrokenLink(entry) && <Notice tone="warning" text={t('files.brokenLink')} />}
+      {whyNotEditable(entry) === 'tooLarge' && <Notice text={t('files.details.tooLarge')} />}
+    </Dialog>
+  );
+}

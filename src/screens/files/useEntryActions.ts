@@ -1,0 +1,80 @@
+import { useState } from 'react';
+
+import type { MenuAction } from '../../components/ActionMenu';
+import { useServices } from '../../hooks/app/useRuntime';
+import { deletion } from '../../hooks/files/deletions';
+import { fileDownload } from '../../hooks/files/download';
+import { useStartChange } from '../../hooks/panel/useChanges';
+import { useText } from '../../locales/useText';
+import { isArchive } from '../../panel/files/archives';
+import type { FileEntry } from '../../panel/files/listing';
+import { isSelection } from '../../panel/files/selection';
+import { useServerNavigation } from '../routes';
+import type { Prompt } from './dialogs/PromptDialog';
+import { isReachable, whyNotEditable } from './kinds';
+
+interface Parts {
+  hasRecycleBin: boolean;
+  openFolder: (path: string) => void;
+  /** An action on the selected entries has been carried out, or is under way. */
+  onActed: () => void;
+}
+
+/** What can be done with one entry or with several, and the dialog that is asking about it. */
+export function useEntryActions({ hasRecycleBin, openFolder, onActed }: Parts) {
+  const t = useText();
+  const navigation = useServerNavigation();
+  const start = useStartChange();
+  const { files } = useServices();
+  const [prompt, ask] = useState<Prompt | null>(null);
+
+  // Looked up once here, since every row has a menu.
+  const looks = {
+    details: { label: t('files.details.action'), icon: 'information-outline' },
+    download: { label: t('common.download'), icon: 'download-outline' },
+    rename: { label: t('files.rename.action'), icon: 'rename-outline', writes: true },
+    permissions: { label: t('files.permissions.action'), icon: 'lock-outline', writes: true },
+    unpack: { label: t('files.unpack.action'), icon: 'package-variant', writes: true },
+    pack: { label: t('files.pack.action'), icon: 'package-variant-closed', writes: true },
+    copy: { label: t('files.copy.action'), icon: 'content-copy', writes: true },
+    move: { label: t('files.move.action'), icon: 'folder-move-outline', writes: true },
+    delete: { label: t('common.delete'), icon: 'trash-can-outline', writes: true, destructive: true },
+  } satisfies Record<string, Omit<MenuAction, 'onPress'>>;
+
+  function open(entry: FileEntry) {
+    if (!isReachable(entry) || whyNotEditable(entry)) ask({ kind: 'details', entry });
+    else if (entry.isDir) openFolder(entry.path);
+    else navigation.navigate('Editor', { path: entry.path });
+  }
+
+  async function remove(entries: FileEntry[]) {
+    if (isSelection(entries) && (await start(deletion(entries, hasRecycleBin))).kind === 'done') onActed();
+  }
+
+  const forSeveral = (entries: FileEntry[]): MenuAction[] => [
+    ...(['copy', 'move', 'pack'] as const).map((kind) => ({
+      ...looks[kind],
+      onPress: () => isSelection(entries) && ask({ kind, selection: entries }),
+    })),
+    { ...looks.delete, onPress: () => remove(entries) },
+  ];
+
+  function forOne(entry: FileEntry) {
+    const asking = (kind: 'details' | 'rename' | 'permissions' | 'unpack') => ({
+      ...looks[kind],
+      onPress: () => ask({ kind, entry }),
+    });
+    if (entry.isAmbiguous) return [asking('details')];
+    return [
+      asking('details'),
+      isArchive(entry) && asking('unpack'),
+      !entry.isDir &&
+        isReachable(entry) && { ...looks.download, onPress: () => start(fileDownload(files, entry.path)) },
+      asking('rename'),
+      entry.linkTarget === null && asking('permissions'),
+      ...forSeveral([entry]),
+    ];
+  }
+
+  return { prompt, ask, open, forOne, forSeveral };
+}
