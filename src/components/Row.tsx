@@ -17,6 +17,8 @@ export interface RowProps extends Availability {
   detail?: ReactNode;
   /** At the end of the pressable part, such as a badge. */
   badge?: ReactNode;
+  /** Ends the title's line instead, which leaves long facts their whole width. */
+  titleBadge?: ReactNode;
   /** Controls of their own, such as a menu. A pressable row without any gets a chevron. */
   controls?: ReactNode;
   onPress?: () => void;
@@ -40,9 +42,12 @@ export function Row(props: RowProps) {
     <>
       {icon && <Icon name={icon} tone={tone ?? iconTone} />}
       <View style={layout.fill}>
-        <Text variant="title" tone={tone} oneLine={!props.wraps}>
-          {title}
-        </Text>
+        <View style={layout.row}>
+          <Text variant="title" tone={tone} oneLine={!props.wraps} style={layout.fill}>
+            {title}
+          </Text>
+          {props.titleBadge}
+        </View>
         {typeof detail === 'string'
           ? detail !== '' && (
               <Text variant="caption" tone="muted" numberOfLines={props.wraps ? undefined : 2}>
