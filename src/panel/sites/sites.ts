@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { nullIfAbsent } from '../client/errors';
 import { escapedText, numeric, optionalText, text } from '../client/fields';
+import type { Params } from '../client/http';
 import type { Panel } from '../client/panel';
 import { readTablePage, readWholeTable } from '../client/table';
 import { parseDomain, readableName } from './domainNames';
@@ -94,6 +95,10 @@ export async function readSite(panel: Panel, { id, name }: Pick<Site, 'id' | 'na
   const found = await searchSites(panel, name.replace(/[^\w.-]+/g, ' '));
   return found.find((site) => site.id === id) ?? null;
 }
+
+/** Most of these test and reload the web server before they answer, which is slow with many sites. */
+export const writeSite = (panel: Panel, action: string, params: Params) =>
+  panel.write(`/site?action=${action}`, params, { timeoutMs: 60_000 });
 
 const HIDDEN_TYPES = ['Node', 'proxy', 'WP2'];
 

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import { t } from '../../locales';
+import { shellSafePathRule } from '../client/rules';
+import { formatDomain, parseDomain, readableName, splitList, type Domain } from './domainNames';
+import { isDate } from './sites';
+
+export const MOST_DOMAINS = 50;
+const MOST_DOCUMENTS = 20;
+
+/** For `superRefine`: reports the message that `complaintOf` gives, if it gives one. */
+export const refusing =
+  <Value>(complaintOf: (value: Value) => string | undefined) =>
+  (value: Value, context: z.RefinementCtx) => {
+    const message = complaintOf(value);
+    if (message) context.addIssue({ code: 'custom', message });
+  };
+
+/** The valid domains in a typed list, each once. */
+export function domainsIn(typed: string): Domain[] {
+  const valid = splitList(typed)
+    .slice(0, MOST_DOMAINS)
+    .map(parseDomain)
+    .filter((parsed) => 'name' in parsed);
+  return [...new Map(valid.map((domain) => [formatDomain(domain), domain])).values()];
+}
+
+export const isWildcard = ({ name }: Domain) => name.startsWith('*');
+
+/** The domain after which a new site is named, which cannot be a wildcard. */
+export const mainDomainIn = (typed: string) => domainsIn(typed).find((domain) => !isWildcard(domain));
+
+function complaintOfDomains(typed: string) {
+  const items = splitList(typed);
+  if (items.length === 0) return t('sites.rules.noDomain');
+  if (items.length > MOST_DOMAINS) return t('sites.rules.tooManyDomains', { most: MOST_DOMAINS });
+  for (const item of items) {
+    const parsed = parseDomain(item);
+    if ('fault' in parsed) return t(`sites.rules.domain.${parsed.fault}`, { domain: item.slice(0, 80) });
+  }
+  const names = domainsIn(typed).map(({ name }) => name);
+  const repeated = names.find((name, index) => names.indexOf(name) < index);
+  return repeated && t('sites.rules.onePortEach', { domain: readableName(repeated) });
+}
+
+export const domainListRule = z.string().superRefine(refusing(complaintOfDomains));
+
+const SYSTEM_FOLDER = /^\/(www|www\/wwwroot|dev|home|media|mnt|opt)?$/;
+const SYSTEM_TREE =
+  /^\/(www\/(\.Recycle_bin|backup|php_session|wwwlogs|server)|etc|usr|var|boot|proc|sys|tmp|root|lib(32|64)?|s?bin|run|srv)(\/|$)/;
+
+export const isSystemFolder = (path: string) => SYSTEM_FOLDER.test(path) || SYSTEM_TREE.test(path);
+
+export const siteRootRule = shellSafePathRule.refine((path) => !isSystemFolder(path), {
+  error: () => t('sites.rules.systemFolder'),
+});
+
+/** The panel writes this into an `include` line untested: `8.2` in place of `82` breaks every site. */
+export const phpVersionRule = z.string().regex(/^\d{2,3}$/, { error: () => t('sites.rules.choosePhp') });
+
+function complaintOfDocuments(names: string[]) {
+  if (names.length === 0) return t('sites.rules.noDocument');
+  if (names.length > MOST_DOCUMENTS) return t('sites.rules.tooManyDocuments', { most: MOST_DOCUMENTS });
+  const bad = names.find((name) => !/^[\w-]{1,64}(\.[\w-]{1,32}){1,4}$/.test(name));
+  return bad === undefined ? undefined : t('sites.rules.document', { name: bad.slice(0, 80) });
+}
+
+/** These too go into the configuration untested, where a `;` breaks every site. */
+export const documentsRule = z
+  .array(z.string())
+  .overwrite((names) => [...new Set(names)])
+  .superRefine(refusing(complaintOfDocuments));
+
+export const expiryRule = z
+  .string()
+  .refine(isDate, { error: () => t('sites.rules.date') })
+  .nullable();
