@@ -1,3 +1,20 @@
+import { siteBackupResumer } from '../../hooks/sites/backupChanges';
+import { CreateSiteScreen } from '../../screens/sites/CreateSiteScreen';
+import { SiteBackupsScreen } from '../../screens/sites/SiteBackupsScreen';
+import { SiteDetailScreen } from '../../screens/sites/SiteDetailScreen';
+import { SiteDomainsScreen } from '../../screens/sites/SiteDomainsScreen';
+import { SiteProxiesScreen } from '../../screens/sites/SiteProxiesScreen';
+import { SitesScreen } from '../../screens/sites/SitesScreen';
 import type { Area } from '../area';
 
-export const sites: Area = { screens: {} };
+export const sites: Area = {
+  screens: {
+    Sites: () => SitesScreen,
+    CreateSite: () => CreateSiteScreen,
+    SiteDetail: () => SiteDetailScreen,
+    SiteDomains: () => SiteDomainsScreen,
+    SiteProxies: () => SiteProxiesScreen,
+    SiteBackups: () => SiteBackupsScreen,
+  },
+  resumers: () => [siteBackupResumer],
+};

@@ -9,7 +9,7 @@ export const MOST_DOMAINS = 50;
 const MOST_DOCUMENTS = 20;
 
 /** For `superRefine`: reports the message that `complaintOf` gives, if it gives one. */
-export const refusing =
+const refusing =
   <Value>(complaintOf: (value: Value) => string | undefined) =>
   (value: Value, context: z.RefinementCtx) => {
     const message = complaintOf(value);
@@ -58,6 +58,8 @@ export const siteRootRule = shellSafePathRule.refine((path) => !isSystemFolder(p
 /** The panel writes this into an `include` line untested: `8.2` in place of `82` breaks every site. */
 export const phpVersionRule = z.string().regex(/^\d{2,3}$/, { error: () => t('sites.rules.choosePhp') });
 
+export const phpChoiceRule = z.object({ version: phpVersionRule });
+
 function complaintOfDocuments(names: string[]) {
   if (names.length === 0) return t('sites.rules.noDocument');
   if (names.length > MOST_DOCUMENTS) return t('sites.rules.tooManyDocuments', { most: MOST_DOCUMENTS });
@@ -70,6 +72,15 @@ export const documentsRule = z
   .array(z.string())
   .overwrite((names) => [...new Set(names)])
   .superRefine(refusing(complaintOfDocuments));
+
+/** A name that is typed but not yet in the list counts too. */
+export const documentsFormRule = z
+  .object({ listed: z.array(z.string()), typed: z.string() })
+  .transform(({ listed, typed }, context) => {
+    const { data, error } = documentsRule.safeParse([...listed, ...splitList(typed)]);
+    if (error) context.addIssue({ code: 'custom', path: ['typed'], message: error.issues[0]?.message });
+    return { names: data ?? [] };
+  });
 
 export const expiryRule = z
   .string()

@@ -31,7 +31,7 @@ export async function setSiteNote(panel: Panel, site: Site, typed: string) {
   });
 }
 
-const documentsReply = z.string().transform((list) => list.split(/[\s,]+/).filter(Boolean));
+const documentsReply = z.string().transform((list) => [...new Set(list.match(/[^\s,]+/g))]);
 
 /** The files that the web server looks for in a folder, in the order in which it tries them. */
 export const readDocuments = (panel: Panel, { id }: Site) =>

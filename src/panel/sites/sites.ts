@@ -16,14 +16,12 @@ const certificate = z
     issuer: optionalText,
     issuer_O: optionalText,
     dns: z.array(text).catch([]),
-    notBefore: optionalText,
     notAfter: optionalText,
     endtime: numeric,
   })
   .transform((ssl) => ({
     issuer: ssl.issuer_O || ssl.issuer,
     names: ssl.dns,
-    startsOn: ssl.notBefore,
     endsOn: ssl.notAfter,
     daysLeft: ssl.endtime,
   }));

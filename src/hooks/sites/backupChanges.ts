@@ -1,0 +1,46 @@
+import { t } from '../../locales';
+import {
+  BACKUP_TRAIL,
+  backUpSite,
+  backupTrail,
+  deleteSiteBackup,
+  findBackupOutcome,
+  type SiteBackup,
+} from '../../panel/sites/backups';
+import type { Site } from '../../panel/sites/sites';
+import type { Change, Resumer } from '../../runtime/change';
+import { siteBackupsQuery, siteRowsKey } from './queries';
+
+/** Apart from the site's own, so that a site can be stopped while it is being packed. */
+export const siteBackupTarget = ({ id }: Pick<Site, 'id'>) => `site-backup:${id}`;
+
+export const siteBackup = (site: Pick<Site, 'id' | 'label'>): Change => ({
+  target: siteBackupTarget(site),
+  title: t('sites.backups.job', { name: site.label }),
+  run: (panel, job) => backUpSite(panel, site, job),
+  done: () => t('sites.backups.done', { name: site.label }),
+  refresh: [siteBackupsQuery(site).key, siteRowsKey],
+  long: true,
+});
+
+export const siteBackupResumer: Resumer = {
+  kind: BACKUP_TRAIL,
+  resume(data) {
+    const trail = backupTrail.parse(data);
+    return { ...siteBackup(trail), run: (panel) => findBackupOutcome(panel, trail) };
+  },
+};
+
+export const siteBackupDeletion = (site: Site, backup: SiteBackup): Change => ({
+  target: `backup:${backup.id}`,
+  title: t('sites.remove.job', { name: backup.name }),
+  confirm: {
+    title: t('sites.backups.deleteQuestion'),
+    message: t('sites.backups.deleteMessage', { name: backup.name }),
+    action: t('common.delete'),
+    destructive: true,
+  },
+  run: (panel) => deleteSiteBackup(panel, site, backup),
+  done: () => t('sites.remove.done', { name: backup.name }),
+  refresh: [siteBackupsQuery(site).key, siteRowsKey],
+});

@@ -1,0 +1,50 @@
+import { t } from '../../locales';
+import { addLogin, createSite, mainDomainOf } from '../../panel/sites/create';
+import { readableDomain } from '../../panel/sites/domainNames';
+import type { Login, LoginKind, NewSite } from '../../panel/sites/newSite';
+import { deleteSite, type Extras } from '../../panel/sites/remove';
+import type { Site } from '../../panel/sites/sites';
+import type { Change } from '../../runtime/change';
+import { siteRowsKey } from './queries';
+
+export const siteTarget = ({ id }: Site) => `site:${id}`;
+
+const listsOfParts = [siteRowsKey, ['databases'], ['ftp'], ['files']];
+
+export function siteCreation(site: NewSite): Change {
+  const name = readableDomain(mainDomainOf(site));
+  return {
+    target: `new-site:${name}`,
+    title: t('sites.create.job', { name }),
+    run: (panel) => createSite(panel, site),
+    done: () => null,
+    refresh: listsOfParts,
+  };
+}
+
+export const loginAddition = (site: Site, kind: LoginKind, login: Login): Change => ({
+  target: siteTarget(site),
+  title: t(`sites.${kind}.job`, { login: login.name, name: site.label }),
+  run: (panel) => addLogin(panel, site, kind, login),
+  done: () => t('sites.added', { name: login.name }),
+  refresh: listsOfParts,
+});
+
+/** Its own dialog has asked already. A database, as everywhere, also needs its name typed. */
+export const siteDeletion = (site: Site, extras: Extras): Change => ({
+  target: siteTarget(site),
+  title: t('sites.remove.job', { name: site.label }),
+  confirm: extras.database
+    ? {
+        title: t('sites.remove.question', { name: extras.database }),
+        message: t('sites.remove.databaseMessage', { name: site.label }),
+        action: t('common.delete'),
+        destructive: true,
+        typedName: extras.database,
+      }
+    : undefined,
+  run: (panel) => deleteSite(panel, site, extras),
+  done: () => t('sites.remove.done', { name: site.label }),
+  refresh: listsOfParts,
+  long: true,
+});

@@ -1,0 +1,56 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { newSiteRule, proposeLoginName, type NewSite } from '../../panel/sites/newSite';
+import { mainDomainIn } from '../../panel/sites/rules';
+import { usePasswordGenerator } from '../app/usePasswordGenerator';
+import { useChangeForm } from '../panel/useChangeForm';
+import { usePanelQuery } from '../panel/usePanelQuery';
+import { siteCreation } from './changes';
+import { loginNamesQuery, phpVersionsQuery, setupQuery } from './queries';
+
+const proposedFields = ['path', 'phpVersion', 'database.name', 'ftp.name'] as const;
+type Proposals = Record<(typeof proposedFields)[number], string>;
+
+/** Only the domains need typing: each other field follows them, or the server, until it is edited. */
+export function useNewSiteForm(onCreated: (site: NewSite) => void) {
+  const generatePassword = usePasswordGenerator();
+  const phpVersions = usePanelQuery(phpVersionsQuery);
+  const setup = usePanelQuery(setupQuery).data;
+  const takenNames = usePanelQuery(loginNamesQuery).data;
+
+  const [defaults] = useState(() => {
+    const login = () => ({ isWanted: false, name: '', password: generatePassword() });
+    return { domains: '', path: '', phpVersion: '', database: login(), ftp: login() };
+  });
+  const { form, submit } = useChangeForm({
+    rule: newSiteRule,
+    defaults,
+    change: siteCreation,
+    onDone: (_result, site) => onCreated(site),
+  });
+
+  const lastProposals = useRef<Partial<Proposals>>({});
+  function propose() {
+    const { isSubmitting, isSubmitted } = form.formState;
+    // The new site's own names are among the taken ones by the time that it is made.
+    if (isSubmitting) return;
+    const domain = mainDomainIn(form.getValues('domains'))?.name;
+    const name = domain ? proposeLoginName(domain, takenNames ?? []) : '';
+    const proposals: Proposals = {
+      path: domain ? `${setup?.sitesPath ?? '/www/wwwroot'}/${domain}` : '',
+      phpVersion: phpVersions.data?.[0] ?? '',
+      'database.name': name,
+      'ftp.name': name,
+    };
+    for (const field of proposedFields) {
+      const isUnedited = ['', lastProposals.current[field]].includes(form.getValues(field));
+      if (isUnedited) form.setValue(field, proposals[field], { shouldValidate: isSubmitted });
+    }
+    lastProposals.current = proposals;
+  }
+
+  const proposeAgain = useEffectEvent(propose);
+  useEffect(() => proposeAgain(), [phpVersions.data, setup, takenNames]);
+
+  return { form, submit, propose, setup, phpVersions };
+}

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+
+import { tidy } from '../../panel/client/rules';
+import { usePanelPages } from '../panel/usePanelPages';
+import { usePanelQuery } from '../panel/usePanelQuery';
+import { hiddenProjectsQuery, sitePagesQuery } from './queries';
+
+const PROJECTS_FRESH_MS = 5 * 60_000;
+
+/** The panel's pages of sites. The slow list of other projects is read only once the last page is in. */
+export function useSiteList(search: string) {
+  const pages = usePanelPages(sitePagesQuery(search));
+  const isAtEnd = pages.data !== undefined && !pages.nextPage;
+  const hidden = usePanelQuery(hiddenProjectsQuery, { enabled: isAtEnd, staleTime: PROJECTS_FRESH_MS });
+
+  const projects = useMemo(() => {
+    const wanted = tidy(search).toLowerCase();
+    const known = (isAtEnd && hidden.data) || [];
+    return known.filter(({ label, note }) => `${label} ${note}`.toLowerCase().includes(wanted));
+  }, [isAtEnd, hidden.data, search]);
+  const data = useMemo(() => pages.data && [...pages.data, ...projects], [pages.data, projects]);
+
+  return {
+    ...pages,
+    data,
+    total: pages.total === undefined ? undefined : pages.total + projects.length,
+    error: pages.error ?? hidden.error,
+    async refetch() {
+      await pages.refetch();
+      if (isAtEnd) void hidden.refetch();
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import { Row } from '../../components/Row';
+import { SectionTitle } from '../../components/SectionTitle';
+import { usePanelPages } from '../../hooks/panel/usePanelPages';
+import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { useServerClock } from '../../hooks/panel/useServerClock';
+import { allDatabasesQuery } from '../../hooks/databases/queries';
+import { allFtpAccountsQuery } from '../../hooks/ftp/queries';
+import { siteBackupsQuery } from '../../hooks/sites/queries';
+import { useText } from '../../locales/useText';
+import { proposeLoginName } from '../../panel/sites/newSite';
+import type { Site } from '../../panel/sites/sites';
+import { formatAgo } from '../../utils/times';
+import { useServerNavigation } from '../routes';
+import { loginIcons } from './LoginCard';
+import { firstAndMore, summarise } from './wording';
+
+function DatabaseRows({ site }: { site: Site }) {
+  const t = useText();
+  const navigation = useServerNavigation();
+  const databases = usePanelQuery(allDatabasesQuery);
+  const all = databases.data ?? [];
+  const linked = all.filter(({ siteId }) => siteId === site.id);
+  const row = { icon: loginIcons.database, title: t('sites.database.title') };
+
+  function add() {
+    const taken = all.map(({ name }) => name);
+    navigation.navigate('CreateDatabase', { siteId: site.id, name: proposeLoginName(site.name, taken) });
+  }
+
+  if (linked.length === 0) {
+    return <Row {...row} writes detail={summarise(databases, () => t('sites.addOne'))} onPress={databases.data && add} />;
+  }
+  return linked.map(({ id, name, backupCount: count }) => (
+    <Row
+      key={id}
+      {...row}
+      detail={`${name} · ${count ? t('sites.backups.count', { count }) : t('sites.backups.empty')}`}
+      onPress={() => navigation.navigate('DatabaseDetail', { id, name })}
+    />
+  ));
+}
+
+function FtpRow({ site: { id, path } }: { site: Site }) {
+  const t = useText();
+  const navigation = useServerNavigation();
+  const accounts = usePanelQuery(allFtpAccountsQuery);
+  const [first, ...others] = accounts.data?.filter(({ siteId }) => siteId === id) ?? [];
+  const open = () =>
+    first ? navigation.navigate('FtpAccounts', { siteId: id }) : navigation.navigate('FtpForm', { site: { id, path } });
+
+  return (
+    <Row
+      icon={loginIcons.ftp}
+      title={t('sites.ftp.title')}
+      writes={!first}
+      detail={summarise(accounts, () => (first ? firstAndMore(first.username, others.length + 1) : t('sites.addOne')))}
+      onPress={accounts.data && open}
+    />
+  );
+}
+
+function BackupsRow({ site }: { site: Site }) {
+  const t = useText();
+  const navigation = useServerNavigation();
+  const clock = useServerClock();
+  const { data: backups, total: count = site.backupCount } = usePanelPages(siteBackupsQuery(site));
+  const newest = backups?.[0] && clock?.parse(backups[0].madeAt);
+  const facts = [t('sites.backups.count', { count }), newest && t('sites.backups.newest', { ago: formatAgo(newest) })];
+
+  return (
+    <Row
+      icon="archive-outline"
+      title={t('sites.backups.title')}
+      detail={count ? facts.filter(Boolean).join(' · ') : t('sites.backups.empty')}
+      onPress={() => navigation.navigate('SiteBackups', { site })}
+    />
+  );
+}
+
+export function DataRows({ site }: { site: Site }) {
+  const t = useText();
+  return (
+    <>
+      <SectionTitle>{t('sites.sections.data')}</SectionTitle>
+      <DatabaseRows site={site} />
+      <FtpRow site={site} />
+      <BackupsRow site={site} />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { FormField } from '../../components/form/FormField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { PasswordField } from '../../components/form/PasswordField';
+import { SwitchRow } from '../../components/form/SwitchRow';
+import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
+import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
+import { useNewSiteForm } from '../../hooks/sites/useNewSiteForm';
+import { useText } from '../../locales/useText';
+import type { LoginKind, NewSite } from '../../panel/sites/newSite';
+import { layout } from '../../styles/layout';
+import { FolderField } from '../files/FolderField';
+import { DomainsField } from './DomainsField';
+import { PhpField } from './PhpField';
+
+interface LoginProps {
+  control: Control<NewSite>;
+  kind: LoginKind;
+  lacksServer: boolean;
+}
+
+function OptionalLogin({ control, kind, lacksServer }: LoginProps) {
+  const t = useText();
+  const generate = usePasswordGenerator();
+  const { value: isWanted, onChange } = useController({ control, name: `${kind}.isWanted` }).field;
+  return (
+    <View style={layout.stack}>
+      <SwitchRow
+        label={t(`sites.${kind}.create`)}
+        hint={t(lacksServer ? `sites.${kind}.notInstalled` : `sites.${kind}.about`)}
+        disabled={lacksServer && !isWanted}
+        value={isWanted}
+        onChange={onChange}
+      />
+      {isWanted && (
+        <>
+          <FormField control={control} name={`${kind}.name`} label={t(`sites.${kind}.name`)} mono />
+          <PasswordField control={control} name={`${kind}.password`} label={t(`sites.${kind}.password`)} generate={generate} />
+        </>
+      )}
+    </View>
+  );
+}
+
+export function NewSiteForm({ onCreated }: { onCreated: (site: NewSite) => void }) {
+  const t = useText();
+  const { form, submit, propose, setup, phpVersions } = useNewSiteForm(onCreated);
+  const { control } = form;
+  useLeaveGuard(useWatch({ control, compute: ({ domains }: NewSite) => domains.trim() !== '' }));
+
+  return (
+    <FormScreen title={t('sites.create.title')} submit={{ ...submit, label: t('common.create') }}>
+      <DomainsField control={control} name="domains" onChangeText={propose} />
+      <FolderField control={control} name="path" label={t('sites.root')} />
+      <PhpField control={control} name="phpVersion" versions={phpVersions} />
+      <OptionalLogin control={control} kind="database" lacksServer={setup?.mysql === null} />
+      <OptionalLogin control={control} kind="ftp" lacksServer={setup?.ftp === null} />
+    </FormScreen>
+  );
+}

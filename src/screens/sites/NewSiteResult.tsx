@@ -1,0 +1,88 @@
+import { View } from 'react-native';
+
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Fact } from '../../components/Fact';
+import { FormScreen } from '../../components/form/FormScreen';
+import { Loaded } from '../../components/list/Loaded';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useToggle } from '../../components/useToggle';
+import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { newSiteQuery } from '../../hooks/sites/queries';
+import { useText } from '../../locales/useText';
+import { readableDomain } from '../../panel/sites/domainNames';
+import { loginKinds, type NewSite } from '../../panel/sites/newSite';
+import { phpName } from '../../panel/sites/php';
+import { layout } from '../../styles/layout';
+import { useServerNavigation } from '../routes';
+import { AddDomainsDialog } from './AddDomainsDialog';
+import { DomainChips } from './DomainChips';
+import { LoginCard } from './LoginCard';
+import { MissingLogin } from './MissingLogin';
+import { statusBadge } from './wording';
+
+interface Props {
+  asked: NewSite;
+  /** A part was added afterwards, perhaps under another name or password. */
+  onAmend: (asked: NewSite) => void;
+}
+
+export function NewSiteResult({ asked, onAmend }: Props) {
+  const t = useText();
+  const navigation = useServerNavigation();
+  const adding = useToggle();
+  const query = usePanelQuery(newSiteQuery(asked.domains), { gcTime: 0 });
+  const { data: made } = query;
+
+  const wanted = loginKinds.filter((kind) => asked[kind].isWanted);
+  const missing = wanted.filter((kind) => !made?.links[kind].some(({ name }) => name === asked[kind].name));
+  const dropped = made?.dropped.map(readableDomain).join(', ');
+  const outcome = missing.length > 0 || dropped ? 'sites.create.partly' : 'sites.create.done';
+
+  return (
+    <FormScreen
+      title={t(made ? outcome : 'sites.create.checking')}
+      submit={{
+        label: t('sites.create.open'),
+        disabled: !made,
+        onPress: () => made && navigation.replace('SiteDetail', { site: made.site }),
+      }}
+    >
+      <Loaded query={query}>
+        {({ site, bound }) => (
+          <>
+            <Card>
+              <View style={layout.spread}>
+                <Text selectable variant="title" strong style={layout.shrink}>
+                  {site.label}
+                </Text>
+                <Badge {...statusBadge(site)} />
+              </View>
+              <DomainChips names={bound.map(readableDomain)} />
+              <Fact mono label={t('sites.root')} value={site.path} />
+              <Fact label={t('sites.php.title')} value={phpName(site.phpVersion)} />
+            </Card>
+            {!!dropped && (
+              <Notice tone="warning" text={t('sites.domains.notAdded', { domains: dropped })}>
+                <Button look="text" writes label={t('sites.domains.add')} onPress={adding.turnOn} />
+              </Notice>
+            )}
+            {missing.map((kind) => (
+              <MissingLogin
+                key={kind}
+                site={site}
+                kind={kind}
+                login={asked[kind]}
+                onAdded={(login) => onAmend({ ...asked, [kind]: { ...login, isWanted: true } })}
+              />
+            ))}
+            {wanted.map((kind) => !missing.includes(kind) && <LoginCard key={kind} kind={kind} login={asked[kind]} />)}
+            {adding.isOn && <AddDomainsDialog site={site} typed={dropped} onDismiss={adding.turnOff} />}
+          </>
+        )}
+      </Loaded>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useController, type FieldValues } from 'react-hook-form';
+
+import { Button } from '../../components/Button';
+import type { FormFieldProps } from '../../components/form/FormField';
+import { SelectField } from '../../components/form/SelectField';
+import type { Loadable } from '../../components/list/Loaded';
+import { Notice } from '../../components/Notice';
+import { useText } from '../../locales/useText';
+import { phpName } from '../../panel/sites/php';
+import { errorMessage } from '../../utils/errorMessage';
+
+interface Props {
+  /** Read by the caller, because a dialog's content is drawn outside its server's screens. */
+  versions: Loadable<string[]>;
+  hint?: string;
+}
+
+export function PhpField<Values extends FieldValues, Output>({
+  versions,
+  hint,
+  ...binding
+}: Props & Pick<FormFieldProps<Values, Output>, 'control' | 'name'>) {
+  const t = useText();
+  const { field, fieldState } = useController(binding);
+
+  if (versions.error && !versions.data) {
+    return (
+      <Notice tone="bad" text={`${t('sites.php.unlisted')}\n${errorMessage(versions.error)}`}>
+        <Button look="text" label={t('common.retry')} onPress={versions.refetch} />
+      </Notice>
+    );
+  }
+  return (
+    <SelectField
+      label={t('sites.php.title')}
+      choices={(versions.data ?? []).map((value) => ({ value, label: phpName(value) }))}
+      value={field.value}
+      onChange={field.onChange}
+      hint={hint}
+      error={fieldState.error?.message}
+    />
+  );
+}

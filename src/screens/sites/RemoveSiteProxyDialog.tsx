@@ -1,0 +1,40 @@
+import { FormDialog } from '../../components/form/FormDialog';
+import { Text } from '../../components/Text';
+import { useChangeForm } from '../../hooks/panel/useChangeForm';
+import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { phpVersionsQuery } from '../../hooks/sites/queries';
+import { proxyRemoval } from '../../hooks/sites/routingChanges';
+import { useText } from '../../locales/useText';
+import { phpVersionBefore, type SiteProxy } from '../../panel/sites/proxies';
+import { phpChoiceRule } from '../../panel/sites/rules';
+import { STATIC } from '../../panel/sites/sites';
+import { PhpField } from './PhpField';
+import type { SiteDialogProps } from './siteDialog';
+
+/** Removes a proxy on `/`, after which the site's own files are served again and need their PHP back. */
+export function RemoveSiteProxyDialog({ site, proxy, onDismiss }: SiteDialogProps & { proxy: SiteProxy }) {
+  const t = useText();
+  const versions = usePanelQuery(phpVersionsQuery);
+  const before = phpVersionBefore(proxy, versions.data ?? []);
+  const { form, submit, failure } = useChangeForm({
+    rule: phpChoiceRule,
+    defaults: { version: before },
+    change: ({ version }) => proxyRemoval(site, proxy, version),
+    onDone: onDismiss,
+  });
+  const words = { name: site.label, path: proxy.path, target: proxy.target };
+
+  return (
+    <FormDialog
+      title={t('sites.proxies.remove.question', words)}
+      onDismiss={onDismiss}
+      submit={{ ...submit, label: t('common.remove'), destructive: true }}
+      failure={failure}
+    >
+      <Text>{t('sites.proxies.remove.message', words)}</Text>
+      {site.phpVersion === STATIC && (
+        <PhpField control={form.control} name="version" versions={versions} hint={t('sites.proxies.phpHint')} />
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,60 @@
+import { ActionMenu } from '../../components/ActionMenu';
+import { EmptyState } from '../../components/list/EmptyState';
+import { Loaded } from '../../components/list/Loaded';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/screen/Screen';
+import { ScrollBody } from '../../components/screen/ScrollBody';
+import { useToggle } from '../../components/useToggle';
+import { useRefresh } from '../../hooks/panel/useRefresh';
+import { sitesKey } from '../../hooks/sites/queries';
+import { useSite } from '../../hooks/sites/useSite';
+import { useText } from '../../locales/useText';
+import { useServerNavigation, type ServerScreenProps } from '../routes';
+import { AboutRows } from './AboutRows';
+import { DataRows } from './DataRows';
+import { DeleteSiteDialog } from './DeleteSiteDialog';
+import { ServingRows } from './ServingRows';
+import { SiteSummary } from './SiteSummary';
+import { useSiteActions } from './useSiteActions';
+
+export function SiteDetailScreen({ route }: ServerScreenProps<'SiteDetail'>) {
+  const t = useText();
+  const navigation = useServerNavigation();
+  const actions = useSiteActions();
+  const refresh = useRefresh(sitesKey);
+  const deleting = useToggle();
+  const query = useSite(route.params.site);
+  const site = query.data ?? route.params.site;
+  const leave = () => navigation.isFocused() && navigation.goBack();
+
+  const menu = (
+    <ActionMenu
+      actions={[
+        actions.browser(site),
+        actions.terminal(site),
+        { label: t('common.refresh'), icon: 'refresh', onPress: refresh },
+      ]}
+    />
+  );
+
+  return (
+    <Screen title={site.label} actions={query.data && menu}>
+      <Loaded query={query}>
+        {(exists) =>
+          exists ? (
+            <ScrollBody onRefresh={refresh}>
+              <SiteSummary site={site} actions={actions} />
+              <ServingRows site={site} />
+              <DataRows site={site} />
+              <AboutRows site={site} />
+              <Row destructive writes icon="trash-can-outline" title={t('sites.remove.action')} onPress={deleting.turnOn} />
+            </ScrollBody>
+          ) : (
+            <EmptyState icon="web-off" tone="muted" title={t('sites.gone')} />
+          )
+        }
+      </Loaded>
+      {deleting.isOn && <DeleteSiteDialog site={site} onDismiss={deleting.turnOff} onDeleted={leave} />}
+    </Screen>
+  );
+}

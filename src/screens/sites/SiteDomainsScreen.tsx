@@ -1,0 +1,78 @@
+import { ActionMenu } from '../../components/ActionMenu';
+import { Fab } from '../../components/Fab';
+import { List } from '../../components/list/List';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/screen/Screen';
+import { useToggle } from '../../components/useToggle';
+import { useStartChange } from '../../hooks/panel/useChanges';
+import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { domainsQuery } from '../../hooks/sites/queries';
+import { domainRemoval } from '../../hooks/sites/routingChanges';
+import { useText } from '../../locales/useText';
+import { formatDomain, readableName, type Domain } from '../../panel/sites/domainNames';
+import { isCovered } from '../../panel/sites/domains';
+import { isWildcard } from '../../panel/sites/rules';
+import type { ServerScreenProps } from '../routes';
+import { AddDomainsDialog } from './AddDomainsDialog';
+import { useSiteActions } from './useSiteActions';
+
+export function SiteDomainsScreen({ route }: ServerScreenProps<'SiteDomains'>) {
+  const { site } = route.params;
+  const t = useText();
+  const start = useStartChange();
+  const actions = useSiteActions();
+  const adding = useToggle();
+  const domains = usePanelQuery(domainsQuery(site));
+  const isLast = domains.data?.length === 1;
+
+  function renderRow(domain: Domain) {
+    const title = readableName(domain.name);
+    const isSecured = isCovered(site, domain);
+    const facts = [
+      title !== domain.name && domain.name,
+      t('sites.domains.port', { port: domain.port }),
+      site.certificate && t(isSecured ? 'sites.domains.covered' : 'sites.domains.uncovered'),
+      isLast && t('sites.domains.last'),
+    ];
+    return (
+      <Row
+        icon={isSecured ? 'lock-outline' : 'earth'}
+        title={title}
+        detail={facts.filter(Boolean).join(' · ')}
+        controls={
+          <ActionMenu
+            name={title}
+            actions={[
+              !isWildcard(domain) && actions.browser(site, domain),
+              {
+                label: t('common.remove'),
+                icon: 'link-off',
+                destructive: true,
+                writes: true,
+                disabled: isLast,
+                onPress: () => start(domainRemoval(site, domain)),
+              },
+            ]}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('sites.domains.title')}
+      subtitle={site.label}
+      onRefresh={domains.refetch}
+      fab={<Fab writes label={t('sites.domains.add')} onPress={adding.turnOn} />}
+    >
+      <List
+        query={domains}
+        keyOf={formatDomain}
+        renderRow={renderRow}
+        empty={{ icon: 'earth', title: t('sites.domains.empty'), message: t('sites.domains.emptyHint') }}
+      />
+      {adding.isOn && <AddDomainsDialog site={site} onDismiss={adding.turnOff} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+
+import { Badge } from '../../components/Badge';
+import { Fab } from '../../components/Fab';
+import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/list/List';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/screen/Screen';
+import { Text } from '../../components/Text';
+import { useToggle } from '../../components/useToggle';
+import { useStartChange } from '../../hooks/panel/useChanges';
+import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { phpVersionsQuery, proxiesQuery } from '../../hooks/sites/queries';
+import { proxyRemoval } from '../../hooks/sites/routingChanges';
+import { useSite } from '../../hooks/sites/useSite';
+import { useWhenRead } from '../../hooks/sites/useWhenRead';
+import { useText } from '../../locales/useText';
+import { coversSite, type SiteProxy } from '../../panel/sites/proxies';
+import type { ServerScreenProps } from '../routes';
+import { AddProxyDialog } from './AddProxyDialog';
+import { RemoveSiteProxyDialog } from './RemoveSiteProxyDialog';
+
+const ICON = 'transit-connection-variant';
+
+export function SiteProxiesScreen({ route }: ServerScreenProps<'SiteProxies'>) {
+  const site = useSite(route.params.site).data ?? route.params.site;
+  const t = useText();
+  const start = useStartChange();
+  const whenRead = useWhenRead();
+  const adding = useToggle();
+  const [toRemove, setToRemove] = useState<SiteProxy>();
+  const proxies = usePanelQuery(proxiesQuery(site));
+
+  const add = { label: t('sites.proxies.new'), writes: true, onPress: adding.turnOn };
+  const remove = (proxy: SiteProxy) =>
+    coversSite(proxy) ? whenRead(phpVersionsQuery, () => setToRemove(proxy)) : start(proxyRemoval(site, proxy));
+
+  const renderRow = (proxy: SiteProxy) => (
+    <Row
+      icon={ICON}
+      title={coversSite(proxy) ? t('sites.proxies.wholeSite') : proxy.path}
+      detail={
+        <Text mono variant="caption" tone="muted">
+          {`${proxy.target}\nHost: ${proxy.sentHost}`}
+        </Text>
+      }
+      badge={!proxy.isOn && <Badge label={t('sites.proxies.paused')} tone="muted" />}
+      controls={
+        <IconButton
+          writes
+          icon="trash-can-outline"
+          label={t('sites.proxies.removeNamed', { path: proxy.path })}
+          onPress={() => remove(proxy)}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title={t('sites.proxies.title')}
+      subtitle={site.label}
+      onRefresh={proxies.refetch}
+      fab={!!proxies.data?.length && <Fab {...add} />}
+    >
+      <List
+        query={proxies}
+        keyOf={({ name }) => name}
+        renderRow={renderRow}
+        empty={{ icon: ICON, title: t('sites.proxies.empty'), message: t('sites.proxies.emptyHint'), action: add }}
+      />
+      {adding.isOn && <AddProxyDialog site={site} onDismiss={adding.turnOff} />}
+      {toRemove && <RemoveSiteProxyDialog site={site} proxy={toRemove} onDismiss={() => setToRemove(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ActionMenu } from '../../components/ActionMenu';
+import { Badge } from '../../components/Badge';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Warning } from '../../components/Warning';
+import { useText } from '../../locales/useText';
+import { phpName } from '../../panel/sites/php';
+import type { Site } from '../../panel/sites/sites';
+import { space } from '../../styles/tokens';
+import type { SiteActions } from './useSiteActions';
+import { certificateWarning, describeExpiry, statusBadge } from './wording';
+
+interface Props {
+  site: Site;
+  actions: SiteActions;
+  onOpen: (site: Site) => void;
+  onDelete: (site: Site) => void;
+}
+
+function Facts({ site, text }: { site: Site; text: string }) {
+  const warning = certificateWarning(site.certificate);
+  return (
+    <>
+      <Text mono oneLine variant="caption" tone="muted">
+        {site.path}
+      </Text>
+      <View style={styles.facts}>
+        <Text variant="caption" tone="muted">
+          {text}
+        </Text>
+        {warning && <Warning {...warning} />}
+      </View>
+    </>
+  );
+}
+
+export function SiteRow({ site, actions, onOpen, onDelete }: Props) {
+  const t = useText();
+
+  // A project's listed status is not its program's, so none is shown.
+  if (site.projectType !== null) {
+    const text = t('sites.project', { type: site.projectType });
+    return <Row icon="cube-outline" iconTone="muted" title={site.label} detail={<Facts site={site} text={text} />} />;
+  }
+
+  return (
+    <Row
+      icon="web"
+      title={site.label}
+      detail={<Facts site={site} text={`${phpName(site.phpVersion)} · ${describeExpiry(site)}`} />}
+      badge={<Badge {...statusBadge(site)} />}
+      onPress={() => onOpen(site)}
+      controls={
+        <ActionMenu
+          name={site.label}
+          actions={[
+            actions.startOrStop(site),
+            actions.files(site),
+            actions.logs(site),
+            actions.browser(site),
+            {
+              label: t('sites.remove.action'),
+              icon: 'trash-can-outline',
+              destructive: true,
+              writes: true,
+              onPress: () => onDelete(site),
+            },
+          ]}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm } });

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { Fab } from '../../components/Fab';
+import { List } from '../../components/list/List';
+import { Screen } from '../../components/screen/Screen';
+import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
+import { phpVersionsQuery } from '../../hooks/sites/queries';
+import { useSiteList } from '../../hooks/sites/useSiteList';
+import { useText } from '../../locales/useText';
+import type { Site } from '../../panel/sites/sites';
+import { useServerNavigation } from '../routes';
+import { DeleteSiteDialog } from './DeleteSiteDialog';
+import { SiteRow } from './SiteRow';
+import { useSiteActions } from './useSiteActions';
+
+export function SitesScreen() {
+  const t = useText();
+  const navigation = useServerNavigation();
+  const fetchAhead = useFetchAhead();
+  const actions = useSiteActions();
+  const [search, setSearch] = useState('');
+  const [toDelete, setToDelete] = useState<Site>();
+  const sites = useSiteList(search);
+
+  const open = (site: Site) => navigation.navigate('SiteDetail', { site });
+  const create = {
+    label: t('sites.create.title'),
+    writes: true,
+    onPress: () => fetchAhead.thenOpen([phpVersionsQuery], () => navigation.navigate('CreateSite')),
+  };
+  const hasNoSites = sites.total === 0 && !search;
+
+  return (
+    <Screen
+      title={t('navigation.sites')}
+      subtitle={sites.total === undefined ? undefined : t('sites.count', { count: sites.total })}
+      search={{ label: t('sites.search'), onSearch: setSearch }}
+      onRefresh={sites.refetch}
+      fab={!hasNoSites && <Fab {...create} />}
+    >
+      <List
+        query={sites}
+        search={search}
+        keyOf={({ id }) => id}
+        renderRow={(site) => <SiteRow site={site} actions={actions} onOpen={open} onDelete={setToDelete} />}
+        empty={{ icon: 'web', title: t('sites.empty'), message: t('sites.emptyHint'), action: create }}
+      />
+      {toDelete && <DeleteSiteDialog site={toDelete} onDismiss={() => setToDelete(undefined)} />}
+    </Screen>
+  );
+}

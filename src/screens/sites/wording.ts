@@ -1,0 +1,36 @@
+import type { Loadable } from '../../components/list/Loaded';
+import { t } from '../../locales';
+import type { Certificate, Site } from '../../panel/sites/sites';
+import { daysUntil, formatCalendarDay } from '../../utils/calendarDays';
+
+const SOON_DAYS = 14;
+
+export const isExpired = ({ expiry }: Site) => expiry !== null && daysUntil(expiry) < 0;
+
+export function describeExpiry(site: Site) {
+  if (site.expiry === null) return t('sites.expiry.never');
+  return t(isExpired(site) ? 'sites.expiry.past' : 'sites.expiry.future', { date: formatCalendarDay(site.expiry) });
+}
+
+/** Undefined while the certificate has time left. */
+export function certificateWarning(certificate: Certificate | null) {
+  if (!certificate || certificate.daysLeft > SOON_DAYS) return undefined;
+  const { daysLeft: count, endsOn } = certificate;
+  // The panel rounds towards zero, so 0 also stands for the day after the end.
+  if (count < 0 || daysUntil(endsOn) < 0) return { text: t('sites.ssl.ended'), tone: 'bad' } as const;
+  return { text: count === 0 ? t('sites.ssl.endsNow') : t('sites.ssl.endsIn', { count }), tone: 'warning' } as const;
+}
+
+/** `shop.example.test and 2 more` */
+export const firstAndMore = (first: string, count: number) =>
+  count > 1 ? t('sites.andMore', { first, more: count - 1 }) : first;
+
+export const statusBadge = ({ status }: Site) =>
+  ({ label: t(`sites.status.${status}`), tone: status === 'running' ? 'good' : 'muted' }) as const;
+
+/** A row's second line from a read of its own, so that a call which fails spoils only that row. */
+export function summarise<Data>({ data, error, isPaused }: Loadable<Data>, describe: (data: Data) => string) {
+  if (data !== undefined) return describe(data);
+  if (error) return t('common.loadFailed');
+  return t(isPaused ? 'common.noConnection' : 'common.loading');
+}
