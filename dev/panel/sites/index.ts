@@ -1,10 +1,20 @@
 import type { Area } from '../area';
+import { perEdition } from '../editions';
 import { backupRoutes } from './backups';
+import { domainRoutes } from './domains';
+import { lifecycleRoutes } from './lifecycle';
+import { proxyRoutes } from './proxies';
 import { seedSites } from './seed';
+import { settingRoutes } from './settings';
 import { domainTable, sitesTable } from './tables';
 
 export const sites: Area = {
-  routes: { ...backupRoutes },
+  routes: { ...lifecycleRoutes, ...domainRoutes, ...settingRoutes, ...proxyRoutes, ...backupRoutes },
+  answerMs: {
+    AddSite: perEdition(528, 784, 348),
+    SiteStop: perEdition(214, 212, 119),
+    SiteStart: perEdition(214, 212, 119),
+  },
   tables: { sites: sitesTable, domain: domainTable },
   seed: seedSites,
 };

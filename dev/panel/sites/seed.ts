@@ -1,7 +1,7 @@
 import type { Machine } from '../machine/machine';
 import { backUpSite } from './backups';
 import { addSite, bindDomain, proxiesOf } from './state';
-import { rewritePath, writeSetting } from './vhost';
+import { rewritePath, TEMPLATE_FOLDER, writeSetting } from './vhost';
 
 const SHOP_RULES = `location / {
     try_files $uri $uri/ /index.php?$query_string;
@@ -11,7 +11,18 @@ location = /sale {
 }
 `;
 
+const frontControllers = {
+  drupal: '/index.php?q=$uri&$args',
+  laravel5: '/index.php?$query_string',
+  thinkphp: '/index.php?s=$uri&$args',
+  wordpress: '/index.php?$args',
+};
+
 export function seedSites(machine: Machine) {
+  for (const [name, fallback] of Object.entries(frontControllers)) {
+    machine.disk.write(`${TEMPLATE_FOLDER}/${name}.conf`, `location / {\n    try_files $uri $uri/ ${fallback};\n}\n`);
+  }
+
   const day = (days: number) => machine.now().plus({ days }).toFormat('yyyy-MM-dd');
   const secured = (name: string, daysLeft: number, ...others: string[]) => ({
     name,

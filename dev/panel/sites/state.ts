@@ -63,3 +63,6 @@ export function addSite(machine: Machine, { php = '83', port = 80, ...fields }: 
   if (site.project_type === 'PHP') writeVhost(machine, { ...site, php, port });
   return site;
 }
+
+export const logSiteWork = (machine: Machine, english: string, chinese: string) =>
+  machine.log(machine.say('Site manager', '网站管理'), machine.say(english, chinese));

@@ -1,6 +1,7 @@
 import { failure } from '../core/replies';
 import type { Machine } from '../machine/machine';
 
+export const TEMPLATE_FOLDER = '/www/server/panel/rewrite/nginx';
 export const configPath = (name: string) => `/www/server/panel/vhost/nginx/${name}.conf`;
 export const rewritePath = (name: string) => `/www/server/panel/vhost/rewrite/${name}.conf`;
 

@@ -1,1 +1,122 @@
-export const sites = {};
+import { siteSettings } from './siteSettings';
+
+export const sites = {
+...siteSettings,
+  "count_one": "{{count}} site",
+  "count_other": "{{count}} sites",
+  "search": "Search sites",
+  "empty": "No sites yet",
+  "emptyHint": "Type a domain, and the folder, database and FTP account are set up for you.",
+  "project": "{{type}} project · Managed in the panel",
+  "gone": "This site no longer exists",
+  "root": "Root path",
+  "host": "Host: {{host}}",
+  "none": "None",
+  "noneLinked": "None is linked to this site",
+  "addOne": "None yet · Add one",
+  "added": "Added {{name}}",
+  "andMore": "{{first}} and {{more}} more",
+  "filesOfSite": "Files of this site",
+  "openBrowser": "Open in browser",
+  "openTerminal": "Open in terminal",
+  "onlyWildcards": "This site has only wildcard domains, so it has no address to open.",
+  "status": {
+    "running": "running",
+    "stopped": "stopped"
+  },
+  "sections": {
+    "serving": "Serving",
+    "data": "Data",
+    "about": "About"
+  },
+  "create": {
+    "title": "Create Site",
+    "job": "Create {{name}}",
+    "checking": "Checking the site",
+    "done": "Site created",
+    "partly": "Site created in part",
+    "open": "Open site"
+  },
+  "database": {
+    "title": "Database",
+    "create": "Create a database",
+    "about": "MySQL, utf8mb4, for this server only",
+    "notInstalled": "MySQL is not installed on this server",
+    "name": "Database and user name",
+    "password": "Database password",
+    "taken": "A database named {{name}} already exists. Choose another name.",
+    "missing": "The panel did not create the database {{name}}.",
+    "add": "Add the database",
+    "job": "Add the database {{login}} to {{name}}"
+  },
+  "ftp": {
+    "title": "FTP account",
+    "create": "Create an FTP account",
+    "about": "With access to the site’s root",
+    "notInstalled": "Pure-FTPd is not installed on this server",
+    "name": "FTP user name",
+    "password": "FTP password",
+    "taken": "An FTP account named {{name}} already exists. Choose another name.",
+    "missing": "The panel did not create the FTP account {{name}}.",
+    "add": "Add the FTP account",
+    "job": "Add the FTP account {{login}} to {{name}}"
+  },
+  "remove": {
+    "action": "Delete site",
+    "job": "Delete {{name}}",
+    "question": "Delete {{name}}?",
+    "message": "It goes off the air, and its settings and logs are removed. This cannot be undone.",
+    "files": "Also delete its files",
+    "database": "Also delete its database",
+    "ftp": "Also delete its FTP account",
+    "checking": "Checking…",
+    "unchecked": "Could not be checked",
+    "databaseMessage": "This database and all its data are deleted together with {{name}}.",
+    "rootShared": "{{path}} stays: it shares files with {{site}}.",
+    "rootUnsafe": "{{path}} stays: the panel cannot be trusted to delete this folder. Use Files.",
+    "alsoLinked": "Also linked to this site, and kept: {{names}}",
+    "losingLogs": "The panel also deletes the logs of {{names}}, whose name starts the same way.",
+    "backingUp": "Wait for this site’s backup to finish.",
+    "changed": "The site’s root, database or FTP account has changed, so nothing was deleted. Open Delete again.",
+    "leftovers": "{{name}} is deleted, but the panel left {{left}}.",
+    "done": "Deleted {{name}}"
+  },
+  "backups": {
+    "title": "Site backups",
+    "count_one": "{{count}} backup",
+    "count_other": "{{count}} backups",
+    "newest": "newest {{ago}}",
+    "empty": "No backups yet",
+    "emptyHint": "A backup packs the site’s root into one archive on the server. It does not include the database.",
+    "now": "Backup now",
+    "schedule": "Schedule backups",
+    "job": "Back up {{name}}",
+    "done": "Backed up {{name}}",
+    "notMade": "The panel reported success, but made no archive. Check the site’s root and the free disk space.",
+    "notOnServer": "Not on this server",
+    "showInFiles": "Show in Files",
+    "deleteQuestion": "Delete this backup?",
+    "deleteMessage": "{{name}} is removed from the server for good."
+  },
+  "rules": {
+    "noDomain": "Enter a domain, such as shop.example.com.",
+    "tooManyDomains": "Enter at most {{most}} domains at a time.",
+    "domain": {
+      "name": "“{{domain}}” is not a valid domain.",
+      "singleLabel": "“{{domain}}” needs an ending, such as .com.",
+      "port": "The port in “{{domain}}” must be a number from 1 to 65535.",
+      "reservedPort": "The port in “{{domain}}” is kept for another service. For https, leave the port out."
+    },
+    "onePortEach": "A site can have {{domain}} on one port only.",
+    "onlyWildcards": "Add a domain without *, for the site to be named after.",
+    "systemFolder": "A site cannot live in this system folder. Use a folder of its own, such as one in /www/wwwroot.",
+    "choosePhp": "Choose one of the installed versions.",
+    "noDocument": "Keep at least one document, such as index.html.",
+    "tooManyDocuments": "List at most {{most}} documents.",
+    "document": "“{{name}}” is not a plain file name like index.html.",
+    "date": "Choose a date.",
+    "proxyTarget": "Enter an http or https address without a query, such as http://127.0.0.1:3000.",
+    "proxyPath": "Use a path of letters, digits and . _ - such as /api.",
+    "proxyHost": "Enter a domain, or $host for the one that the visitor asked for."
+  }
+};
