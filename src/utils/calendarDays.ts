@@ -7,6 +7,7 @@ import { formatDate } from './times';
 export const formatCalendarDay = (day: string) => formatDate(DateTime.fromISO(day).toMillis());
 
 /** Negative for a day that has passed on the phone. */
-export const daysUntil = (day: string) => DateTime.fromISO(day).diff(DateTime.now().startOf('day'), 'days').days;
+export const daysUntil = (day: string) =>
+  DateTime.fromISO(day).diff(DateTime.now().startOf('day'), 'days').days;
 
 export const dayInAYear = () => DateTime.now().plus({ years: 1 }).toISODate();

@@ -24,7 +24,9 @@ export const refusalOfPort = (machine: Machine, port: number) =>
 export function tryToBind(machine: Machine, site: Site, text: string) {
   const { name, port } = splitDomain(text);
   if (!isWellFormed(name)) return failure(machine.say('Format of domain is invalid!', '域名格式不正确'));
-  const bound = domainsOf(machine).all.find((row) => row.name === name && (row.port === port || row.pid === site.id));
+  const bound = domainsOf(machine).all.find(
+    (row) => row.name === name && (row.port === port || row.pid === site.id),
+  );
   const owner = bound && sitesOf(machine).get(bound.pid)?.name;
   if (owner) {
     return failure(
@@ -43,7 +45,9 @@ const addDomains: Handler = (call, machine) => {
   const site = orCrash(sitesOf(machine).get(call.need('id')));
   const texts = call.need('domain').split(',');
   if (machine.isBaota) {
-    return { domains: texts.map((text) => ({ name: splitDomain(text).name, ...tryToBind(machine, site, text) })) };
+    return {
+      domains: texts.map((text) => ({ name: splitDomain(text).name, ...tryToBind(machine, site, text) })),
+    };
   }
   // aaPanel stops at the first bad one, and keeps those before it.
   return texts.reduce((last, text) => (last.status ? tryToBind(machine, site, text) : last), success(''));
@@ -55,7 +59,9 @@ const removeDomain: Handler = (call, machine) => {
       ? { status: -1, message: { result: english } }
       : failure(machine.say(english, chinese));
   const bound = domainsOfSite(machine, call.need('id'));
-  const domain = bound.find(({ name, port }) => name === call.need('domain') && port === Number(call.need('port')));
+  const domain = bound.find(
+    ({ name, port }) => name === call.need('domain') && port === Number(call.need('port')),
+  );
 
   if (!domain && machine.edition === 'aapanel-6.8') throw new PanelCrash();
   if (!domain) return refuse('Domain record not found', '未查询到指定域名，无法删除');

@@ -19,7 +19,10 @@ import {
 } from './state';
 import { configPath, refusalIfBroken, rewritePath } from './vhost';
 
-function complaintOf(machine: Machine, { name, port, path, php }: Record<'name' | 'path' | 'php', string> & { port: number }) {
+function complaintOf(
+  machine: Machine,
+  { name, port, path, php }: Record<'name' | 'path' | 'php', string> & { port: number },
+) {
   if (/^\/(etc|usr|var|root|www\/server)(\/|$)/.test(path)) {
     return machine.say(
       'Please do not set the website root directory to the system main directory:<br> /www<br>/usr<br>/etc/',
@@ -30,8 +33,11 @@ function complaintOf(machine: Machine, { name, port, path, php }: Record<'name' 
     return machine.say('Requested PHP version does NOT exist!', '指定PHP版本不存在!');
   }
   if (!isWellFormed(name)) return machine.say('Format of primary domain is incorrect', '主域名格式不正确');
-  if (name.includes('*')) return machine.say('Primary domain cannot be wildcard DNS record', '主域名不能为泛解析');
-  const isTaken = domainsOf(machine).all.some((row) => row.name === name && (row.port === port || !machine.isBaota));
+  if (name.includes('*'))
+    return machine.say('Primary domain cannot be wildcard DNS record', '主域名不能为泛解析');
+  const isTaken = domainsOf(machine).all.some(
+    (row) => row.name === name && (row.port === port || !machine.isBaota),
+  );
   return isTaken && machine.say('The site you tried to add already exists!', '您添加的域名已存在');
 }
 
@@ -50,7 +56,10 @@ function addDatabasePart(call: Call, machine: Machine, site: Site) {
   const isMade = !refusalToCreate(machine, name, username);
   if (isMade) addDatabase(machine, { name, username, password, pid: site.id, ps: site.name });
   // BaoTa names the user even when it made none.
-  return { databaseStatus: isMade, ...((isMade || machine.isBaota) && { databaseUser: username, databasePass: password }) };
+  return {
+    databaseStatus: isMade,
+    ...((isMade || machine.isBaota) && { databaseUser: username, databasePass: password }),
+  };
 }
 
 const create: Handler = (call, machine) => {
@@ -60,7 +69,9 @@ const create: Handler = (call, machine) => {
   const fields = { name, port, path: call.need('path').replace(/ |\/$/g, ''), php: call.need('version') };
   const ports = [port, ...menu.domainlist.map((text) => splitDomain(text).port)];
   const complaint = complaintOf(machine, fields);
-  const refusal = complaint ? failure(complaint) : ports.map((one) => refusalOfPort(machine, one)).find(Boolean);
+  const refusal = complaint
+    ? failure(complaint)
+    : ports.map((one) => refusalOfPort(machine, one)).find(Boolean);
   if (refusal) return refusal;
 
   const rname = siteNamed(machine, name) ? `${name}_${port}` : name;
@@ -68,10 +79,16 @@ const create: Handler = (call, machine) => {
   const storedName = machine.isBaota && rname < '0.websocket' ? `1${rname}` : rname;
   const site = addSite(machine, { ...fields, name: storedName, rname, ps: call.need('ps') });
   const welcome = `${site.path}/index.html`;
-  if (!machine.disk.exists(welcome)) machine.disk.write(welcome, `<h1>${name}</h1>\n`, { owner: 'www', group: 'www' });
+  if (!machine.disk.exists(welcome))
+    machine.disk.write(welcome, `<h1>${name}</h1>\n`, { owner: 'www', group: 'www' });
   for (const text of menu.domainlist) tryToBind(machine, site, text);
   logSiteWork(machine, `Successfully added site [${site.name}]!`, `添加网站[${site.name}]成功!`);
-  return { siteStatus: true, siteId: site.id, ...addFtpPart(call, machine, site), ...addDatabasePart(call, machine, site) };
+  return {
+    siteStatus: true,
+    siteId: site.id,
+    ...addFtpPart(call, machine, site),
+    ...addDatabasePart(call, machine, site),
+  };
 };
 
 const remove: Handler = (call, machine) => {
@@ -89,7 +106,8 @@ const remove: Handler = (call, machine) => {
   const isRootShared = sitesOf(machine).all.some(({ path }) => path === site.path);
   if (call.get('path') === '1' && !isRootShared) disk.remove(site.path);
   const database = databasesOf(machine).all.find(({ pid }) => pid === site.id);
-  if (call.get('database') === '1' && database && machine.services.mysqld.running) removeDatabase(machine, database.id);
+  if (call.get('database') === '1' && database && machine.services.mysqld.running)
+    removeDatabase(machine, database.id);
   const account = ftpAccountsOf(machine).all.find(({ pid }) => pid === site.id);
   if (call.get('ftp') === '1' && account) removeFtpAccount(machine, account.id);
 

@@ -24,13 +24,20 @@ export const proxyRoutes: Record<string, Handler> = {
       advanced: Number(call.need('advanced')),
     };
     const others = proxiesOfSite(machine, proxy.sitename);
-    if (others.some(({ proxyname, proxydir }) => proxyname === proxy.proxyname || proxydir === proxy.proxydir)) {
+    if (
+      others.some(({ proxyname, proxydir }) => proxyname === proxy.proxyname || proxydir === proxy.proxydir)
+    ) {
       return failure(
-        machine.say('Specified reverse proxy name or proxy folder already exists', '指定反向代理名称或代理文件夹已存在'),
+        machine.say(
+          'Specified reverse proxy name or proxy folder already exists',
+          '指定反向代理名称或代理文件夹已存在',
+        ),
       );
     }
     if (others.some(({ advanced }) => advanced !== proxy.advanced)) {
-      return failure(machine.say('Cannot set both directory and global proxies', '不能同时设置目录代理和全局代理'));
+      return failure(
+        machine.say('Cannot set both directory and global proxies', '不能同时设置目录代理和全局代理'),
+      );
     }
     const error = upstreamError(proxy.proxysite);
     if (error) return configError(machine.say('Configuration ERROR', 'None'), error);
@@ -41,7 +48,9 @@ export const proxyRoutes: Record<string, Handler> = {
   },
 
   '/site?action=RemoveProxy'(call, machine) {
-    const proxy = proxiesOfSite(machine, call.need('sitename')).find(({ proxyname }) => proxyname === call.need('proxyname'));
+    const proxy = proxiesOfSite(machine, call.need('sitename')).find(
+      ({ proxyname }) => proxyname === call.need('proxyname'),
+    );
     if (!proxy) return null;
     proxiesOf(machine).delete(proxy);
     return success(machine.say('Successfully deleted', '删除成功'));

@@ -20,7 +20,10 @@ const frontControllers = {
 
 export function seedSites(machine: Machine) {
   for (const [name, fallback] of Object.entries(frontControllers)) {
-    machine.disk.write(`${TEMPLATE_FOLDER}/${name}.conf`, `location / {\n    try_files $uri $uri/ ${fallback};\n}\n`);
+    machine.disk.write(
+      `${TEMPLATE_FOLDER}/${name}.conf`,
+      `location / {\n    try_files $uri $uri/ ${fallback};\n}\n`,
+    );
   }
 
   const day = (days: number) => machine.now().plus({ days }).toFormat('yyyy-MM-dd');

@@ -31,7 +31,10 @@ export const settingRoutes: Record<string, Handler> = {
   '/site?action=SetEdate'(call, machine) {
     siteOf(call, machine).edate = call.need('edate');
     return success(
-      machine.say('Successfully set, the site will stop automatically when expires!', '设置成功,站点到期后将自动停止!'),
+      machine.say(
+        'Successfully set, the site will stop automatically when expires!',
+        '设置成功,站点到期后将自动停止!',
+      ),
     );
   },
 
@@ -42,7 +45,12 @@ export const settingRoutes: Record<string, Handler> = {
   '/site?action=SetIndex'(call, machine) {
     const list = call.need('Index');
     if (!list.includes('.')) {
-      return failure(machine.say('Default Document Format is invalid, e.g., index.html', '默认文档格式不正确，例：index.html'));
+      return failure(
+        machine.say(
+          'Default Document Format is invalid, e.g., index.html',
+          '默认文档格式不正确，例：index.html',
+        ),
+      );
     }
     writeSetting(machine, siteOf(call, machine).name, 'index', list.replaceAll(' ', '').replaceAll(',', ' '));
     if (/[;{}]/.test(list)) machine.services.nginx.brokenConfig = true;
@@ -57,7 +65,9 @@ export const settingRoutes: Record<string, Handler> = {
 
   '/site?action=GetSitePHPVersion'(call, machine) {
     const phpversion = readSetting(machine, call.need('siteName'), 'php');
-    return phpversion ? { phpversion } : failure(machine.say('Apache2.2 does NOT support MultiPHP!', 'SITE_PHPVERSION_ERR_A22'));
+    return phpversion
+      ? { phpversion }
+      : failure(machine.say('Apache2.2 does NOT support MultiPHP!', 'SITE_PHPVERSION_ERR_A22'));
   },
 
   '/site?action=SetPHPVersion'(call, machine) {

@@ -1,15 +1,17 @@
 import { t } from '../../locales';
+import type { BackupRow } from '../../panel/backups/backupRows';
 import {
   BACKUP_TRAIL,
   backUpSite,
   backupTrail,
   deleteSiteBackup,
   findBackupOutcome,
-  type SiteBackup,
 } from '../../panel/sites/backups';
 import type { Site } from '../../panel/sites/sites';
 import type { Change, Resumer } from '../../runtime/change';
-import { siteBackupsQuery, siteRowsKey } from './queries';
+import { sitePartKey, siteRowsKey } from './queries';
+
+const listsOfBackups = ({ id }: Pick<Site, 'id'>) => [sitePartKey(id, 'backups'), siteRowsKey];
 
 /** Apart from the site's own, so that a site can be stopped while it is being packed. */
 export const siteBackupTarget = ({ id }: Pick<Site, 'id'>) => `site-backup:${id}`;
@@ -19,7 +21,7 @@ export const siteBackup = (site: Pick<Site, 'id' | 'label'>): Change => ({
   title: t('sites.backups.job', { name: site.label }),
   run: (panel, job) => backUpSite(panel, site, job),
   done: () => t('sites.backups.done', { name: site.label }),
-  refresh: [siteBackupsQuery(site).key, siteRowsKey],
+  refresh: listsOfBackups(site),
   long: true,
 });
 
@@ -31,16 +33,16 @@ export const siteBackupResumer: Resumer = {
   },
 };
 
-export const siteBackupDeletion = (site: Site, backup: SiteBackup): Change => ({
+export const siteBackupDeletion = (site: Site, backup: BackupRow): Change => ({
   target: `backup:${backup.id}`,
-  title: t('sites.remove.job', { name: backup.name }),
+  title: t('sites.remove.job', { name: backup.fileName }),
   confirm: {
     title: t('sites.backups.deleteQuestion'),
-    message: t('sites.backups.deleteMessage', { name: backup.name }),
+    message: t('sites.backups.deleteMessage', { name: backup.fileName }),
     action: t('common.delete'),
     destructive: true,
   },
   run: (panel) => deleteSiteBackup(panel, site, backup),
-  done: () => t('sites.remove.done', { name: backup.name }),
-  refresh: [siteBackupsQuery(site).key, siteRowsKey],
+  done: () => t('sites.remove.done', { name: backup.fileName }),
+  refresh: listsOfBackups(site),
 });

@@ -52,24 +52,22 @@ export const loginNamesQuery = {
   },
 };
 
+export const sitePartKey = (id: number, part: string) => [...sitesKey, id, part];
+
 const partOfSite =
   <Data>(part: string, read: (panel: Panel, site: Site) => Promise<Data>) =>
-  (site: Site) => ({ key: [...sitesKey, site.id, part], read: (panel: Panel) => read(panel, site) });
+  (site: Site) => ({ key: sitePartKey(site.id, part), read: (panel: Panel) => read(panel, site) });
 
 export const domainsQuery = partOfSite('domains', listDomains);
 export const documentsQuery = partOfSite('documents', readDocuments);
 export const proxiesQuery = partOfSite('proxies', listProxies);
 export const configFileQuery = partOfSite('config', findConfigFile);
+export const siteBackupsQuery = partOfSite('backups', listSiteBackups);
 export const removalQuery = partOfSite('removal', planRemoval);
 
 export const rewriteQuery = partOfSite('rewrite', async (panel, site) => {
   const files = await findRewriteFiles(panel, site);
   return { files, lines: await countRuleLines(panel, files.path) };
-});
-
-export const siteBackupsQuery = ({ id }: Pick<Site, 'id'>) => ({
-  key: [...sitesKey, id, 'backups'],
-  readPage: (panel: Panel, page: number) => listSiteBackups(panel, id, page),
 });
 
 export const firstSiteReads = (): AnyQuery[] => [sitePagesQuery('')];

@@ -27,7 +27,8 @@ const warningOf = (site: Site, setting: 'stop' | 'php' | 'expiry', value = '') =
   destructive: true,
 });
 
-export const siteStart = (site: Site) => settingChange(site, 'start', (panel) => setStatus(panel, site, 'running'));
+export const siteStart = (site: Site) =>
+  settingChange(site, 'start', (panel) => setStatus(panel, site, 'running'));
 
 export const siteStop = (site: Site): Change => ({
   ...settingChange(site, 'stop', (panel) => setStatus(panel, site, 'stopped')),

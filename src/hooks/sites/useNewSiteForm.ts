@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { SITES_FOLDER } from '../../panel/files/paths';
 import { newSiteRule, proposeLoginName, type NewSite } from '../../panel/sites/newSite';
 import { mainDomainIn } from '../../panel/sites/rules';
 import { usePasswordGenerator } from '../app/usePasswordGenerator';
@@ -37,7 +38,7 @@ export function useNewSiteForm(onCreated: (site: NewSite) => void) {
     const domain = mainDomainIn(form.getValues('domains'))?.name;
     const name = domain ? proposeLoginName(domain, takenNames ?? []) : '';
     const proposals: Proposals = {
-      path: domain ? `${setup?.sitesPath ?? '/www/wwwroot'}/${domain}` : '',
+      path: domain ? `${setup?.sitesPath ?? SITES_FOLDER}/${domain}` : '',
       phpVersion: phpVersions.data?.[0] ?? '',
       'database.name': name,
       'ftp.name': name,

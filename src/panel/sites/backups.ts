@@ -1,37 +1,26 @@
 import { z } from 'zod';
 
 import { t } from '../../locales';
+import { listBackupRows, type BackupRow } from '../backups/backupRows';
 import { PanelError } from '../client/errors';
-import { numeric, optionalText, text } from '../client/fields';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
-import { readTablePage, readWholeTable } from '../client/table';
 import { verified } from '../client/verified';
 import { writeSite, type Site } from './sites';
 
-const backupRow = z
-  .object({ id: numeric, name: text, filename: text, size: numeric.catch(0), addtime: optionalText })
-  .transform((row) => ({ id: row.id, name: row.name, path: row.filename, sizeBytes: row.size, madeAt: row.addtime }));
-
-export type SiteBackup = z.infer<typeof backupRow>;
-
-const backupsOf = (siteId: number) => ({ table: 'backup', type: 0, search: siteId });
-
-export const listSiteBackups = (panel: Panel, siteId: number, page: number) =>
-  readTablePage(panel, backupsOf(siteId), backupRow, page);
+export const listSiteBackups = (panel: Panel, { id }: Pick<Site, 'id'>) => listBackupRows(panel, 'site', id);
 
 export const BACKUP_TRAIL = 'site-backup';
 export const backupTrail = z.object({ id: z.number(), label: z.string(), newestBefore: z.number() });
+type Trail = z.infer<typeof backupTrail>;
 
 /** The panel adds a row and reports success even when it could not write the archive. */
-async function hasNewBackup(panel: Panel, { id, newestBefore }: z.infer<typeof backupTrail>) {
-  const { rows } = await listSiteBackups(panel, id, 1);
-  return rows.some((backup) => backup.id > newestBefore && backup.sizeBytes > 0);
-}
+const hasNewBackup = async (panel: Panel, trail: Trail) =>
+  (await listSiteBackups(panel, trail)).some(({ id, sizeBytes }) => id > trail.newestBefore && sizeBytes > 0);
 
 export async function backUpSite(panel: Panel, { id, label }: Pick<Site, 'id' | 'label'>, job: Job) {
-  const { rows } = await listSiteBackups(panel, id, 1);
-  const trail = { id, label, newestBefore: rows[0]?.id ?? 0 };
+  const [newest] = await listSiteBackups(panel, { id });
+  const trail = { id, label, newestBefore: newest?.id ?? 0 };
   await job.leaveTrail(BACKUP_TRAIL, trail);
   return verified({
     send: () => panel.write('/site?action=ToBackup', { id }, { pace: 'long' }),
@@ -41,13 +30,15 @@ export async function backUpSite(panel: Panel, { id, label }: Pick<Site, 'id' | 
 }
 
 /** With no row yet, the panel may still be packing. */
-export async function findBackupOutcome(panel: Panel, trail: z.infer<typeof backupTrail>) {
-  if (!(await hasNewBackup(panel, trail))) throw new PanelError('unknown');
+export async function findBackupOutcome(panel: Panel, trail: Trail) {
+  if (!(await hasNewBackup(panel, trail))) {
+    throw new PanelError('unknown', t('sites.backups.notListedYet', { name: trail.label }));
+  }
   return { verified: true };
 }
 
-export const deleteSiteBackup = (panel: Panel, site: Site, { id }: SiteBackup) =>
+export const deleteSiteBackup = (panel: Panel, site: Site, backup: BackupRow) =>
   verified({
-    send: () => writeSite(panel, 'DelBackup', { id }),
-    readBack: async () => !(await readWholeTable(panel, backupsOf(site.id), backupRow)).some((row) => row.id === id),
+    send: () => writeSite(panel, 'DelBackup', { id: backup.id }),
+    readBack: async () => !(await listSiteBackups(panel, site)).some(({ id }) => id === backup.id),
   });

@@ -18,10 +18,16 @@ const rewriteReply = z.object({ rewrite: z.array(text), sitePath: z.string().opt
 
 /** Where the site's rules and the panel's templates are. Only Apache and OpenLiteSpeed give a `sitePath`. */
 export async function findRewriteFiles(panel: Panel, { name }: Site) {
-  const { rewrite, sitePath } = await panel.read('/site?action=GetRewriteList', { siteName: name }, rewriteReply);
+  const { rewrite, sitePath } = await panel.read(
+    '/site?action=GetRewriteList',
+    { siteName: name },
+    rewriteReply,
+  );
   const templateFolder = `${PANEL_FOLDER}/rewrite/${sitePath ? 'apache' : 'nginx'}`;
   return {
-    path: sitePath ? `${sitePath.replace(/\/+$/, '')}/.htaccess` : `${PANEL_FOLDER}/vhost/rewrite/${name}.conf`,
+    path: sitePath
+      ? `${sitePath.replace(/\/+$/, '')}/.htaccess`
+      : `${PANEL_FOLDER}/vhost/rewrite/${name}.conf`,
     // "0.Current", in the panel's language, stands for the site's own rules.
     templates: rewrite
       .filter((template) => !template.startsWith('0.'))

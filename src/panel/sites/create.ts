@@ -39,7 +39,11 @@ function requestFor(site: NewSite, main: Domain) {
   const { database, ftp } = site;
   const others = domainsIn(site.domains).filter((domain) => !isSameDomain(domain, main));
   return {
-    webname: JSON.stringify({ domain: main.name, domainlist: others.map(formatDomain), count: others.length }),
+    webname: JSON.stringify({
+      domain: main.name,
+      domainlist: others.map(formatDomain),
+      count: others.length,
+    }),
     port: main.port,
     path: site.path,
     version: site.phpVersion,

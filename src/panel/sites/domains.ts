@@ -32,7 +32,10 @@ export async function refuseTakenDomains(panel: Panel, wanted: Domain[]) {
   const taken = bindings.find((binding) => wanted.some((domain) => isSameDomain(domain, binding)));
   const owner = taken && (await searchSites(panel, taken.name)).find(({ id }) => id === taken.pid);
   if (!taken || !owner) return;
-  throw new PanelError('invalid', t('sites.domains.taken', { domain: readableDomain(taken), site: owner.label }));
+  throw new PanelError(
+    'invalid',
+    t('sites.domains.taken', { domain: readableDomain(taken), site: owner.label }),
+  );
 }
 
 /** BaoTa answers for each domain, under no status of its own. */
@@ -67,7 +70,12 @@ export async function addDomains(panel: Panel, site: Site, typed: string) {
 export const removeDomain = (panel: Panel, site: Site, domain: Domain) =>
   verified({
     send: () =>
-      writeSite(panel, 'DelDomain', { id: site.id, webname: site.name, domain: domain.name, port: domain.port }),
+      writeSite(panel, 'DelDomain', {
+        id: site.id,
+        webname: site.name,
+        domain: domain.name,
+        port: domain.port,
+      }),
     readBack: async () => !(await listDomains(panel, site)).some((other) => isSameDomain(domain, other)),
   });
 

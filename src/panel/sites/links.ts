@@ -12,7 +12,11 @@ export interface Link {
 /** Every database or FTP account of the server, whether or not a site has it. */
 export async function listLogins(panel: Panel, kind: LoginKind): Promise<Link[]> {
   if (kind === 'database') return listAllDatabases(panel);
-  return (await listAllFtpAccounts(panel)).map(({ id, username, siteId }) => ({ id, name: username, siteId }));
+  return (await listAllFtpAccounts(panel)).map(({ id, username, siteId }) => ({
+    id,
+    name: username,
+    siteId,
+  }));
 }
 
 /** A site's databases and FTP accounts, oldest first. */

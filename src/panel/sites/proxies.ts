@@ -11,7 +11,13 @@ import { newProxyRule, type NewProxy } from './proxyRules';
 import { readSite, STATIC, writeSite, type Site } from './sites';
 
 const proxyRow = z
-  .object({ proxyname: text, proxydir: text, proxysite: text, todomain: optionalText, type: flag.catch(true) })
+  .object({
+    proxyname: text,
+    proxydir: text,
+    proxysite: text,
+    todomain: optionalText,
+    type: flag.catch(true),
+  })
   .transform((row) => ({
     name: row.proxyname,
     path: row.proxydir,

@@ -1,8 +1,10 @@
 import { t } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
+import { absolutePathRule } from '../client/rules';
 import { verified } from '../client/verified';
-import { statPath } from '../files/stat';
+import { statPath } from '../files/listing';
+import { isWithin } from '../files/paths';
 import { readLinks } from './links';
 import { loginKinds } from './newSite';
 import { siteRootRule } from './rules';
@@ -14,12 +16,14 @@ export type SitePart = (typeof siteParts)[number];
 /** What is to go with a site, each by the path or name that the user was shown. */
 export type Extras = Partial<Record<SitePart, string>>;
 
-const asFolder = (path: string) => `${path}/`.replace(/\/+/g, '/');
-const holds = (outer: string, inner: string) => outer !== '' && asFolder(inner).startsWith(asFolder(outer));
+function overlaps(root: string, other: string) {
+  const [one, two] = [root, other].map((path) => absolutePathRule.safeParse(path).data);
+  return one !== undefined && two !== undefined && (isWithin(one, two) || isWithin(two, one));
+}
 
 /** Why the site's root must stay, if it must. The panel would delete another site's files with it. */
 export function reasonToKeepRoot({ path }: Pick<Site, 'path'>, others: Pick<Site, 'path' | 'label'>[]) {
-  const neighbour = others.find((other) => holds(path, other.path) || holds(other.path, path));
+  const neighbour = others.find((other) => overlaps(path, other.path));
   if (neighbour) return t('sites.remove.rootShared', { path, site: neighbour.label });
   return siteRootRule.safeParse(path).success ? null : t('sites.remove.rootUnsafe', { path });
 }
@@ -55,7 +59,10 @@ async function refuseIfChanged(panel: Panel, site: Site, extras: Extras) {
 }
 
 async function readLeftovers(panel: Panel, site: Site, extras: Extras) {
-  const [root, links] = await Promise.all([extras.files && statPath(panel, extras.files), readLinks(panel, site.id)]);
+  const [root, links] = await Promise.all([
+    extras.files && statPath(panel, extras.files),
+    readLinks(panel, site.id),
+  ]);
   const logins = loginKinds.flatMap((kind) => links[kind].filter(({ name }) => name === extras[kind]));
   return [...(root ? [extras.files] : []), ...logins.map(({ name }) => name)];
 }
@@ -78,7 +85,10 @@ export async function deleteSite(panel: Panel, site: Site, extras: Extras) {
 
   const left = hasExtras ? await readLeftovers(panel, site, extras).catch(() => null) : [];
   if (deleted.verified && left?.length) {
-    throw new PanelError('no-effect', t('sites.remove.leftovers', { name: site.label, left: left.join(', ') }));
+    throw new PanelError(
+      'no-effect',
+      t('sites.remove.leftovers', { name: site.label, left: left.join(', ') }),
+    );
   }
   return { verified: deleted.verified && left !== null };
 }

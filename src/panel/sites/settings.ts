@@ -11,7 +11,8 @@ const NEVER = '0000-00-00';
 
 export const setStatus = (panel: Panel, site: Site, status: Site['status']) =>
   verified({
-    send: () => writeSite(panel, status === 'running' ? 'SiteStart' : 'SiteStop', { id: site.id, name: site.name }),
+    send: () =>
+      writeSite(panel, status === 'running' ? 'SiteStart' : 'SiteStop', { id: site.id, name: site.name }),
     readBack: async () => (await readSite(panel, site))?.status === status,
   });
 

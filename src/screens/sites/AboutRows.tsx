@@ -11,8 +11,22 @@ export function AboutRows({ site }: { site: Site }) {
   return (
     <>
       <SectionTitle>{t('sites.sections.about')}</SectionTitle>
-      <DialogRow writes site={site} dialog={SiteNoteDialog} icon="note-text-outline" title={t('common.note')} detail={site.note || t('sites.none')} />
-      <DialogRow writes site={site} dialog={ExpiryDialog} icon="calendar-clock-outline" title={t('sites.expiry.title')} detail={describeExpiry(site)} />
+      <DialogRow
+        writes
+        site={site}
+        dialog={SiteNoteDialog}
+        icon="note-text-outline"
+        title={t('common.note')}
+        detail={site.note || t('sites.none')}
+      />
+      <DialogRow
+        writes
+        site={site}
+        dialog={ExpiryDialog}
+        icon="calendar-clock-outline"
+        title={t('sites.expiry.title')}
+        detail={describeExpiry(site)}
+      />
     </>
   );
 }

@@ -20,7 +20,12 @@ export function AddDomainsDialog({ site, onDismiss, typed = '' }: SiteDialogProp
   });
 
   return (
-    <FormDialog title={t('sites.domains.add')} onDismiss={onDismiss} submit={{ ...submit, label: t('common.add') }} failure={failure}>
+    <FormDialog
+      title={t('sites.domains.add')}
+      onDismiss={onDismiss}
+      submit={{ ...submit, label: t('common.add') }}
+      failure={failure}
+    >
       <DomainsField control={form.control} name="domains" />
     </FormDialog>
   );

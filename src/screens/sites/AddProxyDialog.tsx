@@ -18,7 +18,12 @@ export function AddProxyDialog({ site, onDismiss }: SiteDialogProps) {
   });
 
   return (
-    <FormDialog title={t('sites.proxies.new')} onDismiss={onDismiss} submit={{ ...submit, label: t('common.add') }} failure={failure}>
+    <FormDialog
+      title={t('sites.proxies.new')}
+      onDismiss={onDismiss}
+      submit={{ ...submit, label: t('common.add') }}
+      failure={failure}
+    >
       {fields.map((name) => (
         <FormField
           key={name}

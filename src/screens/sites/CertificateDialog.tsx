@@ -17,10 +17,16 @@ export function CertificateDialog({ site, onDismiss }: SiteDialogProps) {
   const { certificate } = site;
   const warning = certificateWarning(certificate);
   const domains = usePanelQuery(domainsQuery(site)).data ?? [];
-  const uncovered = domains.filter((domain) => !isCovered(site, domain)).map(({ name }) => readableName(name));
+  const uncovered = domains
+    .filter((domain) => !isCovered(site, domain))
+    .map(({ name }) => readableName(name));
 
   return (
-    <Dialog title={t('sites.ssl.heading')} onDismiss={onDismiss} buttons={<Button label={t('common.done')} onPress={onDismiss} />}>
+    <Dialog
+      title={t('sites.ssl.heading')}
+      onDismiss={onDismiss}
+      buttons={<Button label={t('common.done')} onPress={onDismiss} />}
+    >
       {certificate ? (
         <>
           <Fact
@@ -30,7 +36,9 @@ export function CertificateDialog({ site, onDismiss }: SiteDialogProps) {
           />
           <Fact label={t('sites.ssl.issuer')} value={certificate.issuer} />
           <Fact mono label={t('sites.ssl.names')} value={certificate.names.map(readableName).join('\n')} />
-          {uncovered.length > 0 && <Notice tone="warning" text={t('sites.ssl.uncovered', { domains: uncovered.join(', ') })} />}
+          {uncovered.length > 0 && (
+            <Notice tone="warning" text={t('sites.ssl.uncovered', { domains: uncovered.join(', ') })} />
+          )}
         </>
       ) : (
         <Text>{t('sites.ssl.plainOnly', { name: site.label })}</Text>

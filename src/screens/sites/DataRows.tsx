@@ -28,7 +28,14 @@ function DatabaseRows({ site }: { site: Site }) {
   }
 
   if (linked.length === 0) {
-    return <Row {...row} writes detail={summarise(databases, () => t('sites.addOne'))} onPress={databases.data && add} />;
+    return (
+      <Row
+        {...row}
+        writes
+        detail={summarise(databases, () => t('sites.addOne'))}
+        onPress={databases.data && add}
+      />
+    );
   }
   return linked.map(({ id, name, backupCount: count }) => (
     <Row
@@ -46,14 +53,18 @@ function FtpRow({ site: { id, path } }: { site: Site }) {
   const accounts = usePanelQuery(allFtpAccountsQuery);
   const [first, ...others] = accounts.data?.filter(({ siteId }) => siteId === id) ?? [];
   const open = () =>
-    first ? navigation.navigate('FtpAccounts', { siteId: id }) : navigation.navigate('FtpForm', { site: { id, path } });
+    first
+      ? navigation.navigate('FtpAccounts', { siteId: id })
+      : navigation.navigate('FtpForm', { site: { id, path } });
 
   return (
     <Row
       icon={loginIcons.ftp}
       title={t('sites.ftp.title')}
       writes={!first}
-      detail={summarise(accounts, () => (first ? firstAndMore(first.username, others.length + 1) : t('sites.addOne')))}
+      detail={summarise(accounts, () =>
+        first ? firstAndMore(first.username, others.length + 1) : t('sites.addOne'),
+      )}
       onPress={accounts.data && open}
     />
   );
@@ -65,7 +76,10 @@ function BackupsRow({ site }: { site: Site }) {
   const clock = useServerClock();
   const { data: backups, total: count = site.backupCount } = usePanelPages(siteBackupsQuery(site));
   const newest = backups?.[0] && clock?.parse(backups[0].madeAt);
-  const facts = [t('sites.backups.count', { count }), newest && t('sites.backups.newest', { ago: formatAgo(newest) })];
+  const facts = [
+    t('sites.backups.count', { count }),
+    newest && t('sites.backups.newest', { ago: formatAgo(newest) }),
+  ];
 
   return (
     <Row

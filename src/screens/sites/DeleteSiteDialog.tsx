@@ -15,7 +15,11 @@ import { siteParts, type Extras, type SitePart } from '../../panel/sites/remove'
 import { errorMessage } from '../../utils/errorMessage';
 import type { SiteDialogProps } from './siteDialog';
 
-export function DeleteSiteDialog({ site, onDismiss, onDeleted }: SiteDialogProps & { onDeleted?: () => void }) {
+export function DeleteSiteDialog({
+  site,
+  onDismiss,
+  onDeleted,
+}: SiteDialogProps & { onDeleted?: () => void }) {
   const t = useText();
   const start = useStartChange();
   const { data: plan, error, refetch } = usePanelQuery(removalQuery(site), { gcTime: 0 });
@@ -64,7 +68,9 @@ export function DeleteSiteDialog({ site, onDismiss, onDeleted }: SiteDialogProps
           onChange={(isOn) => setExtras({ ...extras, [part]: isOn ? plan?.named[part] : undefined })}
         />
       ))}
-      {!!plan?.alsoLinked.length && <Notice text={t('sites.remove.alsoLinked', { names: plan.alsoLinked.join(', ') })} />}
+      {!!plan?.alsoLinked.length && (
+        <Notice text={t('sites.remove.alsoLinked', { names: plan.alsoLinked.join(', ') })} />
+      )}
       {!!plan?.losingLogs.length && (
         <Notice tone="warning" text={t('sites.remove.losingLogs', { names: plan.losingLogs.join(', ') })} />
       )}

@@ -34,7 +34,12 @@ export function DocumentsDialog({ site, onDismiss, current }: SiteDialogProps & 
   });
 
   return (
-    <FormDialog title={t('sites.documents.title')} onDismiss={onDismiss} submit={{ ...submit, label: t('common.save') }} failure={failure}>
+    <FormDialog
+      title={t('sites.documents.title')}
+      onDismiss={onDismiss}
+      submit={{ ...submit, label: t('common.save') }}
+      failure={failure}
+    >
       <Text tone="muted">{t('sites.documents.about')}</Text>
       <View>
         {listed.map((name, index) => (

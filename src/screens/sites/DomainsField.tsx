@@ -21,7 +21,14 @@ export function DomainsField<Values extends FieldValues, Output>(
 
   return (
     <View style={styles.field}>
-      <FormField {...props} label={t('sites.domains.title')} hint={t('sites.domains.hint')} mono multiline autoFocus />
+      <FormField
+        {...props}
+        label={t('sites.domains.title')}
+        hint={t('sites.domains.hint')}
+        mono
+        multiline
+        autoFocus
+      />
       <DomainChips names={domainsIn(typed).map(readableDomain)} refused={[...new Set(refused)]} />
     </View>
   );

@@ -24,14 +24,24 @@ export function ExpiryDialog({ site, onDismiss }: SiteDialogProps) {
   const { value: day, onChange } = useController({ control: form.control, name: 'day' }).field;
 
   return (
-    <FormDialog title={t('sites.expiry.title')} onDismiss={onDismiss} submit={{ ...submit, label: t('common.save') }} failure={failure}>
+    <FormDialog
+      title={t('sites.expiry.title')}
+      onDismiss={onDismiss}
+      submit={{ ...submit, label: t('common.save') }}
+      failure={failure}
+    >
       <SwitchRow
         label={t('sites.expiry.never')}
         value={day === null}
         onChange={(isNever) => onChange(isNever ? null : (site.expiry ?? dayInAYear()))}
       />
       {day !== null && (
-        <DateField label={t('sites.expiry.lastDay')} hint={t('sites.expiry.hint')} value={day} onChange={onChange} />
+        <DateField
+          label={t('sites.expiry.lastDay')}
+          hint={t('sites.expiry.hint')}
+          value={day}
+          onChange={onChange}
+        />
       )}
     </FormDialog>
   );

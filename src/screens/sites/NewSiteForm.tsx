@@ -37,7 +37,12 @@ function OptionalLogin({ control, kind, lacksServer }: LoginProps) {
       {isWanted && (
         <>
           <FormField control={control} name={`${kind}.name`} label={t(`sites.${kind}.name`)} mono />
-          <PasswordField control={control} name={`${kind}.password`} label={t(`sites.${kind}.password`)} generate={generate} />
+          <PasswordField
+            control={control}
+            name={`${kind}.password`}
+            label={t(`sites.${kind}.password`)}
+            generate={generate}
+          />
         </>
       )}
     </View>

@@ -78,7 +78,9 @@ export function NewSiteResult({ asked, onAmend }: Props) {
                 onAdded={(login) => onAmend({ ...asked, [kind]: { ...login, isWanted: true } })}
               />
             ))}
-            {wanted.map((kind) => !missing.includes(kind) && <LoginCard key={kind} kind={kind} login={asked[kind]} />)}
+            {wanted.map(
+              (kind) => !missing.includes(kind) && <LoginCard key={kind} kind={kind} login={asked[kind]} />,
+            )}
             {adding.isOn && <AddDomainsDialog site={site} typed={dropped} onDismiss={adding.turnOff} />}
           </>
         )}

@@ -19,7 +19,12 @@ export function PhpDialog({ site, onDismiss }: SiteDialogProps) {
   });
 
   return (
-    <FormDialog title={t('sites.php.change')} onDismiss={onDismiss} submit={{ ...submit, label: t('common.save') }} failure={failure}>
+    <FormDialog
+      title={t('sites.php.change')}
+      onDismiss={onDismiss}
+      submit={{ ...submit, label: t('common.save') }}
+      failure={failure}
+    >
       <PhpField control={form.control} name="version" versions={versions} hint={t('sites.php.hint')} />
     </FormDialog>
   );

@@ -33,7 +33,12 @@ export function RemoveSiteProxyDialog({ site, proxy, onDismiss }: SiteDialogProp
     >
       <Text>{t('sites.proxies.remove.message', words)}</Text>
       {site.phpVersion === STATIC && (
-        <PhpField control={form.control} name="version" versions={versions} hint={t('sites.proxies.phpHint')} />
+        <PhpField
+          control={form.control}
+          name="version"
+          versions={versions}
+          hint={t('sites.proxies.phpHint')}
+        />
       )}
     </FormDialog>
   );

@@ -3,7 +3,13 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { useToggle } from '../../components/useToggle';
 import { Warning } from '../../components/Warning';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { configFileQuery, documentsQuery, domainsQuery, proxiesQuery, rewriteQuery } from '../../hooks/sites/queries';
+import {
+  configFileQuery,
+  documentsQuery,
+  domainsQuery,
+  proxiesQuery,
+  rewriteQuery,
+} from '../../hooks/sites/queries';
 import { useWhenRead } from '../../hooks/sites/useWhenRead';
 import { useText } from '../../locales/useText';
 import { readableDomain } from '../../panel/sites/domainNames';
@@ -74,7 +80,9 @@ export function ServingRows({ site }: { site: Site }) {
       <Row
         icon="swap-horizontal"
         title={t('sites.rewrite.title')}
-        detail={summarise(rewrite, ({ lines }) => (lines ? t('sites.rewrite.lines', { count: lines }) : t('sites.none')))}
+        detail={summarise(rewrite, ({ lines }) =>
+          lines ? t('sites.rewrite.lines', { count: lines }) : t('sites.none'),
+        )}
         onPress={() =>
           whenRead(rewriteQuery(site), ({ files }) =>
             navigation.navigate('Editor', { ...files, title: t('sites.rewrite.title') }),
@@ -95,7 +103,9 @@ export function ServingRows({ site }: { site: Site }) {
         title={t('sites.config.title')}
         detail={t('sites.config.about')}
         onPress={() =>
-          whenRead(configFileQuery(site), (path) => navigation.navigate('Editor', { path, title: t('sites.config.title') }))
+          whenRead(configFileQuery(site), (path) =>
+            navigation.navigate('Editor', { path, title: t('sites.config.title') }),
+          )
         }
       />
     </>

@@ -47,7 +47,13 @@ export function SiteDetailScreen({ route }: ServerScreenProps<'SiteDetail'>) {
               <ServingRows site={site} />
               <DataRows site={site} />
               <AboutRows site={site} />
-              <Row destructive writes icon="trash-can-outline" title={t('sites.remove.action')} onPress={deleting.turnOn} />
+              <Row
+                destructive
+                writes
+                icon="trash-can-outline"
+                title={t('sites.remove.action')}
+                onPress={deleting.turnOn}
+              />
             </ScrollBody>
           ) : (
             <EmptyState icon="web-off" tone="muted" title={t('sites.gone')} />

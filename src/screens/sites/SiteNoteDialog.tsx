@@ -20,8 +20,20 @@ export function SiteNoteDialog({ site, onDismiss }: SiteDialogProps) {
   });
 
   return (
-    <FormDialog title={t('common.note')} onDismiss={onDismiss} submit={{ ...submit, label: t('common.save') }} failure={failure}>
-      <FormField control={form.control} name="note" label={t('common.note')} autoFocus autoCapitalize="sentences" onSubmitEditing={submit.onPress} />
+    <FormDialog
+      title={t('common.note')}
+      onDismiss={onDismiss}
+      submit={{ ...submit, label: t('common.save') }}
+      failure={failure}
+    >
+      <FormField
+        control={form.control}
+        name="note"
+        label={t('common.note')}
+        autoFocus
+        autoCapitalize="sentences"
+        onSubmitEditing={submit.onPress}
+      />
     </FormDialog>
   );
 }

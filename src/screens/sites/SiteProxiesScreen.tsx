@@ -33,7 +33,9 @@ export function SiteProxiesScreen({ route }: ServerScreenProps<'SiteProxies'>) {
 
   const add = { label: t('sites.proxies.new'), writes: true, onPress: adding.turnOn };
   const remove = (proxy: SiteProxy) =>
-    coversSite(proxy) ? whenRead(phpVersionsQuery, () => setToRemove(proxy)) : start(proxyRemoval(site, proxy));
+    coversSite(proxy)
+      ? whenRead(phpVersionsQuery, () => setToRemove(proxy))
+      : start(proxyRemoval(site, proxy));
 
   const renderRow = (proxy: SiteProxy) => (
     <Row
@@ -67,10 +69,17 @@ export function SiteProxiesScreen({ route }: ServerScreenProps<'SiteProxies'>) {
         query={proxies}
         keyOf={({ name }) => name}
         renderRow={renderRow}
-        empty={{ icon: ICON, title: t('sites.proxies.empty'), message: t('sites.proxies.emptyHint'), action: add }}
+        empty={{
+          icon: ICON,
+          title: t('sites.proxies.empty'),
+          message: t('sites.proxies.emptyHint'),
+          action: add,
+        }}
       />
       {adding.isOn && <AddProxyDialog site={site} onDismiss={adding.turnOff} />}
-      {toRemove && <RemoveSiteProxyDialog site={site} proxy={toRemove} onDismiss={() => setToRemove(undefined)} />}
+      {toRemove && (
+        <RemoveSiteProxyDialog site={site} proxy={toRemove} onDismiss={() => setToRemove(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -42,7 +42,14 @@ export function SiteRow({ site, actions, onOpen, onDelete }: Props) {
   // A project's listed status is not its program's, so none is shown.
   if (site.projectType !== null) {
     const text = t('sites.project', { type: site.projectType });
-    return <Row icon="cube-outline" iconTone="muted" title={site.label} detail={<Facts site={site} text={text} />} />;
+    return (
+      <Row
+        icon="cube-outline"
+        iconTone="muted"
+        title={site.label}
+        detail={<Facts site={site} text={text} />}
+      />
+    );
   }
 
   return (

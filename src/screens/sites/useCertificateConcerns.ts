@@ -7,7 +7,8 @@ import { certificateWarning } from './wording';
 export function useCertificateConcerns(isDue: boolean): Concern[] | undefined {
   const navigation = useServerNavigation();
   return useConcernQuery(allSitesQuery, isDue)?.flatMap((site): Concern | [] => {
-    const warning = site.status === 'running' && site.projectType === null && certificateWarning(site.certificate);
+    const warning =
+      site.status === 'running' && site.projectType === null && certificateWarning(site.certificate);
     if (!warning) return [];
     return {
       subject: site.name,

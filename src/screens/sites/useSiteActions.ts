@@ -32,7 +32,12 @@ export function useSiteActions() {
     startOrStop: (site: Site): MenuAction =>
       site.status === 'running'
         ? { label: t('sites.stop.action'), icon: 'stop', writes: true, onPress: () => start(siteStop(site)) }
-        : { label: t('sites.start.action'), icon: 'play', writes: true, onPress: () => start(siteStart(site)) },
+        : {
+            label: t('sites.start.action'),
+            icon: 'play',
+            writes: true,
+            onPress: () => start(siteStart(site)),
+          },
     files: ({ path }: Site): MenuAction => ({
       label: t('navigation.files'),
       icon: 'folder-outline',

@@ -9,7 +9,9 @@ export const isExpired = ({ expiry }: Site) => expiry !== null && daysUntil(expi
 
 export function describeExpiry(site: Site) {
   if (site.expiry === null) return t('sites.expiry.never');
-  return t(isExpired(site) ? 'sites.expiry.past' : 'sites.expiry.future', { date: formatCalendarDay(site.expiry) });
+  return t(isExpired(site) ? 'sites.expiry.past' : 'sites.expiry.future', {
+    date: formatCalendarDay(site.expiry),
+  });
 }
 
 /** Undefined while the certificate has time left. */
@@ -18,7 +20,10 @@ export function certificateWarning(certificate: Certificate | null) {
   const { daysLeft: count, endsOn } = certificate;
   // The panel rounds towards zero, so 0 also stands for the day after the end.
   if (count < 0 || daysUntil(endsOn) < 0) return { text: t('sites.ssl.ended'), tone: 'bad' } as const;
-  return { text: count === 0 ? t('sites.ssl.endsNow') : t('sites.ssl.endsIn', { count }), tone: 'warning' } as const;
+  return {
+    text: count === 0 ? t('sites.ssl.endsNow') : t('sites.ssl.endsIn', { count }),
+    tone: 'warning',
+  } as const;
 }
 
 /** `shop.example.test and 2 more` */
