@@ -1,8 +1,6 @@
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
-import { usePanelPages } from '../../hooks/panel/usePanelPages';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { useServerClock } from '../../hooks/panel/useServerClock';
 import { allDatabasesQuery } from '../../hooks/databases/queries';
 import { allFtpAccountsQuery } from '../../hooks/ftp/queries';
 import { siteBackupsQuery } from '../../hooks/sites/queries';
@@ -73,9 +71,9 @@ function FtpRow({ site: { id, path } }: { site: Site }) {
 function BackupsRow({ site }: { site: Site }) {
   const t = useText();
   const navigation = useServerNavigation();
-  const clock = useServerClock();
-  const { data: backups, total: count = site.backupCount } = usePanelPages(siteBackupsQuery(site));
-  const newest = backups?.[0] && clock?.parse(backups[0].madeAt);
+  const backups = usePanelQuery(siteBackupsQuery(site)).data;
+  const count = backups?.length ?? site.backupCount;
+  const newest = backups?.[0]?.madeAt;
   const facts = [
     t('sites.backups.count', { count }),
     newest && t('sites.backups.newest', { ago: formatAgo(newest) }),
