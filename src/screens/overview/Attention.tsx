@@ -6,6 +6,8 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { useToggle } from '../../components/useToggle';
 import { useUndismissed } from '../../hooks/overview/useConcerns';
 import { useText } from '../../locales/useText';
+import { useBackupConcerns } from '../databases/useBackupConcerns';
+import { useCertificateConcerns } from '../sites/useCertificateConcerns';
 import { useDiskConcerns, useStoppedConcerns } from './useSystemConcerns';
 
 /** More would push the gauges off the screen. */
@@ -17,6 +19,8 @@ export function Attention({ isDue }: { isDue: boolean }) {
   const concerns = [
     ...useUndismissed('disk', useDiskConcerns()),
     ...useUndismissed('service', useStoppedConcerns(isDue)),
+    ...useUndismissed('certificate', useCertificateConcerns(isDue)),
+    ...useUndismissed('backup', useBackupConcerns(isDue)),
   ];
   if (concerns.length === 0) return null;
   const shown = showsAll.isOn ? concerns : concerns.slice(0, SHOWN_AT_FIRST);
