@@ -1,3 +1,16 @@
-import type { AnyQuery } from '../panel/queries';
+import { allSeries, readHistory, type History, type Series } from '../../panel/monitoring/history';
+import type { Period } from '../../panel/monitoring/range';
+import { readRecording } from '../../panel/monitoring/recording';
+import type { AnyQuery, PanelQuery } from '../panel/queries';
 
-export const firstMonitoringReads = (): AnyQuery[] => [];
+export const monitoringKey = ['monitoring'];
+
+export const recordingQuery = { key: [...monitoringKey, 'recording'], read: readRecording };
+
+export const historyQuery = (series: Series, period: Period): PanelQuery<History> => ({
+  key: [...monitoringKey, 'history', series, period],
+  read: (panel, { signal }) => readHistory(panel, series, period, signal),
+});
+
+export const firstMonitoringReads = (): AnyQuery[] =>
+  allSeries.map((series) => historyQuery(series, 'today'));

@@ -1,1 +1,34 @@
-export const monitoring = {};
+export const monitoring = {
+  title: 'Monitoring',
+  range: 'Range',
+  periods: { today: 'Today', yesterday: 'Yesterday', week: '7 days', custom: 'Custom' },
+  customRange: 'Custom range',
+  start: { date: 'Start date', time: 'Start time' },
+  end: { date: 'End date', time: 'End time' },
+  limit: 'Up to {{days}} days',
+  show: 'Show',
+  endBeforeStart: 'The end time must be after the start time.',
+  tooLong: 'The range can be at most {{days}} days.',
+  charts: { load: 'Load', cpu: 'CPU', memory: 'Memory', disk: 'Disk', network: 'Network' },
+  lines: { read: 'read', write: 'write', in: 'in', out: 'out' },
+  summary: 'average {{average}} · peak {{peak}} at {{time}}',
+  summaryOfDays: 'average {{average}} · peak {{peak}}, {{time}}',
+  namedSummary: '{{name}}: {{figures}}',
+  chartLabel: '{{title}} chart. {{figures}}',
+  noReading: 'not recorded',
+  noneInRange: 'Not recorded in this range.',
+  empty: 'No monitoring data; enable monitoring on the panel.',
+  alreadyOn_one:
+    'It is on now, and recorded nothing in this range. It takes a reading each minute and keeps {{count}} day.',
+  alreadyOn_other:
+    'It is on now, and recorded nothing in this range. It takes a reading each minute and keeps {{count}} days.',
+  isOff: 'Monitoring is off, so nothing new is recorded.',
+  turnOn: {
+    title: 'Turn on monitoring',
+    question: 'Turn on monitoring?',
+    message: 'The panel will take a reading each minute, and delete readings older than {{days}} days.',
+    action: 'Turn on',
+    done: 'Monitoring is on. The first readings take a minute or two.',
+    stillOff: 'The panel reported success, but monitoring is still off.',
+  },
+};

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { t } from '../../locales';
+import { flag, numeric } from '../client/fields';
+import type { Panel } from '../client/panel';
+import { verified } from '../client/verified';
+import { MOST_DAYS } from './range';
+
+const ROUTE = '/config?action=SetControl';
+
+const settingReply = z
+  .object({ status: flag, day: numeric })
+  .transform(({ status, day }) => ({ isOn: status, daysKept: day }));
+
+export const readRecording = (panel: Panel) =>
+  panel.read(ROUTE, { type: -1 }, settingReply, { falseIsData: true });
+
+export async function startRecording(panel: Panel) {
+  // The call also sets how many days are kept, which must not shorten what someone has chosen meanwhile.
+  if ((await readRecording(panel)).isOn) return { verified: true };
+  return verified({
+    send: () => panel.write(ROUTE, { type: 1, day: MOST_DAYS }),
+    readBack: async () => (await readRecording(panel)).isOn,
+    noEffect: t('monitoring.turnOn.stillOff'),
+  });
+}

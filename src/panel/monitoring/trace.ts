@@ -1,0 +1,69 @@
+import type { History, Measure, MonitorPoint } from './history';
+import { MINUTE_MS, type Range } from './range';
+
+/** A phone's chart is about three times as many points wide. */
+const SLICES = 96;
+
+type Recorded = Pick<History, 'points' | 'range'>;
+
+export const valueOf = (point: MonitorPoint, measure: Measure) => point[measure] ?? 0;
+
+/** Panels record each minute, and send as few as every 4th of over 1,000 rows and every 16th of over 10,000. */
+function usualStepMs({ start, end }: Range) {
+  const minutes = (end - start) / MINUTE_MS;
+  return (minutes >= 10_000 ? 16 : minutes >= 1000 ? 4 : 1) * MINUTE_MS;
+}
+
+/** The collector's minute is a little long, so it skips one now and then. */
+const widestStepMs = (range: Range) => 2 * usualStepMs(range) + MINUTE_MS;
+
+function splitWhere(points: MonitorPoint[], isApart: (earlier: number, later: number) => boolean) {
+  const groups: MonitorPoint[][] = [];
+  points.forEach((point, index) => {
+    const previous = points[index - 1];
+    if (!previous || isApart(previous.time, point.time)) groups.push([]);
+    groups.at(-1)?.push(point);
+  });
+  return groups;
+}
+
+const highest = (points: MonitorPoint[], score: (point: MonitorPoint) => number) =>
+  points.reduce((best, point) => (score(point) > score(best) ? point : best));
+
+/** The stretches between gaps, each thinned to its ends and the highest and lowest of every slice of time. */
+export function thinnedStretches({ points, range }: Recorded, measures: Measure[]) {
+  const widest = widestStepMs(range);
+  const sliceOf = (time: number) => Math.floor((SLICES * (time - range.start)) / (range.end - range.start));
+  const extremesOf = (slice: MonitorPoint[]) =>
+    measures.flatMap((measure) => [1, -1].map((sign) => highest(slice, (at) => sign * valueOf(at, measure))));
+
+  return splitWhere(points, (earlier, later) => later - earlier > widest).map((stretch) => {
+    const slices = splitWhere(stretch, (earlier, later) => sliceOf(earlier) !== sliceOf(later));
+    const kept = new Set([stretch[0], stretch.at(-1), ...slices.flatMap(extremesOf)]);
+    return stretch.filter((point) => kept.has(point));
+  });
+}
+
+/** Panels add extra rows for busy minutes, so each point counts for the time that it stands for. */
+export function summarise({ points, range }: Recorded, measure: Measure) {
+  if (points.length === 0) return null;
+  const step = usualStepMs(range);
+  let [sum, duration] = [0, 0];
+  points.forEach((point, index) => {
+    const weight = Math.min(step, (points[index + 1]?.time ?? Infinity) - point.time);
+    sum += weight * valueOf(point, measure);
+    duration += weight;
+  });
+  const peak = highest(points, (point) => valueOf(point, measure));
+  return { average: sum / duration, peak: valueOf(peak, measure), peakTime: peak.time };
+}
+
+/** The point that a touch at this time reads: the highest under the finger, or null in a gap. */
+export function pointNear({ points, range }: Recorded, measures: Measure[], time: number) {
+  const within = (reach: number) => points.filter((point) => Math.abs(point.time - time) <= reach);
+  const underFinger = within((range.end - range.start) / SLICES / 2);
+  if (underFinger.length > 0)
+    return highest(underFinger, (point) => Math.max(...measures.map((measure) => valueOf(point, measure))));
+  const beside = within(widestStepMs(range) / 2);
+  return beside.length > 0 ? highest(beside, (point) => -Math.abs(point.time - time)) : null;
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/screen/Screen';
+import { Segments } from '../../components/Segments';
+import { useToggle } from '../../components/useToggle';
+import { monitoringKey } from '../../hooks/monitoring/queries';
+import { useRefresh } from '../../hooks/panel/useRefresh';
+import { useServerClock } from '../../hooks/panel/useServerClock';
+import { useText } from '../../locales/useText';
+import { presets, type Period } from '../../panel/monitoring/range';
+import { layout } from '../../styles/layout';
+import { describeServerZone, formatWhen } from '../../utils/times';
+import { ChartList } from './ChartList';
+import { RangeDialog } from './RangeDialog';
+
+export function MonitoringScreen() {
+  const t = useText();
+  const zone = useServerClock()?.zone;
+  const refresh = useRefresh(monitoringKey);
+  const [period, setPeriod] = useState<Period>('today');
+  const [cardWidth, setCardWidth] = useState(0);
+  const choosing = useToggle();
+  const isCustom = typeof period === 'object';
+
+  return (
+    <Screen title={t('monitoring.title')} subtitle={zone && describeServerZone(zone)} onRefresh={refresh}>
+      <View
+        style={layout.aboveContent}
+        // A hidden screen measures 0, and keeps its charts.
+        onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width || cardWidth)}
+      >
+        <Segments
+          label={t('monitoring.range')}
+          value={isCustom ? 'custom' : period}
+          onChange={(chosen) => (chosen === 'custom' ? choosing.turnOn() : setPeriod(chosen))}
+          choices={[...presets, 'custom' as const].map((value) => ({
+            value,
+            label: t(`monitoring.periods.${value}`),
+          }))}
+        />
+        {isCustom && (
+          <Button
+            look="text"
+            icon="calendar-edit"
+            label={`${formatWhen(period.start, zone)} – ${formatWhen(period.end, zone)}`}
+            onPress={choosing.turnOn}
+          />
+        )}
+      </View>
+      <ChartList key={JSON.stringify(period)} period={period} cardWidth={cardWidth} onRefresh={refresh} />
+      {choosing.isOn && zone && (
+        <RangeDialog
+          shown={period}
+          zone={zone}
+          onDismiss={choosing.turnOff}
+          onChoose={(range) => {
+            choosing.turnOff();
+            setPeriod(range);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
