@@ -1,3 +1,12 @@
-import type { AnyQuery } from '../panel/queries';
+import type { LogEntry } from '../../panel/logs/entry';
+import { isOperationLog, readLogPage, type LogSource } from '../../panel/logs/logs';
+import type { AnyQuery, PagedQuery } from '../panel/queries';
 
-export const firstLogReads = (): AnyQuery[] => [];
+export const logQuery = (source: LogSource, search = ''): PagedQuery<LogEntry> => ({
+  key: ['logs', source, isOperationLog(source.kind) ? search : ''],
+  readPage: (panel, page) => readLogPage(panel, source, page, search),
+});
+
+export const firstLog: LogSource = { kind: 'panelOperation' };
+
+export const firstLogReads = (): AnyQuery[] => [logQuery(firstLog)];

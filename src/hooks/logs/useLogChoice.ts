@@ -1,0 +1,63 @@
+import { useState } from 'react';
+
+import type { Loadable } from '../../components/list/Loaded';
+import type { Choice } from '../../components/Segments';
+import type { LogKind, LogSource } from '../../panel/logs/logs';
+import { usePanelQuery } from '../panel/usePanelQuery';
+import { allSitesQuery } from '../sites/queries';
+import { tasksQuery } from '../tasks/queries';
+
+/** The site or task whose log is shown, and the others that there are. */
+export interface Subject {
+  name: 'site' | 'task';
+  list: Loadable<unknown>;
+  choices: Choice<string>[];
+  chosen: Choice<string> | undefined;
+  choose: (value: string) => void;
+}
+
+function useSubject(
+  name: Subject['name'],
+  list: Subject['list'],
+  listed: Choice<string>[] = [],
+  first?: string,
+) {
+  const [wanted, choose] = useState(first);
+  // A link's own site or task is read at once, before the list has come or though the list lacks it.
+  const isUnlisted = wanted !== undefined && !listed.some(({ value }) => value === wanted);
+  const choices = isUnlisted
+    ? [{ value: wanted, label: name === 'site' ? wanted : `#${wanted}` }, ...listed]
+    : listed;
+  const chosen = choices.find(({ value }) => value === wanted) ?? choices[0];
+  // The first is held on to, so that a new one in the list does not take its place unasked.
+  if (wanted === undefined && chosen) choose(chosen.value);
+  return { name, list, choices, chosen, choose };
+}
+
+export function useLogChoice(first: LogSource) {
+  const [kind, setKind] = useState<LogKind>(first.kind);
+  // Both lists are read from the start, so that a change of log costs one call.
+  const sites = usePanelQuery(allSitesQuery);
+  const tasks = usePanelQuery(tasksQuery);
+  const site = useSubject(
+    'site',
+    sites,
+    sites.data &&
+      [...sites.data].sort((a, b) => a.id - b.id).map(({ name, label }) => ({ value: name, label })),
+    'siteName' in first ? first.siteName : undefined,
+  );
+  const task = useSubject(
+    'task',
+    tasks,
+    tasks.data?.map(({ id, name }) => ({ value: String(id), label: name })),
+    'taskId' in first ? String(first.taskId) : undefined,
+  );
+
+  function chosenLog(): { source: LogSource | null; subject: Subject | null } {
+    if (kind === 'panelOperation' || kind === 'panelRunning') return { source: { kind }, subject: null };
+    if (kind === 'task')
+      return { source: task.chosen ? { kind, taskId: Number(task.chosen.value) } : null, subject: task };
+    return { source: site.chosen ? { kind, siteName: site.chosen.value } : null, subject: site };
+  }
+  return { kind, setKind, ...chosenLog() };
+}

@@ -1,0 +1,70 @@
+import type { Panel } from '../client/panel';
+import { PAGE_SIZE, type Page } from '../client/table';
+import { serverClock, type ServerClock } from '../system/clock';
+import { parseAccessLog } from './accessLines';
+import type { LogEntry, ParsedEntry } from './entry';
+import { parseErrorLog, parseRunningLog } from './errorEntries';
+import { readPanelOperations, readSiteOperations, type Operation } from './operations';
+import { wordForPanel } from './search';
+import { parseTaskLog } from './taskRuns';
+import { readAccessLog, readErrorLog, readRunningLog, readTaskLog } from './textLogs';
+
+export type LogSource =
+  | { kind: 'panelOperation' | 'panelRunning' }
+  | { kind: 'task'; taskId: number }
+  | { kind: 'siteOperation' | 'siteAccess' | 'siteError'; siteName: string };
+
+export type LogKind = LogSource['kind'];
+
+export const logKinds: LogKind[] = [
+  'panelOperation',
+  'panelRunning',
+  'task',
+  'siteOperation',
+  'siteAccess',
+  'siteError',
+];
+
+/** A search ends on the phone, which needs more than one page to look through. */
+const SEARCH_PAGE_SIZE = 1000;
+
+/** The panel pages these two. It sends the end of any other as one text. */
+export const isOperationLog = (kind: LogKind) => kind === 'panelOperation' || kind === 'siteOperation';
+
+async function fromRows(panel: Panel, reading: Promise<Page<Operation>>): Promise<Page<LogEntry>> {
+  const [page, clock] = await Promise.all([reading, serverClock(panel)]);
+  const rows = page.rows.map(({ id, type, log, addtime }) => {
+    const text = log.trim();
+    return { id, time: clock.parse(addtime), text, summary: text, label: type };
+  });
+  return { ...page, rows };
+}
+
+async function fromText(
+  panel: Panel,
+  reading: Promise<string>,
+  parse: (log: string, clock: ServerClock) => ParsedEntry[],
+): Promise<Page<LogEntry>> {
+  const entries = parse(...(await Promise.all([reading, serverClock(panel)])));
+  const rows = entries.map((entry, id) => ({ id, ...entry })).reverse();
+  return { rows, total: rows.length, hasMore: false };
+}
+
+/** Newest first. A search only narrows what is fetched: pass the rows through `searchEntries`. */
+export function readLogPage(panel: Panel, source: LogSource, page = 1, search = '') {
+  const size = search ? SEARCH_PAGE_SIZE : PAGE_SIZE;
+  switch (source.kind) {
+    case 'panelOperation':
+      return fromRows(panel, readPanelOperations(panel, wordForPanel(search), page, size));
+    case 'siteOperation':
+      return fromRows(panel, readSiteOperations(panel, source.siteName, page, size));
+    case 'panelRunning':
+      return fromText(panel, readRunningLog(panel), parseRunningLog);
+    case 'task':
+      return fromText(panel, readTaskLog(panel, source.taskId), parseTaskLog);
+    case 'siteAccess':
+      return fromText(panel, readAccessLog(panel, source.siteName), parseAccessLog);
+    case 'siteError':
+      return fromText(panel, readErrorLog(panel, source.siteName), parseErrorLog);
+  }
+}

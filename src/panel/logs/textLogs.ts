@@ -1,0 +1,49 @@
+import stripAnsi from 'strip-ansi';
+import { z } from 'zod';
+
+import { t } from '../../locales';
+import type { Params } from '../client/http';
+import type { Panel } from '../client/panel';
+import { checked } from '../client/rules';
+import { unescapeText } from '../client/text';
+
+/** A log that is missing or empty comes as a refusal, or as the header of the panel's translation file. */
+const logReply = z.union([
+  z.object({ status: z.literal(false) }).transform(() => ''),
+  z.object({ msg: z.string() }).transform(({ msg }) => (msg.startsWith('Project-Id-Version:') ? '' : msg)),
+]);
+
+/** A crash report or a proxy's access line can quote a signature, which is as good as the key. */
+const withoutSignatures = (log: string) => log.replace(/(request_token.{1,24}?)[0-9a-f]{32}/g, '$1•••');
+
+const readText = async (panel: Panel, route: string, params: Params = {}) =>
+  withoutSignatures(stripAnsi(await panel.read(route, params, logReply, { falseIsData: true })));
+
+/** `&` is not escaped along with these, so any other entity is the log's own text. */
+const unescapeAngles = (log: string) => log.replace(/&[lg]t;/g, unescapeText);
+
+export const readRunningLog = async (panel: Panel) =>
+  unescapeAngles(await readText(panel, '/config?action=get_panel_error_logs'));
+
+export async function readTaskLog(panel: Panel, id: number) {
+  const log = await readText(panel, '/crontab?action=GetLogs', { id });
+  return panel.edition.family === 'baota' ? unescapeAngles(log) : log;
+}
+
+// The panel puts the name into a file's path.
+const siteNameRule = z.string().regex(/^[^\s/\\;&|$`'"<>()]+$/, { error: () => t('logs.oddSiteName') });
+
+async function readSiteLog(panel: Panel, action: string, name: string) {
+  const log = await readText(panel, `/site?action=${action}`, { siteName: checked(siteNameRule, name) });
+  return log
+    .replace(/＂/g, '"')
+    .replace(/＇/g, "'")
+    .replace(/＜/g, '<')
+    .replace(/＞/g, '>')
+    .replace(/&amp;/g, '&');
+}
+
+export const readAccessLog = (panel: Panel, siteName: string) => readSiteLog(panel, 'GetSiteLogs', siteName);
+
+export const readErrorLog = (panel: Panel, siteName: string) =>
+  readSiteLog(panel, panel.edition.family === 'baota' ? 'get_site_errlog' : 'get_site_err_log', siteName);

@@ -1,0 +1,61 @@
+import type { Zone } from 'luxon';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { CopyButton } from '../../components/CopyButton';
+import { CopyField } from '../../components/CopyField';
+import { Dialog } from '../../components/Dialog';
+import { Fact } from '../../components/Fact';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { exportedText } from '../../hooks/logs/useLogExport';
+import { useText } from '../../locales/useText';
+import type { LogEntry } from '../../panel/logs/entry';
+import type { LogKind } from '../../panel/logs/logs';
+import { usePalette } from '../../styles/theme';
+import { radius, space } from '../../styles/tokens';
+import { describeServerZone, formatExact } from '../../utils/times';
+
+const SHOWN_LENGTH = 20_000;
+
+interface Props {
+  entry: LogEntry;
+  kind: LogKind;
+  zone: Zone | undefined;
+  onDismiss: () => void;
+}
+
+export function EntryDialog({ entry, kind, zone, onDismiss }: Props) {
+  const t = useText();
+  const { time, text, request } = entry;
+  const clockName = zone && describeServerZone(zone);
+
+  return (
+    <Dialog
+      title={t(`logs.kinds.${kind}.name`)}
+      onDismiss={onDismiss}
+      buttons={
+        <>
+          <CopyButton text={exportedText(entry, kind, zone)} />
+          <Button look="text" label={t('common.close')} onPress={onDismiss} />
+        </>
+      }
+    >
+      {time !== null && (
+        <Fact
+          label={[t('logs.time'), clockName].filter(Boolean).join(' · ')}
+          value={formatExact(time, zone)}
+        />
+      )}
+      {request && <CopyField label={t('logs.address')} value={request.address} />}
+      {text.length > SHOWN_LENGTH && <Notice text={t('logs.cutShort')} />}
+      <View style={[styles.well, { backgroundColor: usePalette().well }]}>
+        <Text selectable mono variant="caption">
+          {text.slice(-SHOWN_LENGTH) || t('logs.noOutput')}
+        </Text>
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ well: { padding: space.md, borderRadius: radius.field } });

@@ -1,0 +1,126 @@
+import { useState } from 'react';
+
+import { ActionMenu } from '../../components/ActionMenu';
+import { Badge } from '../../components/Badge';
+import { IconButton } from '../../components/IconButton';
+import { EmptyState } from '../../components/list/EmptyState';
+import { List } from '../../components/list/List';
+import { Loaded } from '../../components/list/Loaded';
+import { Screen } from '../../components/screen/Screen';
+import { useToggle } from '../../components/useToggle';
+import { firstLog } from '../../hooks/logs/queries';
+import { useLog } from '../../hooks/logs/useLog';
+import { useLogChoice } from '../../hooks/logs/useLogChoice';
+import { useLogExport } from '../../hooks/logs/useLogExport';
+import { useServer } from '../../hooks/panel/useServer';
+import { useServerClock } from '../../hooks/panel/useServerClock';
+import { useText } from '../../locales/useText';
+import type { LogEntry, StatusClass } from '../../panel/logs/entry';
+import type { LogSource } from '../../panel/logs/logs';
+import { describeServerZone } from '../../utils/times';
+import type { ServerScreenProps } from '../routes';
+import { EntryDialog } from './EntryDialog';
+import { LogPickers } from './LogPickers';
+import { LogRow } from './LogRow';
+import type { LogRoutes } from './routes';
+
+function linkedLog(params: LogRoutes['Logs']): LogSource {
+  if (!params) return firstLog;
+  return 'taskId' in params ? { kind: 'task', ...params } : { kind: 'siteAccess', ...params };
+}
+
+export function LogsScreen({ route }: ServerScreenProps<'Logs'>) {
+  const t = useText();
+  const server = useServer();
+  const zone = useServerClock()?.zone;
+  const { kind, setKind, source, subject } = useLogChoice(linkedLog(route.params));
+  const [search, setSearch] = useState('');
+  const [chosenClass, setStatusClass] = useState<StatusClass>('all');
+  const [opened, setOpened] = useState<LogEntry | null>(null);
+  const following = useToggle();
+
+  const statusClass = kind === 'siteAccess' ? chosenClass : 'all';
+  const {
+    listing,
+    matching = [],
+    count,
+  } = useLog(source, { search, statusClass, isFollowing: following.isOn });
+  const fileName = `${subject?.chosen?.label ?? server.name} ${t(`logs.kinds.${kind}.name`)}.txt`;
+  const { copy, share } = useLogExport(matching, kind, fileName, zone);
+  const awaitedSubject = source ? null : subject;
+  const disabled = matching.length === 0;
+
+  return (
+    <Screen
+      title={t('logs.title')}
+      subtitle={[count && t('logs.count', { count }), zone && describeServerZone(zone)]
+        .filter(Boolean)
+        .join(' · ')}
+      badge={following.isOn && <Badge label={t('logs.live')} tone="good" />}
+      search={{ label: t('logs.search'), onSearch: setSearch }}
+      actions={
+        <>
+          {following.isOn ? (
+            <IconButton
+              icon="pause-circle-outline"
+              tone="icon"
+              label={t('logs.stopFollowing')}
+              onPress={following.turnOff}
+            />
+          ) : (
+            <IconButton icon="play-circle-outline" label={t('logs.follow')} onPress={following.turnOn} />
+          )}
+          <ActionMenu
+            actions={[
+              {
+                label: t('common.refresh'),
+                icon: 'refresh',
+                onPress: (awaitedSubject?.list ?? listing).refetch,
+              },
+              { label: t('logs.copyAll'), icon: 'content-copy', disabled, onPress: copy },
+              { label: t('logs.shareAll'), icon: 'share-variant-outline', disabled, onPress: share },
+            ]}
+          />
+        </>
+      }
+    >
+      <LogPickers
+        kind={kind}
+        onKind={setKind}
+        subject={subject}
+        statusClass={statusClass}
+        onStatusClass={setStatusClass}
+      />
+      {awaitedSubject ? (
+        <Loaded query={awaitedSubject.list}>
+          {() => (
+            <EmptyState
+              icon="text-box-outline"
+              title={t(`logs.${awaitedSubject.name}.none`)}
+              message={t(`logs.${awaitedSubject.name}.noneHint`)}
+            />
+          )}
+        </Loaded>
+      ) : (
+        <List
+          key={JSON.stringify([source, statusClass, search])}
+          query={listing}
+          search={search}
+          keyOf={({ id }) => id}
+          renderRow={(entry) => <LogRow entry={entry} kind={kind} zone={zone} onOpen={setOpened} />}
+          empty={
+            statusClass === 'all'
+              ? { icon: 'text-box-outline', title: t('logs.empty'), message: t(`logs.kinds.${kind}.about`) }
+              : {
+                  icon: 'check',
+                  tone: 'good',
+                  title: t('logs.noneOfClass', { statusClass }),
+                  message: t('logs.noneOfClassHint'),
+                }
+          }
+        />
+      )}
+      {opened && <EntryDialog entry={opened} kind={kind} zone={zone} onDismiss={() => setOpened(null)} />}
+    </Screen>
+  );
+}

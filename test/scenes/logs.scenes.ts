@@ -1,0 +1,30 @@
+import { segment } from '../support/charts';
+import { expect, goTo, scenes } from '../support/scenes';
+
+scenes('logs', async ({ page, openServer, capture }) => {
+  const show = async (choice: string, text: string | RegExp, scene: string) => {
+    await segment(page, choice).click();
+    await expect(page.getByText(text).first()).toBeVisible();
+    await capture(scene);
+  };
+
+  await openServer();
+  await goTo(page, 'More', 'Logs');
+  await show('Panel operation', 'robots.txt', 'panel-operation');
+  await show('Panel running', 'database is locked', 'panel-running');
+  await show('Scheduled task', /start backup/i, 'task');
+  await show('Site operation', 'PHP Version', 'site-operation');
+  await show('Site access', 'POST /checkout', 'site-access');
+  await goTo(page, 'Follow new lines');
+  await show('5xx', '504', 'following-5xx');
+  await goTo(page, 'Stop following');
+  await show('Site error', 'PHP Fatal error', 'site-error');
+
+  await page.getByText('PHP Fatal error').first().click();
+  await capture('entry');
+  await goTo(page, 'Close');
+
+  await page.getByRole('combobox', { name: 'Site' }).selectOption('old.example.test');
+  await expect(page.getByText('This log is empty')).toBeVisible();
+  await capture('empty');
+});
