@@ -22,6 +22,7 @@ export function ToastBar({ text, isError, actions, onDismiss, progress }: Props)
   const palette = usePalette();
   // A running job's time would be read out every second.
   const isAnnounced = progress === undefined;
+  const needsOwnLine = isAnnounced && actions.length > 0 && text.length > 60;
 
   return (
     <View
@@ -30,19 +31,24 @@ export function ToastBar({ text, isError, actions, onDismiss, progress }: Props)
       style={[styles.toast, { backgroundColor: palette.toast }, isError && styles.error]}
     >
       <View style={styles.line}>
-        <Text numberOfLines={8} style={[styles.text, { color: palette.onToast }]}>
+        <Text
+          numberOfLines={8}
+          style={[styles.text, needsOwnLine && styles.wholeLine, { color: palette.onToast }]}
+        >
           {text}
         </Text>
-        {actions.map(({ label, onPress }) => (
-          <Touchable key={label} onPress={onPress} style={styles.action}>
-            <Text strong style={{ color: palette.toastAction }}>
-              {label}
-            </Text>
-          </Touchable>
-        ))}
-        {onDismiss && (
-          <IconButton icon="close" tone="onToast" label={t('common.dismiss')} onPress={onDismiss} />
-        )}
+        <View style={styles.buttons}>
+          {actions.map(({ label, onPress }) => (
+            <Touchable key={label} onPress={onPress} style={styles.action}>
+              <Text strong style={{ color: palette.toastAction }}>
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+          {onDismiss && (
+            <IconButton icon="close" tone="onToast" label={t('common.dismiss')} onPress={onDismiss} />
+          )}
+        </View>
       </View>
       {progress !== undefined && (
         <View aria-hidden style={styles.progress}>
@@ -68,7 +74,10 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
   },
   text: { flexGrow: 1, flexBasis: 160, paddingVertical: 14, paddingLeft: space.lg, paddingRight: space.sm },
+  wholeLine: { flexBasis: '100%', paddingBottom: 0 },
+  buttons: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   action: {
+    flexShrink: 1,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: space.md,

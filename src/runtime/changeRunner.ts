@@ -21,6 +21,7 @@ interface RunnerParts {
   toasts: Toasts;
   questions: Questions;
   services: Services;
+  resumers: () => Resumer[];
 }
 
 const failure = (error: unknown) => ({ kind: 'failed', error, message: errorMessage(error) }) as const;
@@ -39,6 +40,7 @@ export function createChangeRunner({
   toasts,
   questions,
   services,
+  resumers,
 }: RunnerParts) {
   const activity = storage.open(activityRecords);
   const running = createRunningJobs();
@@ -114,6 +116,8 @@ export function createChangeRunner({
     await amendEntry(id, news).catch(() => undefined);
     running.remove(key);
     job.refresh();
+    // The server may have come back while the ending was being stored.
+    if (isCutOff && connections.isInTouch(serverId)) void resume(serverId);
     return announce(serverId, change, ending);
   }
 
@@ -140,7 +144,7 @@ export function createChangeRunner({
   }
 
   /** Asks a server how the jobs ended that lost their link, or that the app was closed on. */
-  async function resume(serverId: string, resumers: () => Resumer[]) {
+  async function resume(serverId: string) {
     await activity.loaded;
     for (const entry of Object.values(activity.state.getState())) {
       const { trail } = entry;

@@ -25,10 +25,18 @@ export function createRuntime(services: Services, resumers: () => Resumer[]) {
   const connections = createConnections(services, storage);
   const toasts = createToasts();
   const questions = createQuestions();
-  const changes = createChangeRunner({ storage, queries, connections, toasts, questions, services });
+  const changes = createChangeRunner({
+    storage,
+    queries,
+    connections,
+    toasts,
+    questions,
+    services,
+    resumers,
+  });
 
   connections.onReached((serverId) => {
-    void changes.resume(serverId, resumers);
+    void changes.resume(serverId);
     void queries.invalidateQueries(
       { queryKey: [serverId], predicate: ({ state }) => state.status === 'error' },
       { cancelRefetch: false },
