@@ -1,0 +1,152 @@
+import { onlineManager } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
+
+import type { FromTerminalPage, TerminalScreenState, ToTerminalPage } from '../../pages/terminal/messages';
+import type { Panel } from '../../panel/client/panel';
+import { ending, type Ending } from '../../panel/terminal/endings';
+import { ENTER } from '../../panel/terminal/keys';
+import type { TerminalLink, TerminalSize } from '../../panel/terminal/link';
+import type { SshLogin } from '../../panel/terminal/login';
+import { openTerminal } from '../../panel/terminal/openTerminal';
+import { asksForSecret, promptOwner } from '../../panel/terminal/prompts';
+import { changeFolderCommand } from '../../panel/terminal/typedText';
+import { createOutputFeed } from './outputFeed';
+
+/** A keyboard slides in through many sizes, and a program redraws for each one that it hears of. */
+const SIZE_SETTLES_MS = 120;
+
+const blankScreen: TerminalScreenState = {
+  line: '',
+  lineAbove: '',
+  isFullScreen: false,
+  hasApplicationKeys: false,
+  bracketsPastes: false,
+};
+
+/** Ends the modes that the last shell's program left on, and starts a new line. */
+const freshStart = ({ isFullScreen }: TerminalScreenState) => `${isFullScreen ? '\x1b[?1049l' : ''}\x1b[!p\r\n`;
+
+interface SessionState {
+  phase: 'idle' | 'connecting' | 'connected' | 'disconnected';
+  ending: Ending | null;
+  hasHadShell: boolean;
+  isJoined: boolean;
+  screen: TerminalScreenState;
+  wantsSecret: boolean;
+  selection: string;
+  /** Where "Open terminal here" wants the shell, until it is free to go there. */
+  folder: string | null;
+}
+
+export type Session = ReturnType<typeof createSession>;
+
+/** Joins one server's shell to the page that draws it. It never opens a link unless told to. */
+export function createSession(getPanel: () => Panel, post: (message: ToTerminalPage) => void) {
+  const state = createStore<SessionState>(() => ({
+    phase: 'idle',
+    ending: null,
+    hasHadShell: false,
+    isJoined: false,
+    screen: blankScreen,
+    wantsSecret: false,
+    selection: '',
+    folder: null,
+  }));
+  const feed = createOutputFeed((text) => post({ type: 'write', text }));
+  let link: TerminalLink | undefined;
+  let onSettled: ((failure: Ending | null) => void) | undefined;
+  let size: TerminalSize | undefined;
+  let sizeSettling: ReturnType<typeof setTimeout> | undefined;
+  /** `owner` is from its first prompt: any other is a program's, such as ssh's or a container's. */
+  let shell = { owner: undefined as string | undefined, isUntouched: false, awaitsEcho: false };
+
+  const canType = () => state.getState().phase === 'connected' && onlineManager.isOnline();
+  const sendSize = () => size && link?.resize(size);
+
+  function isAtPrompt() {
+    const { line, isFullScreen } = state.getState().screen;
+    const owner = isFullScreen || shell.awaitsEcho || !feed.isDrained() ? undefined : promptOwner(line);
+    if (shell.isUntouched) shell.owner ??= owner;
+    return owner !== undefined && owner === shell.owner;
+  }
+
+  function type(keys: string) {
+    if (!canType()) return false;
+    shell = { ...shell, isUntouched: false, awaitsEcho: true };
+    link?.type(keys);
+    post({ type: 'showEnd' });
+    if (state.getState().isJoined) state.setState({ isJoined: false });
+    return true;
+  }
+
+  function enterFolder() {
+    const { folder, wantsSecret } = state.getState();
+    if (folder !== null && !wantsSecret && type(changeFolderCommand(folder) + ENTER)) state.setState({ folder: null });
+  }
+
+  function onOpen(isJoined: boolean) {
+    const { hasHadShell, screen } = state.getState();
+    shell = { owner: undefined, isUntouched: !isJoined, awaitsEcho: true };
+    if (hasHadShell) feed.push(freshStart(screen));
+    state.setState({ phase: 'connected', ending: null, hasHadShell: true, isJoined });
+    sendSize();
+    onSettled?.(null);
+  }
+
+  function onOutput(text: string) {
+    shell.awaitsEcho = false;
+    feed.push(text);
+  }
+
+  function onEnd(how: Ending) {
+    state.setState({ phase: 'disconnected', ending: how, isJoined: false });
+    onSettled?.(how);
+  }
+
+  function onWritten(screen: TerminalScreenState) {
+    state.setState({ screen, wantsSecret: asksForSecret(screen.line || screen.lineAbove) });
+    feed.onWritten();
+    const isFree = isAtPrompt();
+    if (isFree && shell.isUntouched) enterFolder();
+  }
+
+  return {
+    state,
+    canType,
+    /** False if nothing was sent. Keys are never held back for later. */
+    type,
+    enterFolder,
+    onPageRestart: feed.replay,
+
+    /** Resolves to null once a shell is open, or else to the reason why none is. */
+    open: (login: SshLogin | null) =>
+      new Promise<Ending | null>((resolve) => {
+        link?.close(isAtPrompt());
+        onSettled = resolve;
+        state.setState({ phase: 'connecting' });
+        link = openTerminal(getPanel(), login, { onOpen, onOutput, onEnd });
+      }),
+
+    close(reason: 'closed' | 'background') {
+      const { phase } = state.getState();
+      link?.close(isAtPrompt());
+      if (phase === 'connected' || phase === 'connecting') onEnd(ending(reason));
+    },
+
+    wantFolder(folder: string | null) {
+      state.setState({ folder });
+      if (isAtPrompt()) enterFolder();
+    },
+
+    onPageMessage(message: FromTerminalPage) {
+      if (message.type === 'written') onWritten(message.screen);
+      if (message.type === 'selected') state.setState({ selection: message.text });
+      if (message.type === 'report' && !feed.isReplaying()) link?.type(message.keys);
+      if (message.type === 'size' && (message.cols !== size?.cols || message.rows !== size.rows)) {
+        clearTimeout(sizeSettling);
+        sizeSettling = setTimeout(sendSize, size ? SIZE_SETTLES_MS : 0);
+        size = message;
+      }
+    },
+  };
+}

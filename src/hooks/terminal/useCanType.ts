@@ -1,0 +1,9 @@
+import { useStore } from 'zustand';
+
+import { useIsConnected } from '../app/useLink';
+import type { Session } from './session';
+
+export function useCanType(session: Session) {
+  const hasShell = useStore(session.state, ({ phase }) => phase === 'connected');
+  return useIsConnected() && hasShell;
+}

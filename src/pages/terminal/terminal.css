@@ -1,0 +1,26 @@
+body {
+  -webkit-user-select: none;
+  user-select: none;
+  -webkit-touch-callout: none;
+}
+
+main {
+  position: absolute;
+  inset: 8px 0 4px 12px;
+  isolation: isolate;
+}
+
+.xterm .xterm-viewport {
+  overflow: hidden;
+  background-color: transparent;
+}
+
+.glass {
+  position: absolute;
+  inset: 0;
+  overflow: hidden scroll;
+  overscroll-behavior: none;
+  touch-action: pan-y;
+  outline: none;
+  scrollbar-width: none;
+}

@@ -1,0 +1,36 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { layout } from '../../styles/layout';
+import { space } from '../../styles/tokens';
+import { CommandLine } from './CommandLine';
+import type { LeadsToLogin } from './props';
+import { ReconnectBanner, ShellNotices } from './Notices';
+import { TerminalKeys } from './TerminalKeys';
+
+export function InputBar({ terminal, onLogIn }: LeadsToLogin) {
+  const ending = useStore(terminal.session.state, (state) => state.ending);
+  // On its side, a phone has height for only one row above its keyboard.
+  const isLow = useWindowDimensions().height < 480;
+
+  return (
+    <View>
+      {ending ? <ReconnectBanner terminal={terminal} ending={ending} onLogIn={onLogIn} /> : <ShellNotices terminal={terminal} />}
+      <View style={isLow ? styles.beside : styles.stacked}>
+        {!ending && (
+          <View style={isLow && layout.fill}>
+            <TerminalKeys terminal={terminal} />
+          </View>
+        )}
+        <View style={isLow && layout.fill}>
+          <CommandLine terminal={terminal} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stacked: { paddingBottom: space.sm },
+  beside: { flexDirection: 'row', alignItems: 'center' },
+});

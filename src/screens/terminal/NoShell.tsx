@@ -1,0 +1,70 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/list/EmptyState';
+import { Text } from '../../components/Text';
+import { useIsConnected } from '../../hooks/app/useLink';
+import { useText } from '../../locales/useText';
+import { callsForLogin } from '../../panel/terminal/endings';
+import { terminalColors } from '../../styles/terminalColors';
+import { usePalette } from '../../styles/theme';
+import { space } from '../../styles/tokens';
+import type { LeadsToLogin } from './props';
+
+/** Covers the empty output until there is a shell, and says what stands in the way of one. */
+export function NoShell({ terminal: { session, access }, onLogIn }: LeadsToLogin) {
+  const t = useText();
+  const cover = [StyleSheet.absoluteFill, { backgroundColor: usePalette().background }];
+  const disabled = !useIsConnected();
+  const needsConsent = useStore(access.state, (state) => state.needsConsent);
+  const ending = useStore(session.state, (state) => (state.phase === 'disconnected' ? state.ending : null));
+
+  if (needsConsent) {
+    return (
+      <View style={cover}>
+        <EmptyState
+          icon="console"
+          title={t('terminal.consent.title')}
+          message={t('terminal.consent.message')}
+          action={{ label: t('terminal.consent.action'), onPress: access.consent, disabled }}
+        />
+        <Button look="text" label={t('terminal.consent.other')} onPress={onLogIn} style={styles.other} />
+      </View>
+    );
+  }
+  if (!ending) {
+    return (
+      <View style={[StyleSheet.absoluteFill, styles.waiting]}>
+        <ActivityIndicator aria-hidden color={terminalColors.cursor} />
+        <Text style={styles.waitingText}>{t('terminal.opening')}</Text>
+      </View>
+    );
+  }
+  return (
+    <View style={cover}>
+      {callsForLogin(ending) ? (
+        <EmptyState
+          icon="key-outline"
+          title={t('terminal.loginNeeded')}
+          message={ending.message}
+          action={{ label: t('terminal.enterLogin'), onPress: onLogIn }}
+        />
+      ) : (
+        <EmptyState
+          icon="lan-disconnect"
+          tone="bad"
+          title={t('terminal.notOpened')}
+          message={ending.message}
+          action={{ label: t('common.retry'), onPress: access.connect, disabled }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  other: { alignSelf: 'center', marginVertical: space.md },
+  waiting: { alignItems: 'center', justifyContent: 'center', gap: space.md },
+  waitingText: { color: terminalColors.white },
+});

@@ -1,0 +1,61 @@
+import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+
+import { ActionMenu } from '../../components/ActionMenu';
+import { useToggle } from '../../components/useToggle';
+import { useToast } from '../../hooks/app/useToast';
+import { useText } from '../../locales/useText';
+import { CommandsDialog } from './CommandsDialog';
+import type { LeadsToLogin } from './props';
+import { TextSizeDialog } from './TextSizeDialog';
+
+export function TerminalMenu({ terminal: { session, access, typing, post }, onLogIn }: LeadsToLogin) {
+  const t = useText();
+  const toast = useToast();
+  const commands = useToggle();
+  const textSize = useToggle();
+  const isConnected = useStore(session.state, (state) => state.phase === 'connected');
+  const hasOutput = useStore(session.state, (state) => state.hasHadShell);
+  const isDirect = useStore(typing.state, (state) => state.isDirect);
+  const user = useStore(access.state, (state) => state.login?.user);
+  const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
+
+  function fillIn(command: string) {
+    commands.turnOff();
+    typing.setDirect(false);
+    typing.insert(command);
+  }
+
+  return (
+    <>
+      <ActionMenu
+        actions={[
+          hasOutput && { label: t('terminal.commands.title'), icon: 'star-outline', onPress: commands.turnOn },
+          isConnected && {
+            label: t(isDirect ? 'terminal.direct.off' : 'terminal.direct.on'),
+            icon: isDirect ? 'console-line' : 'keyboard-outline',
+            onPress: () => typing.setDirect(!isDirect),
+          },
+          isKeyboardOpen && { label: t('terminal.hideKeyboard'), icon: 'keyboard-close', onPress: Keyboard.dismiss },
+          hasOutput && { label: t('terminal.selectAll'), icon: 'select-all', onPress: () => post({ type: 'selectAll' }) },
+          hasOutput && { label: t('terminal.textSize'), icon: 'format-size', onPress: textSize.turnOn },
+          { label: t('terminal.login.title'), icon: 'key-outline', onPress: onLogIn },
+          user !== undefined && {
+            label: t('terminal.login.forget'),
+            icon: 'key-remove',
+            onPress: () => void access.forget().then(() => toast.show(t('terminal.login.forgotten', { user })), toast.failure),
+          },
+          isConnected && {
+            label: t('terminal.disconnect'),
+            icon: 'lan-disconnect',
+            destructive: true,
+            onPress: () => session.close('closed'),
+          },
+        ]}
+      />
+      {commands.isOn && <CommandsDialog onChoose={fillIn} onDismiss={commands.turnOff} />}
+      {textSize.isOn && <TextSizeDialog onDismiss={textSize.turnOff} />}
+    </>
+  );
+}
