@@ -14,16 +14,25 @@ type History = z.infer<typeof historySchema>;
 /** By server, newest first. */
 export const historyRecords: RecordKind<History> = { name: 'command-history', schema: historySchema };
 
-export const savedCommandRecords: RecordKind<string[]> = { name: 'saved-commands', schema: z.array(z.string()) };
+export const savedCommandRecords: RecordKind<string[]> = {
+  name: 'saved-commands',
+  schema: z.array(z.string()),
+};
 
 /** The servers on which the user has agreed to a login by the API key alone. */
 export const keyLoginConsents: RecordKind<true> = { name: 'key-login-consent', schema: z.literal(true) };
 
 export const TEXT_SIZE_ID = 'app';
-export const textSizeRecords: RecordKind<number> = { name: 'terminal-text-size', schema: z.number().positive() };
+export const textSizeRecords: RecordKind<number> = {
+  name: 'terminal-text-size',
+  schema: z.number().positive(),
+};
 
 export const withCommand = (command: string, history: History = []) =>
-  [{ command, ranAt: Date.now() }, ...history.filter((entry) => entry.command !== command)].slice(0, COMMANDS_KEPT);
+  [{ command, ranAt: Date.now() }, ...history.filter((entry) => entry.command !== command)].slice(
+    0,
+    COMMANDS_KEPT,
+  );
 
 export function keptLoginOf(keyStore: KeyStore, serverId: string) {
   const ref = secretRef(serverId, 'ssh-login');

@@ -34,11 +34,16 @@ contract('terminal', ({ writes }) => {
 contract(
   'terminal with an SSH login',
   ({ onStandIn }) => {
-    onStandIn('runs commands, then leaves no shell behind and the API working', async (panel, { machine }) => {
-      await runsCommands(watchedTerminal(panel, deploy));
-      await eventually(() => expect(sshdOf(machine).shells).toMatchObject([{ user: 'deploy', isOpen: false }]));
-      await expect(readSnapshot(panel)).resolves.toBeDefined();
-    });
+    onStandIn(
+      'runs commands, then leaves no shell behind and the API working',
+      async (panel, { machine }) => {
+        await runsCommands(watchedTerminal(panel, deploy));
+        await eventually(() =>
+          expect(sshdOf(machine).shells).toMatchObject([{ user: 'deploy', isOpen: false }]),
+        );
+        await expect(readSnapshot(panel)).resolves.toBeDefined();
+      },
+    );
 
     onStandIn('a private key opens its user’s shell, not root’s', async (panel, { machine }) => {
       sshdOf(machine).privateKeys.deploy = SAMPLE_KEY;
@@ -49,7 +54,12 @@ contract(
     });
 
     onStandIn('text that is a control message reaches the shell', async (panel, { machine }) => {
-      const texts = ['{}', 'new_bt_terminal', '{"resize_pty":1,"width":9,"height":9}', '{"cols":9,"rows":9,"resize":1}'];
+      const texts = [
+        '{}',
+        'new_bt_terminal',
+        '{"resize_pty":1,"width":9,"height":9}',
+        '{"cols":9,"rows":9,"resize":1}',
+      ];
       const { link, shows } = watchedTerminal(panel, deploy);
       await shows('$ ');
       texts.forEach(link.type);

@@ -20,7 +20,9 @@ async function terminalOf(runtime) {
   const terminal = createTerminal(runtime, 'server-1', (message) => {
     if (message.type !== 'write') return;
     output += message.text;
-    const line = stripVTControlCharacters(output).split(/[\r\n]/).at(-1)!;
+    const line = stripVTControlCharacters(output)
+      .split(/[\r\n]/)
+      .at(-1)!;
     const screen = { ...terminal.session.state.getState().screen, line };
     queueMicrotask(() => terminal.session.onPageMessage({ type: 'written', screen }));
   });
@@ -28,7 +30,8 @@ async function terminalOf(runtime) {
   await terminal.access.loaded;
   return {
     ...terminal,
-    endsWith: (text: string) => eventually(() => expect(terminal.session.state.getState().screen.line).toContain(text)),
+    endsWith: (text: string) =>
+      eventually(() => expect(terminal.session.state.getState().screen.line).toContain(text)),
     shows: (text: string) => eventually(() => expect(output).toContain(text)),
   };
 }
@@ -117,7 +120,11 @@ test('the history holds the last 100 commands, each once', async () => {
     typing.change(`echo ${number}`);
     await typing.submit();
   }
-  const stored = () => runtime.storage.open(historyRecords).state.getState()['server-1'].map(({ command }) => command);
+  const stored = () =>
+    runtime.storage
+      .open(historyRecords)
+      .state.getState()
+      ['server-1'].map(({ command }) => command);
   await eventually(() => expect(stored().slice(0, 2)).toEqual(['echo 50', 'echo 104']));
   expect(new Set(stored()).size).toBe(100);
   expect(stored().at(-1)).toBe('echo 5');

@@ -99,7 +99,11 @@ test('one server gets nothing typed for another', async ({ page, startPanel, ope
   await expect.poll(() => [first.typed, second.typed]).toEqual(['pwd\r', 'uptime\r']);
 });
 
-test('keeps 5,000 lines, which a finger scrolls, selects and copies', async ({ page, context, openServer }) => {
+test('keeps 5,000 lines, which a finger scrolls, selects and copies', async ({
+  page,
+  context,
+  openServer,
+}) => {
   await openShell(page, await openServer('baota-11.7'));
   await run(page, 'flood 6000');
   await expect(output(page)).toContainText(/line 6000 .*:~#/);
@@ -125,7 +129,10 @@ test('keeps 5,000 lines, which a finger scrolls, selects and copies', async ({ p
   await expect(output(page)).toContainText('whoami');
 });
 
-test('output reaches neither the clipboard nor a link, and types only numbers', async ({ page, openServer }) => {
+test('output reaches neither the clipboard nor a link, and types only numbers', async ({
+  page,
+  openServer,
+}) => {
   const shell = await openShell(page, await openServer('baota-11.7'));
   await page.evaluate(() => navigator.clipboard.writeText('mine'));
   const toClipboard = `\x1b]52;c;${btoa('theirs')}\x07`;

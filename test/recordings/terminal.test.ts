@@ -15,7 +15,10 @@ async function playing(id: string, { redeem = 'redeem', version = '' } = {}) {
   const isSocketIo = edition === 'aapanel-6.3';
   const steps = frames
     .filter(({ data }) => !/^(2|41)$/.test(data))
-    .map(({ dir, data }) => ({ dir, data: data.replace('"<private key removed>"', JSON.stringify(SAMPLE_KEY)) }));
+    .map(({ dir, data }) => ({
+      dir,
+      data: data.replace('"<private key removed>"', JSON.stringify(SAMPLE_KEY)),
+    }));
   const payloadOf = (frame: string) => (isSocketIo ? JSON.parse(frame.slice(2))[1] : frame);
 
   const opening = steps.find(({ dir }) => dir === 'send');
@@ -23,7 +26,11 @@ async function playing(id: string, { redeem = 'redeem', version = '' } = {}) {
   const { username, password, pkey, pkey_passwd } = isSocketIo ? first : JSON.parse(first);
   const login = username ? sshLogin(username, { password, privateKey: pkey, passphrase: pkey_passwd }) : null;
 
-  const socket = { sent: [] as string[], endpoint: undefined, listener: undefined as SocketListener | undefined };
+  const socket = {
+    sent: [] as string[],
+    endpoint: undefined,
+    listener: undefined as SocketListener | undefined,
+  };
   const transport = {
     ...replayTransport(recordings('terminal', `get-tmp-token|${redeem}$`)),
     openSocket(endpoint, listener) {

@@ -5,7 +5,8 @@ import type { Ending } from '../../src/panel/terminal/endings';
 import type { SshLogin } from '../../src/panel/terminal/login';
 import { openTerminal } from '../../src/panel/terminal/openTerminal';
 
-export const SAMPLE_KEY = '-----BEGIN OPENSSH PRIVATE KEY-----\nbm90IGEga2V5\n-----END OPENSSH PRIVATE KEY-----';
+export const SAMPLE_KEY =
+  '-----BEGIN OPENSSH PRIVATE KEY-----\nbm90IGEga2V5\n-----END OPENSSH PRIVATE KEY-----';
 
 export const sshLogin = (user: string, { password = '', privateKey = '', passphrase = '' }): SshLogin => ({
   user,

@@ -11,7 +11,8 @@ function ping(shell: Shell, words: string[]): Program {
   shell.print(`PING ${host} 56(84) bytes of data.\n`);
   return {
     everyMs: 1000,
-    tick: () => shell.print(`64 bytes from ${host}: icmp_seq=${++count} ttl=64 time=0.0${31 + (count % 17)} ms\n`),
+    tick: () =>
+      shell.print(`64 bytes from ${host}: icmp_seq=${++count} ttl=64 time=0.0${31 + (count % 17)} ms\n`),
     farewell: () => `^C\n--- ${host} ping statistics ---\n${count} packets transmitted, ${count} received\n`,
   };
 }

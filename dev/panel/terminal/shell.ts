@@ -119,7 +119,8 @@ export class Shell {
     const [name, ...words] = (line.match(wordPattern) ?? []).map(unquote);
     if (name === undefined) return this.finish();
     const start = programs.get(name);
-    if (!start) return this.finish(commands.get(name)?.(this, words) ?? `-bash: ${name}: command not found\n`);
+    if (!start)
+      return this.finish(commands.get(name)?.(this, words) ?? `-bash: ${name}: command not found\n`);
 
     const program = (this.program = start(this, words));
     if (program.tick) this.timer = setInterval(program.tick, program.everyMs).unref();

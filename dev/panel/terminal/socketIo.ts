@@ -42,12 +42,20 @@ function begin(machine: Machine, credentials: Credentials) {
   const room = roomOf(machine);
   const { user, failure } = logIn(machine, { port: 22, password: '', ...credentials });
   if (failure)
-    return broadcast(machine, failure === 'sshd-down' ? '\rServer connection failed!\r' : '\rWrong user name or password!\r');
+    return broadcast(
+      machine,
+      failure === 'sshd-down' ? '\rServer connection failed!\r' : '\rWrong user name or password!\r',
+    );
   room.shell = new Shell(machine, user, {
     onOutput: (text) =>
-      chunksOf(text).forEach((chunk) => broadcast(machine, isUtf8(chunk) ? chunk.toString() : pythonLiteral(chunk))),
+      chunksOf(text).forEach((chunk) =>
+        broadcast(machine, isUtf8(chunk) ? chunk.toString() : pythonLiteral(chunk)),
+      ),
     onExit: () =>
-      broadcast(machine, '\rThe connection has been disconnected and pressing Enter will attempt to reconnect!\r'),
+      broadcast(
+        machine,
+        '\rThe connection has been disconnected and pressing Enter will attempt to reconnect!\r',
+      ),
     dropLink: () => room.sockets.forEach((socket) => socket.drop()),
   });
 }
@@ -56,7 +64,10 @@ function obey(machine: Machine, message: string | Credentials) {
   const { shell } = roomOf(machine);
   if (!shell?.isOpen) return begin(machine, typeof message === 'string' ? {} : message);
   if (typeof message !== 'string' || message === 'new_bt_terminal') return;
-  const size = message.length > 10 && message.includes('resize_pty') && parseJson<{ width: number; height: number }>(message);
+  const size =
+    message.length > 10 &&
+    message.includes('resize_pty') &&
+    parseJson<{ width: number; height: number }>(message);
   if (size) shell.resize(size.width, size.height);
   else shell.type(message);
 }
@@ -76,6 +87,8 @@ export const socketIo: SocketHandler = (socket, call, machine) => {
     const event = frame.startsWith('42') && parseJson<[string, string | Credentials]>(frame.slice(2));
     if (event && event[0] === 'webssh') obey(machine, event[1]);
   });
-  socket.send(`0${JSON.stringify({ sid: randomUUID(), upgrades: [], pingTimeout: 60_000, pingInterval: 25_000 })}`);
+  socket.send(
+    `0${JSON.stringify({ sid: randomUUID(), upgrades: [], pingTimeout: 60_000, pingInterval: 25_000 })}`,
+  );
   socket.send('40');
 };

@@ -45,7 +45,8 @@ export const webSsh: SocketHandler = (socket, call, machine, refusal) => {
     if (failure) return fail(failureFrame(failure, user, call, machine));
     shell = new Shell(machine, user, {
       // A character that two chunks share is lost.
-      onOutput: (text) => chunksOf(text).forEach((chunk) => socket.send(chunk.toString().replaceAll('\ufffd', ''))),
+      onOutput: (text) =>
+        chunksOf(text).forEach((chunk) => socket.send(chunk.toString().replaceAll('\ufffd', ''))),
       onExit: socket.close,
       dropLink: socket.drop,
     });

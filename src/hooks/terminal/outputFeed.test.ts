@@ -10,5 +10,7 @@ test('a flood waits for the page, and only its newest part is kept', () => {
 
   feed.onWritten();
   expect(written[1].length).toBeLessThanOrEqual(2_000_000);
-  expect(written[1].split('\n').slice(-5001, -1).map(Number)).toEqual(Array.from({ length: 5000 }, (_, index) => 95_001 + index));
+  expect(written[1].split('\n').slice(-5001, -1).map(Number)).toEqual(
+    Array.from({ length: 5000 }, (_, index) => 95_001 + index),
+  );
 });

@@ -24,7 +24,8 @@ const blankScreen: TerminalScreenState = {
 };
 
 /** Ends the modes that the last shell's program left on, and starts a new line. */
-const freshStart = ({ isFullScreen }: TerminalScreenState) => `${isFullScreen ? '\x1b[?1049l' : ''}\x1b[!p\r\n`;
+const freshStart = ({ isFullScreen }: TerminalScreenState) =>
+  `${isFullScreen ? '\x1b[?1049l' : ''}\x1b[!p\r\n`;
 
 interface SessionState {
   phase: 'idle' | 'connecting' | 'connected' | 'disconnected';
@@ -81,7 +82,8 @@ export function createSession(getPanel: () => Panel, post: (message: ToTerminalP
 
   function enterFolder() {
     const { folder, wantsSecret } = state.getState();
-    if (folder !== null && !wantsSecret && type(changeFolderCommand(folder) + ENTER)) state.setState({ folder: null });
+    if (folder !== null && !wantsSecret && type(changeFolderCommand(folder) + ENTER))
+      state.setState({ folder: null });
   }
 
   function onOpen(isJoined: boolean) {
@@ -99,7 +101,7 @@ export function createSession(getPanel: () => Panel, post: (message: ToTerminalP
   }
 
   function onEnd(how: Ending) {
-    state.setState({ phase: 'disconnected', ending: how, isJoined: false });
+    state.setState({ phase: 'disconnected', ending: how, isJoined: false, wantsSecret: false });
     onSettled?.(how);
   }
 

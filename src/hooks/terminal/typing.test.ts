@@ -5,7 +5,11 @@ import { createTyping, isMasked } from './typing';
 
 function setUp({ agrees = true, history = [] as string[] } = {}) {
   const sent: string[] = [];
-  const shell = createStore(() => ({ phase: 'connected', wantsSecret: false, screen: { bracketsPastes: false } }));
+  const shell = createStore(() => ({
+    phase: 'connected',
+    wantsSecret: false,
+    screen: { bracketsPastes: false },
+  }));
   const parts = {
     session: { state: shell, canType: () => true, type: (keys) => sent.push(keys) > 0 },
     history: { list: () => history, add: (command) => history.unshift(command) },

@@ -60,7 +60,11 @@ export function createTyping({ session, history, confirmLines, onTooLong }: Part
     if (!session.canType()) return;
     const isSecret = holdsSecret();
     const line = (isSecret ? text : straighten(text)).replace(/\n+$/, '');
-    if (line.includes('\n') && !(await confirmLines((isSecret ? line.replace(/.+/g, '•••') : line).split('\n')))) return;
+    if (
+      line.includes('\n') &&
+      !(await confirmLines((isSecret ? line.replace(/.+/g, '•••') : line).split('\n')))
+    )
+      return;
     if (!session.type(asKeys(line) + ENTER)) return;
     if (!isSecret && !isContinuation && /^\S/.test(line)) history.add(line);
     isContinuation = false;

@@ -21,7 +21,8 @@ export function useTerminal() {
     html,
     label: t('terminal.output'),
     messages: fromTerminalPage,
-    onMessage: (message) => (message.type === 'tapped' ? Keyboard.dismiss() : terminal.session.onPageMessage(message)),
+    onMessage: (message) =>
+      message.type === 'tapped' ? Keyboard.dismiss() : terminal.session.onPageMessage(message),
     onRestart: () => terminal.session.onPageRestart(),
   });
   const [terminal] = useState<Terminal>(() => createTerminal(runtime, id, post));

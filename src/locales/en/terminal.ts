@@ -28,7 +28,8 @@ export const terminal = {
     down: 'Next command',
     clear: 'Clear history',
     clearTitle: 'Clear the history?',
-    clearMessage: 'This phone forgets the commands sent to this server. Saved commands and the shell’s own history stay.',
+    clearMessage:
+      'This phone forgets the commands sent to this server. Saved commands and the shell’s own history stay.',
     clearAction: 'Clear',
   },
   commands: {
@@ -83,12 +84,16 @@ export const terminal = {
   },
   endings: {
     'needs-login': 'The API key alone opens no shell on this server. Log in as one of its SSH users.',
-    'wrong-login': 'SSH refused this login. Check the user and the password or key, and that SSH lets this user in.',
-    'method-off': 'SSH on this server does not take this kind of login. If you gave a password, use a private key.',
+    'wrong-login':
+      'SSH refused this login. Check the user and the password or key, and that SSH lets this user in.',
+    'method-off':
+      'SSH on this server does not take this kind of login. If you gave a password, use a private key.',
     'key-locked': 'The panel could not unlock this private key. Use one without a passphrase.',
     'sshd-down': 'The panel could not reach SSH on this server. Check that sshd is running, then try again.',
-    'needs-update': 'This panel needs an update: its release does not open the terminal for an API key. Use 6.8.27 or later.',
-    'no-socket': 'The terminal’s connection was turned down. A proxy in front of the panel has to pass WebSocket upgrades.',
+    'needs-update':
+      'This panel needs an update: its release does not open the terminal for an API key. Use 6.8.27 or later.',
+    'no-socket':
+      'The terminal’s connection was turned down. A proxy in front of the panel has to pass WebSocket upgrades.',
     timeout: 'No shell opened within 40 seconds.',
     dropped: 'The link to the server broke.',
     exited: 'The shell has ended.',

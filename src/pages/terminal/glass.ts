@@ -3,7 +3,8 @@ import type { Terminal } from '@xterm/xterm';
 import { textOfRows } from './screenState';
 
 export function gridOf({ element, cols, rows }: Terminal) {
-  const { left, top, width, height } = element?.querySelector('.xterm-screen')?.getBoundingClientRect() ?? new DOMRect();
+  const { left, top, width, height } =
+    element?.querySelector('.xterm-screen')?.getBoundingClientRect() ?? new DOMRect();
   return { left, top, cellWidth: width / cols, cellHeight: height / rows };
 }
 

@@ -20,6 +20,7 @@ function start() {
   const terminal = new Terminal({
     fontFamily: '"Space Mono", monospace',
     theme: terminalColors,
+    scrollback: LINES_KEPT,
     minimumContrastRatio: 4.5,
     cursorInactiveStyle: 'block',
   });
@@ -27,6 +28,7 @@ function start() {
   const frame = document.body.appendChild(document.createElement('main'));
   terminal.loadAddon(fitter);
   terminal.open(frame);
+  terminal.write(SHOW_CURSOR);
   // Typing belongs to the app's own field: this one garbles what Android's keyboards compose.
   if (terminal.textarea) terminal.textarea.hidden = true;
 

@@ -9,7 +9,12 @@ function lineAround(buffer: IBuffer, row: number) {
   let [first, last] = [row, row];
   while (buffer.getLine(last + 1)?.isWrapped && last + 1 < buffer.length) last += 1;
   while (first > 0 && buffer.getLine(first)?.isWrapped && row - first < MOST_ROWS_OF_A_LINE) first -= 1;
-  return { first, text: textOfRows(buffer, first, last - first + 1).join('').trimEnd() };
+  return {
+    first,
+    text: textOfRows(buffer, first, last - first + 1)
+      .join('')
+      .trimEnd(),
+  };
 }
 
 export const textOfRows = (buffer: IBuffer, first: number, length: number) =>

@@ -70,7 +70,11 @@ export function endingOfFirstFrame(frame: string, edition: Edition, login: SshLo
   if (unwrapped === undefined) return null;
 
   // Of a traceback, only the last line says anything to a user.
-  const lastLine = unwrapped.split(/\n|\\n/).filter(Boolean).pop() ?? '';
+  const lastLine =
+    unwrapped
+      .split(/\n|\\n/)
+      .filter(Boolean)
+      .pop() ?? '';
   const secrets = { password: login?.password ?? '', key_password: login?.passphrase ?? '' };
   return failedWith(rejection(lastLine, secrets).message);
 }

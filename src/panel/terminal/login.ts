@@ -7,7 +7,8 @@ import { typedText } from '../client/rules';
 const LONGEST_KEY = 16_000;
 const wholeKey = /^-----BEGIN ([A-Z ]*PRIVATE KEY)-----\n.+\n-----END \1-----$/s;
 
-export const speaksSocketIo = (edition: Edition) => edition.family === 'aapanel' && isOlderThan(edition, '6.5');
+export const speaksSocketIo = (edition: Edition) =>
+  edition.family === 'aapanel' && isOlderThan(edition, '6.5');
 
 /** Given no login, aaPanel gets into its own sshd by whatever it takes, such as a new authorised key. */
 export const keyLoginMayChangeServer = (edition: Edition) =>
@@ -35,7 +36,8 @@ export const sshLoginRule = z
     error: () => t('terminal.login.passwordRule'),
   })
   .refine(
-    ({ method, privateKey: key }) => method === 'password' || (key.length <= LONGEST_KEY && wholeKey.test(key)),
+    ({ method, privateKey: key }) =>
+      method === 'password' || (key.length <= LONGEST_KEY && wholeKey.test(key)),
     { path: ['privateKey'], error: () => t('terminal.login.keyRule') },
   )
   .overwrite((login) =>

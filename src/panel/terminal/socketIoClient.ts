@@ -18,7 +18,11 @@ class HandedInTransport extends Transport {
       onClose: (error) => this.onError('closed', error),
     };
     try {
-      this.link = await (this.agent as OpenSocket)(this.path, { ...this.query, transport: 'websocket' }, listener);
+      this.link = await (this.agent as OpenSocket)(
+        this.path,
+        { ...this.query, transport: 'websocket' },
+        listener,
+      );
       if (this.isAbandoned) this.link.close();
     } catch (error) {
       this.onError('not opened', error);

@@ -14,7 +14,8 @@ import { changeFolderCommand, straighten } from './typedText';
 
 const seeded = { seed: 7, numRuns: 300 };
 const anyText = fc.string({ unit: 'binary' });
-const mixOf = (...parts: string[]) => fc.array(fc.oneof(anyText, fc.constantFrom(...parts))).map((all) => all.join(''));
+const mixOf = (...parts: string[]) =>
+  fc.array(fc.oneof(anyText, fc.constantFrom(...parts))).map((all) => all.join(''));
 const edition = { family: 'baota', version: '11.7.0', hasV2: false } as const;
 
 test('input arrives whole, in frames that no panel takes for control', () => {
@@ -33,14 +34,19 @@ test('output of aaPanel 6.3 is the same wherever a chunk ends', () => {
   const property = fc.property(mixOf("'", '\\x41', '\r\n', '你', '😀'), fc.nat(), (text, place) => {
     const bytes = Buffer.from(`$${text}`);
     const cut = place % bytes.length;
-    const sent = [bytes.subarray(0, cut), bytes.subarray(cut)].map((chunk) => (isUtf8(chunk) ? chunk.toString() : pythonLiteral(chunk)));
+    const sent = [bytes.subarray(0, cut), bytes.subarray(cut)].map((chunk) =>
+      isUtf8(chunk) ? chunk.toString() : pythonLiteral(chunk),
+    );
     expect(sent.map(createChunkMender()).join('')).toBe(`$${text}`);
   });
   fc.assert(property, seeded);
 });
 
 test('bash reads a quoted folder as that folder, and the command holds no key', () => {
-  const names = fc.sample(mixOf("'", '"', '$HOME', '`', '\\', '!', '\n', '\t', '\x03', '\x1b', ' ', '*'), seeded);
+  const names = fc.sample(
+    mixOf("'", '"', '$HOME', '`', '\\', '!', '\n', '\t', '\x03', '\x1b', ' ', '*'),
+    seeded,
+  );
   const folders = names.map((name) => `/${name.replaceAll('\0', '')}`);
   const commands = folders.map(changeFolderCommand);
   expect(commands.join('')).not.toMatch(/[\0-\x1f\x7f]/);
@@ -88,7 +94,8 @@ test.each([
 ])('%s is the empty prompt of %s', (line, owner) => expect(promptOwner(line)).toBe(owner));
 
 test('a key is taken as a notes app leaves it, but not a public or a cut one', () => {
-  const parse = (privateKey: string) => sshLoginRule.safeParse(sshLogin(' root ', { privateKey, password: 'left over' }));
+  const parse = (privateKey: string) =>
+    sshLoginRule.safeParse(sshLogin(' root ', { privateKey, password: 'left over' }));
   const pasted = `\n${SAMPLE_KEY.replaceAll('-----', '——-').replaceAll('\n', '\r\n  ')}\n`;
   expect(parse(pasted).data).toEqual(sshLogin('root', { privateKey: SAMPLE_KEY }));
   for (const bad of ['ssh-ed25519 AAAAC3Nz', SAMPLE_KEY.slice(0, 50)])

@@ -14,11 +14,14 @@ const plainForms: Record<string, string> = {
 const quotedOrSmart = new RegExp(`'[^']*'|"[^"]*"|[${Object.keys(plainForms).join('')}]`, 'g');
 
 /** Undoes a keyboard's smart punctuation. Between plain quotes it was meant, and stays. */
-export const straighten = (typed: string) => typed.replace(quotedOrSmart, (found) => plainForms[found] ?? found);
+export const straighten = (typed: string) =>
+  typed.replace(quotedOrSmart, (found) => plainForms[found] ?? found);
 
 /** Pasted text can hide keys, such as Escape or Ctrl-U, that would make it do other than it shows. */
 export const withoutHiddenKeys = (pasted: string) =>
-  pasted.replace(/\r\n?/g, '\n').replace(/[\0-\x08\x0b-\x1f\x7f-\x9f\u200b\u202a-\u202e\u2066-\u2069\ufeff]/g, '');
+  pasted
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\0-\x08\x0b-\x1f\x7f-\x9f\u200b\u202a-\u202e\u2066-\u2069\ufeff]/g, '');
 
 /** How many characters one change of a field took out, and what it put in. */
 export function editBetween(before: string, after: string) {

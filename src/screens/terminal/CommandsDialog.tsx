@@ -74,7 +74,12 @@ export function CommandsDialog({ onChoose, onDismiss }: Props) {
       buttons={
         <>
           {list === 'recent' && recent.length > 0 && (
-            <Button look="text" destructive label={t('terminal.history.clear')} onPress={() => void askToClear()} />
+            <Button
+              look="text"
+              destructive
+              label={t('terminal.history.clear')}
+              onPress={() => void askToClear()}
+            />
           )}
           <Button look="text" label={t('common.close')} onPress={onDismiss} />
         </>
@@ -106,5 +111,10 @@ export function CommandsDialog({ onChoose, onDismiss }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', borderTopWidth: StyleSheet.hairlineWidth },
-  command: { flex: 1, minHeight: TOUCH_TARGET + space.xs, justifyContent: 'center', paddingVertical: space.xs },
+  command: {
+    flex: 1,
+    minHeight: TOUCH_TARGET + space.xs,
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
 });

@@ -18,5 +18,12 @@ export function CopySelection({ terminal: { session, post } }: TerminalProps) {
   }
 
   if (selection === '') return null;
-  return <Fab showsLabel icon="content-copy" label={t('common.copy')} onPress={() => void copy().catch(toast.failure)} />;
+  return (
+    <Fab
+      showsLabel
+      icon="content-copy"
+      label={t('common.copy')}
+      onPress={() => void copy().catch(toast.failure)}
+    />
+  );
 }

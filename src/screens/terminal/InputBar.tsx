@@ -15,7 +15,11 @@ export function InputBar({ terminal, onLogIn }: LeadsToLogin) {
 
   return (
     <View>
-      {ending ? <ReconnectBanner terminal={terminal} ending={ending} onLogIn={onLogIn} /> : <ShellNotices terminal={terminal} />}
+      {ending ? (
+        <ReconnectBanner terminal={terminal} ending={ending} onLogIn={onLogIn} />
+      ) : (
+        <ShellNotices terminal={terminal} />
+      )}
       <View style={isLow ? styles.beside : styles.stacked}>
         {!ending && (
           <View style={isLow && layout.fill}>

@@ -17,7 +17,10 @@ import type { TerminalProps } from './props';
 
 const methods = ['password', 'key'] as const;
 
-export function LoginDialog({ terminal: { access, session }, onDismiss }: TerminalProps & { onDismiss: () => void }) {
+export function LoginDialog({
+  terminal: { access, session },
+  onDismiss,
+}: TerminalProps & { onDismiss: () => void }) {
   const t = useText();
   const { edition, baseUrl } = useServer();
   const isOnline = useIsConnected();
@@ -64,14 +67,28 @@ export function LoginDialog({ terminal: { access, session }, onDismiss }: Termin
         onChange={(value) => setValue('method', value)}
       />
       {method === 'password' && (
-        <FormField control={control} name="password" label={t('terminal.login.password')} mono secret autoFocus onSubmitEditing={submit} />
+        <FormField
+          control={control}
+          name="password"
+          label={t('terminal.login.password')}
+          mono
+          secret
+          autoFocus
+          onSubmitEditing={submit}
+        />
       )}
       {method === 'key' && (
         <FormField
           control={control}
           name="privateKey"
           label={t('terminal.login.key')}
-          hint={t(takesPassphrase(edition) ? 'terminal.login.keyHint' : speaksSocketIo(edition) ? 'terminal.login.rsaKeyHint' : 'terminal.login.openKeyHint')}
+          hint={t(
+            takesPassphrase(edition)
+              ? 'terminal.login.keyHint'
+              : speaksSocketIo(edition)
+                ? 'terminal.login.rsaKeyHint'
+                : 'terminal.login.openKeyHint',
+          )}
           mono
           multiline
           autoFocus
@@ -81,7 +98,12 @@ export function LoginDialog({ terminal: { access, session }, onDismiss }: Termin
       {method === 'key' && takesPassphrase(edition) && (
         <FormField control={control} name="passphrase" label={t('terminal.login.passphrase')} mono secret />
       )}
-      <SwitchRow label={t('terminal.login.keep')} hint={t('terminal.login.keepHint')} value={isKept} onChange={setKept} />
+      <SwitchRow
+        label={t('terminal.login.keep')}
+        hint={t('terminal.login.keepHint')}
+        value={isKept}
+        onChange={setKept}
+      />
       {baseUrl.startsWith('http:') && <Warning text={t('terminal.login.plainHttp')} />}
       {hasShell && !loading && <Warning text={t('terminal.login.closesShell')} />}
     </FormDialog>

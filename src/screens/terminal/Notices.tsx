@@ -12,7 +12,11 @@ import { usePalette } from '../../styles/theme';
 import { radius, space } from '../../styles/tokens';
 import type { LeadsToLogin, TerminalProps } from './props';
 
-export function ReconnectBanner({ terminal: { session, access }, ending, onLogIn }: LeadsToLogin & { ending: Ending }) {
+export function ReconnectBanner({
+  terminal: { session, access },
+  ending,
+  onLogIn,
+}: LeadsToLogin & { ending: Ending }) {
   const t = useText();
   const palette = usePalette();
   const isOnline = useIsConnected();
@@ -20,7 +24,11 @@ export function ReconnectBanner({ terminal: { session, access }, ending, onLogIn
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: palette.tint.accent }]}>
       {isConnecting ? (
-        <Row icon="lan-pending" title={t('terminal.opening')} badge={<ActivityIndicator aria-hidden color={palette.icon} />} />
+        <Row
+          icon="lan-pending"
+          title={t('terminal.opening')}
+          badge={<ActivityIndicator aria-hidden color={palette.icon} />}
+        />
       ) : (
         <Row
           wraps
@@ -48,7 +56,12 @@ export function ShellNotices({ terminal: { session } }: TerminalProps) {
       {folder !== null && (
         <Notice icon="folder-outline" text={t('terminal.folder.waiting', { folder })} style={styles.notice}>
           <Button look="text" label={t('common.dismiss')} onPress={() => session.wantFolder(null)} />
-          <Button look="text" label={t('terminal.folder.action')} disabled={wantsSecret} onPress={session.enterFolder} />
+          <Button
+            look="text"
+            label={t('terminal.folder.action')}
+            disabled={wantsSecret}
+            onPress={session.enterFolder}
+          />
         </Notice>
       )}
     </>

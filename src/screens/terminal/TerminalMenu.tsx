@@ -31,20 +31,35 @@ export function TerminalMenu({ terminal: { session, access, typing, post }, onLo
     <>
       <ActionMenu
         actions={[
-          hasOutput && { label: t('terminal.commands.title'), icon: 'star-outline', onPress: commands.turnOn },
+          hasOutput && {
+            label: t('terminal.commands.title'),
+            icon: 'star-outline',
+            onPress: commands.turnOn,
+          },
           isConnected && {
             label: t(isDirect ? 'terminal.direct.off' : 'terminal.direct.on'),
             icon: isDirect ? 'console-line' : 'keyboard-outline',
             onPress: () => typing.setDirect(!isDirect),
           },
-          isKeyboardOpen && { label: t('terminal.hideKeyboard'), icon: 'keyboard-close', onPress: Keyboard.dismiss },
-          hasOutput && { label: t('terminal.selectAll'), icon: 'select-all', onPress: () => post({ type: 'selectAll' }) },
+          isKeyboardOpen && {
+            label: t('terminal.hideKeyboard'),
+            icon: 'keyboard-close',
+            onPress: Keyboard.dismiss,
+          },
+          hasOutput && {
+            label: t('terminal.selectAll'),
+            icon: 'select-all',
+            onPress: () => post({ type: 'selectAll' }),
+          },
           hasOutput && { label: t('terminal.textSize'), icon: 'format-size', onPress: textSize.turnOn },
           { label: t('terminal.login.title'), icon: 'key-outline', onPress: onLogIn },
           user !== undefined && {
             label: t('terminal.login.forget'),
             icon: 'key-remove',
-            onPress: () => void access.forget().then(() => toast.show(t('terminal.login.forgotten', { user })), toast.failure),
+            onPress: () =>
+              void access
+                .forget()
+                .then(() => toast.show(t('terminal.login.forgotten', { user })), toast.failure),
           },
           isConnected && {
             label: t('terminal.disconnect'),

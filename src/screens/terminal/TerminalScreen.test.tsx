@@ -6,7 +6,13 @@ import { sshdOf } from '../../../dev/panel/terminal/sshd';
 import { createMemoryServices } from '../../../test/support/memoryServices';
 import { goTo, renderServer } from '../../../test/support/renderApp';
 
-const blank = { line: '', lineAbove: '', isFullScreen: false, hasApplicationKeys: false, bracketsPastes: false };
+const blank = {
+  line: '',
+  lineAbove: '',
+  isFullScreen: false,
+  hasApplicationKeys: false,
+  bracketsPastes: false,
+};
 const drawn: string[] = [];
 
 function PageHost({ ref, onMessage, onGone }) {
@@ -23,7 +29,8 @@ function PageHost({ ref, onMessage, onGone }) {
 }
 
 function moveAppTo(state: string) {
-  for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls) if (event === 'change') listener(state);
+  for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+    if (event === 'change') listener(state);
 }
 
 test('the background closes the shell, and its output outlasts even the web view', async () => {

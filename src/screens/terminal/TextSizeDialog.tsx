@@ -11,7 +11,11 @@ export function TextSizeDialog({ onDismiss }: { onDismiss: () => void }) {
   const { size, choose } = useTextSize();
   const title = t('terminal.textSize');
   return (
-    <Dialog title={title} onDismiss={onDismiss} buttons={<Button label={t('common.done')} onPress={onDismiss} />}>
+    <Dialog
+      title={title}
+      onDismiss={onDismiss}
+      buttons={<Button label={t('common.done')} onPress={onDismiss} />}
+    >
       <Segments label={title} choices={choices} perRow={3} value={size} onChange={choose} />
     </Dialog>
   );
