@@ -142,6 +142,8 @@ test('output reaches neither the clipboard nor a link, and types only numbers', 
 
   await expect(output(page)).toContainText('<img src=x>');
   await expect.poll(() => shell.typed).toBe('\x1b[1;12R');
-  const touched = await output(page).evaluate(() => document.elementFromPoint(30, 16)?.className);
+  const touched = await output(page).evaluate(
+    () => document.elementFromPoint(30, 16)?.parentElement?.className,
+  );
   expect([touched, await clipboard(page)]).toEqual(['glass', 'mine']);
 });
