@@ -1,0 +1,29 @@
+import { t } from '../../locales';
+import { PanelError } from '../../panel/client/errors';
+import type { TextFile, Version } from '../../panel/editor/body';
+import { Conflict, saveFile, type Saved } from '../../panel/editor/save';
+import { nameOf } from '../../panel/files/paths';
+import type { Change } from '../../runtime/change';
+import { filesKey } from '../files/queries';
+import { sitesKey } from '../sites/queries';
+
+/** A conflict is a question for the user, not a failure: it goes to `onConflict`, and the save is called off. */
+export function fileSaving(
+  known: Version,
+  text: string,
+  onConflict: (theirs: TextFile) => void,
+): Change<Saved> {
+  const named = { name: nameOf(known.path) };
+  return {
+    target: `file:${known.path}`,
+    title: t('editor.saving', named),
+    run: (panel) =>
+      saveFile(panel, known, text).catch((error: unknown) => {
+        if (!(error instanceof Conflict)) throw error;
+        onConflict(error.theirs);
+        throw new PanelError('cancelled');
+      }),
+    done: () => t('editor.saved', named),
+    refresh: [filesKey, sitesKey],
+  };
+}

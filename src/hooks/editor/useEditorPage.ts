@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useText } from '../../locales/useText';
+import { fromEditor, type FromEditor, type Matches, type ToEditor } from '../../pages/editor/messages';
+import { html } from '../../pages/generated/editor';
+import { useIsDark } from '../../styles/theme';
+import { usePage } from '../app/usePage';
+import type { Editing } from './editing';
+import { useEditorLook } from './useEditorLook';
+
+export type PostToEditor = (message: ToEditor) => void;
+
+/** Keeps the page showing the work in `editing`, also after the system has ended it. */
+export function useEditorPage(editing: Editing) {
+  const t = useText();
+  const [matches, setMatches] = useState<Matches>();
+  const page = usePage<ToEditor, FromEditor>({
+    html,
+    label: t('editor.title'),
+    messages: fromEditor,
+    onMessage: (message) =>
+      message.kind === 'edited' ? editing.edit(message.revision, message.edits) : setMatches(message),
+    onRestart: () => setMatches(undefined),
+  });
+  const { post, hostKey } = page;
+
+  const isDark = useIsDark();
+  const { wraps, textSize: chosenSize } = useEditorLook();
+  const textSize = chosenSize * useWindowDimensions().fontScale;
+  const label = t('editor.text');
+  useEffect(
+    () => post({ kind: 'look', isDark, wraps, textSize, label }),
+    [post, hostKey, isDark, wraps, textSize, label],
+  );
+
+  useEffect(() => {
+    function show() {
+      const work = editing.state.getState();
+      if (!work) return;
+      const { revision, base: text, edits, file } = work;
+      post({ kind: 'open', revision, text, edits, path: file.path, isReadOnly: file.readOnly !== null });
+    }
+    show();
+    return editing.state.subscribe((work, before) => work?.revision !== before?.revision && show());
+  }, [post, hostKey, editing]);
+
+  return { ...page, matches };
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import type { TextFile } from '../../panel/editor/body';
+import { useStartChange } from '../panel/useChanges';
+import { fileSaving } from './changes';
+import type { Editing } from './editing';
+
+type Saving =
+  | { step: 'idle' | 'saving' }
+  | { step: 'failed'; message: string }
+  | { step: 'conflict'; theirs: TextFile; mine: string };
+
+export function useSaving(editing: Editing) {
+  const start = useStartChange();
+  const [saving, setSaving] = useState<Saving>({ step: 'idle' });
+
+  /** `overwritten` is the server's version that the user has seen and chosen to replace. */
+  async function save(overwritten?: TextFile) {
+    const prepared = editing.prepareSave();
+    if (!prepared) return;
+    const { text, known, markSaved } = prepared;
+    const expected = overwritten ? { ...overwritten, encoding: known.encoding } : known;
+
+    let next: Saving = { step: 'idle' };
+    setSaving({ step: 'saving' });
+    const ending = await start(
+      fileSaving(expected, text, (theirs) => (next = { step: 'conflict', theirs, mine: text })),
+    );
+    if (ending.kind === 'done') markSaved(ending.result.file);
+    setSaving(ending.kind === 'failed' ? { step: 'failed', message: ending.message } : next);
+  }
+
+  return { saving, save, dismiss: () => setSaving({ step: 'idle' }) };
+}

@@ -1,0 +1,142 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Loaded } from '../../components/list/Loaded';
+import { Screen } from '../../components/screen/Screen';
+import { useToggle } from '../../components/useToggle';
+import { useConfirm } from '../../hooks/app/useConfirm';
+import { useEditing } from '../../hooks/editor/useEditing';
+import { useEditorPage } from '../../hooks/editor/useEditorPage';
+import { useSaving } from '../../hooks/editor/useSaving';
+import { useText } from '../../locales/useText';
+import { nameOf } from '../../panel/files/paths';
+import { layout } from '../../styles/layout';
+import type { ServerScreenProps } from '../routes';
+import { CodeSkeleton } from './CodeSkeleton';
+import { ConflictDialog } from './ConflictDialog';
+import { EditorKeys } from './EditorKeys';
+import { EditorMenu } from './EditorMenu';
+import { EditorNotice } from './EditorNotice';
+import { FileLine } from './FileLine';
+import { FindBar } from './FindBar';
+import { GoToLineDialog } from './GoToLineDialog';
+import { NotTextDetails } from './NotTextDetails';
+import { TemplateDialog } from './TemplateDialog';
+
+function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['route']['params']) {
+  const t = useText();
+  const confirm = useConfirm();
+  const { editing, opening, file, isDirty, isRestored } = useEditing(path);
+  const { PageHost, hostKey, hostProps, post, matches } = useEditorPage(editing);
+  const { saving, save, dismiss } = useSaving(editing);
+  const finding = useToggle();
+  const [dialog, setDialog] = useState<'line' | 'templates'>();
+  const closeDialog = () => setDialog(undefined);
+  const goToLine = (line: number) => post({ kind: 'goToLine', line });
+  const isEditable = file?.readOnly === null;
+  const isSaving = saving.step === 'saving';
+
+  function saveEdits() {
+    post({ kind: 'run', command: 'hideKeyboard' });
+    void save();
+  }
+
+  async function discard() {
+    const agreed = await confirm({
+      title: t('common.unsavedTitle'),
+      message: t('editor.discardMessage'),
+      action: t('common.discard'),
+      decline: t('common.keepEditing'),
+      destructive: true,
+    });
+    if (!agreed) return;
+    editing.discard();
+    dismiss();
+  }
+
+  const actions = file && (
+    <>
+      <IconButton icon="magnify" label={t('editor.find.open')} onPress={finding.turnOn} />
+      {isEditable && (
+        <Button label={t('common.save')} writes disabled={!isDirty} loading={isSaving} onPress={saveEdits} />
+      )}
+      <EditorMenu
+        onGoToLine={() => setDialog('line')}
+        onDiscard={discard}
+        canDiscard={isDirty && !isSaving}
+      />
+    </>
+  );
+  const footer = finding.isOn ? (
+    <FindBar key={hostKey} post={post} matches={matches} canReplace={isEditable} onClose={finding.turnOff} />
+  ) : (
+    isEditable && <EditorKeys post={post} />
+  );
+
+  return (
+    <Screen
+      wide
+      title={title ?? nameOf(path)}
+      subtitle={isDirty ? t('editor.unsaved') : undefined}
+      actions={actions}
+      footer={footer}
+    >
+      {file && (
+        <>
+          <EditorNotice
+            file={file}
+            failure={saving.step === 'failed' ? saving.message : undefined}
+            isRestored={isRestored}
+            onGoToLine={goToLine}
+            onDismiss={dismiss}
+            onDiscard={discard}
+          />
+          <FileLine file={file}>
+            {isEditable && templates.length > 0 && (
+              <Button
+                look="text"
+                label={t('editor.templates.title')}
+                onPress={() => setDialog('templates')}
+              />
+            )}
+          </FileLine>
+        </>
+      )}
+      <View style={layout.fill}>
+        {/* The page starts while the file is on its way. */}
+        <PageHost key={hostKey} {...hostProps} />
+        {!file && (
+          <View style={StyleSheet.absoluteFill}>
+            <Loaded query={opening} skeleton={<CodeSkeleton />}>
+              {(opened) => opened.kind !== 'text' && <NotTextDetails {...opened} />}
+            </Loaded>
+          </View>
+        )}
+      </View>
+
+      {dialog === 'line' && <GoToLineDialog onGo={goToLine} onDismiss={closeDialog} />}
+      {dialog === 'templates' && (
+        <TemplateDialog
+          templates={templates}
+          onChosen={(text) => post({ kind: 'rewrite', text })}
+          onDismiss={closeDialog}
+        />
+      )}
+      {saving.step === 'conflict' && (
+        <ConflictDialog
+          theirs={saving.theirs.text}
+          mine={saving.mine}
+          onOverwrite={() => save(saving.theirs)}
+          onReload={() => editing.start(saving.theirs)}
+          onDismiss={dismiss}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function EditorScreen({ route: { params } }: ServerScreenProps<'Editor'>) {
+  return <Editor key={params.path} {...params} />;
+}

@@ -1,0 +1,39 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../components/Text';
+import type { TextFile } from '../../panel/editor/body';
+import { layout } from '../../styles/layout';
+import { usePalette } from '../../styles/theme';
+import { space } from '../../styles/tokens';
+import { BOM, lineEndsOf } from '../../utils/edits';
+
+function describeForm({ encoding, text }: TextFile) {
+  const name = text.startsWith(BOM) ? `${encoding}-SIG` : encoding;
+  const lineEnds = lineEndsOf(text).map((end) => end.name);
+  return `${name.toUpperCase().replace('ASCII', 'UTF-8').replace('-SIG', ' BOM')} · ${lineEnds.join('+')}`;
+}
+
+/** Which file this is, and the encoding and line ends that a save keeps. */
+export function FileLine({ file, children }: { file: TextFile; children: ReactNode }) {
+  const borderColor = usePalette().line;
+  const form = useMemo(() => describeForm(file), [file]);
+  return (
+    <View style={[layout.row, styles.line, { borderColor }]}>
+      <Text mono oneLine variant="caption" tone="muted" style={styles.path}>
+        {file.path}
+      </Text>
+      {children || (
+        <Text variant="caption" tone="muted" style={styles.form}>
+          {form}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingLeft: space.lg, paddingRight: space.xs, minHeight: 28, borderBottomWidth: 1 },
+  path: { flex: 1, fontSize: 11 },
+  form: { marginRight: space.md },
+});
