@@ -14,7 +14,11 @@ const draft = {
 
 async function phoneWithDraft(services = createMemoryServices()) {
   await openDraft(services, 'server-1', PATH).write(draft);
-  return { services, kept: services.files.kept.items, read: () => openDraft(services, 'server-1', PATH).read() };
+  return {
+    services,
+    kept: services.files.kept.items,
+    read: () => openDraft(services, 'server-1', PATH).read(),
+  };
 }
 
 test('a draft is read back after a restart, for its own server and file only', async () => {

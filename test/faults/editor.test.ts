@@ -19,7 +19,10 @@ const saving = (name: string, call: string, lineEnd: string) => ({
   tookEffect: ({ machine }) => machine.disk.readText(PATH) === `new${lineEnd}`,
 });
 
-writesSurviveFaults([saving('save a file', 'SaveFileBody', '\n'), saving('save through a copy', 'MvFile', '\r\n')]);
+writesSurviveFaults([
+  saving('save a file', 'SaveFileBody', '\n'),
+  saving('save through a copy', 'MvFile', '\r\n'),
+]);
 
 const faults = ['refuse', 'false-success', 'drop-before', 'drop-after', 'crash-after'] as const;
 test.each(['CopyFile', 'SaveFileBody'].flatMap((call) => faults.map((fault) => [fault, call] as const)))(

@@ -4,6 +4,7 @@ import type { TextFile, Version } from '../../panel/editor/body';
 import { Conflict, saveFile, type Saved } from '../../panel/editor/save';
 import { nameOf } from '../../panel/files/paths';
 import type { Change } from '../../runtime/change';
+import { changeAt } from '../files/changes';
 import { filesKey } from '../files/queries';
 import { sitesKey } from '../sites/queries';
 
@@ -15,7 +16,7 @@ export function fileSaving(
 ): Change<Saved> {
   const named = { name: nameOf(known.path) };
   return {
-    target: `file:${known.path}`,
+    target: changeAt(known.path).target,
     title: t('editor.saving', named),
     run: (panel) =>
       saveFile(panel, known, text).catch((error: unknown) => {

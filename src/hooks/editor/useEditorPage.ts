@@ -5,6 +5,7 @@ import { useText } from '../../locales/useText';
 import { fromEditor, type FromEditor, type Matches, type ToEditor } from '../../pages/editor/messages';
 import { html } from '../../pages/generated/editor';
 import { useIsDark } from '../../styles/theme';
+import { withoutBom } from '../../utils/edits';
 import { usePage } from '../app/usePage';
 import type { Editing } from './editing';
 import { useEditorLook } from './useEditorLook';
@@ -38,7 +39,8 @@ export function useEditorPage(editing: Editing) {
     function show() {
       const work = editing.state.getState();
       if (!work) return;
-      const { revision, base: text, edits, file } = work;
+      const { revision, base, edits, file } = work;
+      const text = withoutBom(base);
       post({ kind: 'open', revision, text, edits, path: file.path, isReadOnly: file.readOnly !== null });
     }
     show();

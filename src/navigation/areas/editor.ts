@@ -1,3 +1,4 @@
+import { EditorScreen } from '../../screens/editor/EditorScreen';
 import type { Area } from '../area';
 
-export const editor: Area = { screens: {} };
+export const editor: Area = { screens: { Editor: () => EditorScreen } };

@@ -25,5 +25,10 @@ test('a script with no extension is known by its first line', () => {
 });
 
 test('the indent follows the file', () => {
-  expect(['a\n\tb', 'a:\n  b:\n    c', '/*\n * a\n */\n    b', ''].map(indentOf)).toEqual(['\t', '  ', '    ', '    ']);
+  expect(['a\n\tb', 'a:\n  b:\n    c', '/*\n * a\n */\n    b', ''].map(indentOf)).toEqual([
+    '\t',
+    '  ',
+    '    ',
+    '    ',
+  ]);
 });
