@@ -64,11 +64,7 @@ test.each([
 });
 
 test.each([
-  [
-    '8.10.*site-error.ok',
-    2,
-    /^FastCGI sent in stderr: "PHP message.*\nStack trace:\n#0 {main}\n {2}thrown in/,
-  ],
+  ['8.10.*site-error.ok', 2, /^PHP Fatal error.*\nStack trace:\n#0 {main}\n {2}thrown in .* on line 1$/],
   ['11.7.*site-error.classic', 1, /it's <bad> & wrong/],
   ['6.8.*site-error.ok', 1, /^open\(\) "\/www/],
 ])('%s holds %i errors', async (pattern, count, summary) => {

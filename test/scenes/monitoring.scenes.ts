@@ -11,13 +11,13 @@ scenes('monitoring', async ({ page, openServer, capture }) => {
   await segment(page, 'Yesterday').click();
   await expect(drawnCharts(page)).toHaveCount(5);
   await capture('yesterday');
-  await touchChart(page, 'cpu', 14.33 / 24);
+  await touchChart(page, 'CPU', 14.33 / 24);
   await capture('reading');
 
   await segment(page, '7 days').click();
   await expect(drawnCharts(page)).toHaveCount(5);
   await capture('week');
-  await touchChart(page, 'network', 0.9);
+  await touchChart(page, 'Network', 0.9);
   await capture('rates');
 
   await segment(page, 'Custom').click();

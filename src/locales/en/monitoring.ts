@@ -15,6 +15,7 @@ export const monitoring = {
   summaryOfDays: 'average {{average}} · peak {{peak}}, {{time}}',
   namedSummary: '{{name}}: {{figures}}',
   chartLabel: '{{title}} chart. {{figures}}',
+  readingLabel: '{{title}} reading',
   noReading: 'not recorded',
   noneInRange: 'Not recorded in this range.',
   empty: 'No monitoring data; enable monitoring on the panel.',

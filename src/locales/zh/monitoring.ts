@@ -18,6 +18,7 @@ export const monitoring: Translation<typeof english> = {
   summaryOfDays: '平均 {{average}} · 峰值 {{peak}}，{{time}}',
   namedSummary: '{{name}}：{{figures}}',
   chartLabel: '{{title}}图表。{{figures}}',
+  readingLabel: '{{title}}读数',
   noReading: '无记录',
   noneInRange: '此时间范围内没有记录。',
   empty: '暂无监控数据，请在面板中开启监控。',

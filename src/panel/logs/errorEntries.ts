@@ -9,6 +9,9 @@ const HEADING =
 const APACHE_HEADING =
   /^\[\w{3} (\w{3}) (\d\d) ([\d:]{8})[.\d]* (\d{4})\] \[(?:\w*:)?(\w+)\](?: \[pid [^\]]*\])? */;
 
+/** What nginx puts around the cause of an error. */
+const NGINX_WRAPPING = /^FastCGI sent in stderr: "(?:PHP message: )?|(?:" while [^,]+)?, client: .*$/g;
+
 const TRACEBACK = 'Traceback (most recent call last):';
 const CHAINED_ERROR = /^(During handling of the above exception|The above exception was)/;
 
@@ -42,7 +45,8 @@ function entryOf(lines: string[], clock: ServerClock): ParsedEntry {
     : undefined;
   const label = raised ? 'error' : heading?.level?.toLowerCase();
   const time = clock.parse(heading?.localTime ?? '');
-  return { time, text, summary: raised ?? message, label, severity: severityOf(label) };
+  const summary = raised ?? (message.replace(NGINX_WRAPPING, '') || text);
+  return { time, text, summary, label, severity: severityOf(label) };
 }
 
 function parseEntries(

@@ -22,7 +22,8 @@ export function parseTaskLog(log: string, clock: ServerClock): ParsedEntry[] {
     if (endTime && runs.length === 0) runs.push('');
     return runs.map((text, place) => {
       const localTime = (place === runs.length - 1 ? endTime : undefined) ?? lastBannerTime(text);
-      return { time: clock.parse(localTime ?? ''), text, summary: text };
+      const summary = text.replace(BANNER_TIME, '').replace(/^\|-/gm, '').trim() || text;
+      return { time: clock.parse(localTime ?? ''), text, summary };
     });
   });
 }

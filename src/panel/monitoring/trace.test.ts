@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { MINUTE_MS } from './range';
-import { pointNear, summarise, thinnedStretches } from './trace';
+import { pointAt, snapToPeak, summarise, thinnedStretches } from './trace';
 
 const historyOf = (minutes: number, loads: number[][]) => ({
   range: { start: 0, end: minutes * MINUTE_MS },
@@ -48,6 +48,7 @@ test('the extra rows of busy minutes do not raise the average', () => {
 
 test('a touch reads the spike under the finger, and nothing in a gap', () => {
   const history = historyOf(960, [...every(1, 0, 100), [100, 7], ...every(1, 101, 200)]);
-  expect(pointNear(history, ['load'], 97 * MINUTE_MS)).toEqual({ time: 100 * MINUTE_MS, load: 7 });
-  expect(pointNear(history, ['load'], 300 * MINUTE_MS)).toBeNull();
+  const touch = (minute: number) => pointAt(history, snapToPeak(history, ['load'], minute * MINUTE_MS));
+  expect(touch(97)).toEqual({ time: 100 * MINUTE_MS, load: 7 });
+  expect(touch(300)).toBeNull();
 });

@@ -58,12 +58,18 @@ export function summarise({ points, range }: Recorded, measure: Measure) {
   return { average: sum / duration, peak: valueOf(peak, measure), peakTime: peak.time };
 }
 
-/** The point that a touch at this time reads: the highest under the finger, or null in a gap. */
-export function pointNear({ points, range }: Recorded, measures: Measure[], time: number) {
-  const within = (reach: number) => points.filter((point) => Math.abs(point.time - time) <= reach);
-  const underFinger = within((range.end - range.start) / SLICES / 2);
-  if (underFinger.length > 0)
-    return highest(underFinger, (point) => Math.max(...measures.map((measure) => valueOf(point, measure))));
-  const beside = within(widestStepMs(range) / 2);
-  return beside.length > 0 ? highest(beside, (point) => -Math.abs(point.time - time)) : null;
+const within = (points: MonitorPoint[], time: number, reach: number) =>
+  points.filter((point) => Math.abs(point.time - time) <= reach);
+
+/** A finger covers several points, and means the highest of them. */
+export function snapToPeak({ points, range }: Recorded, measures: Measure[], time: number) {
+  const covered = within(points, time, (range.end - range.start) / SLICES / 2);
+  const heightOf = (point: MonitorPoint) => Math.max(...measures.map((measure) => valueOf(point, measure)));
+  return covered.length > 0 ? highest(covered, heightOf).time : time;
+}
+
+/** The nearest point, or null in a gap. */
+export function pointAt({ points, range }: Recorded, time: number) {
+  const near = within(points, time, widestStepMs(range) / 2);
+  return near.length > 0 ? highest(near, (point) => -Math.abs(point.time - time)) : null;
 }

@@ -53,9 +53,7 @@ export function LogsScreen({ route }: ServerScreenProps<'Logs'>) {
   return (
     <Screen
       title={t('logs.title')}
-      subtitle={[count && t('logs.count', { count }), zone && describeServerZone(zone)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={(zone && describeServerZone(zone)) ?? (count ? t('logs.count', { count }) : undefined)}
       badge={following.isOn && <Badge label={t('logs.live')} tone="good" />}
       search={{ label: t('logs.search'), onSearch: setSearch }}
       actions={

@@ -88,7 +88,14 @@ export const ChartCard = memo(function ChartCard({ chart, history, error, onRetr
           <View>
             <Plot chart={chart} history={history} scale={scale} width={width} label={label} />
             {history ? (
-              <Cursor chart={chart} history={history} scale={scale} touched={touched} plotWidth={plotWidth} />
+              <Cursor
+                chart={chart}
+                history={history}
+                scale={scale}
+                touched={touched}
+                plotWidth={plotWidth}
+                label={t('monitoring.readingLabel', { title })}
+              />
             ) : (
               <ActivityIndicator aria-hidden color={palette.disabled} style={StyleSheet.absoluteFill} />
             )}
@@ -101,7 +108,7 @@ export const ChartCard = memo(function ChartCard({ chart, history, error, onRetr
 });
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  heading: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: 6 },
   ownLine: { width: '100%' },
   swatch: { width: space.md, height: 3, borderRadius: radius.pill },
   notice: { margin: space.lg, marginTop: space.xs },

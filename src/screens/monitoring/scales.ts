@@ -50,7 +50,11 @@ export function timeTicks(range: Range, zone: Zone, most: number) {
   }
 }
 
-export const fractionOf = ({ start, end }: Range, time: number) => (time - start) / (end - start);
+const inBounds = (fraction: number) => Math.min(1, Math.max(0, fraction));
+
+export const fractionOf = ({ start, end }: Range, time: number) => inBounds((time - start) / (end - start));
+
+export const timeAt = ({ start, end }: Range, fraction: number) => start + (end - start) * inBounds(fraction);
 
 /** `14:20`, with its day where the range holds several. */
 export const formatMoment = (time: number, range: Range, zone: Zone) =>

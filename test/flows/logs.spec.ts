@@ -1,0 +1,106 @@
+import { readFile } from 'node:fs/promises';
+
+import { fullEditionNames } from '../../dev/panel/editions';
+import { trafficOf } from '../../dev/panel/logs/traffic';
+import { logVisits } from '../../dev/panel/logs/visits';
+import { siteNamed, sitesOf } from '../../dev/panel/sites/state';
+import { segment } from '../support/charts';
+import { expect, goTo, test } from '../support/flow';
+
+for (const edition of fullEditionNames) {
+  test(`all six logs on ${edition}`, async ({ page, openServer }) => {
+    const { machine } = await openServer(edition);
+    machine.log('File manager', 'Saved [<b>it&#x27;s</b>]');
+    await goTo(page, 'More', 'Logs');
+    for (const [kind, text] of [
+      ['Panel operation', "Saved [<b>it's</b>]"],
+      ['Panel running', 'database is locked'],
+      ['Scheduled task', /(database: |数据库：)shop_db/],
+      ['Site operation', /PHP Version|PHP版本/],
+      ['Site access', 'POST /checkout'],
+      ['Site error', 'Cart->applyCoupon()'],
+    ] as const) {
+      await segment(page, kind).click();
+      await expect(page.getByText(text).first()).toBeVisible();
+    }
+    await page.getByRole('combobox', { name: 'Site' }).selectOption('old.example.test');
+    await expect(page.getByText('This log is empty')).toBeVisible();
+  });
+}
+
+test('operations load 20 a page, and a search reaches those not loaded', async ({ page, openServer }) => {
+  const { machine, calls } = await openServer();
+  for (let number = 1; number <= 90; number += 1) machine.log('File manager', `Saved [note-${number}.txt]`);
+  await goTo(page, 'More', 'Logs');
+  await page.getByText('note-90.txt').hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(page.getByText('note-70.txt')).toBeVisible();
+  const pages = calls.filter(({ params }) => params.table === 'logs').map(({ params }) => params);
+  expect(pages).toContainEqual({ table: 'logs', p: '2', limit: '20' });
+
+  await goTo(page, 'Search');
+  await page.getByRole('textbox', { name: 'Search this log' }).fill('SAVED  note-3.txt');
+  await expect(page.getByText('Saved [note-')).toHaveText(['Saved [note-3.txt]']);
+});
+
+test('new errors are followed, and what is shown is copied and shared', async ({ page, openServer }) => {
+  const { machine } = await openServer();
+  trafficOf(machine).clear();
+  await goTo(page, 'More', 'Logs');
+  await segment(page, 'Site access').click();
+  await page.getByRole('combobox', { name: 'Site' }).selectOption('blog.example.test');
+  await segment(page, '5xx').click();
+  await expect(page.getByText('No 5xx responses')).toBeVisible();
+
+  await goTo(page, 'Follow new lines');
+  const visit = {
+    time: machine.now().toUnixInteger(),
+    address: '192.0.2.9',
+    request: 'GET /?a=1&b=<2>',
+    status: 503,
+  };
+  logVisits(machine, siteNamed(machine, 'blog.example.test')!, [visit]);
+  await expect(page.getByRole('button', { name: /^503 GET \/\?a=1&b=<2> .* 192.0.2.9$/ })).toBeVisible();
+
+  const line = /^192.0.2.9 - - \[.*\] "GET \/\?a=1&b=<2> HTTP\/2.0" 503 .*\n$/;
+  await goTo(page, 'More actions', 'Copy these entries');
+  await expect(page.getByText('Copied 1 entry')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(line);
+  const sharing = page.waitForEvent('download');
+  await goTo(page, 'More actions', 'Share these entries');
+  expect(await readFile(await (await sharing).path(), 'utf8')).toMatch(line);
+});
+
+test('a site opens its own logs, which show why it answers 502', async ({ page, openServer }) => {
+  const { machine } = await openServer();
+  machine.services['php-fpm-82'].crash();
+  await goTo(page, 'Sites', 'wiki.example.test', 'Logs');
+  await expect(page.getByRole('button', { name: /^502 GET/ }).first()).toBeVisible();
+  await segment(page, 'Site error').click();
+  await page.getByText('connect() to unix:/tmp/php-cgi-82.sock failed').first().click();
+  await expect(page.getByRole('dialog')).toContainText('server: wiki.example.test');
+});
+
+test('a server without sites says so', async ({ page, startPanel, openServer }) => {
+  const standIn = await startPanel();
+  sitesOf(standIn.machine).all = [];
+  await openServer(standIn);
+  await goTo(page, 'More', 'Logs');
+  await segment(page, 'Site error').click();
+  await expect(page.getByText('No sites yet')).toBeVisible();
+});
+
+test.describe('with the phone in New York and the server in Shanghai', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test("a task's last run and its log show the same time", async ({ page, openServer }) => {
+    await openServer('baota-11.7');
+    await goTo(page, 'More', 'Scheduled Tasks');
+    const row = await page.getByRole('button', { name: /^Clear old sessions/ }).textContent();
+    const [lastRun] = /(Today|Yesterday) \d\d:15/i.exec(row!)!;
+    await goTo(page, 'Actions for Clear old sessions', 'View log');
+    const newest = page.getByRole('button', { name: /^Old sessions cleared/ }).first();
+    await expect(newest).toContainText(lastRun, { ignoreCase: true });
+    await expect(page.getByText('server time, UTC+8').last()).toBeVisible();
+  });
+});
