@@ -36,6 +36,8 @@ test('top takes single keys, and hears of a rotation and a keyboard', async ({ p
   await expect.poll(() => shell.size.rows).toBeLessThan(20);
   await page.setViewportSize({ width: 844, height: 390 });
   await expect.poll(() => shell.size.cols).toBeGreaterThan(100);
+  await goTo(page, 'More actions', 'Larger text');
+  await expect.poll(() => shell.size.cols).toBeLessThan(100);
 
   await page.getByRole('switch', { name: 'Direct mode' }).click();
   await goTo(page, 'Cursor up');

@@ -23,9 +23,7 @@ scenes('terminal', async ({ page, openServer, capture }) => {
   await page.getByRole('radio', { name: 'History' }).click();
   await goTo(page, 'Save uptime');
   await capture('history');
-  await goTo(page, 'Close', 'More actions', 'Text size');
-  await capture('text-size');
-  await goTo(page, 'Done');
+  await goTo(page, 'Close');
 
   await run(page, 'cd /www/wwwroot/shop.example.test\ngit pull --ff-only\nphp artisan migrate');
   await capture('paste');

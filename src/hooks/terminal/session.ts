@@ -32,6 +32,8 @@ interface SessionState {
   ending: Ending | null;
   hasHadShell: boolean;
   isJoined: boolean;
+  /** The shell is new, and nothing has been typed into it. */
+  isUntouched: boolean;
   screen: TerminalScreenState;
   wantsSecret: boolean;
   selection: string;
@@ -48,6 +50,7 @@ export function createSession(getPanel: () => Panel, post: (message: ToTerminalP
     ending: null,
     hasHadShell: false,
     isJoined: false,
+    isUntouched: false,
     screen: blankScreen,
     wantsSecret: false,
     selection: '',
@@ -58,25 +61,27 @@ export function createSession(getPanel: () => Panel, post: (message: ToTerminalP
   let onSettled: ((failure: Ending | null) => void) | undefined;
   let size: TerminalSize | undefined;
   let sizeSettling: ReturnType<typeof setTimeout> | undefined;
-  /** `owner` is from its first prompt: any other is a program's, such as ssh's or a container's. */
-  let shell = { owner: undefined as string | undefined, isUntouched: false, awaitsEcho: false };
+  /** From the shell's first prompt. Any other prompt is a program's, such as ssh's or a container's. */
+  let shellOwner: string | undefined;
+  let awaitsEcho = false;
 
   const canType = () => state.getState().phase === 'connected' && onlineManager.isOnline();
   const sendSize = () => size && link?.resize(size);
 
   function isAtPrompt() {
-    const { line, isFullScreen } = state.getState().screen;
-    const owner = isFullScreen || shell.awaitsEcho || !feed.isDrained() ? undefined : promptOwner(line);
-    if (shell.isUntouched) shell.owner ??= owner;
-    return owner !== undefined && owner === shell.owner;
+    const { screen, isUntouched } = state.getState();
+    const owner =
+      screen.isFullScreen || awaitsEcho || !feed.isDrained() ? undefined : promptOwner(screen.line);
+    if (isUntouched) shellOwner ??= owner;
+    return owner !== undefined && owner === shellOwner;
   }
 
   function type(keys: string) {
     if (!canType()) return false;
-    shell = { ...shell, isUntouched: false, awaitsEcho: true };
+    awaitsEcho = true;
     link?.type(keys);
     post({ type: 'showEnd' });
-    if (state.getState().isJoined) state.setState({ isJoined: false });
+    state.setState({ isJoined: false, isUntouched: false });
     return true;
   }
 
@@ -88,15 +93,22 @@ export function createSession(getPanel: () => Panel, post: (message: ToTerminalP
 
   function onOpen(isJoined: boolean) {
     const { hasHadShell, screen } = state.getState();
-    shell = { owner: undefined, isUntouched: !isJoined, awaitsEcho: true };
+    shellOwner = undefined;
     if (hasHadShell) feed.push(freshStart(screen));
-    state.setState({ phase: 'connected', ending: null, hasHadShell: true, isJoined });
+    state.setState({
+      phase: 'connected',
+      ending: null,
+      hasHadShell: true,
+      isJoined,
+      isUntouched: !isJoined,
+      screen: blankScreen,
+    });
     sendSize();
     onSettled?.(null);
   }
 
   function onOutput(text: string) {
-    shell.awaitsEcho = false;
+    awaitsEcho = false;
     feed.push(text);
   }
 
@@ -108,8 +120,7 @@ export function createSession(getPanel: () => Panel, post: (message: ToTerminalP
   function onWritten(screen: TerminalScreenState) {
     state.setState({ screen, wantsSecret: asksForSecret(screen.line || screen.lineAbove) });
     feed.onWritten();
-    const isFree = isAtPrompt();
-    if (isFree && shell.isUntouched) enterFolder();
+    if (state.getState().isUntouched && isAtPrompt()) enterFolder();
   }
 
   return {

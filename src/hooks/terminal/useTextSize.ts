@@ -5,8 +5,9 @@ import { useRecords, useStored } from '../app/useRecords';
 import { useToast } from '../app/useToast';
 
 const USUAL_SIZE = 12;
-const LARGEST_SIZE = 20;
-export const textSizes = [8, 10, USUAL_SIZE, 14, 16, LARGEST_SIZE];
+const SMALLEST_SIZE = 8;
+const LARGEST_SIZE = 24;
+const STEP = 2;
 
 /** The output's text size, which follows the phone's until the user chooses one. */
 export function useTextSize() {
@@ -14,8 +15,10 @@ export function useTextSize() {
   const records = useRecords(textSizeRecords);
   const toast = useToast();
   const chosen = useStored(textSizeRecords, (sizes) => sizes[TEXT_SIZE_ID]);
-  return {
-    size: chosen ?? textSizes.find((size) => size >= USUAL_SIZE * fontScale) ?? LARGEST_SIZE,
-    choose: (size: number) => void records.put(TEXT_SIZE_ID, size).catch(toast.failure),
-  };
+  const size = chosen ?? Math.min(LARGEST_SIZE, STEP * Math.round((USUAL_SIZE * fontScale) / STEP));
+  const changeTo = (next: number) => ({
+    disabled: next < SMALLEST_SIZE || next > LARGEST_SIZE,
+    onPress: () => void records.put(TEXT_SIZE_ID, next).catch(toast.failure),
+  });
+  return { size, larger: changeTo(size + STEP), smaller: changeTo(size - STEP) };
 }

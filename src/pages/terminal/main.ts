@@ -71,4 +71,6 @@ function start() {
 }
 
 // xterm.js measures its cells once, in whichever font is there.
-void document.fonts.load('12px "Space Mono"').finally(start);
+void Promise.allSettled(
+  ['normal', 'bold'].map((weight) => document.fonts.load(`${weight} 12px "Space Mono"`)),
+).then(start);

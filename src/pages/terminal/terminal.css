@@ -1,3 +1,9 @@
+@font-face {
+  font-family: 'Space Mono';
+  font-weight: bold;
+  src: url('@expo-google-fonts/space-mono/700Bold/SpaceMono_700Bold.ttf');
+}
+
 body {
   -webkit-user-select: none;
   user-select: none;

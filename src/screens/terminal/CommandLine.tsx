@@ -53,7 +53,7 @@ export function CommandLine({ terminal: { session, typing } }: TerminalProps) {
         <TextInput
           // A phone cannot change a field's kind under an open keyboard.
           key={kind}
-          autoFocus={isFocused || isDirect}
+          autoFocus={canType && (isFocused || isDirect)}
           aria-label={t('terminal.command')}
           placeholder={t(`terminal.placeholders.${kind}`)}
           value={text}

@@ -53,7 +53,7 @@ export function CommandsDialog({ onChoose, onDismiss }: Props) {
     return (
       <View key={command} style={[styles.row, { borderColor }]}>
         <Touchable onPress={() => onChoose(command)} style={styles.command}>
-          <Text mono numberOfLines={2}>
+          <Text mono numberOfLines={4}>
             {command}
           </Text>
         </Touchable>

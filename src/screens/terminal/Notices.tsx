@@ -50,10 +50,11 @@ export function ShellNotices({ terminal: { session } }: TerminalProps) {
   const folder = useStore(session.state, (state) => state.folder);
   const isJoined = useStore(session.state, (state) => state.isJoined);
   const wantsSecret = useStore(session.state, (state) => state.wantsSecret);
+  const isStarting = useStore(session.state, (state) => state.isUntouched && state.screen.line === '');
   return (
     <>
       {isJoined && <Notice tone="warning" text={t('terminal.joined')} style={styles.notice} />}
-      {folder !== null && (
+      {folder !== null && !isStarting && (
         <Notice icon="folder-outline" text={t('terminal.folder.waiting', { folder })} style={styles.notice}>
           <Button look="text" label={t('common.dismiss')} onPress={() => session.wantFolder(null)} />
           <Button

@@ -5,16 +5,16 @@ import { useStore } from 'zustand';
 import { ActionMenu } from '../../components/ActionMenu';
 import { useToggle } from '../../components/useToggle';
 import { useToast } from '../../hooks/app/useToast';
+import { useTextSize } from '../../hooks/terminal/useTextSize';
 import { useText } from '../../locales/useText';
 import { CommandsDialog } from './CommandsDialog';
 import type { LeadsToLogin } from './props';
-import { TextSizeDialog } from './TextSizeDialog';
 
 export function TerminalMenu({ terminal: { session, access, typing, post }, onLogIn }: LeadsToLogin) {
   const t = useText();
   const toast = useToast();
   const commands = useToggle();
-  const textSize = useToggle();
+  const { larger, smaller } = useTextSize();
   const isConnected = useStore(session.state, (state) => state.phase === 'connected');
   const hasOutput = useStore(session.state, (state) => state.hasHadShell);
   const isDirect = useStore(typing.state, (state) => state.isDirect);
@@ -51,7 +51,8 @@ export function TerminalMenu({ terminal: { session, access, typing, post }, onLo
             icon: 'select-all',
             onPress: () => post({ type: 'selectAll' }),
           },
-          hasOutput && { label: t('terminal.textSize'), icon: 'format-size', onPress: textSize.turnOn },
+          hasOutput && { label: t('terminal.largerText'), icon: 'format-font-size-increase', ...larger },
+          hasOutput && { label: t('terminal.smallerText'), icon: 'format-font-size-decrease', ...smaller },
           { label: t('terminal.login.title'), icon: 'key-outline', onPress: onLogIn },
           user !== undefined && {
             label: t('terminal.login.forget'),
@@ -70,7 +71,6 @@ export function TerminalMenu({ terminal: { session, access, typing, post }, onLo
         ]}
       />
       {commands.isOn && <CommandsDialog onChoose={fillIn} onDismiss={commands.turnOff} />}
-      {textSize.isOn && <TextSizeDialog onDismiss={textSize.turnOff} />}
     </>
   );
 }
