@@ -149,3 +149,20 @@ test('output reaches neither the clipboard nor a link, and types only numbers', 
   );
   expect([touched, await clipboard(page)]).toEqual(['glass', 'mine']);
 });
+
+test('Open terminal here enters the folder, but not over a running program', async ({ page, openServer }) => {
+  const { machine } = await openServer('baota-11.7');
+  const openHere = () => goTo(page, 'Files', 'More actions', 'Open terminal here');
+  await openHere();
+  await expect(output(page)).toContainText(':/www/wwwroot#');
+  const [shell] = sshdOf(machine).shells;
+  await run(page, 'top');
+  await expect(output(page)).toContainText('PID USER');
+
+  await openHere();
+  await goTo(page, 'Ctrl-C', 'Send cd');
+  await expect.poll(() => shell.typed).toBe("cd '/www/wwwroot'\rtop\r\x03cd '/www/wwwroot'\r");
+
+  await goTo(page, 'Sites', 'shop.example.test', 'More actions', 'Open terminal here');
+  await expect(output(page)).toContainText('/shop.example.test#');
+});

@@ -38,6 +38,10 @@ scenes('terminal', async ({ page, openServer, capture }) => {
   await run(page, 'top');
   await goTo(page, 'More actions', 'Direct mode');
   await capture('direct');
+  await goTo(page, 'Files', 'More actions', 'Open terminal here');
+  await expect(control(page, 'Send cd')).toBeVisible();
+  await capture('folder');
+  await goTo(page, 'Dismiss');
   standIn.dropConnections();
   await expect(control(page, 'Disconnected – Reconnect')).toBeVisible();
   await capture('disconnected');

@@ -1,3 +1,5 @@
+/** Enough for a command's echo, answer and prompt, so that none of them waits for another. */
+const MOST_IN_FLIGHT = 4096;
 /** More than 5,000 long lines, so what is dropped here would have left the page anyway. */
 const MOST_WAITING = 1_000_000;
 const KEPT_FOR_RESTART = 100_000;
@@ -6,36 +8,38 @@ const KEPT_FOR_RESTART = 100_000;
 export function createOutputFeed(write: (text: string) => void) {
   let waiting = '';
   let recent = '';
-  let writing: 'new' | 'old' | null = null;
+  let inFlight: { length: number; isReplay: boolean }[] = [];
 
   function flush() {
-    if (writing || waiting === '') return;
+    if (waiting === '' || inFlight.reduce((sum, { length }) => sum + length, 0) >= MOST_IN_FLIGHT) return;
     const text = waiting;
     waiting = '';
-    writing = 'new';
-    recent = (recent + text).slice(-KEPT_FOR_RESTART);
+    inFlight.push({ length: text.length, isReplay: false });
+    recent = trimmed(recent + text, KEPT_FOR_RESTART);
     write(text);
   }
 
   return {
-    isDrained: () => writing === null,
-    isReplaying: () => writing === 'old',
+    isDrained: () => inFlight.length === 0,
+    isReplaying: () => inFlight[0]?.isReplay === true,
 
     push(text: string) {
-      waiting += text;
-      if (waiting.length > 2 * MOST_WAITING) waiting = waiting.slice(-MOST_WAITING);
+      waiting = trimmed(waiting + text, MOST_WAITING);
       flush();
     },
 
     onWritten() {
-      writing = null;
+      inFlight.shift();
       flush();
     },
 
     /** Fills a new page after the system ended the old one. */
     replay() {
-      writing = 'old';
+      inFlight = [{ length: recent.length, isReplay: true }];
       write(recent);
     },
   };
 }
+
+/** Cuts only at twice the length to keep, so that the copying is rare. */
+const trimmed = (text: string, kept: number) => (text.length > 2 * kept ? text.slice(-kept) : text);
