@@ -3,8 +3,8 @@ import { fullEditionNames } from '../../dev/panel/editions';
 import { addSite, domainsOfSite, proxiesOfSite, siteNamed } from '../../dev/panel/sites/state';
 import { configPath, readSetting, rewritePath } from '../../dev/panel/sites/vhost';
 import { control, expect, goTo, test } from '../support/flow';
+import { SHOP } from '../support/sites';
 
-const SHOP = 'shop.example.test';
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const flip = (page, name) => page.getByRole('switch', { name }).click();
 const shown = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();

@@ -41,15 +41,19 @@ function complaintOf(
   return isTaken && machine.say('The site you tried to add already exists!', '您添加的域名已存在');
 }
 
+/** Without the flag, BaoTa crashes after it has made the site. */
+const flagOf = (call: Call, machine: Machine, name: string) =>
+  machine.isBaota ? call.need(name) : (call.get(name) ?? 'false');
+
 function addFtpPart(call: Call, machine: Machine, { id: pid, name: ps, path }: Site) {
-  if (call.need('ftp') !== 'true') return { ftpStatus: false };
+  if (flagOf(call, machine, 'ftp') !== 'true') return { ftpStatus: false };
   const [name, password] = [call.need('ftp_username'), call.need('ftp_password')];
   const { status } = addFtpAccount(machine, { name, password, path, ps, pid });
   return { ftpStatus: status, ...(status && { ftpUser: name, ftpPass: password }) };
 }
 
 function addDatabasePart(call: Call, machine: Machine, site: Site) {
-  if (!['true', 'MySQL'].includes(call.need('sql'))) return { databaseStatus: false };
+  if (!['true', 'MySQL'].includes(flagOf(call, machine, 'sql'))) return { databaseStatus: false };
   call.need('codeing');
   const [username, password] = [call.need('datauser').slice(0, 16), call.need('datapassword')];
   const name = username.toLowerCase();

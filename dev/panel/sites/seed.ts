@@ -18,6 +18,14 @@ const frontControllers = {
   wordpress: '/index.php?$args',
 };
 
+function socketTable(listening: number[]) {
+  const hex = (port: number) => port.toString(16).toUpperCase().padStart(4, '0');
+  const rows = listening.map(
+    (port, index) => `   ${index}: 00000000:${hex(port)} 00000000:0000 0A 00000000:00000000\n`,
+  );
+  return `  sl  local_address rem_address   st tx_queue rx_queue\n${rows.join('')}`;
+}
+
 export function seedSites(machine: Machine) {
   for (const [name, fallback] of Object.entries(frontControllers)) {
     machine.disk.write(
@@ -48,6 +56,7 @@ export function seedSites(machine: Machine) {
     const time = machine.now().minus({ days }).set({ hour: 2, minute: 30, second: 4 });
     backUpSite(machine, shop, time, 212_000_000 - days * 900_000);
   }
+  machine.disk.write('/proc/net/tcp', socketTable([22, 80, 3000, 3306, 6379]));
   proxiesOf(machine).add({
     proxyname: 'events',
     sitename: api.name,

@@ -25,6 +25,8 @@ export const siteSettings = {
     add: 'Add domains',
     addJob: 'Add {{domain}} to {{name}}',
     taken: '{{domain}} already belongs to the site {{site}}.',
+    portBusy:
+      'Another program already listens on port {{port}}. To serve it under a domain, leave the port out and add a reverse proxy.',
     alreadyThere: 'The site already has every domain in this list.',
     notAdded: 'The panel did not add {{domains}}.',
     removeJob: 'Remove {{domain}} from {{name}}',

@@ -86,6 +86,7 @@ export const sites = {
     title: 'Site backups',
     count_one: '{{count}} backup',
     count_other: '{{count}} backups',
+    last: 'backed up {{ago}}',
     newest: 'newest {{ago}}',
     empty: 'No backups yet',
     emptyHint:

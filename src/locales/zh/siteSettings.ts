@@ -27,6 +27,7 @@ export const siteSettings: Translation<typeof english> = {
     add: '添加域名',
     addJob: '为 {{name}} 添加 {{domain}}',
     taken: '{{domain}} 已被网站 {{site}} 绑定。',
+    portBusy: '端口 {{port}} 已被其他程序占用。如需通过域名访问该程序，请去掉端口并添加反向代理。',
     alreadyThere: '该网站已绑定这些域名。',
     notAdded: '面板没有添加 {{domains}}。',
     removeJob: '从 {{name}} 移除 {{domain}}',

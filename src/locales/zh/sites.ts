@@ -85,6 +85,7 @@ export const sites: Translation<typeof english> = {
   backups: {
     title: '网站备份',
     count_other: '{{count}} 个备份',
+    last: '上次备份：{{ago}}',
     newest: '最近一次：{{ago}}',
     empty: '还没有备份',
     emptyHint: '备份会把网站根目录打包保存在服务器上，不包含数据库。',

@@ -7,7 +7,15 @@ import type { Panel } from '../client/panel';
 import { checked } from '../client/rules';
 import { plainText } from '../client/text';
 import { verified } from '../client/verified';
-import { formatDomain, isSameDomain, readableDomain, readableName, type Domain } from './domainNames';
+import {
+  formatDomain,
+  HTTP_PORT,
+  isSameDomain,
+  readableDomain,
+  readableName,
+  type Domain,
+} from './domainNames';
+import { refuseBusyPorts } from './ports';
 import { domainListRule, domainsIn } from './rules';
 import { searchSites, writeSite, type Site } from './sites';
 
@@ -29,6 +37,10 @@ export const domainsMissing = (wanted: Domain[], bound: Domain[]) =>
 /** The panel would drop such a domain without a word, or stop halfway through the list. */
 export async function refuseTakenDomains(panel: Panel, wanted: Domain[]) {
   const bindings = (await readBindings(panel).catch(nullIfAbsent)) ?? [];
+  const served = new Set([HTTP_PORT, ...bindings.map(({ port }) => port)]);
+  const newPorts = wanted.map(({ port }) => port).filter((port) => !served.has(port));
+  await refuseBusyPorts(panel, newPorts);
+
   const taken = bindings.find((binding) => wanted.some((domain) => isSameDomain(domain, binding)));
   const owner = taken && (await searchSites(panel, taken.name)).find(({ id }) => id === taken.pid);
   if (!taken || !owner) return;

@@ -5,7 +5,8 @@ import { nullIfAbsent } from '../client/errors';
 import { escapedText, numeric, optionalText, text } from '../client/fields';
 import type { Params } from '../client/http';
 import type { Panel } from '../client/panel';
-import { readTablePage, readWholeTable } from '../client/table';
+import { tidy } from '../client/rules';
+import { readTablePage, readWholeTable, type Page } from '../client/table';
 import { parseDomain, readableName } from './domainNames';
 
 /** The panel's version code for a site without PHP. */
@@ -73,14 +74,19 @@ export type Certificate = NonNullable<Site['certificate']>;
 /** The panel matches only the first word of a search, and never finds a name by a word that holds `_`. */
 function searchWord(typed: string) {
   const domain = parseDomain(typed);
-  const words = ('name' in domain ? domain.name : typed).split(/[\s_*]+/);
+  const words = ('name' in domain ? domain.name : tidy(typed)).split(/[^\p{L}\p{N}.-]+/u);
   return words.reduce((longest, word) => (word.length > longest.length ? word : longest));
 }
 
 const sitesTable = (search = '') => ({ table: 'sites', type: -1, search: searchWord(search) });
 
-export const listSites = (panel: Panel, search: string, page: number) =>
-  readTablePage(panel, sitesTable(search), siteRow, page);
+export async function listSites(panel: Panel, search: string, page: number): Promise<Page<Site>> {
+  const params = sitesTable(search);
+  // Given no word, the panel would list every site.
+  return search && !params.search
+    ? { rows: [], total: 0, hasMore: false }
+    : readTablePage(panel, params, siteRow, page);
+}
 
 export const listAllSites = (panel: Panel) => readWholeTable(panel, sitesTable(), siteRow);
 

@@ -7,10 +7,10 @@ import { usePalette } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 
 function Chip({ text, isRefused }: { text: string; isRefused?: boolean }) {
-  const backgroundColor = usePalette().tint[isRefused ? 'bad' : 'accent'];
+  const backgroundColor = usePalette().tint[isRefused ? 'bad' : 'muted'];
   return (
     <View role="listitem" style={[styles.chip, { backgroundColor }]}>
-      <Icon name={isRefused ? 'alert-circle-outline' : 'check'} size={14} tone={isRefused ? 'bad' : 'icon'} />
+      <Icon name={isRefused ? 'alert-circle-outline' : 'check'} size={14} tone={isRefused ? 'bad' : 'good'} />
       <Text mono oneLine variant="caption" style={layout.shrink}>
         {text}
       </Text>

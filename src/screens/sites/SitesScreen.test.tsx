@@ -1,0 +1,17 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking, RefreshControl } from 'react-native';
+
+import { addSite } from '../../../dev/panel/sites/state';
+import { goTo, renderServer } from '../../../test/support/renderApp';
+
+test("a pull brings in a new site, which opens in the phone's browser", async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const { standIn } = await renderServer();
+  await goTo('Sites');
+  await screen.findByText('status.example.test');
+
+  addSite(standIn.machine, { name: 'new.example.test', port: 8081 });
+  screen.UNSAFE_getAllByType(RefreshControl).at(-1)!.props.onRefresh();
+  await goTo('Actions for new.example.test', 'Open in browser');
+  await waitFor(() => expect(openURL).toHaveBeenCalledWith('http://new.example.test:8081/'));
+});

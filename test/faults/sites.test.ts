@@ -1,0 +1,175 @@
+import { expect, test } from 'vitest';
+
+import { domainsOf, proxiesOfSite, siteNamed } from '../../dev/panel/sites/state';
+import { readSetting } from '../../dev/panel/sites/vhost';
+import { siteBackup, siteBackupDeletion, siteBackupResumer } from '../../src/hooks/sites/backupChanges';
+import { loginAddition, siteCreation, siteDeletion } from '../../src/hooks/sites/changes';
+import {
+  domainRemoval,
+  domainsAddition,
+  proxyAddition,
+  proxyRemoval,
+} from '../../src/hooks/sites/routingChanges';
+import * as settings from '../../src/hooks/sites/settingChanges';
+import { listSiteBackups } from '../../src/panel/sites/backups';
+import { findConfigFile, findRewriteFiles } from '../../src/panel/sites/configFiles';
+import { readNewSite } from '../../src/panel/sites/create';
+import { listDomains } from '../../src/panel/sites/domains';
+import { listPhpVersions, readPhpVersion } from '../../src/panel/sites/php';
+import { listProxies } from '../../src/panel/sites/proxies';
+import { planRemoval } from '../../src/panel/sites/remove';
+import { readDocuments } from '../../src/panel/sites/settings';
+import { listAllSites, listHiddenProjects, listSites, readSite } from '../../src/panel/sites/sites';
+import { readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
+import { createMemoryServices } from '../support/memoryServices';
+import { clientFor, watchedJob } from '../support/panel';
+import { listedSite, login, SHOP, siteForm } from '../support/sites';
+import { standInForTest } from '../support/standInForTest';
+
+const API = 'api.example.test';
+const shop = (machine) => siteNamed(machine, SHOP);
+const isBound = (machine, domain) => domainsOf(machine).all.some(({ name }) => name === domain);
+const hasRow = (table) => (machine) => machine.rows(table).some(({ name }) => name === 'late');
+const backupCount = (machine) =>
+  machine.backups.all.filter(({ type, pid }) => type === 0 && pid === 1).length;
+
+const write = (call, changeOf, tookEffect, siteName = SHOP) => ({
+  name: `${call} for a site`,
+  call,
+  change: async ({ panel }) => changeOf(await listedSite(panel, siteName), panel),
+  tookEffect: ({ machine }) => tookEffect(machine),
+});
+
+writesSurviveFaults([
+  write(
+    'AddSite',
+    () => siteCreation(siteForm('new.test')),
+    (machine) => isBound(machine, 'new.test'),
+  ),
+  write('AddDatabase', (site) => loginAddition(site, 'database', login('late')), hasRow('databases')),
+  write('AddUser', (site) => loginAddition(site, 'ftp', login('late')), hasRow('ftps')),
+  write(
+    'DeleteSite',
+    (site) => siteDeletion(site, { files: site.path, database: 'shop_db', ftp: 'shop_ftp' }),
+    (machine) => !shop(machine),
+  ),
+  write('SiteStop', settings.siteStop, (machine) => shop(machine)?.status === '0'),
+  write(
+    'SiteStart',
+    settings.siteStart,
+    (machine) => siteNamed(machine, 'old.example.test')?.status === '1',
+    'old.example.test',
+  ),
+  write(
+    'SetPHPVersion',
+    (site) => settings.phpChange(site, '74'),
+    (machine) => readSetting(machine, SHOP, 'php') === '74',
+  ),
+  write(
+    'SetIndex',
+    (site) => settings.documentsChange(site, ['a.html']),
+    (machine) => readSetting(machine, SHOP, 'index') === 'a.html',
+  ),
+  write(
+    'SetEdate',
+    (site) => settings.expiryChange(site, '2020-01-01'),
+    (machine) => shop(machine)?.edate === '2020-01-01',
+  ),
+  write(
+    'setPs',
+    (site) => settings.siteNoteChange(site, 'New'),
+    (machine) => shop(machine)?.ps === 'New',
+  ),
+  write(
+    'AddDomain',
+    (site) => domainsAddition(site, 'new.test'),
+    (machine) => isBound(machine, 'new.test'),
+  ),
+  write(
+    'DelDomain',
+    (site) => domainRemoval(site, { name: `m.${SHOP}`, port: 80 }),
+    (machine) => !isBound(machine, `m.${SHOP}`),
+  ),
+  write(
+    'CreateProxy',
+    (site) => proxyAddition(site, { target: '3000', path: '/', sentHost: '' }),
+    (machine) => proxiesOfSite(machine, SHOP).length === 1,
+  ),
+  write(
+    'RemoveProxy',
+    async (site, panel) => proxyRemoval(site, (await listProxies(panel, site))[0]),
+    (machine) => proxiesOfSite(machine, API).length === 0,
+    API,
+  ),
+  write('ToBackup', siteBackup, (machine) => backupCount(machine) > 4),
+  write(
+    'DelBackup',
+    async (site, panel) => siteBackupDeletion(site, (await listSiteBackups(panel, site))[0]),
+    (machine) => backupCount(machine) < 4,
+  ),
+]);
+
+const readsOfSite = {
+  readSite,
+  listDomains,
+  readDocuments,
+  readPhpVersion,
+  listProxies,
+  findConfigFile,
+  findRewriteFiles,
+  listSiteBackups,
+  planRemoval,
+};
+
+readsSurviveFaults({
+  listAllSites,
+  listHiddenProjects,
+  listPhpVersions,
+  listSites: (panel) => listSites(panel, '', 1),
+  readNewSite: (panel) => readNewSite(panel, SHOP),
+  ...Object.fromEntries(
+    Object.entries(readsOfSite).map(([name, read]) => [
+      name,
+      (panel, { machine }) => read(panel, shop(machine)),
+    ]),
+  ),
+});
+
+test('whatever takes a site off the air, or shows its source, is asked about first', async () => {
+  const site = await listedSite(clientFor(await standInForTest()));
+  const proxyOn = (path) => proxyAddition(site, { target: '3000', path, sentHost: '' });
+  const asking = [
+    settings.siteStop(site),
+    settings.expiryChange(site, '2020-01-01'),
+    settings.phpChange(site, '00'),
+    domainRemoval(site, { name: SHOP, port: 80 }),
+    proxyOn('/'),
+  ];
+  const silent = [
+    settings.expiryChange(site, '2090-01-01'),
+    settings.phpChange(site, '82'),
+    proxyOn('/api/'),
+  ];
+  expect([...asking, ...silent].filter(({ confirm }) => confirm)).toEqual(asking);
+});
+
+test('a backup that lost its link is done only once its archive is listed', async () => {
+  const standIn = await standInForTest();
+  const [panel, job] = [clientFor(standIn), watchedJob()];
+  const backup = siteBackup(await listedSite(panel));
+  standIn.faults.on('ToBackup', 'drop-before');
+  await expect(backup.run(panel, job)).rejects.toMatchObject({ code: 'unknown' });
+
+  const resumed = siteBackupResumer.resume(job.trails[0].data, createMemoryServices());
+  await expect(resumed.run(panel, job)).rejects.toThrow('not listed yet');
+  await backup.run(panel, job);
+  expect(await resumed.run(panel, job)).toEqual({ verified: true });
+});
+
+test('a backup row without an archive is a failure', async () => {
+  const standIn = await standInForTest();
+  const panel = clientFor(standIn);
+  const site = await listedSite(panel);
+  standIn.machine.disk.remove(site.path);
+  await expect(siteBackup(site).run(panel, watchedJob())).rejects.toThrow('made no archive');
+});
