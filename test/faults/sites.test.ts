@@ -16,10 +16,11 @@ import { findConfigFile, findRewriteFiles } from '../../src/panel/sites/configFi
 import { readNewSite } from '../../src/panel/sites/create';
 import { listDomains } from '../../src/panel/sites/domains';
 import { listPhpVersions, readPhpVersion } from '../../src/panel/sites/php';
+import { listHiddenProjects } from '../../src/panel/sites/projects';
 import { listProxies } from '../../src/panel/sites/proxies';
 import { planRemoval } from '../../src/panel/sites/remove';
 import { readDocuments } from '../../src/panel/sites/settings';
-import { listAllSites, listHiddenProjects, listSites, readSite } from '../../src/panel/sites/sites';
+import { listAllSites, listSites, readSite } from '../../src/panel/sites/sites';
 import { readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
 import { createMemoryServices } from '../support/memoryServices';
 import { clientFor, watchedJob } from '../support/panel';

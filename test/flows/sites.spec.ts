@@ -2,6 +2,7 @@ import { databaseNamed } from '../../dev/panel/databases/state';
 import { fullEditionNames } from '../../dev/panel/editions';
 import { addSite, domainsOfSite, proxiesOfSite, siteNamed } from '../../dev/panel/sites/state';
 import { configPath, readSetting, rewritePath } from '../../dev/panel/sites/vhost';
+import { editorText, typeAtEnd } from '../support/editorPage';
 import { control, expect, goTo, test } from '../support/flow';
 import { SHOP } from '../support/sites';
 
@@ -107,7 +108,7 @@ test('edits rewrite rules from a template, and keeps a config that nginx rejects
   openServer,
 }) => {
   const { machine } = await openServer();
-  const text = page.frameLocator('iframe').getByRole('textbox').first();
+  const text = editorText(page);
   await goTo(page, 'Sites', 'blog.example.test', 'Rewrite rules', 'Templates', 'wordpress');
   await expect(text).toContainText('try_files');
   await goTo(page, 'Save');
@@ -118,7 +119,7 @@ test('edits rewrite rules from a template, and keeps a config that nginx rejects
   await expect(control(page, 'Rewrite rules')).toContainText('3 lines');
   await goTo(page, 'Web server config');
   await expect(text).toContainText('server_name');
-  await text.pressSequentially('nosuch on;\n');
+  await typeAtEnd(page, 'nosuch on;');
   await goTo(page, 'Save');
   await shown(page, 'unknown directive');
   await expect(text).toContainText('nosuch on;');

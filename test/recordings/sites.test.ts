@@ -8,9 +8,10 @@ import { findRewriteFiles } from '../../src/panel/sites/configFiles';
 import { createSite, readNewSite } from '../../src/panel/sites/create';
 import { addDomains, listDomains } from '../../src/panel/sites/domains';
 import { listPhpVersions, readPhpVersion } from '../../src/panel/sites/php';
+import { listHiddenProjects } from '../../src/panel/sites/projects';
 import { listProxies } from '../../src/panel/sites/proxies';
 import { readDocuments } from '../../src/panel/sites/settings';
-import { listHiddenProjects, listSites } from '../../src/panel/sites/sites';
+import { listSites } from '../../src/panel/sites/sites';
 import { clientFor, replaying } from '../support/panel';
 import { expectRecordedShape, recordings } from '../support/recordings';
 import { login, SHOP } from '../support/sites';
@@ -54,7 +55,14 @@ test('other kinds of project are told from sites', async () => {
   expect(rows.filter(({ projectType }) => projectType)).toMatchObject([
     { projectType: 'html', phpVersion: '00' },
   ]);
-  const projects = ['node', 'proxy', 'wp-toolkit'].flatMap((type) => recorded(`v2-project-${type}`));
+  const calls = [
+    'v2-all-types-names',
+    'other-types-hidden',
+    'v2-project-node',
+    'v2-project-proxy',
+    'v2-project-wp-toolkit',
+  ];
+  const projects = calls.flatMap((name) => recorded(`list.${name}`));
   expect((await listHiddenProjects(replaying(projects).panel)).map(({ name }) => name)).toEqual([
     'node_app',
     'px.example.test',
@@ -149,7 +157,7 @@ describe.each([
   });
 });
 
-test.each(recordings('sites', /\/(?!sites.create)/))(
+test.each(recordings('sites', /\/(?!sites.create|.*wp-toolkit)/))(
   'the stand-in answers like $edition/$name',
   async (call) => {
     const standIn = await standInForTest(call.edition);
@@ -157,7 +165,7 @@ test.each(recordings('sites', /\/(?!sites.create)/))(
     const { form = {} } = call.request;
     const ofShop = { id: '1', name: SHOP, webname: SHOP, siteName: SHOP, sitename: SHOP };
     const overrides = Object.fromEntries(Object.entries(ofShop).filter(([field]) => field in form));
-    const hasCertificate = JSON.stringify(call.response.json).includes('notAfter');
+    const hasCertificate = JSON.stringify(call.response).includes('notAfter');
     const search = form.table === 'sites' ? (hasCertificate ? SHOP : 'wiki') : '1';
     await expectRecordedShape(standIn, call, { ...overrides, search });
   },

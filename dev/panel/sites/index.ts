@@ -6,10 +6,17 @@ import { lifecycleRoutes } from './lifecycle';
 import { proxyRoutes } from './proxies';
 import { seedSites } from './seed';
 import { settingRoutes } from './settings';
-import { domainTable, sitesTable } from './tables';
+import { domainTable, projectRoutes, sitesTable } from './tables';
 
 export const sites: Area = {
-  routes: { ...lifecycleRoutes, ...domainRoutes, ...settingRoutes, ...proxyRoutes, ...backupRoutes },
+  routes: {
+    ...lifecycleRoutes,
+    ...domainRoutes,
+    ...settingRoutes,
+    ...proxyRoutes,
+    ...backupRoutes,
+    ...projectRoutes,
+  },
   answerMs: {
     AddSite: perEdition(528, 784, 348),
     SiteStop: perEdition(214, 212, 119),

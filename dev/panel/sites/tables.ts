@@ -1,5 +1,6 @@
-import { table } from '../area';
+import { type Handler, table } from '../area';
 import type { Call } from '../core/call';
+import { v2 } from '../core/replies';
 import { perEdition } from '../editions';
 import type { Machine } from '../machine/machine';
 import { matchesSearch } from '../tables/search';
@@ -47,6 +48,16 @@ export const sitesTable = table({
   },
   answerMs: perEdition(74, 176, 39),
 });
+
+export const projectRoutes: Record<string, Handler> = {
+  '/v2/site?action=get_site_list': v2((_call, machine) =>
+    sitesOf(machine).all.map(({ id, name }) => ({ id, name })),
+  ),
+  // Not recorded. In the source of 6.8, it sends the stored rows with their programs' state added.
+  '/project/nodejs/get_project_list': (_call, machine) => ({
+    data: sitesOf(machine).all.filter((site) => site.project_type === 'Node'),
+  }),
+};
 
 export const domainTable = table({
   rows: (machine) => domainsOf(machine).all,

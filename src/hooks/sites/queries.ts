@@ -6,10 +6,11 @@ import { listDomains } from '../../panel/sites/domains';
 import { listLogins } from '../../panel/sites/links';
 import { loginKinds } from '../../panel/sites/newSite';
 import { listPhpVersions } from '../../panel/sites/php';
+import { listHiddenProjects } from '../../panel/sites/projects';
 import { listProxies } from '../../panel/sites/proxies';
 import { planRemoval } from '../../panel/sites/remove';
 import { readDocuments } from '../../panel/sites/settings';
-import { listAllSites, listHiddenProjects, listSites, readSite, type Site } from '../../panel/sites/sites';
+import { listAllSites, listSites, readSite, type Site } from '../../panel/sites/sites';
 import { knownSetup } from '../../panel/system/setup';
 import type { AnyQuery } from '../panel/queries';
 

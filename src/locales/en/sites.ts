@@ -98,8 +98,6 @@ export const sites = {
     notMade:
       'The panel reported success, but made no archive. Check the site’s root and the free disk space.',
     notListedYet: 'The backup of {{name}} is not listed yet. The panel may still be packing it.',
-    notOnServer: 'Not on this server',
-    showInFiles: 'Show in Files',
     deleteQuestion: 'Delete this backup?',
     deleteMessage: '{{name}} is removed from the server for good.',
   },

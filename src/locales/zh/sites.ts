@@ -95,8 +95,6 @@ export const sites: Translation<typeof english> = {
     done: '已备份 {{name}}',
     notMade: '面板提示成功，但没有生成备份文件。请检查网站根目录和磁盘剩余空间。',
     notListedYet: '{{name}} 的备份尚未出现在列表中，面板可能仍在打包。',
-    notOnServer: '文件不在本服务器上',
-    showInFiles: '在“文件”中显示',
     deleteQuestion: '删除该备份？',
     deleteMessage: '{{name}} 将从服务器上永久删除。',
   },

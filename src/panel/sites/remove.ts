@@ -7,8 +7,9 @@ import { statPath } from '../files/listing';
 import { isWithin } from '../files/paths';
 import { readLinks } from './links';
 import { loginKinds } from './newSite';
+import { listHiddenProjects } from './projects';
 import { siteRootRule } from './rules';
-import { listAllSites, listHiddenProjects, readSite, type Site } from './sites';
+import { listAllSites, readSite, type Site } from './sites';
 
 export const siteParts = ['files', ...loginKinds] as const;
 export type SitePart = (typeof siteParts)[number];

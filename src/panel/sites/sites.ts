@@ -1,7 +1,6 @@
 import { DateTime } from 'luxon';
 import { z } from 'zod';
 
-import { nullIfAbsent } from '../client/errors';
 import { escapedText, numeric, optionalText, text } from '../client/fields';
 import type { Params } from '../client/http';
 import type { Panel } from '../client/panel';
@@ -35,7 +34,7 @@ function phpCodeOf(listed: string) {
 
 export const isDate = (day: string) => /^\d{4}-\d\d-\d\d$/.test(day) && DateTime.fromISO(day).isValid;
 
-const siteRow = z
+export const siteRow = z
   .object({
     id: numeric,
     name: text,
@@ -103,25 +102,3 @@ export async function readSite(panel: Panel, { id, name }: Pick<Site, 'id' | 'na
 /** Most of these test and reload the web server before they answer, which is slow with many sites. */
 export const writeSite = (panel: Panel, action: string, params: Params) =>
   panel.write(`/site?action=${action}`, params, { timeoutMs: 60_000 });
-
-const HIDDEN_TYPES = ['Node', 'proxy', 'WP2'];
-
-// Without the WP Toolkit, its list is a success that holds only a text.
-const projectsReply = z.union([
-  z.object({ data: z.array(siteRow) }).transform(({ data }) => data),
-  z.object({ result: z.string() }).transform((): Site[] => []),
-]);
-
-/** The projects that aaPanel leaves out of its site list. This takes it up to 0.3 s a row. */
-export async function listHiddenProjects(panel: Panel) {
-  if (!panel.edition.hasV2) return [];
-  const projects: Site[] = [];
-  // One at a time, so that they never fill the calls in flight.
-  for (const type of HIDDEN_TYPES) {
-    const params = { table: 'sites', p: 1, limit: 1000, project_type: type };
-    const read = panel.read('/v2/data?action=getData', params, projectsReply, { pace: 'long' });
-    const rows = (await read.catch(nullIfAbsent)) ?? [];
-    projects.push(...rows.filter(({ projectType }) => projectType === type));
-  }
-  return projects;
-}

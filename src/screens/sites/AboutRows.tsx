@@ -1,10 +1,17 @@
 import { SectionTitle } from '../../components/SectionTitle';
+import { siteNoteChange } from '../../hooks/sites/settingChanges';
 import { useText } from '../../locales/useText';
 import type { Site } from '../../panel/sites/sites';
+import { NoteDialog } from '../shared/NoteDialog';
 import { DialogRow } from './DialogRow';
 import { ExpiryDialog } from './ExpiryDialog';
-import { SiteNoteDialog } from './SiteNoteDialog';
+import type { SiteDialogProps } from './siteDialog';
 import { describeExpiry } from './wording';
+
+function SiteNoteDialog({ site, onDismiss }: SiteDialogProps) {
+  const change = (note: string) => siteNoteChange(site, note);
+  return <NoteDialog title={site.label} note={site.note} change={change} onDismiss={onDismiss} />;
+}
 
 export function AboutRows({ site }: { site: Site }) {
   const t = useText();

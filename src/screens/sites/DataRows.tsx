@@ -1,10 +1,11 @@
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { allDatabasesQuery } from '../../hooks/databases/queries';
+import { allDatabasesQuery, backupsQuery } from '../../hooks/databases/queries';
 import { allFtpAccountsQuery } from '../../hooks/ftp/queries';
 import { siteBackupsQuery } from '../../hooks/sites/queries';
 import { useText } from '../../locales/useText';
+import type { DatabaseRef } from '../../panel/databases/list';
 import { proposeLoginName } from '../../panel/sites/newSite';
 import type { Site } from '../../panel/sites/sites';
 import { formatAgo } from '../../utils/times';
@@ -12,13 +13,29 @@ import { useServerNavigation } from '../routes';
 import { loginIcons } from './LoginCard';
 import { firstAndMore, summarise } from './wording';
 
+function LinkedDatabaseRow({ database: { id, name } }: { database: DatabaseRef }) {
+  const t = useText();
+  const navigation = useServerNavigation();
+  const backups = usePanelQuery(backupsQuery({ id, name })).data;
+  const newest = backups?.find(({ isMissing }) => !isMissing);
+  const age = newest ? t('sites.backups.last', { ago: formatAgo(newest.madeAt) }) : t('sites.backups.empty');
+
+  return (
+    <Row
+      icon={loginIcons.database}
+      title={t('sites.database.title')}
+      detail={backups ? `${name} · ${age}` : name}
+      onPress={() => navigation.navigate('DatabaseDetail', { id, name })}
+    />
+  );
+}
+
 function DatabaseRows({ site }: { site: Site }) {
   const t = useText();
   const navigation = useServerNavigation();
   const databases = usePanelQuery(allDatabasesQuery);
   const all = databases.data ?? [];
   const linked = all.filter(({ siteId }) => siteId === site.id);
-  const row = { icon: loginIcons.database, title: t('sites.database.title') };
 
   function add() {
     const taken = all.map(({ name }) => name);
@@ -28,21 +45,15 @@ function DatabaseRows({ site }: { site: Site }) {
   if (linked.length === 0) {
     return (
       <Row
-        {...row}
+        icon={loginIcons.database}
+        title={t('sites.database.title')}
         writes
         detail={summarise(databases, () => t('sites.addOne'))}
         onPress={databases.data && add}
       />
     );
   }
-  return linked.map(({ id, name, backupCount: count }) => (
-    <Row
-      key={id}
-      {...row}
-      detail={`${name} · ${count ? t('sites.backups.count', { count }) : t('sites.backups.empty')}`}
-      onPress={() => navigation.navigate('DatabaseDetail', { id, name })}
-    />
-  ));
+  return linked.map((database) => <LinkedDatabaseRow key={database.id} database={database} />);
 }
 
 function FtpRow({ site: { id, path } }: { site: Site }) {

@@ -57,10 +57,11 @@ export function SiteRow({ site, actions, onOpen, onDelete }: Props) {
       icon="web"
       title={site.label}
       detail={<Facts site={site} text={`${phpName(site.phpVersion)} · ${describeExpiry(site)}`} />}
-      badge={<Badge {...statusBadge(site)} />}
+      titleBadge={<Badge {...statusBadge(site)} />}
       onPress={() => onOpen(site)}
       controls={
         <ActionMenu
+          key={site.id}
           name={site.label}
           actions={[
             actions.startOrStop(site),

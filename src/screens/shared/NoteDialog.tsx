@@ -3,29 +3,30 @@ import { z } from 'zod';
 import { FormDialog } from '../../components/form/FormDialog';
 import { FormField } from '../../components/form/FormField';
 import { useChangeForm } from '../../hooks/panel/useChangeForm';
-import { siteNoteChange } from '../../hooks/sites/settingChanges';
 import { useText } from '../../locales/useText';
 import { noteRule } from '../../panel/client/rules';
-import type { SiteDialogProps } from './siteDialog';
+import type { Change } from '../../runtime/change';
 
 const rule = z.object({ note: noteRule });
 
-export function SiteNoteDialog({ site, onDismiss }: SiteDialogProps) {
+interface Props {
+  title: string;
+  note: string;
+  change: (note: string) => Change;
+  onDismiss: () => void;
+}
+
+export function NoteDialog({ note, change, ...dialog }: Props) {
   const t = useText();
   const { form, submit, failure } = useChangeForm({
     rule,
-    defaults: { note: site.note },
-    change: ({ note }) => siteNoteChange(site, note),
-    onDone: onDismiss,
+    defaults: { note },
+    change: (values) => change(values.note),
+    onDone: dialog.onDismiss,
   });
 
   return (
-    <FormDialog
-      title={t('common.note')}
-      onDismiss={onDismiss}
-      submit={{ ...submit, label: t('common.save') }}
-      failure={failure}
-    >
+    <FormDialog {...dialog} submit={{ ...submit, label: t('common.save') }} failure={failure}>
       <FormField
         control={form.control}
         name="note"
