@@ -1,6 +1,6 @@
 import type { Handler } from '../area';
 import { type Call, orCrash } from '../core/call';
-import { failure, success } from '../core/replies';
+import { failure, success, v2 } from '../core/replies';
 import type { Machine } from '../machine/machine';
 import { phpVersions } from '../machine/services';
 import { logSiteWork, sitesOf } from './state';
@@ -24,8 +24,11 @@ const setStatus =
     return success(machine.say(`Site ${english}`, `站点已${chinese}`));
   };
 
+const stop = setStatus('0', 'stopped', '停用');
+
 export const settingRoutes: Record<string, Handler> = {
-  '/site?action=SiteStop': setStatus('0', 'stopped', '停用'),
+  '/site?action=SiteStop': stop,
+  '/v2/site?action=SiteStop': v2(stop),
   '/site?action=SiteStart': setStatus('1', 'started', '启用'),
 
   '/site?action=SetEdate'(call, machine) {
