@@ -12,10 +12,12 @@ export interface ConnectionDetail {
 
 interface Props extends Pick<DialogProps, 'title' | 'onDismiss'>, Partial<Pick<DialogProps, 'children'>> {
   details: ConnectionDetail[];
+  /** Some have not been read yet, so there is no "all" to copy. */
+  isPartial?: boolean;
 }
 
 /** What a client program needs in order to log in, to copy piece by piece or all at once. */
-export function ConnectionDialog({ details, children, ...dialog }: Props) {
+export function ConnectionDialog({ details, isPartial, children, ...dialog }: Props) {
   const t = useText();
   const everything = details.map(({ label, value }) => `${label}: ${value}`).join('\n');
   return (
@@ -23,7 +25,7 @@ export function ConnectionDialog({ details, children, ...dialog }: Props) {
       {...dialog}
       buttons={
         <>
-          <CopyButton text={everything} label={t('common.copyAll')} />
+          {!isPartial && <CopyButton text={everything} label={t('common.copyAll')} />}
           <Button label={t('common.done')} onPress={dialog.onDismiss} />
         </>
       }

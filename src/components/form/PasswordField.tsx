@@ -1,6 +1,9 @@
 import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { useText } from '../../locales/useText';
+import { space } from '../../styles/tokens';
+import { Button } from '../Button';
 import { FormField, type FormFieldProps } from './FormField';
 
 interface Props<Values extends FieldValues, Output> extends Omit<FormFieldProps<Values, Output>, 'label'> {
@@ -17,17 +20,35 @@ export function PasswordField<Values extends FieldValues, Output>({
   const t = useText();
   const { onChange } = useController({ control: field.control, name: field.name }).field;
   return (
-    <FormField
-      mono
-      // Keeps Android's keyboard from learning it.
-      keyboardType="visible-password"
-      {...field}
-      label={label ?? t('common.password')}
-      button={{
-        icon: 'dice-multiple-outline',
-        label: t('common.generate'),
-        onPress: () => onChange(generate()),
-      }}
-    />
+    <View style={styles.line}>
+      <View style={styles.field}>
+        <FormField
+          mono
+          // Keeps Android's keyboard from learning it.
+          keyboardType="visible-password"
+          {...field}
+          label={label ?? t('common.password')}
+        />
+      </View>
+      <Button
+        look="text"
+        label={t('common.generate')}
+        onPress={() => onChange(generate())}
+        style={styles.button}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    columnGap: space.xs,
+  },
+  /** Wide enough for a generated password. */
+  field: { flexGrow: 1, flexBasis: 206 },
+  button: { marginTop: 9 },
+});

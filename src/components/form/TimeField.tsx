@@ -1,53 +1,33 @@
-import { Keyboard, useWindowDimensions } from 'react-native';
-import { TimePickerModal } from 'react-native-paper-dates';
+import { Keyboard } from 'react-native';
 
-import { useText } from '../../locales/useText';
 import { formatTimeOfDay, type TimeOfDay } from '../../utils/timeOfDay';
 import { useToggle } from '../useToggle';
-import { PickerField } from './PickerField';
-import { pickerLocale } from './pickerLocale';
+import { PickerField, type PickerFieldProps } from './PickerField';
+import { TimeDialog } from './TimeDialog';
 
-const CLOCK_FACE_WIDTH = 328;
-
-interface Props {
-  label: string;
+interface Props extends Pick<PickerFieldProps, 'label' | 'hint' | 'error'> {
   value: TimeOfDay;
   onChange: (time: TimeOfDay) => void;
-  hint?: string;
-  error?: string;
 }
 
-export function TimeField({ value, onChange, ...box }: Props) {
-  const t = useText();
+export function TimeField({ value, onChange, ...field }: Props) {
   const picker = useToggle();
-  const hasRoomForClock = useWindowDimensions().width > CLOCK_FACE_WIDTH;
 
   function open() {
     Keyboard.dismiss();
     picker.turnOn();
   }
 
+  function pick(time: TimeOfDay) {
+    picker.turnOff();
+    onChange(time);
+  }
+
   return (
     <>
-      <PickerField {...box} text={formatTimeOfDay(value)} icon="clock-outline" onPress={open} />
+      <PickerField {...field} text={formatTimeOfDay(value)} icon="clock-outline" onPress={open} />
       {picker.isOn && (
-        <TimePickerModal
-          visible
-          use24HourClock
-          locale={pickerLocale()}
-          label={box.label}
-          hours={value.hour}
-          minutes={value.minute}
-          defaultInputType={hasRoomForClock ? 'picker' : 'keyboard'}
-          cancelLabel={t('common.cancel')}
-          confirmLabel={t('common.done')}
-          onDismiss={picker.turnOff}
-          onConfirm={({ hours, minutes }) => {
-            picker.turnOff();
-            // The picker gives midnight as 24.
-            onChange({ hour: hours % 24, minute: minutes });
-          }}
-        />
+        <TimeDialog title={field.label} initial={value} onPick={pick} onDismiss={picker.turnOff} />
       )}
     </>
   );

@@ -17,7 +17,6 @@ export const ftp = {
   disabledLogin: 'This account is disabled, so it cannot log in.',
   form: {
     usernameHint: '3 to 16 characters from a–z, 0–9 and _',
-    usernameFixed: 'An account cannot be renamed.',
     newPassword: 'New password',
     passwordHint: '8 or more characters',
     keepPassword: 'Leave it empty to keep the present one.',

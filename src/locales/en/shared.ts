@@ -147,6 +147,8 @@ export const shared = {
     hours_other: '{{count}} hours',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
+    useClock: 'Pick the time on a clock',
+    useKeys: 'Type the time',
     serverTime: 'server time, {{zone}}',
   },
 };

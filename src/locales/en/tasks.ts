@@ -60,7 +60,6 @@ export const tasks = {
     urlHint: 'The server requests it with curl.',
     copies: 'Copies to keep',
     copiesHint: 'Each run deletes the scheduled backups beyond this number.',
-    fixed: 'A task’s type and target cannot be changed. Add a new task instead.',
     schedule: 'Schedule',
     kind: {
       daily: 'Daily',
@@ -85,7 +84,7 @@ export const tasks = {
     },
   },
   notEditable: {
-    title: 'This task cannot be edited',
+    title: 'This task cannot be edited as it is',
     foreign: 'Its type or schedule can be edited only in the panel itself.',
     disabled: 'aaPanel applies an edit only to an enabled task. Enable it first.',
   },
@@ -96,6 +95,7 @@ export const tasks = {
     nameMarkup: 'The panel refuses a name with text between < and >.',
     script: 'Enter the script.',
     censored: 'The panel would silently replace “{{word}}” with [***], so the task would not work.',
+    fixed: 'A task’s type and target cannot be changed. Add a new task instead.',
     endsWrapping: 'The panel would end this script at the line “EOF”. Use another marker.',
     url: 'Enter an http or https address, such as https://example.com/cron.php.',
     target: 'Choose what to back up.',

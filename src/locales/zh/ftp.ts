@@ -19,7 +19,6 @@ export const ftp: Translation<typeof english> = {
   disabledLogin: '该账号已停用，无法登录。',
   form: {
     usernameHint: '3 到 16 个字符，限 a–z、0–9 和 _',
-    usernameFixed: '账号无法重命名。',
     newPassword: '新密码',
     passwordHint: '至少 8 个字符',
     keepPassword: '留空则保持当前密码。',

@@ -146,6 +146,8 @@ export const shared: Translation<typeof english> = {
     minutes_other: '{{count}} 分钟',
     hours_other: '{{count}} 小时',
     days_other: '{{count}} 天',
+    useClock: '在表盘上选择时间',
+    useKeys: '输入时间',
     serverTime: '服务器时间 {{zone}}',
   },
 };

@@ -59,7 +59,6 @@ export const tasks: Translation<typeof english> = {
     urlHint: '服务器将通过 curl 访问该地址。',
     copies: '保留份数',
     copiesHint: '每次执行都会删除超出此份数的定时备份。',
-    fixed: '任务的类型和备份对象无法修改，请另行添加任务。',
     schedule: '执行周期',
     kind: {
       daily: '每天',
@@ -84,7 +83,7 @@ export const tasks: Translation<typeof english> = {
     },
   },
   notEditable: {
-    title: '无法编辑该任务',
+    title: '当前无法编辑该任务',
     foreign: '此类任务或执行周期只能在面板中编辑。',
     disabled: 'aaPanel 只能修改已启用的任务，请先启用。',
   },
@@ -95,6 +94,7 @@ export const tasks: Translation<typeof english> = {
     nameMarkup: '面板不接受用 < 和 > 括起文字的名称。',
     script: '请输入脚本内容。',
     censored: '面板会把“{{word}}”静默替换为 [***]，任务将无法正常执行。',
+    fixed: '任务的类型和备份对象无法修改，请另行添加任务。',
     endsWrapping: '面板会在“EOF”这一行结束脚本，请改用其他标记。',
     url: '请输入 http 或 https 地址，例如 https://example.com/cron.php。',
     target: '请选择备份对象。',

@@ -67,7 +67,7 @@ export async function editTask(panel: Panel, id: number, input: TaskInput) {
   if (obstacle) throw new PanelError('invalid', t(`tasks.notEditable.${obstacle}`));
   // The panel would keep both, and say that it had changed them.
   if (task.type !== stored.type || ('target' in task && task.target !== stored.target)) {
-    throw new PanelError('invalid', t('tasks.form.fixed'));
+    throw new PanelError('invalid', t('tasks.rules.fixed'));
   }
   if (task.type === 'script' && stored.sudoUser && endsWrapping(task.script)) {
     throw new PanelError('invalid', t('tasks.rules.endsWrapping'));

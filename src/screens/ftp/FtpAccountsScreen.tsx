@@ -5,6 +5,8 @@ import { List } from '../../components/list/List';
 import { Screen } from '../../components/screen/Screen';
 import { useFtpAccounts } from '../../hooks/ftp/useFtpAccounts';
 import { useFtpServer } from '../../hooks/ftp/useFtpServer';
+import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { allSitesQuery } from '../../hooks/sites/queries';
 import { useText } from '../../locales/useText';
 import type { FtpAccount } from '../../panel/ftp/accounts';
 import { useServerNavigation, type ServerScreenProps } from '../routes';
@@ -22,18 +24,23 @@ export function FtpAccountsScreen({ route }: ServerScreenProps<'FtpAccounts'>) {
   const [changingPassword, setChangingPassword] = useState<FtpAccount>();
   const accounts = useFtpAccounts(search, siteId);
   const server = useFtpServer();
+  const site = usePanelQuery(allSitesQuery, { enabled: siteId !== undefined }).data?.find(
+    ({ id }) => id === siteId,
+  );
+  const count = accounts.total !== undefined && t('ftp.count', { count: accounts.total });
   const refresh = () => Promise.all([accounts.refetch(), server.refetch()]);
   const emptyStateExplains = server.isMissing && !accounts.total;
   const create = {
     label: t('ftp.create.action'),
     writes: true,
-    onPress: () => navigation.navigate('FtpForm', siteId ? { site: { id: siteId } } : undefined),
+    onPress: () =>
+      navigation.navigate('FtpForm', siteId ? { site: { id: siteId, path: site?.path } } : undefined),
   };
 
   return (
     <Screen
       title={t('ftp.title')}
-      subtitle={accounts.total === undefined ? undefined : t('ftp.count', { count: accounts.total })}
+      subtitle={[site?.label, count].filter(Boolean).join(' · ')}
       search={{ label: t('ftp.search'), onSearch: setSearch }}
       onRefresh={refresh}
       fab={!server.isMissing && accounts.total !== 0 && <Fab {...create} />}

@@ -25,7 +25,7 @@ export function FtpConnectionDialog({ account, onDismiss }: { account: FtpAccoun
     : [host, username];
 
   return (
-    <ConnectionDialog title={t('ftp.connection')} details={details} onDismiss={onDismiss}>
+    <ConnectionDialog title={t('ftp.connection')} details={details} isPartial={!login} onDismiss={onDismiss}>
       {!login && !error && <Notice text={t(isPaused ? 'common.waitingForLink' : 'common.loading')} />}
       {error && (
         <Notice tone="bad" text={errorMessage(error)}>

@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
 
+import { Card } from '../../components/Card';
+import { Fact } from '../../components/Fact';
 import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PasswordField } from '../../components/form/PasswordField';
@@ -49,16 +51,21 @@ export function FtpFormScreen({ route }: ServerScreenProps<'FtpForm'>) {
       title={t(account ? 'ftp.edit.action' : 'ftp.create.action')}
       submit={{ ...submit, label: t(account ? 'common.save' : 'common.create') }}
     >
-      <FormField
-        mono
-        control={form.control}
-        name="username"
-        label={t('ftp.username')}
-        hint={t(account ? 'ftp.form.usernameFixed' : 'ftp.form.usernameHint')}
-        autoFocus={!account}
-        editable={!account}
-        onChangeText={suggestPath}
-      />
+      {account ? (
+        <Card>
+          <Fact label={t('ftp.username')} value={account.username} />
+        </Card>
+      ) : (
+        <FormField
+          mono
+          autoFocus
+          control={form.control}
+          name="username"
+          label={t('ftp.username')}
+          hint={t('ftp.form.usernameHint')}
+          onChangeText={suggestPath}
+        />
+      )}
       <PasswordField
         control={form.control}
         name="password"

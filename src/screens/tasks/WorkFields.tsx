@@ -1,8 +1,10 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { Card } from '../../components/Card';
+import { Fact } from '../../components/Fact';
 import { FormField } from '../../components/form/FormField';
-import { TextField } from '../../components/form/TextField';
+import { Notice } from '../../components/Notice';
 import { Segments } from '../../components/Segments';
 import { useText } from '../../locales/useText';
 import { taskTypes } from '../../panel/tasks/list';
@@ -16,17 +18,17 @@ export function WorkFields({ form, task }: { form: TaskFormState; task?: StoredT
   const t = useText();
   const { control } = form;
   const { value: type, onChange: setType } = useController({ control, name: 'type' }).field;
+  const targetError = useFormState({ control, name: 'target' }).errors.target?.message;
   const isBackup = type === 'site' || type === 'database';
 
   return (
     <>
       {task ? (
-        <TextField
-          editable={false}
-          label={t('tasks.form.type')}
-          value={t(`tasks.type.${type}`) + (isBackup ? ` · ${targetLabel(type, task.target)}` : '')}
-          hint={t('tasks.form.fixed')}
-        />
+        <Card>
+          <Fact label={t('tasks.form.type')} value={t(`tasks.type.${type}`)} />
+          {isBackup && <Fact label={t(`tasks.${type}.label`)} value={targetLabel(type, task.target)} />}
+          {targetError !== undefined && <Notice tone="bad" text={targetError} />}
+        </Card>
       ) : (
         <Segments
           label={t('tasks.form.type')}

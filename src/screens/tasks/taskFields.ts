@@ -48,7 +48,8 @@ export function storedTaskFields({
     name,
     type: type === 'other' ? 'script' : type,
     script: body,
-    url,
+    // Without a scheme curl uses http, where the form would assume https.
+    url: url.includes('://') ? url : `http://${url}`,
     target,
     copies: String(copies ?? ''),
     schedule: { ...blank.schedule, ...Object.fromEntries(typed) },
