@@ -47,6 +47,7 @@ describe.each(fullEditionNames)('%s', (edition) => {
 
   test('the stand-in answers as the panel did, and spoils a password with $ as it does', async () => {
     const standIn = await standInForTest(edition);
+    standIn.machine.disk.makeFolder('/www/wwwroot/a.example.test');
     const accounts = ftpAccountsOf(standIn.machine);
     const id = String(accounts.all.at(-1)!.id + 1);
     for (const one of recordings('ftp', `${edition}/ftp`)) await expectRecordedShape(standIn, one, { id });

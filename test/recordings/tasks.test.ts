@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { fullEditionNames, type EditionName } from '../../dev/panel/editions';
+import { tasksOf } from '../../dev/panel/tasks/state';
 import { listTasks } from '../../src/panel/tasks/list';
 import { cronPattern } from '../../src/panel/tasks/nextRuns';
 import { addTask } from '../../src/panel/tasks/save';
@@ -83,6 +84,7 @@ describe.each(fullEditionNames)('%s', (edition) => {
 
   test('the stand-in answers as the panel did', async () => {
     const standIn = await standInForTest(edition);
+    tasksOf(standIn.machine).all = [];
     const steps = [
       'add.(shell-daily|empty-name|fields-left-out)',
       'log.never-run',
@@ -100,6 +102,6 @@ describe.each(fullEditionNames)('%s', (edition) => {
       const reply = await expectRecordedShape(standIn, one, id && { id });
       id ??= reply.id;
     }
-    expect(standIn.machine.rows('crontab').map((row) => row.id)).not.toContain(id);
+    expect(tasksOf(standIn.machine).all).toEqual([]);
   });
 });

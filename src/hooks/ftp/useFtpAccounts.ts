@@ -9,7 +9,7 @@ import { allFtpAccountsQuery, ftpAccountPages } from './queries';
 /** Filters on the phone: the panel cannot filter by site, and aaPanel's search misses names that hold `_`. */
 export function useFtpAccounts(search: string, siteId?: number) {
   const isFiltered = search !== '' || siteId !== undefined;
-  const pages = usePanelPages(ftpAccountPages);
+  const pages = usePanelPages(ftpAccountPages, { enabled: !isFiltered });
   const all = usePanelQuery(allFtpAccountsQuery, { enabled: isFiltered });
 
   const matches = useMemo(() => {

@@ -3,6 +3,7 @@ import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { checked } from '../client/rules';
 import { verified } from '../client/verified';
+import { realPath } from '../editor/realPath';
 import { statPath } from '../files/listing';
 import { listAllFtpAccounts, readFtpPassword, type FtpAccount } from './accounts';
 import { ftpPasswordRule, isSystemFolder, newFtpAccountRule, type FtpAccountInput } from './rules';
@@ -15,10 +16,9 @@ export const readFtpAccount = async (panel: Panel, id: number) =>
 
 /** The panel's chown would also take a file, and follows a link to wherever it leads. */
 export async function inspectFolder(panel: Panel, path: string) {
-  const entry = await statPath(panel, path);
+  const [entry, destination] = await Promise.all([statPath(panel, path), realPath(panel, path)]);
   if (entry && !entry.isDir) throw new PanelError('invalid', t('ftp.rules.notAFolder', { path }));
-  if (entry?.linkTarget && isSystemFolder(entry.linkTarget))
-    throw new PanelError('invalid', t('ftp.rules.systemFolder'));
+  if (isSystemFolder(destination)) throw new PanelError('invalid', t('ftp.rules.systemFolder'));
   return { exists: entry !== null };
 }
 

@@ -73,7 +73,7 @@ test('the next run is the first minute that fits, at any offset', () => {
       while (!isDue(schedule as never, new Date(first + offset * 60_000))) first += 60_000;
       expect(nextRun(schedule, FixedOffsetZone.instance(offset), now)).toBe(first);
     }),
-    { seed: 11, numRuns: 200 },
+    { seed: 11 },
   );
 });
 

@@ -46,7 +46,7 @@ const escapeForCurl = (part: string) =>
     .replace(/'/g, '%27');
 
 function parseUrl(typed: string) {
-  const parts = /^([a-z]+:\/\/)?([^/?#\s]*@)?([^/?#@\s]+)([/?#].*)?$/i.exec(tidy(typed));
+  const parts = /^([a-z]+:\/\/|(?![a-z]+:\/))([^/?#\s]*@)?([^/?#@\s]+)([/?#].*)?$/i.exec(tidy(typed));
   if (!parts || /\p{Surrogate}/u.test(typed)) return '';
   const [, scheme = '', login = '', host = '', rest = ''] = parts;
   const origin = parsePanelUrl(scheme + host);

@@ -62,7 +62,7 @@ export function FtpAccountRow({ account, onConnect, onChangePassword }: Props) {
           )}
         </>
       }
-      badge={<EnabledBadge isEnabled={enabled} isChanging={isChanging} />}
+      titleBadge={<EnabledBadge isEnabled={enabled} isChanging={isChanging} />}
       onPress={() => onConnect(account)}
       controls={<ActionMenu name={username} actions={actions} />}
     />

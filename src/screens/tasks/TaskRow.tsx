@@ -52,7 +52,7 @@ export function TaskRow({ task, zone, now }: { task: Task; zone: Zone; now: numb
           {enabled && task.breaksCron && <Warning tone="bad" text={t('tasks.breaksCron')} />}
         </>
       }
-      badge={<EnabledBadge isEnabled={enabled} isChanging={isChanging} />}
+      titleBadge={<EnabledBadge isEnabled={enabled} isChanging={isChanging} />}
       onPress={() => navigation.navigate('TaskDetail', { taskId: id })}
       controls={<ActionMenu name={name} actions={[run, toggle, viewLog, edit, remove]} />}
     />
