@@ -1,0 +1,97 @@
+import { DateTime } from 'luxon';
+
+import { fullEditionNames } from '../../dev/panel/editions';
+import { logRun } from '../../dev/panel/tasks/running';
+import { addTask, tasksOf } from '../../dev/panel/tasks/state';
+import { control, expect, goTo, test } from '../support/flow';
+
+for (const edition of fullEditionNames) {
+  test(`a disabled task shows disabled after a refresh on ${edition}`, async ({ page, openServer }) => {
+    const { machine } = await openServer(edition);
+    await goTo(page, 'More', 'Scheduled Tasks');
+    await expect(control(page, 'Send monthly report')).toContainText('Last: Never');
+    await expect(control(page, 'Blog cron')).toContainText('Next:');
+
+    await goTo(page, 'Actions for Blog cron', 'Disable');
+    await expect(page.getByText('“Blog cron” is disabled')).toBeVisible();
+    await goTo(page, 'Refresh');
+    await expect(control(page, 'Blog cron')).toContainText('disabled');
+    await expect(control(page, 'Blog cron')).not.toContainText('Next:');
+    expect(tasksOf(machine).all).toContainEqual(expect.objectContaining({ name: 'Blog cron', status: 0 }));
+  });
+}
+
+test('a script is added, edited, run and deleted', async ({ page, openServer }) => {
+  const { machine, faults } = await openServer();
+  const field = (label: string) => page.getByLabel(label, { exact: true });
+  await goTo(page, 'More', 'Scheduled Tasks', 'Add Task');
+  await field('Name').fill('Nightly');
+  await field('Script').fill('shutdown -r now');
+  await goTo(page, 'Add');
+  await expect(page.getByRole('alert')).toContainText('“shutdown”');
+
+  await field('Script').fill('echo first');
+  await field('Schedule').selectOption('Weekly');
+  await field('Weekday').selectOption('Sunday');
+  await goTo(page, 'Time, 03:00', 'Type the time');
+  await page.getByRole('dialog').getByRole('textbox').first().fill('0');
+  await page.getByRole('dialog').getByRole('textbox').last().fill('45');
+  faults.on('AddCrontab', 'false-success');
+  await goTo(page, 'Done', 'Add');
+  await expect(page.getByText('the server shows no change')).toBeVisible();
+  await goTo(page, 'Add');
+  await expect(control(page, 'Nightly')).toContainText('Every Sunday 00:45');
+
+  await goTo(page, 'Nightly', 'Edit');
+  await expect(field('Script')).toHaveValue('echo first');
+  await field('Script').fill('echo second');
+  await goTo(page, 'Save');
+  await expect(page.getByText('echo second')).toBeVisible();
+  await goTo(page, 'Run now');
+  await page.getByRole('dialog').getByRole('button', { name: 'Run now' }).click();
+  await expect(page.getByText('Run “Nightly”: accepted by the panel')).toBeVisible();
+  await goTo(page, 'View log');
+  await expect(page.getByText(/^second/)).toBeVisible();
+
+  await goTo(page, 'Back', 'Delete task', 'Delete');
+  await expect(control(page, 'Blog cron')).toBeVisible();
+  await expect(control(page, 'Nightly')).toBeHidden();
+  expect(tasksOf(machine).all.map(({ name }) => name)).not.toContain('Nightly');
+});
+
+test('a backup is named after its target, and a change of type clears both', async ({ page, openServer }) => {
+  const { machine } = await openServer('aapanel-6.8');
+  await goTo(page, 'More', 'Scheduled Tasks', 'Add Task');
+  await page.getByRole('radio', { name: 'Site backup' }).click();
+  await page.getByLabel('Site', { exact: true }).selectOption('blog.example.test');
+  await expect(page.getByLabel('Name')).toHaveValue('Back up blog.example.test');
+  await page.getByRole('radio', { name: 'Database backup' }).click();
+  await goTo(page, 'Add');
+  await expect(page.getByText('Choose what to back up.')).toBeVisible();
+
+  await page.getByLabel('Database', { exact: true }).selectOption('All databases');
+  await goTo(page, 'Time, 03:00');
+  await page.getByRole('dialog').getByText('21').tap({ force: true });
+  await page.getByRole('dialog').getByText('30').tap({ force: true });
+  await goTo(page, 'Done', 'Add');
+  await expect(control(page, 'Back up all databases')).toContainText('Daily 21:30');
+  expect(tasksOf(machine).all.at(-1)).toMatchObject({ sType: 'database', sName: 'ALL', save: 7 });
+});
+
+test.describe('with the phone in New York and the server in Shanghai', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test("a task's last run and its log show the same time, and name the clock", async ({
+    page,
+    openServer,
+  }) => {
+    const { machine } = await openServer('baota-11.7');
+    logRun(machine, addTask(machine, { name: 'Year end' }), DateTime.fromISO('2026-01-01T03:17:00+08:00'));
+    await goTo(page, 'More', 'Scheduled Tasks');
+    await expect(page.getByText('server time, UTC+8')).toBeVisible();
+    await expect(control(page, 'Year end')).toContainText(/Last: 1 Jan 2026 03:17\s*Next: \w+ 03:00/);
+    await goTo(page, 'Actions for Year end', 'View log');
+    await expect(page.getByRole('heading', { name: 'Logs' })).toBeVisible();
+    await expect(page.getByRole('button', { name: /03:17/ })).toBeVisible();
+  });
+});
