@@ -34,8 +34,10 @@ test('a script is added, edited, run and deleted', async ({ page, openServer }) 
   await field('Schedule').selectOption('Weekly');
   await field('Weekday').selectOption('Sunday');
   await goTo(page, 'Time, 03:00', 'Type the time');
-  await page.getByRole('dialog').getByRole('textbox').first().fill('0');
-  await page.getByRole('dialog').getByRole('textbox').last().fill('45');
+  await field('Hour').fill('32');
+  await expect(control(page, 'Done')).toBeDisabled();
+  await field('Hour').fill('0');
+  await field('Minute').fill('45');
   faults.on('AddCrontab', 'false-success');
   await goTo(page, 'Done', 'Add');
   await expect(page.getByText('the server shows no change')).toBeVisible();

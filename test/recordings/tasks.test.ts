@@ -12,7 +12,11 @@ import { expectRecordedShape, recordedRequest, recording, recordings } from '../
 import { standInForTest } from '../support/standInForTest';
 
 async function listed(edition: EditionName, ...names: string[]) {
-  const clock = recordings('system', `${edition}/system.(config|timezone)`);
+  // With no /etc/timezone, the clock is a bare offset.
+  const clock = [
+    ...recordings('system', `${edition}/system.config`),
+    recording('editor', 'baota-11.7', 'files.read.missing'),
+  ];
   const { panel } = replaying([...names.map((name) => recording('tasks', edition, name)), ...clock]);
   return Object.fromEntries((await listTasks(panel)).map((task) => [task.id, task]));
 }

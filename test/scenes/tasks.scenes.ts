@@ -39,6 +39,10 @@ scenes('tasks-add', async ({ page, openServer, capture }) => {
   await capture('backup');
   await goTo(page, 'Time, 03:00');
   await capture('time');
+  if (await control(page, 'Type the time').isVisible()) await goTo(page, 'Type the time');
+  await page.getByLabel('Hour').fill('32');
+  await capture('time-typed');
+  await page.getByLabel('Hour').fill('23');
 
   addTask(machine, { name: 'Renew the certificates of every site before they run out', where_hour: 99 });
   addTask(machine, { name: 'Queue worker', type: 'minute-n', where1: '1', options: { second: '10' } });

@@ -123,6 +123,7 @@ export const shared = {
   },
   rules: {
     userName: 'Use 3 to 16 characters from a–z, 0–9 and _.',
+    range: 'Enter a whole number from {{min}} to {{max}}.',
     pathAbsolute: 'The path must start with /.',
     pathDots: 'The path must not contain “..”.',
     pathCharacters: 'Use only letters, digits and . _ - / here: the panel alters or misreads anything else.',
@@ -147,6 +148,8 @@ export const shared = {
     hours_other: '{{count}} hours',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
+    hourField: 'Hour',
+    minuteField: 'Minute',
     useClock: 'Pick the time on a clock',
     useKeys: 'Type the time',
     serverTime: 'server time, {{zone}}',

@@ -89,7 +89,6 @@ export const tasks = {
     disabled: 'aaPanel applies an edit only to an enabled task. Enable it first.',
   },
   rules: {
-    range: 'Enter a whole number from {{min}} to {{max}}.',
     tooLong: 'Use at most {{max}} characters.',
     name: 'Enter a name.',
     nameMarkup: 'The panel refuses a name with text between < and >.',

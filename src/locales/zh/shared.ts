@@ -126,6 +126,7 @@ export const shared: Translation<typeof english> = {
   },
   rules: {
     userName: '请使用 3 到 16 个字符，限 a–z、0–9 和 _。',
+    range: '请输入 {{min}} 到 {{max}} 之间的整数。',
     pathAbsolute: '路径必须以 / 开头。',
     pathDots: '路径不能包含“..”。',
     pathCharacters: '此处只能使用字母、数字和 . _ - /，其他字符会被面板改写或误读。',
@@ -146,6 +147,8 @@ export const shared: Translation<typeof english> = {
     minutes_other: '{{count}} 分钟',
     hours_other: '{{count}} 小时',
     days_other: '{{count}} 天',
+    hourField: '小时',
+    minuteField: '分钟',
     useClock: '在表盘上选择时间',
     useKeys: '输入时间',
     serverTime: '服务器时间 {{zone}}',

@@ -88,7 +88,6 @@ export const tasks: Translation<typeof english> = {
     disabled: 'aaPanel 只能修改已启用的任务，请先启用。',
   },
   rules: {
-    range: '请输入 {{min}} 到 {{max}} 之间的整数。',
     tooLong: '最多 {{max}} 个字符。',
     name: '请输入任务名称。',
     nameMarkup: '面板不接受用 < 和 > 括起文字的名称。',

@@ -10,7 +10,7 @@ export const wholeNumber = (min: number, max: number) =>
     .union([z.number(), z.string()])
     .transform((value) => tidy(String(value)))
     .refine((digits) => /^\d+$/.test(digits) && Number(digits) >= min && Number(digits) <= max, {
-      error: () => t('tasks.rules.range', { min, max }),
+      error: () => t('rules.range', { min, max }),
     })
     .transform(Number);
 
