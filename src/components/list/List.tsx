@@ -34,7 +34,7 @@ interface Props<Item> {
 export function List<Item>({ query, keyOf, renderRow, empty, search, header }: Props<Item>) {
   const t = useText();
   const pull = usePullToRefresh(query.refetch);
-  const { nextPage } = query;
+  const { data, nextPage } = query;
   const nothing = search ? (
     <EmptyState
       icon="magnify"
@@ -44,39 +44,38 @@ export function List<Item>({ query, keyOf, renderRow, empty, search, header }: P
   ) : (
     <EmptyState {...empty} />
   );
+  const withoutRows = <Loaded query={query}>{() => nothing}</Loaded>;
+  // The list is laid out while its rows are on the wire. An empty or failed one is centred instead.
+  const isLoading = data === undefined && !query.error && !query.isPaused;
+  if (!data?.length && !header && !nextPage && !isLoading) return withoutRows;
 
   return (
-    <Loaded query={query}>
-      {(items) =>
-        items.length === 0 && !header && !nextPage ? (
-          nothing
-        ) : (
-          <FlashList
-            data={items}
-            keyExtractor={(item) => String(keyOf(item))}
-            renderItem={({ item }) => renderRow(item)}
-            ListHeaderComponent={header}
-            ListEmptyComponent={nothing}
-            ListFooterComponent={
-              nextPage && (
-                <Button
-                  look="text"
-                  label={t('common.loadMore')}
-                  loading={nextPage.isLoading}
-                  onPress={nextPage.load}
-                />
-              )
-            }
-            onEndReached={nextPage?.load}
-            // Otherwise a new first row is added above the top of the screen, out of sight.
-            maintainVisibleContentPosition={{ disabled: true }}
-            refreshControl={<RefreshControl {...pull} />}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={layout.scrollEnd}
-          />
-        )
-      }
-    </Loaded>
+    <>
+      {data?.length ? <DataAge query={query} /> : null}
+      <FlashList
+        data={data}
+        keyExtractor={(item) => String(keyOf(item))}
+        renderItem={({ item }) => renderRow(item)}
+        ListHeaderComponent={header}
+        ListEmptyComponent={withoutRows}
+        ListFooterComponent={
+          nextPage && (
+            <Button
+              look="text"
+              label={t('common.loadMore')}
+              loading={nextPage.isLoading}
+              onPress={nextPage.load}
+            />
+          )
+        }
+        onEndReached={nextPage?.load}
+        // Otherwise a new first row is added above the top of the screen, out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<RefreshControl {...pull} />}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={layout.scrollEnd}
+      />
+    </>
   );
 }

@@ -1,14 +1,8 @@
-import { useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useText } from '../../locales/useText';
-import { layout } from '../../styles/layout';
 import { errorMessage } from '../../utils/errorMessage';
-import { formatAgo } from '../../utils/times';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
-import { Text } from '../Text';
-import { useNow } from '../useNow';
-import { Writable } from '../writable';
+import { DataAge } from './DataAge';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
@@ -27,34 +21,15 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** The banner says why the server is out of reach; a failure of this read alone is explained here. */
-function Age({ query, isReachable }: { query: Loadable<unknown>; isReachable: boolean }) {
-  const t = useText();
-  const age = t('common.staleData', { ago: formatAgo(query.dataUpdatedAt, useNow(30_000)) });
-  if (!isReachable) {
-    return (
-      <Text variant="caption" tone="muted" style={layout.aboveContent}>
-        {age}
-      </Text>
-    );
-  }
-  return (
-    <Notice tone="warning" text={`${errorMessage(query.error)}\n${age}`} style={layout.aboveContent}>
-      <Button look="text" label={t('common.retry')} onPress={query.refetch} />
-    </Notice>
-  );
-}
-
 /** Draws a read's loading, failed and offline states. Old data stays on screen, with its age. */
 export function Loaded<Data>({ query, skeleton = <Skeleton />, children }: Props<Data>) {
   const t = useText();
-  const isReachable = useContext(Writable);
   const { data, error, isPaused } = query;
 
   if (data !== undefined) {
     return (
       <>
-        {(error || !isReachable) && <Age query={query} isReachable={isReachable} />}
+        <DataAge query={query} />
         {children(data)}
       </>
     );
