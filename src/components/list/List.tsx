@@ -5,6 +5,7 @@ import { RefreshControl } from 'react-native';
 import { useText } from '../../locales/useText';
 import { layout } from '../../styles/layout';
 import { Button } from '../Button';
+import { DataAge } from './DataAge';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Loaded, type Loadable } from './Loaded';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -17,6 +18,8 @@ export interface NextPage {
 export interface Listing<Item> extends Loadable<Item[]> {
   /** Present while there is a further page. */
   nextPage?: NextPage;
+  /** The row to open at. */
+  firstRow?: number;
 }
 
 interface Props<Item> {
@@ -54,6 +57,7 @@ export function List<Item>({ query, keyOf, renderRow, empty, search, header }: P
       {data?.length ? <DataAge query={query} /> : null}
       <FlashList
         data={data}
+        initialScrollIndex={query.firstRow}
         keyExtractor={(item) => String(keyOf(item))}
         renderItem={({ item }) => renderRow(item)}
         ListHeaderComponent={header}
