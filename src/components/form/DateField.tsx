@@ -1,8 +1,12 @@
 import { DateTime } from 'luxon';
 import { useMemo } from 'react';
-import { View } from 'react-native';
-import { DatePickerModal } from 'react-native-paper-dates';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { DatePickerModalContent } from 'react-native-paper-dates';
 
+import { useText } from '../../locales/useText';
+import { usePalette } from '../../styles/theme';
+import { space } from '../../styles/tokens';
 import { formatDate } from '../../utils/times';
 import { useToggle } from '../useToggle';
 import { PickerField, type PickerFieldProps } from './PickerField';
@@ -19,36 +23,65 @@ interface Props extends Pick<PickerFieldProps, 'label' | 'hint' | 'error'> {
 const midnightOf = (day: string) => DateTime.fromISO(day).toJSDate();
 
 export function DateField({ value, onChange, earliest, latest, ...field }: Props) {
+  const t = useText();
+  const backgroundColor = usePalette().card;
   const calendar = useToggle();
   // A new Date object would make the open calendar forget the day just tapped.
   const date = useMemo(() => midnightOf(value), [value]);
+
+  function open() {
+    Keyboard.dismiss();
+    calendar.turnOn();
+  }
+
   return (
-    <View>
-      <PickerField
-        {...field}
-        icon="calendar-outline"
-        text={formatDate(date.getTime())}
-        onPress={calendar.turnOn}
-      />
+    <>
+      <PickerField {...field} icon="calendar-outline" text={formatDate(date.getTime())} onPress={open} />
       {calendar.isOn && (
-        <DatePickerModal
-          visible
-          mode="single"
-          locale={pickerLocale()}
-          label={field.label}
-          date={date}
-          validRange={{
-            startDate: earliest ? midnightOf(earliest) : undefined,
-            endDate: latest ? midnightOf(latest) : undefined,
-          }}
-          onDismiss={calendar.turnOff}
-          onConfirm={(picked) => {
-            calendar.turnOff();
-            if (picked.date)
-              onChange(DateTime.fromJSDate(picked.date).toFormat('yyyy-MM-dd', { locale: 'en-US' }));
-          }}
-        />
+        // The library's own modal has no name for screen readers, and would lie above the app lock.
+        <Portal>
+          <View role="dialog" aria-label={field.label} style={StyleSheet.absoluteFill}>
+            <Modal
+              visible
+              onDismiss={calendar.turnOff}
+              overlayAccessibilityLabel={t('common.closeDialog')}
+              contentContainerStyle={[styles.sheet, { backgroundColor }]}
+            >
+              <DatePickerModalContent
+                mode="single"
+                disableSafeTop
+                disableStatusBar
+                locale={pickerLocale()}
+                label={field.label}
+                placeholder={field.label}
+                date={date}
+                validRange={{
+                  startDate: earliest ? midnightOf(earliest) : undefined,
+                  endDate: latest ? midnightOf(latest) : undefined,
+                }}
+                onDismiss={calendar.turnOff}
+                onConfirm={(picked) => {
+                  calendar.turnOff();
+                  const day = picked.date && DateTime.fromJSDate(picked.date).toISODate();
+                  if (day) onChange(day);
+                }}
+              />
+            </Modal>
+          </View>
+        </Portal>
       )}
-    </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  sheet: {
+    flex: 1,
+    width: '100%',
+    maxWidth: 360,
+    maxHeight: 600,
+    alignSelf: 'center',
+    borderRadius: space.xl,
+    overflow: 'hidden',
+  },
+});
