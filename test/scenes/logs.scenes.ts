@@ -12,7 +12,7 @@ scenes('logs', async ({ page, openServer, capture }) => {
   await goTo(page, 'More', 'Logs');
   await show('Panel operation', 'robots.txt', 'panel-operation');
   await show('Panel running', 'database is locked', 'panel-running');
-  await show('Scheduled task', /start backup/i, 'task');
+  await show('Scheduled task', 'database: shop_db', 'task');
   await show('Site operation', 'PHP Version', 'site-operation');
   await show('Site access', 'POST /checkout', 'site-access');
   await goTo(page, 'Follow new lines');

@@ -1,11 +1,14 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Loadable } from '../../components/list/Loaded';
 import type { Choice } from '../../components/Segments';
 import type { LogKind, LogSource } from '../../panel/logs/logs';
+import { useFetchAhead } from '../panel/useFetchAhead';
 import { usePanelQuery } from '../panel/usePanelQuery';
 import { allSitesQuery } from '../sites/queries';
 import { tasksQuery } from '../tasks/queries';
+
+const LIST_FRESH_MS = 60_000;
 
 /** The site or task whose log is shown, and the others that there are. */
 export interface Subject {
@@ -36,9 +39,8 @@ function useSubject(
 
 export function useLogChoice(first: LogSource) {
   const [kind, setKind] = useState<LogKind>(first.kind);
-  // Both lists are read from the start, so that a change of log costs one call.
-  const sites = usePanelQuery(allSitesQuery);
-  const tasks = usePanelQuery(tasksQuery);
+  const sites = usePanelQuery(allSitesQuery, { enabled: kind.startsWith('site'), staleTime: LIST_FRESH_MS });
+  const tasks = usePanelQuery(tasksQuery, { enabled: kind === 'task', staleTime: LIST_FRESH_MS });
   const site = useSubject(
     'site',
     sites,
@@ -60,4 +62,14 @@ export function useLogChoice(first: LogSource) {
     return { source: site.chosen ? { kind, siteName: site.chosen.value } : null, subject: site };
   }
   return { kind, setKind, ...chosenLog() };
+}
+
+/** Reads the sites and tasks once the first log is drawn, so that a change of log costs one call. */
+export function useSubjectsAhead(hasLog: boolean) {
+  const fetchAhead = useFetchAhead();
+  const [isDue, setDue] = useState(false);
+  if (hasLog && !isDue) setDue(true);
+  useEffect(() => {
+    if (isDue) [allSitesQuery, tasksQuery].forEach(fetchAhead.inBackground);
+  }, [isDue, fetchAhead]);
 }

@@ -10,7 +10,7 @@ import { Screen } from '../../components/screen/Screen';
 import { useToggle } from '../../components/useToggle';
 import { firstLog } from '../../hooks/logs/queries';
 import { useLog } from '../../hooks/logs/useLog';
-import { useLogChoice } from '../../hooks/logs/useLogChoice';
+import { useLogChoice, useSubjectsAhead } from '../../hooks/logs/useLogChoice';
 import { useLogExport } from '../../hooks/logs/useLogExport';
 import { useServer } from '../../hooks/panel/useServer';
 import { useServerClock } from '../../hooks/panel/useServerClock';
@@ -45,6 +45,7 @@ export function LogsScreen({ route }: ServerScreenProps<'Logs'>) {
     matching = [],
     count,
   } = useLog(source, { search, statusClass, isFollowing: following.isOn });
+  useSubjectsAhead(listing.data !== undefined);
   const fileName = `${subject?.chosen?.label ?? server.name} ${t(`logs.kinds.${kind}.name`)}.txt`;
   const { copy, share } = useLogExport(matching, kind, fileName, zone);
   const awaitedSubject = source ? null : subject;
