@@ -18,7 +18,8 @@ export function writeDump(
   ].join('\n');
   const time = mtime ?? machine.now().toUnixInteger();
   // Grows from day to day, as a live database does.
-  const claimedSize = 520 + tables.length ** 2 * (1_800_000 + (Math.floor(time / 3600) % 10_000) * 400);
+  const age = machine.now().toUnixInteger() - time;
+  const claimedSize = 520 + tables.length ** 2 * Math.round(2_030_000 / (1 + age / 9_000_000));
   machine.disk.write(path, path.endsWith('.sql') ? sql : gzipSync(sql), {
     mode: 0o600,
     mtime: time,

@@ -21,6 +21,7 @@ const reported = (verb: 'create' | 'password' | 'access' | 'note' | 'delete', na
 export const databaseCreation = (input: NewDatabase, siteId?: number): Change => ({
   ...reported('create', input.name),
   run: (panel) => createDatabase(panel, input, siteId),
+  done: () => null,
 });
 
 export const passwordChange = (database: Database, password: string): Change => ({

@@ -90,6 +90,7 @@ export const databases = {
     count_other: '{{count}} backups',
     none: 'No backup',
     concern: '{{name}} has no backup',
+    manyConcerns: '{{total}} databases have no backup',
     empty: 'No backups yet',
     emptyHint: 'Tap Backup now, or switch on Back up daily.',
     beforeRestore: '{{when}} · before restore',
@@ -161,8 +162,8 @@ export const databases = {
   restore: {
     title: 'Restore {{name}}',
     spoken: 'Restore {{source}}',
-    done: 'Restored {{name}} from {{source}}',
-    effect: 'Tables in {{name}} are replaced with those in {{source}}. Tables that it lacks will stay.',
+    done: 'Restored {{name}} from {{source}}.',
+    effect: 'Tables in {{name}} are replaced with those in {{source}}. Tables that are not in it will stay.',
     safe: {
       question: 'Restore {{name}}?',
       message:
@@ -197,8 +198,8 @@ export const databases = {
       damaged: 'The file is damaged, cut short or holds no SQL.',
       namesDatabase:
         'The file has a USE, CREATE DATABASE or DROP DATABASE line, which could write to another database. Remove it and try again.',
-      connect: 'The safe restore could not connect to MySQL. {{error}}',
-      safety: 'The safety copy failed. {{error}}',
+      connect: 'The safe restore could not connect to MySQL.\n{{error}}',
+      safety: 'The safety copy failed.\n{{error}}',
     },
   },
 };

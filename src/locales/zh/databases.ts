@@ -89,6 +89,7 @@ export const databases: Translation<typeof english> = {
     count_other: '{{count}} 个备份',
     none: '无备份',
     concern: '{{name}} 没有备份',
+    manyConcerns: '{{total}} 个数据库没有备份',
     empty: '还没有备份',
     emptyHint: '点按“立即备份”，或开启“每天备份”。',
     beforeRestore: '{{when}} · 恢复前',
@@ -154,7 +155,7 @@ export const databases: Translation<typeof english> = {
   restore: {
     title: '恢复 {{name}}',
     spoken: '恢复 {{source}}',
-    done: '已从 {{source}}恢复 {{name}}',
+    done: '已从 {{source}}恢复 {{name}}。',
     effect: '{{name}} 中的表将被 {{source}}中的同名表覆盖，其中没有的表保持不变。',
     safe: {
       question: '恢复 {{name}}？',
@@ -188,8 +189,8 @@ export const databases: Translation<typeof english> = {
       damaged: '文件已损坏、不完整或不含 SQL。',
       namesDatabase:
         '文件中含有 USE、CREATE DATABASE 或 DROP DATABASE 语句，可能写入其他数据库。请删除后重试。',
-      connect: '安全恢复无法连接 MySQL。{{error}}',
-      safety: '安全副本创建失败。{{error}}',
+      connect: '安全恢复无法连接 MySQL。\n{{error}}',
+      safety: '安全副本创建失败。\n{{error}}',
     },
   },
 };

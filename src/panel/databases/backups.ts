@@ -37,7 +37,9 @@ export async function listBackups(panel: Panel, { id, name }: DatabaseRef): Prom
     listBackupRows(panel, 'database', id),
     listSafetyCopies(panel, name),
   ]);
-  return [...copies, ...rows].sort((one, other) => other.madeAt - one.madeAt);
+  // Two aaPanel backups of the same second share one file, so deleting the "spare" would lose both.
+  const byPath = new Map([...copies, ...rows].map((backup) => [backup.path, backup]));
+  return [...byPath.values()].sort((one, other) => other.madeAt - one.madeAt);
 }
 
 /** The mark is only a label, so a failure to set it stops nothing. */

@@ -43,7 +43,7 @@ export function DatabaseDetailScreen({ route: { params } }: ServerScreenProps<'D
   const [refreshDatabase, refreshTasks] = [useRefresh(databasesKey), useRefresh(tasksKey)];
   const [dialog, setDialog] = useState<DatabaseDialog>();
 
-  const database = row.data;
+  const database = row.data === undefined ? params.listed : row.data;
   const refresh = () => Promise.all([refreshDatabase(), refreshTasks()]);
   const OpenDialog = dialog && dialogs[dialog];
 
@@ -51,7 +51,13 @@ export function DatabaseDetailScreen({ route: { params } }: ServerScreenProps<'D
     if (!database) {
       return (
         <Loaded query={{ ...row, refetch: refresh }}>
-          {() => <EmptyState icon="database-off-outline" tone="muted" title={t('databases.gone', params)} />}
+          {() => (
+            <EmptyState
+              icon="database-off-outline"
+              tone="muted"
+              title={t('databases.gone', { name: params.name })}
+            />
+          )}
         </Loaded>
       );
     }

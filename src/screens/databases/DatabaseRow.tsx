@@ -28,7 +28,7 @@ export const DatabaseRow = memo(function DatabaseRow({ database }: { database: D
   ];
   const open = () =>
     thenOpen([backupsQuery(database), databaseQuery(database), accessQuery(database)], () =>
-      navigation.navigate('DatabaseDetail', { id, name }),
+      navigation.navigate('DatabaseDetail', { id, name, listed: database }),
     );
 
   return (

@@ -1,6 +1,9 @@
+import type { Database } from '../../panel/databases/list';
+
 export type DatabaseRoutes = {
   Databases: undefined;
-  DatabaseDetail: { id: number; name: string };
+  /** `listed` is shown until the row has been read again. */
+  DatabaseDetail: { id: number; name: string; listed?: Database };
   /** With a `siteId`, the new database is linked to that site. */
   CreateDatabase: { siteId?: number; name?: string } | undefined;
 };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { t } from '../../../locales';
 import { formatExact } from '../../../utils/times';
-import { hasCode } from '../../client/errors';
+import { hasCode, nullIfAbsent } from '../../client/errors';
 import { numeric, text } from '../../client/fields';
 import type { Job } from '../../client/job';
 import type { Panel } from '../../client/panel';
@@ -11,7 +11,7 @@ import { serverClock } from '../../system/clock';
 import { lastRowIdOf, makeCheckedBackup } from '../takeBackup';
 import { markBackup } from '../backups';
 import type { JobTools } from '../serverJob';
-import { cannotTell, halfDone, type Restored } from './outcome';
+import { cannotTell, halfDone, unchanged, type Restored } from './outcome';
 import type { RestoreTrail } from './request';
 
 const logRow = z.object({ id: numeric, log: text });
@@ -29,17 +29,23 @@ export async function preparePanelRestore(
   const lastRowId = await lastRowIdOf(panel, trail.database);
   const { row } = await makeCheckedBackup(panel, tools, job, { ...trail, lastRowId });
   const [log, { zone }] = await Promise.all([
-    recentLog(panel, trail),
+    recentLog(panel, trail).catch(nullIfAbsent),
     serverClock(panel),
     markBackup(panel, row, 'beforeRestore'),
   ]);
   const label = t('databases.source.backup', { time: formatExact(row.madeAt, zone) });
-  return { ...trail, stage: 'panel', undo: { label, path: row.path }, lastLogId: log[0]?.id };
+  return {
+    ...trail,
+    stage: 'panel',
+    undo: { label, path: row.path },
+    lastLogId: log ? (log[0]?.id ?? 0) : undefined,
+  };
 }
 
 /** The panel's restore goes on after its call is cut, and leaves only a row in the operation log. */
 export async function findPanelRestore(panel: Panel, trail: RestoreTrail): Promise<Restored> {
-  const { database, lastLogId = 0, undo } = trail;
+  const { database, lastLogId, undo } = trail;
+  if (lastLogId === undefined) throw cannotTell(trail);
   const endings = [`Successfully imported database [${database.name}]`, `导入数据库[${database.name}]成功`];
   const rows = await recentLog(panel, trail);
   const hasEnded = rows.some(({ id, log }) => id > lastLogId && endings.some((words) => log.includes(words)));
@@ -60,6 +66,7 @@ export async function runPanelRestore(
     await panel.write(route, { name: trail.database.name, file }, { pace: 'long' });
   } catch (error) {
     if (hasCode(error, 'unknown')) return findPanelRestore(panel, trail);
+    if (hasCode(error, 'unsupported')) throw unchanged(trail, error.message);
     throw hasCode(error, 'rejected') ? halfDone(trail, error.message) : error;
   }
   return { verified: false, undo: trail.undo, remarks: [] };

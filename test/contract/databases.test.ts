@@ -1,0 +1,129 @@
+import { expect, onTestFinished } from 'vitest';
+
+import { addDatabase, databaseNamed } from '../../dev/panel/databases/state';
+import { readAccess, setAccess } from '../../src/panel/databases/access';
+import { deleteBackup, listBackups } from '../../src/panel/databases/backups';
+import { findDatabase, listAllDatabases, listDatabases } from '../../src/panel/databases/list';
+import { createDatabase, deleteDatabase, setDatabaseNote } from '../../src/panel/databases/manage';
+import { changePassword, passwordObstacle, readPassword } from '../../src/panel/databases/password';
+import { phoneSource, safestRestore } from '../../src/panel/databases/restore/request';
+import { restore } from '../../src/panel/databases/restore/restore';
+import { backUp } from '../../src/panel/databases/takeBackup';
+import { contract } from '../support/contract';
+import { createMemoryServices } from '../support/memoryServices';
+import { watchedJob } from '../support/panel';
+
+const tools = createMemoryServices();
+const typed = (name: string) => ({
+  name,
+  username: name,
+  password: 'Contract-Passw0rd',
+  access: 'localhost',
+  charset: 'utf8mb4',
+});
+const named = async (panel, name: string) => (await listDatabases(panel, 1, name)).rows[0];
+
+async function temporaryDatabase(panel, name: string) {
+  expect(await createDatabase(panel, typed(name))).toEqual({ verified: true });
+  const database = await named(panel, name);
+  expect(database.name).toBe(name);
+  onTestFinished(async () => {
+    for (const backup of await listBackups(panel, database)) await deleteBackup(panel, database, backup);
+    expect(await listBackups(panel, database)).toEqual([]);
+    expect(await deleteDatabase(panel, database)).toEqual({ verified: true });
+  });
+  return database;
+}
+
+contract('databases', ({ reads, writes, onStandIn }) => {
+  reads('the first page is the start of the whole list', async (panel) => {
+    const [page, all] = await Promise.all([listDatabases(panel, 1), listAllDatabases(panel)]);
+    expect(page).toEqual({ rows: all.slice(0, 20), total: all.length, hasMore: all.length > 20 });
+  });
+
+  writes('keeps a login, its hosts and its note', async (panel, name) => {
+    const database = await temporaryDatabase(panel, name);
+    expect(database).toMatchObject({ username: name, note: '', backupCount: 0, siteId: null });
+    expect(await readPassword(panel, database)).toBe('Contract-Passw0rd');
+    expect((await readAccess(panel, name)).hosts).toEqual(['localhost']);
+
+    await setAccess(panel, name, '192.0.2.7 192.0.2.8');
+    expect((await readAccess(panel, name)).hosts).toEqual(['192.0.2.7', '192.0.2.8']);
+    await setDatabaseNote(panel, database, 'R&D <订单>');
+    expect((await findDatabase(panel, database))?.note).toBe('R&D <订单>');
+  });
+
+  writes('imports, backs up, restores and undoes', async (panel, name) => {
+    const database = await temporaryDatabase(panel, name);
+    const restoreFrom = (source) => restore(panel, tools, watchedJob(), safestRestore(database, source));
+    await restoreFrom(
+      phoneSource(tools.files.stage('t.sql', 'CREATE TABLE t (id int);\n-- Dump completed\n')),
+    );
+
+    const backedUp = await backUp(panel, tools, watchedJob(), database);
+    expect(backedUp).toMatchObject({ verified: true, tables: 1, isCompared: true });
+    const { undo } = await restoreFrom({ label: '', path: backedUp.row.path });
+    expect(await restoreFrom(undo)).toMatchObject({ verified: true });
+    expect((await listBackups(panel, database)).filter(({ id }) => id === null)).toHaveLength(3);
+  });
+
+  onStandIn('changes the password in MySQL, or sends nothing', async (panel, { machine, calls, edition }) => {
+    const changed = await changePassword(panel, await named(panel, 'analytics'), 'Another-Passw0rd').catch(
+      (error) => error,
+    );
+    if (edition === 'aapanel-6.8') {
+      expect(changed.message).toContain('MariaDB 10.11');
+      expect(calls.map(({ action }) => action)).not.toContain('ResDatabasePassword');
+    } else {
+      expect(databaseNamed(machine, 'analytics')?.login.password).toBe('Another-Passw0rd');
+    }
+  });
+
+  onStandIn('knows on which engines an older panel changes a password', async (panel, { edition }) => {
+    const works = async (version: string, username = 'shop') =>
+      (await passwordObstacle(
+        { ...panel, remember: async () => ({ mysql: { version } }) },
+        { name: 'shop', username },
+      )) === null;
+    const sound = [works('5.6.50', 'other'), works('5.7.44'), works('8.0.36'), works('mariadb_10.5.9')];
+    const unsound = [
+      works('8.4.0'),
+      works('mariadb_10.6.1'),
+      works('11.4.2-MariaDB'),
+      works('8.0.36', 'other'),
+    ];
+    expect(new Set(await Promise.all(sound))).toEqual(new Set([true]));
+    expect(new Set(await Promise.all(unsound))).toEqual(new Set([edition !== 'aapanel-6.8']));
+  });
+
+  onStandIn('shows a password exactly as it was set elsewhere', async (panel, { machine }) => {
+    const password = 'a<b>&amp;c "d"';
+    expect(await readPassword(panel, addDatabase(machine, { name: 'shop', password }))).toBe(password);
+  });
+
+  onStandIn('keeps a need for SSL when the hosts change', async (panel, { machine }) => {
+    const { login } = databaseNamed(machine, 'shop_db')!;
+    login.needsSsl = !machine.isBaota;
+    await setAccess(panel, 'shop_db', '%');
+    expect(login).toMatchObject({ hosts: ['%'], needsSsl: !machine.isBaota });
+  });
+
+  onStandIn('refuses a taken or reserved name, even when the reply is lost', async (panel, { faults }) => {
+    await expect(createDatabase(panel, typed('test'))).rejects.toMatchObject({ code: 'invalid' });
+    await expect(createDatabase(panel, typed('shop_db'))).rejects.toMatchObject({ code: 'rejected' });
+    faults.on('AddDatabase', 'drop-after');
+    await expect(createDatabase(panel, typed('shop_db'))).rejects.toMatchObject({ code: 'unknown' });
+  });
+
+  onStandIn('lists two rows that share a file as one backup', async (panel, { machine }) => {
+    const shop = databaseNamed(machine, 'shop_db')!;
+    const { id, ...twin } = machine.backups.all.find(({ type, pid }) => type === 1 && pid === shop.id)!;
+    machine.backups.add(twin);
+    expect(await listBackups(panel, shop)).toHaveLength(4);
+  });
+
+  onStandIn('links a new database to its site', async (panel) => {
+    await createDatabase(panel, typed('linked'), 2);
+    expect((await named(panel, 'linked')).siteId).toBe(2);
+  });
+});

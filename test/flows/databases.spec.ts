@@ -1,0 +1,164 @@
+import { jobsOf } from '../../dev/panel/databases/jobs';
+import { addDatabase, databaseNamed } from '../../dev/panel/databases/state';
+import { fullEditionNames } from '../../dev/panel/editions';
+import { confirmByName, dialogButton, restoreButtons } from '../support/databaseFlow';
+import { control, expect, goTo, test } from '../support/flow';
+
+for (const edition of fullEditionNames) {
+  test(`backs up, restores by the typed name and undoes, on ${edition}`, async ({ page, openServer }) => {
+    const shop = databaseNamed((await openServer(edition)).machine, 'shop_db')!;
+    await goTo(page, 'More', 'Databases', 'shop_db');
+    await expect(restoreButtons(page)).toHaveCount(4);
+    await goTo(page, 'Backup now');
+    await expect(restoreButtons(page)).toHaveCount(5);
+    await expect(page.getByText('Backed up shop_db and checked it')).toBeVisible();
+
+    shop.contents.rows = 'after a bad migration';
+    await (await topmost(page)).click();
+    await expect(page.getByRole('dialog')).toContainText('On Shop');
+    await page.getByLabel('Type shop_db to confirm').fill('shop');
+    await expect(dialogButton(page, 'Restore')).toBeDisabled();
+    await confirmByName(page, 'shop_db', 'Restore');
+    await expect(page.getByText('orders_audit, stock_reserve')).toBeVisible();
+    await expect(page.getByText('before restore')).toHaveCount(1);
+    expect(shop.contents.rows).toBe('as they are now');
+
+    await goTo(page, 'Undo');
+    await confirmByName(page, 'shop_db', 'Restore');
+    await expect(page.getByText('before restore')).toHaveCount(2);
+    expect(shop.contents.rows).toBe('after a bad migration');
+  });
+}
+
+/** The list recycles its rows, so the first in the page need not be the first on screen. */
+async function topmost(page) {
+  const tops = await restoreButtons(page).evaluateAll((all) =>
+    all.map((one) => one.getBoundingClientRect().top),
+  );
+  return restoreButtons(page).nth(tops.indexOf(Math.min(...tops)));
+}
+
+test('creates a database from a name alone, and keeps the form after a refusal', async ({
+  page,
+  openServer,
+}) => {
+  const { machine } = await openServer();
+  const name = page.getByLabel('Name', { exact: true });
+  await goTo(page, 'More', 'Databases', 'Create Database');
+  await name.fill('shop_db');
+  await goTo(page, 'Create');
+  await expect(page.getByText('Database exists!')).toBeVisible();
+
+  await name.fill('News-Letter ');
+  await goTo(page, 'Create', 'Copy Password');
+  const created = databaseNamed(machine, 'news-letter');
+  expect(created).toMatchObject({
+    username: 'news_letter',
+    accept: '127.0.0.1',
+    password: expect.stringMatching(/^\w{20}$/),
+  });
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(created?.password);
+
+  await goTo(page, 'Done', 'news-letter', 'More actions', 'Delete database');
+  await confirmByName(page, 'news-letter', 'Delete');
+  await expect(page.getByText('4 databases')).toBeVisible();
+});
+
+test('pages, searches, and backs up once for a double tap on a row', async ({ page, openServer }) => {
+  const { machine, calls, faults } = await openServer();
+  for (let number = 1; number <= 40; number += 1) addDatabase(machine, { name: `client_${number}` });
+  await goTo(page, 'More', 'Databases');
+  await control(page, 'client_40').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(control(page, 'shop_db')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+
+  await goTo(page, 'Search');
+  await page.getByRole('textbox', { name: 'Search databases' }).fill('WIKI');
+  await expect(control(page, 'shop_db')).toBeHidden();
+  faults.on('ToBackup', { delayMs: 500 });
+  await control(page, 'Back up wiki_db').dblclick();
+  await expect(page.getByText('Backed up wiki_db')).toBeVisible();
+  await expect(control(page, 'wiki_db')).toContainText('1 backup');
+  expect(calls.filter(({ action }) => action === 'ToBackup')).toHaveLength(1);
+});
+
+test('changes the password, the hosts and the note', async ({ page, openServer }) => {
+  const shop = databaseNamed((await openServer('baota-11.7')).machine, 'shop_db')!;
+  await goTo(page, 'More', 'Databases', 'shop_db', 'Password', 'Show Password');
+  await expect(page.getByText(shop.password)).toBeVisible();
+  await goTo(page, 'Change password');
+  await page.getByLabel('New password').fill('Another-Passw0rd');
+  await goTo(page, 'Save', 'Show Password');
+  await expect(page.getByText('Another-Passw0rd')).toBeVisible();
+
+  await goTo(page, 'Done', 'More actions', 'Change access');
+  await page.getByLabel('Access host').fill('192.0.2.7，192.0.2.8');
+  await goTo(page, 'Save', 'More actions', 'Edit note');
+  await page.getByLabel('Note', { exact: true }).fill('R&D <b>');
+  await goTo(page, 'Save');
+  await expect(page.getByText('R&D <b>', { exact: true })).toBeVisible();
+  expect(shop.login).toMatchObject({ password: 'Another-Passw0rd', hosts: ['192.0.2.7', '192.0.2.8'] });
+  expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain('Another-Passw0rd');
+});
+
+test('switches a daily backup on, edits it and switches it off', async ({ page, openServer }) => {
+  const { calls } = await openServer();
+  const daily = page.getByRole('switch', { name: 'Back up daily' });
+  await goTo(page, 'More', 'Databases', 'wiki_db');
+  await daily.click();
+  await goTo(page, 'Save', 'Change the schedule');
+  await page.getByLabel('Copies to keep').fill('14');
+  await goTo(page, 'Save');
+  await expect(daily).toContainText('Daily 03:00 · keeps 14 copies');
+  await daily.click();
+  await expect(daily).not.toBeChecked();
+  expect(calls.filter(({ action }) => action === 'AddCrontab')).toHaveLength(1);
+});
+
+test('imports a file, and downloads and deletes the safety copy', async ({ page, openServer }) => {
+  const { machine } = await openServer();
+  await goTo(page, 'More', 'Databases', 'wiki_db');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), goTo(page, 'Import')]);
+  await chooser.setFiles({
+    name: 'my pages.sql',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('CREATE TABLE drafts (id int);'),
+  });
+  await confirmByName(page, 'wiki_db', 'Restore');
+  await goTo(page, 'Restore anyway');
+  await expect(page.getByText('Restored wiki_db from my pages.sql')).toBeVisible();
+  expect(databaseNamed(machine, 'wiki_db')?.contents.tables).toContain('drafts');
+
+  const menu = page.getByRole('button', { name: 'Actions for the safety copy' });
+  await menu.click();
+  const [download] = await Promise.all([page.waitForEvent('download'), goTo(page, 'Download or share')]);
+  expect(download.suggestedFilename()).toMatch(/^wiki_db_.*\.sql\.gz$/);
+  await menu.click();
+  await goTo(page, 'Delete backup');
+  await dialogButton(page, 'Delete backup').click();
+  await expect(page.getByText('No backups yet')).toBeVisible();
+});
+
+test('offers Undo after a restart of the app, for a restore that died halfway', async ({
+  page,
+  openServer,
+}) => {
+  const { machine } = await openServer();
+  const jobs = Object.assign(jobsOf(machine), { holdAt: 'import' });
+  await goTo(page, 'More', 'Databases', 'shop_db');
+  await restoreButtons(page).first().click();
+  await confirmByName(page, 'shop_db', 'Restore');
+  await goTo(page, 'Overview');
+  await expect(page.getByText(/Restore shop_db · Importing · \d+ s/)).toBeVisible();
+
+  await page.reload();
+  jobs.running[0].kill();
+  jobs.holdAt = '';
+  await expect(page.getByText('shop_db may be only half restored')).toBeVisible();
+  await goTo(page, 'Undo');
+  await confirmByName(page, 'shop_db', 'Restore');
+  await expect(page.getByText('Restored shop_db from the safety copy')).toBeVisible();
+  expect(databaseNamed(machine, 'shop_db')?.contents.rows).toBe('as they are now');
+});
