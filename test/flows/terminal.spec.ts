@@ -163,6 +163,7 @@ test('Open terminal here enters the folder, but not over a running program', asy
   await goTo(page, 'Ctrl-C', 'Send cd');
   await expect.poll(() => shell.typed).toBe("cd '/www/wwwroot'\rtop\r\x03cd '/www/wwwroot'\r");
 
-  await goTo(page, 'Sites', 'shop.example.test', 'More actions', 'Open terminal here');
+  await goTo(page, 'Sites', 'shop.example.test', 'More actions');
+  await page.getByRole('menuitem', { name: 'terminal' }).click();
   await expect(output(page)).toContainText('/shop.example.test#');
 });

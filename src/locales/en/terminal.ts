@@ -2,7 +2,7 @@ export const terminal = {
   output: 'Terminal output',
   command: 'Command',
   send: 'Send',
-  placeholders: { line: 'Command', direct: 'Keys go at once', hidden: 'Hidden input' },
+  placeholders: { line: 'Command', direct: 'Direct keys', hidden: 'Hidden input' },
   hideInput: 'Hide input',
   showInput: 'Show input',
   hideKeyboard: 'Hide keyboard',

@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useIsLow } from '../../components/screen/useIsLow';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { CommandLine } from './CommandLine';
@@ -11,7 +12,7 @@ import { TerminalKeys } from './TerminalKeys';
 export function InputBar({ terminal, onLogIn }: LeadsToLogin) {
   const ending = useStore(terminal.session.state, (state) => state.ending);
   // On its side, a phone has height for only one row above its keyboard.
-  const isLow = useWindowDimensions().height < 480;
+  const isLow = useIsLow();
 
   return (
     <View>

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useIsConnected } from '../../hooks/app/useLink';
 import { useText } from '../../locales/useText';
 import { callsForLogin } from '../../panel/terminal/endings';
+import { layout } from '../../styles/layout';
 import { terminalColors } from '../../styles/terminalColors';
 import { usePalette } from '../../styles/theme';
 import { space } from '../../styles/tokens';
@@ -27,9 +28,21 @@ export function NoShell({ terminal: { session, access }, onLogIn }: LeadsToLogin
           icon="console"
           title={t('terminal.consent.title')}
           message={t('terminal.consent.message')}
-          action={{ label: t('terminal.consent.action'), onPress: access.consent, disabled }}
         />
-        <Button look="text" label={t('terminal.consent.other')} onPress={onLogIn} style={styles.other} />
+        <View style={[layout.wrap, layout.readable, styles.choices]}>
+          <Button
+            label={t('terminal.consent.action')}
+            disabled={disabled}
+            onPress={access.consent}
+            style={styles.choice}
+          />
+          <Button
+            look="outlined"
+            label={t('terminal.consent.other')}
+            onPress={onLogIn}
+            style={styles.choice}
+          />
+        </View>
       </View>
     );
   }
@@ -64,7 +77,8 @@ export function NoShell({ terminal: { session, access }, onLogIn }: LeadsToLogin
 }
 
 const styles = StyleSheet.create({
-  other: { alignSelf: 'center', marginVertical: space.md },
+  choices: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  choice: { flexGrow: 1, flexBasis: 240 },
   waiting: { alignItems: 'center', justifyContent: 'center', gap: space.md },
   waitingText: { color: terminalColors.white },
 });
