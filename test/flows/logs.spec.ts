@@ -4,7 +4,7 @@ import { fullEditionNames } from '../../dev/panel/editions';
 import { trafficOf } from '../../dev/panel/logs/traffic';
 import { logVisits } from '../../dev/panel/logs/visits';
 import { siteNamed, sitesOf } from '../../dev/panel/sites/state';
-import { segment } from '../support/charts';
+import { segment } from '../support/pickers';
 import { expect, goTo, test } from '../support/flow';
 
 for (const edition of fullEditionNames) {

@@ -1,6 +1,7 @@
 import { fullEditionNames } from '../../dev/panel/editions';
 import { collectorOf, isCollecting } from '../../dev/panel/monitoring';
-import { drawnCharts, pickDate, segment, touchChart } from '../support/charts';
+import { drawnCharts, touchChart } from '../support/charts';
+import { pickDate, segment } from '../support/pickers';
 import { control, expect, goTo, test } from '../support/flow';
 
 const seriesCalls = ({ calls }) => calls.filter(({ params }) => params.start);

@@ -1,4 +1,4 @@
-import { segment } from '../support/charts';
+import { segment } from '../support/pickers';
 import { expect, goTo, scenes } from '../support/scenes';
 
 scenes('logs', async ({ page, openServer, capture }) => {

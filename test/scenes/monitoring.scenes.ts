@@ -1,5 +1,6 @@
 import { collectorOf } from '../../dev/panel/monitoring';
-import { drawnCharts, segment, touchChart } from '../support/charts';
+import { drawnCharts, touchChart } from '../support/charts';
+import { segment } from '../support/pickers';
 import { control, expect, goTo, scenes } from '../support/scenes';
 
 scenes('monitoring', async ({ page, openServer, capture }) => {

@@ -77,9 +77,10 @@ export function DateField({ value, onChange, earliest, latest, ...field }: Props
 const styles = StyleSheet.create({
   sheet: {
     flex: 1,
-    width: '100%',
+    width: '96%',
     maxWidth: 360,
     maxHeight: 600,
+    marginVertical: space.xs,
     alignSelf: 'center',
     borderRadius: space.xl,
     overflow: 'hidden',

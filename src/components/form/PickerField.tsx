@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 
-import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { radius, space } from '../../styles/tokens';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { FieldLabel } from './FieldLabel';
 import { FieldNote } from './FieldNote';
 
 export interface PickerFieldProps {
@@ -22,7 +21,6 @@ export interface PickerFieldProps {
 /** Looks like a text field, and opens a picker. */
 export function PickerField({ label, text, icon, onPress, ...note }: PickerFieldProps) {
   const { bad, outline } = usePalette();
-  const backgroundColor = useTheme().colors.background;
   return (
     <View>
       <Touchable
@@ -30,14 +28,12 @@ export function PickerField({ label, text, icon, onPress, ...note }: PickerField
         onPress={() => onPress()}
         style={[styles.field, { borderColor: note.error ? bad : outline }]}
       >
-        <Text variant="title" style={layout.fill}>
+        <Text variant="title" style={styles.text}>
           {text}
         </Text>
         <Icon name={icon} size={20} tone="muted" />
+        <FieldLabel label={label} />
       </Touchable>
-      <Text aria-hidden variant="caption" tone="muted" style={[styles.label, { backgroundColor }]}>
-        {label}
-      </Text>
       <FieldNote {...note} />
     </View>
   );
@@ -50,16 +46,11 @@ const styles = StyleSheet.create({
     gap: space.xs,
     minHeight: 50,
     marginTop: 6,
+    paddingVertical: space.sm,
     paddingLeft: space.lg - 1,
     paddingRight: space.md,
     borderWidth: 1,
     borderRadius: radius.field,
   },
-  label: {
-    position: 'absolute',
-    top: -2,
-    left: space.md,
-    paddingHorizontal: space.xs,
-    pointerEvents: 'none',
-  },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

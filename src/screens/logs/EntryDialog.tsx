@@ -1,19 +1,16 @@
 import type { Zone } from 'luxon';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { CodeBlock } from '../../components/CodeBlock';
 import { CopyButton } from '../../components/CopyButton';
 import { CopyField } from '../../components/CopyField';
 import { Dialog } from '../../components/Dialog';
 import { Fact } from '../../components/Fact';
 import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
 import { exportedText } from '../../hooks/logs/useLogExport';
 import { useText } from '../../locales/useText';
 import type { LogEntry } from '../../panel/logs/entry';
 import type { LogKind } from '../../panel/logs/logs';
-import { usePalette } from '../../styles/theme';
-import { radius, space } from '../../styles/tokens';
 import { describeServerZone, formatExact } from '../../utils/times';
 
 const SHOWN_LENGTH = 20_000;
@@ -49,13 +46,7 @@ export function EntryDialog({ entry, kind, zone, onDismiss }: Props) {
       )}
       {request && <CopyField label={t('logs.address')} value={request.address} />}
       {text.length > SHOWN_LENGTH && <Notice text={t('logs.cutShort')} />}
-      <View style={[styles.well, { backgroundColor: usePalette().well }]}>
-        <Text selectable mono variant="caption">
-          {text.slice(-SHOWN_LENGTH) || t('logs.noOutput')}
-        </Text>
-      </View>
+      <CodeBlock>{text.slice(-SHOWN_LENGTH) || t('logs.noOutput')}</CodeBlock>
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ well: { padding: space.md, borderRadius: radius.field } });

@@ -81,6 +81,6 @@ export function RangeDialog({ shown, zone, onChoose, onDismiss }: Props) {
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 3, flexBasis: 156 },
-  time: { flexGrow: 1, flexBasis: 108 },
+  date: { flexGrow: 3, minWidth: 156 },
+  time: { flexGrow: 1, minWidth: 108 },
 });
