@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
@@ -8,6 +7,7 @@ import { Button } from '../Button';
 import { DataAge } from './DataAge';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Loaded, type Loadable } from './Loaded';
+import { RecyclingList } from './RecyclingList';
 import { usePullToRefresh } from './usePullToRefresh';
 
 export interface NextPage {
@@ -55,7 +55,7 @@ export function List<Item>({ query, keyOf, renderRow, empty, search, header }: P
   return (
     <>
       {data?.length ? <DataAge query={query} /> : null}
-      <FlashList
+      <RecyclingList
         data={data}
         initialScrollIndex={query.firstRow}
         keyExtractor={(item) => String(keyOf(item))}
@@ -73,12 +73,7 @@ export function List<Item>({ query, keyOf, renderRow, empty, search, header }: P
           )
         }
         onEndReached={nextPage?.load}
-        // Otherwise a new first row is added above the top of the screen, out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<RefreshControl {...pull} />}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={layout.scrollEnd}
       />
     </>
   );

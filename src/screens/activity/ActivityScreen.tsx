@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-
 import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/list/EmptyState';
+import { RecyclingList } from '../../components/list/RecyclingList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/screen/Screen';
 import { useActivity } from '../../hooks/app/useActivity';
@@ -27,11 +26,9 @@ export function ActivityScreen() {
       {entries.length === 0 ? (
         <EmptyState icon="history" title={t('activity.empty')} message={t('activity.emptyHint')} />
       ) : (
-        <FlashList
+        <RecyclingList
           data={entries}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={layout.scrollEnd}
           renderItem={({ item: { title, serverName, startedAt, state, detail } }) => (
             <Row
               wraps

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Fab } from '../../components/Fab';
 import { EmptyState } from '../../components/list/EmptyState';
+import { RecyclingList } from '../../components/list/RecyclingList';
 import { usePullToRefresh } from '../../components/list/usePullToRefresh';
 import { Screen } from '../../components/screen/Screen';
 import { DRAWER_WIDTH, useIsWide } from '../../components/screen/useIsWide';
@@ -58,7 +58,7 @@ export function ServerListScreen() {
       onRefresh={pull.onRefresh}
       fab={<Fab {...add} showsLabel />}
     >
-      <FlashList
+      <RecyclingList
         data={matches}
         numColumns={Math.max(1, Math.floor(width / NARROWEST_CARD))}
         keyExtractor={({ id }) => id}
@@ -71,9 +71,7 @@ export function ServerListScreen() {
           />
         )}
         ListEmptyComponent={<EmptyState icon="magnify" title={t('common.noMatches', { search })} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<RefreshControl {...pull} />}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.cards}
       />
     </Screen>

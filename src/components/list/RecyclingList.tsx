@@ -1,0 +1,34 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { createContext, useContext, useLayoutEffect, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { layout } from '../../styles/layout';
+
+const RowCount = createContext({ current: 0 });
+
+/** FlashList throws when a row's size is reported after the list has shrunk past that row. */
+function Cell({ index, onLayout, ...view }: ViewProps & { index: number }) {
+  const rowCount = useContext(RowCount);
+  return <View {...view} onLayout={(event) => index < rowCount.current && onLayout?.(event)} />;
+}
+
+export function RecyclingList<Item>(props: FlashListProps<Item>) {
+  const rowCount = useRef(0);
+  useLayoutEffect(() => {
+    rowCount.current = props.data?.length ?? 0;
+  });
+
+  return (
+    <RowCount value={rowCount}>
+      <FlashList
+        CellRendererComponent={Cell}
+        // Otherwise a new first row is added above the top of the screen, out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={layout.scrollEnd}
+        {...props}
+      />
+    </RowCount>
+  );
+}
