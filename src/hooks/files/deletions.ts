@@ -6,7 +6,7 @@ import { folderOf, nameOrCount, someNames, type Selection } from '../../panel/fi
 import type { Change } from '../../runtime/change';
 import { changeAt } from './changes';
 
-export function restoration(items: [BinItem, ...BinItem[]]): Change {
+function restoration(items: [BinItem, ...BinItem[]]): Change {
   const name = nameOrCount(items);
   return {
     ...changeAt(items[0].path),
@@ -16,6 +16,16 @@ export function restoration(items: [BinItem, ...BinItem[]]): Change {
     long: true,
   };
 }
+
+/** Unlike Undo, this asks first: the file may have been gone for months, and goes live at once. */
+export const restorationFromBin = (item: BinItem): Change => ({
+  ...restoration([item]),
+  confirm: {
+    title: t('files.bin.restoreQuestion', { name: item.name }),
+    message: t('files.bin.restoreMessage', { path: item.path }),
+    action: t('files.bin.restore'),
+  },
+});
 
 export function deletion(
   selection: Selection,

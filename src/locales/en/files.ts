@@ -100,7 +100,7 @@ export const files = {
     deleted: 'Deleted {{ago}}',
     restore: 'Restore',
     restoreTitle: 'Restore {{name}}',
-    restored: 'Restored {{name}}',
+    restoreQuestion: 'Restore {{name}}?', restoreMessage: 'It goes back to {{path}}.', restored: 'Restored {{name}}',
     wrongPlace: 'The panel cannot put {{name}} back at its own path. Move it back in the terminal.',
     gone: '{{name}} is no longer in the recycle bin.',
     nameTaken: '{{folder}} now holds another {{name}}, which is deleted to make room.\n\n{{prospect}}',

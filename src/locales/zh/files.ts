@@ -104,7 +104,7 @@ export const files: Translation<typeof english> = {
     deleted: '{{ago}}删除',
     restore: '恢复',
     restoreTitle: '恢复 {{name}}',
-    restored: '已恢复 {{name}}',
+    restoreQuestion: '恢复 {{name}}？', restoreMessage: '将恢复到 {{path}}。', restored: '已恢复 {{name}}',
     wrongPlace: '面板无法把 {{name}} 恢复到原路径，请在终端中将其移回。',
     gone: '{{name}} 已不在回收站中。',
     nameTaken: '{{folder}} 中已有另一个 {{name}}，恢复前会先将其删除。\n\n{{prospect}}',

@@ -7,7 +7,7 @@ export function ParentRow({ path, onOpen }: { path: string; onOpen: (path: strin
   if (path === '/') return null;
   return (
     <Row
-      icon="arrow-left-top"
+      icon="arrow-up-left"
       title={t('files.parent')}
       controls={null}
       onPress={() => onOpen(parentOf(path))}

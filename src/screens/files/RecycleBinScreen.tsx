@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
-import { purging, restoration } from '../../hooks/files/deletions';
+import { purging, restorationFromBin } from '../../hooks/files/deletions';
 import { binQuery } from '../../hooks/files/queries';
 import { useStartChange } from '../../hooks/panel/useChanges';
 import { useLocalPages } from '../../hooks/panel/useLocalPages';
@@ -32,7 +32,7 @@ function BinRow({ item }: { item: BinItem }) {
       title={name}
       detail={
         <>
-          <Text mono variant="caption" tone="muted">
+          <Text mono oneLine variant="caption" tone="muted">
             {parentOf(path)}
           </Text>
           <Text variant="caption" tone="muted">
@@ -47,7 +47,7 @@ function BinRow({ item }: { item: BinItem }) {
             writes
             label={t('files.bin.restore')}
             spokenLabel={t('files.bin.restoreTitle', { name })}
-            onPress={() => start(restoration([item]))}
+            onPress={() => start(restorationFromBin(item))}
           />
           <ActionMenu
             key={item.id}

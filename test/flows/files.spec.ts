@@ -1,0 +1,101 @@
+import { readFileSync } from 'node:fs';
+
+import { fullEditionNames } from '../../dev/panel/editions';
+import { filesOf } from '../../dev/panel/files/state';
+import { control, expect, goTo, test } from '../support/flow';
+
+const SHOP = '/www/wwwroot/shop.example.test';
+const field = (page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+for (const edition of fullEditionNames) {
+  test(`packs a selected folder as zip, and unpacks it into a new folder, on ${edition}`, async ({ page, openServer }) => {
+    await openServer(edition);
+    await goTo(page, 'Files', 'shop.example.test', 'More actions', 'Select', 'uploads', 'Pack', 'Pack as zip');
+    await expect(page.getByText('Packed uploads.zip')).toBeVisible();
+
+    await goTo(page, 'uploads.zip', 'Unpack');
+    await expect(field(page, 'Folder name')).toHaveValue('uploads-2');
+    await goTo(page, 'Unpack', 'uploads-2');
+    await expect(control(page, `Go to ${SHOP}/uploads-2`)).toBeVisible();
+    await goTo(page, 'uploads');
+    await expect(control(page, 'stock.csv')).toBeVisible();
+  });
+}
+
+test('creates, renames and moves a file, and sets its permissions', async ({ page, openServer }) => {
+  const { disk } = (await openServer()).machine;
+  await goTo(page, 'Files', 'shop.example.test', 'New or upload', 'New file');
+  await field(page, 'Name').fill('index.php');
+  await goTo(page, 'Create');
+  await expect(page.getByRole('dialog').getByText(`index.php already exists in ${SHOP}.`)).toBeVisible();
+  await field(page, 'Name').fill(' cron.php ');
+  await goTo(page, 'Create', 'Actions for cron.php', 'Rename');
+  await field(page, 'Name').fill('daily job.php');
+  await goTo(page, 'Rename', 'Actions for daily job.php', 'Permissions');
+  await page.getByRole('checkbox', { name: 'Others: Read' }).click();
+  await expect(field(page, 'Mode')).toHaveValue('640');
+  await goTo(page, 'Save', 'Actions for daily job.php', 'Move');
+  await expect(control(page, 'Move here')).toBeDisabled();
+  await page.getByRole('dialog').getByText('assets').click();
+  await goTo(page, 'Move here');
+
+  await expect(page.getByText(`Moved daily job.php to ${SHOP}/assets`)).toBeVisible();
+  await expect(control(page, 'daily job.php')).toBeHidden();
+  expect(disk.stat(`${SHOP}/assets/daily job.php`)).toMatchObject({ mode: 0o640, owner: 'www' });
+});
+
+test('a delete says whether it can be undone, and Undo asks before it displaces a newer file', async ({ page, openServer }) => {
+  const { machine } = await openServer();
+  const original = machine.disk.readText(`${SHOP}/.env`);
+  await goTo(page, 'Files', 'shop.example.test', 'Actions for .env', 'Delete');
+  await expect(page.getByText('This can be undone')).toBeVisible();
+  await goTo(page, 'Delete');
+  await expect(control(page, '.env')).toBeHidden();
+
+  machine.disk.write(`${SHOP}/.env`, 'newer');
+  await goTo(page, 'Undo');
+  await expect(page.getByText('now holds another .env')).toBeVisible();
+  expect(machine.disk.readText(`${SHOP}/.env`)).toBe('newer');
+  await goTo(page, 'Replace');
+  await expect(page.getByText('Restored .env')).toBeVisible();
+  expect(machine.disk.readText(`${SHOP}/.env`)).toBe(original);
+
+  filesOf(machine).hasRecycleBin = false;
+  await goTo(page, 'assets', 'Actions for app.js', 'Delete');
+  await expect(page.getByText('This cannot be undone')).toBeVisible();
+});
+
+test('uploads a file, and downloads the same bytes', async ({ page, openServer }) => {
+  await openServer();
+  const buffer = Buffer.from([0, 255, 13, 10, 128]);
+  await goTo(page, 'Files', 'docs.example.test');
+  await expect(control(page, 'index.html')).toBeVisible();
+  const choosing = page.waitForEvent('filechooser');
+  await goTo(page, 'New or upload', 'Upload a file');
+  await (await choosing).setFiles({ name: '图 1.png', mimeType: 'image/png', buffer });
+
+  const sharing = page.waitForEvent('download');
+  await goTo(page, '图 1.png', 'Download');
+  expect(readFileSync(await (await sharing).path())).toEqual(buffer);
+});
+
+test('goes to a typed path, then sorts and searches past the first page', async ({ page, openServer }) => {
+  const { disk } = (await openServer()).machine;
+  for (let number = 1; number <= 600; number += 1) disk.write(`/var/log/app/day-${number}.log`, 'x'.repeat(number));
+  disk.makeFolder('/var/log/app/old');
+  const menus = page.getByRole('button', { name: /^Actions for / });
+
+  await goTo(page, 'Files', 'More actions', 'Go to path');
+  await field(page, 'Path').fill(' /var//log/app/ ');
+  await goTo(page, 'Go');
+  await expect(control(page, 'day-2.log')).toBeVisible();
+  await goTo(page, 'Sort', 'Size');
+  await expect(menus.nth(0)).toHaveAccessibleName('Actions for old');
+  await expect(menus.nth(1)).toHaveAccessibleName('Actions for day-600.log');
+
+  await goTo(page, 'Search');
+  await page.getByLabel('Search this folder').fill('DAY-317');
+  await expect(menus).toHaveCount(1);
+  await goTo(page, 'Parent folder');
+  await expect(control(page, 'app')).toBeVisible();
+});
