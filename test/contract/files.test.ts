@@ -27,7 +27,8 @@ const inOwnFolder = (check) => async (panel, uniqueName) => {
     await check(panel, folder, (name) => statPath(panel, `${folder}/${name}`));
   } finally {
     await deleteEntries(panel, [await statPath(panel, folder)], false, job);
-    const leftovers = async () => (await readBin(panel)).items.filter(({ path }) => path.includes(uniqueName));
+    const leftovers = async () =>
+      (await readBin(panel)).items.filter(({ path }) => path.includes(uniqueName));
     for (const item of await leftovers()) await purge(panel, item);
     expect(await leftovers()).toEqual([]);
   }
@@ -63,6 +64,7 @@ contract('files', ({ reads, writes, onStandIn }) => {
       await uploadFile(panel, files.stage('a', 'one\r\n二'), `${folder}/two words.txt`, job);
       for (const [index, format] of archiveFormats.entries()) {
         await pack(panel, [await entry('two words.txt')], 'all', format, job);
+        expect(await entry(`all.${format}`)).toMatchObject({ perms: '600', owner: 'root' });
         await unpack(panel, await entry(`all.${format}`), `out${index}`, '', job);
         await fileDownload(files, `${folder}/out${index}/two words.txt`).run(panel, job);
       }
@@ -86,18 +88,22 @@ contract('files', ({ reads, writes, onStandIn }) => {
     }),
   );
 
-  onStandIn('lists odd names truly, and never touches ab.txt for a;b.txt or the reverse', async (panel, { machine }) => {
-    for (const name of ["it's here.txt", 'a b+c%20(1).tar.gz', 'a;b.txt', 'ab.txt']) machine.disk.write(`/srv/odd/${name}`, name);
-    const { entries, total } = await listFolder(panel, '/srv/odd');
-    expect(total).toBe(4);
-    expect(entries.length).toBeGreaterThanOrEqual(3);
+  onStandIn(
+    'lists odd names truly, and never touches ab.txt for a;b.txt or the reverse',
+    async (panel, { machine }) => {
+      for (const name of ["it's here.txt", 'a b+c%20(1).tar.gz', 'a;b.txt', 'ab.txt'])
+        machine.disk.write(`/srv/odd/${name}`, name);
+      const { entries, total } = await listFolder(panel, '/srv/odd');
+      expect(total).toBe(4);
+      expect(entries.length).toBeGreaterThanOrEqual(3);
 
-    for (const [index, entry] of entries.entries()) {
-      expect(machine.disk.readText(entry.path)).toBe(entry.name);
-      await deleteEntries(panel, [entry], true, job);
-      expect(machine.disk.exists(entry.path)).toBe(false);
-      expect(machine.disk.list('/srv/odd')).toHaveLength(3 - index);
-    }
-    expect(filesOf(machine).shellAccidents).toEqual([]);
-  });
+      for (const [index, entry] of entries.entries()) {
+        expect(machine.disk.readText(entry.path)).toBe(entry.name);
+        await deleteEntries(panel, [entry], true, job);
+        expect(machine.disk.exists(entry.path)).toBe(false);
+        expect(machine.disk.list('/srv/odd')).toHaveLength(3 - index);
+      }
+      expect(filesOf(machine).shellAccidents).toEqual([]);
+    },
+  );
 });

@@ -1,6 +1,12 @@
 import { RECYCLE_BIN } from '../../dev/panel/files/recycleBin';
 import { packing, unpacking, unpackingInPlace } from '../../src/hooks/files/archiving';
-import { copyOrMove, entryCreation, entryRenaming, fileUpload, permissionsChange } from '../../src/hooks/files/changes';
+import {
+  copyOrMove,
+  entryCreation,
+  entryRenaming,
+  fileUpload,
+  permissionsChange,
+} from '../../src/hooks/files/changes';
 import { deletion, purging, restorationFromBin } from '../../src/hooks/files/deletions';
 import { fileDownload } from '../../src/hooks/files/download';
 import { findFolder, statPath, totalSize } from '../../src/panel/files/listing';
@@ -12,21 +18,40 @@ import { watchedJob } from '../support/panel';
 
 const SHOP = '/www/wwwroot/shop.example.test';
 
-const on = (name: string, change) => async ({ panel }) => change(await statPath(panel, `${SHOP}/${name}`));
-const onBinned = (change) => async ({ panel }) => change((await readBin(panel)).items[0]);
-const holds = (name: string) => ({ machine }) => machine.disk.exists(`${SHOP}/${name}`);
+const on =
+  (name: string, change) =>
+  async ({ panel }) =>
+    change(await statPath(panel, `${SHOP}/${name}`));
+const onBinned =
+  (change) =>
+  async ({ panel }) =>
+    change((await readBin(panel)).items[0]);
+const holds =
+  (name: string) =>
+  ({ machine }) =>
+    machine.disk.exists(`${SHOP}/${name}`);
 const lacks = (name: string) => (standIn) => !holds(name)(standIn);
 
 const writes = [
   ['create a file', 'CreateFile', () => entryCreation(SHOP, 'new.txt', 'File'), holds('new.txt')],
   ['create a folder', 'CreateDir', () => entryCreation(SHOP, 'new', 'Dir'), holds('new')],
   ['rename', 'MvFile', on('logo.png', (entry) => entryRenaming(entry, 'mark.png')), holds('mark.png')],
-  ['move', 'MvFile', on('logo.png', (entry) => copyOrMove('move', [entry], `${SHOP}/assets`)), holds('assets/logo.png')],
+  [
+    'move',
+    'MvFile',
+    on('logo.png', (entry) => copyOrMove('move', [entry], `${SHOP}/assets`)),
+    holds('assets/logo.png'),
+  ],
   ['copy', 'CopyFile', on('assets', (entry) => copyOrMove('copy', [entry], SHOP)), holds('assets-2/app.js')],
   ['delete a file', 'DeleteFile', on('logo.png', (entry) => deletion([entry], true)), lacks('logo.png')],
   ['delete a folder', 'DeleteDir', on('assets', (entry) => deletion([entry], true)), lacks('assets')],
   ['restore', 'Re_Recycle_bin', onBinned(restorationFromBin), holds('sale.html')],
-  ['delete for good', 'Del_Recycle_bin', onBinned(purging), ({ machine }) => machine.disk.list(RECYCLE_BIN).length === 0],
+  [
+    'delete for good',
+    'Del_Recycle_bin',
+    onBinned(purging),
+    ({ machine }) => machine.disk.list(RECYCLE_BIN).length === 0,
+  ],
   [
     'set permissions',
     'SetFileAccess',
@@ -36,7 +61,12 @@ const writes = [
   ['pack', 'Zip', on('assets', (entry) => packing([entry], 'assets', 'zip')), holds('assets.zip')],
   ['unpack', 'UnZip', on('release-41.zip', (entry) => unpacking(entry, 'next', '')), holds('next/index.php')],
   ['unpack in place', 'UnZip', on('release-41.zip', (entry) => unpackingInPlace(entry, '')), holds('src')],
-  ['upload', 'upload', ({ services }) => fileUpload(services.files.stage('ads.txt', 'x'), SHOP), holds('ads.txt')],
+  [
+    'upload',
+    'upload',
+    ({ services }) => fileUpload(services.files.stage('ads.txt', 'x'), SHOP),
+    holds('ads.txt'),
+  ],
 ];
 
 writesSurviveFaults(writes.map(([name, call, change, tookEffect]) => ({ name, call, change, tookEffect })));
@@ -47,5 +77,6 @@ readsSurviveFaults({
   'a size': (panel) => totalSize(panel, SHOP),
   'the recycle bin': readBin,
   'the queue': (panel) => untilOutOfQueue(panel, SHOP, watchedJob()),
-  'a download that is no file': (panel) => fileDownload(createMemoryServices().files, SHOP).run(panel, watchedJob()),
+  'a download that is no file': (panel) =>
+    fileDownload(createMemoryServices().files, SHOP).run(panel, watchedJob()),
 });

@@ -8,9 +8,21 @@ const SHOP = '/www/wwwroot/shop.example.test';
 const field = (page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 for (const edition of fullEditionNames) {
-  test(`packs a selected folder as zip, and unpacks it into a new folder, on ${edition}`, async ({ page, openServer }) => {
+  test(`packs a selected folder as zip, and unpacks it into a new folder, on ${edition}`, async ({
+    page,
+    openServer,
+  }) => {
     await openServer(edition);
-    await goTo(page, 'Files', 'shop.example.test', 'More actions', 'Select', 'uploads', 'Pack', 'Pack as zip');
+    await goTo(
+      page,
+      'Files',
+      'shop.example.test',
+      'More actions',
+      'Select',
+      'uploads',
+      'Pack',
+      'Pack as zip',
+    );
     await expect(page.getByText('Packed uploads.zip')).toBeVisible();
 
     await goTo(page, 'uploads.zip', 'Unpack');
@@ -44,7 +56,10 @@ test('creates, renames and moves a file, and sets its permissions', async ({ pag
   expect(disk.stat(`${SHOP}/assets/daily job.php`)).toMatchObject({ mode: 0o640, owner: 'www' });
 });
 
-test('a delete says whether it can be undone, and Undo asks before it displaces a newer file', async ({ page, openServer }) => {
+test('a delete says whether it can be undone, and Undo asks before it displaces a newer file', async ({
+  page,
+  openServer,
+}) => {
   const { machine } = await openServer();
   const original = machine.disk.readText(`${SHOP}/.env`);
   await goTo(page, 'Files', 'shop.example.test', 'Actions for .env', 'Delete');
@@ -81,7 +96,8 @@ test('uploads a file, and downloads the same bytes', async ({ page, openServer }
 
 test('goes to a typed path, then sorts and searches past the first page', async ({ page, openServer }) => {
   const { disk } = (await openServer()).machine;
-  for (let number = 1; number <= 600; number += 1) disk.write(`/var/log/app/day-${number}.log`, 'x'.repeat(number));
+  for (let number = 1; number <= 600; number += 1)
+    disk.write(`/var/log/app/day-${number}.log`, 'x'.repeat(number));
   disk.makeFolder('/var/log/app/old');
   const menus = page.getByRole('button', { name: /^Actions for / });
 

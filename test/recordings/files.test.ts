@@ -5,22 +5,31 @@ import { findFolder } from '../../src/panel/files/listing';
 import { untilOutOfQueue } from '../../src/panel/files/queue';
 import { readBin } from '../../src/panel/files/recycleBin';
 import { replaying, watchedJob } from '../support/panel';
-import { expectRecordedShape, recordedRequest, recording, recordings, sendRecorded } from '../support/recordings';
+import {
+  expectRecordedShape,
+  recordedRequest,
+  recording,
+  recordings,
+  sendRecorded,
+} from '../support/recordings';
 import { standInForTest } from '../support/standInForTest';
 
 const recorded = (pattern: RegExp) => recordings('files', pattern);
 const listed = (one) => findFolder(replaying([one]).panel, one.request.form.path);
 
-test.each(recorded(/list-new\.(ok|basic)|list\.symlinks/))('$edition lists folders, files and links', async (one) => {
-  const { entries, hasRecycleBin } = await listed(one);
-  expect(hasRecycleBin).toBe(true);
-  for (const facts of [
-    { name: 'a.txt', isDir: false, perms: '644', owner: 'root', linkTarget: null },
-    { isDir: true, linkTarget: 'sub' },
-    { isDir: false, linkTarget: 'a.txt' },
-  ])
-    expect(entries).toContainEqual(expect.objectContaining(facts));
-});
+test.each(recorded(/list-new\.(ok|basic)|list\.symlinks/))(
+  '$edition lists folders, files and links',
+  async (one) => {
+    const { entries, hasRecycleBin } = await listed(one);
+    expect(hasRecycleBin).toBe(true);
+    for (const facts of [
+      { name: 'a.txt', isDir: false, perms: '644', owner: 'root', linkTarget: null },
+      { isDir: true, linkTarget: 'sub' },
+      { isDir: false, linkTarget: 'a.txt' },
+    ])
+      expect(entries).toContainEqual(expect.objectContaining(facts));
+  },
+);
 
 test.each(recorded(/odd-names/))('$edition lists odd names truly', async (one) => {
   const names = (await listed(one)).entries.map(({ name }) => name);
@@ -33,7 +42,10 @@ test.each(recorded(/missing-folder/))('$edition has no listing for a missing fol
 
 test('an older panel’s merged and hidden names are noticed', async () => {
   const { entries, total } = await listed(recorded(/two-entries-one-name/)[0]);
-  expect(entries.filter(({ isAmbiguous }) => isAmbiguous).map(({ name }) => name)).toEqual(['ab.txt', 'ab.txt']);
+  expect(entries.filter(({ isAmbiguous }) => isAmbiguous).map(({ name }) => name)).toEqual([
+    'ab.txt',
+    'ab.txt',
+  ]);
   expect(total - entries.length).toBe(1);
 });
 
@@ -55,11 +67,14 @@ test.each([
   expect(sent).toEqual([recordedRequest(one)]);
 });
 
-test.each(recorded(/recycle.list/))('$edition has files and folders in its bin, and no databases', async (one) => {
-  const { items } = await readBin(replaying([one]).panel);
-  expect(new Set(items.map(({ isDir }) => isDir))).toEqual(new Set([true, false]));
-  for (const { path } of items) expect(path).toMatch(/^\//);
-});
+test.each(recorded(/recycle.list/))(
+  '$edition has files and folders in its bin, and no databases',
+  async (one) => {
+    const { items } = await readBin(replaying([one]).panel);
+    expect(new Set(items.map(({ isDir }) => isDir))).toEqual(new Set([true, false]));
+    for (const { path } of items) expect(path).toMatch(/^\//);
+  },
+);
 
 test.each([
   ['pack', 'big.zip'],
@@ -80,18 +95,24 @@ function prepare({ disk }, { route, params: { path, sfile, dfile, filename } }) 
   if (/DeleteDir|GetDir/.test(route)) disk.write(`${path}/a.txt`, 'a');
 }
 
-test.each(recorded(/^(?!.*(name|arrow|missing)-|.*arrow)/))('the stand-in answers $edition $name as recorded', async (one) => {
-  const standIn = await standInForTest(one.edition);
-  prepare(standIn.machine, recordedRequest(one));
-  await expectRecordedShape(standIn, one);
-});
+test.each(recorded(/^(?!.*(name|arrow|missing)-|.*arrow)/))(
+  'the stand-in answers $edition $name as recorded',
+  async (one) => {
+    const standIn = await standInForTest(one.edition);
+    prepare(standIn.machine, recordedRequest(one));
+    await expectRecordedShape(standIn, one);
+  },
+);
 
-test.each(recorded(/delete\.(name-with-arrow|name-arrow|arrow-name)/))('the $edition stand-in deletes a for a->b.txt', async (one) => {
-  const standIn = await standInForTest(one.edition);
-  for (const name of ['a', 'a->b.txt']) standIn.machine.disk.write(`/srv/${name}`, '');
-  await sendRecorded(standIn, one, { path: '/srv/a->b.txt' });
-  expect(standIn.machine.disk.list('/srv').map(({ name }) => name)).toEqual(['a->b.txt']);
-});
+test.each(recorded(/delete\.(name-with-arrow|name-arrow|arrow-name)/))(
+  'the $edition stand-in deletes a for a->b.txt',
+  async (one) => {
+    const standIn = await standInForTest(one.edition);
+    for (const name of ['a', 'a->b.txt']) standIn.machine.disk.write(`/srv/${name}`, '');
+    await sendRecorded(standIn, one, { path: '/srv/a->b.txt' });
+    expect(standIn.machine.disk.list('/srv').map(({ name }) => name)).toEqual(['a->b.txt']);
+  },
+);
 
 test('the stand-in opens up the neighbour of a new name with a space', async () => {
   const standIn = await standInForTest('baota-11.7');

@@ -12,7 +12,9 @@ test('a damaged archive or a wrong password is a failure that leaves no folder',
   disk.write(`${SHOP}/cut.tar.gz`, 'not an archive');
   filesOf(machine).passwords.set(`${SHOP}/release-41.zip`, 'right');
   await expect(unpacking(await entry('cut.tar.gz'), 'out', '').run(panel, job)).rejects.toThrow('damaged');
-  await expect(unpacking(await entry('release-41.zip'), 'out', 'wrong').run(panel, job)).rejects.toThrow('password');
+  await expect(unpacking(await entry('release-41.zip'), 'out', 'wrong').run(panel, job)).rejects.toThrow(
+    'password',
+  );
   expect(await entry('out')).toBeNull();
   expect(JSON.stringify(job.trails)).not.toMatch('wrong');
 });
@@ -52,4 +54,5 @@ test('a queued pack that loses its link is followed up, not sent again', async (
   await app.status.refreshAll('prompted');
   await expect.poll(() => app.activity()[0].outcome, { timeout: 20_000 }).toBe('done');
   expect(standIn.calls.filter(({ action }) => action === 'Zip')).toHaveLength(1);
+  expect(await entry('uploads.tar.gz')).toMatchObject({ perms: '600', owner: 'root' });
 });

@@ -11,6 +11,7 @@ import { sendDelete } from './calls';
 import { findFolder, listFolder, statPath, type FileEntry } from './listing';
 import { freePath } from './naming';
 import { nameOf, parentOf, sentPath } from './paths';
+import { setPermissions } from './permissions';
 import { untilAtRest, untilOutOfQueue } from './queue';
 import { archivePathRule, newNameRule, packedNameRule, quotedRule, unquotedRule } from './rules';
 import { folderOf, recheck, type Selection } from './selection';
@@ -57,11 +58,24 @@ async function runArchiver(panel: Panel, trail: ArchiveTrail, job: Job, send: ()
   });
 }
 
-/** Only looks: how did a job end whose link was lost, or that the app was closed on? */
+/** The panel gives an archive to www, so inside a site anyone could download it, with the secrets it holds. */
+async function makePrivate(panel: Panel, path: string) {
+  try {
+    const archive = await statPath(panel, path);
+    if (archive)
+      return await setPermissions(panel, archive, { perms: '600', owner: 'root', isRecursive: false });
+  } catch (error) {
+    // With the link lost, the job's trail leads back here.
+    if (hasCode(error, 'no-access')) throw error;
+  }
+  throw new PanelError('failed', t('files.pack.stillOpen', { name: nameOf(path) }));
+}
+
+/** Sees a job to its end whose link was lost, or that the app was closed on. It never starts the job again. */
 export async function followArchiver(panel: Panel, trail: ArchiveTrail, job: Job) {
   await untilAtRest(panel, trail.path, job);
   if (trail.work === 'unpackInPlace' || !(await isResultThere(panel, trail))) throw new PanelError('unknown');
-  return { verified: true };
+  return trail.work === 'pack' ? makePrivate(panel, trail.path) : { verified: true };
 }
 
 export async function pack(
@@ -84,9 +98,10 @@ export async function pack(
     dfile: sentPath(edition, path),
     z_type: format,
   };
-  return runArchiver(panel, { work: 'pack', path }, job, () =>
+  await runArchiver(panel, { work: 'pack', path }, job, () =>
     panel.write('/files?action=Zip', params, { pace: 'long' }),
   );
+  return makePrivate(panel, path);
 }
 
 function unpackCall(panel: Panel, archive: FileEntry, folder: string, password: string) {

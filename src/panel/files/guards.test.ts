@@ -14,7 +14,9 @@ describe.each([copyEntries, moveEntries])('$name', (place) => {
     const { panel, disk, entry, job } = await openShop();
     disk.write('/srv/assets/app.js', 'live');
     job.confirm.mockResolvedValueOnce(false);
-    await expect(place(panel, [await entry('assets')], '/srv', job)).rejects.toMatchObject({ code: 'cancelled' });
+    await expect(place(panel, [await entry('assets')], '/srv', job)).rejects.toMatchObject({
+      code: 'cancelled',
+    });
     expect(job.confirm.mock.lastCall[0].message).toMatch('merged');
     expect(disk.readText('/srv/assets/app.js')).toBe('live');
 
@@ -33,7 +35,9 @@ describe.each([copyEntries, moveEntries])('$name', (place) => {
 test('a file survives a move into a link to its own folder', async () => {
   const { panel, disk, entry, job } = await openShop();
   disk.link('/srv/live', SHOP);
-  await expect(moveEntries(panel, [await entry('index.php')], '/srv/live', job)).rejects.toThrow('already holds');
+  await expect(moveEntries(panel, [await entry('index.php')], '/srv/live', job)).rejects.toThrow(
+    'already holds',
+  );
   expect(disk.exists(`${SHOP}/index.php`)).toBe(true);
 });
 
@@ -52,7 +56,11 @@ test('nothing is created in a folder that has gone', async () => {
 test('a new mode keeps the group, and reaches inside a folder only when asked', async () => {
   const { panel, disk, entry } = await openShop();
   disk.makeFolder(`${SHOP}/assets`, { owner: 'deploy', group: 'www' });
-  await setPermissions(panel, await entry('assets'), { perms: '０７５０', owner: 'deploy', isRecursive: false });
+  await setPermissions(panel, await entry('assets'), {
+    perms: '０７５０',
+    owner: 'deploy',
+    isRecursive: false,
+  });
   expect(disk.stat(`${SHOP}/assets`)).toMatchObject({ mode: 0o750, owner: 'deploy', group: 'www' });
   expect(await entry('assets/app.js')).toMatchObject({ perms: '644', owner: 'www' });
 
@@ -71,7 +79,10 @@ describe('deleting', () => {
     const { panel, machine, entry, job } = await openShop();
     filesOf(machine).hasRecycleBin = false;
     await expect(deleteEntries(panel, [await entry('.env')], true, job)).rejects.toThrow('switched off');
-    expect(await deleteEntries(panel, [await entry('.env')], false, job)).toEqual({ verified: true, binned: [] });
+    expect(await deleteEntries(panel, [await entry('.env')], false, job)).toEqual({
+      verified: true,
+      binned: [],
+    });
   });
 
   test('leaves a folder that has taken the place of the listed file', async () => {
@@ -85,13 +96,18 @@ describe('deleting', () => {
     const { panel, faults, entry, job } = await openShop();
     faults.on('DeleteFile', 'refuse', { skip: 1 });
     const selection = await Promise.all(['.env', 'index.php', 'logo.png'].map(entry));
-    await expect(deleteEntries(panel, selection, true, job)).rejects.toThrow('Stopped at index.php, after 1 of 3');
+    await expect(deleteEntries(panel, selection, true, job)).rejects.toThrow(
+      'Stopped at index.php, after 1 of 3',
+    );
     expect(await entry('logo.png')).not.toBeNull();
   });
 
-  test.each(['x'.repeat(220), 'wp_t_1', 'a;b'])('promises no Undo for a name that the bin loses: %#', (name) => {
-    expect(undoProspect([{ name, path: `${SHOP}/${name}` }], true)).toMatch('cannot be undone');
-  });
+  test.each(['x'.repeat(220), 'wp_t_1', 'a;b'])(
+    'promises no Undo for a name that the bin loses: %#',
+    (name) => {
+      expect(undoProspect([{ name, path: `${SHOP}/${name}` }], true)).toMatch('cannot be undone');
+    },
+  );
 
   test('is undone past BaoTa’s first page of the bin, and a newer file goes to the bin', async () => {
     const { panel, disk, entry, job } = await openShop('baota-11.7');

@@ -49,6 +49,11 @@ test.each([
   ['sizeBytes', true, 'logs Web a2 A10 b'],
   ['modifiedAt', false, 'logs Web b A10 a2'],
 ])('by %s, descending %s, folders come first', (by, isDescending, expected) => {
-  const entries = ['b', 'logs', 'A10', 'Web', 'a2'].map((name, index) => ({ name, isDir: index % 2 === 1, sizeBytes: index, modifiedAt: index }));
+  const entries = ['b', 'logs', 'A10', 'Web', 'a2'].map((name, index) => ({
+    name,
+    isDir: index % 2 === 1,
+    sizeBytes: index,
+    modifiedAt: index,
+  }));
   expect(sortEntries(entries, { by, isDescending }).map(({ name }) => name)).toEqual(expected.split(' '));
 });

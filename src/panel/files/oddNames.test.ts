@@ -35,7 +35,11 @@ const lookalikes = [
 ];
 
 const folders = fc
-  .tuple(fc.constantFrom('a', 'a', 'a', '-a', ' a'), fc.constantFrom(...lookalikes).chain((marks) => fc.subarray(marks, { minLength: 1 })), fc.constantFrom('z.zip', 'z.zip', '1', 'z '))
+  .tuple(
+    fc.constantFrom('a', 'a', 'a', '-a', ' a'),
+    fc.constantFrom(...lookalikes).chain((marks) => fc.subarray(marks, { minLength: 1 })),
+    fc.constantFrom('z.zip', 'z.zip', '1', 'z '),
+  )
   .map(([start, marks, end]) => [...marks.map((mark) => start + mark + end), start, end]);
 
 /** Each gives the paths that it should have changed, where `own` is the true path of the tapped entry. */
@@ -68,7 +72,9 @@ const actions = {
   },
   async pack({ panel, entry, name, disk }) {
     await pack(panel, [entry], 'new', 'zip', job);
-    expect(Object.keys(membersOf('.zip', disk.read(`${HERE}/new.zip`)))).toEqual([entry.isDir ? `${name}/` : name]);
+    expect(Object.keys(membersOf('.zip', disk.read(`${HERE}/new.zip`)))).toEqual([
+      entry.isDir ? `${name}/` : name,
+    ]);
     return [`${HERE}/new.zip`];
   },
   async fill({ panel, entry, name, disk, own }) {
@@ -82,46 +88,68 @@ const actions = {
     if (entry.isDir || entry.isAmbiguous) return [];
     const { files } = createMemoryServices();
     const uri = files.reserve('copy');
-    await panel.download(pathForDownload(entry.path), uri).then(() => files.share(uri)).finally(() => files.discard(uri));
+    await panel
+      .download(pathForDownload(entry.path), uri)
+      .then(() => files.share(uri))
+      .finally(() => files.discard(uri));
     expect(files.shared[0].content).toEqual(disk.read(own));
     return [];
   },
 };
 
-const stateOf = (disk) => disk.walk(ROOT).map(({ path, entry }) => JSON.stringify([path, entry.mtime, entry.mode, entry.owner]));
+const stateOf = (disk) =>
+  disk.walk(ROOT).map(({ path, entry }) => JSON.stringify([path, entry.mtime, entry.mode, entry.owner]));
 const onlyIn = (these, those) => these.filter((one) => !those.includes(one)).map((one) => JSON.parse(one)[0]);
 
-test.each(fullEditionNames)('on %s, an action reaches the tapped entry alone, or is refused', async (edition) => {
-  const standIn = await standInForTest(edition);
-  const { disk } = standIn.machine;
-  const panel = clientFor(standIn);
-  const carriedOut = new Set();
+test.each(fullEditionNames)(
+  'on %s, an action reaches the tapped entry alone, or is refused',
+  async (edition) => {
+    const standIn = await standInForTest(edition);
+    const { disk } = standIn.machine;
+    const panel = clientFor(standIn);
+    const carriedOut = new Set();
 
-  const property = fc.asyncProperty(folders, fc.boolean(), fc.nat(), fc.constantFrom(...Object.keys(actions)), async (names, areFolders, pick, action) => {
-    disk.remove(ROOT);
-    disk.makeFolder(THERE);
-    // Each entry's time says which one a listed row really is.
-    for (const [mtime, name] of names.entries()) {
-      if (areFolders) disk.makeFolder(`${HERE}/${name}`, { mtime });
-      else disk.write(`${HERE}/${name}`, packMembers({ from: Buffer.from(name) }, 'zip'), { mtime });
-    }
-    const index = pick % (names.length - 2);
-    const entry = (await listFolder(panel, HERE)).entries.find(({ modifiedAt }) => modifiedAt === index * 1000);
-    fc.pre(entry !== undefined);
+    const property = fc.asyncProperty(
+      folders,
+      fc.boolean(),
+      fc.nat(),
+      fc.constantFrom(...Object.keys(actions)),
+      async (names, areFolders, pick, action) => {
+        disk.remove(ROOT);
+        disk.makeFolder(THERE);
+        // Each entry's time says which one a listed row really is.
+        for (const [mtime, name] of names.entries()) {
+          if (areFolders) disk.makeFolder(`${HERE}/${name}`, { mtime });
+          else disk.write(`${HERE}/${name}`, packMembers({ from: Buffer.from(name) }, 'zip'), { mtime });
+        }
+        const index = pick % (names.length - 2);
+        const entry = (await listFolder(panel, HERE)).entries.find(
+          ({ modifiedAt }) => modifiedAt === index * 1000,
+        );
+        fc.pre(entry !== undefined);
 
-    const before = stateOf(disk);
-    let expected = [];
-    try {
-      expected = await actions[action]({ panel, entry, disk, name: names[index], own: `${HERE}/${names[index]}` });
-      carriedOut.add(action);
-    } catch (error) {
-      if (!['invalid', 'rejected'].includes(error.code)) throw error;
-    }
-    const after = stateOf(disk);
-    expect(new Set([...onlyIn(before, after), ...onlyIn(after, before)])).toEqual(new Set(expected));
-    expect(filesOf(standIn.machine).shellAccidents.splice(0)).toEqual([]);
-  });
+        const before = stateOf(disk);
+        let expected = [];
+        try {
+          expected = await actions[action]({
+            panel,
+            entry,
+            disk,
+            name: names[index],
+            own: `${HERE}/${names[index]}`,
+          });
+          carriedOut.add(action);
+        } catch (error) {
+          if (!['invalid', 'rejected'].includes(error.code)) throw error;
+        }
+        const after = stateOf(disk);
+        expect(new Set([...onlyIn(before, after), ...onlyIn(after, before)])).toEqual(new Set(expected));
+        expect(filesOf(standIn.machine).shellAccidents.splice(0)).toEqual([]);
+      },
+    );
 
-  await fc.assert(property, { seed: 6, numRuns: 200 });
-  expect(carriedOut).toEqual(new Set(Object.keys(actions)));
-}, 120_000);
+    await fc.assert(property, { seed: 6, numRuns: 200 });
+    expect(carriedOut).toEqual(new Set(Object.keys(actions)));
+  },
+  120_000,
+);

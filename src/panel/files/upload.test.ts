@@ -11,7 +11,9 @@ const large = 'abcdefg'.repeat(MB);
 test('a file in several parts is not joined to what an earlier upload left', async () => {
   const { panel, disk, job } = await openShop();
   disk.write(`${SHOP}/dump.sql.${large.length}.upload.tmp`, Buffer.alloc(4 * MB));
-  expect(await uploadFile(panel, files.stage('a', large), `${SHOP}/dump.sql`, job)).toEqual({ verified: true });
+  expect(await uploadFile(panel, files.stage('a', large), `${SHOP}/dump.sql`, job)).toEqual({
+    verified: true,
+  });
   expect(disk.readText(`${SHOP}/dump.sql`) === large).toBe(true);
 });
 
@@ -25,7 +27,11 @@ test('a cancelled upload leaves nothing in the folder', async () => {
   const { panel, disk, job } = await openShop();
   const canceller = new AbortController();
   const step = (_label, fraction) => fraction > 0.6 && canceller.abort();
-  const uploading = uploadFile(panel, files.stage('a', large + large), '/srv/in/dump.sql', { ...job, step, signal: canceller.signal });
+  const uploading = uploadFile(panel, files.stage('a', large + large), '/srv/in/dump.sql', {
+    ...job,
+    step,
+    signal: canceller.signal,
+  });
   await expect(uploading).rejects.toMatchObject({ code: 'cancelled' });
   expect(disk.list('/srv/in').map(({ name }) => name)).toEqual([]);
 });

@@ -9,16 +9,26 @@ import { byName } from '../../panel/files/sorting';
 import type { ServerScreenProps } from '../routes';
 import { FolderScreen } from './FolderScreen';
 
+/** A component ahead of the folder's, because the last to listen hears Back first: a search or a selection. */
+function HardwareBack({ onBack }: { onBack: () => void }) {
+  useHardwareBack(onBack);
+  return null;
+}
+
 /** Back goes up a folder until it reaches the one where browsing began, and then leaves. */
 function Browser({ start }: { start: string }) {
   const [path, setPath] = useState(start);
   const [order, setOrder] = useState(byName);
   const fetchAhead = useFetchAhead();
   const openFolder = (next: string) => fetchAhead.thenOpen(firstFileReads(next), () => setPath(next));
-  useHardwareBack(path === start || path === '/' ? null : () => openFolder(parentOf(path)));
 
-  // The key leaves a folder's search, selection and scrolling behind.
-  return <FolderScreen key={path} path={path} order={order} onSort={setOrder} openFolder={openFolder} />;
+  return (
+    <>
+      {path !== start && path !== '/' && <HardwareBack onBack={() => openFolder(parentOf(path))} />}
+      {/* The key leaves a folder's search, selection and scrolling behind. */}
+      <FolderScreen key={path} path={path} order={order} onSort={setOrder} openFolder={openFolder} />
+    </>
+  );
 }
 
 export function FilesScreen({ route }: ServerScreenProps<'Files'>) {

@@ -1,7 +1,6 @@
 import type { IconName } from '../../components/Icon';
+import { MOST_OPENED_BYTES } from '../../panel/editor/body';
 import type { FileEntry } from '../../panel/files/listing';
-
-const MOST_OPENED_BYTES = 2 * 1024 * 1024;
 
 const byEnding = (kinds: Partial<Record<IconName, string>>) =>
   new Map(
@@ -57,6 +56,8 @@ export function whyNotEditable({ name, isDir, sizeBytes }: FileEntry) {
 
 export const isBrokenLink = ({ linkTarget, modifiedAt }: FileEntry) =>
   linkTarget !== null && modifiedAt === 0;
+
+export const canOpen = (entry: FileEntry) => isReachable(entry) && !whyNotEditable(entry);
 
 /** Whether its path is sure to lead to it. */
 export const isReachable = (entry: FileEntry) => !entry.isAmbiguous && !isBrokenLink(entry);

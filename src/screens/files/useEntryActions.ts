@@ -11,7 +11,7 @@ import type { FileEntry } from '../../panel/files/listing';
 import { isSelection } from '../../panel/files/selection';
 import { useServerNavigation } from '../routes';
 import type { Prompt } from './dialogs/PromptDialog';
-import { isReachable, whyNotEditable } from './kinds';
+import { canOpen, isReachable } from './kinds';
 
 interface Parts {
   hasRecycleBin: boolean;
@@ -30,6 +30,7 @@ export function useEntryActions({ hasRecycleBin, openFolder, onActed }: Parts) {
 
   // Looked up once here, since every row has a menu.
   const looks = {
+    open: { label: t('common.open'), icon: 'open-in-app' },
     details: { label: t('files.details.action'), icon: 'information-outline' },
     download: { label: t('common.download'), icon: 'download-outline' },
     rename: { label: t('files.rename.action'), icon: 'rename-outline', writes: true },
@@ -42,7 +43,7 @@ export function useEntryActions({ hasRecycleBin, openFolder, onActed }: Parts) {
   } satisfies Record<string, Omit<MenuAction, 'onPress'>>;
 
   function open(entry: FileEntry) {
-    if (!isReachable(entry) || whyNotEditable(entry)) ask({ kind: 'details', entry });
+    if (!canOpen(entry)) ask({ kind: 'details', entry });
     else if (entry.isDir) openFolder(entry.path);
     else navigation.navigate('Editor', { path: entry.path });
   }
@@ -66,6 +67,7 @@ export function useEntryActions({ hasRecycleBin, openFolder, onActed }: Parts) {
     });
     if (entry.isAmbiguous) return [asking('details')];
     return [
+      canOpen(entry) && { ...looks.open, onPress: () => open(entry) },
       asking('details'),
       isArchive(entry) && asking('unpack'),
       !entry.isDir &&

@@ -53,7 +53,7 @@ export function PackDialog({ selection, folder, onStart, onDismiss }: Props) {
         control={control}
         name="name"
         label={t('files.pack.name')}
-        hint={t('files.create.inFolder', { folder: folder.path })}
+        hint={t('files.pack.hint')}
         mono
         onChangeText={(name: string) =>
           setFormat(archiveFormats.find((ending) => name.endsWith(`.${ending}`)) ?? format)
