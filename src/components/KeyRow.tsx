@@ -34,7 +34,7 @@ function KeyCap({ label, onPress, icon, accent, isHeld, disabled }: Key) {
       {icon ? (
         <Icon name={icon} size={20} tone={tone} />
       ) : (
-        <Text mono tone={tone} maxFontSizeMultiplier={1.5}>
+        <Text mono variant={label.length === 1 ? 'title' : 'body'} tone={tone} maxFontSizeMultiplier={1.5}>
           {label}
         </Text>
       )}

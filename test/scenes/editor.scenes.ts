@@ -1,4 +1,4 @@
-import { editorText, openInEditor, SHOP } from '../support/editorPage';
+import { editorText, openInEditor, SHOP, typeAtEnd } from '../support/editorPage';
 import { card } from '../support/flow';
 import { expect, goTo, scenes } from '../support/scenes';
 
@@ -43,4 +43,17 @@ scenes('editor-limits', async ({ page, openServer, capture }) => {
   await goTo(page, 'Back', 'cache');
   await expect(page.getByText('This file is not text.')).toBeVisible();
   await capture('binary');
+});
+
+scenes('editor-rewrite', async ({ page, openServer, capture }) => {
+  await openServer();
+  await goTo(page, 'Sites', 'blog.example.test', 'Rewrite rules', 'Templates');
+  await capture('templates');
+
+  await goTo(page, 'wordpress');
+  await expect(editorText(page)).toContainText('try_files');
+  await typeAtEnd(page, 'rewrit ^/old$ /new permanent;');
+  await goTo(page, 'Save', 'Go to line 4');
+  await expect(editorText(page).locator('.cm-activeLine')).toContainText('rewrit');
+  await capture('refused');
 });

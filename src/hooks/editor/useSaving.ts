@@ -26,7 +26,8 @@ export function useSaving(editing: Editing) {
     const ending = await start(
       fileSaving(expected, text, (theirs) => (next = { step: 'conflict', theirs, mine: text })),
     );
-    if (ending.kind === 'done') markSaved(ending.result.file);
+    // Until the text has been read back it counts as unsaved, so that its draft stays.
+    if (ending.kind === 'done' && ending.result.file) markSaved(ending.result.file);
     setSaving(ending.kind === 'failed' ? { step: 'failed', message: ending.message } : next);
   }
 

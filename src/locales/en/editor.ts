@@ -78,7 +78,7 @@ export const editor = {
     characters: 'Not saved: this file’s encoding, {{encoding}}, cannot hold {{characters}} (line {{line}}).',
     noPlace:
       'Not saved: keeping every byte takes a private folder on this file’s disk, and none can be made.',
-    hardLink: 'Not saved: keeping every byte would part this file from its hard links.',
+    linked: 'Not saved: keeping every byte means replacing this file, which would part it from its links.',
     interrupted: 'Not saved: the panel gave no clear answer. The file is unchanged.',
   },
 };

@@ -77,7 +77,7 @@ export const editor: Translation<typeof english> = {
     tooLong: '未保存：内容已远超 2 MB 的上限。',
     characters: '未保存：此文件的编码 {{encoding}} 无法表示 {{characters}}（第 {{line}} 行）。',
     noPlace: '未保存：原样保存需要在文件所在磁盘上使用私有目录，但无法创建。',
-    hardLink: '未保存：原样保存会断开此文件的硬链接。',
+    linked: '未保存：原样保存需要替换此文件，这会断开它的链接。',
     interrupted: '未保存：面板没有给出明确答复，文件未被改动。',
   },
 };

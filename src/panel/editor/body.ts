@@ -29,19 +29,15 @@ export interface TextFile extends Version {
   readOnly: ReadOnlyReason | null;
 }
 
-const mtime = numeric.nullable().catch(null);
-
 const bodyReply = z
   .object({
     data: z.string(),
     encoding: z.string().catch('utf-8'),
     size: numeric.optional(),
     only_read: flag.catch(false),
-    st_mtime: mtime,
+    st_mtime: numeric.nullable().catch(null),
   })
   .nullable();
-
-const savedReply = z.object({ st_mtime: mtime }).catch({ st_mtime: null });
 
 /** Null for a file that is too large, of which the panel may have sent only the end. */
 export async function readBody(panel: Panel, path: string, signal?: AbortSignal): Promise<TextFile | null> {
@@ -60,7 +56,7 @@ export async function readBody(panel: Panel, path: string, signal?: AbortSignal)
   return { path, text, encoding, mtime: body.st_mtime, readOnly };
 }
 
-/** The plain save. Given an `mtime`, newer panels refuse if the file has another. Returns the new one. */
+/** The plain save. Given an `mtime`, newer panels refuse if the file has another. */
 export async function sendBody(panel: Panel, { path, text, encoding, mtime }: Version) {
   const params = {
     path: sentPath(panel.edition, path),
@@ -69,6 +65,5 @@ export async function sendBody(panel: Panel, { path, text, encoding, mtime }: Ve
     ...(mtime !== null && { st_mtime: mtime }),
   };
   const multipart = panel.edition.family === 'baota' && text.length > MOST_FORM_CHARACTERS;
-  const reply = await panel.write('/files?action=SaveFileBody', params, { timeoutMs: SAVE_MS, multipart });
-  return savedReply.parse(reply).st_mtime;
+  await panel.write('/files?action=SaveFileBody', params, { timeoutMs: SAVE_MS, multipart });
 }

@@ -3,8 +3,10 @@ import { movedNameRule, unquotedRule } from '../files/rules';
 
 export type ReadOnlyReason = 'encoding' | 'locked' | 'shell' | 'config' | 'name';
 
-const holdsAnyCharacter = /^(ascii|utf-8(-sig)?|gb18030)$/i;
-/** These give back the bytes that were read. Big5 has two codes for some characters, and UTF-16 two byte orders. */
+/** Lacks some characters. The panel saves `ascii` as UTF-8. */
+export const isLegacy = (encoding: string) => !/^(ascii|utf-8(-sig)?|gb18030)$/i.test(encoding);
+
+/** These give back the bytes read. Big5 has two codes for some characters, and UTF-16 two byte orders. */
 const reversible =
   /^(gbk|gb2312|shift_jis|euc-jp|cp949|koi8-r|tis-620|ibm8\d\d|windows-125\d|iso-8859-\d+)$/i;
 
@@ -36,10 +38,10 @@ export function charactersNotIn(other: string, text: string) {
 
 /** The panel silently drops what an encoding lacks. What the file already holds is known to fit. */
 export const mayDropCharacters = (file: { encoding: string; text: string }, text: string) =>
-  !holdsAnyCharacter.test(file.encoding) && charactersNotIn(file.text, text).length > 0;
+  isLegacy(file.encoding) && charactersNotIn(file.text, text).length > 0;
 
 export function whyReadOnly(path: string, text: string, encoding: string): ReadOnlyReason | null {
-  if (!holdsAnyCharacter.test(encoding) && !reversible.test(encoding)) return 'encoding';
+  if (isLegacy(encoding) && !reversible.test(encoding)) return 'encoding';
   if (reachesShell(path) && !unquotedRule.safeParse(path).success) return 'shell';
   if (!plainSaveAlters(path, text) || canBeReplaced(path)) return null;
   return isWebServerConfig(path) ? 'config' : 'name';

@@ -180,7 +180,7 @@ describe('the copy', () => {
   test('never replaces a file that has hard links', async () => {
     const { standIn, append, sent } = await serverWith(`${SITE}/a.php`, 'a\r\n');
     standIn.faults.on('get_file_attribute', { reply: { body: '{"st_nlink":2,"st_dev":1}' } }, { times: 2 });
-    await expect(append('x')).rejects.toThrow('hard links');
+    await expect(append('x')).rejects.toThrow('its links');
     expect(sent('MvFile')).toEqual([]);
   });
 

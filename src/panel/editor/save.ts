@@ -5,12 +5,13 @@ import { verified, type Changed } from '../client/verified';
 import { sendMove } from '../files/calls';
 import { statPath } from '../files/listing';
 import { MOST_BODY_BYTES, readBody, sendBody, type TextFile, type Version } from './body';
-import { canBeReplaced, mayDropCharacters, plainSaveAlters, whyReadOnly } from './fidelity';
+import { canBeReplaced, isLegacy, mayDropCharacters, plainSaveAlters, whyReadOnly } from './fidelity';
 import { openText } from './open';
 import { checkReplaceable, chooseStagedPath, stage, unstage } from './staging';
 
 export interface Saved extends Changed {
-  file: TextFile;
+  /** As read back; null where that failed. */
+  file: TextFile | null;
 }
 
 /** Nothing was saved, because the server now holds `theirs`. */
@@ -34,18 +35,17 @@ function checkUnchanged(known: Version, now: TextFile) {
   if (now.mtime !== known.mtime || now.text !== known.text) throw new Conflict(now);
 }
 
-/** `send` returns the file's new modified time, which serves if the file cannot be read back. */
-async function putInPlace(panel: Panel, wanted: Version, send: () => Promise<number | null>): Promise<Saved> {
-  const file: TextFile = { ...wanted, readOnly: null };
+async function putInPlace(panel: Panel, wanted: Version, send: () => Promise<unknown>): Promise<Saved> {
+  let file: TextFile | null = null;
   const result = await verified({
-    send: async () => (file.mtime = await send()),
+    send,
     async readBack() {
       const now = await readBody(panel, wanted.path);
+      if (now?.text === wanted.text) file = { ...wanted, mtime: now.mtime, readOnly: null };
       // A few bytes can pass for another encoding, and then the text proves nothing.
-      if (!now || (now.text !== wanted.text && now.encoding !== wanted.encoding))
+      else if (!now || (isLegacy(wanted.encoding) && now.encoding !== wanted.encoding))
         throw new PanelError('unknown');
-      file.mtime = now.mtime;
-      return now.text === wanted.text;
+      return file !== null;
     },
   });
   return { ...result, file };
@@ -63,9 +63,8 @@ async function saveThroughCopy(panel: Panel, known: Version, wanted: Version) {
   const { path } = wanted;
   const replaces = canBeReplaced(path);
   const staged = await chooseStagedPath(panel, path);
-  let mtime: number | null;
   try {
-    mtime = await stage(panel, wanted, staged);
+    await stage(panel, wanted, staged);
     const [now] = await Promise.all([
       openText(panel, path),
       replaces && checkReplaceable(panel, path, staged),
@@ -77,14 +76,12 @@ async function saveThroughCopy(panel: Panel, known: Version, wanted: Version) {
   }
   if (!replaces) return unstage(panel, staged).then(() => savePlainly(panel, known, wanted));
 
-  return putInPlace(panel, wanted, () => sendMove(panel, staged, path).then(() => mtime)).catch(
-    async (error: unknown) => {
-      // A move deletes the original first, so the copy goes only once the original is seen to be there.
-      const isIntact = hasCode(error, 'rejected') && (await statPath(panel, path).catch(() => null));
-      if (isIntact) await unstage(panel, staged);
-      throw error;
-    },
-  );
+  return putInPlace(panel, wanted, () => sendMove(panel, staged, path)).catch(async (error: unknown) => {
+    // A move deletes the original first, so the copy goes only once the original is seen to be there.
+    const isIntact = hasCode(error, 'rejected') && (await statPath(panel, path).catch(() => null));
+    if (isIntact) await unstage(panel, staged);
+    throw error;
+  });
 }
 
 /** Puts `text` in place of the `known` version, or throws with the file as it was. */

@@ -59,25 +59,31 @@ function unsavable(characters: string[], { text, encoding }: Version) {
 /** Saves the new text in a copy, which has the file's mode and owner, and proves that all of it arrived. */
 export async function stage(panel: Panel, wanted: Version, staged: string) {
   await sendCopy(panel, wanted.path, staged);
-  const mtime = await sendBody(panel, { ...wanted, path: staged, mtime: null });
+  await sendBody(panel, { ...wanted, path: staged, mtime: null });
   const copy = await readBody(panel, staged);
   if (!copy) throw new PanelError('invalid', t('editor.refused.tooLong'));
   if (copy.text !== wanted.text) throw unsavable(charactersNotIn(copy.text, wanted.text), wanted);
-  return mtime;
 }
 
 const inode = z.object({ st_nlink: numeric.catch(1), st_dev: numeric.catch(0) });
 
-/** A move would part a file from its hard links, and lose its owner on a disk that the panel does not list. */
+/** Null for a path with spaces or symbols, since this call hands it to a shell. */
+const inodeOf = async (panel: Panel, filename: string) =>
+  unquotedRule.safeParse(filename).success
+    ? panel.read('/files?action=get_file_attribute', { filename }, inode).catch(nullIfAbsent)
+    : null;
+
+/** A move would replace a link, part a file from its hard links, and lose the owner between disks. */
 export async function checkReplaceable(panel: Panel, path: string, staged: string) {
-  // This call hands its path to a shell.
-  if (!unquotedRule.safeParse(path).success) return;
-  const inodeOf = (filename: string) =>
-    panel.read('/files?action=get_file_attribute', { filename }, inode).catch(nullIfAbsent);
-  const [original, copy] = await Promise.all([inodeOf(path), inodeOf(staged)]);
-  if (!original || !copy) return;
-  if (original.st_nlink > 1) throw new PanelError('failed', t('editor.refused.hardLink'));
-  if (original.st_dev !== copy.st_dev) throw noPlace();
+  const [entry, original, copy] = await Promise.all([
+    statPath(panel, path),
+    inodeOf(panel, path),
+    inodeOf(panel, staged),
+  ]);
+  if (entry?.linkTarget !== null || (original && original.st_nlink > 1)) {
+    throw new PanelError('failed', t('editor.refused.linked'));
+  }
+  if (original && copy && original.st_dev !== copy.st_dev) throw noPlace();
 }
 
 /** A copy that is left behind does no harm, so a failure here is not the user's concern. */
