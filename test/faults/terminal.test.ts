@@ -155,6 +155,15 @@ describe('Open terminal here', () => {
     await endsWith(':/www# ');
   });
 
+  test('"Send cd" never completes a half-typed command', async () => {
+    const { session, endsWith } = await atPrompt();
+    session.type('rm -rf ');
+    await endsWith('rm -rf ');
+    session.wantFolder('/www');
+    session.enterFolder();
+    await endsWith(':/www# ');
+  });
+
   test.each([
     ['ping 127.0.0.1\r', 'icmp_seq'],
     ['sudo ls\r', 'password for'],

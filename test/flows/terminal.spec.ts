@@ -160,6 +160,7 @@ test('Open terminal here enters the folder, but not over a running program', asy
   await expect(output(page)).toContainText('PID USER');
 
   await openHere();
+  await expect(control(page, 'Send cd')).toBeDisabled();
   await goTo(page, 'Ctrl-C', 'Send cd');
   await expect.poll(() => shell.typed).toBe("cd '/www/wwwroot'\rtop\r\x03cd '/www/wwwroot'\r");
 

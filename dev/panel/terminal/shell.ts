@@ -101,6 +101,10 @@ export class Shell {
   /** Returns the key's echo. */
   private edit(key: string): string {
     if (key.startsWith('\x1b[20')) this.isInPaste = key === '\x1b[200~';
+    if (key === '\x15') {
+      this.line = '';
+      return `\r${this.prompt}\x1b[K`;
+    }
     if (key === '\x7f' && this.line) {
       this.line = [...this.line].slice(0, -1).join('');
       return '\b \b';

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { FromTerminalPage, TerminalScreenState, ToTerminalPage } from '../../pages/terminal/messages';
 import type { Panel } from '../../panel/client/panel';
 import { ending, type Ending } from '../../panel/terminal/endings';
-import { ENTER } from '../../panel/terminal/keys';
+import { CLEAR_LINE, ENTER } from '../../panel/terminal/keys';
 import type { TerminalLink, TerminalSize } from '../../panel/terminal/link';
 import type { SshLogin } from '../../panel/terminal/login';
 import { openTerminal } from '../../panel/terminal/openTerminal';
@@ -40,6 +40,10 @@ interface SessionState {
   /** Where "Open terminal here" wants the shell, until it is free to go there. */
   folder: string | null;
 }
+
+/** Prompts take any form, but none is blank, and `>` continues an unfinished command. */
+export const mayBeAtPrompt = ({ screen, wantsSecret }: SessionState) =>
+  !wantsSecret && !screen.isFullScreen && /^[^>]/.test(screen.line);
 
 export type Session = ReturnType<typeof createSession>;
 
@@ -86,9 +90,11 @@ export function createSession(getPanel: () => Panel, post: (message: ToTerminalP
   }
 
   function enterFolder() {
-    const { folder, wantsSecret } = state.getState();
-    if (folder !== null && !wantsSecret && type(changeFolderCommand(folder) + ENTER))
-      state.setState({ folder: null });
+    const { folder } = state.getState();
+    if (folder === null || !mayBeAtPrompt(state.getState())) return;
+    // After a half-typed `rm -rf `, the folder would be its argument.
+    const keys = (isAtPrompt() ? '' : CLEAR_LINE) + changeFolderCommand(folder) + ENTER;
+    if (type(keys)) state.setState({ folder: null });
   }
 
   function onOpen(isJoined: boolean) {

@@ -3,6 +3,8 @@ export const TAB = '\t';
 export const ENTER = '\r';
 export const ESCAPE = '\x1b';
 export const BACKSPACE = '\x7f';
+/** Ctrl-E, then Ctrl-U. */
+export const CLEAR_LINE = '\x05\x15';
 
 const cursorLetters = { up: 'A', down: 'B', right: 'C', left: 'D', home: 'H', end: 'F' };
 

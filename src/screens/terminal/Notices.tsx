@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { useIsConnected } from '../../hooks/app/useLink';
+import { mayBeAtPrompt } from '../../hooks/terminal/session';
 import { useText } from '../../locales/useText';
 import { callsForLogin, type Ending } from '../../panel/terminal/endings';
 import { usePalette } from '../../styles/theme';
@@ -49,7 +50,7 @@ export function ShellNotices({ terminal: { session } }: TerminalProps) {
   const t = useText();
   const folder = useStore(session.state, (state) => state.folder);
   const isJoined = useStore(session.state, (state) => state.isJoined);
-  const wantsSecret = useStore(session.state, (state) => state.wantsSecret);
+  const mayEnter = useStore(session.state, mayBeAtPrompt);
   const isStarting = useStore(session.state, (state) => state.isUntouched && state.screen.line === '');
   return (
     <>
@@ -60,7 +61,7 @@ export function ShellNotices({ terminal: { session } }: TerminalProps) {
           <Button
             look="text"
             label={t('terminal.folder.action')}
-            disabled={wantsSecret}
+            disabled={!mayEnter}
             onPress={session.enterFolder}
           />
         </Notice>
