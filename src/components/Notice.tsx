@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
+    flexShrink: 1,
     flexBasis: 240,
     flexDirection: 'row',
     alignItems: 'center',
@@ -54,6 +55,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  text: { flex: 1, fontSize: 13, lineHeight: 18 },
+  text: { flex: 1, minWidth: 0, fontSize: 13, lineHeight: 18 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { layout } from '../styles/layout';
 import { usePalette } from '../styles/theme';
 import { space, TOUCH_TARGET } from '../styles/tokens';
 import { Text } from './Text';
@@ -28,8 +29,9 @@ export function Segments<Value extends string | number>({
   perRow = choices.length,
 }: Props<Value>) {
   const { outline: borderColor, tint } = usePalette();
+  const isGrid = perRow < choices.length;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, { borderColor }]}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, isGrid && styles.grid, { borderColor }]}>
       {choices.map((choice, index) => {
         const isChosen = choice.value === value;
         return (
@@ -40,7 +42,8 @@ export function Segments<Value extends string | number>({
             onPress={() => onChange(choice.value)}
             style={[
               styles.segment,
-              { borderColor, flexBasis: `${Math.floor(100 / perRow)}%` },
+              { borderColor },
+              isGrid ? { flexBasis: `${Math.floor(100 / perRow)}%` } : layout.shrink,
               index % perRow > 0 && styles.afterAnother,
               index >= perRow && styles.belowAnother,
               isChosen && { backgroundColor: tint.accent },
@@ -59,11 +62,11 @@ export function Segments<Value extends string | number>({
 const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     borderWidth: 1,
     borderRadius: TOUCH_TARGET / 2,
     overflow: 'hidden',
   },
+  grid: { flexWrap: 'wrap' },
   segment: { flexGrow: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', padding: space.xs },
   afterAnother: { borderLeftWidth: 1 },
   belowAnother: { borderTopWidth: 1 },

@@ -73,7 +73,15 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingRight: space.xs,
   },
-  text: { flexGrow: 1, flexBasis: 160, paddingVertical: 14, paddingLeft: space.lg, paddingRight: space.sm },
+  text: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 160,
+    minWidth: 0,
+    paddingVertical: 14,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
   wholeLine: { flexBasis: '100%', paddingBottom: 0 },
   buttons: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   action: {

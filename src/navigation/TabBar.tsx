@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../components/Icon';
+import { useIsLow } from '../components/screen/useIsLow';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useFetchAhead } from '../hooks/panel/useFetchAhead';
@@ -14,7 +15,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useText();
   const palette = usePalette();
   const fetchAhead = useFetchAhead();
-  const isLow = useWindowDimensions().height < 480;
+  const isLow = useIsLow();
   const safeArea = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
 
   return (

@@ -1,6 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
@@ -10,6 +9,7 @@ import type { Choice } from '../Segments';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useToggle } from '../useToggle';
+import { FieldLabel } from './FieldLabel';
 import { FieldNote } from './FieldNote';
 
 interface Props<Value> {
@@ -30,7 +30,6 @@ export function SelectField<Value extends string | number>({
   ...note
 }: Props<Value>) {
   const palette = usePalette();
-  const behindLabel = useTheme().colors.background;
   const wheel = useToggle();
   const isWheel = Platform.OS === 'ios';
   const chosen = choices.find((choice) => choice.value === value);
@@ -63,14 +62,7 @@ export function SelectField<Value extends string | number>({
   return (
     <View>
       <View style={[styles.box, { borderColor: note.error ? palette.bad : palette.outline }]}>
-        <Text
-          aria-hidden
-          variant="caption"
-          tone="muted"
-          style={[styles.label, { backgroundColor: behindLabel }]}
-        >
-          {label}
-        </Text>
+        <FieldLabel label={label} />
         {isWheel ? (
           <Touchable
             aria-label={label}
@@ -95,7 +87,6 @@ export function SelectField<Value extends string | number>({
 
 const styles = StyleSheet.create({
   box: { marginTop: 6, borderWidth: 1, borderRadius: radius.field },
-  label: { position: 'absolute', top: -9, left: space.md - 1, paddingHorizontal: space.xs },
   face: {
     flexDirection: 'row',
     alignItems: 'center',

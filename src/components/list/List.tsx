@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { useText } from '../../locales/useText';
-import { layout } from '../../styles/layout';
 import { Button } from '../Button';
 import { DataAge } from './DataAge';
 import { EmptyState, type EmptyStateProps } from './EmptyState';

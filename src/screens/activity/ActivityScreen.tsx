@@ -5,7 +5,6 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/screen/Screen';
 import { useActivity } from '../../hooks/app/useActivity';
 import { useText } from '../../locales/useText';
-import { layout } from '../../styles/layout';
 import { formatWhen } from '../../utils/times';
 
 const looks = {
