@@ -1,10 +1,13 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useText } from '../../locales/useText';
 import { space } from '../../styles/tokens';
 import { Button } from '../Button';
 import { FormField, type FormFieldProps } from './FormField';
+
+/** What the field needs to show a generated password whole. With less, the button moves below it. */
+const GENERATED_WIDTH = 206;
 
 interface Props<Values extends FieldValues, Output> extends Omit<FormFieldProps<Values, Output>, 'label'> {
   label?: string;
@@ -18,10 +21,11 @@ export function PasswordField<Values extends FieldValues, Output>({
   ...field
 }: Props<Values, Output>) {
   const t = useText();
+  const { fontScale } = useWindowDimensions();
   const { onChange } = useController({ control: field.control, name: field.name }).field;
   return (
     <View style={styles.line}>
-      <View style={styles.field}>
+      <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: GENERATED_WIDTH * fontScale }}>
         <FormField
           mono
           // Keeps Android's keyboard from learning it.
@@ -48,7 +52,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: space.xs,
   },
-  /** Wide enough for a generated password. */
-  field: { flexGrow: 1, flexBasis: 206 },
   button: { marginTop: 9 },
 });

@@ -29,6 +29,7 @@ export function TaskRow({ task, zone, now }: { task: Task; zone: Zone; now: numb
 
   return (
     <Row
+      wraps
       icon={look.icon}
       iconTone={enabled ? 'icon' : 'muted'}
       title={name}

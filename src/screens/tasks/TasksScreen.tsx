@@ -11,6 +11,9 @@ import { describeServerZone } from '../../utils/times';
 import { useServerNavigation } from '../routes';
 import { TaskRow } from './TaskRow';
 
+/** A list this short is taken in at a glance, and on a narrow phone the title needs the room. */
+const MOST_WITHOUT_SEARCH = 7;
+
 export function TasksScreen() {
   const t = useText();
   const navigation = useServerNavigation();
@@ -27,13 +30,14 @@ export function TasksScreen() {
     [tasks, zone, now, search],
   );
   const listing = useLocalPages(query, rows);
+  const isSearchable = search !== '' || (tasks?.length ?? 0) > MOST_WITHOUT_SEARCH;
   const add = { label: t('tasks.add.action'), writes: true, onPress: () => navigation.navigate('TaskForm') };
 
   return (
     <Screen
       title={t('tasks.title')}
       subtitle={tasks && zone && (describeServerZone(zone) ?? t('tasks.count', { count: tasks.length }))}
-      search={{ label: t('tasks.search'), onSearch: setSearch }}
+      search={isSearchable ? { label: t('tasks.search'), onSearch: setSearch } : undefined}
       onRefresh={query.refetch}
       fab={tasks?.length !== 0 && <Fab {...add} />}
     >
