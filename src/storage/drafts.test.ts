@@ -55,3 +55,12 @@ test('it goes with its server, and so does its key', async () => {
   await app.fleet.remove('server-1');
   expect([...kept.keys(), ...app.services.keyStore.items.keys()]).toEqual([]);
 });
+
+test('it is whole again after the same file was saved from another tab', async () => {
+  const services = createMemoryServices();
+  const [one, other] = [1, 2].map(() => openDraft(services, 'server-1', PATH));
+  await one.write(draft);
+  await other.remove();
+  await one.write(draft);
+  expect(await other.read()).toEqual(draft);
+});

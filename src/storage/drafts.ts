@@ -35,6 +35,8 @@ export type DraftStore = ReturnType<typeof openDraft>;
 
 // Shared by all drafts, so that two of them cannot each make the server's key.
 const inTurn = new PQueue({ concurrency: 1 });
+// The same file can be open in two tabs, so a stored base is trusted only by the last to write.
+let lastWriter: unknown;
 
 /** One file's encrypted draft. Its base is a file apart, so that typing in a large text writes little. */
 export function openDraft({ keyStore, crypto, files: { kept } }: Device, serverId: string, path: string) {
@@ -68,16 +70,17 @@ export function openDraft({ keyStore, crypto, files: { kept } }: Device, serverI
   }
 
   async function write({ base, ...progress }: Draft) {
-    if (written?.base !== base) {
+    if (written?.base !== base || lastWriter !== write) {
       const key = (await readSecret(keyStore, keyRef)) ?? (await makeKey());
       await seal('base', base, key);
       written = { base, key, digest: await crypto.md5(base) };
+      lastWriter = write;
     }
     await seal('progress', { version: VERSION, baseDigest: written.digest, ...progress }, written.key);
   }
 
   async function remove() {
-    written = null;
+    lastWriter = null;
     await kept.remove(serverId, await nameOf('progress'));
     await kept.remove(serverId, await nameOf('base'));
   }

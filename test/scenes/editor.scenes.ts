@@ -1,12 +1,13 @@
 import { editorText, openInEditor, SHOP, typeAtEnd } from '../support/editorPage';
 import { card } from '../support/flow';
-import { expect, goTo, scenes } from '../support/scenes';
+import { control, expect, goTo, scenes } from '../support/scenes';
 
 scenes('editor', async ({ page, openServer, capture }) => {
   const { disk } = (await openServer()).machine;
   await openInEditor(page, 'index.php');
   await capture('open');
 
+  if (await control(page, 'Find and replace').isHidden()) await goTo(page, 'More actions');
   await goTo(page, 'Find and replace');
   await page.getByLabel('Find', { exact: true }).fill('a few minutes');
   await page.getByLabel('Replace with').fill('an hour');

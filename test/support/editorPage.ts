@@ -16,5 +16,5 @@ export async function openInEditor(page: Page, name: string) {
 export async function typeAtEnd(page: Page, text: string) {
   await editorText(page).press('Control+End');
   await page.keyboard.type(text);
-  await expect(page.getByText('Unsaved edits', { exact: false }).first()).toBeVisible();
+  await expect(page.getByText(/· Unsaved$/)).toBeVisible();
 }

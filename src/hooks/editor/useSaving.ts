@@ -7,7 +7,7 @@ import type { Editing } from './editing';
 
 type Saving =
   | { step: 'idle' | 'saving' }
-  | { step: 'failed'; message: string }
+  | { step: 'failed'; error: unknown }
   | { step: 'conflict'; theirs: TextFile; mine: string };
 
 export function useSaving(editing: Editing) {
@@ -28,7 +28,7 @@ export function useSaving(editing: Editing) {
     );
     // Until the text has been read back it counts as unsaved, so that its draft stays.
     if (ending.kind === 'done' && ending.result.file) markSaved(ending.result.file);
-    setSaving(ending.kind === 'failed' ? { step: 'failed', message: ending.message } : next);
+    setSaving(ending.kind === 'failed' ? { step: 'failed', error: ending.error } : next);
   }
 
   return { saving, save, dismiss: () => setSaving({ step: 'idle' }) };

@@ -1,7 +1,7 @@
 export const editor = {
   title: 'Editor',
   text: 'Text of the file',
-  unsaved: 'Unsaved edits',
+  unsaved: 'Unsaved',
   saving: 'Save {{name}}',
   saved: 'Saved {{name}}',
   discardMessage: 'The text goes back to how it was when last opened or saved.',
@@ -73,6 +73,7 @@ export const editor = {
     device: 'This is a device, not a file. Reading it could hang the panel.',
     linkLoop: 'This link leads through too many others.',
     notText: '{{path}} on the server is too large now, or is not text.',
+    config: 'Not saved: nginx refuses line {{line}}.\n{{reason}}',
     undefined: 'Not saved: the panel refuses a text that is only the word “undefined”. Add a line break.',
     tooLong: 'Not saved: the text has grown well past the limit of 2 MB.',
     characters: 'Not saved: this file’s encoding, {{encoding}}, cannot hold {{characters}} (line {{line}}).',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const editor: Translation<typeof english> = {
   title: '编辑器',
   text: '文件内容',
-  unsaved: '有未保存的修改',
+  unsaved: '未保存',
   saving: '保存 {{name}}',
   saved: '已保存 {{name}}',
   discardMessage: '内容将恢复到上次打开或保存时的状态。',
@@ -73,6 +73,7 @@ export const editor: Translation<typeof english> = {
     device: '这是设备而不是文件，读取它可能导致面板卡死。',
     linkLoop: '此软链接的层级过多。',
     notText: '服务器上的 {{path}} 现在过大，或不是文本。',
+    config: '未保存：Nginx 检测到第 {{line}} 行有误。\n{{reason}}',
     undefined: '未保存：面板不接受只有“undefined”一词的内容，请添加一个换行。',
     tooLong: '未保存：内容已远超 2 MB 的上限。',
     characters: '未保存：此文件的编码 {{encoding}} 无法表示 {{characters}}（第 {{line}} 行）。',

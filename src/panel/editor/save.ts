@@ -5,6 +5,7 @@ import { verified, type Changed } from '../client/verified';
 import { sendMove } from '../files/calls';
 import { statPath } from '../files/listing';
 import { MOST_BODY_BYTES, readBody, sendBody, type TextFile, type Version } from './body';
+import { asConfigFault } from './configFault';
 import { canBeReplaced, isLegacy, mayDropCharacters, plainSaveAlters, whyReadOnly } from './fidelity';
 import { openText } from './open';
 import { checkReplaceable, chooseStagedPath, stage, unstage } from './staging';
@@ -53,10 +54,11 @@ async function putInPlace(panel: Panel, wanted: Version, send: () => Promise<unk
 
 const savePlainly = (panel: Panel, known: Version, wanted: Version) =>
   putInPlace(panel, wanted, () => sendBody(panel, wanted)).catch(async (error: unknown) => {
+    if (!hasCode(error, 'rejected')) throw error;
     // The panel words its own refusal of a changed file in many languages.
-    const now = hasCode(error, 'rejected') && (await openText(panel, known.path).catch(() => null));
+    const now = await openText(panel, known.path).catch(() => null);
     if (now) checkUnchanged(known, now);
-    throw error;
+    throw asConfigFault(error, known.path);
   });
 
 async function saveThroughCopy(panel: Panel, known: Version, wanted: Version) {

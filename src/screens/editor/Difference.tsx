@@ -20,10 +20,10 @@ function Line({ kind, number, text }: DifferenceLine) {
   const { sign, tone } = marks[kind];
   return (
     <View accessible style={[styles.line, kind !== 'same' && { backgroundColor: tint[tone] }]}>
-      <Text mono variant="caption" tone={tone}>
+      <Text mono variant="caption" tone={tone} style={styles.number}>
         {`${String(number).padStart(3)} ${sign} `}
       </Text>
-      <Text mono selectable variant="caption" tone={kind === 'same' ? 'muted' : 'text'} style={layout.fill}>
+      <Text mono selectable variant="caption" tone={kind === 'same' ? 'muted' : 'text'} style={styles.text}>
         {text}
       </Text>
     </View>
@@ -39,7 +39,7 @@ export function Difference({ theirs, mine }: { theirs: string; mine: string }) {
   if (groups.length === 0) return <Notice text={t('editor.conflict.lineEndsOnly')} />;
 
   return (
-    <View style={styles.groups}>
+    <View tabIndex={0} style={styles.groups}>
       <View style={layout.spread}>
         {(['removed', 'added'] as const).map((kind) => (
           <Text key={kind} variant="caption" strong tone={marks[kind].tone}>
@@ -62,4 +62,6 @@ const styles = StyleSheet.create({
   groups: { gap: space.sm },
   group: { borderRadius: radius.field, overflow: 'hidden', paddingVertical: space.xs },
   line: { flexDirection: 'row', paddingRight: space.sm, paddingVertical: 1 },
+  number: { flexShrink: 0 },
+  text: { flex: 1, minWidth: 0 },
 });

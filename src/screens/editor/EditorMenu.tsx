@@ -1,20 +1,23 @@
-import { ActionMenu } from '../../components/ActionMenu';
+import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
 import { useEditorLook } from '../../hooks/editor/useEditorLook';
 import { useText } from '../../locales/useText';
 import { textSizes } from '../../storage/editorLook';
 
 interface Props {
+  /** What the header has no room for. */
+  overflow: MenuAction | false;
   canDiscard: boolean;
   onDiscard: () => void;
   onGoToLine: () => void;
 }
 
-export function EditorMenu({ canDiscard, onDiscard, onGoToLine }: Props) {
+export function EditorMenu({ overflow, canDiscard, onDiscard, onGoToLine }: Props) {
   const t = useText();
   const { wraps, textSize, change } = useEditorLook();
   return (
     <ActionMenu
       actions={[
+        overflow,
         { label: t('editor.line.title'), icon: 'format-list-numbered', onPress: onGoToLine },
         {
           label: t(wraps ? 'editor.unwrap' : 'editor.wrap'),

@@ -4,13 +4,14 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useText } from '../../locales/useText';
 import type { TextFile } from '../../panel/editor/body';
-import { faultLine } from '../../panel/editor/faultLine';
+import { ConfigFault } from '../../panel/editor/configFault';
 import { layout } from '../../styles/layout';
+import { errorMessage } from '../../utils/errorMessage';
 
 interface Props {
   file: TextFile;
   /** Why the last save failed. It stays in view while the text is mended. */
-  failure: string | undefined;
+  failure: unknown;
   isRestored: boolean;
   onGoToLine: (line: number) => void;
   onDismiss: () => void;
@@ -22,10 +23,10 @@ export function EditorNotice({ file, failure, isRestored, onGoToLine, onDismiss,
   const t = useText();
 
   if (failure !== undefined) {
-    const line = faultLine(failure, file.path);
+    const line = failure instanceof ConfigFault ? failure.line : null;
     return (
       <ScrollView keyboardShouldPersistTaps="always" style={[layout.aboveContent, styles.failure]}>
-        <Notice tone="bad" text={failure}>
+        <Notice tone="bad" text={errorMessage(failure)}>
           {line !== null && (
             <Button look="text" label={t('editor.line.goTo', { line })} onPress={() => onGoToLine(line)} />
           )}

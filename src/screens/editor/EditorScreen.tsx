@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -31,6 +31,7 @@ function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['ro
   const { editing, opening, file, isDirty, isRestored } = useEditing(path);
   const { PageHost, hostKey, hostProps, post, matches } = useEditorPage(editing);
   const { saving, save, dismiss } = useSaving(editing);
+  const isNarrow = useWindowDimensions().width < 360;
   const finding = useToggle();
   const [dialog, setDialog] = useState<'line' | 'templates'>();
   const closeDialog = () => setDialog(undefined);
@@ -56,13 +57,15 @@ function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['ro
     dismiss();
   }
 
+  const find = { icon: 'magnify', label: t('editor.find.open'), onPress: finding.turnOn } as const;
   const actions = file && (
     <>
-      <IconButton icon="magnify" label={t('editor.find.open')} onPress={finding.turnOn} />
+      {!isNarrow && <IconButton {...find} />}
       {isEditable && (
         <Button label={t('common.save')} writes disabled={!isDirty} loading={isSaving} onPress={saveEdits} />
       )}
       <EditorMenu
+        overflow={isNarrow && find}
         onGoToLine={() => setDialog('line')}
         onDiscard={discard}
         canDiscard={isDirty && !isSaving}
@@ -87,7 +90,7 @@ function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['ro
         <>
           <EditorNotice
             file={file}
-            failure={saving.step === 'failed' ? saving.message : undefined}
+            failure={saving.step === 'failed' ? saving.error : undefined}
             isRestored={isRestored}
             onGoToLine={goToLine}
             onDismiss={dismiss}

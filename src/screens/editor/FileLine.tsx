@@ -20,11 +20,11 @@ export function FileLine({ file, children }: { file: TextFile; children: ReactNo
   const form = useMemo(() => describeForm(file), [file]);
   return (
     <View style={[layout.row, styles.line, { borderColor }]}>
-      <Text mono oneLine variant="caption" tone="muted" style={styles.path}>
+      <Text mono oneLine variant="caption" tone="muted" maxFontSizeMultiplier={1.3} style={styles.path}>
         {file.path}
       </Text>
       {children || (
-        <Text variant="caption" tone="muted" style={styles.form}>
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3} style={styles.form}>
           {form}
         </Text>
       )}

@@ -48,6 +48,7 @@ export function FindBar({ post, matches, canReplace, onClose }: Props) {
   const run = (command: Command) => () => post({ kind: 'run', command });
   const counted = query.search === '' ? undefined : matches;
   const hasNone = !counted?.total;
+  const onMatch = (command: Command) => ({ disabled: hasNone, onPress: run(command) });
 
   useEffect(() => post({ kind: 'find', query }), [post, query]);
   useEffect(() => () => post({ kind: 'find', query: null }), [post]);
@@ -80,36 +81,20 @@ export function FindBar({ post, matches, canReplace, onClose }: Props) {
             onPress={() => amend({ caseSensitive: !query.caseSensitive })}
           />
         </Field>
-        <IconButton
-          icon="chevron-up"
-          label={t('editor.find.previous')}
-          disabled={hasNone}
-          onPress={run('findPrevious')}
-        />
-        <IconButton
-          icon="chevron-down"
-          label={t('editor.find.next')}
-          disabled={hasNone}
-          onPress={run('findNext')}
-        />
+        <IconButton icon="chevron-up" label={t('editor.find.previous')} {...onMatch('findPrevious')} />
+        <IconButton icon="chevron-down" label={t('editor.find.next')} {...onMatch('findNext')} />
         <IconButton icon="close" label={t('common.closeSearch')} onPress={onClose} />
       </View>
       {canReplace && (
         <View style={styles.row}>
           <Field label={t('editor.find.replaceWith')} onChangeText={(replace) => amend({ replace })} />
           <View style={styles.replacers}>
-            <Button
-              look="text"
-              label={t('editor.find.replace')}
-              disabled={hasNone}
-              onPress={run('replaceNext')}
-            />
+            <Button look="text" label={t('editor.find.replace')} {...onMatch('replaceNext')} />
             <Button
               look="text"
               label={t('editor.find.all')}
               spokenLabel={t('editor.find.replaceAll')}
-              disabled={hasNone}
-              onPress={run('replaceAll')}
+              {...onMatch('replaceAll')}
             />
           </View>
         </View>
