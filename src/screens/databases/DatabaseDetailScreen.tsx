@@ -4,7 +4,6 @@ import { EmptyState } from '../../components/list/EmptyState';
 import { List } from '../../components/list/List';
 import { Loaded } from '../../components/list/Loaded';
 import { Screen } from '../../components/screen/Screen';
-import { ScrollBody } from '../../components/screen/ScrollBody';
 import { SectionTitle } from '../../components/SectionTitle';
 import { backupsQuery, databaseQuery, databasesKey } from '../../hooks/databases/queries';
 import { useLocalPages } from '../../hooks/panel/useLocalPages';
@@ -20,8 +19,8 @@ import { BackupRow } from './BackupRow';
 import { ConnectionDetailsDialog } from './ConnectionDetailsDialog';
 import { DatabaseCard } from './DatabaseCard';
 import { DatabaseMenu } from './DatabaseMenu';
+import { DatabaseNoteDialog } from './DatabaseNoteDialog';
 import type { DatabaseDialog } from './dialogs';
-import { NoteDialog } from './NoteDialog';
 import { PasswordDialog } from './PasswordDialog';
 import { ScheduleDialog } from './ScheduleDialog';
 import { ScheduleSwitch } from './ScheduleSwitch';
@@ -30,7 +29,7 @@ const dialogs = {
   login: ConnectionDetailsDialog,
   password: PasswordDialog,
   access: AccessDialog,
-  note: NoteDialog,
+  note: DatabaseNoteDialog,
   schedule: ScheduleDialog,
 };
 
@@ -69,15 +68,6 @@ export function DatabaseDetailScreen({ route: { params } }: ServerScreenProps<'D
         {count > 0 && <SectionTitle>{t('databases.backups.count', { count })}</SectionTitle>}
       </>
     );
-    // The card stays of use while the backups load, and if they cannot be read.
-    if (!backups.data) {
-      return (
-        <ScrollBody onRefresh={refresh}>
-          {header}
-          <Loaded query={backups}>{() => null}</Loaded>
-        </ScrollBody>
-      );
-    }
     return (
       <List
         query={{ ...pages, refetch: refresh }}

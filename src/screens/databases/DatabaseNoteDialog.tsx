@@ -1,0 +1,16 @@
+import { noteChange } from '../../hooks/databases/changes';
+import { useText } from '../../locales/useText';
+import { NoteDialog } from '../shared/NoteDialog';
+import type { DatabaseDialogProps } from './dialogs';
+
+export function DatabaseNoteDialog({ database, onDismiss }: DatabaseDialogProps) {
+  const t = useText();
+  return (
+    <NoteDialog
+      title={t('databases.note.title', { name: database.name })}
+      note={database.note}
+      change={(note) => noteChange(database, note)}
+      onDismiss={onDismiss}
+    />
+  );
+}
