@@ -107,6 +107,7 @@ test.each([
   ['an empty archive', () => gzipped('')],
   ['a missing file', () => `${server().home}/none.sql.gz`],
   ['a dump that names its database', () => gzipped(server().dump('--databases', 'shop'))],
+  ['a bare USE with a Windows line end', () => gzipped('USE other\r\ndelete from orders;\r\n')],
   ['an indented USE', () => gzipped('delete from orders;\n\tuse`other`;\n')],
 ])('refuses %s and changes nothing', async (_kind, file) => {
   const before = contents();

@@ -8,7 +8,9 @@ const SHOP = `
   create table orders (id int primary key, item varchar(40) character set utf8mb4, receipt blob);
   create table audit (order_id int) engine MyISAM;
   create view items as select item from orders;
-  create procedure count_orders() select count(*) from orders;
+  create procedure count_orders() select count(*) from orders
+    use index (primary) join orders other
+    use index(primary);
   create function twice(n int) returns int deterministic return 2 * n;
   create event tidy on schedule every 1 day do delete from audit;
   create trigger orders_audit after insert on orders for each row insert into audit values (new.id);

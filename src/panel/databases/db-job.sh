@@ -32,12 +32,14 @@ if [ "$mode" = restore ]; then
 fi
 
 # A USE, CREATE DATABASE or DROP DATABASE line would reach past the database that was chosen.
+# A routine's "USE INDEX (...)" must not count, or its database could never be restored.
 echo step=check
 sql_in_file | cut -c 1-400 | awk -v mark="$folder/file-has-triggers" '
   { line = toupper($0); sub(/^[ \t]*(\/\*![0-9]+ )?/, "", line) }
   /^CREATE TABLE/ { tables++ }
   /^-- Dump completed/ { completed = 1 }
-  line ~ /^(USE[ \t`]|(CREATE|DROP)[ \t]+(OR REPLACE )?(DATABASE|SCHEMA))/ { switches++ }
+  line ~ /^USE([ \t]*`|[ \t]+[^ \t;(]+[ \t]*([^A-Z0-9_( \t]|$))/ { switches++ }
+  line ~ /^(CREATE|DROP)[ \t]+(OR REPLACE )?(DATABASE|SCHEMA)/ { switches++ }
   line ~ /^(CREATE[^(\047]* )?TRIGGER([ \t`]|$)/ { print "" > mark }
   END {
     print "lines=" NR, "tables=" tables + 0, "completed=" completed + 0, "switches=" switches + 0
