@@ -132,7 +132,7 @@ test('backs a site up, downloads the archive, and follows each link', async ({ p
   await shown(page, `Backed up ${SHOP}`);
   const { name } = machine.backups.all.at(-1)!;
   const download = page.waitForEvent('download');
-  await goTo(page, `Actions for ${name}`, 'Download');
+  await goTo(page, `Actions for ${name}`, 'Download or share');
   expect((await download).suggestedFilename()).toBe(name);
   await goTo(page, `Actions for ${name}`, 'Show in Files');
   await expect(control(page, name)).toBeVisible();

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionMenu } from '../../components/ActionMenu';
@@ -9,13 +10,12 @@ import { useText } from '../../locales/useText';
 import { phpName } from '../../panel/sites/php';
 import type { Site } from '../../panel/sites/sites';
 import { space } from '../../styles/tokens';
-import type { SiteActions } from './useSiteActions';
+import { useServerNavigation } from '../routes';
+import { useSiteActions } from './useSiteActions';
 import { certificateWarning, describeExpiry, statusBadge } from './wording';
 
 interface Props {
   site: Site;
-  actions: SiteActions;
-  onOpen: (site: Site) => void;
   onDelete: (site: Site) => void;
 }
 
@@ -36,8 +36,10 @@ function Facts({ site, text }: { site: Site; text: string }) {
   );
 }
 
-export function SiteRow({ site, actions, onOpen, onDelete }: Props) {
+export const SiteRow = memo(function SiteRow({ site, onDelete }: Props) {
   const t = useText();
+  const navigation = useServerNavigation();
+  const actions = useSiteActions();
 
   // A project's listed status is not its program's, so none is shown.
   if (site.projectType !== null) {
@@ -58,7 +60,7 @@ export function SiteRow({ site, actions, onOpen, onDelete }: Props) {
       title={site.label}
       detail={<Facts site={site} text={`${phpName(site.phpVersion)} · ${describeExpiry(site)}`} />}
       titleBadge={<Badge {...statusBadge(site)} />}
-      onPress={() => onOpen(site)}
+      onPress={() => navigation.navigate('SiteDetail', { site })}
       controls={
         <ActionMenu
           key={site.id}
@@ -80,6 +82,6 @@ export function SiteRow({ site, actions, onOpen, onDelete }: Props) {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm } });

@@ -11,18 +11,15 @@ import type { Site } from '../../panel/sites/sites';
 import { useServerNavigation } from '../routes';
 import { DeleteSiteDialog } from './DeleteSiteDialog';
 import { SiteRow } from './SiteRow';
-import { useSiteActions } from './useSiteActions';
 
 export function SitesScreen() {
   const t = useText();
   const navigation = useServerNavigation();
   const fetchAhead = useFetchAhead();
-  const actions = useSiteActions();
   const [search, setSearch] = useState('');
   const [toDelete, setToDelete] = useState<Site>();
   const sites = useSiteList(search);
 
-  const open = (site: Site) => navigation.navigate('SiteDetail', { site });
   const create = {
     label: t('sites.create.title'),
     writes: true,
@@ -42,7 +39,7 @@ export function SitesScreen() {
         query={sites}
         search={search}
         keyOf={({ id }) => id}
-        renderRow={(site) => <SiteRow site={site} actions={actions} onOpen={open} onDelete={setToDelete} />}
+        renderRow={(site) => <SiteRow site={site} onDelete={setToDelete} />}
         empty={{ icon: 'web', title: t('sites.empty'), message: t('sites.emptyHint'), action: create }}
       />
       {toDelete && <DeleteSiteDialog site={toDelete} onDismiss={() => setToDelete(undefined)} />}
