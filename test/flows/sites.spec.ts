@@ -148,6 +148,24 @@ test('backs a site up, downloads the archive, and follows each link', async ({ p
   }
   await goTo(page, 'Back', 'Logs');
   await shown(page, 'GET /');
+  await goTo(page, 'Back', 'More actions', 'Open in terminal');
+  await expect(page.frameLocator('iframe[title="Terminal"]').locator('body')).toContainText(
+    `wwwroot/${SHOP}`,
+  );
+});
+
+test('loads 20 sites at a time, and finds one by a pasted URL', async ({ page, startPanel, openServer }) => {
+  const standIn = await startPanel('aapanel-6.8');
+  for (let number = 0; number < 60; number += 1)
+    addSite(standIn.machine, { name: `n${number}.example.test` });
+  await openServer(standIn);
+  await goTo(page, 'Sites');
+  await shown(page, '67 sites');
+  await expect(control(page, SHOP)).toBeHidden();
+  await goTo(page, 'Search sites');
+  await page.keyboard.type(`https://WWW.${SHOP}/cart`);
+  await expect(control(page, SHOP)).toBeVisible();
+  await expect(control(page, 'n59.example.test')).toBeHidden();
 });
 
 test('deletes only what was chosen, and never a root that holds another site', async ({

@@ -18,6 +18,7 @@ scenes('sites', async ({ page, startPanel, openServer, capture }) => {
     ['PHP version', 'php', 'Cancel'],
     ['Default document', 'documents', 'Cancel'],
     ['SSL', 'ssl', 'Done'],
+    ['Note', 'note', 'Cancel'],
   ]) {
     await goTo(page, row);
     await expect(page.getByRole('dialog')).toBeVisible();
@@ -38,8 +39,13 @@ scenes('sites-parts', async ({ page, openServer, capture }) => {
   await goTo(page, 'Sites', 'shop.example.test', 'Domains');
   await expect(control(page, 'Actions for www.shop.example.test')).toBeVisible();
   await capture('domains');
+  await goTo(page, 'Add domains');
+  await field(page, 'Domains').fill('bücher.example.test app.example.test:3000');
+  await goTo(page, 'Add');
+  await expect(page.getByRole('dialog')).toContainText('port 3000');
+  await capture('add-domains');
 
-  await goTo(page, 'Back', 'Site backups');
+  await goTo(page, 'Cancel', 'Back', 'Site backups');
   await expect(control(page, 'Backup now')).toBeVisible();
   await capture('backups');
 

@@ -38,6 +38,7 @@ export function SiteDomainsScreen({ route }: ServerScreenProps<'SiteDomains'>) {
       <Row
         icon={isSecured ? 'lock-outline' : 'earth'}
         title={title}
+        wraps
         detail={facts.filter(Boolean).join(' · ')}
         controls={
           <ActionMenu
