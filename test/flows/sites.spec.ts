@@ -5,6 +5,7 @@ import { configPath, readSetting, rewritePath } from '../../dev/panel/sites/vhos
 import { editorText, typeAtEnd } from '../support/editorPage';
 import { control, expect, goTo, test } from '../support/flow';
 import { SHOP } from '../support/sites';
+import { output } from '../support/terminalPage';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const flip = (page, name) => page.getByRole('switch', { name }).click();
@@ -148,10 +149,8 @@ test('backs a site up, downloads the archive, and follows each link', async ({ p
   }
   await goTo(page, 'Back', 'Logs');
   await shown(page, 'GET /');
-  await goTo(page, 'Back', 'More actions', 'Open in terminal');
-  await expect(page.frameLocator('iframe[title="Terminal"]').locator('body')).toContainText(
-    `wwwroot/${SHOP}`,
-  );
+  await goTo(page, 'Back', 'More actions', 'Open terminal here', 'Open terminal');
+  await expect(output(page)).toContainText(`wwwroot/${SHOP}`);
 });
 
 test('loads 20 sites at a time, and finds one by a pasted URL', async ({ page, startPanel, openServer }) => {
@@ -162,7 +161,7 @@ test('loads 20 sites at a time, and finds one by a pasted URL', async ({ page, s
   await goTo(page, 'Sites');
   await shown(page, '67 sites');
   await expect(control(page, SHOP)).toBeHidden();
-  await goTo(page, 'Search sites');
+  await goTo(page, 'Search');
   await page.keyboard.type(`https://WWW.${SHOP}/cart`);
   await expect(control(page, SHOP)).toBeVisible();
   await expect(control(page, 'n59.example.test')).toBeHidden();

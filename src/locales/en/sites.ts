@@ -18,7 +18,6 @@ export const sites = {
   andMore: '{{first}} and {{more}} more',
   filesOfSite: 'Files of this site',
   openBrowser: 'Open in browser',
-  openTerminal: 'Open in terminal',
   onlyWildcards: 'This site has only wildcard domains, so it has no address to open.',
   status: {
     running: 'running',

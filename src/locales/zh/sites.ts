@@ -19,7 +19,6 @@ export const sites: Translation<typeof english> = {
   andMore: '{{first}} 及另外 {{more}} 个',
   filesOfSite: '该网站的文件',
   openBrowser: '在浏览器中打开',
-  openTerminal: '在终端中打开',
   onlyWildcards: '该网站只有泛域名，没有可打开的地址。',
   status: {
     running: '运行中',

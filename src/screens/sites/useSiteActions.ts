@@ -49,7 +49,7 @@ export function useSiteActions() {
       onPress: () => navigation.navigate('Logs', { siteName: name }),
     }),
     terminal: ({ path }: Site): MenuAction => ({
-      label: t('sites.openTerminal'),
+      label: t('files.openTerminal'),
       icon: 'console',
       onPress: () => openTerminal(path),
     }),
