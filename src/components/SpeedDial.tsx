@@ -13,10 +13,11 @@ interface Props {
   label: string;
   actions: MenuAction[];
   toggle: Toggle;
+  disabled?: boolean;
 }
 
 /** A floating button that unfolds several ways to add. Paper's covers the screen, and so cannot rise over a toast. */
-export function SpeedDial({ label, actions, toggle }: Props) {
+export function SpeedDial({ label, actions, toggle, disabled }: Props) {
   const t = useText();
   const { isOn, turnOn, turnOff } = toggle;
   useHardwareBack(isOn ? turnOff : null);
@@ -37,7 +38,7 @@ export function SpeedDial({ label, actions, toggle }: Props) {
       {isOn ? (
         <Fab icon="close" label={t('common.close')} onPress={turnOff} />
       ) : (
-        <Fab writes label={label} onPress={turnOn} />
+        <Fab writes disabled={disabled} label={label} onPress={turnOn} />
       )}
     </View>
   );

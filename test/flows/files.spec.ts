@@ -114,4 +114,26 @@ test('goes to a typed path, then sorts and searches past the first page', async 
   await expect(menus).toHaveCount(1);
   await goTo(page, 'Parent folder');
   await expect(control(page, 'app')).toBeVisible();
+  await expect(page.getByLabel('Search this folder')).toBeHidden();
+});
+
+test('a folder opens at its top, and going up returns to its row', async ({ page, openServer }) => {
+  const { disk } = (await openServer()).machine;
+  for (let number = 1; number <= 80; number += 1) {
+    disk.makeFolder(`${SHOP}/week-${number}`);
+    disk.write(`${SHOP}/week-50/order-${number}.json`, '{}');
+  }
+  await goTo(page, 'Files', 'shop.example.test');
+  await control(page, 'week-1').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(control(page, 'week-50')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+
+  for (const visit of ['first', 'from the cache']) {
+    await goTo(page, 'week-50');
+    await expect(control(page, 'order-1.json'), visit).toBeInViewport();
+    await goTo(page, 'Parent folder');
+    await expect(control(page, 'week-50')).toBeInViewport();
+  }
 });

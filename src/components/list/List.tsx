@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { useText } from '../../locales/useText';
@@ -17,8 +18,6 @@ export interface NextPage {
 export interface Listing<Item> extends Loadable<Item[]> {
   /** Present while there is a further page. */
   nextPage?: NextPage;
-  /** The row to open at. */
-  firstRow?: number;
 }
 
 interface Props<Item> {
@@ -30,10 +29,11 @@ interface Props<Item> {
   search?: string;
   /** Scrolls with the rows. */
   header?: ReactElement;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A virtualised list with every state designed. Rows are recycled, so state inside one needs a key. */
-export function List<Item>({ query, keyOf, renderRow, empty, search, header }: Props<Item>) {
+export function List<Item>({ query, keyOf, renderRow, empty, search, header, ref }: Props<Item>) {
   const t = useText();
   const pull = usePullToRefresh(query.refetch);
   const { data, nextPage } = query;
@@ -56,7 +56,7 @@ export function List<Item>({ query, keyOf, renderRow, empty, search, header }: P
       {data?.length ? <DataAge query={query} /> : null}
       <RecyclingList
         data={data}
-        initialScrollIndex={query.firstRow}
+        ref={ref}
         keyExtractor={(item) => String(keyOf(item))}
         renderItem={({ item }) => renderRow(item)}
         ListHeaderComponent={header}

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { createContext, useContext, useLayoutEffect, useRef } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { createContext, useContext, useLayoutEffect, useRef, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { layout } from '../../styles/layout';
@@ -12,7 +12,7 @@ function Cell({ index, onLayout, ...view }: ViewProps & { index: number }) {
   return <View {...view} onLayout={(event) => index < rowCount.current && onLayout?.(event)} />;
 }
 
-export function RecyclingList<Item>(props: FlashListProps<Item>) {
+export function RecyclingList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   const rowCount = useRef(0);
   useLayoutEffect(() => {
     rowCount.current = props.data?.length ?? 0;

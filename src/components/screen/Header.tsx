@@ -6,7 +6,7 @@ import { useText } from '../../locales/useText';
 import { layout } from '../../styles/layout';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { useToggle } from '../useToggle';
+import { useStateFor } from '../useStateFor';
 import { useFrame } from './frame';
 import { HeaderSearch, type Search } from './HeaderSearch';
 import { useIsWide } from './useIsWide';
@@ -53,13 +53,13 @@ function LeadingButton({ isForm }: Pick<HeaderProps, 'isForm'>) {
 export function Header({ title, subtitle, badge, isForm, leading, search, onRefresh, actions }: HeaderProps) {
   const t = useText();
   const { serverName } = useFrame();
-  const searching = useToggle();
+  const [isSearching, setSearching] = useStateFor(search?.subject, false);
   const secondLine = [serverName !== title && serverName, subtitle].filter(Boolean).join(' · ');
 
-  if (search && searching.isOn) {
+  if (search && isSearching) {
     return (
       <View style={styles.header}>
-        <HeaderSearch {...search} onClose={searching.turnOff} />
+        <HeaderSearch {...search} onClose={() => setSearching(false)} />
       </View>
     );
   }
@@ -86,7 +86,7 @@ export function Header({ title, subtitle, badge, isForm, leading, search, onRefr
           </Text>
         )}
       </View>
-      {search && <IconButton icon="magnify" label={t('common.search')} onPress={searching.turnOn} />}
+      {search && <IconButton icon="magnify" label={t('common.search')} onPress={() => setSearching(true)} />}
       {onRefresh && <IconButton icon="refresh" label={t('common.refresh')} onPress={onRefresh} />}
       {actions}
     </View>

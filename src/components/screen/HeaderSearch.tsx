@@ -16,6 +16,8 @@ export interface Search {
   label: string;
   /** Gets the trimmed text when typing pauses, and "" when the search is closed. Pass a state setter. */
   onSearch: (text: string) => void;
+  /** What is searched, such as a folder. The field closes when this changes. */
+  subject?: string;
 }
 
 export function HeaderSearch({ label, onSearch, onClose }: Search & { onClose: () => void }) {

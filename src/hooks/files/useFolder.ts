@@ -1,5 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
+import { useStateFor } from '../../components/useStateFor';
 import { MOST_ENTRIES } from '../../panel/files/listing';
 import { sortEntries, type Order } from '../../panel/files/sorting';
 import { usePanelQuery } from '../panel/usePanelQuery';
@@ -7,7 +8,7 @@ import { folderQuery } from './queries';
 
 /** A folder's entries in order. A search runs on the phone, unless the folder is too large to come whole. */
 export function useFolder(path: string, order: Order) {
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useStateFor(path, '');
   const whole = usePanelQuery(folderQuery(path));
   const asksPanel = search !== '' && (whole.data?.total ?? 0) > MOST_ENTRIES;
   const matches = usePanelQuery(folderQuery(path, search), { enabled: asksPanel });

@@ -5,16 +5,12 @@ import type { Loadable } from '../../components/list/Loaded';
 import { PAGE_SIZE } from '../../panel/client/table';
 
 /** Pages on the phone what the panel sends whole. `rows` are the query's, after any filter. */
-export function useLocalPages<Row>(
-  query: Loadable<unknown>,
-  rows: Row[] | undefined,
-  firstRow?: number,
-): Listing<Row> {
+export function useLocalPages<Row>(query: Loadable<unknown>, rows: Row[] | undefined): Listing<Row> {
   const [pages, setPages] = useState(1);
-  const count = (firstRow ?? 0) + pages * PAGE_SIZE;
+  const count = pages * PAGE_SIZE;
   const data = useMemo(() => rows?.slice(0, count), [rows, count]);
   const { error, isPaused, dataUpdatedAt, refetch } = query;
   const hasMore = rows !== undefined && rows.length > count;
   const nextPage = hasMore ? { load: () => setPages(pages + 1), isLoading: false } : undefined;
-  return { data, error, isPaused, dataUpdatedAt, refetch, nextPage, firstRow };
+  return { data, error, isPaused, dataUpdatedAt, refetch, nextPage };
 }

@@ -54,7 +54,7 @@ export function EntryRow({ entry, isSelected, menu, onOpen, onSelect }: Props) {
           <Checkbox label={name} value={isSelected} onChange={onSelect} />
         ) : (
           // The key closes an open menu whose row is recycled for another entry.
-          <ActionMenu key={name} name={name} actions={menu} />
+          <ActionMenu key={entry.path} name={name} actions={menu} />
         )
       }
     />

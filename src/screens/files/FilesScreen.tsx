@@ -25,8 +25,7 @@ function Browser({ start }: { start: string }) {
   return (
     <>
       {path !== start && path !== '/' && <HardwareBack onBack={() => openFolder(parentOf(path))} />}
-      {/* The key leaves a folder's search, selection and scrolling behind. */}
-      <FolderScreen key={path} path={path} order={order} onSort={setOrder} openFolder={openFolder} />
+      <FolderScreen path={path} order={order} onSort={setOrder} openFolder={openFolder} />
     </>
   );
 }

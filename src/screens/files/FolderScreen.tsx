@@ -11,8 +11,8 @@ import type { FileEntry } from '../../panel/files/listing';
 import { parentOf } from '../../panel/files/paths';
 import type { Order } from '../../panel/files/sorting';
 import { Breadcrumbs } from './Breadcrumbs';
-import { PromptDialog } from './dialogs/PromptDialog';
 import { GoToDialog } from './dialogs/GoToDialog';
+import { PromptDialog } from './dialogs/PromptDialog';
 import { EntryRow } from './EntryRow';
 import { FolderMenu } from './FolderMenu';
 import { ListingNotice } from './ListingNotice';
@@ -20,6 +20,7 @@ import { ParentRow } from './ParentRow';
 import { SelectionBar } from './SelectionBar';
 import { SortMenu } from './SortMenu';
 import { useEntryActions } from './useEntryActions';
+import { useScrollOnArrival } from './useScrollOnArrival';
 import { useSelection } from './useSelection';
 
 interface Props {
@@ -34,7 +35,8 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
   const { query, entries, search, setSearch } = useFolder(path, order);
   const { data: folder } = query;
   const listing = useLocalPages(query, entries);
-  const selection = useSelection(entries);
+  const selection = useSelection(path, entries);
+  const list = useScrollOnArrival(path, order, listing.data);
   const hasRecycleBin = folder?.hasRecycleBin ?? false;
   const { prompt, ask, ...actions } = useEntryActions({ hasRecycleBin, openFolder, onActed: selection.end });
   const dial = useToggle();
@@ -57,7 +59,7 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
     <Screen
       title={t('navigation.files')}
       subtitle={folder ? t('files.items', { count: folder.total }) : undefined}
-      search={{ label: t('files.search'), onSearch: setSearch }}
+      search={{ label: t('files.search'), onSearch: setSearch, subject: path }}
       actions={
         <>
           <SortMenu order={order} onChange={onSort} />
@@ -65,11 +67,12 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
         </>
       }
       fab={
-        folder &&
+        folder !== null &&
         !selection.isOn && (
           <SpeedDial
             label={t('files.create.add')}
             toggle={dial}
+            disabled={!folder}
             actions={[
               upload,
               { ...creating('Dir'), icon: 'folder-plus-outline' },
@@ -104,7 +107,7 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
         />
       ) : (
         <List
-          key={`${order.by} ${order.isDescending}`}
+          ref={list}
           query={listing}
           search={search}
           keyOf={keyOf}

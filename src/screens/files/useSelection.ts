@@ -1,10 +1,9 @@
-import { useState } from 'react';
-
+import { useStateFor } from '../../components/useStateFor';
 import type { FileEntry } from '../../panel/files/listing';
 
 /** Only entries that are listed count as selected, so an action never reaches one that is out of sight. */
-export function useSelection(listed: FileEntry[] = []) {
-  const [names, setNames] = useState<Set<string> | null>(null);
+export function useSelection(path: string, listed: FileEntry[] = []) {
+  const [names, setNames] = useStateFor<Set<string> | null>(path, null);
 
   return {
     isOn: names !== null,
