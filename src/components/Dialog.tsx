@@ -43,6 +43,7 @@ export function Dialog({ title, onDismiss, children, buttons, serverName, holdsI
             contentContainerStyle={[styles.dialog, { backgroundColor }]}
           >
             <ScrollView
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
               style={styles.scroll}
