@@ -27,7 +27,13 @@ export interface Ending {
   message: string;
 }
 
-export const ending = (reason: Reason): Ending => ({ reason, message: t(`terminal.endings.${reason}`) });
+export const ending = (reason: Reason): Ending => ({
+  reason,
+  // Its banner can outlast a change of language.
+  get message() {
+    return t(`terminal.endings.${reason}`);
+  },
+});
 export const failedWith = (message: string): Ending => ({ reason: 'failed', message });
 const shutOut = (problem: Problem) => failedWith(noAccess(problem).message);
 

@@ -10,7 +10,7 @@ import { ReconnectBanner, ShellNotices } from './Notices';
 import { TerminalKeys } from './TerminalKeys';
 
 export function InputBar({ terminal, onLogIn }: LeadsToLogin) {
-  const ending = useStore(terminal.session.state, (state) => state.ending);
+  const ending = useStore(terminal.session.state, (state) => (state.hasHadShell ? state.ending : null));
   // On its side, a phone has height for only one row above its keyboard.
   const isLow = useIsLow();
 

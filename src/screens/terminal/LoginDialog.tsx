@@ -12,6 +12,7 @@ import { useIsConnected } from '../../hooks/app/useLink';
 import { useRuleForm } from '../../hooks/app/useRuleForm';
 import { useServer } from '../../hooks/panel/useServer';
 import { useText } from '../../locales/useText';
+import type { Ending } from '../../panel/terminal/endings';
 import { speaksSocketIo, sshLoginRule, takesPassphrase } from '../../panel/terminal/login';
 import type { TerminalProps } from './props';
 
@@ -27,7 +28,7 @@ export function LoginDialog({
   const current = useStore(access.state);
   const hasShell = useStore(session.state, (state) => state.phase === 'connected');
   const [isKept, setKept] = useState(current.isKept);
-  const [failure, setFailure] = useState<string>();
+  const [failure, setFailure] = useState<Ending>();
   const { control, handleSubmit, setValue, formState } = useRuleForm(sshLoginRule, {
     user: current.login?.user ?? 'root',
     method: current.login?.method ?? 'password',
@@ -42,7 +43,7 @@ export function LoginDialog({
     Keyboard.dismiss();
     setFailure(undefined);
     const ending = await access.logIn(login, isKept);
-    if (ending) setFailure(ending.message);
+    if (ending) setFailure(ending);
     else onDismiss();
   });
   const submit = () => void (loading || logIn());
@@ -56,7 +57,7 @@ export function LoginDialog({
     <FormDialog
       title={t('terminal.login.title')}
       onDismiss={cancel}
-      failure={failure}
+      failure={failure?.message}
       submit={{ label: t('terminal.login.action'), onPress: submit, loading, disabled: !isOnline }}
     >
       <FormField control={control} name="user" label={t('terminal.login.user')} mono />

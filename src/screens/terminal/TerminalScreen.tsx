@@ -43,7 +43,9 @@ export function TerminalScreen({ route }: ServerScreenProps<'Terminal'>) {
       badge={phase !== 'idle' && <Badge label={t(`terminal.phases.${phase}`)} tone={tones[phase]} />}
       actions={<TerminalMenu terminal={terminal} onLogIn={loggingIn.turnOn} />}
       fab={<CopySelection terminal={terminal} />}
-      footer={showsOutput && <InputBar terminal={terminal} onLogIn={loggingIn.turnOn} />}
+      footer={
+        (showsOutput || phase === 'connecting') && <InputBar terminal={terminal} onLogIn={loggingIn.turnOn} />
+      }
     >
       <View style={styles.output}>
         <PageHost key={hostKey} {...hostProps} />
