@@ -90,11 +90,11 @@ test('each chart draws as its reply arrives, and one that fails is retried alone
   page,
   openServer,
 }) => {
-  const { faults } = await openServer();
+  const { faults, machine } = await openServer();
   const yesterdays =
     (wanted: string) =>
     ({ action, params }) =>
-      action === wanted && params.end * 1000 < Date.now() - 1000;
+      action === wanted && Number(params.end) === machine.now().startOf('day').toSeconds();
   faults.on(yesterdays('GetDiskIo'), 'cut');
   faults.on(yesterdays('GetNetWorkIo'), 'hang');
   await goTo(page, 'Monitoring');

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
-import { useMemo } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { DatePickerModalContent } from 'react-native-paper-dates';
 
@@ -8,9 +8,12 @@ import { useText } from '../../locales/useText';
 import { usePalette } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 import { formatDate } from '../../utils/times';
+import { useIsLow } from '../screen/useIsLow';
 import { useToggle } from '../useToggle';
 import { PickerField, type PickerFieldProps } from './PickerField';
 import { pickerLocale } from './pickerLocale';
+
+const HEIGHT = 568;
 
 /** Days are written `2027-01-07`, and belong to no time zone. */
 interface Props extends Pick<PickerFieldProps, 'label' | 'hint' | 'error'> {
@@ -21,6 +24,11 @@ interface Props extends Pick<PickerFieldProps, 'label' | 'hint' | 'error'> {
 }
 
 const midnightOf = (day: string) => DateTime.fromISO(day).toJSDate();
+
+/** The calendar cannot shrink, so on a phone held sideways it scrolls. */
+function Room({ children }: { children: ReactNode }) {
+  return useIsLow() ? <ScrollView contentContainerStyle={styles.whole}>{children}</ScrollView> : children;
+}
 
 export function DateField({ value, onChange, earliest, latest, ...field }: Props) {
   const t = useText();
@@ -47,25 +55,27 @@ export function DateField({ value, onChange, earliest, latest, ...field }: Props
               overlayAccessibilityLabel={t('common.closeDialog')}
               contentContainerStyle={[styles.sheet, { backgroundColor }]}
             >
-              <DatePickerModalContent
-                mode="single"
-                disableSafeTop
-                disableStatusBar
-                locale={pickerLocale()}
-                label={field.label}
-                placeholder={field.label}
-                date={date}
-                validRange={{
-                  startDate: earliest ? midnightOf(earliest) : undefined,
-                  endDate: latest ? midnightOf(latest) : undefined,
-                }}
-                onDismiss={calendar.turnOff}
-                onConfirm={(picked) => {
-                  calendar.turnOff();
-                  const day = picked.date && DateTime.fromJSDate(picked.date).toISODate();
-                  if (day) onChange(day);
-                }}
-              />
+              <Room>
+                <DatePickerModalContent
+                  mode="single"
+                  disableSafeTop
+                  disableStatusBar
+                  locale={pickerLocale()}
+                  label={field.label}
+                  placeholder={field.label}
+                  date={date}
+                  validRange={{
+                    startDate: earliest ? midnightOf(earliest) : undefined,
+                    endDate: latest ? midnightOf(latest) : undefined,
+                  }}
+                  onDismiss={calendar.turnOff}
+                  onConfirm={(picked) => {
+                    calendar.turnOff();
+                    const day = picked.date && DateTime.fromJSDate(picked.date).toISODate();
+                    if (day) onChange(day);
+                  }}
+                />
+              </Room>
             </Modal>
           </View>
         </Portal>
@@ -75,11 +85,12 @@ export function DateField({ value, onChange, earliest, latest, ...field }: Props
 }
 
 const styles = StyleSheet.create({
+  whole: { height: HEIGHT },
   sheet: {
     flex: 1,
     width: '96%',
     maxWidth: 360,
-    maxHeight: 600,
+    maxHeight: HEIGHT,
     marginVertical: space.xs,
     alignSelf: 'center',
     borderRadius: space.xl,

@@ -28,11 +28,11 @@ export function PickerField({ label, text, icon, onPress, ...note }: PickerField
         onPress={() => onPress()}
         style={[styles.field, { borderColor: note.error ? bad : outline }]}
       >
+        <FieldLabel label={label} />
         <Text variant="title" style={styles.text}>
           {text}
         </Text>
         <Icon name={icon} size={20} tone="muted" />
-        <FieldLabel label={label} />
       </Touchable>
       <FieldNote {...note} />
     </View>

@@ -10,6 +10,7 @@ import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 
 const ONE_ROW_WIDTH = 640;
+const NAME_WIDTH = 170;
 
 interface Props {
   kind: LogKind;
@@ -21,7 +22,7 @@ interface Props {
 
 export function LogPickers({ kind, onKind, subject, statusClass, onStatusClass }: Props) {
   const t = useText();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View style={[layout.aboveContent, styles.pickers]}>
       <Segments
@@ -33,7 +34,7 @@ export function LogPickers({ kind, onKind, subject, statusClass, onStatusClass }
       />
       {subject?.chosen && (
         <View style={[layout.wrap, styles.narrowing]}>
-          <View style={styles.subject}>
+          <View style={[styles.subject, { flexBasis: NAME_WIDTH * fontScale }]}>
             <SelectField
               label={t(`logs.${subject.name}.label`)}
               choices={subject.choices}
@@ -63,6 +64,6 @@ export function LogPickers({ kind, onKind, subject, statusClass, onStatusClass }
 const styles = StyleSheet.create({
   pickers: { gap: space.sm },
   narrowing: { alignItems: 'flex-start', rowGap: 0 },
-  subject: { flexGrow: 4, flexBasis: 170 },
+  subject: { flexGrow: 4, flexShrink: 1 },
   statuses: { flexGrow: 1, flexBasis: 140, marginTop: space.sm },
 });

@@ -81,6 +81,6 @@ export function RangeDialog({ shown, zone, onChoose, onDismiss }: Props) {
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 3, minWidth: 156 },
+  date: { flexGrow: 100, minWidth: 156 },
   time: { flexGrow: 1, minWidth: 108 },
 });
