@@ -30,6 +30,8 @@ const stateTones = {
   checking: 'muted',
   unknown: 'muted',
 } as const;
+/** Worse than pointless for Start: aaPanel kills a running nginx first. */
+const pointlessWhile = { start: 'running', stop: 'stopped', restart: null, reload: 'stopped' };
 
 export function ApplicationRow({ application }: { application: Application }) {
   const { id, kind, name, version, state: listedState } = application;
@@ -46,8 +48,7 @@ export function ApplicationRow({ application }: { application: Application }) {
     label: t(`applications.${command}.action`),
     icon: commandIcons[command],
     destructive: command === 'stop',
-    // aaPanel kills a running nginx before it starts it.
-    disabled: isChanging || state === (command === 'start' ? 'running' : 'stopped'),
+    disabled: isChanging || state === pointlessWhile[command],
     writes: true,
     onPress: () => start(applicationCommand(application, command)),
   }));
