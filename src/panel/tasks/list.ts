@@ -31,7 +31,7 @@ export interface Task {
   enabled: boolean;
   /** Null where the timing is no plain cron line, such as every few seconds or at start-up. */
   schedule: Schedule | null;
-  /** The timing in the panel's own words. */
+  /** Where `schedule` is null, the timing in the panel's own words. */
   panelSchedule: string;
   /** Its time is one that no clock shows, for which cron may set the whole crontab aside. */
   breaksCron: boolean;
@@ -49,7 +49,7 @@ export const taskRow = z.object({
   status: flag,
   sType: optionalText,
   sName: optionalText,
-  save: numeric.nullable().catch(null),
+  save: optionalText,
   type: optionalText,
   where1: optionalText,
   where_hour: optionalText,
@@ -63,6 +63,7 @@ export const taskRow = z.object({
 export function toTask(row: z.infer<typeof taskRow>): Omit<Task, 'lastRunAt'> {
   // These are stored as running every minute, and decide for themselves whether it is time.
   const timesItself = row.second || row.time_type || /^(startup_services|site_restart)$/.test(row.sType);
+  const schedule = timesItself ? null : parseSchedule(row);
   return {
     id: row.id,
     // An edit changes only `rname`, which is not escaped unless it is a copy of `name`.
@@ -70,10 +71,10 @@ export function toTask(row: z.infer<typeof taskRow>): Omit<Task, 'lastRunAt'> {
     type: taskTypes.find((type) => panelTaskTypes[type] === row.sType) ?? 'other',
     panelType: row.sType,
     target: row.sName,
-    copies: row.save,
+    copies: Number(row.save) || null,
     enabled: row.status,
-    schedule: timesItself ? null : parseSchedule(row),
-    panelSchedule: plainText(row.cycle),
+    schedule,
+    panelSchedule: schedule ? '' : plainText(row.cycle),
     breaksCron: row.type !== 'minute-n' && (Number(row.where_hour) > 23 || Number(row.where_minute) > 59),
   };
 }
