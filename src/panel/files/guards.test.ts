@@ -4,6 +4,7 @@ import { filesOf } from '../../../dev/panel/files/state';
 import { openShop, SHOP } from '../../../test/support/shopFolder';
 import { copyEntries } from './copy';
 import { deleteEntries, restoreItems, undoProspect } from './deletion';
+import { MOST_ENTRIES } from './listing';
 import { moveEntries } from './move';
 import { createEntry } from './naming';
 import { setPermissions } from './permissions';
@@ -90,6 +91,14 @@ describe('deleting', () => {
     const listed = await entry('logo.png');
     disk.move(`${SHOP}/uploads`, listed.path);
     await expect(deleteEntries(panel, [listed], true, job)).rejects.toThrow('no longer');
+  });
+
+  test('is read back even past the end of a listing that is too large', async () => {
+    const { panel, disk, faults, entry, job } = await openShop();
+    for (let number = 0; number < MOST_ENTRIES; number += 1) disk.write(`${SHOP}/${number}`, '');
+    faults.on('DeleteFile', 'false-success');
+    const selection = await Promise.all(['index.php', 'logo.png'].map(entry));
+    await expect(deleteEntries(panel, selection, true, job)).rejects.toMatchObject({ code: 'no-effect' });
   });
 
   test('says how far it got', async () => {
