@@ -1,5 +1,6 @@
-import { useContext } from 'react';
+import { useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { Menu } from 'react-native-paper';
 
 import { useText } from '../locales/useText';
@@ -7,6 +8,7 @@ import { usePalette } from '../styles/theme';
 import { radius } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { useBackOverride } from './screen/useHardwareBack';
 import { useToggle, type Toggle } from './useToggle';
 import { Writable, type Availability } from './writable';
 
@@ -33,6 +35,9 @@ export function ActionMenu({ name, actions, button, toggle }: Props) {
   const isWritable = useContext(Writable);
   const ownToggle = useToggle();
   const { isOn, turnOn, turnOff } = toggle ?? ownToggle;
+  useBackOverride(isOn ? turnOff : null);
+  // Paper's menu knows nothing of a keyboard that was up before it, and would reach under it.
+  useEffect(() => void (isOn && KeyboardController.dismiss()), [isOn]);
   const label = name === undefined ? t('common.moreActions') : t('common.actionsFor', { name });
   const anchor = <IconButton icon="dots-vertical" label={label} {...button} onPress={turnOn} />;
 
@@ -43,6 +48,7 @@ export function ActionMenu({ name, actions, button, toggle }: Props) {
       visible
       anchor={anchor}
       anchorPosition="bottom"
+      statusBarHeight={0}
       onDismiss={turnOff}
       overlayAccessibilityLabel={t('common.close')}
       contentStyle={[styles.menu, { borderColor: palette.line }]}

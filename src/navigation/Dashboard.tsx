@@ -16,7 +16,7 @@ export function Dashboard({ route }: { route: RouteProp<FleetRoutes, 'Dashboard'
   const server = useSavedServer(route.params.serverId);
   if (!server) return null;
   return (
-    <ServerShell key={server.id} server={server}>
+    <ServerShell key={`${server.id} ${server.baseUrl}`} server={server}>
       <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
         {tabs.map(({ name }) => (
           <Tabs.Screen key={name} name={name} component={ServerStack} />

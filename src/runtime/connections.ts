@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '../device/services';
 import { t } from '../locales';
+import { PAUSE_MS } from '../panel/client/callGate';
 import { createPanel } from '../panel/client/createPanel';
 import { PanelError } from '../panel/client/errors';
 import type { Panel } from '../panel/client/panel';
@@ -68,13 +69,22 @@ export function createConnections({ transport, keyStore, crypto }: Services, sto
     return panel;
   }
 
+  /** After a launch, a pause or a change of network, an old "online" proves nothing. */
+  function doubtAll() {
+    panels.forEach((panel) => panel.doubt());
+    for (const [serverId, status] of Object.entries(statuses.state.getState())) {
+      if (status.lastStatus !== 'online' || Date.now() - (status.lastCheckedAt ?? 0) < PAUSE_MS) continue;
+      statuses.state.setState({ [serverId]: { ...status, lastStatus: 'unknown' } });
+    }
+  }
+
   return {
     serverOf,
     statusOf,
     updateStatus,
     panelOf: (serverId: string) => panels.get(serverId) ?? connect(serverId),
     disconnect: (serverId: string) => panels.delete(serverId),
-    doubtAll: () => panels.forEach((panel) => panel.doubt()),
+    doubtAll,
     isInTouch: (serverId: string) => inTouch.getState()[serverId] === true,
     canWrite: (serverId: string) => onlineManager.isOnline() && statusOf(serverId).problem === null,
 

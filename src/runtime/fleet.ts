@@ -1,12 +1,17 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Services } from '../device/services';
+import { t } from '../locales';
+import { PanelError } from '../panel/client/errors';
+import { withScheme } from '../panel/servers/address';
 import type { ServerForm } from '../panel/servers/rules';
 import { testConnection } from '../panel/servers/testConnection';
 import { readSecret, removeSecrets, secretRef } from '../storage/secrets';
 import { inSortOrder, serverRecords, unknownStatus, type Server } from '../storage/servers';
 import type { Storage } from '../storage/storage';
+import { keyLoginConsents } from '../storage/terminal';
 import type { Connections } from './connections';
+import type { RunningJobs } from './runningJobs';
 
 /** Adds, edits, orders and removes the saved servers. */
 export function createFleet(
@@ -14,6 +19,7 @@ export function createFleet(
   storage: Storage,
   connections: Connections,
   queries: QueryClient,
+  running: RunningJobs,
 ) {
   const { keyStore, crypto, transport, files } = services;
   const servers = storage.open(serverRecords);
@@ -25,10 +31,23 @@ export function createFleet(
     return { id, apiKeyRef: secretRef(id, 'api-key'), sortOrder, createdAt: Date.now() };
   }
 
+  /** A running job holds the server's old client, and would go on writing with it. */
+  function refuseWhileBusy(serverId: string) {
+    const job = Object.values(running.state.getState()).find((each) => each.serverId === serverId);
+    if (job) throw new PanelError('invalid', t('changes.busy', { title: job.title }));
+  }
+
+  /** A new address may be another machine, which must get neither the old one's SSH login nor its consent. */
+  async function forgetMachine(serverId: string) {
+    await keyStore.remove(secretRef(serverId, 'ssh-login'));
+    await storage.open(keyLoginConsents).remove(serverId);
+  }
+
   return {
     /** Saves nothing unless the panel lets the key in. */
     async testAndSave({ apiKey, ...form }: ServerForm, pin: string | null, existing?: Server) {
       const identity = existing ?? newServer();
+      refuseWhileBusy(identity.id);
       const readKey = async () => apiKey || readSecret(keyStore, identity.apiKeyRef);
       const { baseUrl } = form;
       const { edition, snapshot } = await testConnection({
@@ -40,6 +59,8 @@ export function createFleet(
       });
 
       const server: Server = { ...identity, ...form, pin, edition };
+      if (existing && withScheme(existing.baseUrl, 'https') !== withScheme(baseUrl, 'https'))
+        await forgetMachine(server.id);
       if (apiKey) await keyStore.set(server.apiKeyRef, apiKey);
       try {
         await servers.put(server.id, server);
@@ -72,6 +93,7 @@ export function createFleet(
 
     /** Secrets go first, so that a failure leaves a server that can be deleted again. */
     async remove(serverId: string) {
+      refuseWhileBusy(serverId);
       await removeSecrets(keyStore, serverId);
       await files.kept.removeAll(serverId);
       connections.disconnect(serverId);

@@ -1,31 +1,37 @@
+import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 
 import type { Confirmation } from '../panel/client/job';
 
-export type { Confirmation };
-
 interface Question extends Confirmation {
-  id: number;
+  id: string;
   serverName?: string;
   answer: (agreed: boolean) => void;
 }
 
 export type Questions = ReturnType<typeof createQuestions>;
 
-/** The one confirmation that is on screen. A new question declines the one before it. */
+/** Confirmations take turns, so that a job's question never replaces the one under the user's thumb. */
 export function createQuestions() {
   const open = createStore<Question | null>(() => null);
-  let lastId = 0;
+  const inTurn = new PQueue({ concurrency: 1 });
+  const unanswered = new Set<string>();
 
-  function confirm(confirmation: Confirmation, serverName?: string) {
-    open.getState()?.answer(false);
-    return new Promise<boolean>((resolve) => {
+  const ask = (question: Omit<Question, 'answer'>) =>
+    new Promise<boolean>((resolve) => {
       const answer = (agreed: boolean) => {
-        open.setState(null, true);
+        if (unanswered.delete(question.id)) open.setState(null, true);
         resolve(agreed);
       };
-      open.setState({ ...confirmation, id: (lastId += 1), serverName, answer }, true);
+      open.setState({ ...question, answer }, true);
     });
+
+  async function confirm(confirmation: Confirmation, serverName?: string) {
+    const id = JSON.stringify([serverName, confirmation]);
+    // The same question again is a double tap.
+    if (unanswered.has(id)) return false;
+    unanswered.add(id);
+    return inTurn.add(() => ask({ ...confirmation, id, serverName }));
   }
 
   return { open, confirm };

@@ -15,6 +15,8 @@ export interface RunningJob {
 
 export const jobKey = (serverId: string, target: string) => `${serverId}/${target}`;
 
+export type RunningJobs = ReturnType<typeof createRunningJobs>;
+
 export function createRunningJobs() {
   const state = createStore<Record<string, RunningJob>>(() => ({}));
 

@@ -94,3 +94,39 @@ test("deleting a server removes all that was kept for it, and nothing of another
   expect(kept()).toEqual(ofTheOther);
   expect(ofTheOther).toHaveLength(7);
 });
+
+test("a server moved to another address does not take the old machine's SSH login along", async () => {
+  const { app } = await appWithServer();
+  const other = await standInForTest();
+  const login = secretRef('server-1', 'ssh-login');
+  await app.services.keyStore.set(login, 'login');
+  const form = { name: 'Shop', baseUrl: other.url, apiKey: other.key, allowSelfSigned: false };
+  await app.fleet.testAndSave(form, null, app.connections.serverOf('server-1'));
+  expect(await app.services.keyStore.get(login)).toBeNull();
+});
+
+test('a server is not deleted from under a running job', async () => {
+  const { app } = await appWithServer();
+  const endless = { target: 'a', title: 'Pack logs', run: () => new Promise(() => {}), refresh: [] };
+  void app.changes.start('server-1', endless);
+  await expect(app.fleet.remove('server-1')).rejects.toThrow('Wait for “Pack logs”');
+});
+
+test("yesterday's online is not shown as today's", async () => {
+  const status = { lastStatus: 'online', lastCheckedAt: Date.now() - 86_400_000 };
+  const { connections } = await runtimeForTest([{ standIn: await standInForTest(), status }]);
+  connections.doubtAll();
+  expect(connections.statusOf('server-1').lastStatus).toBe('unknown');
+});
+
+test('a download that ends while the app is locked is shared only once it is unlocked', async () => {
+  const { services, sheets, isLocked } = await runtimeForTest([]);
+  const { uri } = services.files.stage('dump.sql', 'rows');
+  isLocked.setState(true);
+  const sharing = sheets.files.share(uri);
+  expect(services.files.shared).toEqual([]);
+  isLocked.setState(false);
+  await sharing;
+  services.files.discard(uri);
+  expect(services.files.shared).toHaveLength(1);
+});

@@ -1,8 +1,9 @@
 import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '../device/services';
 import { serverRecords, statusRecords } from '../storage/servers';
-import { settingsRecords } from '../storage/settings';
+import { SETTINGS_ID, settingsRecords } from '../storage/settings';
 import { createStorage } from '../storage/storage';
 import type { Resumer } from './change';
 import { createChangeRunner } from './changeRunner';
@@ -10,6 +11,7 @@ import { createConnections } from './connections';
 import { createFleet } from './fleet';
 import { createQuestions } from './questions';
 import { createStatusRefresher } from './statusRefresher';
+import { createSystemSheets } from './systemSheets';
 import { createToasts } from './toasts';
 
 // By default a reply waits for a timer before it is drawn.
@@ -18,8 +20,12 @@ notifyManager.setScheduler(queueMicrotask);
 export type Runtime = ReturnType<typeof createRuntime>;
 
 /** Everything that outlives a screen. */
-export function createRuntime(services: Services, resumers: () => Resumer[]) {
+export function createRuntime(device: Services, resumers: () => Resumer[]) {
+  const isLocked = createStore(() => false);
+  const sheets = createSystemSheets(device.files, isLocked);
+  const services = { ...device, files: sheets.files };
   const storage = createStorage(services.textStore);
+  const settings = storage.open(settingsRecords);
   // A retry after a refusal would count toward the panel's lock-out.
   const queries = new QueryClient({ defaultOptions: { queries: { retry: false, gcTime: 30 * 60_000 } } });
   const connections = createConnections(services, storage);
@@ -45,18 +51,20 @@ export function createRuntime(services: Services, resumers: () => Resumer[]) {
 
   return {
     services,
+    isLocked,
+    sheets,
     storage,
     queries,
     connections,
     toasts,
     questions,
-    fleet: createFleet(services, storage, connections, queries),
+    fleet: createFleet(services, storage, connections, queries, changes.running),
     status: createStatusRefresher(storage, connections),
     changes,
     loaded: Promise.all([
       storage.open(serverRecords).loaded,
       storage.open(statusRecords).loaded,
-      storage.open(settingsRecords).loaded,
+      settings.loaded.then(() => isLocked.setState(settings.state.getState()[SETTINGS_ID]?.appLock ?? false)),
     ]),
   };
 }

@@ -55,5 +55,14 @@ export function createStatusRefresher(storage: Storage, connections: Connections
     );
   }
 
-  return { refresh, refreshAll };
+  /** A call that is still under way went out on the old network, so it cannot stand in for this one. */
+  function refreshOnNewNetwork() {
+    for (const serverId of Object.keys(servers.state.getState())) {
+      Promise.allSettled([underWay.get(serverId)])
+        .then(() => refresh(serverId, 'prompted'))
+        .catch(() => undefined);
+    }
+  }
+
+  return { refresh, refreshAll, refreshOnNewNetwork };
 }

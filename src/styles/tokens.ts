@@ -72,5 +72,5 @@ export const TOUCH_TARGET = 44;
 /** On a tablet, forms and lists stop growing here. */
 export const READABLE_WIDTH = 720;
 export const monoFont = { regular: 'SpaceMono', bold: 'SpaceMonoBold' };
-/** Space Mono would join "fi" and "fl" into one cell. */
-export const monoText: TextStyle = { fontFamily: monoFont.regular, fontVariant: ['no-common-ligatures'] };
+/** Any spacing stops Space Mono from joining "fi" and "fl" into one cell. */
+export const monoText: TextStyle = { fontFamily: monoFont.regular, letterSpacing: -0.5 };

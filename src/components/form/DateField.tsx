@@ -1,13 +1,11 @@
 import { DateTime } from 'luxon';
 import { useMemo, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { DatePickerModalContent } from 'react-native-paper-dates';
 
-import { useText } from '../../locales/useText';
-import { usePalette } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 import { formatDate } from '../../utils/times';
+import { ModalSheet } from '../ModalSheet';
 import { useIsLow } from '../screen/useIsLow';
 import { useToggle } from '../useToggle';
 import { PickerField, type PickerFieldProps } from './PickerField';
@@ -31,8 +29,6 @@ function Room({ children }: { children: ReactNode }) {
 }
 
 export function DateField({ value, onChange, earliest, latest, ...field }: Props) {
-  const t = useText();
-  const backgroundColor = usePalette().card;
   const calendar = useToggle();
   // A new Date object would make the open calendar forget the day just tapped.
   const date = useMemo(() => midnightOf(value), [value]);
@@ -47,38 +43,35 @@ export function DateField({ value, onChange, earliest, latest, ...field }: Props
       <PickerField {...field} icon="calendar-outline" text={formatDate(date.getTime())} onPress={open} />
       {calendar.isOn && (
         // The library's own modal has no name for screen readers, and would lie above the app lock.
-        <Portal>
-          <View role="dialog" aria-label={field.label} style={StyleSheet.absoluteFill}>
-            <Modal
-              visible
+        <ModalSheet
+          label={field.label}
+          widest={360}
+          margin={space.xs}
+          height={HEIGHT}
+          onDismiss={calendar.turnOff}
+        >
+          <Room>
+            <DatePickerModalContent
+              mode="single"
+              disableSafeTop
+              disableStatusBar
+              locale={pickerLocale()}
+              label={field.label}
+              placeholder={field.label}
+              date={date}
+              validRange={{
+                startDate: earliest ? midnightOf(earliest) : undefined,
+                endDate: latest ? midnightOf(latest) : undefined,
+              }}
               onDismiss={calendar.turnOff}
-              overlayAccessibilityLabel={t('common.closeDialog')}
-              contentContainerStyle={[styles.sheet, { backgroundColor }]}
-            >
-              <Room>
-                <DatePickerModalContent
-                  mode="single"
-                  disableSafeTop
-                  disableStatusBar
-                  locale={pickerLocale()}
-                  label={field.label}
-                  placeholder={field.label}
-                  date={date}
-                  validRange={{
-                    startDate: earliest ? midnightOf(earliest) : undefined,
-                    endDate: latest ? midnightOf(latest) : undefined,
-                  }}
-                  onDismiss={calendar.turnOff}
-                  onConfirm={(picked) => {
-                    calendar.turnOff();
-                    const day = picked.date && DateTime.fromJSDate(picked.date).toISODate();
-                    if (day) onChange(day);
-                  }}
-                />
-              </Room>
-            </Modal>
-          </View>
-        </Portal>
+              onConfirm={(picked) => {
+                calendar.turnOff();
+                const day = picked.date && DateTime.fromJSDate(picked.date).toISODate();
+                if (day) onChange(day);
+              }}
+            />
+          </Room>
+        </ModalSheet>
       )}
     </>
   );
@@ -86,14 +79,4 @@ export function DateField({ value, onChange, earliest, latest, ...field }: Props
 
 const styles = StyleSheet.create({
   whole: { height: HEIGHT },
-  sheet: {
-    flex: 1,
-    width: '96%',
-    maxWidth: 360,
-    maxHeight: HEIGHT,
-    marginVertical: space.xs,
-    alignSelf: 'center',
-    borderRadius: space.xl,
-    overflow: 'hidden',
-  },
 });

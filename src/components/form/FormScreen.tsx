@@ -6,9 +6,11 @@ import { space } from '../../styles/tokens';
 import { Button, type ButtonProps } from '../Button';
 import type { HeaderProps } from '../screen/Header';
 import { Screen } from '../screen/Screen';
+import { useIsLow } from '../screen/useIsLow';
 
-/** The button's bar and the focused field's note, which both lie between that field and the keyboard. */
-const CLEARANCE = 124;
+// Both lie between the focused field and the keyboard.
+const BUTTON_BAR_HEIGHT = 68;
+const FIELD_NOTE_HEIGHT = 56;
 
 interface Props extends HeaderProps {
   children: ReactNode;
@@ -30,7 +32,7 @@ export function FormScreen({ children, submit, scrollRef, ...header }: Props) {
     >
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={CLEARANCE}
+        bottomOffset={BUTTON_BAR_HEIGHT + (useIsLow() ? 0 : FIELD_NOTE_HEIGHT)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.fields}
       >

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Takes over Android's Back while this screen is in front; null leaves it to the navigator. */
-export function useHardwareBack(onBack: (() => void) | null) {
-  const isActive = useIsFocused() && onBack !== null && Platform.OS === 'android';
+/** Takes over Android's Back from whatever took it before; null hands it back. */
+export function useBackOverride(onBack: (() => void) | null) {
+  const isActive = onBack !== null && Platform.OS === 'android';
   const goBack = useEffectEvent(() => onBack?.());
 
   useEffect(() => {
@@ -16,3 +16,7 @@ export function useHardwareBack(onBack: (() => void) | null) {
     return () => subscription.remove();
   }, [isActive]);
 }
+
+/** The same, while this screen is in front. */
+export const useHardwareBack = (onBack: (() => void) | null) =>
+  useBackOverride(useIsFocused() ? onBack : null);

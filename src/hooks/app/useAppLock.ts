@@ -1,16 +1,18 @@
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
 
 import { t } from '../../locales';
-import { useServices } from './useRuntime';
+import { useRuntime, useServices } from './useRuntime';
 import { useSaveSettings, useSetting } from './useSettings';
 import { useToast } from './useToast';
 
 export function useAppLock() {
   const device = useServices().unlock;
   const isOn = useSetting('appLock');
-  const [isLocked, setLocked] = useState(isOn);
+  const lock = useRuntime().isLocked;
+  const isLocked = useStore(lock);
   const prompt = useRef<'due' | 'showing' | 'answered'>(isOn ? 'due' : 'answered');
 
   async function unlock() {
@@ -18,7 +20,7 @@ export function useAppLock() {
     try {
       // Removing the phone's passcode takes that passcode, and must not shut its owner out of the app.
       if (!(await device.isAvailable()) || (await device.authenticate(t('settings.lock.prompt'))))
-        setLocked(false);
+        lock.setState(false);
     } finally {
       prompt.current = 'answered';
     }
@@ -28,9 +30,9 @@ export function useAppLock() {
     // Android's passcode screen itself sends the app to the background.
     if (!isOn || prompt.current === 'showing') return;
     if (!isForeground) {
-      Keyboard.dismiss();
+      void KeyboardController.dismiss();
       prompt.current = 'due';
-      setLocked(true);
+      lock.setState(true);
     } else if (prompt.current === 'due') void unlock();
   });
 

@@ -1,5 +1,5 @@
 import { useFrame } from '../../components/screen/frame';
-import type { Confirmation } from '../../runtime/questions';
+import type { Confirmation } from '../../panel/client/job';
 import { useRuntime } from './useRuntime';
 
 /** Asks in the shared dialog. A change to a server carries its own `confirm` instead. */

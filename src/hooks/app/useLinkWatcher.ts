@@ -9,10 +9,12 @@ export function useLinkWatcher() {
   const { services, connections, status } = useRuntime();
 
   useEffect(() => {
+    // Android can rebuild the app's screens while it is away, and the event for its return is then missed.
+    focusManager.setFocused(AppState.currentState !== 'background');
     let isFirstReport = true;
     const stopWatching = services.network.watch((connected) => {
       if (!isFirstReport) connections.doubtAll();
-      if (!isFirstReport && connected && focusManager.isFocused()) void status.refreshAll('prompted');
+      if (!isFirstReport && connected && focusManager.isFocused()) status.refreshOnNewNetwork();
       isFirstReport = false;
       onlineManager.setOnline(connected);
     });

@@ -10,7 +10,7 @@ import type { Runtime } from '../../runtime/runtime';
 import { monoFont } from '../../styles/tokens';
 
 /** True once fonts and saved data are in. The servers are asked for their status without waiting for that. */
-export function useStartup({ loaded, status, toasts }: Runtime) {
+export function useStartup({ loaded, connections, status, toasts }: Runtime) {
   const [isReady, setReady] = useState(false);
 
   useEffect(() => {
@@ -20,11 +20,14 @@ export function useStartup({ loaded, status, toasts }: Runtime) {
       [monoFont.bold]: SpaceMono_700Bold,
     });
     const data = loaded.then(
-      () => void status.refreshAll('automatic'),
+      () => {
+        connections.doubtAll();
+        void status.refreshAll('automatic');
+      },
       () => toasts.show({ text: t('errors.storage'), isError: true }),
     );
     void Promise.allSettled([fonts, data]).then(() => setReady(true));
-  }, [loaded, status, toasts]);
+  }, [loaded, connections, status, toasts]);
 
   useEffect(() => {
     if (isReady) hide();

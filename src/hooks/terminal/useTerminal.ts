@@ -33,13 +33,15 @@ export function useTerminal() {
     const { access, session } = terminal;
     let isWanted = true;
     void access.loaded.then(() => isWanted && access.connect());
-    const unsubscribe = focusManager.subscribe((isForeground) => isForeground || session.close('background'));
+    const unsubscribe = focusManager.subscribe(
+      (isForeground) => isForeground || runtime.sheets.isOpen() || session.close('background'),
+    );
     return () => {
       isWanted = false;
       unsubscribe();
       session.close('closed');
     };
-  }, [terminal]);
+  }, [terminal, runtime]);
 
   return { terminal, ...page };
 }

@@ -119,6 +119,7 @@ export const shared = {
     accepted: '{{title}}: accepted by the panel',
     busy: 'Wait for “{{title}}” to finish.',
     offline: 'Nothing was sent: the server cannot be reached now.',
+    tooManyLong: 'Three long jobs are already running on this server. Try again when one has finished.',
     cutOff: '{{title}}: the link was lost. Pilotlight will find out how it ended once the server is back.',
   },
   rules: {

@@ -122,6 +122,7 @@ export const shared: Translation<typeof english> = {
     accepted: '{{title}}：面板已受理',
     busy: '请等待“{{title}}”完成。',
     offline: '未发送任何请求：当前无法访问服务器。',
+    tooManyLong: '此服务器已有三项耗时任务在进行，请等其中一项完成后再试。',
     cutOff: '{{title}}：连接已中断。服务器恢复连接后将自动查询结果。',
   },
   rules: {

@@ -1,15 +1,18 @@
 import PQueue from 'p-queue';
 
-import { noAccess } from './errors';
+import { t } from '../../locales';
+import { noAccess, PanelError } from './errors';
 import { isBlocking, type Problem } from './problem';
 
 const MOST_IN_FLIGHT = 4;
+/** One place always stays free for a screen's own reads. */
+const MOST_LONG = MOST_IN_FLIGHT - 1;
 /** After this long without an answer, the phone's address may have changed unnoticed. */
-const PAUSE_MS = 60_000;
+export const PAUSE_MS = 60_000;
 
 export interface Admission {
-  /** Neither lane takes more than two places, so a screen's own read never waits behind them for long. */
   lane?: 'background' | 'long';
+  isWrite?: boolean;
   /** The user asked for this call, so it goes even after a refusal. */
   asked?: boolean;
 }
@@ -19,29 +22,40 @@ export type CallGate = ReturnType<typeof createCallGate>;
 /** Keeps a server's calls from ever adding up to the 20 refusals that lock the phone's address out. */
 export function createCallGate(initialBlock: Problem | null, onContact: (problem: Problem | null) => void) {
   const calls = new PQueue({ concurrency: 1 });
-  const lanes = { background: new PQueue({ concurrency: 2 }), long: new PQueue({ concurrency: 2 }) };
+  const lanes = { background: new PQueue({ concurrency: 2 }), long: new PQueue({ concurrency: MOST_LONG }) };
   let block = initialBlock;
   let lastFailure: Problem | null = null;
   let lastAnswerAt = 0;
 
+  /** In doubt one call goes at a time, apart from long ones, whose answers are too far off to wait for. */
+  function resize() {
+    const isInDoubt = Date.now() - lastAnswerAt > PAUSE_MS;
+    calls.concurrency = isInDoubt ? 1 + lanes.long.pending : MOST_IN_FLIGHT;
+  }
+  lanes.long.on('next', resize);
+
   function doubt() {
-    calls.concurrency = 1 + lanes.long.pending;
+    lastAnswerAt = 0;
+    resize();
   }
 
   return {
     /** Makes the next call go alone, with the rest waiting for its answer. */
     doubt,
 
-    admit<T>(send: () => Promise<T>, { lane, asked }: Admission): Promise<T> {
+    async admit<T>(send: () => Promise<T>, { lane, isWrite, asked }: Admission): Promise<T> {
+      // No write goes out long after its tap: not behind slow transfers, and not behind a failed call.
+      if (isWrite && lane === 'long' && lanes.long.pending === MOST_LONG) {
+        throw new PanelError('invalid', t('changes.tooManyLong'));
+      }
       const failureWhenQueued = lastFailure;
       const start = async () => {
         if (block && !asked) throw noAccess(block);
-        // What waited behind a failed call fails with it, so no write goes out long after its tap.
         if (lastFailure && lastFailure !== failureWhenQueued) throw noAccess(lastFailure);
         return send();
       };
       const enqueue = () => calls.add(start, { priority: lane === 'background' ? 0 : 1 });
-      if (Date.now() - lastAnswerAt > PAUSE_MS) doubt();
+      resize();
       return lane ? lanes[lane].add(enqueue) : enqueue();
     },
 
@@ -50,16 +64,16 @@ export function createCallGate(initialBlock: Problem | null, onContact: (problem
       if (block && !asked) return;
       block = null;
       lastAnswerAt = Date.now();
-      calls.concurrency = MOST_IN_FLIGHT;
+      resize();
       onContact(null);
     },
 
     failed(problem: Problem) {
-      doubt();
+      const isNews = !block || isBlocking(problem);
       lastFailure = problem;
       if (isBlocking(problem)) block = problem;
-      else if (block) return;
-      onContact(problem);
+      doubt();
+      if (isNews) onContact(problem);
     },
   };
 }

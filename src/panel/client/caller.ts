@@ -11,7 +11,6 @@ import { TransportError, type Reply, type TransportFailure } from './transport';
 
 export interface Call extends Admission {
   send: (signature: Params) => Promise<Reply>;
-  isWrite?: boolean;
   /** The status call cannot crash, so a page in place of its answer is the gate's doing. */
   isStatus?: boolean;
   /** The panel answers nothing else while it works on this. */
@@ -43,13 +42,15 @@ export function createCaller({ gate, sign, sendStatus, isHttps }: CallerParts) {
     if (error instanceof PanelError && error.problem) return shutOut(error.problem);
     if (isCancel(error)) return new PanelError('cancelled');
     if (!(error instanceof TransportError)) return error;
-    if (isWrite && mayHaveArrived.includes(error.failure)) return new PanelError('unknown');
     if (error.failure === 'local-file') return new PanelError('failed', t('errors.localFile'));
 
     const problem = diagnoseFailure(error, isHttps);
-    if (!problem) return new PanelError(error.failure === 'cancelled' ? 'cancelled' : 'too-large');
-    const isBusy = lane === 'long' || (problem.cause === 'timeout' && stallingCalls > 0);
-    return isBusy && !isBlocking(problem) ? noAccess(problem) : shutOut(problem);
+    const isBusy = lane === 'long' || (error.failure === 'timeout' && stallingCalls > 0);
+    if (problem && (!isBusy || isBlocking(problem))) gate.failed(problem);
+
+    if (isWrite && mayHaveArrived.includes(error.failure)) return new PanelError('unknown');
+    if (problem) return noAccess(problem);
+    return new PanelError(error.failure === 'cancelled' ? 'cancelled' : 'too-large');
   }
 
   /** A page can be the gate's or a crashed handler's. One status call, shared by all who ask, tells which. */

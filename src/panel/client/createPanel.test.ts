@@ -125,3 +125,24 @@ test('a refusal that quotes the password is shown as plain text without it', asy
     clientFor(standIn).write('/ftp?action=AddUser', { ftp_password: 'S3cretWord' }),
   ).rejects.toThrow('Failed:\necho ••• > <file>');
 });
+
+const restart = (panel, options) =>
+  panel.write('/system?action=ServiceAdmin', { name: 'nginx', type: 'restart' }, options);
+
+test('a write that waited behind one that timed out is not sent', async () => {
+  const standIn = await standInForTest();
+  const panel = clientFor(standIn);
+  standIn.faults.on('ServiceAdmin', 'hang');
+  const results = await Promise.allSettled([1, 2].map(() => restart(panel, { timeoutMs: 500 })));
+  expect(results.map(({ reason }) => reason.code)).toEqual(['unknown', 'no-access']);
+  expect(standIn.calls).toHaveLength(1);
+});
+
+test('three long calls leave room for a read, and a fourth is refused rather than kept waiting', async () => {
+  const standIn = await standInForTest();
+  const panel = clientFor(standIn);
+  standIn.faults.on('ServiceAdmin', 'hang', { times: 3 });
+  void Promise.allSettled([1, 2, 3].map(() => restart(panel, { pace: 'long' })));
+  await expect(restart(panel, { pace: 'long' })).rejects.toThrow('Three long jobs');
+  await expect(readSnapshot(panel)).resolves.toHaveProperty('cpuPct');
+});

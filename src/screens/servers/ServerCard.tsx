@@ -41,7 +41,11 @@ export const ServerCard = memo(function ServerCard({ server, canMoveUp, canMoveD
       flush
       style={[
         styles.card,
-        !isLive && [styles.greyed, { backgroundColor: palette.background, borderColor: palette.line }],
+        !isLive &&
+          reach !== 'unknown' && [
+            styles.greyed,
+            { backgroundColor: palette.background, borderColor: palette.line },
+          ],
       ]}
     >
       <Touchable

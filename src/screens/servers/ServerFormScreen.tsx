@@ -21,8 +21,9 @@ export function ServerFormScreen({ route }: { route: RouteProp<FleetRoutes, 'Ser
   const navigation = useFleetNavigation();
   const scroll = useRef<KeyboardAwareScrollViewRef>(null);
   const existing = useSavedServer(route.params?.serverId);
-  const { form, failure, exposedUrl, ...actions } = useServerForm(existing, () =>
-    navigation.popTo('ServerList'),
+  const { form, failure, exposedUrl, ...actions } = useServerForm(
+    existing,
+    () => navigation.isFocused() && navigation.goBack(),
   );
   const { control, setFocus, formState } = form;
   const selfSigned = useController({ control, name: 'allowSelfSigned' }).field;

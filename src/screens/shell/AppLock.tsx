@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
+import { useBackOverride } from '../../components/screen/useHardwareBack';
 import { Text } from '../../components/Text';
 import { useAppLock } from '../../hooks/app/useAppLock';
 import { useText } from '../../locales/useText';
@@ -15,6 +16,7 @@ export function AppLock({ children }: { children: ReactNode }) {
   const t = useText();
   const { isLocked, unlock } = useAppLock();
   const backgroundColor = usePalette().background;
+  useBackOverride(isLocked ? BackHandler.exitApp : null);
   return (
     <>
       <View aria-hidden={isLocked} collapsable={false} style={layout.fill}>

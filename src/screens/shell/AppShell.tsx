@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Frame } from '../../components/screen/frame';
 import { Writable } from '../../components/writable';
+import { useAwakeForJobs } from '../../hooks/app/useAwakeForJobs';
 import { useIsConnected } from '../../hooks/app/useLink';
 import { useRuntime } from '../../hooks/app/useRuntime';
 import { OfflineBanner } from './OfflineBanner';
@@ -18,6 +19,7 @@ function OpenQuestion() {
 }
 
 export function AppShell({ children }: { children: ReactNode }) {
+  useAwakeForJobs();
   return (
     <Frame value={frame}>
       <Writable value={useIsConnected()}>
