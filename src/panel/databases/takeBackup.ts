@@ -9,7 +9,8 @@ import type { Panel } from '../client/panel';
 import type { Changed } from '../client/verified';
 import { markBackup } from './backups';
 import { reached, wasInterrupted, type JobReport } from './jobReport';
-import { checkFile, removeJob, type JobTools } from './serverJob';
+import { removeJob } from '../system/shellJob';
+import { checkFile, type JobTools } from './serverJob';
 
 export const BACKUP_TRAIL = 'database-backup';
 /** A backup goes on after its call is cut, and its row appears only at the end. */
