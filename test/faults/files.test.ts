@@ -32,6 +32,8 @@ const holds =
     machine.disk.exists(`${SHOP}/${name}`);
 const lacks = (name: string) => (standIn) => !holds(name)(standIn);
 
+const startsJob = ({ params }) => Boolean(params.shell?.includes('file-job.sh'));
+
 const writes = [
   ['create a file', 'CreateFile', () => entryCreation(SHOP, 'new.txt', 'File'), holds('new.txt')],
   ['create a folder', 'CreateDir', () => entryCreation(SHOP, 'new', 'Dir'), holds('new')],
@@ -42,7 +44,18 @@ const writes = [
     on('logo.png', (entry) => copyOrMove('move', [entry], `${SHOP}/assets`)),
     holds('assets/logo.png'),
   ],
-  ['copy', 'CopyFile', on('assets', (entry) => copyOrMove('copy', [entry], SHOP)), holds('assets-2/app.js')],
+  [
+    'copy a file',
+    'CopyFile',
+    on('logo.png', (entry) => copyOrMove('copy', [entry], SHOP)),
+    holds('logo-2.png'),
+  ],
+  [
+    'copy a folder',
+    startsJob,
+    on('assets', (entry) => copyOrMove('copy', [entry], SHOP)),
+    holds('assets-2/app.js'),
+  ],
   ['delete a file', 'DeleteFile', on('logo.png', (entry) => deletion([entry], true)), lacks('logo.png')],
   ['delete a folder', 'DeleteDir', on('assets', (entry) => deletion([entry], true)), lacks('assets')],
   ['restore', 'Re_Recycle_bin', onBinned(restorationFromBin), holds('sale.html')],
@@ -59,8 +72,13 @@ const writes = [
     ({ machine }) => machine.disk.stat(`${SHOP}/logo.png`).mode === 0o600,
   ],
   ['pack', 'Zip', on('assets', (entry) => packing([entry], 'assets', 'zip')), holds('assets.zip')],
-  ['unpack', 'UnZip', on('release-41.zip', (entry) => unpacking(entry, 'next', '')), holds('next/index.php')],
-  ['unpack in place', 'UnZip', on('release-41.zip', (entry) => unpackingInPlace(entry, '')), holds('src')],
+  [
+    'unpack',
+    startsJob,
+    on('release-41.zip', (entry) => unpacking(entry, 'next', '')),
+    holds('next/index.php'),
+  ],
+  ['unpack in place', startsJob, on('release-41.zip', (entry) => unpackingInPlace(entry, '')), holds('src')],
   [
     'upload',
     'upload',

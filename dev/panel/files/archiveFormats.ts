@@ -1,4 +1,6 @@
-import { gunzipSync, gzipSync, unzipSync, zipSync } from 'fflate';
+import { gunzipSync, gzipSync } from 'node:zlib';
+
+import { unzipSync, zipSync } from 'fflate';
 import { createTar, parseTar } from 'nanotar';
 
 /** An archive's contents by relative path. A folder's path ends in a slash. */
@@ -16,7 +18,7 @@ export function packMembers(members: Members, format: string): Buffer {
 export function membersOf(path: string, bytes: Buffer): Members {
   try {
     if (path.endsWith('.zip')) return unzipSync(bytes);
-    const items = parseTar(gunzipSync(bytes).slice());
+    const items = parseTar(new Uint8Array(gunzipSync(bytes)));
     return Object.fromEntries(items.map(({ name, data }) => [name, data ?? new Uint8Array()]));
   } catch {
     return {};

@@ -1,12 +1,12 @@
 import { posix } from 'node:path';
 
 import type { Handler } from '../area';
-import { failure, success } from '../core/replies';
+import { success } from '../core/replies';
 import { machineState } from '../machine/state';
 import { membersOf, packMembers } from './archiveFormats';
 import { noSuchFile } from './changes';
 import { rewrittenFile, withPath } from './rewriting';
-import { giveToWebUser, survivesQuoting, unquoted } from './shell';
+import { asWrittenByTar, giveToWebUser, measure, survivesQuoting, unquoted } from './shell';
 import { filesOf } from './state';
 
 const MB = 1024 * 1024;
@@ -41,6 +41,7 @@ export const zip = withPath((folder, call, machine) => {
   const z_type = call.need('z_type');
   const sources = sfile.split(',').map((name) => posix.join(folder, name));
   if (sources.length === 1 && !sources.every((path) => disk.exists(path))) return noSuchFile(machine);
+  for (const path of sources) measure(machine, path);
 
   function work() {
     filesOf(machine).shellAccidents.push(...sfile.split(',').filter((name) => name.startsWith('-')));
@@ -52,7 +53,8 @@ export const zip = withPath((folder, call, machine) => {
       if (disk.exists(path)) members[bytes ? name : `${name}/`] = bytes ?? new Uint8Array();
     }
     if (z_type === 'zip' && Object.keys(members).length === 0) return;
-    disk.write(dfile, packMembers(members, z_type));
+    const bytes = packMembers(members, z_type);
+    disk.write(dfile, z_type === 'zip' ? bytes : asWrittenByTar(machine, bytes));
     for (const path of machine.isBaota ? unquoted(machine, dfile) : [dfile]) giveToWebUser(machine, path);
   }
 
@@ -66,37 +68,3 @@ export const zip = withPath((folder, call, machine) => {
   work();
   return success(machine.say('Compression succeeded!', '文件压缩成功!'));
 });
-
-export const unzip: Handler = (call, machine) => {
-  const { disk } = machine;
-  const [sfile, dfile] = [rewrittenFile(call.need('sfile')), rewrittenFile(call.need('dfile'))];
-  const password = call.get('password') ?? '';
-  const bytes = disk.read(sfile);
-  if (!bytes) return failure(machine.say('The specified archive does not exist!', '指定压缩包不存在!'));
-  disk.makeFolder(dfile);
-  if (password !== (filesOf(machine).passwords.get(sfile) ?? password))
-    return failure(machine.say('Decompression password error!', '解压密码错误!'));
-
-  const isOlderCode = !call.isV2 && !machine.isBaota;
-  const members = survivesQuoting(machine, sfile, dfile, password) ? membersOf(sfile, bytes) : {};
-  function work() {
-    const before = disk.list(dfile).map(({ path }) => path);
-    for (const [name, data] of Object.entries(members)) {
-      if (name.endsWith('/')) disk.makeFolder(posix.join(dfile, name));
-      else disk.write(posix.join(dfile, name), Buffer.from(data));
-    }
-    if (!dfile.includes('/www/wwwroot')) return void unquoted(machine, dfile);
-    const added = disk.list(dfile).flatMap(({ path }) => (before.includes(path) ? [] : path));
-    for (const path of isOlderCode ? [dfile] : added) giveToWebUser(machine, path);
-  }
-
-  if (disk.size(sfile) >= (isOlderCode ? 50 : 500) * MB) {
-    const row = { type: '2', shell: sfile, other: JSON.stringify({ dfile, password }) };
-    queueOf(machine).add({ row, addedAt: Date.now(), work });
-    return success(
-      machine.say('Decompression task added to the message queue!', '已将解压任务添加到消息队列!'),
-    );
-  }
-  work();
-  return success(machine.say('Uncompression succeeded!', '文件解压成功!'));
-};

@@ -4,7 +4,7 @@ import type { Handler } from '../area';
 import { failure, success } from '../core/replies';
 import type { Machine } from '../machine/machine';
 import { decodeEntities, rewrittenFile, withPath } from './rewriting';
-import { giveToWebUser, setThroughout, survivesQuoting, unquoted } from './shell';
+import { giveToWebUser, measure, setThroughout, survivesQuoting, unquoted } from './shell';
 
 const USERS = ['root', 'www', 'mysql', 'redis', 'deploy', 'nobody'];
 
@@ -52,6 +52,7 @@ export const copyFile: Handler = (call, machine) => {
   const [from, to] = [rewrittenFile(call.need('sfile')), rewrittenFile(call.need('dfile'))];
   const source = disk.stat(from);
   if (!source) return noSuchFile(machine);
+  measure(machine, from);
   if (source.kind === 'file' && !disk.exists(posix.dirname(to)))
     return failure(machine.say('Failed to copy file!', '文件复制失败!'));
   disk.copy(disk.realPath(from), disk.realPath(to));

@@ -1,8 +1,8 @@
 import type { Area } from '../area';
-import { v2 } from '../core/replies';
 import { perEdition } from '../editions';
-import { unfinishedTasks, unzip, zip } from './archives';
+import { unfinishedTasks, zip } from './archives';
 import { copyFile, createDir, createFile, moveFile, setFileAccess } from './changes';
+import { execShell } from './jobs';
 import { fileAttributes, fileExists, getDir, getDirNew, listingMs, pathSize } from './listing';
 import { deleteDir, deleteFile, listRecycleBin, purgeFromBin, restoreFromBin } from './recycleBin';
 import { seedFiles } from './seed';
@@ -27,8 +27,7 @@ export const files: Area = {
     '/files?action=Re_Recycle_bin': restoreFromBin,
     '/files?action=Del_Recycle_bin': purgeFromBin,
     '/files?action=Zip': zip,
-    '/files?action=UnZip': unzip,
-    '/v2/files?action=UnZip': v2(unzip),
+    '/files?action=ExecShell': execShell,
     '/task?action=get_task_lists': unfinishedTasks,
     '/files?action=upload': upload,
     '/download': download,

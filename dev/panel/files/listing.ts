@@ -8,6 +8,7 @@ import { type Listed, sizeOf } from '../machine/entries';
 import type { Machine } from '../machine/machine';
 import { paged } from '../tables/paging';
 import { decodeEntities, withPath } from './rewriting';
+import { unquoted } from './shell';
 import { filesOf } from './state';
 
 export const octal = (mode: number) => mode.toString(8).padStart(3, '0');
@@ -107,14 +108,18 @@ const inodes = new WeakMap<object, number>();
 let lastInode = 0;
 
 export const fileAttributes: Handler = (call, machine) => {
-  const entry = machine.disk.stat(decodeEntities(call.need('filename')).trim());
+  const path = decodeEntities(call.need('filename')).trim();
+  const entry = machine.disk.stat(path);
   if (!entry) return absent(machine);
+  unquoted(machine, path);
+  const { hardLinked, unlistedMounts } = filesOf(machine);
   if (!inodes.has(entry)) inodes.set(entry, (lastInode += 1));
   return {
     st_mtime: entry.mtime,
     st_size: sizeOf(entry),
     st_ino: inodes.get(entry),
-    st_dev: 65024,
+    st_nlink: hardLinked.has(path) ? 2 : 1,
+    st_dev: 65025 + unlistedMounts.findIndex((mount) => path.startsWith(`${mount}/`)),
     user: entry.owner,
     group: entry.group,
     mode: octal(entry.mode),

@@ -12,10 +12,11 @@ export const RECYCLE_BIN = '/www/.Recycle_bin';
 
 let lastMicrosecond = 100_000;
 
-/** Deletes as the panel does: into the bin, or for good if that is off or the path is too long for a name. */
+/** Deletes as the panel does: into the bin, or for good if that is off or the move there fails. */
 export function discard(machine: Machine, path: string, time = machine.now()): boolean {
   const name = `${path.replaceAll('/', '_bt_')}_t_${time.toUnixInteger()}.${(lastMicrosecond += 1)}`;
-  const isKept = filesOf(machine).hasRecycleBin && Buffer.byteLength(name) <= 255;
+  const { hasRecycleBin, isDiskFull } = filesOf(machine);
+  const isKept = hasRecycleBin && !isDiskFull && Buffer.byteLength(name) <= 255;
   if (isKept) machine.disk.move(path, `${RECYCLE_BIN}/${name}`);
   else machine.disk.remove(path);
   return isKept;

@@ -8,6 +8,15 @@ export function unquoted(machine: Machine, text: string): string[] {
   return text.split(/[ \t\n&|;]/).filter((word) => word.startsWith('/'));
 }
 
+/** BaoTa runs `du` and `find` on what it is to copy or pack. Mere extra words only make them fail. */
+export function measure(machine: Machine, path: string): void {
+  if (machine.isBaota && /[\n`$&|;<>]| -\w/.test(path)) filesOf(machine).shellAccidents.push(path);
+}
+
+/** What is left of tar's output, whose exit code the panel ignores. */
+export const asWrittenByTar = (machine: Machine, bytes: Buffer) =>
+  filesOf(machine).isDiskFull ? bytes.subarray(0, bytes.length / 2) : bytes;
+
 /** False if a text ends the single quotes that are put around it, which spoils the command. */
 export function survivesQuoting(machine: Machine, ...texts: string[]): boolean {
   const broken = texts.filter((text) => text.includes("'"));

@@ -16,7 +16,7 @@ import { folderOf, type Selection } from '../../panel/files/selection';
 import type { Change, Resumer } from '../../runtime/change';
 import { changeAt } from './changes';
 
-const archiverJob = ({ work, path }: ArchiveTrail, name = nameOf(path)) => ({
+const archiverJob = ({ work, path }: Pick<ArchiveTrail, 'work' | 'path'>, name = nameOf(path)) => ({
   ...changeAt(path),
   title: t(work === 'pack' ? 'files.pack.title' : 'files.unpack.title', { name }),
   done: () => t(work === 'pack' ? 'files.pack.done' : 'files.unpack.done', { name: nameOf(path) }),
@@ -34,7 +34,7 @@ export const unpacking = (archive: FileEntry, name: string, password: string): C
 });
 
 export const unpackingInPlace = (archive: FileEntry, password: string): Change => ({
-  ...archiverJob({ work: 'unpackInPlace', path: parentOf(archive.path) }, archive.name),
+  ...archiverJob({ work: 'unpack', path: parentOf(archive.path) }, archive.name),
   confirm: {
     title: t('files.unpack.question'),
     message: t('files.unpack.message', { folder: parentOf(archive.path) }),

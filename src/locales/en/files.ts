@@ -56,6 +56,8 @@ export const files = {
     inFolder: 'In {{folder}}',
     title: 'Create {{name}}',
     done: 'Created {{name}}',
+    stillOpen:
+      '{{name}} could not be given to {{owner}}, so every site may be able to write to it. Set its permissions, or delete it.',
   },
   rename: {
     action: 'Rename',
@@ -79,6 +81,12 @@ export const files = {
     merge:
       '{{folder}} already holds {{names}}. Folders are merged, and files of the same name are overwritten for good.',
   },
+  job: {
+    failed: 'Nothing was changed.\n{{reason}}',
+    partly: 'Some files could not be put in place, and are still where they came from.\n{{reason}}',
+    notStarted: 'The server shows no sign of this job. Check the folder, and the server’s free space.',
+    interrupted: 'The job was stopped on the server before it ended. Check the folder.',
+  },
   partly: 'Stopped at {{name}}, after {{done}} of {{total}}. {{reason}}',
   delete: {
     title: 'Delete {{name}}',
@@ -89,6 +97,7 @@ export const files = {
     binOff: 'This cannot be undone: the panel’s recycle bin is off.',
     beyondBin: 'This cannot be undone: the recycle bin cannot bring back {{name}} because of its path.',
     binNowOff: 'Nothing was deleted: the recycle bin has been switched off, so this could not be undone.',
+    missedBin: 'Deleted for good: the panel could not move {{names}} to the recycle bin.',
     done: 'Deleted {{name}}',
   },
   bin: {
@@ -146,6 +155,7 @@ export const files = {
     name: 'Archive name',
     title: 'Packing {{name}}',
     done: 'Packed {{name}}',
+    cutShort: '{{name}} is incomplete: do not rely on it. Delete it, and check the server’s free space.',
     nothing: 'The panel made no archive. Check the server’s free space.',
   },
   unpack: {
@@ -161,18 +171,15 @@ export const files = {
     title: 'Unpacking {{name}}',
     overwrite: 'Unpack and overwrite',
     done: 'Unpacked into {{name}}',
-    nothing: 'Nothing was unpacked. The archive may be damaged or empty, or need a password.',
+    nothing: 'Nothing was unpacked. The archive may be damaged or empty, or the disk full.\n{{reason}}',
+    wrongPassword: 'Nothing was unpacked: the password is missing or wrong.',
     unknownKind: 'Only .zip, .tar.gz and .tgz archives can be unpacked.',
-    resetsFolder:
-      'This panel would reset the owner and mode of every file already here. Unpack into a new folder, then move the files.',
   },
   upload: {
     action: 'Upload a file',
     title: 'Upload {{name}}',
     done: 'Uploaded {{name}}',
     outOfStep: 'The panel did not take the whole file. Check the server’s free space.',
-    permissionsLost:
-      '{{name}} was uploaded, but its mode {{perms}} and owner {{owner}} could not be put back.',
   },
   download: { title: 'Download {{name}}' },
   refused: {
@@ -181,6 +188,8 @@ export const files = {
     inName: 'The panel does not take a name with {{what}} in it.',
     inShell: 'The panel would pass {{what}} to a root shell here, and could reach other files.',
     inArchive: 'The panel cannot pack a name with {{what}} there. Pack the folder that holds it.',
+    inPattern: 'With {{what}} in its path, another archive could be unpacked. Rename it first.',
+    system: 'The server needs {{path}}, so it cannot be deleted, moved or renamed.',
     misread: 'This panel would misread {{path}} and could reach another file. Use the terminal for it.',
     inexact:
       'This panel does not give the true name of “{{name}}”, so another file could be hit. Use the terminal.',

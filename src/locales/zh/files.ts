@@ -56,6 +56,7 @@ export const files: Translation<typeof english> = {
     inFolder: '位于 {{folder}}',
     title: '创建 {{name}}',
     done: '已创建 {{name}}',
+    stillOpen: '未能将 {{name}} 的所有者设为 {{owner}}，所有网站都可能写入它。请修改其权限或将其删除。',
   },
   rename: {
     action: '重命名',
@@ -83,6 +84,12 @@ export const files: Translation<typeof english> = {
     message: '{{folder}} 中已有 {{names}}。被覆盖的内容无法找回。',
     merge: '{{folder}} 中已有 {{names}}。目录将被合并，同名文件会被覆盖且无法找回。',
   },
+  job: {
+    failed: '未做任何改动。\n{{reason}}',
+    partly: '部分文件未能放到目标位置，仍保留在原处。\n{{reason}}',
+    notStarted: '服务器上没有此任务的运行记录。请检查该目录和服务器的剩余空间。',
+    interrupted: '任务在服务器上被中断，未能完成。请检查该目录。',
+  },
   partly: '已处理 {{done}} / {{total}} 项，在 {{name}} 处停止。{{reason}}',
   delete: {
     title: '删除 {{name}}',
@@ -93,6 +100,7 @@ export const files: Translation<typeof english> = {
     binOff: '此操作无法撤销：面板的回收站已关闭。',
     beyondBin: '此操作无法撤销：受路径所限，回收站无法恢复 {{name}}。',
     binNowOff: '未删除任何内容：回收站已被关闭，删除后将无法撤销。',
+    missedBin: '已被永久删除：面板未能将 {{names}} 移入回收站。',
     done: '已删除 {{name}}',
   },
   bin: {
@@ -149,6 +157,7 @@ export const files: Translation<typeof english> = {
     name: '压缩包名称',
     title: '压缩 {{name}}',
     done: '已生成 {{name}}',
+    cutShort: '{{name}} 不完整，请勿使用。请将其删除，并检查服务器的剩余空间。',
     nothing: '面板没有生成压缩包，请检查服务器的剩余空间。',
   },
   unpack: {
@@ -164,16 +173,15 @@ export const files: Translation<typeof english> = {
     title: '解压 {{name}}',
     overwrite: '解压并覆盖',
     done: '已解压到 {{name}}',
-    nothing: '没有解压出任何内容。压缩包可能已损坏、为空，或需要密码。',
+    nothing: '没有解压出任何内容。压缩包可能已损坏、为空，或磁盘已满。\n{{reason}}',
+    wrongPassword: '没有解压出任何内容：未填写密码或密码错误。',
     unknownKind: '只能解压 .zip、.tar.gz 和 .tgz 压缩包。',
-    resetsFolder: '此面板会重置这里所有已有文件的所有者和权限。请先解压到新目录，再移动文件。',
   },
   upload: {
     action: '上传文件',
     title: '上传 {{name}}',
     done: '已上传 {{name}}',
     outOfStep: '面板没有收下完整的文件，请检查服务器的剩余空间。',
-    permissionsLost: '{{name}} 已上传，但未能还原其权限 {{perms}} 和所有者 {{owner}}。',
   },
   download: { title: '下载 {{name}}' },
   refused: {
@@ -182,6 +190,8 @@ export const files: Translation<typeof english> = {
     inName: '面板不接受含有{{what}}的名称。',
     inShell: '面板会把这里的{{what}}交给 root shell，可能影响到其他文件。',
     inArchive: '面板无法压缩在该位置含有{{what}}的名称，请改为压缩其所在目录。',
+    inPattern: '路径中含有{{what}}，可能会解压到其他压缩包的内容。请先重命名。',
+    system: '{{path}} 是服务器的关键目录，不能删除、移动或重命名。',
     misread: '此面板会误读 {{path}}，可能影响到其他文件。请在终端中操作。',
     inexact: '此面板给不出“{{name}}”的真实名称，可能影响到其他文件。请在终端中操作。',
     noName: '请输入名称。',

@@ -1,62 +1,37 @@
 import { z } from 'zod';
 
 import { t } from '../../locales';
-import type { Edition } from '../client/edition';
 import { hasCode, PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { checked } from '../client/rules';
 import { verified } from '../client/verified';
-import { sendDelete } from './calls';
-import { findFolder, listFolder, statPath, type FileEntry } from './listing';
+import { checkWhole, followFileJob, startFileJob } from './fileJob';
+import { statPath, type FileEntry } from './listing';
 import { freePath } from './naming';
-import { nameOf, parentOf, sentPath } from './paths';
+import { isWithin, nameOf, parentOf, sentPath, SITES_FOLDER, uniqueWord } from './paths';
 import { setPermissions } from './permissions';
 import { untilAtRest, untilOutOfQueue } from './queue';
-import { archivePathRule, newNameRule, packedNameRule, quotedRule, unquotedRule } from './rules';
+import { archivePathRule, measuredRule, newNameRule, packedNameRule, unquotedRule } from './rules';
 import { folderOf, recheck, type Selection } from './selection';
 
 export const archiveFormats = ['zip', 'tar.gz'] as const;
 export type ArchiveFormat = (typeof archiveFormats)[number];
 
-/** The panel hands an ending that it does not know to gunzip, and writes the output over a neighbour. */
 export const isArchive = ({ name, isDir }: FileEntry) => !isDir && /\.(zip|tar\.gz|tgz)$/.test(name);
 
 export const archiveName = (typed: string, format: ArchiveFormat) =>
   `${typed.replace(/\.(zip|tar\.gz|tgz)$/i, '')}.${format}`;
 
-/** aaPanel's classic call makes www the owner of every file in the folder, and opens each to all. */
-export const canUnpackInPlace = ({ family, hasV2 }: Edition) => hasV2 || family === 'baota';
-
 export const ARCHIVE_TRAIL = 'archive';
-export const archiveTrail = z.object({
-  work: z.enum(['pack', 'unpack', 'unpackInPlace']),
-  /** Of the archive that is made, or of the folder that is filled. */
-  path: z.string(),
-});
+/** `path` is of the archive that is made, or of the folder that is filled. */
+export const archiveTrail = z.discriminatedUnion('work', [
+  z.object({ work: z.literal('pack'), path: z.string() }),
+  z.object({ work: z.literal('unpack'), path: z.string(), jobId: z.string() }),
+]);
 export type ArchiveTrail = z.infer<typeof archiveTrail>;
 
-async function isResultThere(panel: Panel, { work, path }: ArchiveTrail) {
-  const amount =
-    work === 'pack' ? (await statPath(panel, path))?.sizeBytes : (await findFolder(panel, path))?.total;
-  return Boolean(amount);
-}
-
-async function runArchiver(panel: Panel, trail: ArchiveTrail, job: Job, send: () => Promise<unknown>) {
-  await job.leaveTrail(ARCHIVE_TRAIL, trail);
-  return verified({
-    async send() {
-      await send().catch(async (error: unknown) => {
-        if (hasCode(error, 'unknown')) await untilAtRest(panel, trail.path, job);
-        throw error;
-      });
-      await untilOutOfQueue(panel, trail.path, job);
-    },
-    readBack: () => isResultThere(panel, trail),
-    heldBefore: trail.work === 'unpackInPlace',
-    noEffect: t(trail.work === 'pack' ? 'files.pack.nothing' : 'files.unpack.nothing'),
-  });
-}
+const isPacked = async (panel: Panel, path: string) => Boolean((await statPath(panel, path))?.sizeBytes);
 
 /** The panel gives an archive to www, so inside a site anyone could download it, with the secrets it holds. */
 async function makePrivate(panel: Panel, path: string) {
@@ -71,11 +46,17 @@ async function makePrivate(panel: Panel, path: string) {
   throw new PanelError('failed', t('files.pack.stillOpen', { name: nameOf(path) }));
 }
 
+async function finishPack(panel: Panel, path: string) {
+  const results = [await makePrivate(panel, path), await checkWhole(panel, path)];
+  return { verified: results.every((result) => result.verified) };
+}
+
 /** Sees a job to its end whose link was lost, or that the app was closed on. It never starts the job again. */
 export async function followArchiver(panel: Panel, trail: ArchiveTrail, job: Job) {
+  if (trail.work === 'unpack') return followFileJob(panel, trail.jobId);
   await untilAtRest(panel, trail.path, job);
-  if (trail.work === 'unpackInPlace' || !(await isResultThere(panel, trail))) throw new PanelError('unknown');
-  return trail.work === 'pack' ? makePrivate(panel, trail.path) : { verified: true };
+  if (!(await isPacked(panel, trail.path))) throw new PanelError('unknown');
+  return finishPack(panel, trail.path);
 }
 
 export async function pack(
@@ -87,7 +68,7 @@ export async function pack(
 ) {
   const { edition } = panel;
   const folder = checked(unquotedRule, folderOf(selection));
-  for (const entry of selection) checked(packedNameRule, entry.name);
+  for (const entry of selection) checked(packedNameRule.pipe(measuredRule(edition)), entry.name);
   const [path] = await Promise.all([
     freePath(panel, folder, checked(newNameRule, archiveName(name, format))),
     recheck(panel, selection),
@@ -98,53 +79,41 @@ export async function pack(
     dfile: sentPath(edition, path),
     z_type: format,
   };
-  await runArchiver(panel, { work: 'pack', path }, job, () =>
-    panel.write('/files?action=Zip', params, { pace: 'long' }),
-  );
-  return makePrivate(panel, path);
+  await job.leaveTrail(ARCHIVE_TRAIL, { work: 'pack', path } satisfies ArchiveTrail);
+  await verified({
+    async send() {
+      await panel.write('/files?action=Zip', params, { pace: 'long' }).catch(async (error: unknown) => {
+        if (hasCode(error, 'unknown')) await untilAtRest(panel, path, job);
+        throw error;
+      });
+      await untilOutOfQueue(panel, path, job);
+    },
+    readBack: () => isPacked(panel, path),
+    noEffect: t('files.pack.nothing'),
+  });
+  return finishPack(panel, path);
 }
 
-function unpackCall(panel: Panel, archive: FileEntry, folder: string, password: string) {
-  const { edition } = panel;
+/** The panel's own call hides failures, resets the owners of what is there, and hands inner names to a shell. */
+async function unpackInto(panel: Panel, archive: FileEntry, path: string, password: string, job: Job) {
   if (!isArchive(archive)) throw new PanelError('invalid', t('files.unpack.unknownKind'));
-  const params = {
-    sfile: sentPath(edition, checked(archivePathRule, archive.path)),
-    dfile: sentPath(edition, checked(unquotedRule, folder)),
-    password: checked(quotedRule, password),
-  };
-  return () => panel.write(`${edition.hasV2 ? '/v2' : ''}/files?action=UnZip`, params, { pace: 'long' });
+  checked(archivePathRule, archive.path);
+  await recheck(panel, [archive]);
+
+  const jobId = uniqueWord();
+  const work = path === parentOf(archive.path) ? 'unpack_over' : 'unpack';
+  const owner = isWithin(path, SITES_FOLDER) ? 'www:www' : '';
+  await job.leaveTrail(ARCHIVE_TRAIL, { work: 'unpack', path, jobId } satisfies ArchiveTrail);
+  await startFileJob(panel, jobId, [work, path, archive.path, password, owner]);
+  return followFileJob(panel, jobId);
 }
 
 /** Into a new folder beside the archive. */
 export async function unpack(panel: Panel, archive: FileEntry, name: string, password: string, job: Job) {
-  const [path] = await Promise.all([
-    freePath(panel, parentOf(archive.path), checked(newNameRule, name)),
-    recheck(panel, [archive]),
-  ]);
-  try {
-    return await runArchiver(
-      panel,
-      { work: 'unpack', path },
-      job,
-      unpackCall(panel, archive, path, password),
-    );
-  } catch (error) {
-    if (hasCode(error, 'rejected', 'no-effect')) await removeIfEmpty(panel, path).catch(() => undefined);
-    throw error;
-  }
+  const path = await freePath(panel, parentOf(archive.path), checked(newNameRule, name));
+  return unpackInto(panel, archive, path, password, job);
 }
 
-async function removeIfEmpty(panel: Panel, path: string) {
-  if ((await findFolder(panel, path))?.total === 0) await sendDelete(panel, path, 'Dir');
-}
-
-/** Overwrites what is beside the archive. It is proven only if the folder's listing changes. */
-export async function unpackInPlace(panel: Panel, archive: FileEntry, password: string, job: Job) {
-  if (!canUnpackInPlace(panel.edition)) throw new PanelError('invalid', t('files.unpack.resetsFolder'));
-  const path = parentOf(archive.path);
-  const send = unpackCall(panel, archive, path, password);
-  const look = async () => JSON.stringify((await listFolder(panel, path)).entries);
-  const [before] = await Promise.all([look(), recheck(panel, [archive])]);
-  await runArchiver(panel, { work: 'unpackInPlace', path }, job, send);
-  return { verified: (await look().catch(() => before)) !== before };
-}
+/** Overwrites what is beside the archive. */
+export const unpackInPlace = (panel: Panel, archive: FileEntry, password: string, job: Job) =>
+  unpackInto(panel, archive, parentOf(archive.path), password, job);

@@ -1,7 +1,7 @@
 import type { Panel } from '../client/panel';
 import { checked } from '../client/rules';
 import { nameOf, sentPath } from './paths';
-import { movedNameRule, quotedRule, unquotedRule } from './rules';
+import { measuredRule, movedNameRule, quotedRule, removableRule, unquotedRule } from './rules';
 
 // Each of these reaches exactly its path or throws. None looks first or reads back: call them in `verified`.
 
@@ -10,12 +10,15 @@ const fromAndTo = ({ edition }: Panel, from: string, to: string) => ({
   dfile: sentPath(edition, to),
 });
 
-/** Overwrites a file, and merges into a folder. */
-export const sendCopy = async (panel: Panel, from: string, to: string) =>
-  panel.write('/files?action=CopyFile', fromAndTo(panel, from, to), { pace: 'long' });
+/** For a file, and overwrites one. In a folder the panel would skip whatever fails. */
+export async function sendCopy(panel: Panel, from: string, to: string) {
+  checked(measuredRule(panel.edition), from);
+  return panel.write('/files?action=CopyFile', fromAndTo(panel, from, to), { pace: 'long' });
+}
 
-/** Overwrites and merges like a copy, unless `onlyIfFree`. */
+/** Overwrites a file, unless `onlyIfFree`. Onto a folder, the panel would lose whatever it fails to copy. */
 export async function sendMove(panel: Panel, from: string, to: string, { onlyIfFree = false } = {}) {
+  checked(removableRule, from);
   checked(movedNameRule, nameOf(to));
   const params = { ...fromAndTo(panel, from, to), ...(onlyIfFree && { rename: 'true' }) };
   return panel.write('/files?action=MvFile', params, { pace: 'long' });
@@ -29,6 +32,7 @@ export async function sendCreate(panel: Panel, path: string, kind: 'File' | 'Dir
 
 /** Into the recycle bin, where that is on. The panel first unlocks a folder or a `.user.ini` in a shell. */
 export async function sendDelete(panel: Panel, path: string, kind: 'File' | 'Dir') {
+  checked(removableRule, path);
   if (kind === 'Dir') checked(unquotedRule, path);
   else if (path.includes('.user.ini')) checked(quotedRule, path);
   return panel.write(

@@ -1,14 +1,17 @@
 import { t } from '../../locales';
-import { PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { verified } from '../client/verified';
 import { sendCopy } from './calls';
 import { findClashes, replacing } from './clashes';
+import { runFileJob } from './fileJob';
 import { listFolder, looksAlike, namesIn, statPath, totalSize, type FileEntry } from './listing';
 import { freeName, joinPath } from './paths';
-import { untilOutOfQueue } from './queue';
+import { shellSyntax } from './rules';
 import { agreeOrCancel, folderOf, inTurn, isSelection, recheck, type Selection } from './selection';
+
+/** BaoTa's limit is 500 MB, but of disk blocks, which can exceed a file's length. */
+const MOST_UNQUEUED_BYTES = 400 * 1024 * 1024;
 
 /** Copies into the folder that they come from get new names. */
 async function placeCopies(panel: Panel, selection: Selection, folder: string) {
@@ -28,22 +31,22 @@ export async function copyEntries(panel: Panel, selection: Selection, folder: st
 
   const copies = await inTurn(placings, job, ({ entry, name }) => {
     const old = clashes.find((other) => other.name === name) ?? null;
-    return copyOne(panel, entry, joinPath(folder, name), old, job);
+    return copyOne(panel, entry, joinPath(folder, name), old);
   });
   return { verified: copies.every((copy) => copy.verified) };
 }
 
-/** The panel skips whatever it fails to copy inside a folder, as on a full disk, so the sizes are compared. */
-async function copyOne(panel: Panel, { name, path }: FileEntry, to: string, old: FileEntry | null, job: Job) {
+async function copyOne(panel: Panel, { name, path, isDir }: FileEntry, to: string, old: FileEntry | null) {
+  const copyByJob = () => runFileJob(panel, ['copy', path, to]);
+  if (isDir) return copyByJob();
   const size = await totalSize(panel, path);
+  // BaoTa hands the paths to a shell, and queues a large copy as a `cp -r` that gives it to root.
+  if (panel.edition.family === 'baota' && (size > MOST_UNQUEUED_BYTES || shellSyntax.test(path + to)))
+    return copyByJob();
+
   let isAsBefore = false;
   const result = await verified({
-    async send() {
-      await sendCopy(panel, path, to);
-      // BaoTa queues a large copy.
-      if (panel.edition.family === 'baota')
-        await untilOutOfQueue(panel, to, job).catch(() => Promise.reject(new PanelError('unknown')));
-    },
+    send: () => sendCopy(panel, path, to),
     async readBack() {
       const [copy, copied] = await Promise.all([statPath(panel, to), totalSize(panel, to)]);
       isAsBefore = looksAlike(copy, old);

@@ -8,7 +8,7 @@ import { entryNamed, listFolder, statPath, type FileEntry } from './listing';
 import { parentOf } from './paths';
 import { canComeBack, readBin, type BinItem } from './recycleBin';
 import { unquotedRule } from './rules';
-import { agreeOrCancel, folderOf, inTurn, lookUp, recheck, type Selection } from './selection';
+import { agreeOrCancel, folderOf, inTurn, lookUp, recheck, someNames, type Selection } from './selection';
 
 export const isRealFolder = ({ isDir, linkTarget }: FileEntry) => isDir && linkTarget === null;
 
@@ -36,6 +36,7 @@ export async function deleteEntries(panel: Panel, selection: Selection, expectsB
   const older = new Set(before?.map(({ id }) => id));
   const names = new Set(selection.filter(({ path }) => canComeBack(path)).map(({ name }) => name));
   let binned: BinItem[] = [];
+  let lost: FileEntry[] = [];
   const result = await verified({
     send: () => inTurn(selection, job, (entry) => sendDeletion(panel, entry, hasRecycleBin)),
     async readBack() {
@@ -45,9 +46,14 @@ export async function deleteEntries(panel: Panel, selection: Selection, expectsB
       ]);
       // By name, because BaoTa stores a path with its links resolved.
       binned = after?.filter(({ id, name }) => !older.has(id) && names.has(name)) ?? [];
+      const kept = new Set(binned.map(({ name }) => name));
+      if (after) lost = selection.filter(({ name }) => names.has(name) && !kept.has(name));
       return selection.every(({ name }) => !found.has(name));
     },
   });
+  // When its move to the bin fails, the panel deletes for good.
+  if (lost.length > 0)
+    throw new PanelError('failed', t('files.delete.missedBin', { names: someNames(lost) }));
   return { ...result, binned };
 }
 

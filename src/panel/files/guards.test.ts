@@ -1,4 +1,4 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { filesOf } from '../../../dev/panel/files/state';
 import { openShop, SHOP } from '../../../test/support/shopFolder';
@@ -42,10 +42,10 @@ test('a file survives a move into a link to its own folder', async () => {
   expect(disk.exists(`${SHOP}/index.php`)).toBe(true);
 });
 
-test('a folder that was copied in part is a failure', async () => {
-  const { panel, disk, entry, job } = await openShop();
-  vi.spyOn(disk, 'copy').mockImplementation((_from, to) => disk.makeFolder(to));
-  await expect(copyEntries(panel, [await entry('assets')], '/tmp', job)).rejects.toThrow('incomplete');
+test('a folder that does not fit on the disk is not copied in part', async () => {
+  const { panel, machine, entry, job } = await openShop();
+  filesOf(machine).isDiskFull = true;
+  await expect(copyEntries(panel, [await entry('assets')], '/tmp', job)).rejects.toThrow('No space left');
 });
 
 test('nothing is created in a folder that has gone', async () => {

@@ -8,6 +8,7 @@ import { verified } from '../client/verified';
 import { sendCreate, sendMove } from './calls';
 import { entryNamed, listFolder, namesIn, statPath, type FileEntry, type Folder } from './listing';
 import { freeName, joinPath, parentOf } from './paths';
+import { setPermissions } from './permissions';
 import { nameRule, newNameRule, shellSyntax } from './rules';
 import { recheck } from './selection';
 
@@ -27,12 +28,27 @@ export async function freePath(panel: Panel, folder: string, name: string) {
   return joinPath(folder, name);
 }
 
-export async function createEntry(panel: Panel, folder: string, name: string, kind: 'File' | 'Dir') {
-  const path = await freePath(panel, folder, checked(newNameRule, name));
-  return verified({
-    send: () => sendCreate(panel, path, kind),
-    readBack: async () => (await statPath(panel, path)) !== null,
+/** The panel gives what it makes to www, anywhere, which would let every site write to a new file in /etc. */
+async function takeAfterFolder(panel: Panel, made: FileEntry, owner: string) {
+  const perms = made.isDir ? '755' : '644';
+  if (made.owner === owner && made.perms === perms) return { verified: true };
+  return setPermissions(panel, made, { perms, owner, isRecursive: false }).catch(() => {
+    throw new PanelError('failed', t('files.create.stillOpen', { name: made.name, owner }));
   });
+}
+
+export async function createEntry(panel: Panel, folder: string, name: string, kind: 'File' | 'Dir') {
+  const [path, owner] = await Promise.all([
+    freePath(panel, folder, checked(newNameRule, name)),
+    statPath(panel, folder).then((parent) => parent?.owner ?? 'root'),
+  ]);
+  const seen: { made: FileEntry | null } = { made: null };
+  await verified({
+    send: () => sendCreate(panel, path, kind),
+    readBack: async () => (seen.made = await statPath(panel, path)) !== null,
+  });
+  if (!seen.made) throw new PanelError('unknown', t('files.create.stillOpen', { name, owner }));
+  return takeAfterFolder(panel, seen.made, owner);
 }
 
 export async function renameEntry(panel: Panel, entry: FileEntry, name: string) {

@@ -25,6 +25,9 @@ export function freeName(name: string, taken: Set<string>) {
   return candidate;
 }
 
+/** For the name of something temporary. */
+export const uniqueWord = () => `${Date.now()}-${Math.random().toString(16).slice(2)}`;
+
 const escapeOnce = (path: string) =>
   path.replaceAll('&', '&amp;').replaceAll('>', '&gt;').replaceAll('\\', '&#92;');
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { t } from '../../locales';
+import type { Edition } from '../client/edition';
 import { typedText } from '../client/rules';
 
 const LONGEST_NAME_BYTES = 255;
@@ -13,7 +14,7 @@ function describe(character = '') {
 }
 
 /** Refuses a text by naming the first character in it that the pattern finds. */
-const without = (pattern: RegExp, reason: 'inName' | 'inShell' | 'inArchive') =>
+const without = (pattern: RegExp, reason: 'inName' | 'inShell' | 'inArchive' | 'inPattern') =>
   z.refine<string>((text) => !pattern.test(text), {
     error: ({ input }) => t(`files.refused.${reason}`, { what: describe(pattern.exec(String(input))?.[0]) }),
   });
@@ -27,6 +28,22 @@ export const unquotedRule = z.string().check(unquotedInShell);
 /** For a text that it puts there between single quotes. */
 export const quotedRule = z.string().check(without(/'/, 'inShell'));
 
+const harmlessToMeasure = z.string().check(without(/[\p{Cc}"'`$&|;<>{}*?\\]| -\S/u, 'inShell'));
+
+/**
+ * For what is copied or packed, which BaoTa first hands to `du` and `find` as it is. A space or a bracket
+ * only makes those fail, unless an option such as `-delete` follows.
+ */
+export const measuredRule = ({ family }: Edition) => (family === 'baota' ? harmlessToMeasure : z.string());
+
+const systemPath =
+  /^(\/(boot|dev|etc|home|media|mnt|opt|proc|root|run|srv|sys|tmp|usr|var(\/(lib|lock|log|mail|run|spool))?|www(\/(wwwroot|wwwlogs|backup|server(\/(data|panel))?|\.Recycle_bin))?)|(\/usr(\/local)?)?\/(s?bin|lib(x?32|64|exec)?))$/;
+
+/** For what is deleted, moved or renamed. The panel's own guard misses some of these, and every link. */
+export const removableRule = z.string().refine((path) => !systemPath.test(path), {
+  error: ({ input }) => t('files.refused.system', { path: String(input) }),
+});
+
 export const movedNameRule = z.string().check(without(/[\\&*|;"'<>]/, 'inName'));
 
 export const uploadedNameRule = z.string().check(without(/[\p{Cc}/\\&;<>]/u, 'inName'));
@@ -35,7 +52,7 @@ export const uploadedNameRule = z.string().check(without(/[\p{Cc}/\\&;<>]/u, 'in
 export const packedNameRule = quotedRule.check(without(/^-|[,\\]/, 'inArchive'));
 
 /** unzip reads its archive's path as a pattern. */
-export const archivePathRule = quotedRule.check(without(/[*?[\\]/, 'inShell'));
+export const archivePathRule = z.string().check(without(/[*?[\\]/, 'inPattern'));
 
 /** Not folded like other typed text: full-width brackets and the like are meant in a name. */
 export const nameRule = z

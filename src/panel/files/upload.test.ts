@@ -36,13 +36,15 @@ test('a cancelled upload leaves nothing in the folder', async () => {
   expect(disk.list('/srv/in').map(({ name }) => name)).toEqual([]);
 });
 
-test('a file is replaced only after asking, and stays as private as it was', async () => {
-  const { panel, disk, entry, job } = await openShop('baota-11.7');
+test('a file is replaced only after asking, and keeps its mode, owner and group', async () => {
+  const { panel, disk, job } = await openShop('baota-11.7');
+  const attributes = { mode: 0o640, owner: 'root', group: 'www' };
+  Object.assign(disk.stat(`${SHOP}/.env`), attributes);
   const replace = () => uploadFile(panel, files.stage('a', 'NEW=1'), `${SHOP}/.env`, job);
   job.confirm.mockResolvedValueOnce(false);
   await expect(replace()).rejects.toMatchObject({ code: 'cancelled' });
   expect(disk.readText(`${SHOP}/.env`)).toMatch('APP_ENV');
 
   await replace();
-  expect(await entry('.env')).toMatchObject({ sizeBytes: 5, perms: '600', owner: 'www' });
+  expect(disk.stat(`${SHOP}/.env`)).toMatchObject({ bytes: Buffer.from('NEW=1'), ...attributes });
 });

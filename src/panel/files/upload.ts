@@ -7,10 +7,10 @@ import { checked } from '../client/rules';
 import { verified } from '../client/verified';
 import { sendDelete } from './calls';
 import { replacing } from './clashes';
-import { entryNamed, findFolder, looksAlike, statPath, type FileEntry } from './listing';
-import { nameOf, parentOf } from './paths';
-import { setPermissions } from './permissions';
-import { quotedRule, unquotedRule, uploadedNameRule } from './rules';
+import { runFileJob } from './fileJob';
+import { entryNamed, findFolder, statPath } from './listing';
+import { joinPath, nameOf, parentOf, uniqueWord } from './paths';
+import { unquotedRule, uploadedNameRule } from './rules';
 import { agreeOrCancel } from './selection';
 
 /** BaoTa turns away a request of 16 MB. */
@@ -49,16 +49,28 @@ async function sendParts(panel: Panel, { uri, sizeBytes }: LocalFile, path: stri
   } while (offset < sizeBytes);
 }
 
-/** The panel gives an upload its folder's owner and an open mode, which would expose a private file. */
-async function putPermissionsBack(panel: Panel, old: FileEntry) {
-  const { name, path, perms, owner } = old;
-  try {
-    const now = await statPath(panel, path);
-    if (now && (now.perms !== perms || now.owner !== owner))
-      await setPermissions(panel, now, { perms, owner, isRecursive: false });
-  } catch {
-    throw new PanelError('failed', t('files.upload.permissionsLost', { name, perms, owner }));
-  }
+const partialOf = (path: string, { sizeBytes }: LocalFile) => `${path}.${sizeBytes}.upload.tmp`;
+
+const discard = (panel: Panel, path: string) => sendDelete(panel, path, 'File').catch(() => undefined);
+
+const uploadNew = (panel: Panel, file: LocalFile, path: string, job: Job) =>
+  verified({
+    send: () =>
+      sendParts(panel, file, path, job).catch(async (error: unknown) => {
+        if (hasCode(error, 'cancelled')) await discard(panel, partialOf(path, file));
+        throw error;
+      }),
+    readBack: async () => (await statPath(panel, path))?.sizeBytes === file.sizeBytes,
+  });
+
+/** The panel would give the file its folder's owner and group and an open mode, and has no call for a group. */
+async function uploadOver(panel: Panel, file: LocalFile, path: string, job: Job) {
+  const staged = joinPath(parentOf(path), `.pilotlight-${uniqueWord()}`);
+  await uploadNew(panel, file, staged, job);
+  return runFileJob(panel, ['replace', staged, path]).catch(async (error: unknown) => {
+    await discard(panel, staged);
+    throw error;
+  });
 }
 
 /** Makes missing folders, and asks before it replaces a file. */
@@ -70,28 +82,12 @@ export async function uploadFile(panel: Panel, file: LocalFile, path: string, jo
   if (old) {
     if (old.isDir || old.linkTarget !== null)
       throw new PanelError('invalid', t('files.refused.otherKind', { name, folder: parentOf(path) }));
-    checked(quotedRule, path);
     await agreeOrCancel(job, replacing([old]));
+    return uploadOver(panel, file, path, job);
   }
 
   // The panel would add to what is left of an earlier upload of this name and size, whatever that held.
-  const partial = `${path}.${file.sizeBytes}.upload.tmp`;
+  const partial = partialOf(path, file);
   if (entryNamed(folder, nameOf(partial))) await sendDelete(panel, partial, 'File');
-
-  let isAsBefore = false;
-  const result = await verified({
-    send: () =>
-      sendParts(panel, file, path, job).catch(async (error: unknown) => {
-        if (hasCode(error, 'cancelled')) await sendDelete(panel, partial, 'File').catch(() => undefined);
-        throw error;
-      }),
-    async readBack() {
-      const now = await statPath(panel, path);
-      isAsBefore = looksAlike(now, old);
-      return now?.sizeBytes === file.sizeBytes;
-    },
-    heldBefore: old?.sizeBytes === file.sizeBytes,
-  });
-  if (old) await putPermissionsBack(panel, old);
-  return { verified: result.verified && !isAsBefore };
+  return uploadNew(panel, file, path, job);
 }

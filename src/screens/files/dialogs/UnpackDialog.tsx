@@ -3,17 +3,14 @@ import { z } from 'zod';
 
 import { FormDialog } from '../../../components/form/FormDialog';
 import { FormField } from '../../../components/form/FormField';
-import { Notice } from '../../../components/Notice';
 import { Segments } from '../../../components/Segments';
 import { useRuleForm } from '../../../hooks/app/useRuleForm';
 import { unpacking, unpackingInPlace } from '../../../hooks/files/archiving';
-import { useServer } from '../../../hooks/panel/useServer';
 import { useText } from '../../../locales/useText';
-import { canUnpackInPlace } from '../../../panel/files/archives';
 import type { FileEntry, Folder } from '../../../panel/files/listing';
 import { suggestName, unusedIn } from '../../../panel/files/naming';
 import { splitExtension } from '../../../panel/files/paths';
-import { newNameRule, quotedRule } from '../../../panel/files/rules';
+import { newNameRule } from '../../../panel/files/rules';
 import type { Change } from '../../../runtime/change';
 
 const places = ['newFolder', 'thisFolder'] as const;
@@ -27,13 +24,11 @@ interface Props {
 
 export function UnpackDialog({ archive, folder, onStart, onDismiss }: Props) {
   const t = useText();
-  const { edition } = useServer();
   const [place, setPlace] = useState<(typeof places)[number]>('newFolder');
   const isInPlace = place === 'thisFolder';
-  const wouldHarm = isInPlace && !canUnpackInPlace(edition);
 
   const { control, handleSubmit } = useRuleForm(
-    z.object({ name: isInPlace ? z.string() : newNameRule.check(unusedIn(folder)), password: quotedRule }),
+    z.object({ name: isInPlace ? z.string() : newNameRule.check(unusedIn(folder)), password: z.string() }),
     { name: suggestName(splitExtension(archive.name).stem, folder), password: '' },
   );
   const submit = handleSubmit(({ name, password }) =>
@@ -43,7 +38,7 @@ export function UnpackDialog({ archive, folder, onStart, onDismiss }: Props) {
   return (
     <FormDialog
       title={t('files.unpack.dialog', { name: archive.name })}
-      submit={{ label: t('files.unpack.action'), writes: true, disabled: wouldHarm, onPress: submit }}
+      submit={{ label: t('files.unpack.action'), writes: true, onPress: submit }}
       onDismiss={onDismiss}
     >
       <Segments
@@ -52,7 +47,6 @@ export function UnpackDialog({ archive, folder, onStart, onDismiss }: Props) {
         value={place}
         onChange={setPlace}
       />
-      {wouldHarm && <Notice tone="warning" text={t('files.unpack.resetsFolder')} />}
       {!isInPlace && (
         <FormField
           control={control}
@@ -62,7 +56,7 @@ export function UnpackDialog({ archive, folder, onStart, onDismiss }: Props) {
           mono
         />
       )}
-      {archive.name.endsWith('.zip') && !wouldHarm && (
+      {archive.name.endsWith('.zip') && (
         <FormField
           control={control}
           name="password"
