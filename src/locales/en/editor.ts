@@ -60,6 +60,10 @@ export const editor = {
       'Read-only: on saving, the panel would hand this path to a shell, which misreads its spaces or symbols.',
     config: 'Read-only: the panel would change this web-server config’s CRLF line ends.',
     name: 'Read-only: the panel would change this file’s CRLF line ends. Take \\ & * | ; " \' < > out of its name to edit it.',
+    linked:
+      'Read-only: keeping every byte means replacing this file, which would part it from its hard links.',
+    noPlace:
+      'Read-only: keeping every byte takes a private folder on this file’s disk, and none can be made.',
   },
   notText: {
     large: 'This file is over 2 MB, which is too large to edit here.',

@@ -61,6 +61,8 @@ export const editor: Translation<typeof english> = {
     shell: '只读：保存时面板会把此路径交给 Shell，其中的空格或符号会被误解。',
     config: '只读：面板会改动此 Web 服务器配置文件的 CRLF 换行符。',
     name: '只读：面板会改动此文件的 CRLF 换行符。去掉文件名中的 \\ & * | ; " \' < > 后即可编辑。',
+    linked: '只读：原样保存需要替换此文件，这会断开它的硬链接。',
+    noPlace: '只读：原样保存需要在文件所在磁盘上使用私有目录，但无法创建。',
   },
   notText: {
     large: '文件超过 2 MB，无法在此编辑。',

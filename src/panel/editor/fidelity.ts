@@ -1,7 +1,7 @@
 import { nameOf, splitExtension } from '../files/paths';
 import { movedNameRule, unquotedRule } from '../files/rules';
 
-export type ReadOnlyReason = 'encoding' | 'locked' | 'shell' | 'config' | 'name';
+export type ReadOnlyReason = 'encoding' | 'locked' | 'shell' | 'config' | 'name' | 'linked' | 'noPlace';
 
 /** Lacks some characters. The panel saves `ascii` as UTF-8. */
 export const isLegacy = (encoding: string) => !/^(ascii|utf-8(-sig)?|gb18030)$/i.test(encoding);

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { fullEditionNames } from '../../../dev/panel/editions';
+import { filesOf } from '../../../dev/panel/files/state';
 import { nodeTransport } from '../../../dev/transport/nodeTransport';
 import { clientFor } from '../../../test/support/panel';
 import { standInForTest } from '../../../test/support/standInForTest';
@@ -52,6 +53,25 @@ test.each([
   const standIn = await standInForTest();
   standIn.machine.disk.link('/srv/loop', 'loop');
   await expect(openFile(clientFor(standIn), path)).rejects.toThrow(reason);
+});
+
+test.each([
+  ['/srv/$(id).txt', 'shell'],
+  ['/srv/twin.txt', 'linked'],
+  ['/mnt/nfs/a.txt', 'noPlace'],
+  ['/srv/notes (old).txt', null],
+])('on BaoTa, %s is read-only only where it needs a copy: %s', async (path, readOnly) => {
+  const standIn = await standInForTest('baota-11.7');
+  const { machine } = standIn;
+  filesOf(machine).hardLinked.add('/srv/twin.txt');
+  filesOf(machine).unlistedMounts.push('/mnt/nfs');
+  machine.disk.write(path, 'a\n');
+  expect(await openFile(clientFor(standIn), path)).toMatchObject({ file: { readOnly: null } });
+  expect(standIn.calls.map(({ action }) => action)).not.toContain('get_file_attribute');
+
+  machine.disk.write(path, 'a\r\n');
+  expect(await openFile(clientFor(standIn), path)).toMatchObject({ file: { readOnly } });
+  expect(filesOf(machine).shellAccidents).toEqual([]);
 });
 
 test('a device is never read', async () => {

@@ -4,8 +4,9 @@ import type { Panel } from '../client/panel';
 import { statPath, type FileEntry } from '../files/listing';
 import { isWithin, nameOf } from '../files/paths';
 import { MOST_BODY_BYTES, MOST_OPENED_BYTES, readBody, type TextFile } from './body';
-import { whyReadOnly } from './fidelity';
+import { plainSaveAlters, whyReadOnly } from './fidelity';
 import { realPath } from './realPath';
+import { obstacleToCopy } from './staging';
 
 const REWRITE_RULES = '/www/server/panel/vhost/rewrite';
 
@@ -26,10 +27,11 @@ function openMissing(path: string): Opened {
 }
 
 /** One round trip for most files. A link opens its target, which is the only safe place to save to. */
-export async function openFile(
+async function readFile(
   panel: Panel,
   path: string,
-  { signal, mostBytes = MOST_OPENED_BYTES }: { signal?: AbortSignal; mostBytes?: number } = {},
+  mostBytes: number,
+  signal?: AbortSignal,
 ): Promise<Opened> {
   const looking = statPath(panel, path).catch(nullIfAbsent);
   const reading = new AbortController();
@@ -43,7 +45,7 @@ export async function openFile(
   try {
     entry = await looking;
     if (entry?.linkTarget)
-      return realPath(panel, path).then((target) => openFile(panel, target, { signal, mostBytes }));
+      return realPath(panel, path).then((target) => readFile(panel, target, mostBytes, signal));
     if (entry?.isDir) throw new PanelError('failed', t('editor.refused.folder', { path }));
     if (entry && entry.sizeBytes > mostBytes) return { kind: 'large', path, entry };
     if (!entry && !earlyRead) return openMissing(path);
@@ -59,9 +61,22 @@ export async function openFile(
   }
 }
 
+/** For editing. Only a file that must be saved through a copy takes a further look. */
+export async function openFile(
+  panel: Panel,
+  path: string,
+  { signal }: { signal?: AbortSignal } = {},
+): Promise<Opened> {
+  const opened = await readFile(panel, path, MOST_OPENED_BYTES, signal);
+  if (opened.kind !== 'text') return opened;
+  const { file } = opened;
+  if (file.readOnly || !plainSaveAlters(file.path, file.text)) return opened;
+  return { kind: 'text', file: { ...file, readOnly: await obstacleToCopy(panel, file.path) } };
+}
+
 /** For what must be text, such as a template, or one that has grown past the limit while open. */
 export async function openText(panel: Panel, path: string) {
-  const opened = await openFile(panel, path, { mostBytes: MOST_BODY_BYTES });
+  const opened = await readFile(panel, path, MOST_BODY_BYTES);
   if (opened.kind !== 'text') throw new PanelError('failed', t('editor.refused.notText', { path }));
   return opened.file;
 }

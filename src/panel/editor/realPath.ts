@@ -1,8 +1,8 @@
 import { t } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
-import { statPath } from '../files/listing';
-import { joinPath, parentOf } from '../files/paths';
+import { entryNamed, findFolder, statPath, type FileEntry, type Folder } from '../files/listing';
+import { joinPath, nameOf, parentOf } from '../files/paths';
 
 const MOST_LINKS = 8;
 
@@ -17,12 +17,28 @@ const follow = (folder: string, target: string) =>
       target.startsWith('/') ? '/' : folder,
     );
 
-/** The path with no link in it. Folders go first, since `..` in a link counts from where it really lies. */
-export async function realPath(panel: Panel, path: string, linksLeft = MOST_LINKS): Promise<string> {
-  const entries = await Promise.all(stepsTo(path).map((step) => statPath(panel, step)));
+type Look = (path: string) => Promise<FileEntry | null>;
+
+/** Folders go first, since `..` in a link counts from where it really lies. */
+async function resolve(look: Look, path: string, linksLeft = MOST_LINKS): Promise<string> {
+  const entries = await Promise.all(stepsTo(path).map(look));
   const link = entries.find((entry) => entry?.linkTarget);
   if (!link?.linkTarget) return path;
   if (linksLeft === 0) throw new PanelError('failed', t('editor.refused.linkLoop'));
   const rest = path.slice(link.path.length);
-  return realPath(panel, follow(parentOf(link.path), link.linkTarget + rest), linksLeft - 1);
+  return resolve(look, follow(parentOf(link.path), link.linkTarget + rest), linksLeft - 1);
+}
+
+/** The path with no link in it. */
+export const realPath = (panel: Panel, path: string) => resolve((step) => statPath(panel, step), path);
+
+/** A `realPath` for many paths, which lists each folder on their way only once. */
+export function realPathFinder(panel: Panel) {
+  const listings = new Map<string, Promise<Folder | null>>();
+  const look: Look = async (step) => {
+    const listing = listings.get(parentOf(step)) ?? findFolder(panel, parentOf(step));
+    listings.set(parentOf(step), listing);
+    return entryNamed(await listing, nameOf(step));
+  };
+  return (path: string) => resolve(look, path);
 }

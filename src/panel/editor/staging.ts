@@ -6,15 +6,16 @@ import { numeric } from '../client/fields';
 import type { Panel } from '../client/panel';
 import { sendCopy, sendCreate, sendDelete } from '../files/calls';
 import { statPath } from '../files/listing';
-import { isWithin, joinPath, parentOf, SITES_FOLDER } from '../files/paths';
+import { isWithin, joinPath, parentOf, SITES_FOLDER, uniqueWord } from '../files/paths';
 import { setPermissions } from '../files/permissions';
-import { unquotedRule } from '../files/rules';
+import { measuredRule, unquotedRule } from '../files/rules';
 import { readSnapshot } from '../system/status';
 import { readBody, sendBody, type Version } from './body';
-import { charactersNotIn } from './fidelity';
+import { charactersNotIn, type ReadOnlyReason } from './fidelity';
 import { realPath } from './realPath';
 
 const MOST_NAMED_CHARACTERS = 8;
+const ROOT_HOME = '/root';
 
 const noPlace = () => new PanelError('failed', t('editor.refused.noPlace'));
 
@@ -31,16 +32,24 @@ async function makePrivate(panel: Panel, folder: string) {
   if (!verified) throw noPlace();
 }
 
-/** On the file's own disk, where a move is a rename that keeps the owner, and out of the web's reach. */
-export async function chooseStagedPath(panel: Panel, path: string) {
-  const name = `.pilotlight-${Date.now()}-${Math.random().toString(36).slice(2)}.keep`;
+const isShellSafe = (path: string) => unquotedRule.safeParse(path).success;
+
+/** On the file's own disk, where a move is a rename that keeps the owner. Null if the web could reach it. */
+async function findStagingArea(panel: Panel, path: string) {
   const { disks } = await panel.remember(readSnapshot);
   const real = disks.length > 1 ? await realPath(panel, path) : path;
   const mount = disks.findLast((disk) => isWithin(real, disk.path))?.path ?? '/';
-  if (mount === '/') return joinPath('/root', name);
+  if (mount === '/') return ROOT_HOME;
+  return isWithin(parentOf(mount), SITES_FOLDER) || !isShellSafe(mount) ? null : mount;
+}
 
-  const folder = joinPath(mount, '.pilotlight');
-  if (isWithin(parentOf(mount), SITES_FOLDER) || !unquotedRule.safeParse(folder).success) throw noPlace();
+export async function chooseStagedPath(panel: Panel, path: string) {
+  const name = `.pilotlight-${uniqueWord()}.keep`;
+  const area = await findStagingArea(panel, path);
+  if (area === null) throw noPlace();
+  if (area === ROOT_HOME) return joinPath(area, name);
+
+  const folder = joinPath(area, '.pilotlight');
   await makePrivate(panel, folder);
   return joinPath(folder, name);
 }
@@ -69,21 +78,29 @@ const inode = z.object({ st_nlink: numeric.catch(1), st_dev: numeric.catch(0) })
 
 /** Null for a path with spaces or symbols, since this call hands it to a shell. */
 const inodeOf = async (panel: Panel, filename: string) =>
-  unquotedRule.safeParse(filename).success
+  isShellSafe(filename)
     ? panel.read('/files?action=get_file_attribute', { filename }, inode).catch(nullIfAbsent)
     : null;
 
-/** A move would replace a link, part a file from its hard links, and lose the owner between disks. */
+/** A move would part a file from its hard links, and lose the owner between disks. */
+async function obstacleToMove(panel: Panel, from: string, path: string) {
+  const [original, source] = await Promise.all([inodeOf(panel, path), inodeOf(panel, from)]);
+  if (original && original.st_nlink > 1) return 'linked';
+  return original && source && original.st_dev !== source.st_dev ? 'noPlace' : null;
+}
+
+/** Why a save through a copy would be refused, found without changing anything. */
+export async function obstacleToCopy(panel: Panel, path: string): Promise<ReadOnlyReason | null> {
+  if (!measuredRule(panel.edition).safeParse(path).success) return 'shell';
+  const area = await findStagingArea(panel, path);
+  return area === null ? 'noPlace' : obstacleToMove(panel, area, path);
+}
+
+/** The file may have changed since it was opened, and a move would also replace a link. */
 export async function checkReplaceable(panel: Panel, path: string, staged: string) {
-  const [entry, original, copy] = await Promise.all([
-    statPath(panel, path),
-    inodeOf(panel, path),
-    inodeOf(panel, staged),
-  ]);
-  if (entry?.linkTarget !== null || (original && original.st_nlink > 1)) {
-    throw new PanelError('failed', t('editor.refused.linked'));
-  }
-  if (original && copy && original.st_dev !== copy.st_dev) throw noPlace();
+  const [entry, obstacle] = await Promise.all([statPath(panel, path), obstacleToMove(panel, staged, path)]);
+  const reason = entry?.linkTarget === null ? obstacle : 'linked';
+  if (reason) throw new PanelError('failed', t(`editor.refused.${reason}`));
 }
 
 /** A copy that is left behind does no harm, so a failure here is not the user's concern. */
