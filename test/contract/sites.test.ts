@@ -23,7 +23,7 @@ const refused = (work, message = /./) =>
 
 async function withSite(panel, name, fields, check) {
   const form = siteForm(`${name}.example.test`, fields);
-  expect(await createSite(panel, form)).toEqual(DONE);
+  expect(await createSite(panel, form, watchedJob())).toEqual(DONE);
   const made = await readNewSite(panel, form.domains);
   try {
     await check(made);

@@ -12,7 +12,7 @@ import { listHiddenProjects } from '../../src/panel/sites/projects';
 import { listProxies } from '../../src/panel/sites/proxies';
 import { readDocuments } from '../../src/panel/sites/settings';
 import { listSites } from '../../src/panel/sites/sites';
-import { clientFor, replaying } from '../support/panel';
+import { clientFor, replaying, watchedJob } from '../support/panel';
 import { expectRecordedShape, recordings } from '../support/recordings';
 import { login, SHOP } from '../support/sites';
 import { standInForTest } from '../support/standInForTest';
@@ -146,11 +146,11 @@ describe.each([
     const standIn = await serverFor(creation);
     const panel = clientFor(standIn);
     if (outcome === 'refuses it') {
-      await expect(createSite(panel, form)).rejects.toMatchObject({ code: 'invalid' });
+      await expect(createSite(panel, form, watchedJob())).rejects.toMatchObject({ code: 'invalid' });
       expect(standIn.calls.map(({ action }) => action)).not.toContain('AddSite');
       return;
     }
-    expect(await createSite(panel, form)).toEqual({ verified: true });
+    expect(await createSite(panel, form, watchedJob())).toEqual({ verified: true });
     const made = await readNewSite(panel, form.domains);
     expect(made).toMatchObject({ site: { path: form.path }, dropped: [] });
     expect(made.links.database).toHaveLength(Number(form.database.isWanted && outcome === 'makes all of it'));

@@ -1,14 +1,19 @@
 import type { Handler } from '../area';
 import { orCrash } from '../core/call';
 import { success } from '../core/replies';
+import { packMembers } from '../files/archiveFormats';
+import { asWrittenByTar } from '../files/shell';
 import type { Machine } from '../machine/machine';
 import { type Site, sitesOf } from './state';
 
 export function backUpSite(machine: Machine, site: Site, time = machine.now(), claimedSize?: number) {
-  const name = `${site.name}_${time.toFormat('yyyyMMdd_HHmmss')}.${machine.isBaota ? 'tar.gz' : 'zip'}`;
+  const format = machine.isBaota ? 'tar.gz' : 'zip';
+  const name = `${site.name}_${time.toFormat('yyyyMMdd_HHmmss')}.${format}`;
+  const whole = packMembers({ 'index.html': Buffer.from(`<h1>${site.name}</h1>\n`) }, format);
+  const bytes = machine.isBaota ? asWrittenByTar(machine, whole) : whole;
   const filename = `/www/backup/site/${machine.isBaota ? `${site.name}/` : ''}${name}`;
   // Without a root there is no archive, yet the row is added and the call succeeds.
-  if (machine.disk.exists(site.path)) machine.disk.write(filename, name, { claimedSize });
+  if (machine.disk.exists(site.path)) machine.disk.write(filename, bytes, { claimedSize });
   const ps = machine.say('No', '手动备份');
   machine.backups.add({ type: 0, pid: site.id, name, filename, addtime: machine.localTime(time), ps });
 }

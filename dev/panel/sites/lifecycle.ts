@@ -82,6 +82,8 @@ const create: Handler = (call, machine) => {
   // BaoTa keeps a site's file from sorting before its own 0.websocket.conf.
   const storedName = machine.isBaota && rname < '0.websocket' ? `1${rname}` : rname;
   const site = addSite(machine, { ...fields, name: storedName, rname, ps: call.need('ps') });
+  for (const item of machine.disk.walk(site.path))
+    if (item.name === '.user.ini') machine.disk.remove(item.path);
   const welcome = `${site.path}/index.html`;
   if (!machine.disk.exists(welcome))
     machine.disk.write(welcome, `<h1>${name}</h1>\n`, { owner: 'www', group: 'www' });

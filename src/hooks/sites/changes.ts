@@ -16,7 +16,7 @@ export function siteCreation(site: NewSite): Change {
   return {
     target: `new-site:${name}`,
     title: t('sites.create.job', { name }),
-    run: (panel) => createSite(panel, site),
+    run: (panel, job) => createSite(panel, site, job),
     done: () => null,
     refresh: listsOfParts,
   };

@@ -35,6 +35,10 @@ export const sites = {
     done: 'Site created',
     partly: 'Site created in part',
     open: 'Open site',
+    usedRootQuestion: 'Use a folder that holds files?',
+    usedRootMessage:
+      'The new site will serve what is in {{path}}. The panel may delete the .user.ini files in it and in its subfolders, and adds pages such as index.html and 404.html where they are missing.',
+    usedRootAction: 'Use this folder',
   },
   database: {
     title: 'Database',

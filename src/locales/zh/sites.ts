@@ -36,6 +36,10 @@ export const sites: Translation<typeof english> = {
     done: '站点已创建',
     partly: '站点仅部分创建',
     open: '进入站点',
+    usedRootQuestion: '使用已有文件的目录？',
+    usedRootMessage:
+      '{{path}} 中的内容将可通过新站点访问。面板可能会删除该目录及其子目录中的 .user.ini 文件，并补上缺少的 index.html、404.html 等页面。',
+    usedRootAction: '使用此目录',
   },
   database: {
     title: '数据库',

@@ -1,16 +1,20 @@
 import { t } from '../../locales';
 import { PanelError } from '../client/errors';
+import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { checked } from '../client/rules';
 import { verified } from '../client/verified';
 import { createDatabase } from '../databases/manage';
 import { LOCALHOST } from '../databases/rules';
+import { realPath } from '../editor/realPath';
+import { findFolder, statPath } from '../files/listing';
+import { agreeOrCancel } from '../files/selection';
 import { createFtpAccount } from '../ftp/manage';
 import { formatDomain, isSameDomain, readableName, type Domain } from './domainNames';
 import { domainsMissing, listDomains, refuseTakenDomains } from './domains';
 import { listLogins, readLinks } from './links';
 import { loginKinds, newSiteRule, type Login, type LoginKind, type NewSite } from './newSite';
-import { domainsIn, mainDomainIn } from './rules';
+import { domainsIn, isSystemFolder, mainDomainIn } from './rules';
 import { searchSites, writeSite, type Site } from './sites';
 
 const CHARSET = 'utf8mb4';
@@ -32,6 +36,16 @@ async function refuseTakenName(panel: Panel, kind: LoginKind, { isWanted, name }
   if (isWanted && (await listLogins(panel, kind)).some((login) => login.name === name)) {
     throw new PanelError('invalid', t(`sites.${kind}.taken`, { name }));
   }
+}
+
+/** The panel would also take a file for a root, and follows a link to wherever it leads. */
+async function inspectRoot(panel: Panel, path: string) {
+  const [entry, destination] = await Promise.all([statPath(panel, path), realPath(panel, path)]);
+  if (isSystemFolder(destination)) throw new PanelError('invalid', t('sites.rules.systemFolder'));
+  if (!entry) return { isEmpty: true };
+  const folder = await findFolder(panel, path);
+  if (!folder) throw new PanelError('invalid', t('ftp.rules.notAFolder', { path }));
+  return { isEmpty: folder.total === 0 };
 }
 
 /** With any of these left out, some edition crashes after it has made part of the site. */
@@ -59,14 +73,23 @@ function requestFor(site: NewSite, main: Domain) {
 }
 
 /** Verifies the site alone. `readNewSite` tells which of its parts came with it. */
-export async function createSite(panel: Panel, typed: NewSite) {
+export async function createSite(panel: Panel, typed: NewSite, job: Job) {
   const site = checked(newSiteRule, typed);
   const main = mainDomainOf(site);
-  const [namesakes] = await Promise.all([
+  const [namesakes, root] = await Promise.all([
     sitesNamedAfter(panel, main),
+    inspectRoot(panel, site.path),
     refuseTakenDomains(panel, domainsIn(site.domains)),
     ...loginKinds.map((kind) => refuseTakenName(panel, kind, site[kind])),
   ]);
+  if (!root.isEmpty) {
+    await agreeOrCancel(job, {
+      title: t('sites.create.usedRootQuestion'),
+      message: t('sites.create.usedRootMessage', { path: site.path }),
+      action: t('sites.create.usedRootAction'),
+      destructive: true,
+    });
+  }
   return verified({
     send: () => writeSite(panel, 'AddSite', requestFor(site, main)),
     readBack: async () => (await sitesNamedAfter(panel, main)).length > namesakes.length,

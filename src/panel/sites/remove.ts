@@ -1,14 +1,15 @@
 import { t } from '../../locales';
-import { PanelError } from '../client/errors';
+import { hasCode, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
-import { absolutePathRule } from '../client/rules';
+import { absolutePathRule, checked } from '../client/rules';
 import { verified } from '../client/verified';
+import { realPathFinder } from '../editor/realPath';
 import { statPath } from '../files/listing';
 import { isWithin } from '../files/paths';
 import { readLinks } from './links';
 import { loginKinds } from './newSite';
 import { listHiddenProjects } from './projects';
-import { siteRootRule } from './rules';
+import { isSystemFolder, siteRootRule } from './rules';
 import { listAllSites, readSite, type Site } from './sites';
 
 export const siteParts = ['files', ...loginKinds] as const;
@@ -22,11 +23,36 @@ function overlaps(root: string, other: string) {
   return one !== undefined && two !== undefined && (isWithin(one, two) || isWithin(two, one));
 }
 
+type Root = Pick<Site, 'path' | 'label'>;
+
+const neighbourOf = (root: string, others: Root[]) => others.find(({ path }) => overlaps(root, path));
+
 /** Why the site's root must stay, if it must. The panel would delete another site's files with it. */
-export function reasonToKeepRoot({ path }: Pick<Site, 'path'>, others: Pick<Site, 'path' | 'label'>[]) {
-  const neighbour = others.find((other) => overlaps(path, other.path));
+export function reasonToKeepRoot({ path }: Pick<Site, 'path'>, others: Root[]) {
+  const neighbour = neighbourOf(path, others);
   if (neighbour) return t('sites.remove.rootShared', { path, site: neighbour.label });
   return siteRootRule.safeParse(path).success ? null : t('sites.remove.rootUnsafe', { path });
+}
+
+/** Links can make one folder of two roots that look unrelated. */
+async function reasonBehindLinks(panel: Panel, { path }: Root, others: Root[]) {
+  const realPath = realPathFinder(panel);
+  // A root that cannot be followed, such as a proxy's empty one, is compared as it is written.
+  async function follow(root: string) {
+    try {
+      return await realPath(checked(absolutePathRule, root));
+    } catch (error) {
+      if (hasCode(error, 'invalid', 'failed')) return root;
+      throw error;
+    }
+  }
+  const [real, realOthers] = await Promise.all([
+    follow(path),
+    Promise.all(others.map(async (other) => ({ label: other.label, path: await follow(other.path) }))),
+  ]);
+  const neighbour = neighbourOf(real, [...others, ...realOthers]);
+  if (neighbour) return t('sites.remove.rootShared', { path, site: neighbour.label });
+  return isSystemFolder(real) ? t('sites.remove.rootUnsafe', { path }) : null;
 }
 
 /** What each option would take. Of several databases or FTP accounts, the panel deletes only the oldest. */
@@ -42,7 +68,7 @@ export async function planRemoval(panel: Panel, { id }: Site) {
   const named: Extras = { files: site.path, database: links.database[0]?.name, ftp: links.ftp[0]?.name };
   return {
     named,
-    rootStays: reasonToKeepRoot(site, others),
+    rootStays: reasonToKeepRoot(site, others) ?? (await reasonBehindLinks(panel, site, others)),
     alsoLinked: loginKinds.flatMap((kind) => links[kind].slice(1).map(({ name }) => name)),
     /** The panel deletes every log whose name starts with the site's. */
     losingLogs: others.filter(({ name }) => name.startsWith(site.name)).map(({ label }) => label),

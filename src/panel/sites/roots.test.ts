@@ -1,0 +1,52 @@
+import { expect, test } from 'vitest';
+
+import { filesOf } from '../../../dev/panel/files/state';
+import { addSite } from '../../../dev/panel/sites/state';
+import { openShop, SHOP } from '../../../test/support/shopFolder';
+import { listedSite, siteForm } from '../../../test/support/sites';
+import { backUpSite } from './backups';
+import { createSite } from './create';
+import { planRemoval } from './remove';
+
+test('only a root that holds files needs a question', async () => {
+  const { panel, disk, job } = await openShop();
+  disk.makeFolder('/www/wwwroot/empty.test');
+  for (const domain of ['new.test', 'empty.test']) await createSite(panel, siteForm(domain), job);
+  expect(job.confirm).not.toHaveBeenCalled();
+
+  disk.write('/data/app/public/.user.ini', 'x');
+  const create = () => createSite(panel, siteForm('app.test', { path: '/data/app' }), job);
+  job.confirm.mockResolvedValueOnce(false);
+  await expect(create()).rejects.toMatchObject({ code: 'cancelled' });
+  expect(disk.exists('/data/app/public/.user.ini')).toBe(true);
+  expect(await create()).toEqual({ verified: true });
+});
+
+test.each([
+  ['/data/link/new', 'system'],
+  [`${SHOP}/index.php`, 'is a file'],
+])('%s cannot be a root', async (path, reason) => {
+  const { panel, disk, job } = await openShop();
+  disk.link('/data/link', '/etc');
+  await expect(createSite(panel, siteForm('app.test', { path }), job)).rejects.toThrow(reason);
+});
+
+test('a root that another site reaches through a link stays, whichever is deleted', async () => {
+  const { panel, machine, disk } = await openShop();
+  disk.link('/data/current', SHOP);
+  addSite(machine, { name: 'cdn.test', path: '/data/current/assets' });
+  const reasonFor = async (name) => (await planRemoval(panel, await listedSite(panel, name))).rootStays;
+  expect(await reasonFor('shop.example.test')).toMatch('cdn.test');
+  expect(await reasonFor('cdn.test')).toMatch('shop.example.test');
+  expect(await reasonFor('blog.example.test')).toBeNull();
+});
+
+test('a tar backup is done only once it has been read through', async () => {
+  const { panel, machine, faults, job } = await openShop('baota-11.7');
+  const site = await listedSite(panel);
+  expect(await backUpSite(panel, site, job)).toEqual({ verified: true });
+  faults.on('upload', 'refuse');
+  expect(await backUpSite(panel, site, job)).toEqual({ verified: false });
+  filesOf(machine).isDiskFull = true;
+  await expect(backUpSite(panel, site, job)).rejects.toThrow('incomplete');
+});
