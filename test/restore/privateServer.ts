@@ -55,7 +55,7 @@ export async function startPrivateServer() {
   );
   const daemon = spawn(
     'mariadbd',
-    [...files, `--socket=${socket}`, `--pid-file=${home}/pid`, '--skip-networking'],
+    [...files, `--socket=${socket}`, `--pid-file=${home}/pid`, '--skip-networking', '--log-bin=binlog'],
     { env, stdio: 'ignore' },
   );
   const ended = once(daemon, 'exit');
@@ -74,7 +74,7 @@ export async function startPrivateServer() {
       stdio: ['ignore', 'pipe', 'ignore'],
     });
     const result = text(child.stdout).then((output) => ({ output, ...parseJobReport(output) }));
-    return { result, terminate: () => process.kill(-child.pid!, 'SIGTERM') };
+    return { result, terminate: (signal = 'SIGTERM') => process.kill(-child.pid!, signal) };
   }
 
   return {

@@ -7,6 +7,8 @@ export interface JobReport {
   /** Absent while the job runs, and for good if it was killed. */
   exit?: number;
   file?: { lines: number; tables: number; isComplete: boolean; namesDatabase: boolean };
+  /** How many .sql files a zip from the phone holds, unless that is one. */
+  sqlFiles?: number;
   liveTables?: number;
   /** Those that were put back after the import. */
   triggers: string[];
@@ -20,11 +22,12 @@ export function parseJobReport(output: string): JobReport {
   const report: JobReport = { triggers: [], errors: [] };
   // What follows the last line end is still being written: `exit=1` could yet become `exit=143`.
   for (const line of output.split('\n').slice(0, -1)) {
-    const [, key, value = ''] = /^(pid|step|exit|live_tables|trigger)=(.+)$/.exec(line) ?? [];
+    const [, key, value = ''] = /^(pid|step|exit|live_tables|sql_files|trigger)=(.+)$/.exec(line) ?? [];
     const [, lines, tables = 0, completed, switches] = fileLine.exec(line)?.map(Number) ?? [];
 
     if (key === 'pid' || key === 'exit') report[key] = Number(value);
     else if (key === 'live_tables') report.liveTables = Number(value);
+    else if (key === 'sql_files') report.sqlFiles = Number(value);
     else if (key === 'step') report.step = steps.find((step) => step === value) ?? report.step;
     else if (key === 'trigger') report.triggers.push(value);
     else if (lines !== undefined) {
