@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 
 import { addTask as seedTask, tasksOf } from '../../dev/panel/tasks/state';
 import type { Panel } from '../../src/panel/client/panel';
+import { backupTaskFor } from '../../src/panel/databases/backupTask';
 import { deleteTask, runTask, setTaskEnabled } from '../../src/panel/tasks/control';
 import { listTasks } from '../../src/panel/tasks/list';
 import { addTask, editTask } from '../../src/panel/tasks/save';
@@ -135,6 +136,16 @@ contract(
       const row = seedTask(machine, { name: 'Job', sType: 'database', sName: 'blog_db', save: 1, options });
       await editTask(panel, row.id, { ...script, ...works[2] });
       expect(row).toMatchObject({ options, save: 14 });
+    });
+
+    onStandIn('a backup of another engine does not pass for MySQL’s', async (panel, { machine }) => {
+      for (const task of tasksOf(machine).all) task.status = 0;
+      const backupOf = (db_type) =>
+        seedTask(machine, { name: db_type, sType: 'database', sName: 'ALL', options: { db_type } });
+      ['mongodb', 'redis', 'pgsql'].forEach(backupOf);
+      expect(backupTaskFor(await listTasks(panel), 'fresh')).toBeUndefined();
+      backupOf('mysql');
+      expect(backupTaskFor(await listTasks(panel), 'fresh')?.name).toBe('mysql');
     });
 
     onStandIn('one that runs every few seconds is not taken for every minute', async (panel, { machine }) => {

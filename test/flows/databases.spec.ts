@@ -1,5 +1,6 @@
 import { jobsOf } from '../../dev/panel/databases/jobs';
 import { addDatabase, databaseNamed } from '../../dev/panel/databases/state';
+import { tasksOf } from '../../dev/panel/tasks/state';
 import { fullEditionNames } from '../../dev/panel/editions';
 import { confirmByName, dialogButton, restoreButtons } from '../support/databaseFlow';
 import { control, expect, goTo, test } from '../support/flow';
@@ -103,14 +104,18 @@ test('changes the password, the hosts and the note', async ({ page, openServer }
   expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain('Another-Passw0rd');
 });
 
-test('switches a daily backup on, edits it and switches it off', async ({ page, openServer }) => {
-  const { calls } = await openServer();
+test('switches a daily backup on, edits it over a change made meanwhile, and switches it off', async ({
+  page,
+  openServer,
+}) => {
+  const { calls, machine } = await openServer();
   const daily = page.getByRole('switch', { name: 'Back up daily' });
   await goTo(page, 'More', 'Databases', 'wiki_db');
   await daily.click();
   await goTo(page, 'Save', 'Change the schedule');
   await page.getByLabel('Copies to keep').fill('14');
-  await goTo(page, 'Save');
+  tasksOf(machine).all.at(-1).where_hour = 5;
+  await goTo(page, 'Save', 'Overwrite');
   await expect(daily).toContainText('Daily 03:00 · keeps 14 copies');
   await daily.click();
   await expect(daily).not.toBeChecked();

@@ -2,7 +2,7 @@ import { t } from '../../locales';
 import { deleteTask, runTask, setTaskEnabled } from '../../panel/tasks/control';
 import type { Task } from '../../panel/tasks/list';
 import type { TaskInput } from '../../panel/tasks/rules';
-import { addTask, editTask } from '../../panel/tasks/save';
+import { addTask, confirmIfChanged, editTask, type OpenedTask } from '../../panel/tasks/save';
 import type { Change } from '../../runtime/change';
 import { tasksKey } from './queries';
 
@@ -22,10 +22,13 @@ export const taskCreation = (input: TaskInput): Change => ({
   run: (panel) => addTask(panel, input),
 });
 
-export const taskEdit = (task: Named, input: TaskInput): Change => ({
+export const taskEdit = (task: OpenedTask, input: TaskInput): Change => ({
   ...reported('edit', input.name),
   target: taskTarget(task),
-  run: (panel) => editTask(panel, task.id, input),
+  async run(panel, job) {
+    await confirmIfChanged(panel, job, task);
+    return editTask(panel, task.id, input);
+  },
 });
 
 export const taskSwitch = (task: Named, enabled: boolean): Change => ({

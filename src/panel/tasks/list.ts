@@ -49,6 +49,7 @@ export const taskRow = z.object({
   status: flag,
   sType: optionalText,
   sName: optionalText,
+  db_type: optionalText,
   save: optionalText,
   type: optionalText,
   where1: optionalText,
@@ -64,11 +65,14 @@ export function toTask(row: z.infer<typeof taskRow>): Omit<Task, 'lastRunAt'> {
   // These are stored as running every minute, and decide for themselves whether it is time.
   const timesItself = row.second || row.time_type || /^(startup_services|site_restart)$/.test(row.sType);
   const schedule = timesItself ? null : parseSchedule(row);
+  // Backups of MongoDB, Redis and PostgreSQL differ from MySQL's in nothing else.
+  const isOtherEngine = row.sType === 'database' && !/^(mysql)?$/i.test(row.db_type);
+  const type = taskTypes.find((known) => panelTaskTypes[known] === row.sType);
   return {
     id: row.id,
     // An edit changes only `rname`, which is not escaped unless it is a copy of `name`.
     name: row.rname && row.rname !== row.name ? row.rname : unescapeText(row.name),
-    type: taskTypes.find((type) => panelTaskTypes[type] === row.sType) ?? 'other',
+    type: type && !isOtherEngine ? type : 'other',
     panelType: row.sType,
     target: row.sName,
     copies: Number(row.save) || null,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { FormDialog } from '../../components/form/FormDialog';
@@ -16,6 +17,7 @@ export function ScheduleDialog({ database: { name }, onDismiss }: DatabaseDialog
   const t = useText();
   const found = useBackupTask(name).task;
   const task = found?.target === name ? found : undefined;
+  const [opened] = useState(task);
   const title = t('databases.schedule.title', { name });
 
   const { form, submit, failure } = useChangeForm({
@@ -26,7 +28,9 @@ export function ScheduleDialog({ database: { name }, onDismiss }: DatabaseDialog
     },
     change({ time, copies }) {
       const input = { type: 'database', target: name, copies, schedule: { kind: 'daily', ...time } } as const;
-      return task ? taskEdit(task, { ...input, name: task.name }) : taskCreation({ ...input, name: title });
+      return task
+        ? taskEdit(opened ?? task, { ...input, name: task.name })
+        : taskCreation({ ...input, name: title });
     },
     onDone: onDismiss,
   });
