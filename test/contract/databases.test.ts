@@ -45,10 +45,10 @@ contract('databases', ({ reads, writes, onStandIn }) => {
     const database = await temporaryDatabase(panel, name);
     expect(database).toMatchObject({ username: name, note: '', backupCount: 0, siteId: null });
     expect(await readPassword(panel, database)).toBe('Contract-Passw0rd');
-    expect((await readAccess(panel, name)).hosts).toEqual(['localhost']);
+    expect((await readAccess(panel, database)).hosts).toEqual(['localhost']);
 
-    await setAccess(panel, name, '192.0.2.7 192.0.2.8');
-    expect((await readAccess(panel, name)).hosts).toEqual(['192.0.2.7', '192.0.2.8']);
+    await setAccess(panel, database, '192.0.2.7 192.0.2.8');
+    expect((await readAccess(panel, database)).hosts).toEqual(['192.0.2.7', '192.0.2.8']);
     await setDatabaseNote(panel, database, 'R&D <订单>');
     expect((await findDatabase(panel, database))?.note).toBe('R&D <订单>');
   });
@@ -104,8 +104,35 @@ contract('databases', ({ reads, writes, onStandIn }) => {
   onStandIn('keeps a need for SSL when the hosts change', async (panel, { machine }) => {
     const { login } = databaseNamed(machine, 'shop_db')!;
     login.needsSsl = !machine.isBaota;
-    await setAccess(panel, 'shop_db', '%');
+    await setAccess(panel, await named(panel, 'shop_db'), '%');
     expect(login).toMatchObject({ hosts: ['%'], needsSsl: !machine.isBaota });
+  });
+
+  onStandIn('leaves the hosts alone while the stored password is unusable', async (panel, { machine }) => {
+    const shop = databaseNamed(machine, 'shop_db')!;
+    const before = { ...shop.login };
+    for (shop.password of ['', "it's", 'back\\slash']) {
+      await expect(setAccess(panel, shop, '%')).rejects.toThrow('Change the password first');
+    }
+    expect(shop.login).toEqual(before);
+  });
+
+  onStandIn('sends nothing that could reach a namesake', async (panel, { machine, calls }) => {
+    const local = await named(panel, 'shop_db');
+    const remote = { ...addDatabase(machine, { name: 'shop_db', username: 'far', sid: 1 }), isRemote: true };
+    const sameUser = addDatabase(machine, { name: 'far_blog', username: 'blog_db', sid: 1 });
+    const request = safestRestore(remote, { label: '', path: (await listBackups(panel, local))[0].path });
+
+    await expect(restore(panel, tools, watchedJob(), request)).rejects.toThrow('are named shop_db');
+    await expect(setAccess(panel, remote, '%')).rejects.toThrow('are named shop_db');
+    await expect(setAccess(panel, sameUser, '%')).rejects.toThrow('have the user blog_db');
+    await expect(readAccess(panel, sameUser)).rejects.toThrow('have the user blog_db');
+    if (!machine.isBaota) await expect(deleteDatabase(panel, local)).rejects.toThrow('are named shop_db');
+    expect(calls.map(({ action }) => action).join()).not.toMatch(/InputSql|SetDatabaseAccess|DeleteDatabase/);
+
+    machine.disk.write('/www/backup/pilotlight/shop_db/copy.sql.gz', 'dump');
+    expect(await listBackups(panel, local)).toHaveLength(5);
+    expect(await listBackups(panel, remote)).toEqual([]);
   });
 
   onStandIn('refuses a taken or reserved name, even when the reply is lost', async (panel, { faults }) => {

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { addDatabase } from '../../dev/panel/databases/state';
 import { fullEditionNames } from '../../dev/panel/editions';
 import { listBackupRows } from '../../src/panel/backups/backupRows';
 import { readAccess, setAccess } from '../../src/panel/databases/access';
@@ -10,7 +11,7 @@ import { outcomeOf } from '../../src/panel/databases/restore/outcome';
 import { removeJob } from '../../src/panel/system/shellJob';
 import { startJob } from '../../src/panel/databases/serverJob';
 import { createClock } from '../../src/panel/system/clock';
-import { replaying } from '../support/panel';
+import { clientFor, replaying } from '../support/panel';
 import { expectRecordedShape, recordedRequest, recordings } from '../support/recordings';
 import { standInForTest } from '../support/standInForTest';
 
@@ -64,9 +65,15 @@ describe.each(fullEditionNames)('%s', (edition) => {
   });
 
   test('reads the access hosts', async () => {
-    const { panel } = replaying([recorded('access-get.by-user-name|access.get-two|access.get-after')]);
+    const { panel } = replaying([
+      recorded('access-get.by-user-name|access.get-two|access.get-after'),
+      recorded('list.ok|list.all'),
+    ]);
     const hosts = edition === 'baota-11.7' ? ['203.0.113.7', '203.0.113.8'] : ['203.0.113.9'];
-    expect(await readAccess(panel, 'user')).toEqual({ hosts, needsSsl: false });
+    expect(await readAccess(panel, { id: 0, name: 'one', username: 'user' })).toEqual({
+      hosts,
+      needsSsl: false,
+    });
   });
 
   test('passes on that MySQL is down, as plain text', async () => {
@@ -138,8 +145,18 @@ describe.each(fullEditionNames)('%s', (edition) => {
 });
 
 test('BaoTa gets several hosts on lines of their own', async () => {
-  const [set, get] = recordings('databases', /baota.*access\.(set-two-with-newline|get-two)$/);
-  const { panel, sent } = replaying([set, get]);
-  expect(await setAccess(panel, 'shop', '203.0.113.7, 203.0.113.8')).toEqual({ verified: true });
-  expect(recordedRequest(set)).toMatchObject(sent[0]);
+  const [set] = recordings('databases', /baota.*access\.set-two-with-newline$/);
+  const { name, access } = set.request.form;
+  const standIn = await standInForTest('baota-11.7');
+  await setAccess(clientFor(standIn), addDatabase(standIn.machine, { name }), '203.0.113.7, 203.0.113.8');
+  expect(standIn.calls.find(({ action }) => action === 'SetDatabaseAccess').params).toMatchObject({
+    name,
+    access,
+  });
+});
+
+test('says how many .sql files a refused zip holds', () => {
+  expect(() => outcomeOf(trail, parseJobReport('step=check\nsql_files=2\nexit=1\n'))).toThrow(
+    /nothing changed.*holds 2 \.sql files/,
+  );
 });

@@ -72,8 +72,10 @@ export const getAccess: Handler = (call, machine) => {
 };
 
 export const setAccess: Handler = (call, machine) => {
-  const login = (machine.isBaota ? ofUser(call, machine) : orCrash(ofUser(call, machine)))?.login;
-  if (login) {
+  const database = machine.isBaota ? ofUser(call, machine) : orCrash(ofUser(call, machine));
+  if (database) {
+    const { login } = database;
+    login.password = database.password;
     login.hosts = call.need('access').split(machine.isBaota ? '\n' : ',');
     login.needsSsl = call.get('ssl') === 'REQUIRE SSL';
   }

@@ -30,7 +30,6 @@ export const databases: Area = {
     '/database?action=ToBackup': whileMysqlRuns(backUp),
     '/database?action=DelBackup': deleteBackup,
     '/database?action=InputSql': whileMysqlRuns(importSql),
-    '/v2/database?action=InputSql': v2(whileMysqlRuns(importSql)),
     '/files?action=ExecShell': execShell,
   },
   tables: { databases: databaseTable },

@@ -17,7 +17,7 @@ interface PlayedJob extends JobArguments {
 
 interface Jobs {
   running: PlayedJob[];
-  /** A job waits on reaching this step, such as `import`, until a test releases or kills it. */
+  /** A restore waits on reaching this step, such as `import`, until a test releases or kills it. */
   holdAt?: string;
 }
 
@@ -45,7 +45,7 @@ function play(machine: Machine, folder: string, job: JobArguments) {
       const { done, value } = output.next();
       print(done ? `exit=${value}` : value);
       if (done) played.kill();
-      else if (value !== `step=${jobs.holdAt}`) played.release();
+      else if (job.mode !== 'restore' || value !== `step=${jobs.holdAt}`) played.release();
     },
   };
   jobs.running.push(played);

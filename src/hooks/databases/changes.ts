@@ -29,9 +29,9 @@ export const passwordChange = (database: Database, password: string): Change => 
   run: (panel) => changePassword(panel, database, password),
 });
 
-export const accessChange = ({ name, username }: Database, access: string): Change => ({
-  ...reported('access', name),
-  run: (panel) => setAccess(panel, username, access),
+export const accessChange = (database: Database, access: string): Change => ({
+  ...reported('access', database.name),
+  run: (panel) => setAccess(panel, database, access),
 });
 
 export const noteChange = (database: DatabaseRef, note: string): Change => ({
@@ -39,7 +39,7 @@ export const noteChange = (database: DatabaseRef, note: string): Change => ({
   run: (panel) => setDatabaseNote(panel, database, note),
 });
 
-export const databaseDeletion = ({ id, name, backupCount }: Database): Change => ({
+export const databaseDeletion = ({ id, name, isRemote, backupCount }: Database): Change => ({
   ...reported('delete', name),
   confirm: {
     title: t('databases.delete.question', { name }),
@@ -48,7 +48,7 @@ export const databaseDeletion = ({ id, name, backupCount }: Database): Change =>
     destructive: true,
     typedName: name,
   },
-  run: (panel) => deleteDatabase(panel, { id, name }),
+  run: (panel) => deleteDatabase(panel, { id, name, isRemote }),
   long: true,
 });
 

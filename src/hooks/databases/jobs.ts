@@ -39,9 +39,14 @@ export function databaseBackup(tools: JobTools, database: JobDatabase): Change<B
   };
 }
 
-export function remedyAfter(ending: Ending<Restored>): RestoreFailure['remedy'] {
+function remedyAfter(ending: Ending<Restored>): RestoreFailure['remedy'] {
   if (ending.kind === 'done') return ending.result;
   return ending.kind === 'failed' && ending.error instanceof RestoreFailure ? ending.error.remedy : {};
+}
+
+export function retryAfter({ source }: Pick<RestoreRequest, 'source'>, ending: Ending<Restored>) {
+  const { retry } = remedyAfter(ending);
+  return retry === 'panel' && 'file' in source ? undefined : retry;
 }
 
 /** How a restore is reported, whether it is watched from its start or found again later. */
@@ -82,7 +87,7 @@ function restoration(tools: JobTools, request: RestoreRequest): Change<Restored>
     cancellable: 'file' in source,
     run: (panel, job) => restore(panel, tools, job, request),
     offer(ending) {
-      const { retry } = remedyAfter(ending);
+      const retry = retryAfter(request, ending);
       if (retry)
         return {
           label: t(`databases.restore.${retry}.action`),

@@ -1,13 +1,7 @@
 import type { Panel } from '../../panel/client/panel';
 import { readAccess } from '../../panel/databases/access';
 import { listBackups } from '../../panel/databases/backups';
-import {
-  findDatabase,
-  listAllDatabases,
-  listDatabases,
-  type Database,
-  type DatabaseRef,
-} from '../../panel/databases/list';
+import { findDatabase, listAllDatabases, listDatabases, type DatabaseRef } from '../../panel/databases/list';
 import { passwordObstacle, readPassword } from '../../panel/databases/password';
 import type { AnyQuery } from '../panel/queries';
 
@@ -32,7 +26,7 @@ const aboutOne =
 
 export const databaseQuery = aboutOne('row', findDatabase);
 export const backupsQuery = aboutOne('backups', listBackups);
-export const accessQuery = aboutOne('access', (panel, { username }: Database) => readAccess(panel, username));
+export const accessQuery = aboutOne('access', readAccess);
 export const passwordObstacleQuery = aboutOne('password-obstacle', passwordObstacle);
 /** Use it with `gcTime: 0`. */
 export const passwordQuery = aboutOne('password', readPassword);

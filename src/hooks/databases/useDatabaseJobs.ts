@@ -3,7 +3,7 @@ import type { JobDatabase } from '../../panel/databases/takeBackup';
 import { useServices } from '../app/useRuntime';
 import { useToast } from '../app/useToast';
 import { useStartChange } from '../panel/useChanges';
-import { databaseBackup, databaseRestore, remedyAfter } from './jobs';
+import { databaseBackup, databaseRestore, retryAfter } from './jobs';
 
 export function useDatabaseJobs() {
   const services = useServices();
@@ -15,8 +15,9 @@ export function useDatabaseJobs() {
     if (!file) return;
     let isStillNeeded = false;
     try {
-      const ending = await start(databaseRestore(services, database, phoneSource(file)));
-      isStillNeeded = remedyAfter(ending).retry !== undefined;
+      const source = phoneSource(file);
+      const ending = await start(databaseRestore(services, database, source));
+      isStillNeeded = retryAfter({ source }, ending) !== undefined;
     } finally {
       if (!isStillNeeded) services.files.discard(file.uri);
     }

@@ -10,6 +10,10 @@ export const databases = {
   userNamed: 'User {{username}}',
   remote: 'remote',
   remoteHint: 'Kept on another MySQL server',
+  shared: {
+    name: 'Two databases on this panel are named {{name}}, and the panel could act on the wrong one. Do this in MySQL itself.',
+    user: 'Two databases on this panel have the user {{username}}, and the panel could act on the wrong one. Manage its hosts in MySQL itself.',
+  },
   rules: {
     name: 'Use up to 64 characters from a–z, 0–9, _ and -, and do not start with -.',
     reserved: 'MySQL or the panel keeps this name for itself. Choose another.',
@@ -17,7 +21,7 @@ export const databases = {
       'Use letters, digits and @ . ? ~ ! # $ % ^ * ( ) _ -. The panel refuses or alters the rest.',
     passwordLength: 'Use 8 to 64 characters.',
     accessEmpty: 'Enter localhost, one or more IP addresses, or % for anywhere.',
-    host: '“{{host}}” is not localhost, an IP address, a range such as 192.0.2.%, or %.',
+    host: '“{{host}}” is not an IP address, a host name of up to 60 characters, a range such as 192.0.2.% or 192.0.2.0/24, or %.',
   },
   create: {
     action: 'Create Database',
@@ -40,11 +44,12 @@ export const databases = {
     label: 'New password',
     hint: 'A site that uses this database stops working until it has the new password.',
     doesNothing:
-      'This panel release cannot change a password on {{engine}}: it reports success and leaves the old one in force. Update the panel, or run ALTER USER in the Terminal.',
+      'This panel release cannot change a password on {{engine}}: it reports success and leaves the old one in force. Update the panel first.',
     missesHosts:
-      'When the user and the database have different names, this panel release changes the password for some hosts only, and can leave others with none. Update the panel, or run ALTER USER in the Terminal.',
+      'When the user and the database have different names, this panel release changes the password for some hosts only, and can leave others with none. Update the panel first.',
     remoteOnOldPanel:
-      'This panel release reports success without changing the password on newer MySQL and MariaDB, and a remote server’s version cannot be read. Update the panel, or run ALTER USER on that server.',
+      'This panel release reports success without changing the password on newer MySQL and MariaDB, and a remote server’s version cannot be read. Update the panel first.',
+    comesBack: 'If you change it only in MySQL, the next change of access brings the old password back.',
   },
   access: {
     action: 'Change access',
@@ -52,7 +57,9 @@ export const databases = {
     done: 'Changed access to {{name}}',
     short: 'Access',
     label: 'Access host',
-    hint: 'localhost, IP addresses with commas between them, or % for anywhere. The server itself can always connect.',
+    hint: 'localhost, IP addresses or host names with commas between them, or % for anywhere. The server itself can always connect.',
+    needsPassword:
+      'The panel has no usable password stored for this user, so the new hosts would get none, or a wrong one. Change the password first.',
     anywhere: 'Anywhere',
     openToAll: 'With %, anyone who can reach MySQL’s port may try this password.',
   },
@@ -150,13 +157,26 @@ export const databases = {
       tar: '{{name}} is a tar archive. Unpack it, and import the .sql file inside.',
       empty: '{{name}} is empty.',
       large: '{{name}} is over {{limit}}. Compress it with gzip first.',
-      zipOnOldPanel: 'This panel release cannot import a .zip from the phone. Use a .sql or .gz file.',
+      needsJob:
+        'The safe restore cannot run on {{name}}, and the panel’s own would let the file reach other databases or a root shell. Import it with a MySQL client, as the database’s user.',
     },
   },
-  cutShort: {
-    question: 'This file may be cut short',
-    message:
-      'A whole dump ends with “Dump completed”, and {{source}} does not. That is normal for a file written by hand or by another tool. If it was cut, {{name}} will be left with part of its data.',
+  doubt: {
+    cutShort: {
+      question: 'This file may be cut short',
+      message:
+        'A whole dump ends with “Dump completed”, and {{source}} does not. That is normal for a file written by hand or by another tool. If it was cut, {{name}} will be left with part of its data.',
+    },
+    failedCheck: {
+      question: 'This backup failed its check',
+      message:
+        'When it was made, {{source}} was cut short or lacked tables. {{name}} may be left with part of its data.',
+    },
+    unchecked: {
+      question: 'This file could not be checked',
+      message:
+        'The server did not finish checking {{source}}. If it is cut short, {{name}} will be left with part of its data.',
+    },
     action: 'Restore anyway',
   },
   restore: {
@@ -178,7 +198,7 @@ export const databases = {
     panel: {
       question: 'Restore {{name}} with the panel’s own restore?',
       message:
-        'The safe restore cannot run on this database. A panel backup noted “before restore” is taken first, but:\n• Triggers are lost, and that backup lacks them too.\n• The panel carries on after an error, and may still report success.\n• Some releases pass the text of an error to a root shell, so use only a file that you trust.',
+        'The safe restore cannot run on this database. A panel backup noted “before restore” is taken first, but:\n• Triggers are lost, and that backup lacks them too.\n• The panel carries on after an error, and may still report success.\n• BaoTa passes the text of an error to a root shell, so use only a backup that you trust.',
       action: 'Use the panel’s restore',
     },
     keptTriggers_one: 'Put back the trigger {{names}}.',
@@ -197,7 +217,9 @@ export const databases = {
       missing: 'The file is no longer on the server.',
       damaged: 'The file is damaged, cut short or holds no SQL.',
       namesDatabase:
-        'The file has a USE, CREATE DATABASE or DROP DATABASE line, which could write to another database. Remove it and try again.',
+        'The file switches to another database, or creates or drops one. Remove its USE, CREATE DATABASE and DROP DATABASE lines and try again.',
+      sqlFiles:
+        'The zip holds {{found}} .sql files, and must hold exactly one. Unpack it, and import the file that you want.',
       connect: 'The safe restore could not connect to MySQL.\n{{error}}',
       safety: 'The safety copy failed.\n{{error}}',
     },

@@ -12,13 +12,17 @@ export const databases: Translation<typeof english> = {
   userNamed: '用户 {{username}}',
   remote: '远程',
   remoteHint: '位于远程 MySQL 服务器',
+  shared: {
+    name: '面板中有两个名为 {{name}} 的数据库，面板可能会操作错误的那个。请直接在 MySQL 中操作。',
+    user: '面板中有两个数据库使用用户 {{username}}，面板可能会操作错误的那个。请直接在 MySQL 中管理其访问权限。',
+  },
   rules: {
     name: '最多 64 个字符，只能使用 a–z、0–9、_ 和 -，且不能以 - 开头。',
     reserved: '这是 MySQL 或面板的保留名称，请换一个。',
     passwordCharacters: '只能使用字母、数字和 @ . ? ~ ! # $ % ^ * ( ) _ -，其他字符会被面板拒绝或改写。',
     passwordLength: '长度须为 8 到 64 个字符。',
     accessEmpty: '请输入 localhost、一个或多个 IP 地址，或用 % 表示所有人。',
-    host: '“{{host}}”不是 localhost、IP 地址、192.0.2.% 这样的网段或 %。',
+    host: '“{{host}}”不是 IP 地址、不超过 60 个字符的主机名、192.0.2.% 或 192.0.2.0/24 这样的网段，也不是 %。',
   },
   create: {
     action: '添加数据库',
@@ -40,12 +44,12 @@ export const databases: Translation<typeof english> = {
     done: '已修改 {{name}} 的密码',
     label: '新密码',
     hint: '使用此数据库的网站在换用新密码之前将无法连接。',
-    doesNothing:
-      '此版本的面板无法修改 {{engine}} 的密码：它会提示成功，但旧密码依然有效。请升级面板，或在终端中执行 ALTER USER。',
+    doesNothing: '此版本的面板无法修改 {{engine}} 的密码：它会提示成功，但旧密码依然有效。请先升级面板。',
     missesHosts:
-      '用户名与数据库名不同时，此版本的面板只会修改部分主机的密码，其余主机可能变成空密码。请升级面板，或在终端中执行 ALTER USER。',
+      '用户名与数据库名不同时，此版本的面板只会修改部分主机的密码，其余主机可能变成空密码。请先升级面板。',
     remoteOnOldPanel:
-      '在较新的 MySQL 和 MariaDB 上，此版本的面板会提示成功却不修改密码，而远程服务器的版本无法读取。请升级面板，或在该服务器上执行 ALTER USER。',
+      '在较新的 MySQL 和 MariaDB 上，此版本的面板会提示成功却不修改密码，而远程服务器的版本无法读取。请先升级面板。',
+    comesBack: '如果只在 MySQL 中修改，下次修改访问权限时旧密码会重新生效。',
   },
   access: {
     action: '修改权限',
@@ -53,7 +57,8 @@ export const databases: Translation<typeof english> = {
     done: '已修改 {{name}} 的访问权限',
     short: '访问权限',
     label: '允许访问的主机',
-    hint: '可填 localhost、以逗号分隔的 IP 地址，或用 % 表示所有人。本地服务器始终可以连接。',
+    hint: '可填 localhost、以逗号分隔的 IP 地址或主机名，或用 % 表示所有人。本地服务器始终可以连接。',
+    needsPassword: '面板没有保存此用户的可用密码，新主机会变成空密码或错误的密码。请先修改密码。',
     anywhere: '所有人',
     openToAll: '使用 % 后，任何能访问 MySQL 端口的人都可以尝试登录。',
   },
@@ -143,13 +148,24 @@ export const databases: Translation<typeof english> = {
       tar: '{{name}} 是 tar 归档，请先解压，再导入其中的 .sql 文件。',
       empty: '{{name}} 是空文件。',
       large: '{{name}} 超过 {{limit}}，请先用 gzip 压缩。',
-      zipOnOldPanel: '此版本的面板无法导入手机上的 .zip 文件，请改用 .sql 或 .gz。',
+      needsJob:
+        '{{name}} 无法使用安全恢复，而面板自带的导入可能让文件写入其他数据库或执行 root 命令。请用 MySQL 客户端以该数据库的用户导入。',
     },
   },
-  cutShort: {
-    question: '文件可能不完整',
-    message:
-      '完整的导出文件以“Dump completed”结尾，而 {{source}} 没有。手写或由其他工具导出的文件通常也没有。如果文件确实被截断，{{name}} 将只剩下部分数据。',
+  doubt: {
+    cutShort: {
+      question: '文件可能不完整',
+      message:
+        '完整的导出文件以“Dump completed”结尾，而 {{source}} 没有。手写或由其他工具导出的文件通常也没有。如果文件确实被截断，{{name}} 将只剩下部分数据。',
+    },
+    failedCheck: {
+      question: '此备份未通过校验',
+      message: '{{source}}在创建时就不完整或缺少表，恢复后 {{name}} 可能只剩下部分数据。',
+    },
+    unchecked: {
+      question: '无法校验此文件',
+      message: '服务器未能完成对 {{source}} 的校验。如果文件不完整，{{name}} 将只剩下部分数据。',
+    },
     action: '仍然恢复',
   },
   restore: {
@@ -170,7 +186,7 @@ export const databases: Translation<typeof english> = {
     panel: {
       question: '用面板自带的功能恢复 {{name}}？',
       message:
-        '此数据库无法使用安全恢复。恢复前会先创建一个备注为“before restore”的面板备份，但是：\n• 触发器会丢失，该备份中也不含触发器。\n• 面板出错后会继续执行，并且仍可能提示成功。\n• 部分版本会把错误信息传给 root Shell，请只使用可信的文件。',
+        '此数据库无法使用安全恢复。恢复前会先创建一个备注为“before restore”的面板备份，但是：\n• 触发器会丢失，该备份中也不含触发器。\n• 面板出错后会继续执行，并且仍可能提示成功。\n• 宝塔面板会把错误信息传给 root Shell，请只使用可信的备份。',
       action: '使用面板恢复',
     },
     keptTriggers_other: '已还原 {{count}} 个触发器：{{names}}。',
@@ -188,7 +204,8 @@ export const databases: Translation<typeof english> = {
       missing: '服务器上已没有这个文件。',
       damaged: '文件已损坏、不完整或不含 SQL。',
       namesDatabase:
-        '文件中含有 USE、CREATE DATABASE 或 DROP DATABASE 语句，可能写入其他数据库。请删除后重试。',
+        '文件会切换到其他数据库，或者创建、删除数据库。请删除其中的 USE、CREATE DATABASE 和 DROP DATABASE 语句后重试。',
+      sqlFiles: '压缩包中有 {{found}} 个 .sql 文件，必须恰好有一个。请解压后导入需要的文件。',
       connect: '安全恢复无法连接 MySQL。\n{{error}}',
       safety: '安全副本创建失败。\n{{error}}',
     },

@@ -1,9 +1,13 @@
 import { z } from 'zod';
 
+import { t } from '../../locales';
+import { PanelError } from '../client/errors';
 import { optionalText } from '../client/fields';
 import type { Panel } from '../client/panel';
 import { checked } from '../client/rules';
 import { verified } from '../client/verified';
+import { refuseNamesake, type Database } from './list';
+import { readPassword } from './password';
 import { accessRule, hostsIn, hostsToSend } from './rules';
 
 const accessReply = z
@@ -16,14 +20,25 @@ const accessReply = z
   .transform(({ msg }) => ({ hosts: hostsIn(msg.permission), needsSsl: msg.ssl !== '' }));
 
 /** From MySQL itself: the list goes on showing the hosts that were given at creation. */
-export const readAccess = (panel: Panel, username: string) =>
+const accessOf = (panel: Panel, username: string) =>
   panel.read('/database?action=GetDatabaseAccess', { name: username }, accessReply);
 
-export async function setAccess(panel: Panel, username: string, typed: string) {
+export async function readAccess(panel: Panel, database: Database) {
+  const access = await accessOf(panel, database.username);
+  await refuseNamesake(panel, database, database.username);
+  return access;
+}
+
+export async function setAccess(panel: Panel, database: Database, typed: string) {
+  const { username } = database;
   const access = checked(accessRule, typed);
+  const [before, password] = await Promise.all([readAccess(panel, database), readPassword(panel, database)]);
+  // Each host is made anew with the stored password, unescaped. A row synced from MySQL has none.
+  if (!/^[^'\\]+$/.test(password)) throw new PanelError('invalid', t('databases.access.needsPassword'));
+
   const isBaota = panel.edition.family === 'baota';
   // aaPanel makes the user anew, and without its need for SSL unless that is named again.
-  const needsSsl = !isBaota && (await readAccess(panel, username)).needsSsl;
+  const needsSsl = !isBaota && before.needsSsl;
   const inOrder = (hosts: string[]) => [...hosts].sort().join();
 
   return verified({
@@ -34,6 +49,6 @@ export async function setAccess(panel: Panel, username: string, typed: string) {
         access: hostsToSend(access, isBaota ? '\n' : ','),
         ...(needsSsl && { ssl: 'REQUIRE SSL' }),
       }),
-    readBack: async () => inOrder((await readAccess(panel, username)).hosts) === inOrder(hostsIn(access)),
+    readBack: async () => inOrder((await accessOf(panel, username)).hosts) === inOrder(hostsIn(access)),
   });
 }

@@ -3,7 +3,7 @@ import type { Panel } from '../client/panel';
 import { verified } from '../client/verified';
 import { sendDelete } from '../files/calls';
 import { findFolder, statPath } from '../files/listing';
-import type { DatabaseRef } from './list';
+import { findDatabase, type DatabaseRef } from './list';
 
 /** Notes that we leave on the panel's rows, where its web pages show them too. */
 export const backupMarks = { beforeRestore: 'before restore', failedCheck: 'failed its check' };
@@ -15,8 +15,10 @@ export interface Backup extends Omit<BackupRow, 'id'> {
 
 export const safetyFolder = (name: string) => `/www/backup/pilotlight/${name}`;
 
-async function listSafetyCopies(panel: Panel, name: string): Promise<Backup[]> {
-  const entries = (await findFolder(panel, safetyFolder(name), '.sql.gz'))?.entries ?? [];
+async function listSafetyCopies(panel: Panel, database: DatabaseRef): Promise<Backup[]> {
+  const entries = (await findFolder(panel, safetyFolder(database.name), '.sql.gz'))?.entries ?? [];
+  // A remote database has none: these belong to a local one of the same name.
+  if (entries.length > 0 && (await findDatabase(panel, database))?.isRemote) return [];
   return entries
     .filter((entry) => !entry.isDir && entry.name.endsWith('.sql.gz'))
     .map(({ name: fileName, path, sizeBytes, modifiedAt }) => ({
@@ -35,7 +37,7 @@ async function listSafetyCopies(panel: Panel, name: string): Promise<Backup[]> {
 export async function listBackups(panel: Panel, { id, name }: DatabaseRef): Promise<Backup[]> {
   const [rows, copies] = await Promise.all([
     listBackupRows(panel, 'database', id),
-    listSafetyCopies(panel, name),
+    listSafetyCopies(panel, { id, name }),
   ]);
   // Two aaPanel backups of the same second share one file, so deleting the "spare" would lose both.
   const byPath = new Map([...copies, ...rows].map((backup) => [backup.path, backup]));

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { t } from '../../locales';
+import { PanelError } from '../client/errors';
 import { escapedText, numeric, optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
 import { tidy } from '../client/rules';
@@ -54,4 +56,13 @@ export async function rowsNamed<Row extends { name: string }>(
 
 export async function findDatabase(panel: Panel, { id, name }: DatabaseRef) {
   return (await rowsNamed(panel, name, databaseRow)).find((found) => found.id === id) ?? null;
+}
+
+/** A local and a remote database can share a name or a user, and a call that goes by one takes the first row. */
+export async function refuseNamesake(panel: Panel, { id, name }: DatabaseRef, username?: string) {
+  const others = (await listAllDatabases(panel)).filter((other) => other.id !== id);
+  if (others.some((other) => other.name === name))
+    throw new PanelError('invalid', t('databases.shared.name', { name }));
+  if (username && others.some((other) => other.username === username))
+    throw new PanelError('invalid', t('databases.shared.user', { username }));
 }

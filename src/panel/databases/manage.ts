@@ -4,7 +4,7 @@ import type { Panel } from '../client/panel';
 import { checked, noteRule } from '../client/rules';
 import { sendNote } from '../client/table';
 import { verified } from '../client/verified';
-import { findDatabase, type DatabaseRef } from './list';
+import { findDatabase, refuseNamesake, type Database, type DatabaseRef } from './list';
 import { loginsNamed } from './password';
 import { hostsToSend, newDatabaseRule } from './rules';
 
@@ -43,8 +43,14 @@ export async function setDatabaseNote(panel: Panel, database: DatabaseRef, typed
 }
 
 /** With the panel's database recycle bin on, it dumps the database first, inside the request. */
-export const deleteDatabase = (panel: Panel, { id, name }: DatabaseRef) =>
-  verified({
+export async function deleteDatabase(
+  panel: Panel,
+  { id, name, isRemote }: DatabaseRef & Pick<Database, 'isRemote'>,
+) {
+  // aaPanel's recycle bin, which takes only local databases, goes by name.
+  if (panel.edition.family === 'aapanel' && !isRemote) await refuseNamesake(panel, { id, name });
+  return verified({
     send: () => panel.write('/database?action=DeleteDatabase', { id, name }, { pace: 'long' }),
     readBack: async () => (await findDatabase(panel, { id, name })) === null,
   });
+}

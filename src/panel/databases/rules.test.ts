@@ -29,6 +29,9 @@ test.each([
   [databasePasswordRule, 'short1', /8 to 64/],
   [accessRule, ' , ', /Enter localhost/],
   [accessRule, '203.0.113.7, 203.0.113.256', /“203.0.113.256”/],
+  [accessRule, 'app`1', /“app`1”/],
+  [accessRule, '192.0.2.0/33', /192.0.2.0\/33/],
+  [accessRule, 'a'.repeat(61), /60/],
 ])('refuses with a cause (%#)', (rule, typed, cause) => {
   expect(rule.safeParse(typed).error?.issues[0].message).toMatch(cause);
 });
@@ -38,6 +41,8 @@ test.each([
   ['127.0.0.1, localhost', '127.0.0.1'],
   ['２０３。０。１１３。７，203.0.113.8\n192.0.2.%', '203.0.113.7,203.0.113.8,192.0.2.%'],
   ['2001:DB8::1; ％', '2001:db8::1,%'],
+  ['App1.internal %.example.test 192.0.%.1_', 'app1.internal,%.example.test,192.0.%.1_'],
+  ['192.0.2.0/255.255.255.0 203.0.113.0/26', '192.0.2.0/255.255.255.0,203.0.113.0/255.255.255.192'],
 ])('sends the hosts %j as %s', (typed, sent) => {
   expect(hostsToSend(accessRule.parse(typed))).toBe(sent);
 });
@@ -57,7 +62,7 @@ test('accepted hosts hold nothing that SQL could act on, and pass the rule again
     fc.property(fc.array(piece, { maxLength: 4 }), (pieces) => {
       const { data } = accessRule.safeParse(pieces.join(''));
       fc.pre(data !== undefined);
-      expect(hostsToSend(data)).toMatch(/^[\da-f.:%,]+$/);
+      expect(hostsToSend(data)).toMatch(/^[\da-z.:%,]+$/);
       expect(accessRule.parse(data)).toBe(data);
     }),
     seeded,

@@ -9,6 +9,8 @@ export const ANYWHERE = '%';
 /** What the panel means by "local server": with it, the user can connect by socket and by TCP. */
 const LOOPBACK = '127.0.0.1';
 const LONGEST_USER_NAME = 16;
+/** Older MySQL refuses more, by which time the panel has dropped the old hosts. */
+const LONGEST_HOST = 60;
 
 const reserved = ['root', 'mysql', 'test', 'sys', 'panel_logs', 'information_schema', 'performance_schema'];
 const unreserved = (rule: z.ZodString) =>
@@ -37,13 +39,28 @@ export const hostsToSend = (access: string, separator = ',') =>
     .map((host) => (host === LOCALHOST ? LOOPBACK : host))
     .join(separator);
 
-const isHost = (host: string) =>
-  [LOCALHOST, ANYWHERE].includes(host) ||
-  [z.regexes.ipv4, z.regexes.ipv6, /^(\d{1,3}\.){1,3}%$/].some((form) => form.test(host));
+const isIpv4 = (text: string) => z.regexes.ipv4.test(text);
+
+/** MariaDB, and MySQL before 8.0.23, store `/24` but match no client with it. */
+function withNetmask(host: string) {
+  if (!z.regexes.cidrv4.test(host)) return host;
+  const [address, bits] = host.split('/');
+  const mask = 2 ** 32 - 2 ** (32 - Number(bits));
+  return `${address}/${[24, 16, 8, 0].map((shift) => (mask >>> shift) & 255).join('.')}`;
+}
+
+function isHost(host: string) {
+  if (host.length > LONGEST_HOST) return false;
+  if (host.includes('/')) return host.split('/').length === 2 && host.split('/').every(isIpv4);
+  if (/[%_]/.test(host)) return /^[\w%.:-]+$/.test(host);
+  return isIpv4(host) || z.regexes.ipv6.test(host) || /^([a-z\d-]+\.)*\d*[a-z][a-z\d-]*$/.test(host);
+}
+
+export const isOpenToAll = (host: string) => /^[%._]+$|\/0(\.0\.0\.0)?$/.test(host);
 
 export const accessRule = typedText
   .toLowerCase()
-  .overwrite((text) => hostsIn(text.replaceAll('。', '.')).join(', '))
+  .overwrite((text) => hostsIn(text.replaceAll('。', '.')).map(withNetmask).join(', '))
   .min(1, { error: () => t('databases.rules.accessEmpty') })
   .superRefine((text, context) => {
     const host = hostsIn(text).find((candidate) => !isHost(candidate));

@@ -4,7 +4,7 @@ import { FormField, type FormFieldProps } from '../../components/form/FormField'
 import { Notice } from '../../components/Notice';
 import { useText } from '../../locales/useText';
 import { tidy } from '../../panel/client/rules';
-import { ANYWHERE, hostsIn } from '../../panel/databases/rules';
+import { hostsIn, isOpenToAll } from '../../panel/databases/rules';
 
 export function AccessField<Values extends FieldValues, Output>(
   field: Omit<FormFieldProps<Values, Output>, 'label'>,
@@ -14,7 +14,7 @@ export function AccessField<Values extends FieldValues, Output>(
   return (
     <>
       <FormField {...field} mono label={t('databases.access.label')} hint={t('databases.access.hint')} />
-      {hostsIn(tidy(typed)).includes(ANYWHERE) && (
+      {hostsIn(tidy(typed)).some(isOpenToAll) && (
         <Notice tone="warning" text={t('databases.access.openToAll')} />
       )}
     </>

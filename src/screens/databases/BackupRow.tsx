@@ -46,7 +46,7 @@ export const BackupRow = memo(function BackupRow({ database, backup, zone }: Pro
             spokenLabel={t('databases.restore.spoken', { source: label })}
             writes
             disabled={disabled}
-            onPress={() => jobs.restore(database, { label, path })}
+            onPress={() => jobs.restore(database, { label, path, isUnsound })}
           />
         )
       }

@@ -35,7 +35,7 @@ export function PasswordDialog({ database, onDismiss, onOpen }: DatabaseDialogPr
       onDismiss={onDismiss}
     >
       {obstacle ? (
-        <Notice tone="warning" text={obstacle} />
+        <Notice tone="warning" text={`${obstacle}\n${t('databases.password.comesBack')}`} />
       ) : (
         <PasswordField
           control={form.control}

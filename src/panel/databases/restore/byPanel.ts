@@ -61,9 +61,9 @@ export async function runPanelRestore(
   file: string,
 ): Promise<Restored> {
   job.step(t('databases.job.steps.import'));
-  const route = `${panel.edition.hasV2 ? '/v2' : ''}/database?action=InputSql`;
   try {
-    await panel.write(route, { name: trail.database.name, file }, { pace: 'long' });
+    // Classic on every edition: `/v2` passes the text of an error to a root shell.
+    await panel.write('/database?action=InputSql', { name: trail.database.name, file }, { pace: 'long' });
   } catch (error) {
     if (hasCode(error, 'unknown')) return findPanelRestore(panel, trail);
     if (hasCode(error, 'unsupported')) throw unchanged(trail, error.message);

@@ -34,7 +34,8 @@ export const cannotTell = ({ database }: RestoreTrail) =>
 
 export const failedItsCheck = (report: JobReport) => report.step === 'check' && !wasInterrupted(report);
 
-export function flawOfFile({ file, errors }: JobReport) {
+export function flawOfFile({ file, sqlFiles, errors }: JobReport) {
+  if (sqlFiles !== undefined) return t('databases.restore.cause.sqlFiles', { found: sqlFiles });
   if (file?.namesDatabase) return t('databases.restore.cause.namesDatabase');
   const isMissing = errors.some((error) => error.endsWith('No such file or directory'));
   return t(`databases.restore.cause.${isMissing ? 'missing' : 'damaged'}`);

@@ -11,7 +11,7 @@ export const RESTORE_TRAIL = 'database-restore';
 const LARGEST_IMPORT_BYTES = 2 * 1024 ** 3;
 
 /** `label` names it inside a sentence, as in "the backup of 5 Jan 2027 03:00:02". */
-const serverSource = z.object({ label: z.string(), path: z.string() });
+const serverSource = z.object({ label: z.string(), path: z.string(), isUnsound: z.boolean().optional() });
 export type ServerSource = z.infer<typeof serverSource>;
 
 export interface PhoneSource {
@@ -21,7 +21,7 @@ export interface PhoneSource {
   uploadName: string;
 }
 
-/** `panel` is the panel's own restore, for where our job cannot run. */
+/** `panel` is the panel's own restore of one of its backups, for where our job cannot run. */
 export type RestoreWay = 'safe' | 'withoutSafety' | 'panel';
 
 export interface RestoreRequest {
@@ -44,6 +44,9 @@ export type RestoreTrail = z.infer<typeof restoreTrail>;
 export function safestRestore(database: JobDatabase, source: RestoreRequest['source']): RestoreRequest {
   const canRunJob =
     !database.isRemote && isShellSafe(database.name) && ('file' in source || isShellSafe(source.path));
+  // The panel would run it as root, free to write to any database, and can pass an error's text to a shell.
+  if (!canRunJob && 'file' in source)
+    throw new PanelError('invalid', t('databases.import.refused.needsJob', { name: database.name }));
   return { database, source, way: canRunJob ? 'safe' : 'panel' };
 }
 

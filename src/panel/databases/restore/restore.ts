@@ -5,45 +5,19 @@ import type { Job } from '../../client/job';
 import type { Panel } from '../../client/panel';
 import { uploadFile } from '../../files/upload';
 import { jobFolder, removeJob } from '../../system/shellJob';
-import { checkFile, type JobTools } from '../serverJob';
+import { refuseNamesake } from '../list';
+import type { JobTools } from '../serverJob';
 import { findJob, prepareJob, runJob } from './byJob';
 import { findPanelRestore, preparePanelRestore, runPanelRestore } from './byPanel';
-import { cannotTell, failedItsCheck, flawOfFile, RestoreFailure, unchanged, type Restored } from './outcome';
+import { checkAhead } from './checkAhead';
+import { cannotTell, RestoreFailure, unchanged, type Restored } from './outcome';
 import { RESTORE_TRAIL, restoreTrail, type RestoreRequest, type RestoreTrail } from './request';
 
-function refuseWhatPanelMisreads({ edition }: Panel, { source }: RestoreRequest) {
+async function refuseWhatPanelMisreads(panel: Panel, { database, source }: RestoreRequest) {
   if ('path' in source && !/^\/[\p{L}\p{N}._/-]+$/u.test(source.path)) {
     throw new PanelError('invalid', t('databases.job.unsafe', { word: source.path }));
   }
-  // Older aaPanel looks inside a zip for a file of the zip's own name.
-  if (
-    'file' in source &&
-    source.uploadName.endsWith('.zip') &&
-    edition.family === 'aapanel' &&
-    !edition.hasV2
-  ) {
-    throw new PanelError('invalid', t('databases.import.refused.zipOnOldPanel'));
-  }
-}
-
-/** The job checks archives itself. Plain text has no checksum, and the panel's restore checks nothing. */
-async function checkAhead(
-  panel: Panel,
-  tools: JobTools,
-  job: Job,
-  { id, database, label }: RestoreTrail,
-  file: string,
-) {
-  const report = await checkFile(panel, tools, job, `${id}/check`, { database: database.name, file });
-  if (report && failedItsCheck(report)) throw new PanelError('failed', flawOfFile(report));
-  if (!report?.file || report.file.isComplete) return;
-  const agreed = await job.confirm({
-    title: t('databases.cutShort.question'),
-    message: t('databases.cutShort.message', { name: database.name, source: label }),
-    action: t('databases.cutShort.action'),
-    destructive: true,
-  });
-  if (!agreed) throw new PanelError('cancelled');
+  await refuseNamesake(panel, database);
 }
 
 /** Everything before the call that changes the database. */
@@ -55,13 +29,12 @@ async function prepare(
   trail: RestoreTrail,
 ) {
   const { source, way } = request;
-  if (way === 'panel') refuseWhatPanelMisreads(panel, request);
+  if (way === 'panel') await refuseWhatPanelMisreads(panel, request);
   await job.leaveTrail(RESTORE_TRAIL, trail);
 
   const file = 'path' in source ? source.path : `${jobFolder(trail.id)}/${source.uploadName}`;
   if ('file' in source) await uploadFile(panel, source.file, file, job);
-  if (way === 'panel' || (way === 'safe' && file.endsWith('.sql')))
-    await checkAhead(panel, tools, job, trail, file);
+  await checkAhead(panel, tools, job, request, { id: trail.id, file });
 
   job.step(t('databases.job.steps.lock'));
   const ready = await (way === 'panel'
