@@ -76,5 +76,9 @@ export const card = (page: Page, serverName: string) => page.getByTestId(`card $
 
 /** Taps each in turn: `goTo(page, 'More', 'Databases')`. */
 export async function goTo(page: Page, ...names: string[]) {
-  for (const name of names) await control(page, name).click();
+  for (const name of names) {
+    await control(page, name).click();
+    // A screen opens one timer after its tap, so that its reads leave first.
+    await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+  }
 }
