@@ -1,10 +1,11 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon, TouchableRipple } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 
 import { usePalette } from '../styles/theme';
 import { radius, space, TOUCH_TARGET } from '../styles/tokens';
 import type { IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { useDisabled, type Availability } from './writable';
 
 export interface ButtonProps extends Availability {
@@ -31,11 +32,9 @@ export function Button(props: ButtonProps) {
   const color = disabled ? palette.disabled : look === 'filled' ? filled.ink : bareInk;
 
   return (
-    <TouchableRipple
-      role="button"
+    <Touchable
       aria-label={spokenLabel ?? label}
       aria-busy={loading}
-      borderless
       disabled={disabled || loading}
       onPress={() => onPress()}
       style={[
@@ -57,7 +56,7 @@ export function Button(props: ButtonProps) {
         </View>
         {loading && <ActivityIndicator aria-hidden color={color} style={StyleSheet.absoluteFill} />}
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -11,6 +11,7 @@ import { isBlocking, isRefusal, type Problem } from '../panel/client/problem';
 import { readSecret } from '../storage/secrets';
 import { serverRecords, statusRecords, unknownStatus, type ServerStatus } from '../storage/servers';
 import type { Storage } from '../storage/storage';
+import { coalesced } from './coalesced';
 
 function afterContact(status: ServerStatus, problem: Problem | null): ServerStatus {
   if (problem === null) {
@@ -79,6 +80,8 @@ export function createConnections({ transport, keyStore, crypto }: Services, sto
   }
 
   return {
+    /** For screens: a large fleet answers all at once. */
+    shownStatuses: coalesced(statuses.state),
     serverOf,
     statusOf,
     updateStatus,

@@ -1,28 +1,27 @@
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Snapshot } from '../../panel/system/status';
-import {
-  inSortOrder,
-  serverRecords,
-  statusRecords,
-  unknownStatus,
-  type ServerStatus,
-} from '../../storage/servers';
+import { inSortOrder, serverRecords, unknownStatus, type ServerStatus } from '../../storage/servers';
 import { useIsConnected } from '../app/useLink';
 import { useStored } from '../app/useRecords';
+import { useRuntime } from '../app/useRuntime';
 
 export const useServers = () => useStored(serverRecords, useShallow(inSortOrder));
 
 export const useSavedServer = (serverId: string | undefined) =>
   useStored(serverRecords, (servers) => (serverId === undefined ? undefined : servers[serverId]));
 
+const useStatuses = <Part>(select: (statuses: Record<string, ServerStatus>) => Part) =>
+  useStore(useRuntime().connections.shownStatuses, select);
+
 /** One field of a server's status, so that a poll redraws only what shows a field that changed. */
 export const useStatus = <Field extends keyof ServerStatus>(serverId: string, field: Field) =>
-  useStored(statusRecords, (statuses) => (statuses[serverId] ?? unknownStatus)[field]);
+  useStatuses((statuses) => (statuses[serverId] ?? unknownStatus)[field]);
 
 /** A part of the last snapshot, for what need not redraw with every poll. */
 export const useFromSnapshot = <Part>(serverId: string, select: (snapshot: Snapshot) => Part) =>
-  useStored(statusRecords, (statuses) => {
+  useStatuses((statuses) => {
     const snapshot = statuses[serverId]?.lastSnapshot;
     return snapshot ? select(snapshot) : undefined;
   });
@@ -38,8 +37,7 @@ export const useReach = (serverId: string) => reachOf(useStatus(serverId, 'lastS
 export function useReachCounts() {
   const servers = useServers();
   const isConnected = useIsConnected();
-  return useStored(
-    statusRecords,
+  return useStatuses(
     useShallow((statuses) => {
       const counts = { online: 0, offline: 0, auth_error: 0, unknown: 0 };
       for (const { id } of servers) counts[reachOf(statuses[id]?.lastStatus ?? 'unknown', isConnected)] += 1;

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { CommonActions, useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,6 +18,7 @@ import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { formatSpan } from '../../utils/times';
 import { DestinationRow } from '../more/DestinationRow';
+import { useServerNavigation } from '../routes';
 import { ReachBadge } from '../servers/ReachBadge';
 import { Attention } from './Attention';
 import { LiveFigures } from './LiveFigures';
@@ -28,6 +29,7 @@ export function OverviewScreen() {
   const t = useText();
   const { id, name, edition } = useServer();
   const { refresh } = useFleetActions();
+  const navigation = useServerNavigation();
   const fetchAhead = useFetchAhead();
   const hasGauges = useStatusPoll(id, POLL_MS, useIsFocused());
   const os = useFromSnapshot(id, (snapshot) => snapshot.os);
@@ -35,9 +37,10 @@ export function OverviewScreen() {
   const now = useNow(30_000);
 
   useEffect(() => {
-    if (hasGauges)
-      [...firstReads.Sites(), ...firstReads.Files(), clockQuery].forEach(fetchAhead.inBackground);
-  }, [hasGauges, fetchAhead]);
+    if (!hasGauges) return;
+    [...firstReads.Sites(), ...firstReads.Files(), clockQuery].forEach(fetchAhead.inBackground);
+    navigation.dispatch(CommonActions.preload('FilesTab'));
+  }, [hasGauges, fetchAhead, navigation]);
 
   const panel = `${t(`servers.family.${edition.family}`)} ${edition.version}`;
   const uptime = bootTime && t('overview.up', { span: formatSpan(now - bootTime) });

@@ -1,21 +1,14 @@
 import { useState } from 'react';
-import { RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Fab } from '../../components/Fab';
 import { EmptyState } from '../../components/list/EmptyState';
-import { RecyclingList } from '../../components/list/RecyclingList';
-import { usePullToRefresh } from '../../components/list/usePullToRefresh';
 import { Screen } from '../../components/screen/Screen';
-import { DRAWER_WIDTH, useIsWide } from '../../components/screen/useIsWide';
 import { useFleetActions } from '../../hooks/servers/useFleetActions';
 import { useRefreshOnReturn } from '../../hooks/servers/useRefreshOnReturn';
 import { useReachCounts, useServers } from '../../hooks/servers/useServers';
 import { useText } from '../../locales/useText';
-import { layout } from '../../styles/layout';
 import { useFleetNavigation } from '../routes';
-import { ServerCard } from './ServerCard';
-
-const NARROWEST_CARD = 330;
+import { ServerCards } from './ServerCards';
 
 export function ServerListScreen() {
   const t = useText();
@@ -23,9 +16,7 @@ export function ServerListScreen() {
   const servers = useServers();
   const counts = useReachCounts();
   const { refreshAll } = useFleetActions();
-  const pull = usePullToRefresh(refreshAll);
   const [search, setSearch] = useState('');
-  const width = useWindowDimensions().width - (useIsWide() ? DRAWER_WIDTH : 0);
   useRefreshOnReturn();
 
   const add = { label: t('servers.add'), onPress: () => navigation.navigate('ServerForm') };
@@ -42,9 +33,6 @@ export function ServerListScreen() {
     );
   }
 
-  const matches = servers.filter(({ name, baseUrl }) =>
-    `${name} ${baseUrl}`.toLowerCase().includes(search.toLowerCase()),
-  );
   const summary = (['online', 'offline', 'auth_error'] as const)
     .filter((reach) => counts[reach] > 0)
     .map((reach) => t('servers.count', { count: counts[reach], status: t(`servers.status.${reach}`) }));
@@ -55,27 +43,10 @@ export function ServerListScreen() {
       title={t('servers.title')}
       subtitle={summary.join(' · ')}
       search={{ label: t('servers.search'), onSearch: setSearch }}
-      onRefresh={pull.onRefresh}
+      onRefresh={refreshAll}
       fab={<Fab {...add} showsLabel />}
     >
-      <RecyclingList
-        data={matches}
-        numColumns={Math.max(1, Math.floor(width / NARROWEST_CARD))}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <ServerCard
-            key={item.id}
-            server={item}
-            canMoveUp={!search && index > 0}
-            canMoveDown={!search && index < servers.length - 1}
-          />
-        )}
-        ListEmptyComponent={<EmptyState icon="magnify" title={t('common.noMatches', { search })} />}
-        refreshControl={<RefreshControl {...pull} />}
-        contentContainerStyle={styles.cards}
-      />
+      <ServerCards search={search} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ cards: { ...layout.scrollEnd, paddingHorizontal: 10 } });

@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { EmptyState } from '../../components/list/EmptyState';
+import { RecyclingList } from '../../components/list/RecyclingList';
+import { usePullToRefresh } from '../../components/list/usePullToRefresh';
+import { DRAWER_WIDTH, useIsWide } from '../../components/screen/useIsWide';
+import { useFleetActions } from '../../hooks/servers/useFleetActions';
+import { useServers } from '../../hooks/servers/useServers';
+import { useText } from '../../locales/useText';
+import { layout } from '../../styles/layout';
+import { ServerCard } from './ServerCard';
+
+const NARROWEST_CARD = 330;
+
+/** Memoised, because the header's count changes with every server that answers. */
+export const ServerCards = memo(function ServerCards({ search }: { search: string }) {
+  const t = useText();
+  const servers = useServers();
+  const pull = usePullToRefresh(useFleetActions().refreshAll);
+  const width = useWindowDimensions().width - (useIsWide() ? DRAWER_WIDTH : 0);
+  const matches = servers.filter(({ name, baseUrl }) =>
+    `${name} ${baseUrl}`.toLowerCase().includes(search.toLowerCase()),
+  );
+
+  return (
+    <RecyclingList
+      data={matches}
+      numColumns={Math.max(1, Math.floor(width / NARROWEST_CARD))}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <ServerCard
+          key={item.id}
+          server={item}
+          canMoveUp={!search && index > 0}
+          canMoveDown={!search && index < servers.length - 1}
+        />
+      )}
+      ListEmptyComponent={<EmptyState icon="magnify" title={t('common.noMatches', { search })} />}
+      refreshControl={<RefreshControl {...pull} />}
+      contentContainerStyle={styles.cards}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ cards: { ...layout.scrollEnd, paddingHorizontal: 10 } });
