@@ -1,15 +1,11 @@
-import { CommonActions, useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/screen/Screen';
 import { ScrollBody } from '../../components/screen/ScrollBody';
 import { useNow } from '../../components/useNow';
-import { firstReads } from '../../hooks/firstReads';
 import { useBootTime } from '../../hooks/overview/useBootTime';
-import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
 import { useServer } from '../../hooks/panel/useServer';
-import { clockQuery } from '../../hooks/panel/useServerClock';
 import { useFleetActions } from '../../hooks/servers/useFleetActions';
 import { useFromSnapshot } from '../../hooks/servers/useServers';
 import { useStatusPoll } from '../../hooks/servers/useStatusPoll';
@@ -18,10 +14,10 @@ import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { formatSpan } from '../../utils/times';
 import { DestinationRow } from '../more/DestinationRow';
-import { useServerNavigation } from '../routes';
 import { ReachBadge } from '../servers/ReachBadge';
 import { Attention } from './Attention';
 import { LiveFigures } from './LiveFigures';
+import { useTabsAhead } from './useTabsAhead';
 
 const POLL_MS = 3000;
 
@@ -29,18 +25,11 @@ export function OverviewScreen() {
   const t = useText();
   const { id, name, edition } = useServer();
   const { refresh } = useFleetActions();
-  const navigation = useServerNavigation();
-  const fetchAhead = useFetchAhead();
   const hasGauges = useStatusPoll(id, POLL_MS, useIsFocused());
   const os = useFromSnapshot(id, (snapshot) => snapshot.os);
   const bootTime = useBootTime(hasGauges);
   const now = useNow(30_000);
-
-  useEffect(() => {
-    if (!hasGauges) return;
-    [...firstReads.Sites(), ...firstReads.Files(), clockQuery].forEach(fetchAhead.inBackground);
-    navigation.dispatch(CommonActions.preload('FilesTab'));
-  }, [hasGauges, fetchAhead, navigation]);
+  useTabsAhead(hasGauges);
 
   const panel = `${t(`servers.family.${edition.family}`)} ${edition.version}`;
   const uptime = bootTime && t('overview.up', { span: formatSpan(now - bootTime) });

@@ -1,0 +1,25 @@
+import { CommonActions } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { firstReads } from '../../hooks/firstReads';
+import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
+import { clockQuery } from '../../hooks/panel/useServerClock';
+import { useServerNavigation } from '../routes';
+
+/** A few frames, in which the gauges are drawn undisturbed. */
+const HEAD_START_MS = 50;
+
+/** Fetches what the other tabs open with, and builds the one that is slow to build. */
+export function useTabsAhead(isDue: boolean) {
+  const navigation = useServerNavigation();
+  const { inBackground } = useFetchAhead();
+
+  useEffect(() => {
+    if (!isDue) return;
+    const timer = setTimeout(() => {
+      [...firstReads.Sites(), ...firstReads.Files(), clockQuery].forEach(inBackground);
+      navigation.dispatch(CommonActions.preload('FilesTab'));
+    }, HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, [isDue, inBackground, navigation]);
+}
