@@ -6,7 +6,7 @@ import {
   type RelayMessage,
 } from '../relay/protocol';
 
-export type Incoming = RelayMessage | { type: 'bytes'; bytes: Uint8Array<ArrayBuffer> };
+type Incoming = RelayMessage | { type: 'bytes'; bytes: Uint8Array<ArrayBuffer> };
 
 /** All calls share one WebSocket, since a browser allows only six HTTP connections to a host. */
 export function createRelayLink(url: string) {

@@ -1,6 +1,6 @@
 import type { StandInOptions } from '../panel/standIn';
 
-export interface DemoServer extends Omit<StandInOptions, 'port' | 'host'> {
+interface DemoServer extends Omit<StandInOptions, 'port' | 'host'> {
   name: string;
   pin?: string;
   /** Nothing listens on its port. */

@@ -7,7 +7,7 @@ import { en } from './en';
 import type { KeysOf } from './translation';
 import { zh } from './zh';
 
-export type TextKey = KeysOf<typeof en>;
+type TextKey = KeysOf<typeof en>;
 
 export const i18n = createInstance();
 

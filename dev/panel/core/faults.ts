@@ -25,7 +25,7 @@ export interface FaultSettings {
   trickleMs?: number;
 }
 
-export type Fault = NamedFault | FaultSettings;
+type Fault = NamedFault | FaultSettings;
 export type Mishap = FaultSettings & { name?: NamedFault };
 
 /** An action's name, or a test of the call. */

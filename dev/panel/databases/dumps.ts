@@ -37,7 +37,7 @@ export function readDump(machine: Machine, path: string) {
   }
 }
 
-export type Dump = ReturnType<typeof parseDump>;
+type Dump = ReturnType<typeof parseDump>;
 
 function parseDump(sql: string) {
   const all = (pattern: RegExp) => [...sql.matchAll(pattern)].map(([, found = '']) => found);

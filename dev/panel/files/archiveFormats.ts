@@ -4,7 +4,7 @@ import { unzipSync, zipSync } from 'fflate';
 import { createTar, parseTar } from 'nanotar';
 
 /** An archive's contents by relative path. A folder's path ends in a slash. */
-export type Members = Record<string, Uint8Array>;
+type Members = Record<string, Uint8Array>;
 
 export function packMembers(members: Members, format: string): Buffer {
   if (format === 'zip') return Buffer.from(zipSync(members));

@@ -11,7 +11,7 @@ import { decodeEntities, withPath } from './rewriting';
 import { unquoted } from './shell';
 import { filesOf } from './state';
 
-export const octal = (mode: number) => mode.toString(8).padStart(3, '0');
+const octal = (mode: number) => mode.toString(8).padStart(3, '0');
 
 /** How the older listing and the recycle bin write a name. */
 export const garbled = (name: string) =>

@@ -9,7 +9,7 @@ import { defaultProfile, type Profile } from './profile';
 import { Rows } from './rows';
 import { createServices } from './services';
 
-export interface Backup {
+interface Backup {
   id: number;
   /** 0 for a site's, 1 for a database's. */
   type: 0 | 1;
@@ -24,7 +24,7 @@ export interface Backup {
   cron_id?: number;
 }
 
-export interface Operation {
+interface Operation {
   id: number;
   uid: number;
   username: string;

@@ -114,5 +114,3 @@ export function createServices(disk: Disk, processes: Processes) {
     }),
   };
 }
-
-export type ServiceName = keyof ReturnType<typeof createServices>;

@@ -4,7 +4,7 @@ import type { Machine } from '../machine/machine';
 import type { Service } from '../machine/services';
 
 /** What `nginx -t` prints while `services.nginx.brokenConfig` is set, marked up as the panels quote it. */
-export function nginxTestOutput(machine: Machine): string {
+function nginxTestOutput(machine: Machine): string {
   const time = machine.now().toFormat('yyyy/MM/dd HH:mm:ss');
   return (
     `<br><a style='color:red;'>${time} [emerg] 8103#8103: unknown directive "oops" in /www/server/panel/vhost/nginx/broken.conf:1` +

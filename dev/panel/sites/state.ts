@@ -16,7 +16,7 @@ export interface Site {
   certificate?: { issuer: string; dns: string[]; daysLeft: number };
 }
 
-export interface Proxy {
+interface Proxy {
   proxyname: string;
   sitename: string;
   proxydir: string;

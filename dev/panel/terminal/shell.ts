@@ -15,7 +15,7 @@ export interface Program {
   farewell?(): string;
 }
 
-export interface ShellOwner {
+interface ShellOwner {
   onOutput(text: string): void;
   onExit(): void;
   dropLink(): void;

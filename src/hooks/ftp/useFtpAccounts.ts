@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { tidy } from '../../panel/client/rules';
+import { matcherFor } from '../../panel/client/search';
 import { useLocalPages } from '../panel/useLocalPages';
 import { usePanelPages } from '../panel/usePanelPages';
 import { usePanelQuery } from '../panel/usePanelQuery';
@@ -13,12 +13,10 @@ export function useFtpAccounts(search: string, siteId?: number) {
   const all = usePanelQuery(allFtpAccountsQuery, { enabled: isFiltered });
 
   const matches = useMemo(() => {
-    const sought = tidy(search).toLowerCase();
+    const isSought = matcherFor(search);
     return all.data
       ?.filter((account) => siteId === undefined || account.siteId === siteId)
-      .filter(({ username, path, note }) =>
-        tidy(`${username} ${path} ${note}`).toLowerCase().includes(sought),
-      );
+      .filter(({ username, path, note }) => isSought(`${username} ${path} ${note}`));
   }, [all.data, search, siteId]);
   const filtered = useLocalPages(all, matches);
 

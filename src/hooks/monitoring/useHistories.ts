@@ -14,7 +14,7 @@ function useHistory(series: Series, period: Period) {
   });
 }
 
-export type HistoryRead = ReturnType<typeof useHistory>;
+type HistoryRead = ReturnType<typeof useHistory>;
 
 /** In the order of the charts, which is the order in which a long range asks for them. */
 export const useHistories = (period: Period): Record<Series, HistoryRead> => ({

@@ -26,7 +26,7 @@ export const useFromSnapshot = <Part>(serverId: string, select: (snapshot: Snaps
     return snapshot ? select(snapshot) : undefined;
   });
 
-export type Reach = ServerStatus['lastStatus'];
+type Reach = ServerStatus['lastStatus'];
 
 /** No server is online to a phone without a connection, whatever its last answer was. */
 const reachOf = (lastStatus: Reach, isConnected: boolean) =>

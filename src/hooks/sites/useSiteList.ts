@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { tidy } from '../../panel/client/rules';
+import { matcherFor } from '../../panel/client/search';
 import { usePanelPages } from '../panel/usePanelPages';
 import { usePanelQuery } from '../panel/usePanelQuery';
 import { hiddenProjectsQuery, sitePagesQuery } from './queries';
@@ -14,9 +14,9 @@ export function useSiteList(search: string) {
   const hidden = usePanelQuery(hiddenProjectsQuery, { enabled: isAtEnd, staleTime: PROJECTS_FRESH_MS });
 
   const projects = useMemo(() => {
-    const wanted = tidy(search).toLowerCase();
+    const isSought = matcherFor(search);
     const known = (isAtEnd && hidden.data) || [];
-    return known.filter(({ label, note }) => `${label} ${note}`.toLowerCase().includes(wanted));
+    return known.filter(({ label, note }) => isSought(`${label} ${note}`));
   }, [isAtEnd, hidden.data, search]);
   const data = useMemo(() => pages.data && [...pages.data, ...projects], [pages.data, projects]);
 

@@ -12,8 +12,6 @@ interface Parts {
   onFailure: (error: unknown) => void;
 }
 
-export type Access = ReturnType<typeof createAccess>;
-
 /** Chooses how to log in. A login that the user did not ask to keep lasts as long as this does. */
 export function createAccess({ runtime, serverId, session, onFailure }: Parts) {
   const kept = keptLoginOf(runtime.services.keyStore, serverId);

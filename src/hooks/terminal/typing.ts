@@ -19,8 +19,6 @@ const initial = { ...emptyDraft, isDirect: false, isCtrlHeld: false, isHidden: f
 export const isMasked = ({ isHidden, isSecret, isRevealed }: typeof initial, wantsSecret: boolean) =>
   isHidden || ((wantsSecret || isSecret) && !isRevealed);
 
-export type Typing = ReturnType<typeof createTyping>;
-
 /** The input field. It sends a line on Send or, in direct mode, each key as it is typed. */
 export function createTyping({ session, history, confirmLines, onTooLong }: Parts) {
   const state = createStore(() => initial);

@@ -75,7 +75,6 @@ export const editor = {
     missing: '{{path}} does not exist on the server.',
     folder: '{{path}} is a folder.',
     device: 'This is a device, not a file. Reading it could hang the panel.',
-    linkLoop: 'This link leads through too many others.',
     notText: '{{path}} on the server is too large now, or is not text.',
     config: 'Not saved: nginx refuses line {{line}}.\n{{reason}}',
     undefined: 'Not saved: the panel refuses a text that is only the word “undefined”. Add a line break.',

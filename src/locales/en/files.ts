@@ -198,6 +198,7 @@ export const files = {
     longName: 'A name holds at most 255 bytes.',
     noFolder: 'There is no folder at {{path}}.',
     gone: '{{name}} is no longer there, or is no longer what was listed.',
+    linkLoop: 'This link leads through too many others.',
     taken: '{{name}} already exists in {{folder}}.',
     otherKind:
       '{{name}} in {{folder}} cannot be replaced: one of the two is a link, or only one is a folder.',

@@ -39,7 +39,6 @@ export const shared = {
     closeDialog: 'Leave this dialog',
     closeMenu: 'Close drawer',
     closeSearch: 'Close search',
-    share: 'Share',
     undo: 'Undo',
     actionsFor: 'Actions for {{name}}',
     moreActions: 'More actions',

@@ -73,7 +73,6 @@ export const editor: Translation<typeof english> = {
     missing: '服务器上不存在 {{path}}。',
     folder: '{{path}} 是一个目录。',
     device: '这是设备而不是文件，读取它可能导致面板卡死。',
-    linkLoop: '此软链接的层级过多。',
     notText: '服务器上的 {{path}} 现在过大，或不是文本。',
     config: '未保存：Nginx 检测到第 {{line}} 行有误。\n{{reason}}',
     undefined: '未保存：面板不接受只有“undefined”一词的内容，请添加一个换行。',

@@ -199,6 +199,7 @@ export const files: Translation<typeof english> = {
     longName: '名称最长 255 字节。',
     noFolder: '目录 {{path}} 不存在。',
     gone: '{{name}} 已不存在，或已与列表所示不同。',
+    linkLoop: '此软链接的层级过多。',
     taken: '{{folder}} 中已存在 {{name}}。',
     otherKind: '无法覆盖 {{folder}} 中的 {{name}}：两者之一是链接，或只有一个是目录。',
     intoItself: '不能把 {{name}} 放入其自身。',

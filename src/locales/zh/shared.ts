@@ -42,7 +42,6 @@ export const shared: Translation<typeof english> = {
     closeDialog: '关闭对话框',
     closeMenu: '关闭菜单',
     closeSearch: '关闭搜索',
-    share: '分享',
     undo: '撤销',
     actionsFor: '{{name}} 的操作',
     moreActions: '更多操作',

@@ -38,7 +38,7 @@ function valueOf(answer: Answer, sent: Params, falseIsData = false) {
 }
 
 /** Zod's own error is left behind because it quotes the reply. */
-export function parseReply<T>(schema: z.ZodType<T>, value: unknown) {
+function parseReply<T>(schema: z.ZodType<T>, value: unknown) {
   const parsed = schema.safeParse(value);
   if (!parsed.success) throw new PanelError('bad-reply');
   return parsed.data;

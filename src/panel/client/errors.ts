@@ -1,7 +1,7 @@
 import { t } from '../../locales';
 import type { Problem } from './problem';
 
-export type ErrorCode =
+type ErrorCode =
   /** The panel was not reached or did not let us in, so nothing changed. See `problem`. */
   | 'no-access'
   /** The panel said no. The message is its own, as plain text. */

@@ -13,8 +13,6 @@ type Limits = { timeout: number; signal?: AbortSignal };
 type PostOptions = Limits & { isWrite: boolean; multipart?: boolean };
 type Transfer<Request> = Omit<Request, keyof Endpoint>;
 
-export type Http = ReturnType<typeof createHttp>;
-
 /** One server's address, pin and cookie, applied to all that is sent to it. */
 export function createHttp(transport: Transport, baseUrl: string, pin: string | null) {
   // Each call without its cookie leaves one more file on the server.

@@ -19,6 +19,16 @@ export const tidy = (typed: string) =>
 
 export const typedText = z.string().overwrite(tidy);
 
+/** Takes a number, or digits as they are typed. */
+export const wholeNumber = (min: number, max: number) =>
+  z
+    .union([z.number(), z.string()])
+    .transform((value) => tidy(String(value)))
+    .refine((digits) => /^\d+$/.test(digits) && Number(digits) >= min && Number(digits) <= max, {
+      error: () => t('rules.range', { min, max }),
+    })
+    .transform(Number);
+
 /** For new database and FTP users. Names that exist are never held to it. */
 export const newUserNameRule = typedText
   .toLowerCase()
@@ -36,7 +46,6 @@ export const shellSafePathRule = absolutePathRule
   .regex(/^[A-Za-z0-9._/-]*$/, { error: () => t('rules.pathCharacters') })
   .refine((path) => !/\.(\/|$)/.test(path), { error: () => t('rules.pathEndsInDot') });
 
-export const noteRule = z
-  .string()
-  .overwrite((note) => note.replace(/\s+/g, ' ').trim())
-  .max(200, { error: () => t('rules.noteLength') });
+export const singleLine = z.string().overwrite((text) => text.replace(/\s+/g, ' ').trim());
+
+export const noteRule = singleLine.max(200, { error: () => t('rules.noteLength') });

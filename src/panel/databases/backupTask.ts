@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { ALL_TARGETS, type Task } from '../tasks/list';
-import { wholeNumber } from '../tasks/schedule';
+import { copiesRule } from '../tasks/rules';
 
 export const dailyBackupRule = z.object({
   time: z.object({ hour: z.number(), minute: z.number() }),
-  copies: wholeNumber(1, 9999),
+  copies: copiesRule,
 });
 
 /** The task that backs this database up, or else the one of its own that is switched off. */

@@ -16,7 +16,7 @@ export interface JobTools {
   crypto: { uuid(): string };
 }
 
-export interface JobOrder {
+interface JobOrder {
   mode: 'check' | 'restore';
   database: string;
   file: string;

@@ -3,9 +3,9 @@ import { hasCode, nullIfAbsent, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { statPath, type FileEntry } from '../files/listing';
 import { isWithin, nameOf } from '../files/paths';
+import { realPath } from '../files/realPath';
 import { MOST_BODY_BYTES, MOST_OPENED_BYTES, readBody, type TextFile } from './body';
 import { plainSaveAlters, whyReadOnly } from './fidelity';
-import { realPath } from './realPath';
 import { obstacleToCopy } from './staging';
 
 const REWRITE_RULES = '/www/server/panel/vhost/rewrite';
@@ -17,7 +17,7 @@ export interface NotText {
   entry: FileEntry | null;
 }
 
-export type Opened = { kind: 'text'; file: TextFile } | NotText;
+type Opened = { kind: 'text'; file: TextFile } | NotText;
 
 /** An Apache site has no .htaccess until it has rules, and the panel's save makes that one file. */
 function openMissing(path: string): Opened {

@@ -8,11 +8,11 @@ import { sendCopy, sendCreate, sendDelete } from '../files/calls';
 import { statPath } from '../files/listing';
 import { isWithin, joinPath, parentOf, SITES_FOLDER, uniqueWord } from '../files/paths';
 import { setPermissions } from '../files/permissions';
+import { realPath } from '../files/realPath';
 import { measuredRule, unquotedRule } from '../files/rules';
 import { readSnapshot } from '../system/status';
 import { readBody, sendBody, type Version } from './body';
 import { charactersNotIn, type ReadOnlyReason } from './fidelity';
-import { realPath } from './realPath';
 
 const MOST_NAMED_CHARACTERS = 8;
 const ROOT_HOME = '/root';

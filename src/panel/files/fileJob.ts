@@ -9,7 +9,7 @@ import { nameOf, parentOf, uniqueWord } from './paths';
 const SCRIPT_NAME = 'file-job.sh';
 
 /** Work that the panel's own calls would do harmfully, or without saying that it failed. */
-export type FileOrder =
+type FileOrder =
   | ['copy' | 'move' | 'replace', from: string, to: string]
   | ['unpack' | 'unpack_over', folder: string, archive: string, password: string, owner: string]
   | ['check', archive: string];

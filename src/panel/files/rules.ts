@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { t } from '../../locales';
 import type { Edition } from '../client/edition';
 import { typedText } from '../client/rules';
+import { isNeededByServer } from './systemFolders';
 
 const LONGEST_NAME_BYTES = 255;
 
@@ -36,11 +37,8 @@ const harmlessToMeasure = z.string().check(without(/[\p{Cc}"'`$&|;<>{}*?\\]| -\S
  */
 export const measuredRule = ({ family }: Edition) => (family === 'baota' ? harmlessToMeasure : z.string());
 
-const systemPath =
-  /^(\/(boot|dev|etc|home|media|mnt|opt|proc|root|run|srv|sys|tmp|usr|var(\/(lib|lock|log|mail|run|spool))?|www(\/(wwwroot|wwwlogs|backup|server(\/(data|panel))?|\.Recycle_bin))?)|(\/usr(\/local)?)?\/(s?bin|lib(x?32|64|exec)?))$/;
-
 /** For what is deleted, moved or renamed. The panel's own guard misses some of these, and every link. */
-export const removableRule = z.string().refine((path) => !systemPath.test(path), {
+export const removableRule = z.string().refine((path) => !isNeededByServer(path), {
   error: ({ input }) => t('files.refused.system', { path: String(input) }),
 });
 

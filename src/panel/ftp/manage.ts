@@ -3,10 +3,11 @@ import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { checked } from '../client/rules';
 import { verified } from '../client/verified';
-import { realPath } from '../editor/realPath';
 import { statPath } from '../files/listing';
+import { realPath } from '../files/realPath';
+import { isBarredToFtp } from '../files/systemFolders';
 import { listAllFtpAccounts, readFtpPassword, type FtpAccount } from './accounts';
-import { ftpPasswordRule, isSystemFolder, newFtpAccountRule, type FtpAccountInput } from './rules';
+import { ftpPasswordRule, newFtpAccountRule, type FtpAccountInput } from './rules';
 
 /** Pure-FTPd takes about 3 s to hash a password, and much longer on a loaded server. */
 export const whileHashing = { timeoutMs: 60_000 };
@@ -18,7 +19,7 @@ export const readFtpAccount = async (panel: Panel, id: number) =>
 export async function inspectFolder(panel: Panel, path: string) {
   const [entry, destination] = await Promise.all([statPath(panel, path), realPath(panel, path)]);
   if (entry && !entry.isDir) throw new PanelError('invalid', t('ftp.rules.notAFolder', { path }));
-  if (isSystemFolder(destination)) throw new PanelError('invalid', t('ftp.rules.systemFolder'));
+  if (isBarredToFtp(destination)) throw new PanelError('invalid', t('ftp.rules.systemFolder'));
   return { exists: entry !== null };
 }
 

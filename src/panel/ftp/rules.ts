@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { t } from '../../locales';
 import { newUserNameRule, noteRule, shellSafePathRule, typedText } from '../client/rules';
+import { isBarredToFtp } from '../files/systemFolders';
 
 /** A root shell expands these on the way to the FTP server, and BaoTa lists `&lt;` as it does `<`. */
 export const alteredInPassword = /[$`\\"]|&[lg]t;/;
@@ -14,14 +15,8 @@ export const ftpPasswordRule = typedText
       t('ftp.rules.passwordAltered', { part: alteredInPassword.exec(String(input))?.[0] ?? '' }),
   });
 
-const sharedFolder = /^\/(home|media|mnt|opt|selinux|srv|tmp|var|www|www\/wwwlogs)?$/;
-const systemTree =
-  /^\/(bin|boot|dev|etc|lib\w*|proc|root|run|sbin|sys|usr|var\/(lib|log|run|spool)|www\/(server|\.Recycle_bin))(\/|$)/;
-
-export const isSystemFolder = (path: string) => sharedFolder.test(path) || systemTree.test(path);
-
 /** The panel gives the folder to www. It guards few system folders when adding, and none when moving. */
-export const ftpPathRule = shellSafePathRule.refine((path) => !isSystemFolder(path), {
+const ftpPathRule = shellSafePathRule.refine((path) => !isBarredToFtp(path), {
   error: () => t('ftp.rules.systemFolder'),
 });
 

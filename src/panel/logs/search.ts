@@ -1,15 +1,13 @@
 import { tidy } from '../client/rules';
+import { foldForSearch } from '../client/search';
 import type { LogEntry } from './entry';
-
-/** Phone keyboards curl quotes, and Chinese ones widen letters and punctuation. */
-const fold = (text: string) => tidy(text).toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
 
 /** The entries that hold every word, in any order and any case. */
 export function searchEntries(entries: LogEntry[], search: string) {
-  const words = fold(search).split(/\s+/).filter(Boolean);
+  const words = foldForSearch(search).split(/\s+/).filter(Boolean);
   if (words.length === 0) return entries;
   return entries.filter(({ label = '', text }) => {
-    const folded = fold(`${label} ${text}`);
+    const folded = foldForSearch(`${label} ${text}`);
     return words.every((word) => folded.includes(word));
   });
 }

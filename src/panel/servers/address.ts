@@ -6,7 +6,7 @@ const addressParts =
   /^(?:([a-z][a-z\d+.-]*):?\/\/+)?(?:[^/?#@]*@)?(\[[\da-f:.]+\]|[^/?#:]+)(?::(\d*))?(?:[/?#].*)?$/i;
 const hostName = /^([a-z\d_]([a-z\d_-]{0,61}[a-z\d_])?\.)*[a-z\d]([a-z\d-]{0,61}[a-z\d])?$/;
 
-export type AddressFault = 'empty' | 'scheme' | 'host' | 'port';
+type AddressFault = 'empty' | 'scheme' | 'host' | 'port';
 
 function isHost(host: string) {
   if (host.startsWith('[')) return host.includes(':');

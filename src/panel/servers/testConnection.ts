@@ -3,7 +3,7 @@ import type { Edition } from '../client/edition';
 import { identify } from '../system/identify';
 import { readSnapshot, type Snapshot } from '../system/status';
 
-export interface Connection {
+interface Connection {
   edition: Edition;
   snapshot: Snapshot;
 }

@@ -6,15 +6,16 @@ import { checked } from '../client/rules';
 import { verified } from '../client/verified';
 import { createDatabase } from '../databases/manage';
 import { LOCALHOST } from '../databases/rules';
-import { realPath } from '../editor/realPath';
 import { findFolder, statPath } from '../files/listing';
+import { realPath } from '../files/realPath';
 import { agreeOrCancel } from '../files/selection';
+import { isBarredToSites } from '../files/systemFolders';
 import { createFtpAccount } from '../ftp/manage';
 import { formatDomain, isSameDomain, readableName, type Domain } from './domainNames';
 import { domainsMissing, listDomains, refuseTakenDomains } from './domains';
 import { listLogins, readLinks } from './links';
 import { loginKinds, newSiteRule, type Login, type LoginKind, type NewSite } from './newSite';
-import { domainsIn, isSystemFolder, mainDomainIn } from './rules';
+import { domainsIn, mainDomainIn } from './rules';
 import { searchSites, writeSite, type Site } from './sites';
 
 const CHARSET = 'utf8mb4';
@@ -41,7 +42,7 @@ async function refuseTakenName(panel: Panel, kind: LoginKind, { isWanted, name }
 /** The panel would also take a file for a root, and follows a link to wherever it leads. */
 async function inspectRoot(panel: Panel, path: string) {
   const [entry, destination] = await Promise.all([statPath(panel, path), realPath(panel, path)]);
-  if (isSystemFolder(destination)) throw new PanelError('invalid', t('sites.rules.systemFolder'));
+  if (isBarredToSites(destination)) throw new PanelError('invalid', t('sites.rules.systemFolder'));
   if (!entry) return { isEmpty: true };
   const folder = await findFolder(panel, path);
   if (!folder) throw new PanelError('invalid', t('ftp.rules.notAFolder', { path }));

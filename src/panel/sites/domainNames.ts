@@ -8,7 +8,7 @@ export interface Domain {
   port: number;
 }
 
-export type DomainFault = 'name' | 'singleLabel' | 'port' | 'reservedPort';
+type DomainFault = 'name' | 'singleLabel' | 'port' | 'reservedPort';
 
 export const HTTP_PORT = 80;
 

@@ -3,7 +3,7 @@ import { listAllDatabases } from '../databases/list';
 import { listAllFtpAccounts } from '../ftp/accounts';
 import type { LoginKind } from './newSite';
 
-export interface Link {
+interface Link {
   id: number;
   name: string;
   siteId: number | null;

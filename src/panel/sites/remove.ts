@@ -3,13 +3,14 @@ import { hasCode, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { absolutePathRule, checked } from '../client/rules';
 import { verified } from '../client/verified';
-import { realPathFinder } from '../editor/realPath';
 import { statPath } from '../files/listing';
 import { isWithin } from '../files/paths';
+import { realPathFinder } from '../files/realPath';
+import { isBarredToSites } from '../files/systemFolders';
 import { readLinks } from './links';
 import { loginKinds } from './newSite';
 import { listHiddenProjects } from './projects';
-import { isSystemFolder, siteRootRule } from './rules';
+import { siteRootRule } from './rules';
 import { listAllSites, readSite, type Site } from './sites';
 
 export const siteParts = ['files', ...loginKinds] as const;
@@ -52,7 +53,7 @@ async function reasonBehindLinks(panel: Panel, { path }: Root, others: Root[]) {
   ]);
   const neighbour = neighbourOf(real, [...others, ...realOthers]);
   if (neighbour) return t('sites.remove.rootShared', { path, site: neighbour.label });
-  return isSystemFolder(real) ? t('sites.remove.rootUnsafe', { path }) : null;
+  return isBarredToSites(real) ? t('sites.remove.rootUnsafe', { path }) : null;
 }
 
 /** What each option would take. Of several databases or FTP accounts, the panel deletes only the oldest. */
@@ -74,8 +75,6 @@ export async function planRemoval(panel: Panel, { id }: Site) {
     losingLogs: others.filter(({ name }) => name.startsWith(site.name)).map(({ label }) => label),
   };
 }
-
-export type RemovalPlan = Awaited<ReturnType<typeof planRemoval>>;
 
 async function refuseIfChanged(panel: Panel, site: Site, extras: Extras) {
   const { named, rootStays } = await planRemoval(panel, site);

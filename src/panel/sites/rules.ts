@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { t } from '../../locales';
 import { shellSafePathRule } from '../client/rules';
+import { isBarredToSites } from '../files/systemFolders';
 import { formatDomain, parseDomain, readableName, splitList, type Domain } from './domainNames';
 import { isDate } from './sites';
 
@@ -45,13 +46,7 @@ function complaintOfDomains(typed: string) {
 
 export const domainListRule = z.string().superRefine(refusing(complaintOfDomains));
 
-const SYSTEM_FOLDER = /^\/(www|www\/wwwroot|dev|home|media|mnt|opt)?$/;
-const SYSTEM_TREE =
-  /^\/(www\/(\.Recycle_bin|backup|php_session|wwwlogs|server)|etc|usr|var|boot|proc|sys|tmp|root|lib(32|64)?|s?bin|run|srv)(\/|$)/;
-
-export const isSystemFolder = (path: string) => SYSTEM_FOLDER.test(path) || SYSTEM_TREE.test(path);
-
-export const siteRootRule = shellSafePathRule.refine((path) => !isSystemFolder(path), {
+export const siteRootRule = shellSafePathRule.refine((path) => !isBarredToSites(path), {
   error: () => t('sites.rules.systemFolder'),
 });
 

@@ -1,6 +1,6 @@
 import type { Disk, Snapshot } from './status';
 
-export type Strain = 'normal' | 'high' | 'critical';
+type Strain = 'normal' | 'high' | 'critical';
 
 export function strainOf(usedPct: number): Strain {
   if (usedPct > 90) return 'critical';

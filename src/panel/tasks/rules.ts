@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { t } from '../../locales';
-import { tidy } from '../client/rules';
+import { singleLine, tidy, wholeNumber } from '../client/rules';
 import { parsePanelUrl } from '../servers/address';
-import { scheduleRule, wholeNumber } from './schedule';
+import { scheduleRule } from './schedule';
 
 const LONGEST_NAME = 120;
 const LONGEST_SCRIPT = 50_000;
@@ -18,9 +18,7 @@ const uncensored = z.string().refine((text) => !censoredWord.test(text), {
 
 const tooLong = (max: number) => ({ error: () => t('tasks.rules.tooLong', { max }) });
 
-const nameRule = z
-  .string()
-  .overwrite((name) => name.replace(/\s+/g, ' ').trim())
+const nameRule = singleLine
   .min(1, { error: () => t('tasks.rules.name') })
   .max(LONGEST_NAME, tooLong(LONGEST_NAME))
   // The panel would add such a task, and then refuse every edit of it.
@@ -65,11 +63,13 @@ const targetRule = uncensored
   .min(1, { error: () => t('tasks.rules.target') })
   .regex(/^\w[\w.-]*$/, { error: () => t('tasks.rules.targetCharacters') });
 
+export const copiesRule = wholeNumber(1, 9999);
+
 const everyTask = z.object({ name: nameRule, schedule: scheduleRule });
 
 export const taskRule = z.discriminatedUnion('type', [
   everyTask.extend({ type: z.literal('script'), script: scriptRule }),
-  everyTask.extend({ type: z.enum(['site', 'database']), target: targetRule, copies: wholeNumber(1, 9999) }),
+  everyTask.extend({ type: z.enum(['site', 'database']), target: targetRule, copies: copiesRule }),
   everyTask.extend({ type: z.literal('url'), url: urlRule }),
 ]);
 

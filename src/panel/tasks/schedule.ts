@@ -2,17 +2,7 @@ import { z } from 'zod';
 
 import { t } from '../../locales';
 import { formatTimeOfDay, twoDigits } from '../../utils/timeOfDay';
-import { tidy } from '../client/rules';
-
-/** Takes a number, or digits as they are typed. */
-export const wholeNumber = (min: number, max: number) =>
-  z
-    .union([z.number(), z.string()])
-    .transform((value) => tidy(String(value)))
-    .refine((digits) => /^\d+$/.test(digits) && Number(digits) >= min && Number(digits) <= max, {
-      error: () => t('rules.range', { min, max }),
-    })
-    .transform(Number);
+import { wholeNumber } from '../client/rules';
 
 const hour = wholeNumber(0, 23);
 const minute = wholeNumber(0, 59);
