@@ -55,7 +55,7 @@ export function createPanel(settings: PanelSettings): Panel {
   const http = createHttp(settings.transport, baseUrl, settings.pin);
   const gate = createCallGate(blockedBy, onContact);
   const sign = createSigner(settings.readKey, settings.md5);
-  const remember = createMemory();
+  const memory = createMemory();
 
   const post = (route: string, params: Params, isWrite: boolean, options: CallOptions = {}): Call => {
     const { pace, signal, multipart, timeoutMs: timeout = timeouts[pace ?? 'usual'] } = options;
@@ -98,7 +98,13 @@ export function createPanel(settings: PanelSettings): Panel {
       return view('background');
     },
     doubt: gate.doubt,
-    remember: (load) => remember(load, () => load(view(lane))),
+
+    remember(load, options) {
+      const loadNow = () => load(view(lane));
+      return options?.acceptsOld
+        ? memory.latest(load, loadNow, () => load(view('background')))
+        : memory.recent(load, loadNow);
+    },
 
     async status(schema, asked) {
       const parsed = schema.safeParse((await call({ ...statusCall, asked })).value);

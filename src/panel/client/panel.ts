@@ -50,8 +50,11 @@ export interface Panel {
   ): Promise<Socket>;
   /** An unsigned GET whose cookies are not kept. */
   visit(path: string, query: Params): Promise<Reply>;
-  /** Shares one result of `load` for a while, for facts that seldom change. */
-  remember<T>(load: (panel: Panel) => Promise<T>): Promise<T>;
+  /**
+   * Shares one result of `load` for a while, for facts that seldom change. With `acceptsOld`, an older
+   * result is given at once and renewed in the background.
+   */
+  remember<T>(load: (panel: Panel) => Promise<T>, options?: { acceptsOld: boolean }): Promise<T>;
   /** After a pause or a change of network: the next call goes alone, and the rest wait for it. */
   doubt(): void;
 }

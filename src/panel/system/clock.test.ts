@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 import { DateTime, IANAZone } from 'luxon';
-import { expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
-import { createClock } from './clock';
+import { clientFor } from '../../../test/support/panel';
+import { standInForTest } from '../../../test/support/standInForTest';
+import { sleep } from '../../utils/sleep';
+import { createClock, serverClock } from './clock';
 
 const zones = fc.constantFrom('Europe/Berlin', 'Asia/Shanghai', 'America/New_York', 'Asia/Kolkata');
 const minutes = fc.integer({ min: Date.UTC(2024, 0) / 60_000, max: Date.UTC(2030, 0) / 60_000 });
@@ -23,4 +26,35 @@ test("a time is read back as the server's clock showed it, with or without its y
 
 test.each(['', ' ', '0000-00-00 00:00:00', 'yesterday'])('%j is no time', (text) => {
   expect(createClock(IANAZone.create('UTC')).parse(text)).toBeNull();
+});
+
+describe('a clock that was read long ago', () => {
+  async function readLongAgo() {
+    const standIn = await standInForTest();
+    const panel = clientFor(standIn);
+    const first = await serverClock(panel);
+    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 11 * 60_000 });
+    onTestFinished(() => void vi.useRealTimers());
+    const renewal = () => vi.waitFor(async () => expect(await serverClock(panel)).not.toBe(first), 4000);
+    const reads = () => standIn.calls.filter(({ action }) => action === 'GetConcifInfo').length;
+    return { standIn, panel, first, renewal, reads };
+  }
+
+  test('is given at once, while one read renews it', async () => {
+    const { panel, first, renewal, reads } = await readLongAgo();
+    expect(await serverClock(panel)).toBe(first);
+    await renewal();
+    expect(reads()).toBe(2);
+  });
+
+  test('outlasts a renewal that fails', async () => {
+    const { standIn, panel, first, renewal, reads } = await readLongAgo();
+    standIn.faults.on('GetConcifInfo', { reply: { body: '[]' } });
+    while (reads() < 2) {
+      expect(await serverClock(panel)).toBe(first);
+      await sleep(1);
+    }
+    await renewal();
+    expect(reads()).toBe(3);
+  });
 });

@@ -65,4 +65,4 @@ async function readClock(panel: Panel) {
   return createClock(nameHolds ? named : FixedOffsetZone.instance(now.offset));
 }
 
-export const serverClock = (panel: Panel) => panel.remember(readClock);
+export const serverClock = (panel: Panel) => panel.remember(readClock, { acceptsOld: true });
