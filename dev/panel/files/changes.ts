@@ -32,6 +32,11 @@ export const createDir = withPath((path, _call, machine) => {
   return success(machine.say('Successfully created directory!', '目录创建成功!'));
 });
 
+function diskOf({ disk, profile }: Machine, path: string) {
+  const folder = posix.join(disk.realPath(posix.dirname(path)), '/');
+  return profile.disks.findLast((volume) => folder.startsWith(posix.join(volume.path, '/')));
+}
+
 export const moveFile: Handler = (call, machine) => {
   const { disk } = machine;
   const [from, to] = [rewrittenFile(call.need('sfile')), rewrittenFile(call.need('dfile'))];
@@ -42,7 +47,10 @@ export const moveFile: Handler = (call, machine) => {
     return failure(machine.say('The target file name already exists!', '目标文件名已存在!'));
   // The target goes first, even where a linked folder makes it the very file that is being moved.
   if (disk.stat(to)?.kind === 'file') disk.remove(to);
+  const changesDisk = diskOf(machine, from) !== diskOf(machine, to);
   disk.move(from, to);
+  // Python's `shutil.move` then copies, which keeps no owner.
+  if (changesDisk) setThroughout(machine, to, { owner: 'root', group: 'root' });
   if (isRename) return success(machine.say('Successfully renamed!', '重命名成功!'));
   return success(machine.say('File moved!', '移动文件或目录成功!'));
 };

@@ -47,6 +47,7 @@ const unpack: Work = (machine, folder, archive, password, fallbackOwner) => {
 
 const works: Partial<Record<string, Work>> = {
   move,
+  move_if_free: (machine, from, to) => (machine.disk.lstat(to) ? [76, to] : move(machine, from, to)),
   unpack,
   unpack_over: unpack,
   copy(machine, from, to) {

@@ -3,6 +3,7 @@ import { envelope } from '../core/replies';
 import { perEdition } from '../editions';
 import { configInfo } from './configInfo';
 import { loadAverage, network, systemTotal, uptimeOf } from './status';
+import { mountLine } from './volumes';
 
 const FOLDERS = [
   '/home',
@@ -37,6 +38,7 @@ export const system: Area = {
     disk.write('/etc/timezone', `${profile.zone}\n`);
     disk.write(`/usr/share/zoneinfo/${profile.zone}`, 'TZif2\0');
     disk.link('/etc/localtime', `/usr/share/zoneinfo/${profile.zone}`);
+    disk.generate('/proc/self/mounts', () => profile.disks.map(mountLine).join(''));
     disk.generate('/proc/uptime', () => {
       const seconds = uptimeOf(machine).as('seconds');
       const idleSeconds = seconds * profile.cores * (1 - profile.cpuPct / 100);

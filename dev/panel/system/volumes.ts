@@ -3,6 +3,12 @@ import type { Volume } from '../machine/profile';
 
 const GIB = 2 ** 30;
 
+const deviceAt = (index: number) => `/dev/vda${index + 1}`;
+
+/** A line of the kernel's table of mounts. */
+export const mountLine = ({ path }: Volume, index: number) =>
+  `${deviceAt(index)} ${path.replaceAll(' ', '\\040')} ext4 rw,relatime 0 0\n`;
+
 /** Each edition writes sizes in its own way. */
 export function describeVolume({ path, sizeGB, usedPct }: Volume, index: number, edition: EditionName) {
   const usedGB = (sizeGB * usedPct) / 100;
@@ -11,7 +17,7 @@ export function describeVolume({ path, sizeGB, usedPct }: Volume, index: number,
   const wholePct = `${Math.ceil(usedPct)}%`;
   if (edition === 'aapanel-6.3') return { path, size: [...written(0, 'G'), wholePct] };
 
-  const device = { filesystem: `/dev/vda${index + 1}`, type: 'ext4', path };
+  const device = { filesystem: deviceAt(index), type: 'ext4', path };
   if (edition !== 'baota-11.7') return { ...device, size: [...written(2, 'G'), wholePct, '0.00G'] };
   return {
     ...device,

@@ -1,4 +1,4 @@
-# Usage: file-job.sh copy|move|replace|unpack|unpack_over|check ARGUMENTS, with absolute paths.
+# Usage: file-job.sh copy|move|move_if_free|replace|unpack|unpack_over|check ARGUMENTS, with absolute paths.
 # Prints pid=, the first lines of any complaint, and exit=. fileJob.ts words the exit codes from 70 up.
 
 is_folder() { [ -d "$1" ] && [ ! -L "$1" ]; }
@@ -34,6 +34,11 @@ move() {
   [ ! "${1%/*}/" -ef "${2%/*}/" ] || { echo "$2"; exit 71; }
   refuse_other_kinds "$1" "$2"
   merge "$1" "$2" || exit 72
+}
+
+move_if_free() {
+  [[ ! -e $2 && ! -L $2 ]] || { echo "$2"; exit 76; }
+  move "$1" "$2"
 }
 
 copy() {

@@ -49,6 +49,16 @@ describe.runIf(process.platform === 'linux')('file-job.sh, in a temporary folder
     expect([names('a/d'), read('b/d/1')]).toEqual([['1', 'in'], 'old']);
   });
 
+  test('moves to a free name, but not to one that was taken meanwhile', () => {
+    const { at, read, names } = folderWith({ 'a/free': 'new', 'a/taken': 'new', 'b/taken': 'old' });
+    expect(run('move_if_free', at('a/free'), at('b/free')).exit).toBe(0);
+    expect(run('move_if_free', at('a/taken'), at('b/taken'))).toMatchObject({
+      exit: 76,
+      words: at('b/taken'),
+    });
+    expect([names('a'), read('b/free'), read('b/taken')]).toEqual([['taken'], 'new', 'old']);
+  });
+
   test('copies what a link leads to, with its modes', () => {
     const { at, names } = folderWith({ 'a/.env': 'x' });
     fs.chmodSync(at('a/.env'), 0o600);

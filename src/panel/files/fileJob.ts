@@ -10,7 +10,7 @@ const SCRIPT_NAME = 'file-job.sh';
 
 /** Work that the panel's own calls would do harmfully, or without saying that it failed. */
 type FileOrder =
-  | ['copy' | 'move' | 'replace', from: string, to: string]
+  | ['copy' | 'move' | 'move_if_free' | 'replace', from: string, to: string]
   | ['unpack' | 'unpack_over', folder: string, archive: string, password: string, owner: string]
   | ['check', archive: string];
 
@@ -34,6 +34,7 @@ function complaintOf(exit: number, reason: string) {
     73: t('files.unpack.wrongPassword'),
     74: t('files.unpack.nothing', { reason }),
     75: t('files.pack.cutShort', place),
+    76: t('files.refused.taken', place),
   };
   return (complaints[exit] ?? t('files.job.failed', { reason })).trim();
 }

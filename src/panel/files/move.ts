@@ -5,6 +5,7 @@ import { verified } from '../client/verified';
 import { sendMove } from './calls';
 import { findClashes, replacing } from './clashes';
 import { runFileJob } from './fileJob';
+import { areOnOneMount } from './mounts';
 import { joinPath } from './paths';
 import { movedNameRule, removableRule } from './rules';
 import { agreeOrCancel, folderOf, inTurn, isSelection, lookUp, recheck, type Selection } from './selection';
@@ -12,19 +13,27 @@ import { agreeOrCancel, folderOf, inTurn, isSelection, lookUp, recheck, type Sel
 export async function moveEntries(panel: Panel, selection: Selection, folder: string, job: Job) {
   const source = folderOf(selection);
   const placings = selection.map((entry) => ({ entry, name: checked(movedNameRule, entry.name) }));
-  const [clashes] = await Promise.all([findClashes(panel, placings, folder), recheck(panel, selection)]);
+  const [clashes, isRename] = await Promise.all([
+    findClashes(panel, placings, folder),
+    areOnOneMount(panel, source, folder),
+    recheck(panel, selection),
+  ]);
 
   if (isSelection(clashes)) await agreeOrCancel(job, replacing(clashes));
   const agreed = new Set(clashes.map(({ name }) => name));
 
+  function moveOne(from: string, name: string) {
+    const to = joinPath(folder, name);
+    checked(removableRule, from);
+    // The panel deletes what is in the way, even where a link makes that the file itself.
+    if (agreed.has(name)) return runFileJob(panel, ['move', from, to]);
+    // To another disk it copies, and the copy belongs to root.
+    if (!isRename) return runFileJob(panel, ['move_if_free', from, to]);
+    return sendMove(panel, from, to, { onlyIfFree: true });
+  }
+
   return verified({
-    send: () =>
-      inTurn(placings, job, ({ entry, name }) =>
-        // The panel deletes what is in the way, even where a link makes that the file itself.
-        agreed.has(name)
-          ? runFileJob(panel, ['move', checked(removableRule, entry.path), joinPath(folder, name)])
-          : sendMove(panel, entry.path, joinPath(folder, name), { onlyIfFree: true }),
-      ),
+    send: () => inTurn(placings, job, async ({ entry, name }) => moveOne(entry.path, name)),
     async readBack() {
       const [left, arrived] = await Promise.all([
         lookUp(panel, source, selection),
