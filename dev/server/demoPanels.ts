@@ -1,6 +1,7 @@
 import { demoFleet, demoUrl } from '../demo/fleet';
 import { DEMO_KEY } from '../demoKey';
 import { startStandIn } from '../panel/standIn';
+import { DEMO_SSH_PASSWORD } from '../panel/terminal/sshd';
 import { pagePort } from './pagePort';
 
 /** Starts the demo fleet and prints how to reach it. The panels end with the process. */
@@ -15,7 +16,8 @@ export async function startDemoPanels(host: string) {
     const note = server.offline ? 'offline' : server.edition;
     console.log(`  ${server.name.padEnd(14)}${demoUrl(server, '127.0.0.1').padEnd(25)}${note}`);
   }
-  console.log(`  ${'API key'.padEnd(14)}${DEMO_KEY}\n`);
+  console.log(`  ${'API key'.padEnd(14)}${DEMO_KEY}`);
+  console.log(`  ${'SSH login'.padEnd(14)}root, ${DEMO_SSH_PASSWORD}\n`);
 }
 
 export function printPageAddresses() {

@@ -4,6 +4,7 @@ import { usePalette } from '../../styles/theme';
 import { radius, space, type Tone } from '../../styles/tokens';
 import { Button, type ButtonProps } from '../Button';
 import { Icon, type IconName } from '../Icon';
+import { useIsLow } from '../screen/useIsLow';
 import { Text } from '../Text';
 
 export interface EmptyStateProps {
@@ -16,11 +17,18 @@ export interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action, tone = 'accent' }: EmptyStateProps) {
   const backgroundColor = usePalette().tint[tone];
+  const isLow = useIsLow();
   return (
-    <ScrollView contentContainerStyle={styles.state} keyboardShouldPersistTaps="handled">
-      <View style={[styles.disc, { backgroundColor }]}>
-        <Icon name={icon} size={40} tone={tone === 'accent' ? 'icon' : tone} />
-      </View>
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={[styles.state, isLow && styles.low]}
+      keyboardShouldPersistTaps="handled"
+    >
+      {!isLow && (
+        <View style={[styles.disc, { backgroundColor }]}>
+          <Icon name={icon} size={40} tone={tone === 'accent' ? 'icon' : tone} />
+        </View>
+      )}
       <Text variant="title" strong style={styles.title}>
         {title}
       </Text>
@@ -36,6 +44,7 @@ export function EmptyState({ icon, title, message, action, tone = 'accent' }: Em
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xxl },
+  low: { padding: space.lg },
   disc: {
     width: 88,
     height: 88,

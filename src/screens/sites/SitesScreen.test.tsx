@@ -11,7 +11,8 @@ test("a pull brings in a new site, which opens in the phone's browser", async ()
   await screen.findByText('status.example.test');
 
   addSite(standIn.machine, { name: 'new.example.test', port: 8081 });
-  screen.UNSAFE_getAllByType(RefreshControl).at(-1)!.props.onRefresh();
+  const [, sites] = screen.UNSAFE_getAllByType(RefreshControl);
+  sites.props.onRefresh();
   await goTo('Actions for new.example.test', 'Open in browser');
   await waitFor(() => expect(openURL).toHaveBeenCalledWith('http://new.example.test:8081/'));
 });
