@@ -45,6 +45,15 @@ const writes = [
     holds('assets/logo.png'),
   ],
   [
+    'move to another disk',
+    startsJob,
+    (scene) => {
+      scene.standIn.machine.profile.disks.push({ path: `${SHOP}/assets`, sizeGB: 80, usedPct: 9 });
+      return on('logo.png', (entry) => copyOrMove('move', [entry], `${SHOP}/assets`))(scene);
+    },
+    holds('assets/logo.png'),
+  ],
+  [
     'copy a file',
     'CopyFile',
     on('logo.png', (entry) => copyOrMove('copy', [entry], SHOP)),
