@@ -22,7 +22,6 @@ export const savedCommandRecords: RecordKind<string[]> = {
 /** The servers on which the user has agreed to a login by the API key alone. */
 export const keyLoginConsents: RecordKind<true> = { name: 'key-login-consent', schema: z.literal(true) };
 
-export const TEXT_SIZE_ID = 'app';
 export const textSizeRecords: RecordKind<number> = {
   name: 'terminal-text-size',
   schema: z.number().positive(),

@@ -1,6 +1,7 @@
 import { DateTime, type Zone } from 'luxon';
 
 import { t } from '../locales';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 
 // Patterns and plurals come from our own strings, because Hermes lacks Intl.RelativeTimeFormat.
 const at = (ms: number, zone?: Zone) => DateTime.fromMillis(ms, { zone, locale: 'en-US' });
@@ -19,7 +20,7 @@ export const formatExact = (ms: number, zone?: Zone) =>
   at(ms, zone).toFormat(`${t('time.datePattern')} HH:mm:ss`);
 
 const nearDays = ['yesterday', 'today', 'tomorrow'] as const;
-const dayNumber = ({ year, month, day }: DateTime) => Date.UTC(year, month - 1, day) / 86_400_000;
+const dayNumber = ({ year, month, day }: DateTime) => Date.UTC(year, month - 1, day) / DAY_MS;
 
 /** `Today 14:02`, `Yesterday 03:00`, `5 Jan 03:00`, `12 Dec 2026 03:00` */
 export function formatWhen(ms: number, zone?: Zone) {
@@ -30,9 +31,9 @@ export function formatWhen(ms: number, zone?: Zone) {
 }
 
 const units = [
-  ['days', 86_400_000],
-  ['hours', 3_600_000],
-  ['minutes', 60_000],
+  ['days', DAY_MS],
+  ['hours', HOUR_MS],
+  ['minutes', MINUTE_MS],
 ] as const;
 
 /** In its largest whole unit: `41 days`, `3 hours`, `12 s` */
@@ -43,8 +44,8 @@ export function formatSpan(ms: number) {
 
 /** For use inside a sentence: `just now`, `3 hours ago`, and after a week `on 5 Jan 2027` */
 export function formatAgo(ms: number, now = Date.now()) {
-  if (now - ms < 60_000) return t('time.justNow');
-  if (now - ms < 7 * 86_400_000) return t('time.ago', { span: formatSpan(now - ms) });
+  if (now - ms < MINUTE_MS) return t('time.justNow');
+  if (now - ms < 7 * DAY_MS) return t('time.ago', { span: formatSpan(now - ms) });
   return t('time.onDate', { date: formatDate(ms) });
 }
 

@@ -2,10 +2,10 @@ import { expect } from 'vitest';
 
 import { collectorOf } from '../../dev/panel/monitoring';
 import { allSeries, readHistory } from '../../src/panel/monitoring/history';
-import { HOUR_MS } from '../../src/panel/monitoring/range';
 import { readRecording, startRecording } from '../../src/panel/monitoring/recording';
 import { thinnedStretches } from '../../src/panel/monitoring/trace';
 import { serverClock } from '../../src/panel/system/clock';
+import { HOUR_MS } from '../../src/utils/durations';
 import { contract } from '../support/contract';
 
 const lastDays = (days: number) => ({ start: Date.now() - (24 * days - 1) * HOUR_MS, end: Date.now() });

@@ -1,5 +1,6 @@
 import type { Series } from '../../panel/monitoring/history';
-import { MINUTE_MS, type Period } from '../../panel/monitoring/range';
+import { type Period } from '../../panel/monitoring/range';
+import { MINUTE_MS } from '../../utils/durations';
 import { usePanelQuery } from '../panel/usePanelQuery';
 import { historyQuery } from './queries';
 

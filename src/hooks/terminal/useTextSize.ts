@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-import { TEXT_SIZE_ID, textSizeRecords } from '../../storage/terminal';
+import { SETTINGS_ID } from '../../storage/settings';
+import { textSizeRecords } from '../../storage/terminal';
 import { useRecords, useStored } from '../app/useRecords';
 import { useToast } from '../app/useToast';
 
@@ -14,11 +15,11 @@ export function useTextSize() {
   const { fontScale } = useWindowDimensions();
   const records = useRecords(textSizeRecords);
   const toast = useToast();
-  const chosen = useStored(textSizeRecords, (sizes) => sizes[TEXT_SIZE_ID]);
+  const chosen = useStored(textSizeRecords, (sizes) => sizes[SETTINGS_ID]);
   const size = chosen ?? Math.min(LARGEST_SIZE, STEP * Math.round((USUAL_SIZE * fontScale) / STEP));
   const changeTo = (next: number) => ({
     disabled: next < SMALLEST_SIZE || next > LARGEST_SIZE,
-    onPress: () => void records.put(TEXT_SIZE_ID, next).catch(toast.failure),
+    onPress: () => void records.put(SETTINGS_ID, next).catch(toast.failure),
   });
   return { size, larger: changeTo(size + STEP), smaller: changeTo(size - STEP) };
 }

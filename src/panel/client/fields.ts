@@ -13,5 +13,10 @@ export const optionalText = text.catch('');
 /** A note or name that the panel stores HTML-escaped. */
 export const escapedText = optionalText.transform(unescapeText);
 
+/** What the panels store in place of an empty note. */
+const notePrompts = ['Edit notes', 'Input Notes', '填写备注'];
+
+export const noteText = escapedText.transform((note) => (notePrompts.includes(note) ? '' : note));
+
 /** On or off, as `true`, `1` or `"1"`. */
 export const flag = z.union([z.boolean(), numeric.transform((value) => value === 1)]);

@@ -29,10 +29,12 @@ export const wholeNumber = (min: number, max: number) =>
     })
     .transform(Number);
 
+export const LONGEST_USER_NAME = 16;
+
 /** For new database and FTP users. Names that exist are never held to it. */
 export const newUserNameRule = typedText
   .toLowerCase()
-  .regex(/^[a-z0-9_]{3,16}$/, { error: () => t('rules.userName') });
+  .regex(new RegExp(`^[a-z0-9_]{3,${LONGEST_USER_NAME}}$`), { error: () => t('rules.userName') });
 
 export const absolutePathRule = z
   .string()

@@ -46,5 +46,9 @@ export async function readWholeTable<Row>(panel: Panel, params: TableParams, row
   }
 }
 
-export const sendNote = (panel: Panel, table: 'sites' | 'databases' | 'ftps', id: number, note: string) =>
-  panel.write('/data?action=setPs', { table, id, ps: note });
+export const sendNote = (
+  panel: Panel,
+  table: 'sites' | 'databases' | 'ftps' | 'backup',
+  id: number,
+  note: string,
+) => panel.write('/data?action=setPs', { table, id, ps: note });

@@ -1,5 +1,6 @@
 import { listBackupRows, type BackupRow } from '../backups/backupRows';
 import type { Panel } from '../client/panel';
+import { sendNote } from '../client/table';
 import { verified } from '../client/verified';
 import { sendDelete } from '../files/calls';
 import { findFolder, statPath } from '../files/listing';
@@ -46,7 +47,7 @@ export async function listBackups(panel: Panel, { id, name }: DatabaseRef): Prom
 
 /** The mark is only a label, so a failure to set it stops nothing. */
 export const markBackup = (panel: Panel, { id }: BackupRow, mark: keyof typeof backupMarks) =>
-  panel.write('/data?action=setPs', { table: 'backup', id, ps: backupMarks[mark] }).catch(() => undefined);
+  sendNote(panel, 'backup', id, backupMarks[mark]).catch(() => undefined);
 
 export function deleteBackup(panel: Panel, database: DatabaseRef, { id, path }: Backup) {
   if (id === null) {

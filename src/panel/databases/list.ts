@@ -2,20 +2,17 @@ import { z } from 'zod';
 
 import { t } from '../../locales';
 import { PanelError } from '../client/errors';
-import { escapedText, numeric, optionalText, text } from '../client/fields';
+import { noteText, numeric, optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
 import { tidy } from '../client/rules';
 import { readTablePage, readWholeTable, type Page } from '../client/table';
-
-/** What the panels store in place of an empty note. */
-const notePlaceholders = ['Edit notes', '填写备注'];
 
 const databaseRow = z
   .object({
     id: numeric,
     name: text,
     username: optionalText,
-    ps: escapedText,
+    ps: noteText,
     backup_count: numeric.catch(0),
     pid: numeric.catch(0),
     sid: numeric.catch(0),
@@ -25,7 +22,7 @@ const databaseRow = z
     id: row.id,
     name: row.name,
     username: row.username,
-    note: notePlaceholders.includes(row.ps) ? '' : row.ps,
+    note: row.ps,
     backupCount: row.backup_count,
     siteId: row.pid || null,
     /** Kept by another MySQL server, to which the panel only connects. */

@@ -1,14 +1,13 @@
 import { z } from 'zod';
 
 import { t } from '../../locales';
-import { newUserNameRule, tidy, typedText } from '../client/rules';
+import { LONGEST_USER_NAME, newUserNameRule, tidy, typedText } from '../client/rules';
 
 export const charsets = ['utf8mb4', 'utf8', 'gbk', 'big5'] as const;
 export const LOCALHOST = 'localhost';
 export const ANYWHERE = '%';
 /** What the panel means by "local server": with it, the user can connect by socket and by TCP. */
 const LOOPBACK = '127.0.0.1';
-const LONGEST_USER_NAME = 16;
 /** Older MySQL refuses more, by which time the panel has dropped the old hosts. */
 const LONGEST_HOST = 60;
 

@@ -32,7 +32,7 @@ async function makePrivate(panel: Panel, folder: string) {
   if (!verified) throw noPlace();
 }
 
-const isShellSafe = (path: string) => unquotedRule.safeParse(path).success;
+const isSafeUnquoted = (path: string) => unquotedRule.safeParse(path).success;
 
 /** On the file's own disk, where a move is a rename that keeps the owner. Null if the web could reach it. */
 async function findStagingArea(panel: Panel, path: string) {
@@ -40,7 +40,7 @@ async function findStagingArea(panel: Panel, path: string) {
   const real = disks.length > 1 ? await realPath(panel, path) : path;
   const mount = disks.findLast((disk) => isWithin(real, disk.path))?.path ?? '/';
   if (mount === '/') return ROOT_HOME;
-  return isWithin(parentOf(mount), SITES_FOLDER) || !isShellSafe(mount) ? null : mount;
+  return isWithin(parentOf(mount), SITES_FOLDER) || !isSafeUnquoted(mount) ? null : mount;
 }
 
 export async function chooseStagedPath(panel: Panel, path: string) {
@@ -78,7 +78,7 @@ const inode = z.object({ st_nlink: numeric.catch(1), st_dev: numeric.catch(0) })
 
 /** Null for a path with spaces or symbols, since this call hands it to a shell. */
 const inodeOf = async (panel: Panel, filename: string) =>
-  isShellSafe(filename)
+  isSafeUnquoted(filename)
     ? panel.read('/files?action=get_file_attribute', { filename }, inode).catch(nullIfAbsent)
     : null;
 

@@ -2,15 +2,12 @@ import { z } from 'zod';
 
 import { t } from '../../locales';
 import { nullIfAbsent, PanelError } from '../client/errors';
-import { escapedText, flag, numeric, optionalText, text } from '../client/fields';
+import { flag, noteText, numeric, optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
 import { readTablePage, readWholeTable } from '../client/table';
 import { readSystemFile } from '../system/systemFile';
 
 const ftps = { table: 'ftps' };
-
-/** What the panel stores in place of an empty note. */
-const notePrompts = ['Edit notes', 'Input Notes', '填写备注'];
 
 // Each row also holds the account's password, which stops here.
 const accountRow = z
@@ -20,14 +17,14 @@ const accountRow = z
     name: text,
     path: optionalText,
     status: flag,
-    ps: escapedText,
+    ps: noteText,
   })
   .transform((row) => ({
     id: row.id,
     username: row.name,
     path: row.path,
     enabled: row.status,
-    note: notePrompts.includes(row.ps) ? '' : row.ps,
+    note: row.ps,
     siteId: row.pid || null,
   }));
 

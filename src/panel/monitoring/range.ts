@@ -2,9 +2,8 @@ import { DateTime, type Zone } from 'luxon';
 import { z } from 'zod';
 
 import { t } from '../../locales';
+import { HOUR_MS } from '../../utils/durations';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
 export const MOST_DAYS = 31;
 
 /** In milliseconds since 1970. */

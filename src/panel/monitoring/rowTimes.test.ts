@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { DateTime, IANAZone } from 'luxon';
 import { expect, test } from 'vitest';
 
+import { HOUR_MS, MINUTE_MS } from '../../utils/durations';
 import { createClock } from '../system/clock';
-import { HOUR_MS, MINUTE_MS } from './range';
 import { inTimeOrder } from './rowTimes';
 
 const turningPoints = fc.constantFrom(

@@ -1,8 +1,8 @@
 import type { Zone } from 'luxon';
 
+import { HOUR_MS, MINUTE_MS } from '../../utils/durations';
 import { PanelError } from '../client/errors';
 import type { ServerClock } from '../system/clock';
-import { HOUR_MS, MINUTE_MS } from './range';
 
 /** When summer time ends, one hour's times come twice. Only the order of the rows tells them apart. */
 function unfoldRepeatedHour(points: { time: number }[], zone: Zone) {

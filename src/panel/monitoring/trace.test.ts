@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { MINUTE_MS } from './range';
+import { MINUTE_MS } from '../../utils/durations';
 import { pointAt, snapToPeak, summarise, thinnedStretches } from './trace';
 
 const historyOf = (minutes: number, loads: number[][]) => ({

@@ -1,5 +1,6 @@
+import { MINUTE_MS } from '../../utils/durations';
 import type { History, Measure, MonitorPoint } from './history';
-import { MINUTE_MS, type Range } from './range';
+import { type Range } from './range';
 
 /** A phone's chart is about three times as many points wide. */
 const SLICES = 96;

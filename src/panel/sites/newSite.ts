@@ -1,12 +1,10 @@
 import { z } from 'zod';
 
 import { t } from '../../locales';
-import { newUserNameRule } from '../client/rules';
+import { LONGEST_USER_NAME, newUserNameRule } from '../client/rules';
 import { databasePasswordRule, databaseUserRule } from '../databases/rules';
 import { ftpPasswordRule } from '../ftp/rules';
 import { domainListRule, mainDomainIn, phpVersionRule, siteRootRule } from './rules';
-
-const LONGEST_NAME = 16;
 
 export const loginKinds = ['database', 'ftp'] as const;
 export type LoginKind = (typeof loginKinds)[number];
@@ -38,13 +36,13 @@ export type NewSite = z.infer<typeof newSiteRule>;
 /** A valid name, not among `taken`, that recalls the domain: `www.shop.example.test` gives `shop_example`. */
 export function proposeLoginName(domainName: string, taken: string[]) {
   const words = domainName.replace(/^www\.|xn--/g, '').split(/[^a-z\d]+/);
-  while (words.length > 1 && words.join('_').length > LONGEST_NAME) words.pop();
-  const short = words.join('_').slice(0, LONGEST_NAME);
+  while (words.length > 1 && words.join('_').length > LONGEST_USER_NAME) words.pop();
+  const short = words.join('_').slice(0, LONGEST_USER_NAME);
   const stem = databaseUserRule.safeParse(short).success ? short : `${short}_site`;
 
   let name = stem;
   for (let number = 2; taken.includes(name); number += 1) {
-    name = `${stem.slice(0, LONGEST_NAME - `_${number}`.length)}_${number}`;
+    name = `${stem.slice(0, LONGEST_USER_NAME - `_${number}`.length)}_${number}`;
   }
   return name;
 }

@@ -1,5 +1,6 @@
 import { DateTime, FixedOffsetZone, IANAZone, type Zone } from 'luxon';
 
+import { HOUR_MS, MINUTE_MS } from '../../utils/durations';
 import { nullIfAbsent, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { knownSetup } from './setup';
@@ -14,8 +15,6 @@ export interface ServerClock {
   parseYearless(text: string, near: number): number | null;
 }
 
-const HOUR_MS = 3_600_000;
-
 export function createClock(zone: Zone): ServerClock {
   // Looking a named zone up is slow, and a month's chart asks thousands of times.
   const offsetByHour = new Map<number, number>();
@@ -26,7 +25,7 @@ export function createClock(zone: Zone): ServerClock {
       offsetByHour.get(hour) ??
       DateTime.fromMillis(wallMs, { zone: 'utc' }).setZone(zone, { keepLocalTime: true }).offset;
     offsetByHour.set(hour, offset);
-    return wallMs - offset * 60_000;
+    return wallMs - offset * MINUTE_MS;
   }
 
   const numbersIn = (pattern: RegExp, text: string) => pattern.exec(text)?.slice(1).map(Number);

@@ -1,10 +1,8 @@
 import { Cron } from 'croner';
 import type { Zone } from 'luxon';
 
+import { HOUR_MS, MINUTE_MS } from '../../utils/durations';
 import type { Schedule } from './schedule';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 /** The line that the panel writes into the crontab. */
 export function cronPattern(schedule: Schedule) {

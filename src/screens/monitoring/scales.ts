@@ -1,7 +1,8 @@
 import { filesize } from 'filesize';
 import { DateTime, type Zone } from 'luxon';
 
-import { MINUTE_MS, spansDays, type Range } from '../../panel/monitoring/range';
+import { spansDays, type Range } from '../../panel/monitoring/range';
+import { MINUTE_MS } from '../../utils/durations';
 import { formatDay, formatTime } from '../../utils/times';
 
 /** A value axis of two equal steps from zero. */
