@@ -11,8 +11,9 @@ const chromiumOnPath = PATH.split(delimiter)
   .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)))
   .find((path) => existsSync(path));
 
+// Colours are the same in every layout, so only the phone is captured in both schemes.
 const layouts = {
-  phone: {},
+  phone: { deviceScaleFactor: 2, capturesDark: true },
   narrow: { viewport: { width: 320, height: 568 } },
   'large-text': { textScale: 2 },
   landscape: { viewport: { width: 844, height: 390 } },
@@ -47,7 +48,7 @@ export default defineConfig({
       testDir: 'test/scenes',
       testMatch: '*.scenes.ts',
       timeout: 600_000,
-      use: { deviceScaleFactor: 2, ...use },
+      use,
     })),
   ],
   webServer: {

@@ -1,5 +1,4 @@
-import { card } from '../support/flow';
-import { control, expect, goTo, scenes } from '../support/scenes';
+import { card, control, expect, goTo, openDrawer, scenes } from '../support/scenes';
 
 scenes('servers', async ({ page, startPanel, openApp, capture }) => {
   const [shop, clients, mail, legacy] = await Promise.all([
@@ -28,7 +27,7 @@ scenes('servers', async ({ page, startPanel, openApp, capture }) => {
   await goTo(page, 'Details');
   await capture('problem');
   await goTo(page, 'Close');
-  if (await control(page, 'Open menu').isVisible()) await goTo(page, 'Open menu');
+  await openDrawer(page);
   await capture('drawer');
 });
 

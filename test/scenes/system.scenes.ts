@@ -1,4 +1,4 @@
-import { control, expect, goTo, scenes } from '../support/scenes';
+import { control, expect, goTo, openDrawer, scenes } from '../support/scenes';
 
 scenes('system', async ({ page, startPanel, openServer, capture }) => {
   const standIn = await startPanel();
@@ -24,9 +24,7 @@ scenes('system', async ({ page, startPanel, openServer, capture }) => {
   await page.context().setOffline(false);
   await goTo(page, 'Back');
 
-  for (const destination of ['Activity', 'Settings']) {
-    if (await control(page, 'Open menu').isVisible()) await goTo(page, 'Open menu');
-    await goTo(page, destination);
-    await capture(destination.toLowerCase());
-  }
+  await openDrawer(page);
+  await goTo(page, 'Activity');
+  await capture('activity');
 });
