@@ -51,7 +51,7 @@ export function ToastStack({ currentServerId }: { currentServerId?: string }) {
             text={named(serverId, text)}
             isError={isError}
             actions={action ? [{ label: action.label, onPress: act }] : []}
-            onDismiss={isError ? dismiss : undefined}
+            onDismiss={isError || action ? dismiss : undefined}
           />
         );
       })}
