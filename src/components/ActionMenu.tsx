@@ -62,6 +62,7 @@ export function ActionMenu({ name, actions, button, toggle }: Props) {
             <Menu.Item
               key={action.label}
               title={action.label}
+              containerStyle={styles.item}
               titleStyle={isRed && { color: palette.bad }}
               leadingIcon={() => (
                 <Icon name={action.icon} tone={disabled ? 'disabled' : isRed ? 'bad' : 'icon'} />
@@ -81,4 +82,5 @@ export function ActionMenu({ name, actions, button, toggle }: Props) {
 
 const styles = StyleSheet.create({
   menu: { borderRadius: radius.field, borderWidth: StyleSheet.hairlineWidth },
+  item: { alignItems: 'center' },
 });

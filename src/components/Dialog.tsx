@@ -4,10 +4,11 @@ import { ThemeProvider, useTheme } from 'react-native-paper';
 
 import { useText } from '../locales/useText';
 import { layout } from '../styles/layout';
-import { space } from '../styles/tokens';
+import { READABLE_WIDTH, space } from '../styles/tokens';
 import { Icon } from './Icon';
 import { ModalSheet } from './ModalSheet';
 import { useFrame } from './screen/frame';
+import { useIsLow } from './screen/useIsLow';
 import { Text } from './Text';
 
 export interface DialogProps {
@@ -26,11 +27,12 @@ export function Dialog({ title, onDismiss, children, buttons, serverName, holdsI
   const theme = useTheme();
   const frame = useFrame();
   const server = serverName ?? frame.serverName;
+  const widest = useIsLow() ? READABLE_WIDTH : 480;
   // An outlined field paints the theme's background behind its label.
   const onCard = { ...theme, colors: { ...theme.colors, background: theme.colors.surface } };
 
   return (
-    <ModalSheet label={title} widest={480} margin={20} onDismiss={onDismiss} holdsInput={holdsInput}>
+    <ModalSheet label={title} widest={widest} margin={20} onDismiss={onDismiss} holdsInput={holdsInput}>
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
@@ -38,7 +40,7 @@ export function Dialog({ title, onDismiss, children, buttons, serverName, holdsI
         style={styles.scroll}
       >
         <View>
-          <Text role="heading" variant="headline" strong>
+          <Text role="heading" variant="headline" strong maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
           {server !== undefined && (

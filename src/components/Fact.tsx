@@ -8,6 +8,9 @@ interface Props extends Pick<TextProps, 'mono' | 'tone'> {
   value: string;
 }
 
+// Any larger, and an address or a line of a fingerprint would break in two.
+const code = { variant: 'body', maxFontSizeMultiplier: 1.5 } as const;
+
 /** A labelled value, shown whole. */
 export function Fact({ label, value, ...look }: Props) {
   return (
@@ -15,7 +18,7 @@ export function Fact({ label, value, ...look }: Props) {
       <Text variant="caption" tone="muted">
         {label}
       </Text>
-      <Text selectable variant={look.mono ? 'body' : 'title'} {...look}>
+      <Text selectable {...(look.mono ? code : { variant: 'title' })} {...look}>
         {value}
       </Text>
     </View>

@@ -18,16 +18,23 @@ export function Sparkline({ series }: { series: { values: number[]; tone: MeterT
       viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
       preserveAspectRatio="none"
     >
-      {series.map(({ values, tone }) => {
+      {series.map(({ values, tone }, order) => {
         const step = WIDTH / Math.max(1, values.length - 1);
         const points = values.map(
           (value, index) => `${index * step} ${(HEIGHT - 1) * (1 - value / ceiling)}`,
         );
         const line = `M ${points.join(' L ')} H ${WIDTH}`;
         return (
-          <G key={tone}>
+          <G key={order}>
             <Path d={`${line} V ${HEIGHT} H 0 Z`} fill={palette[tone]} fillOpacity={0.14} />
-            <Path d={line} fill="none" stroke={palette[tone]} strokeWidth={1.5} strokeLinejoin="round" />
+            <Path
+              d={line}
+              fill="none"
+              stroke={palette[tone]}
+              strokeWidth={1.5}
+              strokeLinejoin="round"
+              vectorEffect="non-scaling-stroke"
+            />
           </G>
         );
       })}

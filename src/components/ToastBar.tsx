@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
 import { useText } from '../locales/useText';
+import { layout } from '../styles/layout';
 import { usePalette } from '../styles/theme';
 import { palettes, radius, space, TOUCH_TARGET } from '../styles/tokens';
 import { IconButton } from './IconButton';
@@ -64,7 +65,12 @@ export function ToastBar({ text, isError, actions, onDismiss, progress }: Props)
 }
 
 const styles = StyleSheet.create({
-  toast: { borderRadius: radius.field, overflow: 'hidden', boxShadow: '0 2px 8px rgba(0, 0, 0, 0.35)' },
+  toast: {
+    ...layout.readable,
+    borderRadius: radius.field,
+    overflow: 'hidden',
+    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.35)',
+  },
   error: { borderLeftWidth: 4, borderLeftColor: palettes.dark.bad },
   line: {
     flexDirection: 'row',

@@ -69,8 +69,8 @@ export const palettes = { dark, light };
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { field: 10, card: 16, pill: 999 };
 export const TOUCH_TARGET = 44;
-/** On a tablet, forms and lists stop growing here. */
-export const READABLE_WIDTH = 720;
+/** On a tablet, forms and toasts stop growing here. */
+export const READABLE_WIDTH = 640;
 export const monoFont = { regular: 'SpaceMono', bold: 'SpaceMonoBold' };
 /** Any spacing stops Space Mono from joining "fi" and "fl" into one cell. */
 export const monoText: TextStyle = { fontFamily: monoFont.regular, letterSpacing: -0.5 };

@@ -4,18 +4,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { useText } from '../../locales/useText';
 import { layout } from '../../styles/layout';
+import { space } from '../../styles/tokens';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useStateFor } from '../useStateFor';
 import { useFrame } from './frame';
 import { HeaderSearch, type Search } from './HeaderSearch';
+import { useIsLow } from './useIsLow';
 import { useIsWide } from './useIsWide';
 
 export interface HeaderProps {
   title: string;
   /** Follows the server's name. */
   subtitle?: string;
-  /** Ends the title's line, which leaves the second line its whole width. */
+  /** Over a subtitle it ends the title's line, which leaves the subtitle its whole width. */
   badge?: ReactNode;
   /** A form is left by a cross rather than an arrow. */
   isForm?: boolean;
@@ -55,16 +57,17 @@ export function Header({ title, subtitle, badge, isForm, leading, search, onRefr
   const { serverName } = useFrame();
   const [isSearching, setSearching] = useStateFor(search?.subject, false);
   const secondLine = [serverName !== title && serverName, subtitle].filter(Boolean).join(' · ');
+  const barStyle = [styles.header, useIsLow() && styles.low];
 
   if (search && isSearching) {
     return (
-      <View style={styles.header}>
+      <View style={barStyle}>
         <HeaderSearch {...search} onClose={() => setSearching(false)} />
       </View>
     );
   }
   return (
-    <View style={styles.header}>
+    <View style={barStyle}>
       {leading ?? <LeadingButton isForm={isForm} />}
       <View style={styles.titles}>
         <View style={layout.row}>
@@ -78,7 +81,7 @@ export function Header({ title, subtitle, badge, isForm, leading, search, onRefr
           >
             {title}
           </Text>
-          {badge}
+          {subtitle ? badge : null}
         </View>
         {secondLine !== '' && (
           <Text variant="caption" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
@@ -86,6 +89,7 @@ export function Header({ title, subtitle, badge, isForm, leading, search, onRefr
           </Text>
         )}
       </View>
+      {subtitle ? null : badge}
       {search && <IconButton icon="magnify" label={t('common.search')} onPress={() => setSearching(true)} />}
       {onRefresh && <IconButton icon="refresh" label={t('common.refresh')} onPress={onRefresh} />}
       {actions}
@@ -95,5 +99,6 @@ export function Header({ title, subtitle, badge, isForm, leading, search, onRefr
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 64, paddingHorizontal: 6 },
-  titles: { flex: 1, paddingHorizontal: 10 },
+  low: { minHeight: 52 },
+  titles: { flex: 1, paddingHorizontal: 10, paddingVertical: space.xs },
 });

@@ -43,8 +43,8 @@ export function Screen({ children, fab, footer, wide, ...header }: Props) {
       style={layout.fill}
     >
       <View style={[layout.fill, safeArea]}>
-        <Header {...header} />
-        <View style={[layout.fill, !wide && layout.readable]}>
+        <View style={[layout.fill, !wide && styles.column]}>
+          <Header {...header} />
           <WhileInFront>{banner}</WhileInFront>
           <View style={layout.fill}>
             {children}
@@ -61,6 +61,7 @@ export function Screen({ children, fab, footer, wide, ...header }: Props) {
 }
 
 const styles = StyleSheet.create({
+  column: { ...layout.readable, maxWidth: 960 },
   floating: {
     position: 'absolute',
     left: space.md,

@@ -9,7 +9,7 @@ export const overview = {
   cores_one: '{{count}} core',
   cores_other: '{{count}} cores',
   usedOf: '{{used}} of {{total}}',
-  loads: '5 min {{five}} · 15 min {{fifteen}}',
+  loads: '5 min {{five}} · 15\u00A0min\u00A0{{fifteen}}',
   rates: 'Down {{down}}, up {{up}}',
   attention: {
     more: 'Show {{count}} more',

@@ -85,7 +85,7 @@ export const siteSettings = {
     uncovered: 'Not in the certificate: {{domains}}',
   },
   note: {
-    job: 'Set the note of {{name}}',
+    job: 'Edit the note of {{name}}',
     done: 'Saved the note of {{name}}',
   },
   expiry: {

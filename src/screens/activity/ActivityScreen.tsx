@@ -35,7 +35,7 @@ export function ActivityScreen() {
               iconTone={looks[state].tone}
               title={title}
               detail={[`${serverName} · ${formatWhen(startedAt)}`, detail].filter(Boolean).join('\n')}
-              badge={<Badge label={t(`activity.outcome.${state}`)} tone={looks[state].tone} />}
+              titleBadge={<Badge label={t(`activity.outcome.${state}`)} tone={looks[state].tone} />}
             />
           )}
         />

@@ -27,7 +27,7 @@ export function FtpAccountsScreen({ route }: ServerScreenProps<'FtpAccounts'>) {
   const site = usePanelQuery(allSitesQuery, { enabled: siteId !== undefined }).data?.find(
     ({ id }) => id === siteId,
   );
-  const count = accounts.total !== undefined && t('ftp.count', { count: accounts.total });
+  const count = !!accounts.total && t('ftp.count', { count: accounts.total });
   const refresh = () => Promise.all([accounts.refetch(), server.refetch()]);
   const emptyStateExplains = server.isMissing && !accounts.total;
   const create = {

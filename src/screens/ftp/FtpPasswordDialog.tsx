@@ -22,7 +22,7 @@ export function FtpPasswordDialog({ account, onDismiss }: { account: FtpAccount;
 
   return (
     <FormDialog
-      title={t('ftp.password.action')}
+      title={t('ftp.password.title', { name: account.username })}
       submit={{ ...submit, label: t('common.save') }}
       failure={failure}
       onDismiss={onDismiss}

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SelectField } from '../../components/form/SelectField';
+import { useScreenWidth } from '../../components/screen/useScreenWidth';
 import { Segments } from '../../components/Segments';
 import type { Subject } from '../../hooks/logs/useLogChoice';
 import { useText } from '../../locales/useText';
@@ -22,7 +23,8 @@ interface Props {
 
 export function LogPickers({ kind, onKind, subject, statusClass, onStatusClass }: Props) {
   const t = useText();
-  const { width, fontScale } = useWindowDimensions();
+  const width = useScreenWidth();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[layout.aboveContent, styles.pickers]}>
       <Segments

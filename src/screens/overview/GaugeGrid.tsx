@@ -2,20 +2,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Gauge } from '../../components/Gauge';
+import { useScreenWidth } from '../../components/screen/useScreenWidth';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useText } from '../../locales/useText';
 import type { Snapshot } from '../../panel/system/status';
+import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { useServerNavigation } from '../routes';
 import { readingsOf, toneOf } from '../servers/readings';
 import { usedOf } from './usedOf';
 
 const MB = 1024 * 1024;
+const ONE_ROW_WIDTH = 640;
 
 export function GaugeGrid({ snapshot, isLive }: { snapshot: Snapshot; isLive: boolean }) {
   const t = useText();
   const navigation = useServerNavigation();
+  const fitsOneRow = useScreenWidth() >= ONE_ROW_WIDTH;
   const { cpuCores, memUsedMB, memTotalMB, load5, load15 } = snapshot;
   const [disk] = snapshot.disks;
   const gauges = {
@@ -40,7 +44,7 @@ export function GaugeGrid({ snapshot, isLive }: { snapshot: Snapshot; isLive: bo
   return (
     <View style={styles.grid}>
       {readingsOf(snapshot).map(({ name, percent, figure }) => (
-        <Card key={name} flush style={styles.card}>
+        <Card key={name} flush style={fitsOneRow ? layout.fill : styles.half}>
           <Touchable onPress={gauges[name].open} style={styles.content}>
             <Gauge
               percent={percent}
@@ -48,7 +52,7 @@ export function GaugeGrid({ snapshot, isLive }: { snapshot: Snapshot; isLive: bo
               label={t(`overview.${name}`)}
               tone={toneOf(percent, isLive)}
             />
-            <Text variant="caption" tone="muted" style={styles.caption}>
+            <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4} style={styles.caption}>
               {gauges[name].caption}
             </Text>
           </Touchable>
@@ -60,7 +64,7 @@ export function GaugeGrid({ snapshot, isLive }: { snapshot: Snapshot; isLive: bo
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  card: { flexGrow: 1, flexBasis: '40%' },
+  half: { flexGrow: 1, flexBasis: '40%' },
   content: {
     flexGrow: 1,
     alignItems: 'center',

@@ -26,8 +26,8 @@ export function NetworkCard({ snapshot, isLive }: { snapshot: Snapshot; isLive: 
       </View>
       <Sparkline
         series={[
-          { values: trace.map(({ netDownKBs }) => netDownKBs), tone: 'fill' },
-          { values: trace.map(({ netUpKBs }) => netUpKBs), tone: 'second' },
+          { values: trace.map(({ netDownKBs }) => netDownKBs), tone: isLive ? 'fill' : 'muted' },
+          { values: trace.map(({ netUpKBs }) => netUpKBs), tone: isLive ? 'second' : 'muted' },
         ]}
       />
     </Card>

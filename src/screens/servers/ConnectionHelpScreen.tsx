@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Card } from '../../components/Card';
 import { CopyField } from '../../components/CopyField';
 import { Row } from '../../components/Row';
@@ -6,6 +8,7 @@ import { ScrollBody } from '../../components/screen/ScrollBody';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useText } from '../../locales/useText';
 import { layout } from '../../styles/layout';
+import { space } from '../../styles/tokens';
 
 const FINGERPRINT_COMMAND =
   'openssl x509 -noout -sha256 -fingerprint -in /www/server/panel/ssl/certificate.pem';
@@ -32,7 +35,7 @@ export function ConnectionHelpScreen() {
         {topic('api')}
         {topic('whitelist')}
         {topic('fingerprint')}
-        <Card style={layout.margins}>
+        <Card style={styles.command}>
           <CopyField label={t('help.command')} value={FINGERPRINT_COMMAND} />
         </Card>
         <SectionTitle>{t('help.changing')}</SectionTitle>
@@ -43,3 +46,5 @@ export function ConnectionHelpScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ command: { ...layout.margins, padding: space.xs } });

@@ -25,7 +25,7 @@ export function AppLock({ children }: { children: ReactNode }) {
       {isLocked && (
         <View style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor }]}>
           <BrandMark size={96} />
-          <Text role="heading" variant="headline" strong>
+          <Text role="heading" variant="headline" strong style={styles.heading}>
             {t('settings.lock.locked')}
           </Text>
           <Button icon="lock-open-outline" label={t('settings.lock.unlock')} onPress={unlock} />
@@ -37,4 +37,5 @@ export function AppLock({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   cover: { alignItems: 'center', justifyContent: 'center', gap: space.xl, padding: space.xl },
+  heading: { textAlign: 'center' },
 });

@@ -9,8 +9,16 @@ import type { SiteDialogProps } from './siteDialog';
 import { describeExpiry } from './wording';
 
 function SiteNoteDialog({ site, onDismiss }: SiteDialogProps) {
+  const t = useText();
   const change = (note: string) => siteNoteChange(site, note);
-  return <NoteDialog title={site.label} note={site.note} change={change} onDismiss={onDismiss} />;
+  return (
+    <NoteDialog
+      title={t('sites.note.job', { name: site.label })}
+      note={site.note}
+      change={change}
+      onDismiss={onDismiss}
+    />
+  );
 }
 
 export function AboutRows({ site }: { site: Site }) {

@@ -46,7 +46,7 @@ export function SiteProxiesScreen({ route }: ServerScreenProps<'SiteProxies'>) {
           {`${proxy.target}\nHost: ${proxy.sentHost}`}
         </Text>
       }
-      badge={!proxy.isOn && <Badge label={t('sites.proxies.paused')} tone="muted" />}
+      titleBadge={!proxy.isOn && <Badge label={t('sites.proxies.paused')} tone="muted" />}
       controls={
         <IconButton
           writes

@@ -30,7 +30,7 @@ export function SitesScreen() {
   return (
     <Screen
       title={t('navigation.sites')}
-      subtitle={sites.total === undefined ? undefined : t('sites.count', { count: sites.total })}
+      subtitle={sites.total ? t('sites.count', { count: sites.total }) : undefined}
       search={{ label: t('sites.search'), onSearch: setSearch }}
       onRefresh={sites.refetch}
       fab={!hasNoSites && <Fab {...create} />}
