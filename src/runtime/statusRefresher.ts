@@ -11,7 +11,7 @@ import type { Connections } from './connections';
  * Whether a server that has refused us is called: never for `automatic`, always for `insisted` (Try again),
  * and for `prompted` (a pull to refresh, a change of network) while a lock-out is still far off.
  */
-export type Urge = 'automatic' | 'prompted' | 'insisted';
+type Urge = 'automatic' | 'prompted' | 'insisted';
 
 export function createStatusRefresher(storage: Storage, connections: Connections) {
   const servers = storage.open(serverRecords);

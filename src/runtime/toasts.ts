@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-export interface Toast {
+interface Toast {
   text: string;
   /** The server that it is about, named on the toast when another is on screen. */
   serverId?: string;

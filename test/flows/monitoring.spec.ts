@@ -7,10 +7,7 @@ import { control, expect, goTo, test } from '../support/flow';
 const seriesCalls = ({ calls }) => calls.filter(({ params }) => params.start);
 
 for (const edition of fullEditionNames) {
-  test(`acceptance 11 on ${edition}: 40 days are blocked, and 7 draw all charts`, async ({
-    page,
-    openServer,
-  }) => {
+  test(`40 days are blocked, and 7 draw all charts, on ${edition}`, async ({ page, openServer }) => {
     const standIn = await openServer(edition);
     await goTo(page, 'Monitoring');
     await segment(page, 'Yesterday').click();

@@ -13,6 +13,7 @@ import { useStartChange } from '../../hooks/panel/useChanges';
 import { useLocalPages } from '../../hooks/panel/useLocalPages';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useText } from '../../locales/useText';
+import { matcherFor } from '../../panel/client/search';
 import { parentOf } from '../../panel/files/paths';
 import type { BinItem } from '../../panel/files/recycleBin';
 import { layout } from '../../styles/layout';
@@ -73,10 +74,7 @@ export function RecycleBinScreen() {
   const [search, setSearch] = useState('');
   const query = usePanelQuery(binQuery);
   const { data: bin } = query;
-  const items = useMemo(
-    () => bin?.items.filter(({ path }) => path.toLowerCase().includes(search.toLowerCase())),
-    [bin, search],
-  );
+  const items = useMemo(() => bin?.items.filter(({ path }) => matcherFor(search)(path)), [bin, search]);
   const listing = useLocalPages(query, items);
 
   return (

@@ -8,6 +8,7 @@ import { useLocalPages } from '../../hooks/panel/useLocalPages';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { processesQuery } from '../../hooks/processes/queries';
 import { useText } from '../../locales/useText';
+import { matcherFor } from '../../panel/client/search';
 import { layout } from '../../styles/layout';
 import type { ServerScreenProps } from '../routes';
 import { ProcessRow } from './ProcessRow';
@@ -21,9 +22,7 @@ export function ProcessesScreen({ route }: ServerScreenProps<'Processes'>) {
   const sorted = useMemo(
     () =>
       processes
-        ?.filter(({ name, user, pid }) =>
-          `${name} ${user} ${pid}`.toLowerCase().includes(search.toLowerCase()),
-        )
+        ?.filter(({ name, user, pid }) => matcherFor(search)(`${name} ${user} ${pid}`))
         .sort((a, b) => b[sortBy] - a[sortBy]),
     [processes, search, sortBy],
   );

@@ -8,6 +8,7 @@ import { DRAWER_WIDTH, useIsWide } from '../../components/screen/useIsWide';
 import { useFleetActions } from '../../hooks/servers/useFleetActions';
 import { useServers } from '../../hooks/servers/useServers';
 import { useText } from '../../locales/useText';
+import { matcherFor } from '../../panel/client/search';
 import { layout } from '../../styles/layout';
 import { ServerCard } from './ServerCard';
 
@@ -19,9 +20,7 @@ export const ServerCards = memo(function ServerCards({ search }: { search: strin
   const servers = useServers();
   const pull = usePullToRefresh(useFleetActions().refreshAll);
   const width = useWindowDimensions().width - (useIsWide() ? DRAWER_WIDTH : 0);
-  const matches = servers.filter(({ name, baseUrl }) =>
-    `${name} ${baseUrl}`.toLowerCase().includes(search.toLowerCase()),
-  );
+  const matches = servers.filter(({ name, baseUrl }) => matcherFor(search)(`${name} ${baseUrl}`));
 
   return (
     <RecyclingList

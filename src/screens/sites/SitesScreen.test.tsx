@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { Linking, RefreshControl } from 'react-native';
 
 import { addSite } from '../../../dev/panel/sites/state';
 import { goTo, renderServer } from '../../../test/support/renderApp';
+import { SitesScreen } from './SitesScreen';
 
 test("a pull brings in a new site, which opens in the phone's browser", async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
@@ -11,8 +12,7 @@ test("a pull brings in a new site, which opens in the phone's browser", async ()
   await screen.findByText('status.example.test');
 
   addSite(standIn.machine, { name: 'new.example.test', port: 8081 });
-  const [, sites] = screen.UNSAFE_getAllByType(RefreshControl);
-  sites.props.onRefresh();
+  within(screen.UNSAFE_getByType(SitesScreen)).UNSAFE_getByType(RefreshControl).props.onRefresh();
   await goTo('Actions for new.example.test', 'Open in browser');
   await waitFor(() => expect(openURL).toHaveBeenCalledWith('http://new.example.test:8081/'));
 });

@@ -7,6 +7,7 @@ import { useNow } from '../../components/useNow';
 import { useLocalPages } from '../../hooks/panel/useLocalPages';
 import { useTasks } from '../../hooks/tasks/useTasks';
 import { useText } from '../../locales/useText';
+import { matcherFor } from '../../panel/client/search';
 import { describeServerZone } from '../../utils/times';
 import { useServerNavigation } from '../routes';
 import { TaskRow } from './TaskRow';
@@ -25,7 +26,7 @@ export function TasksScreen() {
     () =>
       zone &&
       tasks
-        ?.filter(({ name, target }) => `${name} ${target}`.toLowerCase().includes(search.toLowerCase()))
+        ?.filter(({ name, target }) => matcherFor(search)(`${name} ${target}`))
         .map((task) => ({ task, zone, now })),
     [tasks, zone, now, search],
   );
