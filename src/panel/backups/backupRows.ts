@@ -7,7 +7,8 @@ import { serverClock } from '../system/clock';
 
 const ownerTypes = { site: 0, database: 1 };
 /** Notes that the panels write themselves, and that tell nothing more than the row does. */
-const stockNote = /^(No|无|手动备份|自动备份|Manual Backup|Plan task backup to .*|计划任务备份至.*|.*文件不存在！?)$/i;
+const stockNote =
+  /^(No|无|手动备份|自动备份|Manual Backup|Plan task backup to .*|计划任务备份至.*|.*文件不存在！?)$/i;
 const scheduledPath = /\/crontab_backup\//;
 
 const backupRow = z.object({
