@@ -99,7 +99,7 @@ export const problems = {
     subject: 'Subject',
     expires: 'Expires',
     trust: 'Trust this certificate',
-    needsBuild: 'Trusting a certificate needs a development build: Expo Go cannot pin one.',
+    needsBuild: 'A panel with a self-signed certificate needs a development build: Expo Go cannot pin one.',
   },
   tryHttps: 'Try https',
   tryHttp: 'Use http',

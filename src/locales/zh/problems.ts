@@ -93,7 +93,7 @@ export const problems: Translation<typeof english> = {
     subject: '使用者',
     expires: '到期时间',
     trust: '信任此证书',
-    needsBuild: '信任证书需要开发构建版本：Expo Go 无法固定证书。',
+    needsBuild: '使用自签名证书的面板需要开发构建版本：Expo Go 无法固定证书。',
   },
   tryHttps: '尝试 https',
   tryHttp: '改用 http',

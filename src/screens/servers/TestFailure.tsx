@@ -28,6 +28,8 @@ export function TestFailure({ error, pin, onTrust, onRetryWith, onLayout }: Prop
   const { cause, certificate } = problem ?? {};
   const tone = cause === 'certificate-untrusted' ? 'warning' : 'bad';
   const isAboutCertificate = cause?.startsWith('certificate');
+  // Without our module, an untrusted certificate cannot be told from a dropped link.
+  const mayNeedBuild = !canPin && (isAboutCertificate || cause === 'dropped');
 
   return (
     <Card role="alert" onLayout={onLayout} style={[styles.card, { borderColor: palette[tone] }]}>
@@ -38,7 +40,7 @@ export function TestFailure({ error, pin, onTrust, onRetryWith, onLayout }: Prop
         </Text>
       </View>
       {problem && <ProblemDetails problem={problem} trustedPin={pin} />}
-      {isAboutCertificate && !canPin && <Notice text={t('problems.certificate.needsBuild')} />}
+      {mayNeedBuild && <Notice text={t('problems.certificate.needsBuild')} />}
       {certificate && canPin && (
         <Button
           look="outlined"
