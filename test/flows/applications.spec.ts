@@ -24,10 +24,12 @@ test('a stopped service needs attention, is started from there, and shows in Act
   const standIn = await startPanel();
   standIn.machine.services.redis.crash();
   await openServer(standIn);
-  await goTo(page, 'Redis is stopped', 'Actions for Redis', 'Start', 'Start');
-  await expect(control(page, 'Redis')).toContainText('running');
+  await goTo(page, 'Redis is stopped');
+  await expect(control(page, 'Redis')).toContainText('stopped');
 
-  await goTo(page, 'Back');
+  await goTo(page, 'Back', 'Start Redis');
+  await page.getByRole('dialog').getByRole('button', { name: 'Start', exact: true }).click();
+  await expect(page.getByRole('status')).toContainText('Redis');
   await expect(control(page, 'Redis is stopped')).toBeHidden();
   await goTo(page, 'Open menu', 'Activity');
   await expect(page.getByText('Start Redis')).toBeVisible();

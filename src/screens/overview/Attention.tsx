@@ -28,17 +28,20 @@ export function Attention({ isDue }: { isDue: boolean }) {
   return (
     <Card flush>
       <SectionTitle>{t('overview.attention.title')}</SectionTitle>
-      {shown.map(({ key, dismiss, ...row }) => (
+      {shown.map(({ key, dismiss, remedy, ...row }) => (
         <Row
           key={key}
           {...row}
           wraps
           controls={
-            <IconButton
-              icon="close"
-              label={t('overview.attention.dismiss', { title: row.title })}
-              onPress={dismiss}
-            />
+            <>
+              {remedy}
+              <IconButton
+                icon="close"
+                label={t('overview.attention.dismiss', { title: row.title })}
+                onPress={dismiss}
+              />
+            </>
           }
         />
       ))}

@@ -5,6 +5,7 @@ import { useFromSnapshot } from '../../hooks/servers/useServers';
 import { t } from '../../locales';
 import { fullDisks } from '../../panel/system/strain';
 import { formatPercent } from '../../utils/sizes';
+import { StartButton } from '../applications/StartButton';
 import { useServerNavigation } from '../routes';
 import type { Concern } from './concern';
 
@@ -26,12 +27,13 @@ export function useDiskConcerns(): Concern[] | undefined {
 
 export function useStoppedConcerns(isDue: boolean): Concern[] | undefined {
   const navigation = useServerNavigation();
-  return useConcernQuery(stoppedApplicationsQuery, isDue)?.map(({ id, name }) => ({
-    subject: id,
+  return useConcernQuery(stoppedApplicationsQuery, isDue)?.map((application) => ({
+    subject: application.id,
     state: 'stopped',
     icon: 'alert-circle-outline',
     iconTone: 'bad',
-    title: t('overview.attention.stopped', { name }),
+    title: t('overview.attention.stopped', { name: application.name }),
+    remedy: <StartButton application={application} />,
     onPress: () => navigation.navigate('Applications'),
   }));
 }

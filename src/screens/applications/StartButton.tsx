@@ -1,0 +1,21 @@
+import { Button } from '../../components/Button';
+import { applicationCommand } from '../../hooks/applications/changes';
+import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
+import { useText } from '../../locales/useText';
+import type { Application } from '../../panel/applications/list';
+
+export function StartButton({ application }: { application: Application }) {
+  const t = useText();
+  const start = useStartChange();
+  const change = applicationCommand(application, 'start');
+  return (
+    <Button
+      writes
+      look="text"
+      label={t('applications.start.action')}
+      spokenLabel={change.title}
+      loading={useIsChanging(change.target)}
+      onPress={() => start(change)}
+    />
+  );
+}
