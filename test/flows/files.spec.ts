@@ -80,6 +80,15 @@ test('a delete says whether it can be undone, and Undo asks before it displaces 
   await expect(page.getByText('This cannot be undone')).toBeVisible();
 });
 
+test('dismisses the offer to undo a deletion', async ({ page, openServer }) => {
+  await openServer();
+  await goTo(page, 'Files', 'shop.example.test', 'Actions for .env', 'Delete', 'Delete');
+  await expect(control(page, 'Undo')).toBeVisible();
+  await goTo(page, 'Dismiss');
+  await expect(control(page, 'Undo')).toBeHidden();
+  await expect(control(page, '.env')).toBeHidden();
+});
+
 test('uploads a file, and downloads the same bytes', async ({ page, openServer }) => {
   await openServer();
   const buffer = Buffer.from([0, 255, 13, 10, 128]);

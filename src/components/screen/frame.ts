@@ -6,6 +6,8 @@ interface FrameParts {
   serverName?: string;
   banner?: ReactNode;
   toasts?: ReactNode;
+  /** How far from the window's left edge menus are hosted. */
+  portalLeft?: number;
 }
 
 export const Frame = createContext<FrameParts>({});

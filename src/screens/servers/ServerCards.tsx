@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/list/EmptyState';
 import { RecyclingList } from '../../components/list/RecyclingList';
 import { usePullToRefresh } from '../../components/list/usePullToRefresh';
-import { DRAWER_WIDTH, useIsWide } from '../../components/screen/useIsWide';
+import { useScreenWidth } from '../../components/screen/useScreenWidth';
 import { useFleetActions } from '../../hooks/servers/useFleetActions';
 import { useServers } from '../../hooks/servers/useServers';
 import { useText } from '../../locales/useText';
@@ -19,7 +19,7 @@ export const ServerCards = memo(function ServerCards({ search }: { search: strin
   const t = useText();
   const servers = useServers();
   const pull = usePullToRefresh(useFleetActions().refreshAll);
-  const width = useWindowDimensions().width - (useIsWide() ? DRAWER_WIDTH : 0);
+  const width = useScreenWidth();
   const matches = servers.filter(({ name, baseUrl }) => matcherFor(search)(`${name} ${baseUrl}`));
 
   return (

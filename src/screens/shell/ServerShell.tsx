@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { Frame } from '../../components/screen/frame';
+import { DRAWER_WIDTH, useIsWide } from '../../components/screen/useIsWide';
 import { Writable } from '../../components/writable';
 import { ServerContext } from '../../hooks/panel/useServer';
 import { useReach } from '../../hooks/servers/useServers';
@@ -16,13 +17,15 @@ const RECOVERY_POLL_MS = 5000;
 export function ServerShell({ server, children }: { server: Server; children: ReactNode }) {
   const reach = useReach(server.id);
   useStatusPoll(server.id, RECOVERY_POLL_MS, reach === 'offline');
+  const portalLeft = useIsWide() ? DRAWER_WIDTH : 0;
   const frame = useMemo(
     () => ({
       serverName: server.name,
       banner: <ServerBanner server={server} />,
       toasts: <ToastStack currentServerId={server.id} />,
+      portalLeft,
     }),
-    [server],
+    [server, portalLeft],
   );
 
   return (
