@@ -16,9 +16,9 @@ for (const edition of fullEditionNames) {
       ['Panel operation', "Saved [<b>it's</b>]"],
       ['Panel running', 'database is locked'],
       ['Scheduled task', /(database: |数据库：)shop_db/],
-      ['Site operation', /PHP Version|PHP版本/],
-      ['Site access', 'GET /'],
-      ['Site error', 'Cart->applyCoupon()'],
+      ['Website operation', /PHP Version|PHP版本/],
+      ['Website running', 'GET /'],
+      ['Website error', 'Cart->applyCoupon()'],
     ] as const) {
       await segment(page, kind).click();
       await expect(page.getByText(text).first()).toBeVisible();
@@ -47,7 +47,7 @@ test('new errors are followed, and what is shown is copied and shared', async ({
   const { machine } = await openServer();
   trafficOf(machine).clear();
   await goTo(page, 'More', 'Logs');
-  await segment(page, 'Site access').click();
+  await segment(page, 'Website running').click();
   await page.getByRole('combobox', { name: 'Site' }).selectOption('blog.example.test');
   await segment(page, '5xx').click();
   await expect(page.getByText('No 5xx responses')).toBeVisible();
@@ -76,7 +76,7 @@ test('a site opens its own logs, which show why it answers 502', async ({ page, 
   machine.services['php-fpm-82'].crash();
   await goTo(page, 'Sites', 'wiki.example.test', 'Logs');
   await expect(page.getByRole('button', { name: /^502 GET/ }).first()).toBeVisible();
-  await segment(page, 'Site error').click();
+  await segment(page, 'Website error').click();
   await page.getByText('connect() to unix:/tmp/php-cgi-82.sock failed').first().click();
   await expect(page.getByRole('dialog')).toContainText('server: wiki.example.test');
 });
@@ -86,7 +86,7 @@ test('a server without sites says so', async ({ page, startPanel, openServer }) 
   sitesOf(standIn.machine).all = [];
   await openServer(standIn);
   await goTo(page, 'More', 'Logs');
-  await segment(page, 'Site error').click();
+  await segment(page, 'Website error').click();
   await expect(page.getByText('No sites yet')).toBeVisible();
 });
 

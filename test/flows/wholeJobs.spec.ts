@@ -6,7 +6,7 @@ test('a site answers 502: its log says why, and starting PHP mends it', async ({
   php.crash();
   await goTo(page, 'Sites', 'wiki.example.test', 'Logs');
   await expect(page.getByRole('button', { name: /^502 GET/ }).first()).toBeVisible();
-  await page.getByRole('radio', { name: 'Site error' }).click();
+  await page.getByRole('radio', { name: 'Website error' }).click();
   await expect(page.getByText('php-cgi-82.sock failed').first()).toBeVisible();
 
   await goTo(page, 'Overview', 'PHP 8.2 is stopped', 'Actions for PHP 8.2', 'Restart', 'Restart');

@@ -13,12 +13,12 @@ scenes('logs', async ({ page, openServer, capture }) => {
   await show('Panel operation', 'robots.txt', 'panel-operation');
   await show('Panel running', 'database is locked', 'panel-running');
   await show('Scheduled task', 'database: shop_db', 'task');
-  await show('Site operation', 'PHP Version', 'site-operation');
-  await show('Site access', 'GET /', 'site-access');
+  await show('Website operation', 'PHP Version', 'site-operation');
+  await show('Website running', 'GET /', 'site-access');
   await goTo(page, 'Follow new lines');
   await show('5xx', '502', 'following-5xx');
   await goTo(page, 'Stop following');
-  await show('Site error', 'PHP Fatal error', 'site-error');
+  await show('Website error', 'PHP Fatal error', 'site-error');
 
   await page.getByText('PHP Fatal error').first().click();
   await capture('entry');

@@ -5,9 +5,9 @@ export const logs = {
     panelOperation: { name: 'Panel operation', about: 'Changes made through the panel appear here.' },
     panelRunning: { name: 'Panel running', about: 'The panel’s own errors appear here.' },
     task: { name: 'Scheduled task', about: 'The task’s output appears here once it has run.' },
-    siteOperation: { name: 'Site operation', about: 'Changes to this site’s settings appear here.' },
-    siteAccess: { name: 'Site access', about: 'Requests to this site appear here.' },
-    siteError: { name: 'Site error', about: 'Errors of the web server and of PHP appear here.' },
+    siteOperation: { name: 'Website operation', about: 'Changes to this site’s settings appear here.' },
+    siteAccess: { name: 'Website running', about: 'Requests to this site appear here.' },
+    siteError: { name: 'Website error', about: 'Errors of the web server and of PHP appear here.' },
   },
   site: {
     label: 'Site',
