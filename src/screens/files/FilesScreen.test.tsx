@@ -8,7 +8,7 @@ const press = async (title: string) => fireEvent.press(await screen.findByText(t
 test('a pull lists the folder again, and a shared download leaves the cache', async () => {
   const { standIn, services } = await renderServer('aapanel-6.8');
   await goTo('Files');
-  await screen.findByText('Parent folder');
+  await screen.findByText('docs.example.test');
   standIn.machine.disk.write('/www/wwwroot/a.png', 'picture');
   screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh();
 
