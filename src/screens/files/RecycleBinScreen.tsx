@@ -74,7 +74,10 @@ export function RecycleBinScreen() {
   const [search, setSearch] = useState('');
   const query = usePanelQuery(binQuery);
   const { data: bin } = query;
-  const items = useMemo(() => bin?.items.filter(({ path }) => matcherFor(search)(path)), [bin, search]);
+  const items = useMemo(() => {
+    const isSought = matcherFor(search);
+    return bin?.items.filter(({ path }) => isSought(path));
+  }, [bin, search]);
   const listing = useLocalPages(query, items);
 
   return (

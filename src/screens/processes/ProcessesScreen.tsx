@@ -19,13 +19,12 @@ export function ProcessesScreen({ route }: ServerScreenProps<'Processes'>) {
   const [search, setSearch] = useState('');
   const query = usePanelQuery(processesQuery);
   const { data: processes } = query;
-  const sorted = useMemo(
-    () =>
-      processes
-        ?.filter(({ name, user, pid }) => matcherFor(search)(`${name} ${user} ${pid}`))
-        .sort((a, b) => b[sortBy] - a[sortBy]),
-    [processes, search, sortBy],
-  );
+  const sorted = useMemo(() => {
+    const isSought = matcherFor(search);
+    return processes
+      ?.filter(({ name, user, pid }) => isSought(`${name} ${user} ${pid}`))
+      .sort((a, b) => b[sortBy] - a[sortBy]);
+  }, [processes, search, sortBy]);
   const listing = useLocalPages(query, sorted);
 
   return (

@@ -20,7 +20,8 @@ export const ServerCards = memo(function ServerCards({ search }: { search: strin
   const servers = useServers();
   const pull = usePullToRefresh(useFleetActions().refreshAll);
   const width = useScreenWidth();
-  const matches = servers.filter(({ name, baseUrl }) => matcherFor(search)(`${name} ${baseUrl}`));
+  const isSought = matcherFor(search);
+  const matches = servers.filter(({ name, baseUrl }) => isSought(`${name} ${baseUrl}`));
 
   return (
     <RecyclingList

@@ -22,14 +22,13 @@ export function TasksScreen() {
   const now = useNow(30_000);
   const query = useTasks();
   const { tasks, zone } = query.data ?? {};
-  const rows = useMemo(
-    () =>
+  const rows = useMemo(() => {
+    const isSought = matcherFor(search);
+    return (
       zone &&
-      tasks
-        ?.filter(({ name, target }) => matcherFor(search)(`${name} ${target}`))
-        .map((task) => ({ task, zone, now })),
-    [tasks, zone, now, search],
-  );
+      tasks?.filter(({ name, target }) => isSought(`${name} ${target}`)).map((task) => ({ task, zone, now }))
+    );
+  }, [tasks, zone, now, search]);
   const listing = useLocalPages(query, rows);
   const isSearchable = search !== '' || (tasks?.length ?? 0) > MOST_WITHOUT_SEARCH;
   const add = { label: t('tasks.add.action'), writes: true, onPress: () => navigation.navigate('TaskForm') };
