@@ -4,7 +4,7 @@ const globals = require('globals');
 const typescript = require('typescript-eslint');
 
 // Each folder may import only from those after it.
-const layers = ['navigation', 'screens', 'hooks', 'runtime', 'device', 'storage', 'panel', 'utils'];
+const layers = ['navigation', 'screens', 'hooks', 'state', 'runtime', 'device', 'storage', 'panel', 'utils'];
 const oneWay = layers.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,
   from: layers.slice(0, index + 1).map((above) => `./src/${above}`),
@@ -40,7 +40,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/panel/**', 'src/storage/**', 'src/runtime/**'],
+    files: ['src/panel/**', 'src/storage/**', 'src/runtime/**', 'src/state/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: [{ regex: '^(react|expo|@expo|@react-)' }] }],
     },

@@ -12,11 +12,11 @@ import { useChosenLanguage, useChosenTheme } from './hooks/app/useAppearance';
 import { useLinkWatcher } from './hooks/app/useLinkWatcher';
 import { RuntimeContext } from './hooks/app/useRuntime';
 import { useStartup } from './hooks/app/useStartup';
-import { allResumers } from './navigation/areas';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createRuntime } from './runtime/runtime';
 import { AppLock } from './screens/shell/AppLock';
 import { AppShell } from './screens/shell/AppShell';
+import { allResumers } from './state/resumers';
 
 function ThemedApp() {
   const theme = useChosenTheme();

@@ -1,4 +1,4 @@
-import { firstReads } from '../hooks/firstReads';
+import { firstReads } from '../state/firstReads';
 
 export const tabs = [
   { name: 'OverviewTab', label: 'navigation.overview', icon: 'gauge' },

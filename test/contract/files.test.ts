@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 
 import { filesOf } from '../../dev/panel/files/state';
-import { fileDownload } from '../../src/hooks/files/download';
+import { fileDownload } from '../../src/state/files/download';
 import { archiveFormats, pack, unpack } from '../../src/panel/files/archives';
 import { copyEntries } from '../../src/panel/files/copy';
 import { deleteEntries, restoreItems } from '../../src/panel/files/deletion';

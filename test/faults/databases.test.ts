@@ -8,8 +8,8 @@ import {
   databaseDeletion,
   noteChange,
   passwordChange,
-} from '../../src/hooks/databases/changes';
-import { databaseBackup, databaseRestore } from '../../src/hooks/databases/jobs';
+} from '../../src/state/databases/changes';
+import { databaseBackup, databaseRestore } from '../../src/state/databases/jobs';
 import { readAccess } from '../../src/panel/databases/access';
 import { listBackups } from '../../src/panel/databases/backups';
 import { findDatabase, listAllDatabases, listDatabases } from '../../src/panel/databases/list';

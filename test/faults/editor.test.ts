@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { fileSaving } from '../../src/hooks/editor/changes';
+import { fileSaving } from '../../src/state/editor/changes';
 import { openFile, openText } from '../../src/panel/editor/open';
 import { saveFile } from '../../src/panel/editor/save';
 import { readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';

@@ -1,14 +1,14 @@
 import { RECYCLE_BIN } from '../../dev/panel/files/recycleBin';
-import { packing, unpacking, unpackingInPlace } from '../../src/hooks/files/archiving';
+import { packing, unpacking, unpackingInPlace } from '../../src/state/files/archiving';
 import {
   copyOrMove,
   entryCreation,
   entryRenaming,
   fileUpload,
   permissionsChange,
-} from '../../src/hooks/files/changes';
-import { deletion, purging, restorationFromBin } from '../../src/hooks/files/deletions';
-import { fileDownload } from '../../src/hooks/files/download';
+} from '../../src/state/files/changes';
+import { deletion, purging, restorationFromBin } from '../../src/state/files/deletions';
+import { fileDownload } from '../../src/state/files/download';
 import { findFolder, statPath, totalSize } from '../../src/panel/files/listing';
 import { untilOutOfQueue } from '../../src/panel/files/queue';
 import { readBin } from '../../src/panel/files/recycleBin';

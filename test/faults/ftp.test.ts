@@ -1,6 +1,6 @@
 import { ftpAccountsOf } from '../../dev/panel/ftp/accounts';
 import type { StandIn } from '../../dev/panel/standIn';
-import { ftpCreation, ftpDeletion, ftpEdit, ftpPasswordChange, ftpSwitch } from '../../src/hooks/ftp/changes';
+import { ftpCreation, ftpDeletion, ftpEdit, ftpPasswordChange, ftpSwitch } from '../../src/state/ftp/changes';
 import {
   listAllFtpAccounts,
   listFtpAccounts,

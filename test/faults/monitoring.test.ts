@@ -1,5 +1,5 @@
 import { collectorOf, isCollecting } from '../../dev/panel/monitoring';
-import { monitoringStart } from '../../src/hooks/monitoring/changes';
+import { monitoringStart } from '../../src/state/monitoring/changes';
 import { allSeries, readHistory } from '../../src/panel/monitoring/history';
 import { readRecording } from '../../src/panel/monitoring/recording';
 import { readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';

@@ -2,15 +2,15 @@ import { expect, test } from 'vitest';
 
 import { domainsOf, proxiesOfSite, siteNamed } from '../../dev/panel/sites/state';
 import { readSetting } from '../../dev/panel/sites/vhost';
-import { siteBackup, siteBackupDeletion, siteBackupResumer } from '../../src/hooks/sites/backupChanges';
-import { loginAddition, siteCreation, siteDeletion } from '../../src/hooks/sites/changes';
+import { siteBackup, siteBackupDeletion, siteBackupResumer } from '../../src/state/sites/backupChanges';
+import { loginAddition, siteCreation, siteDeletion } from '../../src/state/sites/changes';
 import {
   domainRemoval,
   domainsAddition,
   proxyAddition,
   proxyRemoval,
-} from '../../src/hooks/sites/routingChanges';
-import * as settings from '../../src/hooks/sites/settingChanges';
+} from '../../src/state/sites/routingChanges';
+import * as settings from '../../src/state/sites/settingChanges';
 import { listSiteBackups } from '../../src/panel/sites/backups';
 import { findConfigFile, findRewriteFiles } from '../../src/panel/sites/configFiles';
 import { readNewSite } from '../../src/panel/sites/create';

@@ -1,5 +1,5 @@
-import { applicationCommand } from '../../src/hooks/applications/changes';
-import { processEnding } from '../../src/hooks/processes/changes';
+import { applicationCommand } from '../../src/state/applications/changes';
+import { processEnding } from '../../src/state/processes/changes';
 import { commands } from '../../src/panel/applications/control';
 import { listApplications } from '../../src/panel/applications/list';
 import { listProcesses } from '../../src/panel/processes/processes';

@@ -3,7 +3,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { fullEditionNames } from '../../dev/panel/editions';
 import type { StandIn } from '../../dev/panel/standIn';
 import { addTask, logPathOf, tasksOf } from '../../dev/panel/tasks/state';
-import { taskCreation, taskDeletion, taskEdit, taskRun, taskSwitch } from '../../src/hooks/tasks/changes';
+import { taskCreation, taskDeletion, taskEdit, taskRun, taskSwitch } from '../../src/state/tasks/changes';
 import { listTasks, type Task } from '../../src/panel/tasks/list';
 import { readTask } from '../../src/panel/tasks/stored';
 import { listBackupTargets } from '../../src/panel/tasks/targets';

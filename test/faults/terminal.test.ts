@@ -5,7 +5,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { testCertificate } from '../../dev/certificates';
 import type { EditionName } from '../../dev/panel/editions';
 import { DEMO_SSH_PASSWORD, sshdOf } from '../../dev/panel/terminal/sshd';
-import { createTerminal } from '../../src/hooks/terminal/terminal';
+import { createTerminal } from '../../src/state/terminal/terminal';
 import { historyRecords } from '../../src/storage/terminal';
 import { clientFor } from '../support/panel';
 import { runtimeForTest } from '../support/runtimeForTest';

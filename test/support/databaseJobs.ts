@@ -1,7 +1,7 @@
 import { jobsOf } from '../../dev/panel/databases/jobs';
 import { databaseNamed } from '../../dev/panel/databases/state';
 import type { EditionName } from '../../dev/panel/editions';
-import { databaseBackup, databaseRestore, databaseResumers } from '../../src/hooks/databases/jobs';
+import { databaseBackup, databaseRestore, databaseResumers } from '../../src/state/databases/jobs';
 import { runtimeForTest } from './runtimeForTest';
 import { standInForTest } from './standInForTest';
 

@@ -1,7 +1,7 @@
 import { backupTaskFor } from '../../panel/databases/backupTask';
 import { describeSchedule } from '../../panel/tasks/schedule';
 import { usePanelQuery } from '../panel/usePanelQuery';
-import { tasksQuery } from '../tasks/queries';
+import { tasksQuery } from '../../state/tasks/queries';
 
 /** Several parts of the screen ask, and mount at different moments. */
 const FRESH_MS = 5000;

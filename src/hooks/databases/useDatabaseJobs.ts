@@ -3,7 +3,7 @@ import type { JobDatabase } from '../../panel/databases/takeBackup';
 import { useServices } from '../app/useRuntime';
 import { useToast } from '../app/useToast';
 import { useStartChange } from '../panel/useChanges';
-import { databaseBackup, databaseRestore, retryAfter } from './jobs';
+import { databaseBackup, databaseRestore, retryAfter } from '../../state/databases/jobs';
 
 export function useDatabaseJobs() {
   const services = useServices();

@@ -4,13 +4,14 @@ import { useStore } from 'zustand';
 import { t } from '../../locales';
 import type { Panel } from '../../panel/client/panel';
 import { openFile } from '../../panel/editor/open';
+import { queryKeys } from '../../state/queryKeys';
 import { openDraft } from '../../storage/drafts';
 import { useLeaveGuard } from '../app/useLeaveGuard';
 import { useIsForeground } from '../app/useLink';
 import { useRuntime } from '../app/useRuntime';
 import { usePanelQuery } from '../panel/usePanelQuery';
 import { useServer } from '../panel/useServer';
-import { createEditing } from './editing';
+import { createEditing } from '../../state/editor/editing';
 
 /** Opens a file with its draft, if there is one, and guards the edits from then on. */
 export function useEditing(path: string) {
@@ -30,7 +31,7 @@ export function useEditing(path: string) {
     return opened;
   }
   // Read once for each screen and never cached: an old copy must not be edited, nor a new one replace edits.
-  const opening = usePanelQuery({ key: ['editor', useId()], read }, { enabled: !file, gcTime: 0 });
+  const opening = usePanelQuery({ key: [...queryKeys.editor, useId()], read }, { enabled: !file, gcTime: 0 });
 
   const isForeground = useIsForeground();
   useEffect(() => {

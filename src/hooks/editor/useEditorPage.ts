@@ -7,7 +7,7 @@ import { html } from '../../pages/generated/editor';
 import { useIsDark } from '../../styles/theme';
 import { withoutBom } from '../../utils/edits';
 import { usePage } from '../app/usePage';
-import type { Editing } from './editing';
+import type { Editing } from '../../state/editor/editing';
 import { useEditorLook } from './useEditorLook';
 
 export type PostToEditor = (message: ToEditor) => void;

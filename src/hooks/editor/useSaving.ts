@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { TextFile } from '../../panel/editor/body';
 import { useStartChange } from '../panel/useChanges';
-import { fileSaving } from './changes';
-import type { Editing } from './editing';
+import { fileSaving } from '../../state/editor/changes';
+import type { Editing } from '../../state/editor/editing';
 
 type Saving =
   | { step: 'idle' | 'saving' }

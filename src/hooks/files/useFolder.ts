@@ -4,7 +4,7 @@ import { useStateFor } from '../../components/useStateFor';
 import { MOST_ENTRIES } from '../../panel/files/listing';
 import { sortEntries, type Order } from '../../panel/files/sorting';
 import { usePanelQuery } from '../panel/usePanelQuery';
-import { folderQuery } from './queries';
+import { folderQuery } from '../../state/files/queries';
 
 /** A folder's entries in order. A search runs on the phone, unless the folder is too large to come whole. */
 export function useFolder(path: string, order: Order) {

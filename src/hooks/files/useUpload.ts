@@ -1,7 +1,7 @@
 import { useServices } from '../app/useRuntime';
 import { useToast } from '../app/useToast';
 import { useStartChange } from '../panel/useChanges';
-import { fileUpload } from './changes';
+import { fileUpload } from '../../state/files/changes';
 
 /** Lets the user pick a file on the phone, and sends it into a folder. */
 export function useUpload() {

@@ -4,7 +4,7 @@ import { matcherFor } from '../../panel/client/search';
 import { useLocalPages } from '../panel/useLocalPages';
 import { usePanelPages } from '../panel/usePanelPages';
 import { usePanelQuery } from '../panel/usePanelQuery';
-import { allFtpAccountsQuery, ftpAccountPages } from './queries';
+import { allFtpAccountsQuery, ftpAccountPages } from '../../state/ftp/queries';
 
 /** Filters on the phone: the panel cannot filter by site, and aaPanel's search misses names that hold `_`. */
 export function useFtpAccounts(search: string, siteId?: number) {

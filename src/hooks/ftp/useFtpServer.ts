@@ -1,4 +1,4 @@
-import { applicationsQuery } from '../applications/queries';
+import { applicationsQuery } from '../../state/applications/queries';
 import { usePanelQuery } from '../panel/usePanelQuery';
 
 export function useFtpServer() {

@@ -5,7 +5,7 @@ import { isOperationLog, type LogSource } from '../../panel/logs/logs';
 import { searchEntries } from '../../panel/logs/search';
 import { useLocalPages } from '../panel/useLocalPages';
 import { usePanelPages } from '../panel/usePanelPages';
-import { firstLog, logQuery } from './queries';
+import { firstLog, logQuery } from '../../state/logs/queries';
 
 const FOLLOW_MS = 3000;
 /** A log is large and can hold secrets, so it is not kept for long after its screen. */

@@ -5,8 +5,8 @@ import type { Choice } from '../../components/Segments';
 import type { LogKind, LogSource } from '../../panel/logs/logs';
 import { useFetchAhead } from '../panel/useFetchAhead';
 import { usePanelQuery } from '../panel/usePanelQuery';
-import { allSitesQuery } from '../sites/queries';
-import { tasksQuery } from '../tasks/queries';
+import { allSitesQuery } from '../../state/sites/queries';
+import { tasksQuery } from '../../state/tasks/queries';
 
 const LIST_FRESH_MS = 60_000;
 

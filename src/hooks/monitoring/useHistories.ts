@@ -2,7 +2,7 @@ import type { Series } from '../../panel/monitoring/history';
 import { type Period } from '../../panel/monitoring/range';
 import { MINUTE_MS } from '../../utils/durations';
 import { usePanelQuery } from '../panel/usePanelQuery';
-import { historyQuery } from './queries';
+import { historyQuery } from '../../state/monitoring/queries';
 
 function useHistory(series: Series, period: Period) {
   const isToday = period === 'today';

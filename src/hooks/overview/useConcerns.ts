@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { dismissalRecords } from '../../storage/dismissals';
 import { useRecords, useStored } from '../app/useRecords';
 import { useToast } from '../app/useToast';
-import type { PanelQuery } from '../panel/queries';
+import type { PanelQuery } from '../../state/queries';
 import { usePanelQuery } from '../panel/usePanelQuery';
 import { useServer } from '../panel/useServer';
 

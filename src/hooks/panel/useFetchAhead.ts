@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useRuntime } from '../app/useRuntime';
-import { pagedRead, singleRead, type AnyQuery } from './queries';
+import { pagedRead, singleRead, type AnyQuery } from '../../state/queries';
 import { useServer } from './useServer';
 
 export function useFetchAhead() {

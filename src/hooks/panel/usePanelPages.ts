@@ -3,7 +3,7 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { Listing } from '../../components/list/List';
-import { pagedRead, type PagedQuery } from './queries';
+import { pagedRead, type PagedQuery } from '../../state/queries';
 import { usePanelGetter, useServer } from './useServer';
 
 interface Options {

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
-import { singleRead, type PanelQuery } from './queries';
+import { singleRead, type PanelQuery } from '../../state/queries';
 import { usePanelGetter, useServer } from './useServer';
 
 /** Give `gcTime: 0` to a read that holds a password or a file's text, so that it goes with its screen. */

@@ -1,7 +1,8 @@
 import { serverClock } from '../../panel/system/clock';
+import { queryKeys } from '../../state/queryKeys';
 import { usePanelQuery } from './usePanelQuery';
 
-export const clockQuery = { key: ['clock'], read: serverClock };
+export const clockQuery = { key: queryKeys.clock, read: serverClock };
 
 /** Overview fetches it ahead, so it is seldom undefined. */
 export const useServerClock = () => usePanelQuery(clockQuery, { structuralSharing: false }).data;

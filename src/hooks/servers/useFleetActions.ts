@@ -2,7 +2,7 @@ import { t } from '../../locales';
 import type { Server } from '../../storage/servers';
 import { useRuntime } from '../app/useRuntime';
 import { useToast } from '../app/useToast';
-import { mayCallAgain } from './lockOutWarning';
+import { mayCallAgain } from '../../state/servers/lockOutWarning';
 
 export function useFleetActions() {
   const { fleet, status, questions, connections } = useRuntime();

@@ -11,7 +11,7 @@ import { useLeaveGuard } from '../app/useLeaveGuard';
 import { useRuleForm } from '../app/useRuleForm';
 import { useRuntime } from '../app/useRuntime';
 import { useToast } from '../app/useToast';
-import { mayCallAgain } from './lockOutWarning';
+import { mayCallAgain } from '../../state/servers/lockOutWarning';
 
 /** What the user has agreed to. Each holds for one address only. */
 interface Consent {

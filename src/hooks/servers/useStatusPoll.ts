@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { queryKeys } from '../../state/queryKeys';
 import { useRuntime } from '../app/useRuntime';
 import { useStatus } from './useServers';
 
@@ -11,7 +12,7 @@ export function useStatusPoll(serverId: string, intervalMs: number, isWanted: bo
   const { status } = useRuntime();
   const isRefused = useStatus(serverId, 'lastStatus') === 'auth_error';
   const { isSuccess, isFetchedAfterMount } = useQuery({
-    queryKey: ['status', serverId, intervalMs],
+    queryKey: queryKeys.statusPoll(serverId, intervalMs),
     queryFn: () => status.refresh(serverId, 'automatic'),
     enabled: isWanted && !isRefused,
     refetchInterval: intervalMs,

@@ -6,8 +6,8 @@ import { mainDomainIn } from '../../panel/sites/rules';
 import { usePasswordGenerator } from '../app/usePasswordGenerator';
 import { useChangeForm } from '../panel/useChangeForm';
 import { usePanelQuery } from '../panel/usePanelQuery';
-import { siteCreation } from './changes';
-import { loginNamesQuery, phpVersionsQuery, setupQuery } from './queries';
+import { siteCreation } from '../../state/sites/changes';
+import { loginNamesQuery, phpVersionsQuery, setupQuery } from '../../state/sites/queries';
 
 const proposedFields = ['path', 'phpVersion', 'database.name', 'ftp.name'] as const;
 type Proposals = Record<(typeof proposedFields)[number], string>;

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { matcherFor } from '../../panel/client/search';
 import { usePanelPages } from '../panel/usePanelPages';
 import { usePanelQuery } from '../panel/usePanelQuery';
-import { hiddenProjectsQuery, sitePagesQuery } from './queries';
+import { hiddenProjectsQuery, sitePagesQuery } from '../../state/sites/queries';
 
 const PROJECTS_FRESH_MS = 5 * 60_000;
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useRuntime } from '../app/useRuntime';
 import { useToast } from '../app/useToast';
-import { singleRead, type PanelQuery } from '../panel/queries';
+import { singleRead, type PanelQuery } from '../../state/queries';
 import { usePanelGetter, useServer } from '../panel/useServer';
 
 /** For a tap that needs a read which may not be in yet. Nothing follows if the screen was left meanwhile. */

@@ -1,6 +1,6 @@
 import { usePanelQuery } from '../panel/usePanelQuery';
 import { clockQuery } from '../panel/useServerClock';
-import { tasksQuery } from './queries';
+import { tasksQuery } from '../../state/tasks/queries';
 
 /** The tasks, once the zone is known in which their times are shown. */
 export function useTasks() {

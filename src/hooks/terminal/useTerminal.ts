@@ -8,7 +8,7 @@ import { fromTerminalPage, type FromTerminalPage, type ToTerminalPage } from '..
 import { usePage } from '../app/usePage';
 import { useRuntime } from '../app/useRuntime';
 import { useServer } from '../panel/useServer';
-import { createTerminal, type Terminal } from './terminal';
+import { createTerminal, type Terminal } from '../../state/terminal/terminal';
 import { useTextSize } from './useTextSize';
 
 /** Connects once, on the first visit, and closes with the dashboard or when the app goes to the background. */

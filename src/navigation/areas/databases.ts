@@ -1,4 +1,3 @@
-import { databaseResumers } from '../../hooks/databases/jobs';
 import { CreateDatabaseScreen } from '../../screens/databases/CreateDatabaseScreen';
 import { DatabaseDetailScreen } from '../../screens/databases/DatabaseDetailScreen';
 import { DatabasesScreen } from '../../screens/databases/DatabasesScreen';
@@ -10,5 +9,4 @@ export const databases: Area = {
     DatabaseDetail: () => DatabaseDetailScreen,
     CreateDatabase: () => CreateDatabaseScreen,
   },
-  resumers: () => databaseResumers,
 };

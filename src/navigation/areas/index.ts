@@ -12,5 +12,3 @@ import { terminal } from './terminal';
 const areas = [system, sites, databases, files, editor, terminal, monitoring, logs, tasks, ftp];
 
 export const serverScreens = areas.flatMap(({ screens }) => Object.entries(screens));
-
-export const allResumers = () => areas.flatMap(({ resumers }) => resumers?.() ?? []);

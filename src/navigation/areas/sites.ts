@@ -1,4 +1,3 @@
-import { siteBackupResumer } from '../../hooks/sites/backupChanges';
 import { CreateSiteScreen } from '../../screens/sites/CreateSiteScreen';
 import { SiteBackupsScreen } from '../../screens/sites/SiteBackupsScreen';
 import { SiteDetailScreen } from '../../screens/sites/SiteDetailScreen';
@@ -16,5 +15,4 @@ export const sites: Area = {
     SiteProxies: () => SiteProxiesScreen,
     SiteBackups: () => SiteBackupsScreen,
   },
-  resumers: () => [siteBackupResumer],
 };

@@ -1,15 +1,16 @@
 import { List } from '../../components/list/List';
 import { Screen } from '../../components/screen/Screen';
-import { applicationsKey, applicationsQuery } from '../../hooks/applications/queries';
+import { applicationsQuery } from '../../state/applications/queries';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useRefresh } from '../../hooks/panel/useRefresh';
 import { useText } from '../../locales/useText';
+import { queryKeys } from '../../state/queryKeys';
 import { ApplicationRow } from './ApplicationRow';
 
 export function ApplicationsScreen() {
   const t = useText();
   const applications = usePanelQuery(applicationsQuery);
-  const refresh = useRefresh(applicationsKey);
+  const refresh = useRefresh(queryKeys.applications);
 
   return (
     <Screen

@@ -1,5 +1,5 @@
 import { Button } from '../../components/Button';
-import { applicationCommand } from '../../hooks/applications/changes';
+import { applicationCommand } from '../../state/applications/changes';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import type { Application } from '../../panel/applications/list';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { FormDialog } from '../../components/form/FormDialog';
-import { accessChange } from '../../hooks/databases/changes';
-import { accessQuery } from '../../hooks/databases/queries';
+import { accessChange } from '../../state/databases/changes';
+import { accessQuery } from '../../state/databases/queries';
 import { useChangeForm } from '../../hooks/panel/useChangeForm';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useText } from '../../locales/useText';

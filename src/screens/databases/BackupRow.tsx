@@ -2,7 +2,7 @@ import type { Zone } from 'luxon';
 import { memo } from 'react';
 
 import { Button } from '../../components/Button';
-import { backupDeletion, databaseTarget } from '../../hooks/databases/changes';
+import { backupDeletion, databaseTarget } from '../../state/databases/changes';
 import { useDatabaseJobs } from '../../hooks/databases/useDatabaseJobs';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';

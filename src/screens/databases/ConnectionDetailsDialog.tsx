@@ -1,5 +1,5 @@
 import { Button } from '../../components/Button';
-import { accessQuery, passwordQuery } from '../../hooks/databases/queries';
+import { accessQuery, passwordQuery } from '../../state/databases/queries';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useText } from '../../locales/useText';
 import type { DatabaseDialogProps } from './dialogs';

@@ -7,7 +7,7 @@ import { PasswordField } from '../../components/form/PasswordField';
 import { SelectField } from '../../components/form/SelectField';
 import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
 import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
-import { databaseCreation } from '../../hooks/databases/changes';
+import { databaseCreation } from '../../state/databases/changes';
 import { useChangeForm } from '../../hooks/panel/useChangeForm';
 import { useText } from '../../locales/useText';
 import {

@@ -5,13 +5,13 @@ import { List } from '../../components/list/List';
 import { Loaded } from '../../components/list/Loaded';
 import { Screen } from '../../components/screen/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { backupsQuery, databaseQuery, databasesKey } from '../../hooks/databases/queries';
+import { backupsQuery, databaseQuery } from '../../state/databases/queries';
 import { useLocalPages } from '../../hooks/panel/useLocalPages';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useRefresh } from '../../hooks/panel/useRefresh';
 import { useServerClock } from '../../hooks/panel/useServerClock';
-import { tasksKey } from '../../hooks/tasks/queries';
 import { useText } from '../../locales/useText';
+import { queryKeys } from '../../state/queryKeys';
 import { describeServerZone } from '../../utils/times';
 import type { ServerScreenProps } from '../routes';
 import { AccessDialog } from './AccessDialog';
@@ -39,7 +39,7 @@ export function DatabaseDetailScreen({ route: { params } }: ServerScreenProps<'D
   const row = usePanelQuery(databaseQuery(params));
   const pages = useLocalPages(backups, backups.data);
   const zone = useServerClock()?.zone;
-  const [refreshDatabase, refreshTasks] = [useRefresh(databasesKey), useRefresh(tasksKey)];
+  const [refreshDatabase, refreshTasks] = [useRefresh(queryKeys.databases), useRefresh(queryKeys.tasks)];
   const [dialog, setDialog] = useState<DatabaseDialog>();
 
   const database = row.data === undefined ? params.listed : row.data;

@@ -1,5 +1,5 @@
 import { ActionMenu } from '../../components/ActionMenu';
-import { databaseDeletion } from '../../hooks/databases/changes';
+import { databaseDeletion } from '../../state/databases/changes';
 import { useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import { useServerNavigation } from '../routes';

@@ -1,4 +1,4 @@
-import { noteChange } from '../../hooks/databases/changes';
+import { noteChange } from '../../state/databases/changes';
 import { useText } from '../../locales/useText';
 import { NoteDialog } from '../shared/NoteDialog';
 import type { DatabaseDialogProps } from './dialogs';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Fab } from '../../components/Fab';
 import { List } from '../../components/list/List';
 import { Screen } from '../../components/screen/Screen';
-import { databasesQuery } from '../../hooks/databases/queries';
+import { databasesQuery } from '../../state/databases/queries';
 import { usePanelPages } from '../../hooks/panel/usePanelPages';
 import { useText } from '../../locales/useText';
 import { useServerNavigation } from '../routes';

@@ -6,7 +6,7 @@ import { FormField } from '../../components/form/FormField';
 import { TimeField } from '../../components/form/TimeField';
 import { useBackupTask } from '../../hooks/databases/useBackupTask';
 import { useChangeForm } from '../../hooks/panel/useChangeForm';
-import { taskCreation, taskEdit } from '../../hooks/tasks/changes';
+import { taskCreation, taskEdit } from '../../state/tasks/changes';
 import { useText } from '../../locales/useText';
 import { dailyBackupRule } from '../../panel/databases/backupTask';
 import type { DatabaseDialogProps } from './dialogs';

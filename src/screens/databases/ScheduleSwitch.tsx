@@ -4,7 +4,7 @@ import { SwitchRow } from '../../components/form/SwitchRow';
 import { IconButton } from '../../components/IconButton';
 import { useBackupTask } from '../../hooks/databases/useBackupTask';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
-import { taskSwitch, taskTarget } from '../../hooks/tasks/changes';
+import { taskSwitch, taskTarget } from '../../state/tasks/changes';
 import { useText } from '../../locales/useText';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';

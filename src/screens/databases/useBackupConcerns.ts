@@ -1,4 +1,4 @@
-import { allDatabasesQuery } from '../../hooks/databases/queries';
+import { allDatabasesQuery } from '../../state/databases/queries';
 import { useConcernQuery } from '../../hooks/overview/useConcerns';
 import { t } from '../../locales';
 import type { Concern } from '../overview/concern';

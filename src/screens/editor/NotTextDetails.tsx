@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { ScrollBody } from '../../components/screen/ScrollBody';
 import { useServices } from '../../hooks/app/useRuntime';
-import { fileDownload } from '../../hooks/files/download';
+import { fileDownload } from '../../state/files/download';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import type { NotText } from '../../panel/editor/open';

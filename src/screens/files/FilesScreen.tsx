@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useHardwareBack } from '../../components/screen/useHardwareBack';
-import { firstFileReads } from '../../hooks/files/queries';
+import { firstFileReads } from '../../state/files/queries';
 import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
 import { absolutePathRule } from '../../panel/client/rules';
 import { parentOf, SITES_FOLDER } from '../../panel/files/paths';

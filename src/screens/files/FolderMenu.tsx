@@ -1,5 +1,5 @@
 import { ActionMenu } from '../../components/ActionMenu';
-import { binQuery } from '../../hooks/files/queries';
+import { binQuery } from '../../state/files/queries';
 import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
 import { useText } from '../../locales/useText';
 import { useOpenTerminal, useServerNavigation } from '../routes';

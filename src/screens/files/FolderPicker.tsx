@@ -6,7 +6,7 @@ import { Dialog } from '../../components/Dialog';
 import { Loaded } from '../../components/list/Loaded';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { folderQuery } from '../../hooks/files/queries';
+import { folderQuery } from '../../state/files/queries';
 import { useLocalPages } from '../../hooks/panel/useLocalPages';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useText } from '../../locales/useText';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { MenuAction } from '../../components/ActionMenu';
 import { useServices } from '../../hooks/app/useRuntime';
-import { deletion } from '../../hooks/files/deletions';
-import { fileDownload } from '../../hooks/files/download';
+import { deletion } from '../../state/files/deletions';
+import { fileDownload } from '../../state/files/download';
 import { useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import { isArchive } from '../../panel/files/archives';

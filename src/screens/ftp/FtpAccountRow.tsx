@@ -2,7 +2,7 @@ import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
 import { EnabledBadge } from '../../components/EnabledBadge';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { ftpDeletion, ftpSwitch, ftpTarget } from '../../hooks/ftp/changes';
+import { ftpDeletion, ftpSwitch, ftpTarget } from '../../state/ftp/changes';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import type { FtpAccount } from '../../panel/ftp/accounts';

@@ -6,7 +6,7 @@ import { Screen } from '../../components/screen/Screen';
 import { useFtpAccounts } from '../../hooks/ftp/useFtpAccounts';
 import { useFtpServer } from '../../hooks/ftp/useFtpServer';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { allSitesQuery } from '../../hooks/sites/queries';
+import { allSitesQuery } from '../../state/sites/queries';
 import { useText } from '../../locales/useText';
 import type { FtpAccount } from '../../panel/ftp/accounts';
 import { useServerNavigation, type ServerScreenProps } from '../routes';

@@ -2,7 +2,7 @@ import { Button } from '../../components/Button';
 import { ConnectionDialog } from '../../components/ConnectionDialog';
 import { Fact } from '../../components/Fact';
 import { Notice } from '../../components/Notice';
-import { ftpLoginQuery } from '../../hooks/ftp/queries';
+import { ftpLoginQuery } from '../../state/ftp/queries';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useServer } from '../../hooks/panel/useServer';
 import { useText } from '../../locales/useText';

@@ -7,7 +7,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { PasswordField } from '../../components/form/PasswordField';
 import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
 import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
-import { ftpCreation, ftpEdit } from '../../hooks/ftp/changes';
+import { ftpCreation, ftpEdit } from '../../state/ftp/changes';
 import { useChangeForm } from '../../hooks/panel/useChangeForm';
 import { useText } from '../../locales/useText';
 import { newUserNameRule } from '../../panel/client/rules';

@@ -2,7 +2,7 @@ import { FormDialog } from '../../components/form/FormDialog';
 import { PasswordField } from '../../components/form/PasswordField';
 import { Text } from '../../components/Text';
 import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
-import { ftpPasswordChange } from '../../hooks/ftp/changes';
+import { ftpPasswordChange } from '../../state/ftp/changes';
 import { useChangeForm } from '../../hooks/panel/useChangeForm';
 import { useText } from '../../locales/useText';
 import type { FtpAccount } from '../../panel/ftp/accounts';

@@ -1,6 +1,6 @@
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { applicationCommand } from '../../hooks/applications/changes';
+import { applicationCommand } from '../../state/applications/changes';
 import { useFtpServer } from '../../hooks/ftp/useFtpServer';
 import { useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';

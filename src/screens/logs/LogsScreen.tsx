@@ -8,7 +8,7 @@ import { List } from '../../components/list/List';
 import { Loaded } from '../../components/list/Loaded';
 import { Screen } from '../../components/screen/Screen';
 import { useToggle } from '../../components/useToggle';
-import { firstLog } from '../../hooks/logs/queries';
+import { firstLog } from '../../state/logs/queries';
 import { useLog } from '../../hooks/logs/useLog';
 import { useLogChoice, useSubjectsAhead } from '../../hooks/logs/useLogChoice';
 import { useLogExport } from '../../hooks/logs/useLogExport';

@@ -1,5 +1,5 @@
 import { Row } from '../../components/Row';
-import { firstReads } from '../../hooks/firstReads';
+import { firstReads } from '../../state/firstReads';
 import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
 import { useText } from '../../locales/useText';
 import { useServerNavigation } from '../routes';

@@ -1,4 +1,4 @@
-import { stoppedApplicationsQuery } from '../../hooks/applications/queries';
+import { stoppedApplicationsQuery } from '../../state/applications/queries';
 import { useConcernQuery } from '../../hooks/overview/useConcerns';
 import { useServer } from '../../hooks/panel/useServer';
 import { useFromSnapshot } from '../../hooks/servers/useServers';

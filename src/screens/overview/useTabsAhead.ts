@@ -1,7 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { firstReads } from '../../hooks/firstReads';
+import { firstReads } from '../../state/firstReads';
 import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
 import { clockQuery } from '../../hooks/panel/useServerClock';
 import { useServerNavigation } from '../routes';

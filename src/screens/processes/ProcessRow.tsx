@@ -5,7 +5,7 @@ import { Meter } from '../../components/Meter';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useStartChange } from '../../hooks/panel/useChanges';
-import { processEnding } from '../../hooks/processes/changes';
+import { processEnding } from '../../state/processes/changes';
 import { useText } from '../../locales/useText';
 import { isVital, type Process } from '../../panel/processes/processes';
 import { space } from '../../styles/tokens';

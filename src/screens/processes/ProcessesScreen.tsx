@@ -6,7 +6,7 @@ import { Screen } from '../../components/screen/Screen';
 import { Segments } from '../../components/Segments';
 import { useLocalPages } from '../../hooks/panel/useLocalPages';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { processesQuery } from '../../hooks/processes/queries';
+import { processesQuery } from '../../state/processes/queries';
 import { useText } from '../../locales/useText';
 import { matcherFor } from '../../panel/client/search';
 import { layout } from '../../styles/layout';

@@ -6,7 +6,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Warning } from '../../components/Warning';
 import { useServices } from '../../hooks/app/useRuntime';
-import { fileDownload } from '../../hooks/files/download';
+import { fileDownload } from '../../state/files/download';
 import { useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import type { BackupRow } from '../../panel/backups/backupRows';

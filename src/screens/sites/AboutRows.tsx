@@ -1,5 +1,5 @@
 import { SectionTitle } from '../../components/SectionTitle';
-import { siteNoteChange } from '../../hooks/sites/settingChanges';
+import { siteNoteChange } from '../../state/sites/settingChanges';
 import { useText } from '../../locales/useText';
 import type { Site } from '../../panel/sites/sites';
 import { NoteDialog } from '../shared/NoteDialog';

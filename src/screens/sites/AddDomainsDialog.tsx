@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { FormDialog } from '../../components/form/FormDialog';
 import { useChangeForm } from '../../hooks/panel/useChangeForm';
-import { domainsAddition } from '../../hooks/sites/routingChanges';
+import { domainsAddition } from '../../state/sites/routingChanges';
 import { useText } from '../../locales/useText';
 import { domainListRule } from '../../panel/sites/rules';
 import { DomainsField } from './DomainsField';

@@ -1,7 +1,7 @@
 import { FormDialog } from '../../components/form/FormDialog';
 import { FormField } from '../../components/form/FormField';
 import { useChangeForm } from '../../hooks/panel/useChangeForm';
-import { proxyAddition } from '../../hooks/sites/routingChanges';
+import { proxyAddition } from '../../state/sites/routingChanges';
 import { useText } from '../../locales/useText';
 import { newProxyRule, VISITORS_HOST } from '../../panel/sites/proxyRules';
 import type { SiteDialogProps } from './siteDialog';

@@ -4,7 +4,7 @@ import { Fact } from '../../components/Fact';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { domainsQuery } from '../../hooks/sites/queries';
+import { domainsQuery } from '../../state/sites/queries';
 import { useText } from '../../locales/useText';
 import { readableName } from '../../panel/sites/domainNames';
 import { isCovered } from '../../panel/sites/domains';

@@ -1,9 +1,9 @@
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { allDatabasesQuery, backupsQuery } from '../../hooks/databases/queries';
-import { allFtpAccountsQuery } from '../../hooks/ftp/queries';
-import { siteBackupsQuery } from '../../hooks/sites/queries';
+import { allDatabasesQuery, backupsQuery } from '../../state/databases/queries';
+import { allFtpAccountsQuery } from '../../state/ftp/queries';
+import { siteBackupsQuery } from '../../state/sites/queries';
 import { useText } from '../../locales/useText';
 import type { DatabaseRef } from '../../panel/databases/list';
 import { proposeLoginName } from '../../panel/sites/newSite';

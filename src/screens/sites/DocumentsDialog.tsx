@@ -6,7 +6,7 @@ import { FormField } from '../../components/form/FormField';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useChangeForm } from '../../hooks/panel/useChangeForm';
-import { documentsChange } from '../../hooks/sites/settingChanges';
+import { documentsChange } from '../../state/sites/settingChanges';
 import { useText } from '../../locales/useText';
 import { documentsFormRule } from '../../panel/sites/rules';
 import { layout } from '../../styles/layout';

@@ -5,7 +5,7 @@ import { DateField } from '../../components/form/DateField';
 import { FormDialog } from '../../components/form/FormDialog';
 import { SwitchRow } from '../../components/form/SwitchRow';
 import { useChangeForm } from '../../hooks/panel/useChangeForm';
-import { expiryChange } from '../../hooks/sites/settingChanges';
+import { expiryChange } from '../../state/sites/settingChanges';
 import { useText } from '../../locales/useText';
 import { expiryRule } from '../../panel/sites/rules';
 import { dayInAYear } from '../../utils/calendarDays';

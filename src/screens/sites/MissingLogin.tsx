@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { useToggle } from '../../components/useToggle';
 import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
 import { useChangeForm } from '../../hooks/panel/useChangeForm';
-import { loginAddition } from '../../hooks/sites/changes';
+import { loginAddition } from '../../state/sites/changes';
 import { useText } from '../../locales/useText';
 import { loginRules, type Login, type LoginKind } from '../../panel/sites/newSite';
 import type { Site } from '../../panel/sites/sites';

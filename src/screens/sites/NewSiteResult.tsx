@@ -10,7 +10,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useToggle } from '../../components/useToggle';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { newSiteQuery } from '../../hooks/sites/queries';
+import { newSiteQuery } from '../../state/sites/queries';
 import { useText } from '../../locales/useText';
 import { readableDomain } from '../../panel/sites/domainNames';
 import { loginKinds, type NewSite } from '../../panel/sites/newSite';

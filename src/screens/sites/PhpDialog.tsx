@@ -1,8 +1,8 @@
 import { FormDialog } from '../../components/form/FormDialog';
 import { useChangeForm } from '../../hooks/panel/useChangeForm';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { phpVersionsQuery } from '../../hooks/sites/queries';
-import { phpChange } from '../../hooks/sites/settingChanges';
+import { phpVersionsQuery } from '../../state/sites/queries';
+import { phpChange } from '../../state/sites/settingChanges';
 import { useText } from '../../locales/useText';
 import { phpChoiceRule } from '../../panel/sites/rules';
 import { PhpField } from './PhpField';

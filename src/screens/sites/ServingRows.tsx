@@ -9,7 +9,7 @@ import {
   domainsQuery,
   proxiesQuery,
   rewriteQuery,
-} from '../../hooks/sites/queries';
+} from '../../state/sites/queries';
 import { useWhenRead } from '../../hooks/sites/useWhenRead';
 import { useText } from '../../locales/useText';
 import { readableDomain } from '../../panel/sites/domainNames';

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { Warning } from '../../components/Warning';
 import { useIsChanging } from '../../hooks/panel/useChanges';
-import { siteTarget } from '../../hooks/sites/changes';
+import { siteTarget } from '../../state/sites/changes';
 import { useText } from '../../locales/useText';
 import type { Site } from '../../panel/sites/sites';
 import { layout } from '../../styles/layout';

@@ -4,7 +4,7 @@ import { Fab } from '../../components/Fab';
 import { List } from '../../components/list/List';
 import { Screen } from '../../components/screen/Screen';
 import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
-import { phpVersionsQuery } from '../../hooks/sites/queries';
+import { phpVersionsQuery } from '../../state/sites/queries';
 import { useSiteList } from '../../hooks/sites/useSiteList';
 import { useText } from '../../locales/useText';
 import type { Site } from '../../panel/sites/sites';

@@ -1,5 +1,5 @@
 import { useConcernQuery } from '../../hooks/overview/useConcerns';
-import { allSitesQuery } from '../../hooks/sites/queries';
+import { allSitesQuery } from '../../state/sites/queries';
 import type { Concern } from '../overview/concern';
 import { useServerNavigation } from '../routes';
 import { certificateWarning } from './wording';

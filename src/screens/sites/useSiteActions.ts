@@ -2,8 +2,8 @@ import { Linking } from 'react-native';
 
 import type { MenuAction } from '../../components/ActionMenu';
 import { useStartChange } from '../../hooks/panel/useChanges';
-import { domainsQuery } from '../../hooks/sites/queries';
-import { siteStart, siteStop } from '../../hooks/sites/settingChanges';
+import { domainsQuery } from '../../state/sites/queries';
+import { siteStart, siteStop } from '../../state/sites/settingChanges';
 import { useWhenRead } from '../../hooks/sites/useWhenRead';
 import { useText } from '../../locales/useText';
 import type { Domain } from '../../panel/sites/domainNames';

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { SelectField } from '../../components/form/SelectField';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { backupTargetsQuery } from '../../hooks/tasks/queries';
+import { backupTargetsQuery } from '../../state/tasks/queries';
 import { useText } from '../../locales/useText';
 import { ALL_TARGETS } from '../../panel/tasks/list';
 import type { BackupType } from '../../panel/tasks/targets';

@@ -3,9 +3,9 @@ import { Loaded } from '../../components/list/Loaded';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollBody } from '../../components/screen/ScrollBody';
 import { useRefresh } from '../../hooks/panel/useRefresh';
-import { tasksKey } from '../../hooks/tasks/queries';
 import { useTasks } from '../../hooks/tasks/useTasks';
 import { useText } from '../../locales/useText';
+import { queryKeys } from '../../state/queryKeys';
 import { describeServerZone } from '../../utils/times';
 import type { ServerScreenProps } from '../routes';
 import { TaskDetail } from './TaskDetail';
@@ -14,7 +14,7 @@ import { taskLook } from './taskLook';
 export function TaskDetailScreen({ route }: ServerScreenProps<'TaskDetail'>) {
   const t = useText();
   const query = useTasks();
-  const refresh = useRefresh(tasksKey);
+  const refresh = useRefresh(queryKeys.tasks);
   const task = query.data?.tasks.find(({ id }) => id === route.params.taskId);
 
   return (

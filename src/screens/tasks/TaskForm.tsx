@@ -2,7 +2,7 @@ import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
 import { useChangeForm } from '../../hooks/panel/useChangeForm';
-import { taskCreation, taskEdit } from '../../hooks/tasks/changes';
+import { taskCreation, taskEdit } from '../../state/tasks/changes';
 import { useText } from '../../locales/useText';
 import type { StoredTask } from '../../panel/tasks/stored';
 import { useServerNavigation } from '../routes';

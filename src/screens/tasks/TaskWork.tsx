@@ -4,7 +4,7 @@ import { Fact } from '../../components/Fact';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { storedTaskQuery } from '../../hooks/tasks/queries';
+import { storedTaskQuery } from '../../state/tasks/queries';
 import { t } from '../../locales';
 import { useText } from '../../locales/useText';
 import type { StoredTask } from '../../panel/tasks/stored';

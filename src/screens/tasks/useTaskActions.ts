@@ -1,6 +1,6 @@
 import type { MenuAction } from '../../components/ActionMenu';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
-import { taskDeletion, taskRun, taskSwitch, taskTarget } from '../../hooks/tasks/changes';
+import { taskDeletion, taskRun, taskSwitch, taskTarget } from '../../state/tasks/changes';
 import { useText } from '../../locales/useText';
 import type { Task } from '../../panel/tasks/list';
 import { useServerNavigation } from '../routes';

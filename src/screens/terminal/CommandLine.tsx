@@ -3,7 +3,7 @@ import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '../../components/IconButton';
-import { isMasked } from '../../hooks/terminal/typing';
+import { isMasked } from '../../state/terminal/typing';
 import { useCanType } from '../../hooks/terminal/useCanType';
 import { useText } from '../../locales/useText';
 import { cursorKey } from '../../panel/terminal/keys';

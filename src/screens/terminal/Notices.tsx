@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { useIsConnected } from '../../hooks/app/useLink';
-import { mayBeAtPrompt } from '../../hooks/terminal/session';
+import { mayBeAtPrompt } from '../../state/terminal/session';
 import { useText } from '../../locales/useText';
 import { callsForLogin, type Ending } from '../../panel/terminal/endings';
 import { usePalette } from '../../styles/theme';

@@ -1,4 +1,4 @@
-import type { Terminal } from '../../hooks/terminal/terminal';
+import type { Terminal } from '../../state/terminal/terminal';
 
 export interface TerminalProps {
   terminal: Terminal;

@@ -2,7 +2,7 @@ import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { useServices } from '../../../hooks/app/useRuntime';
-import { fileDownload } from '../../../hooks/files/download';
+import { fileDownload } from '../../../state/files/download';
 import { useText } from '../../../locales/useText';
 import { isArchive } from '../../../panel/files/archives';
 import type { FileEntry } from '../../../panel/files/listing';

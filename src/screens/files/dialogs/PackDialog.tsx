@@ -5,7 +5,7 @@ import { FormDialog } from '../../../components/form/FormDialog';
 import { FormField } from '../../../components/form/FormField';
 import { Segments } from '../../../components/Segments';
 import { useRuleForm } from '../../../hooks/app/useRuleForm';
-import { packing } from '../../../hooks/files/archiving';
+import { packing } from '../../../state/files/archiving';
 import { useText } from '../../../locales/useText';
 import { archiveFormats, archiveName, type ArchiveFormat } from '../../../panel/files/archives';
 import type { Folder } from '../../../panel/files/listing';

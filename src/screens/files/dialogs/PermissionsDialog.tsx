@@ -5,7 +5,7 @@ import { FormDialog } from '../../../components/form/FormDialog';
 import { FormField } from '../../../components/form/FormField';
 import { SwitchRow } from '../../../components/form/SwitchRow';
 import { Text } from '../../../components/Text';
-import { permissionsChange } from '../../../hooks/files/changes';
+import { permissionsChange } from '../../../state/files/changes';
 import { useChangeForm } from '../../../hooks/panel/useChangeForm';
 import { useText } from '../../../locales/useText';
 import type { FileEntry } from '../../../panel/files/listing';

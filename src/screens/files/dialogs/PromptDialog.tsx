@@ -1,4 +1,4 @@
-import { copyOrMove, entryCreation, entryRenaming } from '../../../hooks/files/changes';
+import { copyOrMove, entryCreation, entryRenaming } from '../../../state/files/changes';
 import { useStartChange } from '../../../hooks/panel/useChanges';
 import { useText } from '../../../locales/useText';
 import type { FileEntry, Folder } from '../../../panel/files/listing';

@@ -5,7 +5,7 @@ import { FormDialog } from '../../../components/form/FormDialog';
 import { FormField } from '../../../components/form/FormField';
 import { Segments } from '../../../components/Segments';
 import { useRuleForm } from '../../../hooks/app/useRuleForm';
-import { unpacking, unpackingInPlace } from '../../../hooks/files/archiving';
+import { unpacking, unpackingInPlace } from '../../../state/files/archiving';
 import { useText } from '../../../locales/useText';
 import type { FileEntry, Folder } from '../../../panel/files/listing';
 import { suggestName, unusedIn } from '../../../panel/files/naming';

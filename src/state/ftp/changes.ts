@@ -4,7 +4,7 @@ import { editFtpAccount } from '../../panel/ftp/edit';
 import { createFtpAccount, deleteFtpAccount, setFtpEnabled, setFtpPassword } from '../../panel/ftp/manage';
 import type { FtpAccountInput } from '../../panel/ftp/rules';
 import type { Change } from '../../runtime/change';
-import { ftpKey } from './queries';
+import { queryKeys } from '../queryKeys';
 
 type Named = Pick<FtpAccount, 'username'>;
 
@@ -19,7 +19,7 @@ const accountChange = (
   title: t(`ftp.${verb}.title`, { name: account.username }),
   run,
   done: () => t(`ftp.${verb}.done`, { name: account.username }),
-  refresh: [ftpKey],
+  refresh: [queryKeys.ftp],
 });
 
 export const ftpCreation = (input: FtpAccountInput, siteId?: number) =>

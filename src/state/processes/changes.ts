@@ -1,7 +1,7 @@
 import { t } from '../../locales';
 import { endProcess, type Process } from '../../panel/processes/processes';
 import type { Change } from '../../runtime/change';
-import { applicationsKey } from '../applications/queries';
+import { queryKeys } from '../queryKeys';
 import { processesQuery } from './queries';
 
 export function processEnding(process: Process): Change {
@@ -17,6 +17,6 @@ export function processEnding(process: Process): Change {
     },
     run: (panel) => endProcess(panel, process),
     done: () => t('processes.end.done', { name }),
-    refresh: [processesQuery.key, applicationsKey],
+    refresh: [processesQuery.key, queryKeys.applications],
   };
 }

@@ -1,16 +1,15 @@
 import { listApplications, listStoppedApplications, readState } from '../../panel/applications/list';
 import type { Panel } from '../../panel/client/panel';
+import { queryKeys } from '../queryKeys';
 
-export const applicationsKey = ['applications'];
-
-export const applicationsQuery = { key: [...applicationsKey, 'list'], read: listApplications };
+export const applicationsQuery = { key: [...queryKeys.applications, 'list'], read: listApplications };
 
 export const stoppedApplicationsQuery = {
-  key: [...applicationsKey, 'stopped'],
+  key: [...queryKeys.applications, 'stopped'],
   read: listStoppedApplications,
 };
 
 export const applicationStateQuery = (id: string) => ({
-  key: [...applicationsKey, 'state', id],
+  key: [...queryKeys.applications, 'state', id],
   read: (panel: Panel) => readState(panel, id),
 });

@@ -4,7 +4,7 @@ import { firstFileReads } from './files/queries';
 import { firstFtpReads } from './ftp/queries';
 import { firstLogReads } from './logs/queries';
 import { firstMonitoringReads } from './monitoring/queries';
-import type { AnyQuery } from './panel/queries';
+import type { AnyQuery } from './queries';
 import { processesQuery } from './processes/queries';
 import { firstSiteReads } from './sites/queries';
 import { firstTaskReads } from './tasks/queries';

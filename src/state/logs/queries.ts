@@ -1,9 +1,10 @@
 import type { LogEntry } from '../../panel/logs/entry';
 import { isOperationLog, readLogPage, type LogSource } from '../../panel/logs/logs';
-import type { AnyQuery, PagedQuery } from '../panel/queries';
+import type { AnyQuery, PagedQuery } from '../queries';
+import { queryKeys } from '../queryKeys';
 
 export const logQuery = (source: LogSource, search = ''): PagedQuery<LogEntry> => ({
-  key: ['logs', source, isOperationLog(source.kind) ? search : ''],
+  key: [...queryKeys.logs, source, isOperationLog(source.kind) ? search : ''],
   readPage: (panel, page) => readLogPage(panel, source, page, search),
 });
 

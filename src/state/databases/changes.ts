@@ -6,7 +6,7 @@ import { createDatabase, deleteDatabase, setDatabaseNote } from '../../panel/dat
 import { changePassword } from '../../panel/databases/password';
 import type { NewDatabase } from '../../panel/databases/rules';
 import type { Change } from '../../runtime/change';
-import { databasesKey } from './queries';
+import { queryKeys } from '../queryKeys';
 
 /** One target for all of a database's changes, so that nothing is deleted from under a running job. */
 export const databaseTarget = ({ name }: { name: string }) => `database:${name}`;
@@ -15,7 +15,7 @@ const reported = (verb: 'create' | 'password' | 'access' | 'note' | 'delete', na
   target: databaseTarget({ name }),
   title: t(`databases.${verb}.title`, { name }),
   done: () => t(`databases.${verb}.done`, { name }),
-  refresh: [databasesKey],
+  refresh: [queryKeys.databases],
 });
 
 export const databaseCreation = (input: NewDatabase, siteId?: number): Change => ({
@@ -65,6 +65,6 @@ export function backupDeletion(database: DatabaseRef, backup: Backup, label: str
     },
     run: (panel) => deleteBackup(panel, database, backup),
     done: () => t('databases.deleteBackup.done', named),
-    refresh: [databasesKey],
+    refresh: [queryKeys.databases],
   };
 }

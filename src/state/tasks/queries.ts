@@ -2,23 +2,25 @@ import type { Panel } from '../../panel/client/panel';
 import { listTasks } from '../../panel/tasks/list';
 import { readTask } from '../../panel/tasks/stored';
 import { listBackupTargets, type BackupType } from '../../panel/tasks/targets';
-import type { AnyQuery } from '../panel/queries';
+import type { AnyQuery } from '../queries';
+import { queryKeys } from '../queryKeys';
 
-export const tasksKey = ['tasks'];
-
-export const tasksQuery = { key: [...tasksKey, 'list'], read: listTasks };
+export const tasksQuery = { key: [...queryKeys.tasks, 'list'], read: listTasks };
 
 /** A script or a URL can hold a secret, so read it with `gcTime: 0`. */
 export const storedTaskQuery = (id: number) => ({
-  key: [...tasksKey, 'stored', id],
+  key: [...queryKeys.tasks, 'stored', id],
   read: (panel: Panel) => readTask(panel, id),
 });
 
 /** Under a key of its own, so that a form never starts from what another screen read earlier. */
-export const taskToEditQuery = (id: number) => ({ ...storedTaskQuery(id), key: [...tasksKey, 'edited', id] });
+export const taskToEditQuery = (id: number) => ({
+  ...storedTaskQuery(id),
+  key: [...queryKeys.tasks, 'edited', id],
+});
 
 export const backupTargetsQuery = (type: BackupType) => ({
-  key: [...tasksKey, 'targets', type],
+  key: [...queryKeys.tasks, 'targets', type],
   read: (panel: Panel) => listBackupTargets(panel, type),
 });
 

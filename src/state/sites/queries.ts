@@ -12,52 +12,46 @@ import { planRemoval } from '../../panel/sites/remove';
 import { readDocuments } from '../../panel/sites/settings';
 import { listAllSites, listSites, readSite, type Site } from '../../panel/sites/sites';
 import { knownSetup } from '../../panel/system/setup';
-import type { AnyQuery } from '../panel/queries';
-
-export const sitesKey = ['sites'];
-
-/** Starts the key of every read that holds rows of the site list. */
-export const siteRowsKey = [...sitesKey, 'rows'];
+import type { AnyQuery } from '../queries';
+import { queryKeys } from '../queryKeys';
 
 export const sitePagesQuery = (search: string) => ({
-  key: [...siteRowsKey, 'pages', search],
+  key: [...queryKeys.siteRows, 'pages', search],
   readPage: (panel: Panel, page: number) => listSites(panel, search, page),
 });
 
-export const allSitesQuery = { key: [...siteRowsKey, 'all'], read: listAllSites };
+export const allSitesQuery = { key: [...queryKeys.siteRows, 'all'], read: listAllSites };
 
 export const siteQuery = (site: Site) => ({
-  key: [...siteRowsKey, site.id],
+  key: [...queryKeys.siteRows, site.id],
   read: (panel: Panel) => readSite(panel, site),
 });
 
 export const newSiteQuery = (domains: string) => ({
-  key: [...siteRowsKey, 'new', domains],
+  key: [...queryKeys.siteRows, 'new', domains],
   read: (panel: Panel) => readNewSite(panel, domains),
 });
 
 export const hiddenProjectsQuery = {
-  key: [...sitesKey, 'projects'],
+  key: [...queryKeys.sites, 'projects'],
   read: (panel: Panel) => listHiddenProjects(panel.background),
 };
 
-export const phpVersionsQuery = { key: [...sitesKey, 'php'], read: listPhpVersions };
+export const phpVersionsQuery = { key: [...queryKeys.sites, 'php'], read: listPhpVersions };
 
-export const setupQuery = { key: [...sitesKey, 'setup'], read: knownSetup };
+export const setupQuery = { key: [...queryKeys.sites, 'setup'], read: knownSetup };
 
 export const loginNamesQuery = {
-  key: [...sitesKey, 'login-names'],
+  key: [...queryKeys.sites, 'login-names'],
   async read(panel: Panel) {
     const logins = await Promise.all(loginKinds.map((kind) => listLogins(panel, kind)));
     return logins.flat().map(({ name }) => name);
   },
 };
 
-export const sitePartKey = (id: number, part: string) => [...sitesKey, id, part];
-
 const partOfSite =
   <Data>(part: string, read: (panel: Panel, site: Site) => Promise<Data>) =>
-  (site: Site) => ({ key: sitePartKey(site.id, part), read: (panel: Panel) => read(panel, site) });
+  (site: Site) => ({ key: queryKeys.sitePart(site.id, part), read: (panel: Panel) => read(panel, site) });
 
 export const domainsQuery = partOfSite('domains', listDomains);
 export const documentsQuery = partOfSite('documents', readDocuments);

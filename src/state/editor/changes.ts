@@ -5,8 +5,7 @@ import { Conflict, saveFile, type Saved } from '../../panel/editor/save';
 import { nameOf } from '../../panel/files/paths';
 import type { Change } from '../../runtime/change';
 import { changeAt } from '../files/changes';
-import { filesKey } from '../files/queries';
-import { sitesKey } from '../sites/queries';
+import { queryKeys } from '../queryKeys';
 
 /** A conflict is a question for the user, not a failure: it goes to `onConflict`, and the save is called off. */
 export function fileSaving(
@@ -25,6 +24,6 @@ export function fileSaving(
         throw new PanelError('cancelled');
       }),
     done: () => t('editor.saved', named),
-    refresh: [filesKey, sitesKey],
+    refresh: [queryKeys.files, queryKeys.sites],
   };
 }

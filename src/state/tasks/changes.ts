@@ -4,7 +4,7 @@ import type { Task } from '../../panel/tasks/list';
 import type { TaskInput } from '../../panel/tasks/rules';
 import { addTask, confirmIfChanged, editTask, type OpenedTask } from '../../panel/tasks/save';
 import type { Change } from '../../runtime/change';
-import { tasksKey } from './queries';
+import { queryKeys } from '../queryKeys';
 
 type Named = Pick<Task, 'id' | 'name'>;
 
@@ -13,7 +13,7 @@ export const taskTarget = ({ id }: Pick<Task, 'id'>) => `task:${id}`;
 const reported = (verb: 'add' | 'edit' | 'enable' | 'disable' | 'delete', name: string) => ({
   title: t(`tasks.${verb}.title`, { name }),
   done: () => t(`tasks.${verb}.done`, { name }),
-  refresh: [tasksKey],
+  refresh: [queryKeys.tasks],
 });
 
 export const taskCreation = (input: TaskInput): Change => ({
@@ -62,5 +62,5 @@ export const taskRun = (task: Task): Change => ({
   },
   run: (panel) => runTask(panel, task.id),
   done: () => null,
-  refresh: [tasksKey, ['logs']],
+  refresh: [queryKeys.tasks, queryKeys.logs],
 });

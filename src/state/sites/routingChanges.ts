@@ -6,8 +6,9 @@ import type { NewProxy } from '../../panel/sites/proxyRules';
 import { domainsIn } from '../../panel/sites/rules';
 import type { Site } from '../../panel/sites/sites';
 import type { Change } from '../../runtime/change';
+import { queryKeys } from '../queryKeys';
 import { siteTarget } from './changes';
-import { domainsQuery, proxiesQuery, siteRowsKey } from './queries';
+import { domainsQuery, proxiesQuery } from './queries';
 
 export function domainsAddition(site: Site, typed: string): Change {
   const names = domainsIn(typed).map(readableDomain);
@@ -17,7 +18,7 @@ export function domainsAddition(site: Site, typed: string): Change {
     title: t('sites.domains.addJob', { domain, name: site.label }),
     run: (panel) => addDomains(panel, site, typed),
     done: () => t('sites.added', { name: domain }),
-    refresh: [domainsQuery(site).key, siteRowsKey],
+    refresh: [domainsQuery(site).key, queryKeys.siteRows],
   };
 }
 
@@ -34,7 +35,7 @@ export function domainRemoval(site: Site, removed: Domain): Change {
     },
     run: (panel) => removeDomain(panel, site, removed),
     done: () => t('sites.domains.removed', words),
-    refresh: [domainsQuery(site).key, siteRowsKey],
+    refresh: [domainsQuery(site).key, queryKeys.siteRows],
   };
 }
 
@@ -51,7 +52,7 @@ function proxyChange(site: Site, verb: 'add' | 'remove', { path, target }: NewPr
     title: t(`sites.proxies.${verb}.job`, words),
     confirm: asks ? question : undefined,
     done: () => t(`sites.proxies.${verb}.done`, words),
-    refresh: [proxiesQuery(site).key, siteRowsKey],
+    refresh: [proxiesQuery(site).key, queryKeys.siteRows],
   };
 }
 

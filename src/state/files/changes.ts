@@ -11,9 +11,9 @@ import { uploadedNameRule, type Permissions } from '../../panel/files/rules';
 import { nameOrCount, type Selection } from '../../panel/files/selection';
 import { uploadFile } from '../../panel/files/upload';
 import type { Change } from '../../runtime/change';
-import { filesKey } from './queries';
+import { queryKeys } from '../queryKeys';
 
-export const changeAt = (path: string) => ({ target: `file:${path}`, refresh: [filesKey] });
+export const changeAt = (path: string) => ({ target: `file:${path}`, refresh: [queryKeys.files] });
 
 export const entryCreation = (folder: string, name: string, kind: 'File' | 'Dir'): Change => ({
   ...changeAt(joinPath(folder, name)),

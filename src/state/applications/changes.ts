@@ -2,7 +2,7 @@ import { t } from '../../locales';
 import { controlApplication, type Command } from '../../panel/applications/control';
 import type { Application } from '../../panel/applications/list';
 import type { Change } from '../../runtime/change';
-import { applicationsKey } from './queries';
+import { queryKeys } from '../queryKeys';
 
 export const applicationTarget = ({ id }: Application) => `application:${id}`;
 
@@ -19,6 +19,6 @@ export function applicationCommand(application: Application, command: Command): 
     },
     run: (panel) => controlApplication(panel, application, command),
     done: () => t(`applications.${command}.done`, named),
-    refresh: [applicationsKey],
+    refresh: [queryKeys.applications],
   };
 }

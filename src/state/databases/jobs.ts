@@ -19,8 +19,8 @@ import {
 } from '../../panel/databases/takeBackup';
 import type { Change, Ending, Resumer } from '../../runtime/change';
 import { formatBytes } from '../../utils/sizes';
+import { queryKeys } from '../queryKeys';
 import { databaseTarget } from './changes';
-import { databasesKey } from './queries';
 
 export function databaseBackup(tools: JobTools, database: JobDatabase): Change<BackedUp> {
   const { name } = database;
@@ -34,7 +34,7 @@ export function databaseBackup(tools: JobTools, database: JobDatabase): Change<B
         count: tables,
         size: formatBytes(row.sizeBytes),
       }),
-    refresh: [databasesKey],
+    refresh: [queryKeys.databases],
     long: true,
   };
 }
@@ -56,7 +56,7 @@ function restoreReport(tools: JobTools, { database, label, stage }: Omit<Restore
     target: databaseTarget(database),
     title: t('databases.restore.title', named),
     done: ({ remarks }: Restored) => [t('databases.restore.done', named), ...remarks].join('\n'),
-    refresh: [databasesKey],
+    refresh: [queryKeys.databases],
     long: true,
     offer(ending: Ending<Restored>): { label: string; change: Change } | undefined {
       const { undo } = remedyAfter(ending);

@@ -4,8 +4,9 @@ import { setDocuments, setExpiry, setSiteNote, setStatus } from '../../panel/sit
 import { STATIC, type Site } from '../../panel/sites/sites';
 import type { Change } from '../../runtime/change';
 import { daysUntil, formatCalendarDay } from '../../utils/calendarDays';
+import { queryKeys } from '../queryKeys';
 import { siteTarget } from './changes';
-import { documentsQuery, siteRowsKey } from './queries';
+import { documentsQuery } from './queries';
 
 type Setting = 'start' | 'stop' | 'php' | 'documents' | 'expiry' | 'note';
 
@@ -16,7 +17,7 @@ function settingChange(site: Site, setting: Setting, run: Change['run'], value =
     title: t(`sites.${setting}.job`, words),
     run,
     done: () => t(`sites.${setting}.done`, words),
-    refresh: [setting === 'documents' ? documentsQuery(site).key : siteRowsKey],
+    refresh: [setting === 'documents' ? documentsQuery(site).key : queryKeys.siteRows],
   };
 }
 

@@ -9,9 +9,9 @@ import {
 } from '../../panel/sites/backups';
 import type { Site } from '../../panel/sites/sites';
 import type { Change, Resumer } from '../../runtime/change';
-import { sitePartKey, siteRowsKey } from './queries';
+import { queryKeys } from '../queryKeys';
 
-const listsOfBackups = ({ id }: Pick<Site, 'id'>) => [sitePartKey(id, 'backups'), siteRowsKey];
+const listsOfBackups = ({ id }: Pick<Site, 'id'>) => [queryKeys.sitePart(id, 'backups'), queryKeys.siteRows];
 
 /** Apart from the site's own, so that a site can be stopped while it is being packed. */
 export const siteBackupTarget = ({ id }: Pick<Site, 'id'>) => `site-backup:${id}`;

@@ -1,7 +1,7 @@
 import { infiniteQueryOptions, queryOptions, type QueryKey } from '@tanstack/react-query';
 
-import type { Panel } from '../../panel/client/panel';
-import type { Page } from '../../panel/client/table';
+import type { Panel } from '../panel/client/panel';
+import type { Page } from '../panel/client/table';
 
 /** A read, described apart from any server. Its key starts with its area, such as `['sites', 'list']`. */
 export interface PanelQuery<Data> {

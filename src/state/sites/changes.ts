@@ -5,11 +5,11 @@ import type { Login, LoginKind, NewSite } from '../../panel/sites/newSite';
 import { deleteSite, type Extras } from '../../panel/sites/remove';
 import type { Site } from '../../panel/sites/sites';
 import type { Change } from '../../runtime/change';
-import { siteRowsKey } from './queries';
+import { queryKeys } from '../queryKeys';
 
 export const siteTarget = ({ id }: Site) => `site:${id}`;
 
-const listsOfParts = [siteRowsKey, ['databases'], ['ftp'], ['files']];
+const listsOfParts = [queryKeys.siteRows, ['databases'], ['ftp'], ['files']];
 
 export function siteCreation(site: NewSite): Change {
   const name = readableDomain(mainDomainOf(site));

@@ -3,16 +3,15 @@ import { readAccess } from '../../panel/databases/access';
 import { listBackups } from '../../panel/databases/backups';
 import { findDatabase, listAllDatabases, listDatabases, type DatabaseRef } from '../../panel/databases/list';
 import { passwordObstacle, readPassword } from '../../panel/databases/password';
-import type { AnyQuery } from '../panel/queries';
-
-export const databasesKey = ['databases'];
+import type { AnyQuery } from '../queries';
+import { queryKeys } from '../queryKeys';
 
 export const databasesQuery = (search = '') => ({
-  key: [...databasesKey, 'list', search],
+  key: [...queryKeys.databases, 'list', search],
   readPage: (panel: Panel, page: number) => listDatabases(panel, page, search),
 });
 
-export const allDatabasesQuery = { key: [...databasesKey, 'all'], read: listAllDatabases };
+export const allDatabasesQuery = { key: [...queryKeys.databases, 'all'], read: listAllDatabases };
 
 const aboutOne =
   <Subject extends DatabaseRef, Data>(
@@ -20,7 +19,7 @@ const aboutOne =
     read: (panel: Panel, database: Subject) => Promise<Data>,
   ) =>
   (database: Subject) => ({
-    key: [...databasesKey, topic, database.id],
+    key: [...queryKeys.databases, topic, database.id],
     read: (panel: Panel) => read(panel, database),
   });
 

@@ -1,3 +1,0 @@
-import { listProcesses } from '../../panel/processes/processes';
-
-export const processesQuery = { key: ['processes'], read: listProcesses };

@@ -1,0 +1,20 @@
+/** How the keys of a server's reads begin. A change names these to have the reads fetched again. */
+export const queryKeys = {
+  applications: ['applications'],
+  bootTime: ['boot-time'],
+  clock: ['clock'],
+  databases: ['databases'],
+  editor: ['editor'],
+  files: ['files'],
+  ftp: ['ftp'],
+  logs: ['logs'],
+  monitoring: ['monitoring'],
+  processes: ['processes'],
+  sites: ['sites'],
+  sitePart: (id: number, part: string) => ['sites', id, part],
+  /** Every read that contains rows of the site list. */
+  siteRows: ['sites', 'rows'],
+  /** A whole key, kept apart from the server's other reads so that no change restarts the poll. */
+  statusPoll: (serverId: string, intervalMs: unknown) => ['status', serverId, intervalMs],
+  tasks: ['tasks'],
+};
