@@ -11,7 +11,7 @@ import { useDisabled, type Availability } from './writable';
 export interface ButtonProps extends Availability {
   label: string;
   onPress: () => void;
-  look?: 'filled' | 'outlined' | 'text';
+  variant?: 'filled' | 'outlined' | 'text';
   icon?: IconName;
   destructive?: boolean;
   loading?: boolean;
@@ -22,14 +22,23 @@ export interface ButtonProps extends Availability {
 
 /** Keeps its size while it loads and, unlike Paper's, wraps a long label at large text sizes. */
 export function Button(props: ButtonProps) {
-  const { label, onPress, look = 'filled', icon, destructive, loading = false, spokenLabel, style } = props;
+  const {
+    label,
+    onPress,
+    variant = 'filled',
+    icon,
+    destructive,
+    loading = false,
+    spokenLabel,
+    style,
+  } = props;
   const palette = usePalette();
   const disabled = useDisabled(props);
   const filled = destructive
     ? { ground: palette.bad, ink: palette.onBad }
     : { ground: palette.fill, ink: palette.onFill };
   const bareInk = destructive ? palette.bad : palette.accent;
-  const color = disabled ? palette.disabled : look === 'filled' ? filled.ink : bareInk;
+  const color = disabled ? palette.disabled : variant === 'filled' ? filled.ink : bareInk;
 
   return (
     <Touchable
@@ -39,11 +48,11 @@ export function Button(props: ButtonProps) {
       onPress={() => onPress()}
       style={[
         styles.button,
-        look === 'filled' && {
+        variant === 'filled' && {
           backgroundColor: disabled ? palette.tint.muted : filled.ground,
           paddingHorizontal: 20,
         },
-        look === 'outlined' && { borderWidth: 1, borderColor: palette.line },
+        variant === 'outlined' && { borderWidth: 1, borderColor: palette.line },
         style,
       ]}
     >

@@ -43,7 +43,7 @@ export function ConfirmDialog({
       onDismiss={() => answer(false)}
       buttons={
         <>
-          <Button look="text" label={decline ?? t('common.cancel')} onPress={() => answer(false)} />
+          <Button variant="text" label={decline ?? t('common.cancel')} onPress={() => answer(false)} />
           <Button label={action} destructive={destructive} disabled={!isReady} onPress={() => answer(true)} />
         </>
       }

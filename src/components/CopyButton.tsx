@@ -5,11 +5,11 @@ import { useText } from '../locales/useText';
 import { Button, type ButtonProps } from './Button';
 import { useToggle } from './useToggle';
 
-interface Props extends Partial<Pick<ButtonProps, 'label' | 'spokenLabel' | 'look' | 'icon'>> {
+interface Props extends Partial<Pick<ButtonProps, 'label' | 'spokenLabel' | 'variant' | 'icon'>> {
   text: string;
 }
 
-export function CopyButton({ text, label, look = 'text', ...button }: Props) {
+export function CopyButton({ text, label, variant = 'text', ...button }: Props) {
   const t = useText();
   const copied = useToggle();
 
@@ -22,7 +22,7 @@ export function CopyButton({ text, label, look = 'text', ...button }: Props) {
   return (
     <Button
       {...button}
-      look={look}
+      variant={variant}
       label={copied.isOn ? t('common.copied') : (label ?? t('common.copy'))}
       onPress={() => void setStringAsync(text).then((isCopied) => isCopied && copied.turnOn())}
     />

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useText } from '../locales/useText';
 import { usePalette } from '../styles/theme';
 import { space } from '../styles/tokens';
-import type { MenuAction } from './ActionMenu';
+import type { MenuAction } from './OverflowMenu';
 import { Button } from './Button';
 import { Fab } from './Fab';
 import { useHardwareBack } from './screen/useHardwareBack';

@@ -3,9 +3,9 @@ import type { QueryKey } from '@tanstack/react-query';
 import type { Services } from '../device/services';
 import type { Confirmation, Job } from '../panel/client/job';
 import type { Panel } from '../panel/client/panel';
-import type { Changed } from '../panel/client/verified';
+import type { Changed } from '../panel/client/writeAndVerify';
 
-export type Ending<Result> =
+export type ChangeResult<Result> =
   | { kind: 'done'; result: Result }
   | { kind: 'failed'; error: unknown; message: string }
   /** Declined, cancelled or already under way. */
@@ -30,12 +30,12 @@ export interface Change<Result extends Changed = Changed> {
   /** Leaves it out of Activity, for a job that changes nothing on the server, such as a download. */
   unlisted?: boolean;
   /** A further change to offer on the closing toast, such as Undo. */
-  offer?(ending: Ending<Result>): { label: string; change: Change } | undefined;
+  offer?(outcome: ChangeResult<Result>): { label: string; change: Change } | undefined;
 }
 
 /**
- * Turns a stored trail back into a change that only looks at the server and reports how the job ended.
- * While its `run` throws `no-access`, the trail is kept and tried again when the server is next reached.
+ * Turns a stored checkpoint back into a change that only looks at the server and reports how the job ended.
+ * While its `run` throws `no-access`, the checkpoint is kept and tried again when the server is next reached.
  */
 export interface Resumer {
   kind: string;

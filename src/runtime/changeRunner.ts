@@ -4,11 +4,11 @@ import type { Services } from '../device/services';
 import { t } from '../locales';
 import { hasCode, PanelError } from '../panel/client/errors';
 import type { Confirmation, Job } from '../panel/client/job';
-import type { Changed } from '../panel/client/verified';
+import type { Changed } from '../panel/client/writeAndVerify';
 import { activityRecords, addActivity, type ActivityEntry } from '../storage/activity';
 import type { Storage } from '../storage/storage';
 import { errorMessage } from '../utils/errorMessage';
-import type { Change, Ending, Resumer } from './change';
+import type { Change, ChangeResult, Resumer } from './change';
 import type { Connections } from './connections';
 import type { Questions } from './questions';
 import { createRunningJobs, jobKey } from './runningJobs';
@@ -26,10 +26,10 @@ interface RunnerParts {
 
 const failure = (error: unknown) => ({ kind: 'failed', error, message: errorMessage(error) }) as const;
 
-function outcomeOf(ending: Ending<Changed>): ActivityEntry['outcome'] {
-  if (ending.kind === 'done') return ending.result.verified ? 'done' : 'accepted';
-  if (ending.kind === 'skipped') return 'cancelled';
-  return hasCode(ending.error, 'unknown') ? 'unknown' : 'failed';
+function outcomeOf(outcome: ChangeResult<Changed>): ActivityEntry['outcome'] {
+  if (outcome.kind === 'done') return outcome.result.verified ? 'done' : 'accepted';
+  if (outcome.kind === 'skipped') return 'cancelled';
+  return hasCode(outcome.error, 'unknown') ? 'unknown' : 'failed';
 }
 
 /** The one way in which the app changes a server. A change outlives its screen and is never sent again. */
@@ -46,26 +46,26 @@ export function createChangeRunner({
   const running = createRunningJobs();
   const ask = (serverId: string, confirmation: Confirmation) =>
     questions.confirm(confirmation, connections.serverOf(serverId).name);
-  const amendEntry = (id: string, news: Partial<ActivityEntry>) =>
+  const updateEntry = (id: string, news: Partial<ActivityEntry>) =>
     activity.update(id, (entry) => entry && { ...entry, ...news });
 
   function announce<Result extends Changed>(
     serverId: string,
     change: Change<Result>,
-    ending: Ending<Result>,
+    outcome: ChangeResult<Result>,
   ) {
-    if (ending.kind === 'skipped') return ending;
+    if (outcome.kind === 'skipped') return outcome;
     const accepted = t('changes.accepted', { title: change.title });
     const text =
-      ending.kind === 'failed'
-        ? ending.message
-        : ending.result.verified
-          ? change.done(ending.result)
+      outcome.kind === 'failed'
+        ? outcome.message
+        : outcome.result.verified
+          ? change.done(outcome.result)
           : accepted;
-    const offer = change.offer?.(ending);
+    const offer = change.offer?.(outcome);
     const action = offer && { label: offer.label, onPress: () => void start(serverId, offer.change) };
-    if (text) toasts.show({ text, serverId, isError: ending.kind === 'failed', action });
-    return ending;
+    if (text) toasts.show({ text, serverId, isError: outcome.kind === 'failed', action });
+    return outcome;
   }
 
   async function carryOut<Result extends Changed>(entry: ActivityEntry, change: Change<Result>) {
@@ -86,46 +86,46 @@ export function createChangeRunner({
     let trail = entry.trail;
     const job: Job = {
       signal: canceller.signal,
-      step: (step, fraction) => running.amend(key, { step, fraction }),
+      step: (step, fraction) => running.update(key, { step, fraction }),
       confirm: (confirmation) => ask(serverId, confirmation),
       refresh() {
         for (const read of change.refresh) void queries.invalidateQueries({ queryKey: [serverId, ...read] });
       },
       commit() {
         if (canceller.signal.aborted) throw new PanelError('cancelled');
-        running.amend(key, { cancel: undefined });
+        running.update(key, { cancel: undefined });
       },
-      leaveTrail: (kind, data) => amendEntry(id, { trail: (trail = { kind, data }) }),
+      saveCheckpoint: (kind, data) => updateEntry(id, { trail: (trail = { kind, data }) }),
     };
 
-    let ending: Ending<Result>;
+    let outcome: ChangeResult<Result>;
     let isCutOff = false;
     try {
       // A phone with a full disk must still be able to mend a server.
       if (!change.unlisted) await addActivity(activity, entry).catch(() => undefined);
-      ending = { kind: 'done', result: await change.run(connections.panelOf(serverId), job) };
+      outcome = { kind: 'done', result: await change.run(connections.panelOf(serverId), job) };
     } catch (error) {
       isCutOff =
         trail !== undefined && hasCode(error, 'no-access', 'unknown') && !connections.isInTouch(serverId);
-      if (hasCode(error, 'cancelled')) ending = { kind: 'skipped' };
-      else ending = failure(isCutOff ? new PanelError('unknown', t('changes.cutOff', { title })) : error);
+      if (hasCode(error, 'cancelled')) outcome = { kind: 'skipped' };
+      else outcome = failure(isCutOff ? new PanelError('unknown', t('changes.cutOff', { title })) : error);
     }
 
-    const detail = ending.kind === 'failed' ? ending.message : undefined;
-    const news = { outcome: outcomeOf(ending), detail, trail: isCutOff ? trail : undefined };
-    await amendEntry(id, news).catch(() => undefined);
+    const detail = outcome.kind === 'failed' ? outcome.message : undefined;
+    const news = { outcome: outcomeOf(outcome), detail, trail: isCutOff ? trail : undefined };
+    await updateEntry(id, news).catch(() => undefined);
     running.remove(key);
     job.refresh();
-    // The server may have come back while the ending was being stored.
+    // The server may have come back while the outcome was being stored.
     if (isCutOff && connections.isInTouch(serverId)) void resume(serverId);
-    return announce(serverId, change, ending);
+    return announce(serverId, change, outcome);
   }
 
   async function start<Result extends Changed>(
     serverId: string,
     change: Change<Result>,
-  ): Promise<Ending<Result>> {
-    const obstacle = (): Ending<Result> | null => {
+  ): Promise<ChangeResult<Result>> {
+    const obstacle = (): ChangeResult<Result> | null => {
       const other = running.state.getState()[jobKey(serverId, change.target)];
       if (other?.title === change.title) return { kind: 'skipped' };
       if (!other && connections.canWrite(serverId)) return null;
@@ -156,7 +156,7 @@ export function createChangeRunner({
         if (change && !running.has(jobKey(serverId, change.target))) void carryOut(entry, change);
       } catch {
         // A damaged trail leads nowhere, and the entry already says that the outcome is unknown.
-        await amendEntry(entry.id, { trail: undefined });
+        await updateEntry(entry.id, { trail: undefined });
       }
     }
   }

@@ -24,7 +24,7 @@ export function createRunningJobs() {
     state,
     has: (key: string) => key in state.getState(),
     add: (job: RunningJob) => state.setState({ [jobKey(job.serverId, job.target)]: job }),
-    amend(key: string, news: Partial<RunningJob>) {
+    update(key: string, news: Partial<RunningJob>) {
       const job = state.getState()[key];
       if (job) state.setState({ [key]: { ...job, ...news } });
     },

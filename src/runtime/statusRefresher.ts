@@ -11,7 +11,7 @@ import type { Connections } from './connections';
  * Whether a server that has refused us is called: never for `automatic`, always for `insisted` (Try again),
  * and for `prompted` (a pull to refresh, a change of network) while a lock-out is still far off.
  */
-type Urge = 'automatic' | 'prompted' | 'insisted';
+type RefreshTrigger = 'automatic' | 'prompted' | 'insisted';
 
 export function createStatusRefresher(storage: Storage, connections: Connections) {
   const servers = storage.open(serverRecords);
@@ -22,9 +22,9 @@ export function createStatusRefresher(storage: Storage, connections: Connections
     await servers.update(serverId, (server) => server && { ...server, edition });
   }
 
-  async function takeSnapshot(serverId: string, urge: Urge) {
+  async function takeSnapshot(serverId: string, trigger: RefreshTrigger) {
     const isFarFromLockOut = connections.statusOf(serverId).refusals < REFUSALS_BEFORE_WARNING;
-    const asked = urge === 'insisted' || (urge === 'prompted' && isFarFromLockOut);
+    const asked = trigger === 'insisted' || (trigger === 'prompted' && isFarFromLockOut);
     const snapshot = await readSnapshot(connections.panelOf(serverId), asked);
     void connections.updateStatus(serverId, (status) => ({
       ...status,
@@ -41,17 +41,17 @@ export function createStatusRefresher(storage: Storage, connections: Connections
   }
 
   /** One request, shared with any that is under way. */
-  function refresh(serverId: string, urge: Urge) {
+  function refresh(serverId: string, trigger: RefreshTrigger) {
     const snapshot =
-      underWay.get(serverId) ?? takeSnapshot(serverId, urge).finally(() => underWay.delete(serverId));
+      underWay.get(serverId) ?? takeSnapshot(serverId, trigger).finally(() => underWay.delete(serverId));
     underWay.set(serverId, snapshot);
     return snapshot;
   }
 
   /** Each server's status holds its own failure, so none is thrown. */
-  async function refreshAll(urge: Urge) {
+  async function refreshAll(trigger: RefreshTrigger) {
     await Promise.allSettled(
-      Object.keys(servers.state.getState()).map((serverId) => refresh(serverId, urge)),
+      Object.keys(servers.state.getState()).map((serverId) => refresh(serverId, trigger)),
     );
   }
 

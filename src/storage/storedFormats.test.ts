@@ -4,7 +4,7 @@ import release100 from '../../test/stored/1.0.0.json';
 import { memoryTextStore } from '../../test/support/memoryServices';
 import { activityRecords } from './activity';
 import { dismissalRecords } from './dismissals';
-import { editorLookRecords } from './editorLook';
+import { editorSettingsRecords } from './editorSettings';
 import { installationRecords } from './installation';
 import { serverRecords, statusRecords } from './servers';
 import { settingsRecords } from './settings';
@@ -18,7 +18,7 @@ const kinds = [
   activityRecords,
   dismissalRecords,
   installationRecords,
-  editorLookRecords,
+  editorSettingsRecords,
   historyRecords,
   savedCommandRecords,
   keyLoginConsents,

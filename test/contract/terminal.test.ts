@@ -47,10 +47,13 @@ contract(
 
     onStandIn('a private key opens its user’s shell, not root’s', async (panel, { machine }) => {
       sshdOf(machine).privateKeys.deploy = SAMPLE_KEY;
-      const { link, shows, ending } = watchedTerminal(panel, sshLogin('deploy', { privateKey: SAMPLE_KEY }));
+      const { link, shows, closeReason } = watchedTerminal(
+        panel,
+        sshLogin('deploy', { privateKey: SAMPLE_KEY }),
+      );
       await shows('deploy@');
       link.type('exit\r');
-      expect(await ending()).toMatchObject({ reason: 'exited' });
+      expect(await closeReason()).toMatchObject({ reason: 'exited' });
     });
 
     onStandIn('text that is a control message reaches the shell', async (panel, { machine }) => {
@@ -68,29 +71,29 @@ contract(
 
     onStandIn('says why SSH gave no shell', async (panel, { machine }) => {
       const wrong = watchedTerminal(panel, sshLogin('deploy', { password: 'wrong' }));
-      expect(await wrong.ending()).toMatchObject({ reason: 'wrong-login' });
+      expect(await wrong.closeReason()).toMatchObject({ reason: 'wrong-login' });
       sshdOf(machine).isRunning = false;
-      expect(await watchedTerminal(panel, deploy).ending()).toMatchObject({ reason: 'sshd-down' });
+      expect(await watchedTerminal(panel, deploy).closeReason()).toMatchObject({ reason: 'sshd-down' });
     });
 
     onStandIn('a refused upgrade fails the terminal alone', async (panel, { faults }) => {
       faults.on(({ headers }) => headers.upgrade === 'websocket', 'refuse');
-      expect(await watchedTerminal(panel, deploy).ending()).toMatchObject({ reason: 'no-socket' });
+      expect(await watchedTerminal(panel, deploy).closeReason()).toMatchObject({ reason: 'no-socket' });
       await expect(readSnapshot(panel)).resolves.toBeDefined();
     });
 
     onStandIn('after one refusal of the key, no further try reaches the panel', async (panel, standIn) => {
       standIn.machine.gate.key = 'another';
       for (let tries = 0; tries < 3; tries += 1)
-        expect((await watchedTerminal(panel, deploy).ending()).message).toContain('wrong API key');
+        expect((await watchedTerminal(panel, deploy).closeReason()).message).toContain('wrong API key');
       expect(standIn.calls).toHaveLength(1);
     });
 
     onStandIn('a dropped link ends it', async (panel, standIn) => {
-      const { shows, ending } = watchedTerminal(panel, deploy);
+      const { shows, closeReason } = watchedTerminal(panel, deploy);
       await shows('$ ');
       standIn.dropConnections();
-      expect(await ending()).toMatchObject({ reason: 'dropped' });
+      expect(await closeReason()).toMatchObject({ reason: 'dropped' });
     });
   },
   editionNames,

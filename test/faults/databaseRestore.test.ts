@@ -13,18 +13,18 @@ const readsOutput = ({ params }) => /(?<!\/check)\/out$/.test(params.path ?? '')
 async function restoreHeldAt(step: string) {
   const scene = await appWithShop();
   scene.jobs.holdAt = step;
-  const ending = scene.restore();
+  const restoring = scene.restore();
   await expect.poll(() => scene.standIn.calls.some(readsOutput)).toBe(true);
   scene.jobs.holdAt = undefined;
-  return { ...scene, ending, held: scene.jobs.running[0] };
+  return { ...scene, restoring, held: scene.jobs.running[0] };
 }
 
 describe.each([...stepsBeforeImport, 'import', 'put-triggers'])('at the step %s', (step) => {
   test('a lost link leaves the outcome open until the server is back', async () => {
-    const { standIn, ending, held, reconnect, outcome, toast, restoresSent, jobFolders } =
+    const { standIn, restoring, held, reconnect, outcome, toast, restoresSent, jobFolders } =
       await restoreHeldAt(step);
     await standIn.stop();
-    expect(await ending).toMatchObject({ message: expect.stringContaining('link was lost') });
+    expect(await restoring).toMatchObject({ message: expect.stringContaining('link was lost') });
     expect(outcome()).toBe('unknown');
 
     held.release();
@@ -80,9 +80,9 @@ test.each([
 });
 
 test('with the job’s folder gone, the app says that it cannot tell', async () => {
-  const { standIn, ending, held, restart, toast } = await restoreHeldAt('import');
+  const { standIn, restoring, held, restart, toast } = await restoreHeldAt('import');
   await standIn.stop();
-  await ending;
+  await restoring;
   held.release();
   standIn.machine.disk.remove('/root/.pilotlight');
   await standIn.start();

@@ -61,12 +61,12 @@ test('cancelling an upload starts nothing and leaves nothing', async () => {
   const { app, standIn, restore, outcome, restoresSent, jobFolders } = await appWithShop();
   const isSecondPart = ({ params }) => Number(params.f_start) > 0;
   standIn.faults.on(isSecondPart, 'hang');
-  const ending = restore(fromPhone(app, ' '.repeat(5 * 1024 ** 2)));
+  const restoring = restore(fromPhone(app, ' '.repeat(5 * 1024 ** 2)));
   await expect.poll(() => standIn.calls.some(isSecondPart)).toBe(true);
   expect(jobFolders()).toHaveLength(1);
 
   Object.values(app.changes.running.state.getState())[0].cancel();
-  await ending;
+  await restoring;
   expect([outcome(), restoresSent()]).toEqual(['cancelled', 0]);
   await expect.poll(jobFolders).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { applicationCommand } from '../../src/state/applications/changes';
-import { processEnding } from '../../src/state/processes/changes';
+import { processKill } from '../../src/state/processes/changes';
 import { commands } from '../../src/panel/applications/control';
 import { listApplications } from '../../src/panel/applications/list';
 import { listProcesses } from '../../src/panel/processes/processes';
@@ -24,7 +24,7 @@ writesSurviveFaults([
     name: 'end a process',
     call: 'KillProcess',
     change: async ({ panel }) =>
-      processEnding((await listProcesses(panel)).find(({ name }) => name === 'cron')!),
+      processKill((await listProcesses(panel)).find(({ name }) => name === 'cron')!),
     tookEffect: ({ machine }) => !machine.processes.all.some(({ name }) => name === 'cron'),
   },
 ]);

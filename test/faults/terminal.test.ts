@@ -52,7 +52,9 @@ async function atPrompt(edition: EditionName = 'baota-11.7') {
 test.each(['aapanel-8.10', 'aapanel-6.3'] as const)('the link of %s holds to the pin', async (edition) => {
   const standIn = await standInForTest(edition, { certificate: 'self-signed' });
   const pinnedTo = (name) => clientFor(standIn, { pin: testCertificate(name).fingerprint });
-  expect((await watchedTerminal(pinnedTo('replacement'), root).ending()).message).toContain('certificate');
+  expect((await watchedTerminal(pinnedTo('replacement'), root).closeReason()).message).toContain(
+    'certificate',
+  );
   expect(standIn.calls).toEqual([]);
   await watchedTerminal(pinnedTo('self-signed'), root).shows('# ');
 });

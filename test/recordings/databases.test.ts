@@ -16,7 +16,7 @@ import { expectRecordedShape, recordedRequest, recordings } from '../support/rec
 import { standInForTest } from '../support/standInForTest';
 
 const undo = { label: 'the safety copy', path: '/www/backup/pilotlight/orders/1.sql.gz' };
-const trail = {
+const checkpoint = {
   id: 'job',
   database: { id: 1, name: 'orders', isRemote: false },
   label: '',
@@ -95,7 +95,7 @@ describe.each(fullEditionNames)('%s', (edition) => {
   });
 
   const outcome = async (name: string) =>
-    outcomeOf(trail, parseJobReport(recorded(`job.${name}`).response.json.data));
+    outcomeOf(checkpoint, parseJobReport(recorded(`job.${name}`).response.json.data));
 
   test.each([
     ['restore', /^$/],
@@ -156,7 +156,7 @@ test('BaoTa gets several hosts on lines of their own', async () => {
 });
 
 test('says how many .sql files a refused zip holds', () => {
-  expect(() => outcomeOf(trail, parseJobReport('step=check\nsql_files=2\nexit=1\n'))).toThrow(
+  expect(() => outcomeOf(checkpoint, parseJobReport('step=check\nsql_files=2\nexit=1\n'))).toThrow(
     /nothing changed.*holds 2 \.sql files/,
   );
 });

@@ -115,9 +115,9 @@ test.each([
   ['aapanel-6.3/ssh.sshd-down', 'sshd is running'],
   ['aapanel-6.3/ssh.wrong-password', 'SSH refused this login'],
 ])('explains %s with "%s"', async (id, words) => {
-  const { play, seen, ending } = await playing(id);
+  const { play, seen, closeReason } = await playing(id);
   await play();
-  expect((await ending()).message).toContain(words);
+  expect((await closeReason()).message).toContain(words);
   expect(seen).toMatchObject({ isOpen: false, output: '' });
 });
 
@@ -126,9 +126,9 @@ test.each([
   ['6.8.21', 'needs-update'],
   ['6.8.27', 'failed'],
 ])('a socket that turns the key down on %s ends as %s', async (version, reason) => {
-  const { play, ending } = await playing('aapanel-6.8/auth.signature-in-first-message', { version });
+  const { play, closeReason } = await playing('aapanel-6.8/auth.signature-in-first-message', { version });
   await play();
-  expect(await ending()).toMatchObject({ reason });
+  expect(await closeReason()).toMatchObject({ reason });
 });
 
 test('a socket that dies silently ends once its keep-alives stay away', async () => {
@@ -158,8 +158,8 @@ describe('aaPanel 6.3', () => {
   });
 
   test('opens no socket when its token is turned down', async () => {
-    const { ending, socket } = await playing('aapanel-6.3/client.v2', { redeem: 'redeem-twice' });
-    expect((await ending()).message).toContain('no session');
+    const { closeReason, socket } = await playing('aapanel-6.3/client.v2', { redeem: 'redeem-twice' });
+    expect((await closeReason()).message).toContain('no session');
     expect(socket.endpoint).toBeUndefined();
   });
 
@@ -167,10 +167,10 @@ describe('aaPanel 6.3', () => {
     ['closes without a frame', (listener) => listener.onClose()],
     ['sends a broken handshake', (listener) => listener.onText('0<html>')],
   ])('ends at once when the socket %s', async (_how, misbehave) => {
-    const { play, socket, ending } = await playing('aapanel-6.3/raw.no-cookie');
+    const { play, socket, closeReason } = await playing('aapanel-6.3/raw.no-cookie');
     await play();
     misbehave(socket.listener);
-    expect(await ending()).toMatchObject({ reason: 'no-socket' });
+    expect(await closeReason()).toMatchObject({ reason: 'no-socket' });
   });
 
   test('joins a shell that shows no prompt, and leaves its command running', async () => {

@@ -40,6 +40,6 @@ export function watchedJob(signal = new AbortController().signal) {
     confirm: async () => true,
     refresh() {},
     commit() {},
-    leaveTrail: async (kind: string, data: unknown) => void trails.push({ kind, data }),
+    saveCheckpoint: async (kind: string, data: unknown) => void trails.push({ kind, data }),
   };
 }

@@ -1,7 +1,7 @@
 import { expect, onTestFinished, vi } from 'vitest';
 
 import type { Panel } from '../../src/panel/client/panel';
-import type { Ending } from '../../src/panel/terminal/endings';
+import type { CloseReason } from '../../src/panel/terminal/closeReasons';
 import type { SshLogin } from '../../src/panel/terminal/login';
 import { openTerminal } from '../../src/panel/terminal/openTerminal';
 
@@ -20,18 +20,18 @@ export const eventually = (check: () => unknown) => vi.waitFor(check, { timeout:
 
 /** A link that closes with the test, and all that it has reported. */
 export function watchedTerminal(panel: Panel, login: SshLogin | null = null) {
-  const seen = { isOpen: false, isJoined: false, output: '', endings: [] as Ending[] };
+  const seen = { isOpen: false, isJoined: false, output: '', endings: [] as CloseReason[] };
   const link = openTerminal(panel, login, {
     onOpen: (isJoined) => Object.assign(seen, { isOpen: true, isJoined }),
     onOutput: (text) => (seen.output += text),
-    onEnd: (ending) => seen.endings.push(ending),
+    onEnd: (closeReason) => seen.endings.push(closeReason),
   });
   onTestFinished(() => link.close());
   return {
     link,
     seen,
     shows: (text: string | RegExp) => eventually(() => expect(seen.output).toMatch(text)),
-    async ending() {
+    async closeReason() {
       await eventually(() => expect(seen.endings).toHaveLength(1));
       return seen.endings[0];
     },

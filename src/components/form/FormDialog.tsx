@@ -18,7 +18,7 @@ export function FormDialog({ submit, failure, children, ...dialog }: Props) {
       holdsInput
       buttons={
         <>
-          <Button look="text" label={t('common.cancel')} onPress={dialog.onDismiss} />
+          <Button variant="text" label={t('common.cancel')} onPress={dialog.onDismiss} />
           <Button {...submit} />
         </>
       }

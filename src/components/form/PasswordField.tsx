@@ -35,7 +35,7 @@ export function PasswordField<Values extends FieldValues, Output>({
         />
       </View>
       <Button
-        look="text"
+        variant="text"
         label={t('common.generate')}
         onPress={() => onChange(generate())}
         style={styles.button}

@@ -80,7 +80,7 @@ export function TimeDialog({ initial, onPick, ...dialog }: Props) {
           <View style={styles.start}>
             {clockFits && <IconButton {...otherWay} disabled={isIncomplete} />}
           </View>
-          <Button look="text" label={t('common.cancel')} onPress={dialog.onDismiss} />
+          <Button variant="text" label={t('common.cancel')} onPress={dialog.onDismiss} />
           <Button label={t('common.done')} disabled={isIncomplete} onPress={() => onPick(time)} />
         </>
       }

@@ -28,7 +28,7 @@ export function DataAge({ query }: { query: Loadable<unknown> }) {
   }
   return (
     <Notice tone="warning" text={`${errorMessage(query.error)}\n${age}`} style={layout.aboveContent}>
-      <Button look="text" label={t('common.retry')} onPress={query.refetch} />
+      <Button variant="text" label={t('common.retry')} onPress={query.refetch} />
     </Notice>
   );
 }

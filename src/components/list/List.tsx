@@ -64,7 +64,7 @@ export function List<Item>({ query, keyOf, renderRow, empty, search, header, ref
         ListFooterComponent={
           nextPage && (
             <Button
-              look="text"
+              variant="text"
               label={t('common.loadMore')}
               loading={nextPage.isLoading}
               onPress={nextPage.load}

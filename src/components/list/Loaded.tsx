@@ -51,7 +51,7 @@ export function Loaded<Data>({ query, skeleton = <Skeleton />, children }: Props
       tone="bad"
       title={t('common.loadFailed')}
       message={errorMessage(error)}
-      action={{ label: t('common.retry'), look: 'outlined', onPress: query.refetch }}
+      action={{ label: t('common.retry'), variant: 'outlined', onPress: query.refetch }}
     />
   );
 }

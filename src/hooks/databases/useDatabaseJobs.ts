@@ -16,8 +16,8 @@ export function useDatabaseJobs() {
     let isStillNeeded = false;
     try {
       const source = phoneSource(file);
-      const ending = await start(databaseRestore(services, database, source));
-      isStillNeeded = retryAfter({ source }, ending) !== undefined;
+      const outcome = await start(databaseRestore(services, database, source));
+      isStillNeeded = retryAfter({ source }, outcome) !== undefined;
     } finally {
       if (!isStillNeeded) services.files.discard(file.uri);
     }

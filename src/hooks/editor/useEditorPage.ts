@@ -8,7 +8,7 @@ import { useIsDark } from '../../styles/theme';
 import { withoutBom } from '../../utils/edits';
 import { usePage } from '../app/usePage';
 import type { Editing } from '../../state/editor/editing';
-import { useEditorLook } from './useEditorLook';
+import { useEditorSettings } from './useEditorSettings';
 
 export type PostToEditor = (message: ToEditor) => void;
 
@@ -27,7 +27,7 @@ export function useEditorPage(editing: Editing) {
   const { post, hostKey } = page;
 
   const isDark = useIsDark();
-  const { wraps, textSize: chosenSize } = useEditorLook();
+  const { wraps, textSize: chosenSize } = useEditorSettings();
   const textSize = chosenSize * useWindowDimensions().fontScale;
   const label = t('editor.text');
   useEffect(

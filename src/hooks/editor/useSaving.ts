@@ -23,12 +23,12 @@ export function useSaving(editing: Editing) {
 
     let next: Saving = { step: 'idle' };
     setSaving({ step: 'saving' });
-    const ending = await start(
+    const outcome = await start(
       fileSaving(expected, text, (theirs) => (next = { step: 'conflict', theirs, mine: text })),
     );
     // Until the text has been read back it counts as unsaved, so that its draft stays.
-    if (ending.kind === 'done' && ending.result.file) markSaved(ending.result.file);
-    setSaving(ending.kind === 'failed' ? { step: 'failed', error: ending.error } : next);
+    if (outcome.kind === 'done' && outcome.result.file) markSaved(outcome.result.file);
+    setSaving(outcome.kind === 'failed' ? { step: 'failed', error: outcome.error } : next);
   }
 
   return { saving, save, dismiss: () => setSaving({ step: 'idle' }) };

@@ -3,7 +3,7 @@ import type { DefaultValues, FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
-import type { Changed } from '../../panel/client/verified';
+import type { Changed } from '../../panel/client/writeAndVerify';
 import type { Change } from '../../runtime/change';
 import { useRuleForm } from '../app/useRuleForm';
 import { useStartChange } from './useChanges';
@@ -29,9 +29,9 @@ export function useChangeForm<Input extends FieldValues, Output, Result extends 
   const send = form.handleSubmit(async (values) => {
     Keyboard.dismiss();
     setFailure(undefined);
-    const ending = await start(change(values));
-    if (ending.kind === 'failed') setFailure(ending.message);
-    if (ending.kind === 'done') onDone(ending.result, values);
+    const outcome = await start(change(values));
+    if (outcome.kind === 'failed') setFailure(outcome.message);
+    if (outcome.kind === 'done') onDone(outcome.result, values);
   });
 
   const submit = { onPress: () => void send(), loading: form.formState.isSubmitting, writes: true };

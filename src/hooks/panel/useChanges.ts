@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import type { Changed } from '../../panel/client/verified';
+import type { Changed } from '../../panel/client/writeAndVerify';
 import type { Change } from '../../runtime/change';
 import { jobKey } from '../../runtime/runningJobs';
 import { useRuntime } from '../app/useRuntime';

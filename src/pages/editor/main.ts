@@ -18,7 +18,7 @@ import { commands, goToLine, rewrite, type } from './commands';
 import { createEditLog } from './editLog';
 import { countMatches, find, finding } from './finding';
 import { indentOf, languageOf } from './languages';
-import { lookOf } from './look';
+import { lookOf } from './theme';
 import type { FromEditor, Opening, ToEditor } from './messages';
 
 const lookSlot = new Compartment();

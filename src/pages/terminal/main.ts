@@ -7,7 +7,7 @@ import { Terminal } from '@xterm/xterm';
 
 import { terminalColors } from '../../styles/terminalColors';
 import { connectToApp } from '../shared/bridge';
-import { coverWithGlass } from './glass';
+import { addTouchOverlay } from './touchOverlay';
 import type { FromTerminalPage, ToTerminalPage } from './messages';
 import { screenState } from './screenState';
 import { selectByTouch } from './selection';
@@ -64,7 +64,7 @@ function start() {
 
   terminal.onData((keys) => send({ type: 'report', keys }));
   terminal.onSelectionChange(() => terminal.hasSelection() || sendSelection());
-  selectByTouch(terminal, coverWithGlass(terminal), {
+  selectByTouch(terminal, addTouchOverlay(terminal), {
     onSelected: sendSelection,
     onTap: () => (terminal.hasSelection() ? terminal.clearSelection() : send({ type: 'tapped' })),
   });

@@ -1,6 +1,6 @@
 import type { Terminal } from '@xterm/xterm';
 
-import { gridOf } from './glass';
+import { gridOf } from './touchOverlay';
 
 const LONG_PRESS_MS = 400;
 
@@ -32,7 +32,7 @@ function wordAt(terminal: Terminal, { clientX, clientY }: PointerEvent): Span {
 /** A long press selects a word, and a drag from there selects more. */
 export function selectByTouch(
   terminal: Terminal,
-  glass: HTMLElement,
+  overlay: HTMLElement,
   { onSelected, onTap }: { onSelected: () => void; onTap: () => void },
 ) {
   let pressed: PointerEvent | null = null;
@@ -54,19 +54,19 @@ export function selectByTouch(
     pressed = anchor = null;
   }
 
-  glass.addEventListener('pointerdown', (event) => {
+  overlay.addEventListener('pointerdown', (event) => {
     window.clearTimeout(holding);
     pressed = event;
-    glass.setPointerCapture(event.pointerId);
+    overlay.setPointerCapture(event.pointerId);
     holding = window.setTimeout(() => extendTo(event), LONG_PRESS_MS);
   });
-  glass.addEventListener('pointermove', (event) => {
+  overlay.addEventListener('pointermove', (event) => {
     if (!anchor && pressed?.pointerType !== 'mouse') return;
     window.clearTimeout(holding);
     extendTo(event);
   });
-  glass.addEventListener('pointerup', release);
-  glass.addEventListener('pointercancel', release);
-  glass.addEventListener('touchmove', (event) => anchor && event.preventDefault(), { passive: false });
-  glass.addEventListener('contextmenu', (event) => event.preventDefault());
+  overlay.addEventListener('pointerup', release);
+  overlay.addEventListener('pointercancel', release);
+  overlay.addEventListener('touchmove', (event) => anchor && event.preventDefault(), { passive: false });
+  overlay.addEventListener('contextmenu', (event) => event.preventDefault());
 }

@@ -21,7 +21,7 @@ main {
   background-color: transparent;
 }
 
-.glass {
+.overlay {
   position: absolute;
   inset: 0;
   overflow: hidden scroll;

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { t } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
-import { verified } from '../client/verified';
+import { parseOrThrow } from '../client/rules';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { readState, type Application } from './list';
 
 export const commands = ['start', 'stop', 'restart', 'reload'] as const;
@@ -20,7 +20,7 @@ const controlRule = z.object({
 });
 
 export async function controlApplication(panel: Panel, { id, name }: Application, command: Command) {
-  const params = checked(controlRule, { name: id, type: command });
+  const params = parseOrThrow(controlRule, { name: id, type: command });
   const wanted = command === 'stop' ? 'stopped' : 'running';
 
   async function isAsWanted() {
@@ -29,7 +29,7 @@ export async function controlApplication(panel: Panel, { id, name }: Application
     return state === wanted;
   }
 
-  return verified({
+  return writeAndVerify({
     send: () => panel.write('/system?action=ServiceAdmin', params, { timeoutMs: INIT_SCRIPT_MS }),
     readBack: isAsWanted,
     settles: true,

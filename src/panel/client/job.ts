@@ -28,5 +28,5 @@ export interface Job {
    * Stores what a resumer of this kind needs in order to find out, after a lost link or a restart of the
    * app, how the work ended. Await it before sending the write. It is kept as plain JSON: no secrets.
    */
-  leaveTrail(kind: string, data: unknown): Promise<void>;
+  saveCheckpoint(kind: string, data: unknown): Promise<void>;
 }

@@ -33,7 +33,7 @@ export interface Panel {
   status<T>(schema: z.ZodType<T>, asked?: boolean): Promise<T>;
   /** The schema keeps only the fields that it names, which is how secrets in a reply are dropped. */
   read<T>(route: string, params: Params, schema: z.ZodType<T>, options?: ReadOptions): Promise<T>;
-  /** Sent once. Its answer proves little, so call it inside `verified`. */
+  /** Sent once. Its answer proves little, so call it inside `writeAndVerify`. */
   write(route: string, params: Params, options?: CallOptions): Promise<unknown>;
   upload(
     route: string,

@@ -4,7 +4,7 @@ import { t } from '../../locales';
 import { PanelError } from './errors';
 
 /** Applies a form's own rule once more where the value is sent, since the panel checks almost nothing. */
-export function checked<Rule extends z.ZodType>(rule: Rule, input: z.input<Rule>): z.output<Rule> {
+export function parseOrThrow<Rule extends z.ZodType>(rule: Rule, input: z.input<Rule>): z.output<Rule> {
   const result = rule.safeParse(input);
   if (!result.success) throw new PanelError('invalid', result.error.issues[0]?.message);
   return result.data;

@@ -4,8 +4,8 @@ import { t } from '../../locales';
 import { PanelError } from '../client/errors';
 import { optionalText } from '../client/fields';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
-import { verified } from '../client/verified';
+import { parseOrThrow } from '../client/rules';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { refuseNamesake, type Database } from './list';
 import { readPassword } from './password';
 import { accessRule, hostsIn, hostsToSend } from './rules';
@@ -31,7 +31,7 @@ export async function readAccess(panel: Panel, database: Database) {
 
 export async function setAccess(panel: Panel, database: Database, typed: string) {
   const { username } = database;
-  const access = checked(accessRule, typed);
+  const access = parseOrThrow(accessRule, typed);
   const [before, password] = await Promise.all([readAccess(panel, database), readPassword(panel, database)]);
   // Each host is made anew with the stored password, unescaped. A row synced from MySQL has none.
   if (!/^[^'\\]+$/.test(password)) throw new PanelError('invalid', t('databases.access.needsPassword'));
@@ -41,7 +41,7 @@ export async function setAccess(panel: Panel, database: Database, typed: string)
   const needsSsl = !isBaota && before.needsSsl;
   const inOrder = (hosts: string[]) => [...hosts].sort().join();
 
-  return verified({
+  return writeAndVerify({
     send: () =>
       panel.write('/database?action=SetDatabaseAccess', {
         name: username,

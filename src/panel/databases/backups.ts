@@ -1,7 +1,7 @@
 import { listBackupRows, type BackupRow } from '../backups/backupRows';
 import type { Panel } from '../client/panel';
 import { sendNote } from '../client/table';
-import { verified } from '../client/verified';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { sendDelete } from '../files/calls';
 import { findFolder, statPath } from '../files/listing';
 import { findDatabase, type DatabaseRef } from './list';
@@ -51,12 +51,12 @@ export const markBackup = (panel: Panel, { id }: BackupRow, mark: keyof typeof b
 
 export function deleteBackup(panel: Panel, database: DatabaseRef, { id, path }: Backup) {
   if (id === null) {
-    return verified({
+    return writeAndVerify({
       send: () => sendDelete(panel, path, 'File'),
       readBack: async () => (await statPath(panel, path)) === null,
     });
   }
-  return verified({
+  return writeAndVerify({
     send: () => panel.write('/database?action=DelBackup', { id }),
     readBack: async () =>
       (await listBackupRows(panel, 'database', database.id)).every((row) => row.id !== id),

@@ -1,9 +1,9 @@
 import type { z } from 'zod';
 
 import type { Panel } from '../client/panel';
-import { checked, noteRule } from '../client/rules';
+import { parseOrThrow, noteRule } from '../client/rules';
 import { sendNote } from '../client/table';
-import { verified } from '../client/verified';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { findDatabase, refuseNamesake, type Database, type DatabaseRef } from './list';
 import { loginsNamed } from './password';
 import { hostsToSend, newDatabaseRule } from './rules';
@@ -12,7 +12,7 @@ import { hostsToSend, newDatabaseRule } from './rules';
 const CREATE_TIMEOUT_MS = 60_000;
 
 export async function createDatabase(panel: Panel, typed: z.input<typeof newDatabaseRule>, siteId?: number) {
-  const { name, username, password, access, charset } = checked(newDatabaseRule, typed);
+  const { name, username, password, access, charset } = parseOrThrow(newDatabaseRule, typed);
   // Without `ps`, the database is made in MySQL and never listed.
   const params = {
     name,
@@ -22,7 +22,7 @@ export async function createDatabase(panel: Panel, typed: z.input<typeof newData
     address: hostsToSend(access),
     ps: '',
   };
-  return verified({
+  return writeAndVerify({
     send: () =>
       panel.write(
         '/database?action=AddDatabase',
@@ -35,8 +35,8 @@ export async function createDatabase(panel: Panel, typed: z.input<typeof newData
 }
 
 export async function setDatabaseNote(panel: Panel, database: DatabaseRef, typed: string) {
-  const note = checked(noteRule, typed);
-  return verified({
+  const note = parseOrThrow(noteRule, typed);
+  return writeAndVerify({
     send: () => sendNote(panel, 'databases', database.id, note),
     readBack: async () => (await findDatabase(panel, database))?.note === note,
   });
@@ -49,7 +49,7 @@ export async function deleteDatabase(
 ) {
   // aaPanel's recycle bin, which takes only local databases, goes by name.
   if (panel.edition.family === 'aapanel' && !isRemote) await refuseNamesake(panel, { id, name });
-  return verified({
+  return writeAndVerify({
     send: () => panel.write('/database?action=DeleteDatabase', { id, name }, { pace: 'long' }),
     readBack: async () => (await findDatabase(panel, { id, name })) === null,
   });

@@ -5,8 +5,8 @@ import { isOlderThan } from '../client/edition';
 import { PanelError } from '../client/errors';
 import { numeric, optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
-import { verified } from '../client/verified';
+import { parseOrThrow } from '../client/rules';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { knownSetup } from '../system/setup';
 import { rowsNamed, type Database, type DatabaseRef } from './list';
 import { databasePasswordRule } from './rules';
@@ -39,11 +39,11 @@ export async function passwordObstacle(panel: Panel, { name, username, isRemote 
 }
 
 export async function changePassword(panel: Panel, database: Database, typed: string) {
-  const password = checked(databasePasswordRule, typed);
+  const password = parseOrThrow(databasePasswordRule, typed);
   const obstacle = await passwordObstacle(panel, database);
   if (obstacle) throw new PanelError('unsupported', obstacle);
   const route = `${panel.edition.hasV2 ? '/v2' : ''}/database?action=ResDatabasePassword`;
-  return verified({
+  return writeAndVerify({
     send: () => panel.write(route, { id: database.id, name: database.username, password }),
     readBack: async () => (await readPassword(panel, database)) === password,
   });

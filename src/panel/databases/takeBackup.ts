@@ -6,21 +6,21 @@ import { listBackupRows, type BackupRow } from '../backups/backupRows';
 import { hasCode, PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
-import type { Changed } from '../client/verified';
+import type { Changed } from '../client/writeAndVerify';
 import { markBackup } from './backups';
 import { reached, wasInterrupted, type JobReport } from './jobReport';
 import { removeJob } from '../system/shellJob';
 import { checkFile, type JobTools } from './serverJob';
 
-export const BACKUP_TRAIL = 'database-backup';
+export const BACKUP_CHECKPOINT = 'database-backup';
 /** A backup goes on after its call is cut, and its row appears only at the end. */
 const lateRow = { looks: 30, pauseMs: 2000 };
 
 export const jobDatabase = z.object({ id: z.number(), name: z.string(), isRemote: z.boolean() });
 export type JobDatabase = z.infer<typeof jobDatabase>;
 
-export const backupTrail = z.object({ id: z.string(), database: jobDatabase, lastRowId: z.number() });
-type BackupTrail = z.infer<typeof backupTrail>;
+export const backupCheckpoint = z.object({ id: z.string(), database: jobDatabase, lastRowId: z.number() });
+type BackupCheckpoint = z.infer<typeof backupCheckpoint>;
 
 export interface BackedUp extends Changed {
   row: BackupRow;
@@ -32,33 +32,33 @@ export interface BackedUp extends Changed {
 export const lastRowIdOf = async (panel: Panel, database: JobDatabase) =>
   (await listBackupRows(panel, 'database', database.id))[0]?.id ?? 0;
 
-const findNewRow = async (panel: Panel, { database, lastRowId }: BackupTrail) =>
+const findNewRow = async (panel: Panel, { database, lastRowId }: BackupCheckpoint) =>
   (await listBackupRows(panel, 'database', database.id)).find(
     (row) => row.id > lastRowId && !row.isScheduled,
   );
 
-async function awaitLateRow(panel: Panel, job: Job, trail: BackupTrail) {
+async function awaitLateRow(panel: Panel, job: Job, checkpoint: BackupCheckpoint) {
   job.step(t('databases.backUp.waiting'));
   for (let look = 0; look < lateRow.looks; look += 1) {
-    const row = await findNewRow(panel, trail);
+    const row = await findNewRow(panel, checkpoint);
     if (row) return row;
     await sleep(lateRow.pauseMs);
   }
-  throw new PanelError('unknown', t('databases.backUp.cannotTell', { name: trail.database.name }));
+  throw new PanelError('unknown', t('databases.backUp.cannotTell', { name: checkpoint.database.name }));
 }
 
 /** Goes by the list whatever the reply: BaoTa calls a good backup failed if the database has a view. */
-async function makeRow(panel: Panel, job: Job, trail: BackupTrail) {
+async function makeRow(panel: Panel, job: Job, checkpoint: BackupCheckpoint) {
   job.step(t('databases.backUp.dumping'));
   let failure = new PanelError('no-effect', t('databases.backUp.noRow'));
   try {
-    await panel.write('/database?action=ToBackup', { id: trail.database.id }, { pace: 'long' });
+    await panel.write('/database?action=ToBackup', { id: checkpoint.database.id }, { pace: 'long' });
   } catch (error) {
-    if (hasCode(error, 'unknown')) return awaitLateRow(panel, job, trail);
+    if (hasCode(error, 'unknown')) return awaitLateRow(panel, job, checkpoint);
     if (!hasCode(error, 'rejected')) throw error;
     failure = error;
   }
-  const row = await findNewRow(panel, trail);
+  const row = await findNewRow(panel, checkpoint);
   if (!row) throw failure;
   return row;
 }
@@ -76,7 +76,7 @@ async function checkRow(
   panel: Panel,
   tools: JobTools,
   job: Job,
-  { id, database }: BackupTrail,
+  { id, database }: BackupCheckpoint,
   row: BackupRow,
 ): Promise<BackedUp> {
   job.refresh();
@@ -93,18 +93,22 @@ async function checkRow(
   return { verified: true, row, tables: report.file?.tables ?? 0, isCompared };
 }
 
-/** The panel's backup, then a check of its file in a subfolder of the job `trail.id`. */
-export const makeCheckedBackup = async (panel: Panel, tools: JobTools, job: Job, trail: BackupTrail) =>
-  checkRow(panel, tools, job, trail, await makeRow(panel, job, trail));
+/** The panel's backup, then a check of its file in a subfolder of the job `checkpoint.id`. */
+export const makeCheckedBackup = async (
+  panel: Panel,
+  tools: JobTools,
+  job: Job,
+  checkpoint: BackupCheckpoint,
+) => checkRow(panel, tools, job, checkpoint, await makeRow(panel, job, checkpoint));
 
 export async function backUp(panel: Panel, tools: JobTools, job: Job, database: JobDatabase) {
   const lastRowId = await lastRowIdOf(panel, database);
-  const trail = backupTrail.parse({ id: tools.crypto.uuid(), database, lastRowId });
-  await job.leaveTrail(BACKUP_TRAIL, trail);
-  return makeCheckedBackup(panel, tools, job, trail).finally(() => removeJob(panel, trail.id));
+  const checkpoint = backupCheckpoint.parse({ id: tools.crypto.uuid(), database, lastRowId });
+  await job.saveCheckpoint(BACKUP_CHECKPOINT, checkpoint);
+  return makeCheckedBackup(panel, tools, job, checkpoint).finally(() => removeJob(panel, checkpoint.id));
 }
 
-export async function resumeBackup(panel: Panel, tools: JobTools, job: Job, trail: BackupTrail) {
-  const row = await awaitLateRow(panel, job, trail);
-  return checkRow(panel, tools, job, trail, row).finally(() => removeJob(panel, trail.id));
+export async function resumeBackup(panel: Panel, tools: JobTools, job: Job, checkpoint: BackupCheckpoint) {
+  const row = await awaitLateRow(panel, job, checkpoint);
+  return checkRow(panel, tools, job, checkpoint, row).finally(() => removeJob(panel, checkpoint.id));
 }

@@ -1,7 +1,7 @@
 import { t } from '../../locales';
 import { hasCode, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
-import { verified, type Changed } from '../client/verified';
+import { writeAndVerify, type Changed } from '../client/writeAndVerify';
 import { sendMove } from '../files/calls';
 import { statPath } from '../files/listing';
 import { MOST_BODY_BYTES, readBody, sendBody, type TextFile, type Version } from './body';
@@ -38,7 +38,7 @@ function checkUnchanged(known: Version, now: TextFile) {
 
 async function putInPlace(panel: Panel, wanted: Version, send: () => Promise<unknown>): Promise<Saved> {
   let file: TextFile | null = null;
-  const result = await verified({
+  const result = await writeAndVerify({
     send,
     async readBack() {
       const now = await readBody(panel, wanted.path);

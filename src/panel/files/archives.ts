@@ -4,8 +4,8 @@ import { t } from '../../locales';
 import { hasCode, PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
-import { verified } from '../client/verified';
+import { parseOrThrow } from '../client/rules';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { checkWhole, followFileJob, startFileJob } from './fileJob';
 import { statPath, type FileEntry } from './listing';
 import { freePath } from './naming';
@@ -23,13 +23,13 @@ export const isArchive = ({ name, isDir }: FileEntry) => !isDir && /\.(zip|tar\.
 export const archiveName = (typed: string, format: ArchiveFormat) =>
   `${typed.replace(/\.(zip|tar\.gz|tgz)$/i, '')}.${format}`;
 
-export const ARCHIVE_TRAIL = 'archive';
+export const ARCHIVE_CHECKPOINT = 'archive';
 /** `path` is of the archive that is made, or of the folder that is filled. */
-export const archiveTrail = z.discriminatedUnion('work', [
+export const archiveCheckpoint = z.discriminatedUnion('work', [
   z.object({ work: z.literal('pack'), path: z.string() }),
   z.object({ work: z.literal('unpack'), path: z.string(), jobId: z.string() }),
 ]);
-export type ArchiveTrail = z.infer<typeof archiveTrail>;
+export type ArchiveCheckpoint = z.infer<typeof archiveCheckpoint>;
 
 const isPacked = async (panel: Panel, path: string) => Boolean((await statPath(panel, path))?.sizeBytes);
 
@@ -40,7 +40,7 @@ async function makePrivate(panel: Panel, path: string) {
     if (archive)
       return await setPermissions(panel, archive, { perms: '600', owner: 'root', isRecursive: false });
   } catch (error) {
-    // With the link lost, the job's trail leads back here.
+    // With the link lost, the job's checkpoint leads back here.
     if (hasCode(error, 'no-access')) throw error;
   }
   throw new PanelError('failed', t('files.pack.stillOpen', { name: nameOf(path) }));
@@ -52,11 +52,11 @@ async function finishPack(panel: Panel, path: string) {
 }
 
 /** Sees a job to its end whose link was lost, or that the app was closed on. It never starts the job again. */
-export async function followArchiver(panel: Panel, trail: ArchiveTrail, job: Job) {
-  if (trail.work === 'unpack') return followFileJob(panel, trail.jobId);
-  await untilAtRest(panel, trail.path, job);
-  if (!(await isPacked(panel, trail.path))) throw new PanelError('unknown');
-  return finishPack(panel, trail.path);
+export async function followArchiver(panel: Panel, checkpoint: ArchiveCheckpoint, job: Job) {
+  if (checkpoint.work === 'unpack') return followFileJob(panel, checkpoint.jobId);
+  await untilAtRest(panel, checkpoint.path, job);
+  if (!(await isPacked(panel, checkpoint.path))) throw new PanelError('unknown');
+  return finishPack(panel, checkpoint.path);
 }
 
 export async function pack(
@@ -67,10 +67,10 @@ export async function pack(
   job: Job,
 ) {
   const { edition } = panel;
-  const folder = checked(unquotedRule, folderOf(selection));
-  for (const entry of selection) checked(packedNameRule.pipe(measuredRule(edition)), entry.name);
+  const folder = parseOrThrow(unquotedRule, folderOf(selection));
+  for (const entry of selection) parseOrThrow(packedNameRule.pipe(measuredRule(edition)), entry.name);
   const [path] = await Promise.all([
-    freePath(panel, folder, checked(newNameRule, archiveName(name, format))),
+    freePath(panel, folder, parseOrThrow(newNameRule, archiveName(name, format))),
     recheck(panel, selection),
   ]);
   const params = {
@@ -79,8 +79,8 @@ export async function pack(
     dfile: sentPath(edition, path),
     z_type: format,
   };
-  await job.leaveTrail(ARCHIVE_TRAIL, { work: 'pack', path } satisfies ArchiveTrail);
-  await verified({
+  await job.saveCheckpoint(ARCHIVE_CHECKPOINT, { work: 'pack', path } satisfies ArchiveCheckpoint);
+  await writeAndVerify({
     async send() {
       await panel.write('/files?action=Zip', params, { pace: 'long' }).catch(async (error: unknown) => {
         if (hasCode(error, 'unknown')) await untilAtRest(panel, path, job);
@@ -97,20 +97,20 @@ export async function pack(
 /** The panel's own call hides failures, resets the owners of what is there, and hands inner names to a shell. */
 async function unpackInto(panel: Panel, archive: FileEntry, path: string, password: string, job: Job) {
   if (!isArchive(archive)) throw new PanelError('invalid', t('files.unpack.unknownKind'));
-  checked(archivePathRule, archive.path);
+  parseOrThrow(archivePathRule, archive.path);
   await recheck(panel, [archive]);
 
   const jobId = uniqueWord();
   const work = path === parentOf(archive.path) ? 'unpack_over' : 'unpack';
   const owner = isWithin(path, SITES_FOLDER) ? 'www:www' : '';
-  await job.leaveTrail(ARCHIVE_TRAIL, { work: 'unpack', path, jobId } satisfies ArchiveTrail);
+  await job.saveCheckpoint(ARCHIVE_CHECKPOINT, { work: 'unpack', path, jobId } satisfies ArchiveCheckpoint);
   await startFileJob(panel, jobId, [work, path, archive.path, password, owner]);
   return followFileJob(panel, jobId);
 }
 
 /** Into a new folder beside the archive. */
 export async function unpack(panel: Panel, archive: FileEntry, name: string, password: string, job: Job) {
-  const path = await freePath(panel, parentOf(archive.path), checked(newNameRule, name));
+  const path = await freePath(panel, parentOf(archive.path), parseOrThrow(newNameRule, name));
   return unpackInto(panel, archive, path, password, job);
 }
 

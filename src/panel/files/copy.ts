@@ -1,7 +1,7 @@
 import { t } from '../../locales';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
-import { verified } from '../client/verified';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { sendCopy } from './calls';
 import { findClashes, replacing } from './clashes';
 import { runFileJob } from './fileJob';
@@ -45,7 +45,7 @@ async function copyOne(panel: Panel, { name, path, isDir }: FileEntry, to: strin
     return copyByJob();
 
   let isAsBefore = false;
-  const result = await verified({
+  const result = await writeAndVerify({
     send: () => sendCopy(panel, path, to),
     async readBack() {
       const [copy, copied] = await Promise.all([statPath(panel, to), totalSize(panel, to)]);

@@ -2,7 +2,7 @@ import { t } from '../../locales';
 import { nullIfAbsent, PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
-import { verified } from '../client/verified';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { sendDelete } from './calls';
 import { entryNamed, listFolder, statPath, type FileEntry } from './listing';
 import { parentOf } from './paths';
@@ -37,7 +37,7 @@ export async function deleteEntries(panel: Panel, selection: Selection, expectsB
   const names = new Set(selection.filter(({ path }) => canComeBack(path)).map(({ name }) => name));
   let binned: BinItem[] = [];
   let lost: FileEntry[] = [];
-  const result = await verified({
+  const result = await writeAndVerify({
     send: () => inTurn(selection, job, (entry) => sendDeletion(panel, entry, hasRecycleBin)),
     async readBack() {
       const [{ found }, after] = await Promise.all([
@@ -74,7 +74,7 @@ async function restoreOne(panel: Panel, { id, name, path }: BinItem, job: Job) {
     });
     await deleteEntries(panel, [newer], folder.hasRecycleBin, job);
   }
-  return verified({
+  return writeAndVerify({
     send: () => panel.write('/files?action=Re_Recycle_bin', { path: id }, { pace: 'long' }),
     readBack: async () => (await statPath(panel, path)) !== null,
   });

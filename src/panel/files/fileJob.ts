@@ -1,7 +1,7 @@
 import { t } from '../../locales';
 import { hasCode, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
-import type { Changed } from '../client/verified';
+import type { Changed } from '../client/writeAndVerify';
 import { followOutput, jobFolder, launch, removeJob } from '../system/shellJob';
 import { jobScript } from './generated/jobScript';
 import { nameOf, parentOf, uniqueWord } from './paths';

@@ -1,7 +1,7 @@
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
-import { verified } from '../client/verified';
+import { parseOrThrow } from '../client/rules';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { sendMove } from './calls';
 import { findClashes, replacing } from './clashes';
 import { runFileJob } from './fileJob';
@@ -12,7 +12,7 @@ import { agreeOrCancel, folderOf, inTurn, isSelection, lookUp, recheck, type Sel
 
 export async function moveEntries(panel: Panel, selection: Selection, folder: string, job: Job) {
   const source = folderOf(selection);
-  const placings = selection.map((entry) => ({ entry, name: checked(movedNameRule, entry.name) }));
+  const placings = selection.map((entry) => ({ entry, name: parseOrThrow(movedNameRule, entry.name) }));
   const [clashes, isRename] = await Promise.all([
     findClashes(panel, placings, folder),
     areOnOneMount(panel, source, folder),
@@ -24,7 +24,7 @@ export async function moveEntries(panel: Panel, selection: Selection, folder: st
 
   function moveOne(from: string, name: string) {
     const to = joinPath(folder, name);
-    checked(removableRule, from);
+    parseOrThrow(removableRule, from);
     // The panel deletes what is in the way, even where a link makes that the file itself.
     if (agreed.has(name)) return runFileJob(panel, ['move', from, to]);
     // To another disk it copies, and the copy belongs to root.
@@ -32,7 +32,7 @@ export async function moveEntries(panel: Panel, selection: Selection, folder: st
     return sendMove(panel, from, to, { onlyIfFree: true });
   }
 
-  return verified({
+  return writeAndVerify({
     send: () => inTurn(placings, job, async ({ entry, name }) => moveOne(entry.path, name)),
     async readBack() {
       const [left, arrived] = await Promise.all([

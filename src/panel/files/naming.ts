@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { t } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
-import { verified } from '../client/verified';
+import { parseOrThrow } from '../client/rules';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { sendCreate, sendMove } from './calls';
 import { entryNamed, listFolder, namesIn, statPath, type FileEntry, type Folder } from './listing';
 import { freeName, joinPath, parentOf } from './paths';
@@ -39,11 +39,11 @@ async function takeAfterFolder(panel: Panel, made: FileEntry, owner: string) {
 
 export async function createEntry(panel: Panel, folder: string, name: string, kind: 'File' | 'Dir') {
   const [path, owner] = await Promise.all([
-    freePath(panel, folder, checked(newNameRule, name)),
+    freePath(panel, folder, parseOrThrow(newNameRule, name)),
     statPath(panel, folder).then((parent) => parent?.owner ?? 'root'),
   ]);
   const seen: { made: FileEntry | null } = { made: null };
-  await verified({
+  await writeAndVerify({
     send: () => sendCreate(panel, path, kind),
     readBack: async () => (seen.made = await statPath(panel, path)) !== null,
   });
@@ -53,10 +53,10 @@ export async function createEntry(panel: Panel, folder: string, name: string, ki
 
 export async function renameEntry(panel: Panel, entry: FileEntry, name: string) {
   const [path] = await Promise.all([
-    freePath(panel, parentOf(entry.path), checked(nameRule, name)),
+    freePath(panel, parentOf(entry.path), parseOrThrow(nameRule, name)),
     recheck(panel, [entry]),
   ]);
-  return verified({
+  return writeAndVerify({
     send: () => sendMove(panel, entry.path, path, { onlyIfFree: true }),
     readBack: async () => (await statPath(panel, path)) !== null,
   });

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { flag, numeric } from '../client/fields';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
-import { verified } from '../client/verified';
+import { parseOrThrow } from '../client/rules';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { MOST_ENTRIES } from './listing';
 import { nameOf } from './paths';
 import { fitsInName, unquotedRule } from './rules';
@@ -76,8 +76,8 @@ export const readBin = (panel: Panel) =>
   panel.read('/files?action=Get_Recycle_bin', { p: 1, limit: MOST_ENTRIES }, bin);
 
 export async function purge(panel: Panel, { id, path }: BinItem) {
-  checked(unquotedRule, path);
-  return verified({
+  parseOrThrow(unquotedRule, path);
+  return writeAndVerify({
     send: () => panel.write('/files?action=Del_Recycle_bin', { path: id }, { pace: 'long' }),
     readBack: async () => !(await readBin(panel)).items.some((item) => item.id === id),
   });

@@ -3,8 +3,8 @@ import { formatBytes } from '../../utils/sizes';
 import { hasCode, PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
-import { verified } from '../client/verified';
+import { parseOrThrow } from '../client/rules';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { sendDelete } from './calls';
 import { replacing } from './clashes';
 import { runFileJob } from './fileJob';
@@ -54,7 +54,7 @@ const partialOf = (path: string, { sizeBytes }: LocalFile) => `${path}.${sizeByt
 const discard = (panel: Panel, path: string) => sendDelete(panel, path, 'File').catch(() => undefined);
 
 const uploadNew = (panel: Panel, file: LocalFile, path: string, job: Job) =>
-  verified({
+  writeAndVerify({
     send: () =>
       sendParts(panel, file, path, job).catch(async (error: unknown) => {
         if (hasCode(error, 'cancelled')) await discard(panel, partialOf(path, file));
@@ -75,8 +75,8 @@ async function uploadOver(panel: Panel, file: LocalFile, path: string, job: Job)
 
 /** Makes missing folders, and asks before it replaces a file. */
 export async function uploadFile(panel: Panel, file: LocalFile, path: string, job: Job) {
-  const name = checked(uploadedNameRule, nameOf(path));
-  if (path.includes('.user.ini')) checked(unquotedRule, path);
+  const name = parseOrThrow(uploadedNameRule, nameOf(path));
+  if (path.includes('.user.ini')) parseOrThrow(unquotedRule, path);
   const folder = await findFolder(panel, parentOf(path), name);
   const old = entryNamed(folder, name);
   if (old) {

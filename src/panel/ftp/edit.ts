@@ -1,9 +1,9 @@
 import { t } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
+import { parseOrThrow } from '../client/rules';
 import { sendNote } from '../client/table';
-import { verified, type Changed } from '../client/verified';
+import { writeAndVerify, type Changed } from '../client/writeAndVerify';
 import { sendCreate } from '../files/calls';
 import { readFtpPassword, type FtpAccount } from './accounts';
 import { inspectFolder, readFtpAccount, setFtpPassword, whileHashing } from './manage';
@@ -24,7 +24,7 @@ async function sendPathToBaota(panel: Panel, { id, username }: FtpAccount, path:
 async function setPath(panel: Panel, account: FtpAccount, path: string) {
   const { id, username } = account;
   const { exists } = await inspectFolder(panel, path);
-  return verified({
+  return writeAndVerify({
     send: () =>
       panel.edition.family === 'baota'
         ? sendPathToBaota(panel, account, path, exists)
@@ -34,7 +34,7 @@ async function setPath(panel: Panel, account: FtpAccount, path: string) {
 }
 
 const setNote = (panel: Panel, { id }: FtpAccount, note: string) =>
-  verified({
+  writeAndVerify({
     send: () => sendNote(panel, 'ftps', id, note),
     readBack: async () => (await readFtpAccount(panel, id))?.note === note,
   });
@@ -51,7 +51,7 @@ export async function editFtpAccount(
   account: FtpAccount,
   input: FtpAccountInput,
 ): Promise<Changed> {
-  const wanted = checked(ftpEditRule(account), input);
+  const wanted = parseOrThrow(ftpEditRule(account), input);
   const before = { ...account, password: '' };
   const saved: string[] = [];
   let isVerified = true;

@@ -1,8 +1,8 @@
 import { t } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
-import { verified } from '../client/verified';
+import { parseOrThrow } from '../client/rules';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { statPath } from '../files/listing';
 import { realPath } from '../files/realPath';
 import { isBarredToFtp } from '../files/systemFolders';
@@ -24,7 +24,7 @@ export async function inspectFolder(panel: Panel, path: string) {
 }
 
 export async function createFtpAccount(panel: Panel, input: FtpAccountInput, siteId?: number) {
-  const { username, password, path, note } = checked(newFtpAccountRule, input);
+  const { username, password, path, note } = parseOrThrow(newFtpAccountRule, input);
   const isListed = async () =>
     (await listAllFtpAccounts(panel)).some((account) => account.username === username);
   const [isTaken] = await Promise.all([isListed(), inspectFolder(panel, path)]);
@@ -39,29 +39,29 @@ export async function createFtpAccount(panel: Panel, input: FtpAccountInput, sit
     ps: note,
     ...(siteId && { pid: siteId }),
   };
-  return verified({
+  return writeAndVerify({
     send: () => panel.write('/ftp?action=AddUser', params, whileHashing),
     readBack: isListed,
   });
 }
 
 export const setFtpEnabled = (panel: Panel, { id, username }: FtpAccount, enabled: boolean) =>
-  verified({
+  writeAndVerify({
     send: () => panel.write('/ftp?action=SetStatus', { id, username, status: Number(enabled) }),
     readBack: async () => (await readFtpAccount(panel, id))?.enabled === enabled,
   });
 
 export async function setFtpPassword(panel: Panel, { id, username }: FtpAccount, typed: string) {
-  const password = checked(ftpPasswordRule, typed);
+  const password = parseOrThrow(ftpPasswordRule, typed);
   const params = { id, ftp_username: username, new_password: password };
-  return verified({
+  return writeAndVerify({
     send: () => panel.write('/ftp?action=SetUserPassword', params, whileHashing),
     readBack: async () => (await readFtpPassword(panel, id)) === password,
   });
 }
 
 export const deleteFtpAccount = (panel: Panel, { id, username }: FtpAccount) =>
-  verified({
+  writeAndVerify({
     send: () => panel.write('/ftp?action=DeleteUser', { id, username }),
     readBack: async () => !(await readFtpAccount(panel, id)),
   });

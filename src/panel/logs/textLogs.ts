@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { t } from '../../locales';
 import type { Params } from '../client/http';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
+import { parseOrThrow } from '../client/rules';
 import { unescapeText } from '../client/text';
 
 /** A log that is missing or empty comes as a refusal, or as the header of the panel's translation file. */
@@ -34,7 +34,7 @@ export async function readTaskLog(panel: Panel, id: number) {
 const siteNameRule = z.string().regex(/^[^\s/\\;&|$`'"<>()]+$/, { error: () => t('logs.oddSiteName') });
 
 async function readSiteLog(panel: Panel, action: string, name: string) {
-  const log = await readText(panel, `/site?action=${action}`, { siteName: checked(siteNameRule, name) });
+  const log = await readText(panel, `/site?action=${action}`, { siteName: parseOrThrow(siteNameRule, name) });
   return log
     .replace(/＂/g, '"')
     .replace(/＇/g, "'")

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { PanelError } from '../client/errors';
 import { numeric } from '../client/fields';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
+import { parseOrThrow } from '../client/rules';
 import { serverClock } from '../system/clock';
 import { rangeOf, rangeRule, spansDays, type Period, type Range } from './range';
 import { inTimeOrder } from './rowTimes';
@@ -92,7 +92,7 @@ export async function readHistory(
 ): Promise<History> {
   const clock = await serverClock(panel);
   const { zone } = clock;
-  const range = checked(rangeRule(zone), rangeOf(period, zone));
+  const range = parseOrThrow(rangeRule(zone), rangeOf(period, zone));
 
   const { action, row } = seriesCalls[series];
   const seconds = { start: Math.floor(range.start / 1000), end: Math.floor(range.end / 1000) };

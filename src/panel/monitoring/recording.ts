@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { t } from '../../locales';
 import { flag, numeric } from '../client/fields';
 import type { Panel } from '../client/panel';
-import { verified } from '../client/verified';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { MOST_DAYS } from './range';
 
 const ROUTE = '/config?action=SetControl';
@@ -18,7 +18,7 @@ export const readRecording = (panel: Panel) =>
 export async function startRecording(panel: Panel) {
   // The call also sets how many days are kept, which must not shorten what someone has chosen meanwhile.
   if ((await readRecording(panel)).isOn) return { verified: true };
-  return verified({
+  return writeAndVerify({
     send: () => panel.write(ROUTE, { type: 1, day: MOST_DAYS }),
     readBack: async () => (await readRecording(panel)).isOn,
     noEffect: t('monitoring.turnOn.stillOff'),

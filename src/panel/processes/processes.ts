@@ -4,7 +4,7 @@ import { t } from '../../locales';
 import { PanelError } from '../client/errors';
 import { numeric, optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
-import { verified } from '../client/verified';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { readSystemFile } from '../system/systemFile';
 
 /** The panel samples each process for 0.1 s, so a busy server takes far longer than a usual read. */
@@ -45,7 +45,7 @@ export async function endProcess(panel: Panel, process: Process) {
   // The list may be minutes old, and its pid may since have gone to another program.
   if (!(await isRunning(panel, process))) throw new PanelError('invalid', t('processes.gone', { name }));
 
-  return verified({
+  return writeAndVerify({
     send: () => panel.write('/ajax?action=KillProcess', { pid }),
     readBack: async () => !(await isRunning(panel, process)),
     settles: true,

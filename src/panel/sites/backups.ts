@@ -5,42 +5,44 @@ import { listBackupRows, type BackupRow } from '../backups/backupRows';
 import { PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
-import { verified } from '../client/verified';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { checkWhole } from '../files/fileJob';
 import { writeSite, type Site } from './sites';
 
 export const listSiteBackups = (panel: Panel, { id }: Pick<Site, 'id'>) => listBackupRows(panel, 'site', id);
 
-export const BACKUP_TRAIL = 'site-backup';
-export const backupTrail = z.object({ id: z.number(), label: z.string(), newestBefore: z.number() });
-type Trail = z.infer<typeof backupTrail>;
+export const BACKUP_CHECKPOINT = 'site-backup';
+export const backupCheckpoint = z.object({ id: z.number(), label: z.string(), newestBefore: z.number() });
+type Checkpoint = z.infer<typeof backupCheckpoint>;
 
 /** The panel adds a row and reports success even when it could not write the archive. */
-const findNewBackup = async (panel: Panel, trail: Trail) =>
-  (await listSiteBackups(panel, trail)).find(({ id, sizeBytes }) => id > trail.newestBefore && sizeBytes > 0);
+const findNewBackup = async (panel: Panel, checkpoint: Checkpoint) =>
+  (await listSiteBackups(panel, checkpoint)).find(
+    ({ id, sizeBytes }) => id > checkpoint.newestBefore && sizeBytes > 0,
+  );
 
 export async function backUpSite(panel: Panel, { id, label }: Pick<Site, 'id' | 'label'>, job: Job) {
   const [newest] = await listSiteBackups(panel, { id });
-  const trail = { id, label, newestBefore: newest?.id ?? 0 };
-  await job.leaveTrail(BACKUP_TRAIL, trail);
+  const checkpoint = { id, label, newestBefore: newest?.id ?? 0 };
+  await job.saveCheckpoint(BACKUP_CHECKPOINT, checkpoint);
   let backup: BackupRow | undefined;
-  await verified({
+  await writeAndVerify({
     send: () => panel.write('/site?action=ToBackup', { id }, { pace: 'long' }),
-    readBack: async () => (backup = await findNewBackup(panel, trail)) !== undefined,
+    readBack: async () => (backup = await findNewBackup(panel, checkpoint)) !== undefined,
     noEffect: t('sites.backups.notMade'),
   });
   return backup ? checkWhole(panel, backup.path) : { verified: false };
 }
 
 /** With no row yet, the panel may still be packing. */
-export async function findBackupOutcome(panel: Panel, trail: Trail) {
-  const backup = await findNewBackup(panel, trail);
-  if (!backup) throw new PanelError('unknown', t('sites.backups.notListedYet', { name: trail.label }));
+export async function findBackupOutcome(panel: Panel, checkpoint: Checkpoint) {
+  const backup = await findNewBackup(panel, checkpoint);
+  if (!backup) throw new PanelError('unknown', t('sites.backups.notListedYet', { name: checkpoint.label }));
   return checkWhole(panel, backup.path);
 }
 
 export const deleteSiteBackup = (panel: Panel, site: Site, backup: BackupRow) =>
-  verified({
+  writeAndVerify({
     send: () => writeSite(panel, 'DelBackup', { id: backup.id }),
     readBack: async () => !(await listSiteBackups(panel, site)).some(({ id }) => id === backup.id),
   });

@@ -2,8 +2,8 @@ import { t } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
-import { verified } from '../client/verified';
+import { parseOrThrow } from '../client/rules';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { createDatabase } from '../databases/manage';
 import { LOCALHOST } from '../databases/rules';
 import { findFolder, statPath } from '../files/listing';
@@ -75,7 +75,7 @@ function requestFor(site: NewSite, main: Domain) {
 
 /** Verifies the site alone. `readNewSite` tells which of its parts came with it. */
 export async function createSite(panel: Panel, typed: NewSite, job: Job) {
-  const site = checked(newSiteRule, typed);
+  const site = parseOrThrow(newSiteRule, typed);
   const main = mainDomainOf(site);
   const [namesakes, root] = await Promise.all([
     sitesNamedAfter(panel, main),
@@ -91,7 +91,7 @@ export async function createSite(panel: Panel, typed: NewSite, job: Job) {
       destructive: true,
     });
   }
-  return verified({
+  return writeAndVerify({
     send: () => writeSite(panel, 'AddSite', requestFor(site, main)),
     readBack: async () => (await sitesNamedAfter(panel, main)).length > namesakes.length,
   });

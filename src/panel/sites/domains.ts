@@ -4,9 +4,9 @@ import { t } from '../../locales';
 import { hasCode, nullIfAbsent, PanelError } from '../client/errors';
 import { numeric, text } from '../client/fields';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
+import { parseOrThrow } from '../client/rules';
 import { plainText } from '../client/text';
-import { verified } from '../client/verified';
+import { writeAndVerify } from '../client/writeAndVerify';
 import {
   formatDomain,
   HTTP_PORT,
@@ -57,7 +57,7 @@ const refusalsInReply = z
   .catch([]);
 
 export async function addDomains(panel: Panel, site: Site, typed: string) {
-  const wanted = domainsIn(checked(domainListRule, typed));
+  const wanted = domainsIn(parseOrThrow(domainListRule, typed));
   const readMissing = async () => domainsMissing(wanted, await listDomains(panel, site));
 
   // Leaving out those that it has lets the same list be sent again after a failure halfway.
@@ -68,7 +68,7 @@ export async function addDomains(panel: Panel, site: Site, typed: string) {
   const params = { id: site.id, webname: site.name, domain: missing.map(formatDomain).join(',') };
   let reasons: string[] = [];
   try {
-    return await verified({
+    return await writeAndVerify({
       send: async () => (reasons = refusalsInReply.parse(await writeSite(panel, 'AddDomain', params))),
       readBack: async () => (missing = await readMissing()).length === 0,
     });
@@ -80,7 +80,7 @@ export async function addDomains(panel: Panel, site: Site, typed: string) {
 }
 
 export const removeDomain = (panel: Panel, site: Site, domain: Domain) =>
-  verified({
+  writeAndVerify({
     send: () =>
       writeSite(panel, 'DelDomain', {
         id: site.id,

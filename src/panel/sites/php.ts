@@ -4,8 +4,8 @@ import { t } from '../../locales';
 import { PanelError } from '../client/errors';
 import { text } from '../client/fields';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
-import { verified } from '../client/verified';
+import { parseOrThrow } from '../client/rules';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { phpVersionRule } from './rules';
 import { STATIC, writeSite, type Site } from './sites';
 
@@ -30,12 +30,12 @@ export const readPhpVersion = (panel: Panel, site: Site) =>
   panel.read('/site?action=GetSitePHPVersion', { siteName: site.name }, siteVersionReply);
 
 export async function setPhpVersion(panel: Panel, site: Site, chosen: string) {
-  const version = checked(phpVersionRule, chosen);
+  const version = parseOrThrow(phpVersionRule, chosen);
   // The panel accepts a version that is not installed, and the site then answers 502.
   if (!(await listPhpVersions(panel)).includes(version)) {
     throw new PanelError('invalid', t('sites.php.notInstalled', { php: phpName(version) }));
   }
-  return verified({
+  return writeAndVerify({
     send: () => writeSite(panel, 'SetPHPVersion', { siteName: site.name, version }),
     readBack: async () => (await readPhpVersion(panel, site)) === version,
   });

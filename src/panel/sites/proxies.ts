@@ -4,8 +4,8 @@ import { t } from '../../locales';
 import { PanelError } from '../client/errors';
 import { flag, optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
-import { verified } from '../client/verified';
+import { parseOrThrow } from '../client/rules';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { readPhpVersion, setPhpVersion } from './php';
 import { newProxyRule, type NewProxy } from './proxyRules';
 import { readSite, STATIC, writeSite, type Site } from './sites';
@@ -47,7 +47,7 @@ export function phpVersionBefore({ name }: SiteProxy, installed: string[]) {
 }
 
 export async function addProxy(panel: Panel, known: Site, typed: NewProxy) {
-  const proxy = checked(newProxyRule, typed);
+  const proxy = parseOrThrow(newProxyRule, typed);
   const [site, others] = await Promise.all([readSite(panel, known), listProxies(panel, known)]);
   // A stopped site's includes are commented out, so a bad target would pass the test and fail at its start.
   if (site?.status !== 'running') throw new PanelError('invalid', t('sites.proxies.needsRunning'));
@@ -68,7 +68,7 @@ export async function addProxy(panel: Panel, known: Site, typed: NewProxy) {
     advanced: coversSite(proxy) ? 0 : 1,
     subfilter: '[]',
   };
-  return verified({
+  return writeAndVerify({
     send: () => writeSite(panel, 'CreateProxy', params),
     readBack: async () => (await listProxies(panel, site)).some((listed) => listed.name === name),
   });
@@ -84,7 +84,7 @@ async function restorePhp(panel: Panel, site: Site, version: string) {
 /** A proxy on `/` needs the `phpVersion` that the site is to run afterwards. */
 export async function removeProxy(panel: Panel, site: Site, proxy: SiteProxy, phpVersion = '') {
   if (coversSite(proxy)) await restorePhp(panel, site, phpVersion);
-  return verified({
+  return writeAndVerify({
     send: () => writeSite(panel, 'RemoveProxy', { sitename: site.name, proxyname: proxy.name }),
     readBack: async () => !(await listProxies(panel, site)).some(({ name }) => name === proxy.name),
   });

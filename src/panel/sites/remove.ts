@@ -1,8 +1,8 @@
 import { t } from '../../locales';
 import { hasCode, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
-import { absolutePathRule, checked } from '../client/rules';
-import { verified } from '../client/verified';
+import { absolutePathRule, parseOrThrow } from '../client/rules';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { statPath } from '../files/listing';
 import { isWithin } from '../files/paths';
 import { realPathFinder } from '../files/realPath';
@@ -41,7 +41,7 @@ async function reasonBehindLinks(panel: Panel, { path }: Root, others: Root[]) {
   // A root that cannot be followed, such as a proxy's empty one, is compared as it is written.
   async function follow(root: string) {
     try {
-      return await realPath(checked(absolutePathRule, root));
+      return await realPath(parseOrThrow(absolutePathRule, root));
     } catch (error) {
       if (hasCode(error, 'invalid', 'failed')) return root;
       throw error;
@@ -104,7 +104,7 @@ export async function deleteSite(panel: Panel, site: Site, extras: Extras) {
     ...(extras.database && { database: 1 }),
     ...(extras.ftp && { ftp: 1 }),
   };
-  const deleted = await verified({
+  const deleted = await writeAndVerify({
     send: () => panel.write('/site?action=DeleteSite', params, { pace: 'long' }),
     readBack: async () => (await readSite(panel, site)) === null,
   });

@@ -1,5 +1,5 @@
 import type { Panel } from '../client/panel';
-import { verified, type Changed } from '../client/verified';
+import { writeAndVerify, type Changed } from '../client/writeAndVerify';
 import { readIsEnabled, taskIsGone, taskRoute } from './list';
 
 /** The panel's call only flips the state, so it is sent only if the state is the other one right now. */
@@ -7,7 +7,7 @@ export async function setTaskEnabled(panel: Panel, id: number, enabled: boolean)
   const current = await readIsEnabled(panel, id);
   if (current === undefined) throw taskIsGone();
   if (current === enabled) return { verified: true };
-  return verified({
+  return writeAndVerify({
     send: () => panel.write(taskRoute(panel, 'set_cron_status'), { id }),
     readBack: async () => (await readIsEnabled(panel, id)) === enabled,
   });
@@ -20,7 +20,7 @@ export async function runTask(panel: Panel, id: number): Promise<Changed> {
 }
 
 export const deleteTask = (panel: Panel, id: number) =>
-  verified({
+  writeAndVerify({
     send: () => panel.write(taskRoute(panel, 'DelCrontab'), { id }),
     readBack: async () => (await readIsEnabled(panel, id)) === undefined,
   });

@@ -3,9 +3,9 @@ import type { Edition } from '../client/edition';
 import { PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
+import { parseOrThrow } from '../client/rules';
 import { unescapeText } from '../client/text';
-import { verified } from '../client/verified';
+import { writeAndVerify } from '../client/writeAndVerify';
 import { agreeOrCancel } from '../files/selection';
 import { listTasks, panelTaskTypes, taskRoute, type Task } from './list';
 import { cronPattern } from './nextRuns';
@@ -39,11 +39,11 @@ function isStoredAs(task: TaskInput, stored: StoredTask) {
 }
 
 export async function addTask(panel: Panel, input: TaskInput) {
-  const task = checked(taskRule, input);
+  const task = parseOrThrow(taskRule, input);
   // Names need not differ, so only a new id shows that a task was added.
   const knownIds = new Set((await listTasks(panel)).map(({ id }) => id));
 
-  return verified({
+  return writeAndVerify({
     // Classic on every edition: `/v2` would run the script through sudo, which a server may lack.
     send: () => panel.write('/crontab?action=AddCrontab', taskParams(task)),
     async readBack() {
@@ -80,7 +80,7 @@ export async function confirmIfChanged(panel: Panel, job: Job, opened: OpenedTas
 
 /** Keeps all that the form does not show, such as a cloud store, excluded files or the user it runs as. */
 export async function editTask(panel: Panel, id: number, input: TaskInput) {
-  const task = checked(taskRule, input);
+  const task = parseOrThrow(taskRule, input);
   const stored = await readTask(panel, id);
   const obstacle = obstacleToEditing(stored, panel.edition);
   if (obstacle) throw new PanelError('invalid', t(`tasks.notEditable.${obstacle}`));
@@ -100,7 +100,7 @@ export async function editTask(panel: Panel, id: number, input: TaskInput) {
     ...(task.type !== 'script' && { sBody: stored.body }),
     ...(task.type === 'script' && panel.edition.hasV2 && { user: stored.sudoUser }),
   };
-  return verified({
+  return writeAndVerify({
     send: () => panel.write(taskRoute(panel, 'modify_crond'), params),
     readBack: async () => isStoredAs(task, await readTask(panel, id)),
   });

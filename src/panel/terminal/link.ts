@@ -1,4 +1,4 @@
-import type { Ending } from './endings';
+import type { CloseReason } from './closeReasons';
 
 export interface TerminalSize {
   cols: number;
@@ -10,7 +10,7 @@ export interface TerminalListener {
   onOpen(isJoined: boolean): void;
   onOutput(text: string): void;
   /** Called once and last, unless we closed first. */
-  onEnd(ending: Ending): void;
+  onEnd(closeReason: CloseReason): void;
 }
 
 /** One shell on a server, whichever protocol its panel speaks. */

@@ -1,7 +1,7 @@
 import { errorMessage } from '../../utils/errorMessage';
 import type { Panel } from '../client/panel';
-import { checked } from '../client/rules';
-import { ending, failedWith, type Ending } from './endings';
+import { parseOrThrow } from '../client/rules';
+import { closeReason, failedWith, type CloseReason } from './closeReasons';
 import { inputFrames } from './inputFrames';
 import type { TerminalLink, TerminalListener } from './link';
 import { speaksSocketIo, sshLoginRule, type SshLogin } from './login';
@@ -15,7 +15,7 @@ const LONGEST_LOGIN_MS = 40_000;
 export function openTerminal(panel: Panel, login: SshLogin | null, listener: TerminalListener): TerminalLink {
   let phase: 'opening' | 'open' | 'over' = 'opening';
   let link: TerminalLink | undefined;
-  const deadline = setTimeout(() => end(ending('timeout')), LONGEST_LOGIN_MS);
+  const deadline = setTimeout(() => end(closeReason('timeout')), LONGEST_LOGIN_MS);
 
   function close(isAtPrompt?: boolean) {
     if (phase === 'over') return;
@@ -24,7 +24,7 @@ export function openTerminal(panel: Panel, login: SshLogin | null, listener: Ter
     link?.close(isAtPrompt);
   }
 
-  function end(how: Ending) {
+  function end(how: CloseReason) {
     if (phase === 'over') return;
     close();
     listener.onEnd(how);
@@ -42,10 +42,10 @@ export function openTerminal(panel: Panel, login: SshLogin | null, listener: Ter
   };
 
   async function connect() {
-    const soundLogin = login && checked(sshLoginRule, login);
+    const soundLogin = login && parseOrThrow(sshLoginRule, login);
     if (!speaksSocketIo(panel.edition)) link = await openWebSocketLink(panel, soundLogin, events);
     else if (soundLogin) link = await openSocketIoLink(panel, soundLogin, events);
-    else end(ending('needs-login'));
+    else end(closeReason('needs-login'));
     if (phase === 'over') link?.close();
   }
   connect().catch((error) => end(failedWith(errorMessage(error))));

@@ -4,7 +4,7 @@ import { t } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import type { TransportError } from '../client/transport';
-import { ending, endingOfEarlyClose, failedWith } from './endings';
+import { closeReason, closeReasonOfEarlyClose, failedWith } from './closeReasons';
 import { CTRL_C, ENTER } from './keys';
 import type { TerminalLink, TerminalListener } from './link';
 import { loginMessage, type SshLogin } from './login';
@@ -15,7 +15,7 @@ import { connectSocketIo } from './socketIoClient';
 const JOINED_AFTER_MS = 6000;
 
 /** These come as ordinary output, on a socket that stays open. */
-const notices = new Map<string, Parameters<typeof ending>[0]>([
+const notices = new Map<string, Parameters<typeof closeReason>[0]>([
   ['\rWrong user name or password!\r', 'wrong-login'],
   ['\rServer connection failed!\r', 'sshd-down'],
   ['\rConnection failure!\r', 'sshd-down'],
@@ -52,7 +52,7 @@ export async function openSocketIoLink(
 
   function onBroken({ description: cause }: { description?: TransportError | PanelError }) {
     if (cause instanceof PanelError) listener.onEnd(failedWith(cause.message));
-    else listener.onEnd(shell ? ending('dropped') : endingOfEarlyClose(edition, cause));
+    else listener.onEnd(shell ? closeReason('dropped') : closeReasonOfEarlyClose(edition, cause));
   }
 
   client.on('connect', () => {
@@ -65,7 +65,7 @@ export async function openSocketIoLink(
     if (reason) {
       // Any further key would make the panel log in again.
       shell = null;
-      return listener.onEnd(ending(reason));
+      return listener.onEnd(closeReason(reason));
     }
     open('started');
     listener.onOutput(mend(chunk));

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 
 import { pythonLiteral } from '../../../dev/panel/terminal/frames';
 import { SAMPLE_KEY, sshLogin } from '../../../test/support/terminal';
-import { endingOfFirstFrame } from './endings';
+import { closeReasonOfFirstFrame } from './closeReasons';
 import { inputFrames } from './inputFrames';
 import { sshLoginRule } from './login';
 import { asksForSecret, promptOwner } from './prompts';
@@ -57,8 +57,8 @@ test('bash reads a quoted folder as that folder, and the command holds no key', 
 test('a greeting is never taken for a failure, and a failure never shows the password', () => {
   const login = sshLogin('root', { password: 'S3cret-pass' });
   const property = fc.property(anyText, (text) => {
-    expect(endingOfFirstFrame(`\r\n${text}`, edition, login)).toBeNull();
-    const { message } = endingOfFirstFrame(`BT-Terminal Error:${text} S3cret-pass`, edition, login)!;
+    expect(closeReasonOfFirstFrame(`\r\n${text}`, edition, login)).toBeNull();
+    const { message } = closeReasonOfFirstFrame(`BT-Terminal Error:${text} S3cret-pass`, edition, login)!;
     expect(message).toContain('•••');
   });
   fc.assert(property, seeded);

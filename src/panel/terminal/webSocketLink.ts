@@ -1,5 +1,5 @@
 import type { Panel } from '../client/panel';
-import { ending, endingOfEarlyClose, endingOfFirstFrame } from './endings';
+import { closeReason, closeReasonOfEarlyClose, closeReasonOfFirstFrame } from './closeReasons';
 import type { TerminalLink, TerminalListener } from './link';
 import { loginMessage, type SshLogin } from './login';
 
@@ -20,7 +20,8 @@ export async function openWebSocketLink(
   function noteLife(frame: string) {
     sendsKeepAlives ||= frame === '';
     clearTimeout(silence);
-    if (sendsKeepAlives) silence = setTimeout(() => listener.onEnd(ending('dropped')), LONGEST_SILENCE_MS);
+    if (sendsKeepAlives)
+      silence = setTimeout(() => listener.onEnd(closeReason('dropped')), LONGEST_SILENCE_MS);
   }
 
   const socket = await panel.openSocket(edition.hasV2 ? '/v2/webssh' : '/webssh', {
@@ -30,7 +31,7 @@ export async function openWebSocketLink(
       noteLife(frame);
       if (frame === '') return;
       if (!hasShell) {
-        const failure = endingOfFirstFrame(frame, edition, login);
+        const failure = closeReasonOfFirstFrame(frame, edition, login);
         if (failure) return listener.onEnd(failure);
         hasShell = true;
         listener.onOpen(false);
@@ -39,7 +40,9 @@ export async function openWebSocketLink(
     },
 
     onClose: (error) =>
-      listener.onEnd(hasShell ? ending(error ? 'dropped' : 'exited') : endingOfEarlyClose(edition, error)),
+      listener.onEnd(
+        hasShell ? closeReason(error ? 'dropped' : 'exited') : closeReasonOfEarlyClose(edition, error),
+      ),
   });
 
   return {

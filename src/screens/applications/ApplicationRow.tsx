@@ -1,4 +1,4 @@
-import { ActionMenu } from '../../components/ActionMenu';
+import { OverflowMenu } from '../../components/OverflowMenu';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 import { useToggle } from '../../components/useToggle';
@@ -60,7 +60,7 @@ export function ApplicationRow({ application }: { application: Application }) {
       detail={[t(`applications.kind.${kind}`), version].filter(Boolean).join(' · ')}
       badge={<Badge label={t(`applications.state.${state}`)} tone={stateTones[state]} />}
       onPress={menu.turnOn}
-      controls={<ActionMenu name={name} toggle={menu} actions={actions} />}
+      controls={<OverflowMenu name={name} toggle={menu} actions={actions} />}
     />
   );
 }

@@ -11,7 +11,7 @@ export function StartButton({ application }: { application: Application }) {
   return (
     <Button
       writes
-      look="text"
+      variant="text"
       label={t('applications.start.action')}
       spokenLabel={change.title}
       loading={useIsChanging(change.target)}

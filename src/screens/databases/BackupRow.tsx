@@ -41,7 +41,7 @@ export const BackupRow = memo(function BackupRow({ database, backup, zone }: Pro
       button={
         !isMissing && (
           <Button
-            look="text"
+            variant="text"
             label={t('databases.restore.safe.action')}
             spokenLabel={t('databases.restore.spoken', { source: label })}
             writes

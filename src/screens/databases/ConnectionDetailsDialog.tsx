@@ -17,7 +17,7 @@ export function ConnectionDetailsDialog({ database, onDismiss, onOpen }: Databas
   return (
     <LoginDialog {...dialog} login={{ ...database, password: password.data }} hosts={access.data?.hosts}>
       <Button
-        look="outlined"
+        variant="outlined"
         icon="key-outline"
         label={t('databases.password.action')}
         writes

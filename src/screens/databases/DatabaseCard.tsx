@@ -60,14 +60,14 @@ export function DatabaseCard({ database, onOpen }: DatabasePartProps) {
       />
       <View style={layout.wrap}>
         <Button
-          look="outlined"
+          variant="outlined"
           icon="key-outline"
           label={t('common.password')}
           onPress={() => onOpen('login')}
           style={styles.half}
         />
         <Button
-          look="outlined"
+          variant="outlined"
           icon="tray-arrow-up"
           label={t('databases.import.action')}
           writes

@@ -1,4 +1,4 @@
-import { ActionMenu } from '../../components/ActionMenu';
+import { OverflowMenu } from '../../components/OverflowMenu';
 import { databaseDeletion } from '../../state/databases/changes';
 import { useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
@@ -17,12 +17,12 @@ export function DatabaseMenu({ database, onOpen }: DatabasePartProps) {
   const start = useStartChange();
 
   async function remove() {
-    const ending = await start(databaseDeletion(database));
-    if (ending.kind === 'done' && navigation.isFocused()) navigation.goBack();
+    const outcome = await start(databaseDeletion(database));
+    if (outcome.kind === 'done' && navigation.isFocused()) navigation.goBack();
   }
 
   return (
-    <ActionMenu
+    <OverflowMenu
       actions={[
         ...settings.map(({ dialog, icon }) => ({
           label: t(`databases.${dialog}.action`),

@@ -52,7 +52,7 @@ export const DatabaseRow = memo(function DatabaseRow({ database }: { database: D
       }
       controls={
         <Button
-          look="text"
+          variant="text"
           label={t('databases.backUp.short')}
           spokenLabel={t('databases.backUp.title', { name })}
           writes

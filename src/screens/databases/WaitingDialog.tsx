@@ -13,7 +13,10 @@ interface Props {
 export function WaitingDialog({ query, ...dialog }: Props) {
   const t = useText();
   return (
-    <Dialog {...dialog} buttons={<Button look="text" label={t('common.close')} onPress={dialog.onDismiss} />}>
+    <Dialog
+      {...dialog}
+      buttons={<Button variant="text" label={t('common.close')} onPress={dialog.onDismiss} />}
+    >
       <Loaded query={query}>{() => null}</Loaded>
     </Dialog>
   );

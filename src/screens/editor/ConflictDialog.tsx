@@ -24,8 +24,8 @@ export function ConflictDialog({ theirs, mine, onOverwrite, onReload, onDismiss 
       onDismiss={onDismiss}
       buttons={
         <>
-          <Button look="text" label={t('common.cancel')} onPress={onDismiss} />
-          <Button look="outlined" label={t('editor.conflict.reload')} onPress={reload} />
+          <Button variant="text" label={t('common.cancel')} onPress={onDismiss} />
+          <Button variant="outlined" label={t('editor.conflict.reload')} onPress={reload} />
           <Button destructive writes label={t('editor.conflict.overwrite')} onPress={onOverwrite} />
         </>
       }

@@ -1,7 +1,7 @@
-import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
-import { useEditorLook } from '../../hooks/editor/useEditorLook';
+import { OverflowMenu, type MenuAction } from '../../components/OverflowMenu';
+import { useEditorSettings } from '../../hooks/editor/useEditorSettings';
 import { useText } from '../../locales/useText';
-import { textSizes } from '../../storage/editorLook';
+import { textSizes } from '../../storage/editorSettings';
 
 interface Props {
   /** What the header has no room for. */
@@ -13,9 +13,9 @@ interface Props {
 
 export function EditorMenu({ overflow, canDiscard, onDiscard, onGoToLine }: Props) {
   const t = useText();
-  const { wraps, textSize, change } = useEditorLook();
+  const { wraps, textSize, change } = useEditorSettings();
   return (
-    <ActionMenu
+    <OverflowMenu
       actions={[
         overflow,
         { label: t('editor.line.title'), icon: 'format-list-numbered', onPress: onGoToLine },

@@ -28,9 +28,9 @@ export function EditorNotice({ file, failure, isRestored, onGoToLine, onDismiss,
       <ScrollView keyboardShouldPersistTaps="always" style={[layout.aboveContent, styles.failure]}>
         <Notice tone="bad" text={errorMessage(failure)}>
           {line !== null && (
-            <Button look="text" label={t('editor.line.goTo', { line })} onPress={() => onGoToLine(line)} />
+            <Button variant="text" label={t('editor.line.goTo', { line })} onPress={() => onGoToLine(line)} />
           )}
-          <Button look="text" label={t('common.close')} onPress={onDismiss} />
+          <Button variant="text" label={t('common.close')} onPress={onDismiss} />
         </Notice>
       </ScrollView>
     );
@@ -42,7 +42,7 @@ export function EditorNotice({ file, failure, isRestored, onGoToLine, onDismiss,
   if (!isRestored) return null;
   return (
     <Notice icon="history" text={t('editor.restored')} style={layout.aboveContent}>
-      <Button look="text" label={t('common.discard')} onPress={onDiscard} />
+      <Button variant="text" label={t('common.discard')} onPress={onDiscard} />
     </Notice>
   );
 }

@@ -99,7 +99,7 @@ function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['ro
           <FileLine file={file}>
             {isEditable && templates.length > 0 && (
               <Button
-                look="text"
+                variant="text"
                 label={t('editor.templates.title')}
                 onPress={() => setDialog('templates')}
               />

@@ -44,7 +44,7 @@ export function FindBar({ post, matches, canReplace, onClose }: Props) {
   const t = useText();
   const palette = usePalette();
   const [query, setQuery] = useState<Query>({ search: '', replace: '', caseSensitive: false });
-  const amend = (news: Partial<Query>) => setQuery({ ...query, ...news });
+  const update = (news: Partial<Query>) => setQuery({ ...query, ...news });
   const run = (command: Command) => () => post({ kind: 'run', command });
   const counted = query.search === '' ? undefined : matches;
   const hasNone = !counted?.total;
@@ -61,7 +61,7 @@ export function FindBar({ post, matches, canReplace, onClose }: Props) {
           label={t('editor.find.search')}
           autoFocus
           returnKeyType="search"
-          onChangeText={(search) => amend({ search })}
+          onChangeText={(search) => update({ search })}
           onSubmitEditing={run('findNext')}
         >
           {counted && (
@@ -78,7 +78,7 @@ export function FindBar({ post, matches, canReplace, onClose }: Props) {
             icon="format-letter-case"
             tone={query.caseSensitive ? 'icon' : 'muted'}
             label={t(query.caseSensitive ? 'editor.find.ignoreCase' : 'editor.find.matchCase')}
-            onPress={() => amend({ caseSensitive: !query.caseSensitive })}
+            onPress={() => update({ caseSensitive: !query.caseSensitive })}
           />
         </Field>
         <IconButton icon="chevron-up" label={t('editor.find.previous')} {...onMatch('findPrevious')} />
@@ -87,11 +87,11 @@ export function FindBar({ post, matches, canReplace, onClose }: Props) {
       </View>
       {canReplace && (
         <View style={styles.row}>
-          <Field label={t('editor.find.replaceWith')} onChangeText={(replace) => amend({ replace })} />
+          <Field label={t('editor.find.replaceWith')} onChangeText={(replace) => update({ replace })} />
           <View style={styles.replacers}>
-            <Button look="text" label={t('editor.find.replace')} {...onMatch('replaceNext')} />
+            <Button variant="text" label={t('editor.find.replace')} {...onMatch('replaceNext')} />
             <Button
-              look="text"
+              variant="text"
               label={t('editor.find.all')}
               spokenLabel={t('editor.find.replaceAll')}
               {...onMatch('replaceAll')}

@@ -42,7 +42,7 @@ export function TemplateDialog({ templates, onChosen, onDismiss }: Props) {
     <Dialog
       title={t('editor.templates.title')}
       onDismiss={onDismiss}
-      buttons={<Button look="text" label={t('common.cancel')} onPress={onDismiss} />}
+      buttons={<Button variant="text" label={t('common.cancel')} onPress={onDismiss} />}
     >
       <Text tone="muted">{t('editor.templates.about')}</Text>
       <View style={styles.rows}>

@@ -1,4 +1,4 @@
-import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
+import { OverflowMenu, type MenuAction } from '../../components/OverflowMenu';
 import { Checkbox } from '../../components/Checkbox';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -54,7 +54,7 @@ export function EntryRow({ entry, isSelected, menu, onOpen, onSelect }: Props) {
           <Checkbox label={name} value={isSelected} onChange={onSelect} />
         ) : (
           // The key closes an open menu whose row is recycled for another entry.
-          <ActionMenu key={entry.path} name={name} actions={menu} />
+          <OverflowMenu key={entry.path} name={name} actions={menu} />
         )
       }
     />

@@ -1,4 +1,4 @@
-import { ActionMenu } from '../../components/ActionMenu';
+import { OverflowMenu } from '../../components/OverflowMenu';
 import { binQuery } from '../../state/files/queries';
 import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
 import { useText } from '../../locales/useText';
@@ -19,7 +19,7 @@ export function FolderMenu({ path, onRefresh, onGoTo, onSelect }: Props) {
   const openBin = () => fetchAhead.thenOpen([binQuery], () => navigation.navigate('RecycleBin'));
 
   return (
-    <ActionMenu
+    <OverflowMenu
       actions={[
         { label: t('common.refresh'), icon: 'refresh', onPress: onRefresh },
         { label: t('files.goTo.title'), icon: 'folder-search-outline', onPress: onGoTo },

@@ -47,7 +47,7 @@ export function FolderPicker({ title, action, start, accepts, onPick, onDismiss 
       onDismiss={onDismiss}
       buttons={
         <>
-          <Button look="text" label={t('common.cancel')} onPress={onDismiss} />
+          <Button variant="text" label={t('common.cancel')} onPress={onDismiss} />
           <Button
             label={action}
             disabled={!folder || accepts?.(path) === false}
@@ -72,7 +72,7 @@ export function FolderPicker({ title, action, start, accepts, onPick, onDismiss 
               {t('files.picker.noFolders')}
             </Text>
           )}
-          {nextPage && <Button look="text" label={t('common.loadMore')} onPress={nextPage.load} />}
+          {nextPage && <Button variant="text" label={t('common.loadMore')} onPress={nextPage.load} />}
         </ScrollView>
       </View>
     </Dialog>

@@ -101,7 +101,7 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
           message={t('files.refused.noFolder', { path })}
           action={{
             label: t('files.missing.action'),
-            look: 'outlined',
+            variant: 'outlined',
             onPress: () => openFolder(parentOf(path)),
           }}
         />

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { ActionMenu } from '../../components/ActionMenu';
+import { OverflowMenu } from '../../components/OverflowMenu';
 import { Button } from '../../components/Button';
 import { List } from '../../components/list/List';
 import { Notice } from '../../components/Notice';
@@ -44,13 +44,13 @@ function BinRow({ item }: { item: BinItem }) {
       controls={
         <>
           <Button
-            look="text"
+            variant="text"
             writes
             label={t('files.bin.restore')}
             spokenLabel={t('files.bin.restoreTitle', { name })}
             onPress={() => start(restorationFromBin(item))}
           />
-          <ActionMenu
+          <OverflowMenu
             key={item.id}
             name={name}
             actions={[

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { MenuAction } from '../../components/ActionMenu';
+import type { MenuAction } from '../../components/OverflowMenu';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -46,7 +46,7 @@ export function SelectionBar({ count, actions, onSelectAll, onLeave }: Props) {
         <Text variant="title" strong aria-live="polite" maxFontSizeMultiplier={1.4} style={layout.fill}>
           {t('files.select.count', { number: count })}
         </Text>
-        <Button look="text" label={t('files.select.all')} onPress={onSelectAll} />
+        <Button variant="text" label={t('files.select.all')} onPress={onSelectAll} />
       </View>
       <View style={styles.half}>
         {actions.map((action) => (

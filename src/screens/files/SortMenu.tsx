@@ -1,4 +1,4 @@
-import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
+import { OverflowMenu, type MenuAction } from '../../components/OverflowMenu';
 import { useText } from '../../locales/useText';
 import { sortFields, type Order } from '../../panel/files/sorting';
 
@@ -19,5 +19,5 @@ export function SortMenu({ order, onChange }: { order: Order; onChange: (order: 
     };
   });
 
-  return <ActionMenu button={{ icon: 'sort', label: t('files.sort.label') }} actions={actions} />;
+  return <OverflowMenu button={{ icon: 'sort', label: t('files.sort.label') }} actions={actions} />;
 }

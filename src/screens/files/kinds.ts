@@ -2,14 +2,14 @@ import type { IconName } from '../../components/Icon';
 import { MOST_OPENED_BYTES } from '../../panel/editor/body';
 import type { FileEntry } from '../../panel/files/listing';
 
-const byEnding = (kinds: Partial<Record<IconName, string>>) =>
+const byExtension = (kinds: Partial<Record<IconName, string>>) =>
   new Map(
-    Object.entries(kinds).flatMap(([icon, endings]) =>
-      endings.split(' ').map((ending) => [ending, icon as IconName]),
+    Object.entries(kinds).flatMap(([icon, extensions]) =>
+      extensions.split(' ').map((extension) => [extension, icon as IconName]),
     ),
   );
 
-const textKinds = byEnding({
+const textKinds = byExtension({
   'language-php': 'php phtml',
   'language-html5': 'html htm twig tpl',
   'language-css3': 'css scss less',
@@ -27,7 +27,7 @@ const textKinds = byEnding({
   'file-document-outline': 'txt log',
 });
 
-const binaryKinds = byEnding({
+const binaryKinds = byExtension({
   'folder-zip-outline': 'zip gz tgz tar bz2 xz zst 7z rar jar war',
   'file-image-outline': 'png jpg jpeg gif webp avif bmp ico tif tiff heic psd',
   'file-video-outline': 'mp4 mov mkv webm avi',

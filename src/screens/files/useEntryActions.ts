@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { MenuAction } from '../../components/ActionMenu';
+import type { MenuAction } from '../../components/OverflowMenu';
 import { useServices } from '../../hooks/app/useRuntime';
 import { deletion } from '../../state/files/deletions';
 import { fileDownload } from '../../state/files/download';

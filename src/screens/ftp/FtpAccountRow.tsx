@@ -1,4 +1,4 @@
-import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
+import { OverflowMenu, type MenuAction } from '../../components/OverflowMenu';
 import { EnabledBadge } from '../../components/EnabledBadge';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -64,7 +64,7 @@ export function FtpAccountRow({ account, onConnect, onChangePassword }: Props) {
       }
       titleBadge={<EnabledBadge isEnabled={enabled} isChanging={isChanging} />}
       onPress={() => onConnect(account)}
-      controls={<ActionMenu name={username} actions={actions} />}
+      controls={<OverflowMenu name={username} actions={actions} />}
     />
   );
 }

@@ -29,7 +29,7 @@ export function FtpConnectionDialog({ account, onDismiss }: { account: FtpAccoun
       {!login && !error && <Notice text={t(isPaused ? 'common.waitingForLink' : 'common.loading')} />}
       {error && (
         <Notice tone="bad" text={errorMessage(error)}>
-          <Button look="text" label={t('common.retry')} onPress={refetch} />
+          <Button variant="text" label={t('common.retry')} onPress={refetch} />
         </Notice>
       )}
       <Fact mono label={t('ftp.path')} value={account.path} />

@@ -22,7 +22,7 @@ export function FtpServerNotice() {
       {application && (
         <Button
           writes
-          look="text"
+          variant="text"
           label={t('applications.start.action')}
           onPress={() => start(applicationCommand(application, 'start'))}
         />

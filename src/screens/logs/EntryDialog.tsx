@@ -34,7 +34,7 @@ export function EntryDialog({ entry, kind, zone, onDismiss }: Props) {
       buttons={
         <>
           <CopyButton text={exportedText(entry, kind, zone)} />
-          <Button look="text" label={t('common.close')} onPress={onDismiss} />
+          <Button variant="text" label={t('common.close')} onPress={onDismiss} />
         </>
       }
     >

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ActionMenu } from '../../components/ActionMenu';
+import { OverflowMenu } from '../../components/OverflowMenu';
 import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { EmptyState } from '../../components/list/EmptyState';
@@ -69,7 +69,7 @@ export function LogsScreen({ route }: ServerScreenProps<'Logs'>) {
           ) : (
             <IconButton icon="play-circle-outline" label={t('logs.follow')} onPress={following.turnOn} />
           )}
-          <ActionMenu
+          <OverflowMenu
             actions={[
               {
                 label: t('common.refresh'),

@@ -79,7 +79,7 @@ export const ChartCard = memo(function ChartCard({ chart, history, error, onRetr
       </View>
       {!history && error ? (
         <Notice tone="bad" text={errorMessage(error)} style={styles.notice}>
-          <Button look="text" label={t('common.retry')} onPress={onRetry} />
+          <Button variant="text" label={t('common.retry')} onPress={onRetry} />
         </Notice>
       ) : history?.points.length === 0 ? (
         <Notice tone="muted" text={t('monitoring.noneInRange')} style={styles.notice} />

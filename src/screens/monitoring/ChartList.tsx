@@ -60,7 +60,7 @@ export function ChartList({ period, cardWidth, onRefresh }: Props) {
     <ScrollBody key="cards" onRefresh={onRefresh} contentStyle={styles.cards}>
       {recording?.isOn === false && (
         <Notice tone="warning" text={t('monitoring.isOff')}>
-          <Button look="text" {...turnOn} label={t('monitoring.turnOn.action')} />
+          <Button variant="text" {...turnOn} label={t('monitoring.turnOn.action')} />
         </Notice>
       )}
       {cardWidth > 0 &&

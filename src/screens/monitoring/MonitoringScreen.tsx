@@ -44,7 +44,7 @@ export function MonitoringScreen() {
         />
         {isCustom && (
           <Button
-            look="text"
+            variant="text"
             icon="calendar-edit"
             label={`${formatWhen(period.start, zone)} – ${formatWhen(period.end, zone)}`}
             onPress={choosing.turnOn}

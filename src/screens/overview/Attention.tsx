@@ -47,7 +47,7 @@ export function Attention({ isDue }: { isDue: boolean }) {
       ))}
       {shown.length < concerns.length && (
         <Button
-          look="text"
+          variant="text"
           label={t('overview.attention.more', { count: concerns.length - shown.length })}
           onPress={showsAll.turnOn}
         />

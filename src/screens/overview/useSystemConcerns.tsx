@@ -3,7 +3,7 @@ import { useConcernQuery } from '../../hooks/overview/useConcerns';
 import { useServer } from '../../hooks/panel/useServer';
 import { useFromSnapshot } from '../../hooks/servers/useServers';
 import { t } from '../../locales';
-import { fullDisks } from '../../panel/system/strain';
+import { fullDisks } from '../../panel/system/usage';
 import { formatPercent } from '../../utils/sizes';
 import { StartButton } from '../applications/StartButton';
 import { useServerNavigation } from '../routes';

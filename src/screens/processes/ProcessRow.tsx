@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ActionMenu } from '../../components/ActionMenu';
+import { OverflowMenu } from '../../components/OverflowMenu';
 import { Meter } from '../../components/Meter';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useStartChange } from '../../hooks/panel/useChanges';
-import { processEnding } from '../../state/processes/changes';
+import { processKill } from '../../state/processes/changes';
 import { useText } from '../../locales/useText';
 import { isVital, type Process } from '../../panel/processes/processes';
 import { space } from '../../styles/tokens';
@@ -29,7 +29,7 @@ export function ProcessRow({ process, percent }: { process: Process; percent: nu
         </View>
       }
       controls={
-        <ActionMenu
+        <OverflowMenu
           name={name}
           actions={[
             {
@@ -38,7 +38,7 @@ export function ProcessRow({ process, percent }: { process: Process; percent: nu
               destructive: true,
               writes: true,
               disabled: isProtected,
-              onPress: () => start(processEnding(process)),
+              onPress: () => start(processKill(process)),
             },
           ]}
         />

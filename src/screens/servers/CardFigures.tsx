@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { Warning } from '../../components/Warning';
 import { useStatus } from '../../hooks/servers/useServers';
 import { useText } from '../../locales/useText';
-import { fullDisks } from '../../panel/system/strain';
+import { fullDisks } from '../../panel/system/usage';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { readingsOf, toneOf } from './readings';

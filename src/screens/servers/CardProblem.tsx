@@ -38,11 +38,11 @@ export function CardProblem({ server }: { server: Server }) {
       {needsUser && (
         <View style={styles.buttons}>
           <Button
-            look="outlined"
+            variant="outlined"
             label={t('common.edit')}
             onPress={() => navigation.navigate('ServerForm', { serverId: server.id })}
           />
-          <TryAgainButton server={server} look="outlined" />
+          <TryAgainButton server={server} variant="outlined" />
         </View>
       )}
       {details.isOn && <ProblemDialog server={server} problem={problem} onDismiss={details.turnOff} />}

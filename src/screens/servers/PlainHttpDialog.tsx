@@ -18,7 +18,7 @@ export function PlainHttpDialog({ url, onAccept, onTryHttps, onDismiss }: Props)
       onDismiss={onDismiss}
       buttons={
         <>
-          <Button look="text" destructive label={t('servers.http.proceed')} onPress={onAccept} />
+          <Button variant="text" destructive label={t('servers.http.proceed')} onPress={onAccept} />
           <Button label={t('problems.tryHttps')} onPress={onTryHttps} />
         </>
       }

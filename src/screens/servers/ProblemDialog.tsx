@@ -35,8 +35,8 @@ export function ProblemDialog({ server, problem, onDismiss }: Props) {
       onDismiss={onDismiss}
       buttons={
         <>
-          <Button look="text" label={t('common.close')} onPress={onDismiss} />
-          <Button look="text" label={t('common.edit')} onPress={edit} />
+          <Button variant="text" label={t('common.close')} onPress={onDismiss} />
+          <Button variant="text" label={t('common.edit')} onPress={edit} />
           <TryAgainButton server={server} />
         </>
       }

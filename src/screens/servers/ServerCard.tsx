@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionMenu } from '../../components/ActionMenu';
+import { OverflowMenu } from '../../components/OverflowMenu';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -69,7 +69,7 @@ export const ServerCard = memo(function ServerCard({ server, canMoveUp, canMoveD
         <CardFigures serverId={serverId} isLive={isLive} />
       </Touchable>
       <View style={styles.menu}>
-        <ActionMenu
+        <OverflowMenu
           name={name}
           toggle={menu}
           actions={[

@@ -85,11 +85,11 @@ export function ServerFormScreen({ route }: { route: RouteProp<FleetRoutes, 'Ser
         />
       )}
       {isOnlyRenamed && (
-        <Button look="outlined" label={t('servers.form.saveName')} onPress={actions.saveName} />
+        <Button variant="outlined" label={t('servers.form.saveName')} onPress={actions.saveName} />
       )}
       <Notice text={t('servers.form.whitelist')} icon="ip-network-outline">
         <Button
-          look="text"
+          variant="text"
           label={t('servers.form.help')}
           icon="help-circle-outline"
           onPress={() => navigation.navigate('ConnectionHelp')}

@@ -43,17 +43,17 @@ export function TestFailure({ error, pin, onTrust, onRetryWith, onLayout }: Prop
       {mayNeedBuild && <Notice text={t('problems.certificate.needsBuild')} />}
       {certificate && canPin && (
         <Button
-          look="outlined"
+          variant="outlined"
           destructive={cause === 'certificate-changed'}
           label={t('problems.certificate.trust')}
           onPress={() => onTrust(certificate.fingerprint)}
         />
       )}
       {(cause === 'needs-https' || cause === 'dropped-on-http') && (
-        <Button look="outlined" label={t('problems.tryHttps')} onPress={() => onRetryWith('https')} />
+        <Button variant="outlined" label={t('problems.tryHttps')} onPress={() => onRetryWith('https')} />
       )}
       {cause === 'not-tls' && (
-        <Button look="outlined" label={t('problems.tryHttp')} onPress={() => onRetryWith('http')} />
+        <Button variant="outlined" label={t('problems.tryHttp')} onPress={() => onRetryWith('http')} />
       )}
     </Card>
   );

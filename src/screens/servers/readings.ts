@@ -1,13 +1,13 @@
 import type { MeterTone } from '../../components/Meter';
 import type { Snapshot } from '../../panel/system/status';
-import { loadPct, memoryPct, strainOf } from '../../panel/system/strain';
+import { loadPct, memoryPct, usageLevelOf } from '../../panel/system/usage';
 import { formatPercent } from '../../utils/sizes';
 
-const strainTones = { normal: 'fill', high: 'warning', critical: 'bad' } as const;
+const usageTones = { normal: 'fill', high: 'warning', critical: 'bad' } as const;
 
 /** Figures that are no longer fresh are grey. */
 export const toneOf = (percent: number, isLive: boolean): MeterTone =>
-  isLive ? strainTones[strainOf(percent)] : 'muted';
+  isLive ? usageTones[usageLevelOf(percent)] : 'muted';
 
 const share = (percent: number | undefined) => ({
   percent: percent ?? 0,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
+import { OverflowMenu, type MenuAction } from '../../components/OverflowMenu';
 import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -69,7 +69,7 @@ export function BackupFileRow({
       controls={
         <>
           {!isMissing && button}
-          <ActionMenu
+          <OverflowMenu
             key={path}
             name={name}
             actions={[

@@ -23,8 +23,8 @@ export function ServerBanner({ server }: { server: Server }) {
   return (
     <Notice tone={isBlocking(problem) ? 'bad' : 'warning'} text={text} style={layout.aboveContent}>
       {problem.address !== undefined && <CopyButton text={problem.address} />}
-      <Button look="text" label={t('problems.details')} onPress={details.turnOn} />
-      {isBlocking(problem) && <TryAgainButton server={server} look="text" />}
+      <Button variant="text" label={t('problems.details')} onPress={details.turnOn} />
+      {isBlocking(problem) && <TryAgainButton server={server} variant="text" />}
       {details.isOn && <ProblemDialog server={server} problem={problem} onDismiss={details.turnOff} />}
     </Notice>
   );

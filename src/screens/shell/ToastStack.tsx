@@ -11,7 +11,7 @@ function JobToast({ job, title }: { job: RunningJob; title: string }) {
   const t = useText();
   const { running } = useRuntime().changes;
   const seconds = Math.max(0, Math.floor((useNow(1000) - job.startedAt) / 1000));
-  const hide = () => running.amend(jobKey(job.serverId, job.target), { showsToast: false });
+  const hide = () => running.update(jobKey(job.serverId, job.target), { showsToast: false });
   const cancel = job.cancel ? [{ label: t('common.cancel'), onPress: job.cancel }] : [];
   return (
     <ToastBar

@@ -30,9 +30,9 @@ export function DeleteSiteDialog({
 
   async function send() {
     setFailure(undefined);
-    const ending = await start(siteDeletion(site, extras));
-    if (ending.kind === 'failed') setFailure(ending.message);
-    if (ending.kind !== 'done') return;
+    const outcome = await start(siteDeletion(site, extras));
+    if (outcome.kind === 'failed') setFailure(outcome.message);
+    if (outcome.kind !== 'done') return;
     onDismiss();
     onDeleted?.();
   }
@@ -77,7 +77,7 @@ export function DeleteSiteDialog({
       {isBackingUp && <Notice text={t('sites.remove.backingUp')} />}
       {error && (
         <Notice tone="warning" text={errorMessage(error)}>
-          <Button look="text" label={t('common.retry')} onPress={refetch} />
+          <Button variant="text" label={t('common.retry')} onPress={refetch} />
         </Notice>
       )}
     </FormDialog>

@@ -36,7 +36,7 @@ export function MissingLogin({ site, kind, login, onAdded }: Props) {
   return (
     <>
       <Notice tone="warning" text={t(`sites.${kind}.missing`, { name: login.name })}>
-        <Button look="text" writes label={t(`sites.${kind}.add`)} onPress={adding.turnOn} />
+        <Button variant="text" writes label={t(`sites.${kind}.add`)} onPress={adding.turnOn} />
       </Notice>
       {adding.isOn && (
         <FormDialog

@@ -66,7 +66,7 @@ export function NewSiteResult({ asked, onAmend }: Props) {
             </Card>
             {!!dropped && (
               <Notice tone="warning" text={t('sites.domains.notAdded', { domains: dropped })}>
-                <Button look="text" writes label={t('sites.domains.add')} onPress={adding.turnOn} />
+                <Button variant="text" writes label={t('sites.domains.add')} onPress={adding.turnOn} />
               </Notice>
             )}
             {missing.map((kind) => (

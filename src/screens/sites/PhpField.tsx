@@ -26,7 +26,7 @@ export function PhpField<Values extends FieldValues, Output>({
   if (versions.error && !versions.data) {
     return (
       <Notice tone="bad" text={`${t('sites.php.unlisted')}\n${errorMessage(versions.error)}`}>
-        <Button look="text" label={t('common.retry')} onPress={versions.refetch} />
+        <Button variant="text" label={t('common.retry')} onPress={versions.refetch} />
       </Notice>
     );
   }

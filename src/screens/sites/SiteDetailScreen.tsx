@@ -1,4 +1,4 @@
-import { ActionMenu } from '../../components/ActionMenu';
+import { OverflowMenu } from '../../components/OverflowMenu';
 import { EmptyState } from '../../components/list/EmptyState';
 import { Loaded } from '../../components/list/Loaded';
 import { Row } from '../../components/Row';
@@ -28,7 +28,7 @@ export function SiteDetailScreen({ route }: ServerScreenProps<'SiteDetail'>) {
   const leave = () => navigation.isFocused() && navigation.goBack();
 
   const menu = (
-    <ActionMenu
+    <OverflowMenu
       actions={[
         actions.browser(site),
         actions.terminal(site),

@@ -1,4 +1,4 @@
-import { ActionMenu } from '../../components/ActionMenu';
+import { OverflowMenu } from '../../components/OverflowMenu';
 import { Fab } from '../../components/Fab';
 import { List } from '../../components/list/List';
 import { Row } from '../../components/Row';
@@ -41,7 +41,7 @@ export function SiteDomainsScreen({ route }: ServerScreenProps<'SiteDomains'>) {
         wraps
         detail={facts.filter(Boolean).join(' · ')}
         controls={
-          <ActionMenu
+          <OverflowMenu
             name={title}
             actions={[
               !isWildcard(domain) && actions.browser(site, domain),

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionMenu } from '../../components/ActionMenu';
+import { OverflowMenu } from '../../components/OverflowMenu';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -62,7 +62,7 @@ export const SiteRow = memo(function SiteRow({ site, onDelete }: Props) {
       titleBadge={<Badge {...statusBadge(site)} />}
       onPress={() => navigation.navigate('SiteDetail', { site })}
       controls={
-        <ActionMenu
+        <OverflowMenu
           key={site.id}
           name={site.label}
           actions={[

@@ -17,7 +17,7 @@ import { describeExpiry, isExpired, statusBadge } from './wording';
 export function SiteSummary({ site, actions }: { site: Site; actions: SiteActions }) {
   const t = useText();
   const isChanging = useIsChanging(siteTarget(site));
-  const shape = { look: 'outlined', style: styles.button } as const;
+  const shape = { variant: 'outlined', style: styles.button } as const;
 
   return (
     <Card style={[layout.margins, styles.card]}>

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import type { MenuAction } from '../../components/ActionMenu';
+import type { MenuAction } from '../../components/OverflowMenu';
 import { useStartChange } from '../../hooks/panel/useChanges';
 import { domainsQuery } from '../../state/sites/queries';
 import { siteStart, siteStop } from '../../state/sites/settingChanges';

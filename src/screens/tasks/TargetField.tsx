@@ -8,7 +8,7 @@ import { useText } from '../../locales/useText';
 import { ALL_TARGETS } from '../../panel/tasks/list';
 import type { BackupType } from '../../panel/tasks/targets';
 import { retarget, type TaskFormState } from './taskFields';
-import { targetLabel } from './taskLook';
+import { targetLabel } from './taskAppearance';
 
 export function TargetField({ form, type }: { form: TaskFormState; type: BackupType }) {
   const t = useText();
@@ -29,7 +29,7 @@ export function TargetField({ form, type }: { form: TaskFormState; type: BackupT
         hint={names ? undefined : t('common.loading')}
         error={error?.message ?? fieldState.error?.message}
       />
-      {error && <Button look="outlined" label={t('common.retry')} onPress={refetch} />}
+      {error && <Button variant="outlined" label={t('common.retry')} onPress={refetch} />}
     </>
   );
 }

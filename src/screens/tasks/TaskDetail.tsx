@@ -14,7 +14,7 @@ import { layout } from '../../styles/layout';
 import { formatExact } from '../../utils/times';
 import { useServerNavigation } from '../routes';
 import { NextRuns } from './NextRuns';
-import { taskLook } from './taskLook';
+import { taskAppearance } from './taskAppearance';
 import { TaskWork } from './TaskWork';
 import { useTaskActions } from './useTaskActions';
 
@@ -36,14 +36,14 @@ export function TaskDetail({ task, zone }: { task: Task; zone: Zone }) {
             </Text>
             <EnabledBadge isEnabled={enabled} isChanging={isChanging} />
           </View>
-          <Fact label={t('tasks.form.schedule')} value={taskLook(task).schedule} />
+          <Fact label={t('tasks.form.schedule')} value={taskAppearance(task).schedule} />
           <Fact
             label={t('tasks.lastRun')}
             value={lastRunAt === null ? t('common.never') : formatExact(lastRunAt, zone)}
           />
           <View style={layout.wrap}>
             <Button {...run} style={styles.button} />
-            <Button {...toggle} look="outlined" style={styles.button} />
+            <Button {...toggle} variant="outlined" style={styles.button} />
           </View>
         </Card>
         <TaskWork taskId={task.id} />

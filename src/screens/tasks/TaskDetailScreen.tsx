@@ -9,7 +9,7 @@ import { queryKeys } from '../../state/queryKeys';
 import { describeServerZone } from '../../utils/times';
 import type { ServerScreenProps } from '../routes';
 import { TaskDetail } from './TaskDetail';
-import { taskLook } from './taskLook';
+import { taskAppearance } from './taskAppearance';
 
 export function TaskDetailScreen({ route }: ServerScreenProps<'TaskDetail'>) {
   const t = useText();
@@ -19,7 +19,7 @@ export function TaskDetailScreen({ route }: ServerScreenProps<'TaskDetail'>) {
 
   return (
     <Screen
-      title={task ? taskLook(task).type : t('tasks.title')}
+      title={task ? taskAppearance(task).type : t('tasks.title')}
       subtitle={query.data && describeServerZone(query.data.zone)}
       onRefresh={refresh}
     >

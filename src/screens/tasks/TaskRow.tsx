@@ -2,7 +2,7 @@ import type { Zone } from 'luxon';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionMenu } from '../../components/ActionMenu';
+import { OverflowMenu } from '../../components/OverflowMenu';
 import { EnabledBadge } from '../../components/EnabledBadge';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -13,7 +13,7 @@ import { nextRun } from '../../panel/tasks/nextRuns';
 import { space } from '../../styles/tokens';
 import { formatWhen } from '../../utils/times';
 import { useServerNavigation } from '../routes';
-import { taskLook } from './taskLook';
+import { taskAppearance } from './taskAppearance';
 import { useTaskActions } from './useTaskActions';
 
 export function TaskRow({ task, zone, now }: { task: Task; zone: Zone; now: number }) {
@@ -21,7 +21,7 @@ export function TaskRow({ task, zone, now }: { task: Task; zone: Zone; now: numb
   const t = useText();
   const navigation = useServerNavigation();
   const { isChanging, run, toggle, viewLog, edit, remove } = useTaskActions(task);
-  const look = taskLook(task);
+  const appearance = taskAppearance(task);
   const nextRunAt = useMemo(
     () => (enabled && schedule ? nextRun(schedule, zone, now) : null),
     [enabled, schedule, zone, now],
@@ -30,13 +30,13 @@ export function TaskRow({ task, zone, now }: { task: Task; zone: Zone; now: numb
   return (
     <Row
       wraps
-      icon={look.icon}
+      icon={appearance.icon}
       iconTone={enabled ? 'icon' : 'muted'}
       title={name}
       detail={
         <>
           <Text variant="caption" tone="muted">
-            {`${look.type} · ${look.schedule}`}
+            {`${appearance.type} · ${appearance.schedule}`}
           </Text>
           <View style={styles.runs}>
             <Text variant="caption" tone="muted">
@@ -55,7 +55,7 @@ export function TaskRow({ task, zone, now }: { task: Task; zone: Zone; now: numb
       }
       titleBadge={<EnabledBadge isEnabled={enabled} isChanging={isChanging} />}
       onPress={() => navigation.navigate('TaskDetail', { taskId: id })}
-      controls={<ActionMenu name={name} actions={[run, toggle, viewLog, edit, remove]} />}
+      controls={<OverflowMenu name={name} actions={[run, toggle, viewLog, edit, remove]} />}
     />
   );
 }

@@ -9,7 +9,7 @@ import { t } from '../../locales';
 import { useText } from '../../locales/useText';
 import type { StoredTask } from '../../panel/tasks/stored';
 import { errorMessage } from '../../utils/errorMessage';
-import { targetLabel } from './taskLook';
+import { targetLabel } from './taskAppearance';
 
 function factsOf({ type, target, copies, body, url, sudoUser, backupTo }: StoredTask) {
   const isBackup = type === 'site' || type === 'database';
@@ -36,7 +36,7 @@ export function TaskWork({ taskId }: { taskId: number }) {
   }
   return error ? (
     <Notice tone="warning" text={errorMessage(error)}>
-      <Button look="text" label={t('common.retry')} onPress={refetch} />
+      <Button variant="text" label={t('common.retry')} onPress={refetch} />
     </Notice>
   ) : (
     <Card>

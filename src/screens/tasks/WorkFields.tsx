@@ -11,7 +11,7 @@ import { taskTypes } from '../../panel/tasks/list';
 import type { StoredTask } from '../../panel/tasks/stored';
 import { TargetField } from './TargetField';
 import { retarget, type TaskFormState } from './taskFields';
-import { targetLabel } from './taskLook';
+import { targetLabel } from './taskAppearance';
 
 /** The type, and the script, URL or target that goes with it. */
 export function WorkFields({ form, task }: { form: TaskFormState; task?: StoredTask }) {

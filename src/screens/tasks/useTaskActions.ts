@@ -1,4 +1,4 @@
-import type { MenuAction } from '../../components/ActionMenu';
+import type { MenuAction } from '../../components/OverflowMenu';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { taskDeletion, taskRun, taskSwitch, taskTarget } from '../../state/tasks/changes';
 import { useText } from '../../locales/useText';

@@ -75,13 +75,13 @@ export function CommandsDialog({ onChoose, onDismiss }: Props) {
         <>
           {list === 'recent' && recent.length > 0 && (
             <Button
-              look="text"
+              variant="text"
               destructive
               label={t('terminal.history.clear')}
               onPress={() => void askToClear()}
             />
           )}
-          <Button look="text" label={t('common.close')} onPress={onDismiss} />
+          <Button variant="text" label={t('common.close')} onPress={onDismiss} />
         </>
       }
     >

@@ -10,19 +10,21 @@ import { ReconnectBanner, ShellNotices } from './Notices';
 import { TerminalKeys } from './TerminalKeys';
 
 export function InputBar({ terminal, onLogIn }: LeadsToLogin) {
-  const ending = useStore(terminal.session.state, (state) => (state.hasHadShell ? state.ending : null));
+  const closeReason = useStore(terminal.session.state, (state) =>
+    state.hasHadShell ? state.closeReason : null,
+  );
   // On its side, a phone has height for only one row above its keyboard.
   const isLow = useIsLow();
 
   return (
     <View>
-      {ending ? (
-        <ReconnectBanner terminal={terminal} ending={ending} onLogIn={onLogIn} />
+      {closeReason ? (
+        <ReconnectBanner terminal={terminal} closeReason={closeReason} onLogIn={onLogIn} />
       ) : (
         <ShellNotices terminal={terminal} />
       )}
       <View style={isLow ? styles.beside : styles.stacked}>
-        {!ending && (
+        {!closeReason && (
           <View style={isLow && layout.fill}>
             <TerminalKeys terminal={terminal} />
           </View>

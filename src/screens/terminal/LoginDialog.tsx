@@ -12,7 +12,7 @@ import { useIsConnected } from '../../hooks/app/useLink';
 import { useRuleForm } from '../../hooks/app/useRuleForm';
 import { useServer } from '../../hooks/panel/useServer';
 import { useText } from '../../locales/useText';
-import type { Ending } from '../../panel/terminal/endings';
+import type { CloseReason } from '../../panel/terminal/closeReasons';
 import { speaksSocketIo, sshLoginRule, takesPassphrase } from '../../panel/terminal/login';
 import type { TerminalProps } from './props';
 
@@ -28,7 +28,7 @@ export function LoginDialog({
   const current = useStore(access.state);
   const hasShell = useStore(session.state, (state) => state.phase === 'connected');
   const [isKept, setKept] = useState(current.isKept);
-  const [failure, setFailure] = useState<Ending>();
+  const [failure, setFailure] = useState<CloseReason>();
   const { control, handleSubmit, setValue, formState } = useRuleForm(sshLoginRule, {
     user: current.login?.user ?? 'root',
     method: current.login?.method ?? 'password',
@@ -42,8 +42,8 @@ export function LoginDialog({
   const logIn = handleSubmit(async (login) => {
     Keyboard.dismiss();
     setFailure(undefined);
-    const ending = await access.logIn(login, isKept);
-    if (ending) setFailure(ending);
+    const closeReason = await access.logIn(login, isKept);
+    if (closeReason) setFailure(closeReason);
     else onDismiss();
   });
   const submit = () => void (loading || logIn());

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/list/EmptyState';
 import { Text } from '../../components/Text';
 import { useIsConnected } from '../../hooks/app/useLink';
 import { useText } from '../../locales/useText';
-import { callsForLogin } from '../../panel/terminal/endings';
+import { callsForLogin } from '../../panel/terminal/closeReasons';
 import { layout } from '../../styles/layout';
 import { terminalColors } from '../../styles/terminalColors';
 import { usePalette } from '../../styles/theme';
@@ -19,7 +19,9 @@ export function NoShell({ terminal: { session, access }, onLogIn }: LeadsToLogin
   const cover = [StyleSheet.absoluteFill, { backgroundColor: usePalette().background }];
   const disabled = !useIsConnected();
   const needsConsent = useStore(access.state, (state) => state.needsConsent);
-  const ending = useStore(session.state, (state) => (state.phase === 'disconnected' ? state.ending : null));
+  const closeReason = useStore(session.state, (state) =>
+    state.phase === 'disconnected' ? state.closeReason : null,
+  );
 
   if (needsConsent) {
     return (
@@ -37,7 +39,7 @@ export function NoShell({ terminal: { session, access }, onLogIn }: LeadsToLogin
             style={styles.choice}
           />
           <Button
-            look="outlined"
+            variant="outlined"
             label={t('terminal.consent.other')}
             onPress={onLogIn}
             style={styles.choice}
@@ -46,7 +48,7 @@ export function NoShell({ terminal: { session, access }, onLogIn }: LeadsToLogin
       </View>
     );
   }
-  if (!ending) {
+  if (!closeReason) {
     return (
       <View style={[StyleSheet.absoluteFill, styles.waiting]}>
         <ActivityIndicator aria-hidden color={terminalColors.cursor} />
@@ -56,11 +58,11 @@ export function NoShell({ terminal: { session, access }, onLogIn }: LeadsToLogin
   }
   return (
     <View style={cover}>
-      {callsForLogin(ending) ? (
+      {callsForLogin(closeReason) ? (
         <EmptyState
           icon="key-outline"
           title={t('terminal.loginNeeded')}
-          message={ending.message}
+          message={closeReason.message}
           action={{ label: t('terminal.enterLogin'), onPress: onLogIn }}
         />
       ) : (
@@ -68,7 +70,7 @@ export function NoShell({ terminal: { session, access }, onLogIn }: LeadsToLogin
           icon="lan-disconnect"
           tone="bad"
           title={t('terminal.notOpened')}
-          message={ending.message}
+          message={closeReason.message}
           action={{ label: t('common.retry'), onPress: access.connect, disabled }}
         />
       )}

@@ -8,16 +8,16 @@ import { Row } from '../../components/Row';
 import { useIsConnected } from '../../hooks/app/useLink';
 import { mayBeAtPrompt } from '../../state/terminal/session';
 import { useText } from '../../locales/useText';
-import { callsForLogin, type Ending } from '../../panel/terminal/endings';
+import { callsForLogin, type CloseReason } from '../../panel/terminal/closeReasons';
 import { usePalette } from '../../styles/theme';
 import { radius, space } from '../../styles/tokens';
 import type { LeadsToLogin, TerminalProps } from './props';
 
 export function ReconnectBanner({
   terminal: { session, access },
-  ending,
+  closeReason,
   onLogIn,
-}: LeadsToLogin & { ending: Ending }) {
+}: LeadsToLogin & { closeReason: CloseReason }) {
   const t = useText();
   const palette = usePalette();
   const isOnline = useIsConnected();
@@ -35,11 +35,11 @@ export function ReconnectBanner({
           wraps
           icon="lan-disconnect"
           title={t('terminal.reconnect')}
-          detail={ending.message}
+          detail={closeReason.message}
           badge={<Icon name="refresh" tone={isOnline ? 'icon' : 'disabled'} />}
           controls={null}
           disabled={!isOnline}
-          onPress={callsForLogin(ending) ? onLogIn : access.connect}
+          onPress={callsForLogin(closeReason) ? onLogIn : access.connect}
         />
       )}
     </View>
@@ -57,9 +57,9 @@ export function ShellNotices({ terminal: { session } }: TerminalProps) {
       {isJoined && <Notice tone="warning" text={t('terminal.joined')} style={styles.notice} />}
       {folder !== null && !isStarting && (
         <Notice icon="folder-outline" text={t('terminal.folder.waiting', { folder })} style={styles.notice}>
-          <Button look="text" label={t('common.dismiss')} onPress={() => session.wantFolder(null)} />
+          <Button variant="text" label={t('common.dismiss')} onPress={() => session.wantFolder(null)} />
           <Button
-            look="text"
+            variant="text"
             label={t('terminal.folder.action')}
             disabled={!mayEnter}
             onPress={session.enterFolder}

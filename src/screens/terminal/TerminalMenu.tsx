@@ -2,7 +2,7 @@ import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
-import { ActionMenu } from '../../components/ActionMenu';
+import { OverflowMenu } from '../../components/OverflowMenu';
 import { useToggle } from '../../components/useToggle';
 import { useToast } from '../../hooks/app/useToast';
 import { useTextSize } from '../../hooks/terminal/useTextSize';
@@ -29,7 +29,7 @@ export function TerminalMenu({ terminal: { session, access, typing, post }, onLo
 
   return (
     <>
-      <ActionMenu
+      <OverflowMenu
         actions={[
           hasOutput && {
             label: t('terminal.commands.title'),

@@ -1,23 +1,23 @@
 import { t } from '../../locales';
 import { RestoreFailure, type Restored } from '../../panel/databases/restore/outcome';
 import {
-  RESTORE_TRAIL,
-  restoreTrail,
+  RESTORE_CHECKPOINT,
+  restoreCheckpoint,
   safestRestore,
   type RestoreRequest,
-  type RestoreTrail,
+  type RestoreCheckpoint,
 } from '../../panel/databases/restore/request';
 import { restore, resumeRestore } from '../../panel/databases/restore/restore';
 import type { JobTools } from '../../panel/databases/serverJob';
 import {
-  BACKUP_TRAIL,
+  BACKUP_CHECKPOINT,
   backUp,
-  backupTrail,
+  backupCheckpoint,
   resumeBackup,
   type BackedUp,
   type JobDatabase,
 } from '../../panel/databases/takeBackup';
-import type { Change, Ending, Resumer } from '../../runtime/change';
+import type { Change, ChangeResult, Resumer } from '../../runtime/change';
 import { formatBytes } from '../../utils/sizes';
 import { queryKeys } from '../queryKeys';
 import { databaseTarget } from './changes';
@@ -39,18 +39,18 @@ export function databaseBackup(tools: JobTools, database: JobDatabase): Change<B
   };
 }
 
-function remedyAfter(ending: Ending<Restored>): RestoreFailure['remedy'] {
-  if (ending.kind === 'done') return ending.result;
-  return ending.kind === 'failed' && ending.error instanceof RestoreFailure ? ending.error.remedy : {};
+function remedyAfter(outcome: ChangeResult<Restored>): RestoreFailure['remedy'] {
+  if (outcome.kind === 'done') return outcome.result;
+  return outcome.kind === 'failed' && outcome.error instanceof RestoreFailure ? outcome.error.remedy : {};
 }
 
-export function retryAfter({ source }: Pick<RestoreRequest, 'source'>, ending: Ending<Restored>) {
-  const { retry } = remedyAfter(ending);
+export function retryAfter({ source }: Pick<RestoreRequest, 'source'>, outcome: ChangeResult<Restored>) {
+  const { retry } = remedyAfter(outcome);
   return retry === 'panel' && 'file' in source ? undefined : retry;
 }
 
 /** How a restore is reported, whether it is watched from its start or found again later. */
-function restoreReport(tools: JobTools, { database, label, stage }: Omit<RestoreTrail, 'id'>) {
+function restoreReport(tools: JobTools, { database, label, stage }: Omit<RestoreCheckpoint, 'id'>) {
   const named = { name: database.name, source: label };
   return {
     target: databaseTarget(database),
@@ -58,8 +58,8 @@ function restoreReport(tools: JobTools, { database, label, stage }: Omit<Restore
     done: ({ remarks }: Restored) => [t('databases.restore.done', named), ...remarks].join('\n'),
     refresh: [queryKeys.databases],
     long: true,
-    offer(ending: Ending<Restored>): { label: string; change: Change } | undefined {
-      const { undo } = remedyAfter(ending);
+    offer(outcome: ChangeResult<Restored>): { label: string; change: Change } | undefined {
+      const { undo } = remedyAfter(outcome);
       const way = stage === 'panel' ? 'panel' : 'safe';
       return undo && { label: t('common.undo'), change: restoration(tools, { database, source: undo, way }) };
     },
@@ -86,14 +86,14 @@ function restoration(tools: JobTools, request: RestoreRequest): Change<Restored>
     },
     cancellable: 'file' in source,
     run: (panel, job) => restore(panel, tools, job, request),
-    offer(ending) {
-      const retry = retryAfter(request, ending);
+    offer(outcome) {
+      const retry = retryAfter(request, outcome);
       if (retry)
         return {
           label: t(`databases.restore.${retry}.action`),
           change: restoration(tools, { ...request, way: retry }),
         };
-      return report.offer(ending);
+      return report.offer(outcome);
     },
   };
 }
@@ -103,20 +103,23 @@ export const databaseRestore = (tools: JobTools, database: JobDatabase, source: 
 
 export const databaseResumers: Resumer[] = [
   {
-    kind: BACKUP_TRAIL,
+    kind: BACKUP_CHECKPOINT,
     resume(data, tools): Change<BackedUp> {
-      const trail = backupTrail.parse(data);
+      const checkpoint = backupCheckpoint.parse(data);
       return {
-        ...databaseBackup(tools, trail.database),
-        run: (panel, job) => resumeBackup(panel, tools, job, trail),
+        ...databaseBackup(tools, checkpoint.database),
+        run: (panel, job) => resumeBackup(panel, tools, job, checkpoint),
       };
     },
   },
   {
-    kind: RESTORE_TRAIL,
+    kind: RESTORE_CHECKPOINT,
     resume(data, tools): Change<Restored> {
-      const trail = restoreTrail.parse(data);
-      return { ...restoreReport(tools, trail), run: (panel, job) => resumeRestore(panel, job, trail) };
+      const checkpoint = restoreCheckpoint.parse(data);
+      return {
+        ...restoreReport(tools, checkpoint),
+        run: (panel, job) => resumeRestore(panel, job, checkpoint),
+      };
     },
   },
 ];

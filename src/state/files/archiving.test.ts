@@ -17,7 +17,7 @@ test('a damaged archive or a wrong password is a failure that leaves no folder',
     'password',
   );
   expect(await entry('out')).toBeNull();
-  expect(JSON.stringify(job.trails)).not.toMatch('wrong');
+  expect(JSON.stringify(job.checkpoints)).not.toMatch('wrong');
 });
 
 test.each(fullEditionNames)('on %s, unpacking in place leaves what is there as it was', async (edition) => {

@@ -1,14 +1,14 @@
 import { t } from '../../locales';
 import {
-  ARCHIVE_TRAIL,
+  ARCHIVE_CHECKPOINT,
   archiveName,
-  archiveTrail,
+  archiveCheckpoint,
   followArchiver,
   pack,
   unpack,
   unpackInPlace,
   type ArchiveFormat,
-  type ArchiveTrail,
+  type ArchiveCheckpoint,
 } from '../../panel/files/archives';
 import type { FileEntry } from '../../panel/files/listing';
 import { joinPath, nameOf, parentOf } from '../../panel/files/paths';
@@ -16,7 +16,7 @@ import { folderOf, type Selection } from '../../panel/files/selection';
 import type { Change, Resumer } from '../../runtime/change';
 import { changeAt } from './changes';
 
-const archiverJob = ({ work, path }: Pick<ArchiveTrail, 'work' | 'path'>, name = nameOf(path)) => ({
+const archiverJob = ({ work, path }: Pick<ArchiveCheckpoint, 'work' | 'path'>, name = nameOf(path)) => ({
   ...changeAt(path),
   title: t(work === 'pack' ? 'files.pack.title' : 'files.unpack.title', { name }),
   done: () => t(work === 'pack' ? 'files.pack.done' : 'files.unpack.done', { name: nameOf(path) }),
@@ -45,9 +45,9 @@ export const unpackingInPlace = (archive: FileEntry, password: string): Change =
 });
 
 export const archiverResumer: Resumer = {
-  kind: ARCHIVE_TRAIL,
+  kind: ARCHIVE_CHECKPOINT,
   resume(data) {
-    const trail = archiveTrail.parse(data);
-    return { ...archiverJob(trail), run: (panel, job) => followArchiver(panel, trail, job) };
+    const checkpoint = archiveCheckpoint.parse(data);
+    return { ...archiverJob(checkpoint), run: (panel, job) => followArchiver(panel, checkpoint, job) };
   },
 };

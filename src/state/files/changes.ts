@@ -1,6 +1,6 @@
 import type { PickedFile } from '../../device/services';
 import { t } from '../../locales';
-import { checked } from '../../panel/client/rules';
+import { parseOrThrow } from '../../panel/client/rules';
 import { copyEntries } from '../../panel/files/copy';
 import type { FileEntry } from '../../panel/files/listing';
 import { moveEntries } from '../../panel/files/move';
@@ -66,7 +66,7 @@ export const fileUpload = (file: PickedFile, folder: string): Change => ({
   title: t('files.upload.title', { name: file.name }),
   // A document provider chooses the name, and a slash in it would lead to another folder.
   run: async (panel, job) =>
-    uploadFile(panel, file, joinPath(folder, checked(uploadedNameRule, file.name)), job),
+    uploadFile(panel, file, joinPath(folder, parseOrThrow(uploadedNameRule, file.name)), job),
   done: () => t('files.upload.done', { name: file.name }),
   long: true,
   cancellable: true,

@@ -49,8 +49,8 @@ export function deletion(
     done: () => t('files.delete.done', { name }),
     long: true,
     cancellable: selection.length > 1,
-    offer(ending) {
-      const [first, ...others] = ending.kind === 'done' ? ending.result.binned : [];
+    offer(outcome) {
+      const [first, ...others] = outcome.kind === 'done' ? outcome.result.binned : [];
       return first && { label: t('common.undo'), change: restoration([first, ...others]) };
     },
   };

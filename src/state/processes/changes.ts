@@ -4,7 +4,7 @@ import type { Change } from '../../runtime/change';
 import { queryKeys } from '../queryKeys';
 import { processesQuery } from './queries';
 
-export function processEnding(process: Process): Change {
+export function processKill(process: Process): Change {
   const { name, pid } = process;
   return {
     target: `process:${pid}`,

@@ -1,9 +1,9 @@
 import { t } from '../../locales';
 import type { BackupRow } from '../../panel/backups/backupRows';
 import {
-  BACKUP_TRAIL,
+  BACKUP_CHECKPOINT,
   backUpSite,
-  backupTrail,
+  backupCheckpoint,
   deleteSiteBackup,
   findBackupOutcome,
 } from '../../panel/sites/backups';
@@ -26,10 +26,10 @@ export const siteBackup = (site: Pick<Site, 'id' | 'label'>): Change => ({
 });
 
 export const siteBackupResumer: Resumer = {
-  kind: BACKUP_TRAIL,
+  kind: BACKUP_CHECKPOINT,
   resume(data) {
-    const trail = backupTrail.parse(data);
-    return { ...siteBackup(trail), run: (panel) => findBackupOutcome(panel, trail) };
+    const checkpoint = backupCheckpoint.parse(data);
+    return { ...siteBackup(checkpoint), run: (panel) => findBackupOutcome(panel, checkpoint) };
   },
 };
 

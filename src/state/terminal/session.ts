@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { FromTerminalPage, TerminalScreenState, ToTerminalPage } from '../../pages/terminal/messages';
 import type { Panel } from '../../panel/client/panel';
-import { ending, type Ending } from '../../panel/terminal/endings';
+import { closeReason, type CloseReason } from '../../panel/terminal/closeReasons';
 import { CLEAR_LINE, ENTER } from '../../panel/terminal/keys';
 import type { TerminalLink, TerminalSize } from '../../panel/terminal/link';
 import type { SshLogin } from '../../panel/terminal/login';
@@ -29,7 +29,7 @@ const freshStart = ({ isFullScreen }: TerminalScreenState) =>
 
 interface SessionState {
   phase: 'idle' | 'connecting' | 'connected' | 'disconnected';
-  ending: Ending | null;
+  closeReason: CloseReason | null;
   hasHadShell: boolean;
   isJoined: boolean;
   /** The shell is new, and nothing has been typed into it. */
@@ -51,7 +51,7 @@ export type Session = ReturnType<typeof createSession>;
 export function createSession(getPanel: () => Panel, post: (message: ToTerminalPage) => void) {
   const state = createStore<SessionState>(() => ({
     phase: 'idle',
-    ending: null,
+    closeReason: null,
     hasHadShell: false,
     isJoined: false,
     isUntouched: false,
@@ -62,7 +62,7 @@ export function createSession(getPanel: () => Panel, post: (message: ToTerminalP
   }));
   const feed = createOutputFeed((text) => post({ type: 'write', text }));
   let link: TerminalLink | undefined;
-  let onSettled: ((failure: Ending | null) => void) | undefined;
+  let onSettled: ((failure: CloseReason | null) => void) | undefined;
   let size: TerminalSize | undefined;
   let sizeSettling: ReturnType<typeof setTimeout> | undefined;
   /** From the shell's first prompt. Any other prompt is a program's, such as ssh's or a container's. */
@@ -103,7 +103,7 @@ export function createSession(getPanel: () => Panel, post: (message: ToTerminalP
     if (hasHadShell) feed.push(freshStart(screen));
     state.setState({
       phase: 'connected',
-      ending: null,
+      closeReason: null,
       hasHadShell: true,
       isJoined,
       isUntouched: !isJoined,
@@ -118,8 +118,8 @@ export function createSession(getPanel: () => Panel, post: (message: ToTerminalP
     feed.push(text);
   }
 
-  function onEnd(how: Ending) {
-    state.setState({ phase: 'disconnected', ending: how, isJoined: false, wantsSecret: false });
+  function onEnd(how: CloseReason) {
+    state.setState({ phase: 'disconnected', closeReason: how, isJoined: false, wantsSecret: false });
     onSettled?.(how);
   }
 
@@ -139,7 +139,7 @@ export function createSession(getPanel: () => Panel, post: (message: ToTerminalP
 
     /** Resolves to null once a shell is open, or else to the reason why none is. */
     open: (login: SshLogin | null) =>
-      new Promise<Ending | null>((resolve) => {
+      new Promise<CloseReason | null>((resolve) => {
         link?.close(isAtPrompt());
         onSettled = resolve;
         state.setState({ phase: 'connecting' });
@@ -149,7 +149,7 @@ export function createSession(getPanel: () => Panel, post: (message: ToTerminalP
     close(reason: 'closed' | 'background') {
       const { phase } = state.getState();
       link?.close(isAtPrompt());
-      if (phase === 'connected' || phase === 'connecting') onEnd(ending(reason));
+      if (phase === 'connected' || phase === 'connecting') onEnd(closeReason(reason));
     },
 
     wantFolder(folder: string | null) {

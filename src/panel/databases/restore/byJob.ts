@@ -9,9 +9,12 @@ import { serverClock } from '../../system/clock';
 import { safetyFolder } from '../backups';
 import { followJob, hasScript, startJob, uploadScript, type JobTools } from '../serverJob';
 import { cannotTell, outcomeOf, unchanged } from './outcome';
-import type { RestoreTrail, ServerSource } from './request';
+import type { RestoreCheckpoint, ServerSource } from './request';
 
-async function planSafetyCopy(panel: Panel, { id, database: { name } }: RestoreTrail): Promise<ServerSource> {
+async function planSafetyCopy(
+  panel: Panel,
+  { id, database: { name } }: RestoreCheckpoint,
+): Promise<ServerSource> {
   const { zone } = await serverClock(panel);
   const now = DateTime.local({ zone, locale: 'en-US' });
   return {
@@ -23,30 +26,30 @@ async function planSafetyCopy(panel: Panel, { id, database: { name } }: RestoreT
 export async function prepareJob(
   panel: Panel,
   tools: JobTools,
-  trail: RestoreTrail,
+  checkpoint: RestoreCheckpoint,
   takesCopy: boolean,
-): Promise<RestoreTrail> {
+): Promise<RestoreCheckpoint> {
   const [undo] = await Promise.all([
-    takesCopy ? planSafetyCopy(panel, trail) : undefined,
-    uploadScript(panel, tools, trail.id),
+    takesCopy ? planSafetyCopy(panel, checkpoint) : undefined,
+    uploadScript(panel, tools, checkpoint.id),
   ]);
-  return { ...trail, stage: 'job', undo };
+  return { ...checkpoint, stage: 'job', undo };
 }
 
-export async function runJob(panel: Panel, job: Job, trail: RestoreTrail, file: string) {
-  const { id, database, undo } = trail;
+export async function runJob(panel: Panel, job: Job, checkpoint: RestoreCheckpoint, file: string) {
+  const { id, database, undo } = checkpoint;
   try {
     await startJob(panel, id, { mode: 'restore', database: database.name, file, safetyCopy: undo?.path });
   } catch (error) {
     throw hasCode(error, 'rejected', 'unsupported', 'invalid')
-      ? unchanged(trail, error.message, 'panel')
+      ? unchanged(checkpoint, error.message, 'panel')
       : error;
   }
-  return outcomeOf(trail, await followJob(panel, id, job));
+  return outcomeOf(checkpoint, await followJob(panel, id, job));
 }
 
-export async function findJob(panel: Panel, job: Job, trail: RestoreTrail) {
+export async function findJob(panel: Panel, job: Job, checkpoint: RestoreCheckpoint) {
   // With its folder gone, a job that ended long ago looks like one that never started.
-  if (!(await hasScript(panel, trail.id))) throw cannotTell(trail);
-  return outcomeOf(trail, await followJob(panel, trail.id, job));
+  if (!(await hasScript(panel, checkpoint.id))) throw cannotTell(checkpoint);
+  return outcomeOf(checkpoint, await followJob(panel, checkpoint.id, job));
 }

@@ -12,11 +12,11 @@ import { lastRowIdOf, makeCheckedBackup } from '../takeBackup';
 import { markBackup } from '../backups';
 import type { JobTools } from '../serverJob';
 import { cannotTell, halfDone, unchanged, type Restored } from './outcome';
-import type { RestoreTrail } from './request';
+import type { RestoreCheckpoint } from './request';
 
 const logRow = z.object({ id: numeric, log: text });
 
-const recentLog = async (panel: Panel, { database }: RestoreTrail) =>
+const recentLog = async (panel: Panel, { database }: RestoreCheckpoint) =>
   (await readTablePage(panel, { table: 'logs', search: database.name }, logRow, 1)).rows;
 
 /** Takes the backup that stands in for a safety copy. */
@@ -24,18 +24,18 @@ export async function preparePanelRestore(
   panel: Panel,
   tools: JobTools,
   job: Job,
-  trail: RestoreTrail,
-): Promise<RestoreTrail> {
-  const lastRowId = await lastRowIdOf(panel, trail.database);
-  const { row } = await makeCheckedBackup(panel, tools, job, { ...trail, lastRowId });
+  checkpoint: RestoreCheckpoint,
+): Promise<RestoreCheckpoint> {
+  const lastRowId = await lastRowIdOf(panel, checkpoint.database);
+  const { row } = await makeCheckedBackup(panel, tools, job, { ...checkpoint, lastRowId });
   const [log, { zone }] = await Promise.all([
-    recentLog(panel, trail).catch(nullIfAbsent),
+    recentLog(panel, checkpoint).catch(nullIfAbsent),
     serverClock(panel),
     markBackup(panel, row, 'beforeRestore'),
   ]);
   const label = t('databases.source.backup', { time: formatExact(row.madeAt, zone) });
   return {
-    ...trail,
+    ...checkpoint,
     stage: 'panel',
     undo: { label, path: row.path },
     lastLogId: log ? (log[0]?.id ?? 0) : undefined,
@@ -43,13 +43,13 @@ export async function preparePanelRestore(
 }
 
 /** The panel's restore goes on after its call is cut, and leaves only a row in the operation log. */
-export async function findPanelRestore(panel: Panel, trail: RestoreTrail): Promise<Restored> {
-  const { database, lastLogId, undo } = trail;
-  if (lastLogId === undefined) throw cannotTell(trail);
+export async function findPanelRestore(panel: Panel, checkpoint: RestoreCheckpoint): Promise<Restored> {
+  const { database, lastLogId, undo } = checkpoint;
+  if (lastLogId === undefined) throw cannotTell(checkpoint);
   const endings = [`Successfully imported database [${database.name}]`, `导入数据库[${database.name}]成功`];
-  const rows = await recentLog(panel, trail);
+  const rows = await recentLog(panel, checkpoint);
   const hasEnded = rows.some(({ id, log }) => id > lastLogId && endings.some((words) => log.includes(words)));
-  if (!hasEnded) throw cannotTell(trail);
+  if (!hasEnded) throw cannotTell(checkpoint);
   return { verified: false, undo, remarks: [] };
 }
 
@@ -57,17 +57,21 @@ export async function findPanelRestore(panel: Panel, trail: RestoreTrail): Promi
 export async function runPanelRestore(
   panel: Panel,
   job: Job,
-  trail: RestoreTrail,
+  checkpoint: RestoreCheckpoint,
   file: string,
 ): Promise<Restored> {
   job.step(t('databases.job.steps.import'));
   try {
     // Classic on every edition: `/v2` passes the text of an error to a root shell.
-    await panel.write('/database?action=InputSql', { name: trail.database.name, file }, { pace: 'long' });
+    await panel.write(
+      '/database?action=InputSql',
+      { name: checkpoint.database.name, file },
+      { pace: 'long' },
+    );
   } catch (error) {
-    if (hasCode(error, 'unknown')) return findPanelRestore(panel, trail);
-    if (hasCode(error, 'unsupported')) throw unchanged(trail, error.message);
-    throw hasCode(error, 'rejected') ? halfDone(trail, error.message) : error;
+    if (hasCode(error, 'unknown')) return findPanelRestore(panel, checkpoint);
+    if (hasCode(error, 'unsupported')) throw unchanged(checkpoint, error.message);
+    throw hasCode(error, 'rejected') ? halfDone(checkpoint, error.message) : error;
   }
-  return { verified: false, undo: trail.undo, remarks: [] };
+  return { verified: false, undo: checkpoint.undo, remarks: [] };
 }

@@ -1,8 +1,8 @@
 import { t } from '../../../locales';
 import { PanelError } from '../../client/errors';
-import type { Changed } from '../../client/verified';
+import type { Changed } from '../../client/writeAndVerify';
 import { reached, wasInterrupted, type JobReport } from '../jobReport';
-import type { RestoreTrail, RestoreWay, ServerSource } from './request';
+import type { RestoreCheckpoint, RestoreWay, ServerSource } from './request';
 
 export interface Restored extends Changed {
   undo?: ServerSource;
@@ -21,15 +21,15 @@ export class RestoreFailure extends PanelError {
 }
 
 export const unchanged = (
-  { database }: RestoreTrail,
+  { database }: RestoreCheckpoint,
   cause: string,
   retry?: RestoreFailure['remedy']['retry'],
 ) => new RestoreFailure(t('databases.restore.unchanged', { name: database.name, cause }).trim(), { retry });
 
-export const halfDone = ({ database, undo }: RestoreTrail, cause: string) =>
+export const halfDone = ({ database, undo }: RestoreCheckpoint, cause: string) =>
   new RestoreFailure(t('databases.restore.halfDone', { name: database.name, cause }).trim(), { undo });
 
-export const cannotTell = ({ database }: RestoreTrail) =>
+export const cannotTell = ({ database }: RestoreCheckpoint) =>
   new PanelError('unknown', t('databases.restore.cannotTell', { name: database.name }));
 
 export const failedItsCheck = (report: JobReport) => report.step === 'check' && !wasInterrupted(report);
@@ -41,39 +41,39 @@ export function flawOfFile({ file, sqlFiles, errors }: JobReport) {
   return t(`databases.restore.cause.${isMissing ? 'missing' : 'damaged'}`);
 }
 
-function stoppedEarly(trail: RestoreTrail, report: JobReport) {
+function stoppedEarly(checkpoint: RestoreCheckpoint, report: JobReport) {
   const error = report.errors.at(-1) ?? '';
-  if (wasInterrupted(report)) return unchanged(trail, t('databases.restore.cause.interrupted'));
+  if (wasInterrupted(report)) return unchanged(checkpoint, t('databases.restore.cause.interrupted'));
   switch (report.step) {
     case 'lock':
-      return unchanged(trail, error || t('databases.restore.cause.locked'));
+      return unchanged(checkpoint, error || t('databases.restore.cause.locked'));
     case 'check':
-      return unchanged(trail, flawOfFile(report));
+      return unchanged(checkpoint, flawOfFile(report));
     case 'connect':
-      return unchanged(trail, t('databases.restore.cause.connect', { error }), 'panel');
+      return unchanged(checkpoint, t('databases.restore.cause.connect', { error }), 'panel');
     case 'safety':
     case 'keep-triggers':
-      return unchanged(trail, t('databases.restore.cause.safety', { error }), 'withoutSafety');
+      return unchanged(checkpoint, t('databases.restore.cause.safety', { error }), 'withoutSafety');
     default:
-      return unchanged(trail, error);
+      return unchanged(checkpoint, error);
   }
 }
 
 /** What the job's output means. Throws unless the database was restored. */
-export function outcomeOf(trail: RestoreTrail, report: JobReport | null): Restored {
-  if (!report) throw unchanged(trail, t('databases.restore.cause.notStarted'));
-  if (!reached(report, 'import')) throw stoppedEarly(trail, report);
-  if (wasInterrupted(report)) throw halfDone(trail, t('databases.restore.cause.interrupted'));
+export function outcomeOf(checkpoint: RestoreCheckpoint, report: JobReport | null): Restored {
+  if (!report) throw unchanged(checkpoint, t('databases.restore.cause.notStarted'));
+  if (!reached(report, 'import')) throw stoppedEarly(checkpoint, report);
+  if (wasInterrupted(report)) throw halfDone(checkpoint, t('databases.restore.cause.interrupted'));
   const { exit, errors, triggers, file } = report;
   if (exit !== 0 && exit !== 2)
-    throw halfDone(trail, errors.find((line) => /ERROR/.test(line)) ?? errors.at(-1) ?? '');
+    throw halfDone(checkpoint, errors.find((line) => /ERROR/.test(line)) ?? errors.at(-1) ?? '');
 
   const remarks = [
     triggers.length > 0 &&
       t('databases.restore.keptTriggers', { count: triggers.length, names: triggers.join(', ') }),
     exit === 2 && t('databases.restore.lostTrigger', { error: errors.at(-1) ?? '' }),
-    exit === 2 && trail.undo !== undefined && t('databases.restore.safetyCopyHasIt'),
+    exit === 2 && checkpoint.undo !== undefined && t('databases.restore.safetyCopyHasIt'),
     !file?.isComplete && t('databases.restore.noLastLine'),
   ];
-  return { verified: true, undo: trail.undo, remarks: remarks.filter((remark) => remark !== false) };
+  return { verified: true, undo: checkpoint.undo, remarks: remarks.filter((remark) => remark !== false) };
 }

@@ -7,7 +7,7 @@ import type { LocalFile } from '../../files/upload';
 import { jobDatabase, type JobDatabase } from '../takeBackup';
 import { isShellSafe } from '../serverJob';
 
-export const RESTORE_TRAIL = 'database-restore';
+export const RESTORE_CHECKPOINT = 'database-restore';
 const LARGEST_IMPORT_BYTES = 2 * 1024 ** 3;
 
 /** `label` names it inside a sentence, as in "the backup of 5 Jan 2027 03:00:02". */
@@ -30,7 +30,7 @@ export interface RestoreRequest {
   way: RestoreWay;
 }
 
-export const restoreTrail = z.object({
+export const restoreCheckpoint = z.object({
   id: z.string(),
   database: jobDatabase,
   label: z.string(),
@@ -39,7 +39,7 @@ export const restoreTrail = z.object({
   undo: serverSource.optional(),
   lastLogId: z.number().optional(),
 });
-export type RestoreTrail = z.infer<typeof restoreTrail>;
+export type RestoreCheckpoint = z.infer<typeof restoreCheckpoint>;
 
 export function safestRestore(database: JobDatabase, source: RestoreRequest['source']): RestoreRequest {
   const canRunJob =
@@ -52,7 +52,7 @@ export function safestRestore(database: JobDatabase, source: RestoreRequest['sou
 
 export function phoneSource(file: LocalFile & { name: string }): PhoneSource {
   const { name, sizeBytes } = file;
-  const ending = /\.(sql|gz|zip)$/i.exec(name)?.[1]?.toLowerCase();
+  const extension = /\.(sql|gz|zip)$/i.exec(name)?.[1]?.toLowerCase();
   const refusal = (key: 'tar' | 'kind' | 'empty' | 'large') =>
     new PanelError(
       'invalid',
@@ -60,8 +60,8 @@ export function phoneSource(file: LocalFile & { name: string }): PhoneSource {
     );
 
   if (/\.(tgz|tar( ?\(\d+\))?\.gz)$/i.test(name)) throw refusal('tar');
-  if (!ending) throw refusal('kind');
+  if (!extension) throw refusal('kind');
   if (sizeBytes === 0) throw refusal('empty');
   if (sizeBytes > LARGEST_IMPORT_BYTES) throw refusal('large');
-  return { label: name, file, uploadName: ending === 'sql' ? 'import.sql' : `import.sql.${ending}` };
+  return { label: name, file, uploadName: extension === 'sql' ? 'import.sql' : `import.sql.${extension}` };
 }

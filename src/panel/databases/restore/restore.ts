@@ -11,7 +11,12 @@ import { findJob, prepareJob, runJob } from './byJob';
 import { findPanelRestore, preparePanelRestore, runPanelRestore } from './byPanel';
 import { checkAhead } from './checkAhead';
 import { cannotTell, RestoreFailure, unchanged, type Restored } from './outcome';
-import { RESTORE_TRAIL, restoreTrail, type RestoreRequest, type RestoreTrail } from './request';
+import {
+  RESTORE_CHECKPOINT,
+  restoreCheckpoint,
+  type RestoreRequest,
+  type RestoreCheckpoint,
+} from './request';
 
 async function refuseWhatPanelMisreads(panel: Panel, { database, source }: RestoreRequest) {
   if ('path' in source && !/^\/[\p{L}\p{N}._/-]+$/u.test(source.path)) {
@@ -26,53 +31,53 @@ async function prepare(
   tools: JobTools,
   job: Job,
   request: RestoreRequest,
-  trail: RestoreTrail,
+  checkpoint: RestoreCheckpoint,
 ) {
   const { source, way } = request;
   if (way === 'panel') await refuseWhatPanelMisreads(panel, request);
-  await job.leaveTrail(RESTORE_TRAIL, trail);
+  await job.saveCheckpoint(RESTORE_CHECKPOINT, checkpoint);
 
-  const file = 'path' in source ? source.path : `${jobFolder(trail.id)}/${source.uploadName}`;
+  const file = 'path' in source ? source.path : `${jobFolder(checkpoint.id)}/${source.uploadName}`;
   if ('file' in source) await uploadFile(panel, source.file, file, job);
-  await checkAhead(panel, tools, job, request, { id: trail.id, file });
+  await checkAhead(panel, tools, job, request, { id: checkpoint.id, file });
 
   job.step(t('databases.job.steps.lock'));
   const ready = await (way === 'panel'
-    ? preparePanelRestore(panel, tools, job, trail)
-    : prepareJob(panel, tools, trail, way === 'safe'));
+    ? preparePanelRestore(panel, tools, job, checkpoint)
+    : prepareJob(panel, tools, checkpoint, way === 'safe'));
   job.commit();
-  await job.leaveTrail(RESTORE_TRAIL, ready);
+  await job.saveCheckpoint(RESTORE_CHECKPOINT, ready);
   return { ready, file };
 }
 
 /** Clears the job's folder away only once the outcome is known: until then, the work may still need it. */
-async function concluded(panel: Panel, trail: RestoreTrail, work: Promise<Restored>) {
+async function concluded(panel: Panel, checkpoint: RestoreCheckpoint, work: Promise<Restored>) {
   try {
     const restored = await work;
-    removeJob(panel, trail.id);
+    removeJob(panel, checkpoint.id);
     return restored;
   } catch (error) {
-    if (!(error instanceof RestoreFailure)) throw cannotTell(trail);
-    removeJob(panel, trail.id);
+    if (!(error instanceof RestoreFailure)) throw cannotTell(checkpoint);
+    removeJob(panel, checkpoint.id);
     throw error;
   }
 }
 
 export async function restore(panel: Panel, tools: JobTools, job: Job, request: RestoreRequest) {
   const { database, source, way } = request;
-  const trail = restoreTrail.parse({
+  const checkpoint = restoreCheckpoint.parse({
     id: tools.crypto.uuid(),
     database,
     label: source.label,
     stage: 'preparing',
   });
-  const { ready, file } = await prepare(panel, tools, job, request, trail).catch((error: unknown) => {
-    // With the link lost, the trail stays, so that an upload is cleared away when the server is back.
+  const { ready, file } = await prepare(panel, tools, job, request, checkpoint).catch((error: unknown) => {
+    // With the link lost, the checkpoint stays, so that an upload is cleared away when the server is back.
     if (hasCode(error, 'no-access')) throw error;
-    removeJob(panel, trail.id);
+    removeJob(panel, checkpoint.id);
     if (hasCode(error, 'cancelled')) throw error;
     throw unchanged(
-      trail,
+      checkpoint,
       hasCode(error, 'unknown') ? t('databases.restore.cause.notStarted') : errorMessage(error),
     );
   });
@@ -80,9 +85,9 @@ export async function restore(panel: Panel, tools: JobTools, job: Job, request: 
 }
 
 /** Finds out how a restore ended, and never starts it again. */
-export async function resumeRestore(panel: Panel, job: Job, trail: RestoreTrail) {
-  if (trail.stage === 'job') return concluded(panel, trail, findJob(panel, job, trail));
-  if (trail.stage === 'panel') return concluded(panel, trail, findPanelRestore(panel, trail));
-  removeJob(panel, trail.id);
-  throw unchanged(trail, t('databases.restore.cause.notStarted'));
+export async function resumeRestore(panel: Panel, job: Job, checkpoint: RestoreCheckpoint) {
+  if (checkpoint.stage === 'job') return concluded(panel, checkpoint, findJob(panel, job, checkpoint));
+  if (checkpoint.stage === 'panel') return concluded(panel, checkpoint, findPanelRestore(panel, checkpoint));
+  removeJob(panel, checkpoint.id);
+  throw unchanged(checkpoint, t('databases.restore.cause.notStarted'));
 }

@@ -28,9 +28,9 @@ export function DetailsDialog({ entry, onUnpack, onStart, onDismiss }: Props) {
       onDismiss={onDismiss}
       buttons={
         <>
-          <Button look="text" label={t('common.close')} onPress={onDismiss} />
+          <Button variant="text" label={t('common.close')} onPress={onDismiss} />
           {isReachableFile && isArchive(entry) && (
-            <Button look="text" writes label={t('files.unpack.action')} onPress={onUnpack} />
+            <Button variant="text" writes label={t('files.unpack.action')} onPress={onUnpack} />
           )}
           {isReachableFile && (
             <Button label={t('common.download')} onPress={() => onStart(fileDownload(files, entry.path))} />

@@ -56,7 +56,7 @@ export function PackDialog({ selection, folder, onStart, onDismiss }: Props) {
         hint={t('files.pack.hint')}
         mono
         onChangeText={(name: string) =>
-          setFormat(archiveFormats.find((ending) => name.endsWith(`.${ending}`)) ?? format)
+          setFormat(archiveFormats.find((extension) => name.endsWith(`.${extension}`)) ?? format)
         }
         onSubmitEditing={() => submit()}
       />

@@ -18,7 +18,7 @@ const icons = {
 
 const namedPanelTypes = ['path', 'logs', 'rememory', 'sync_time', 'webshell'] as const;
 
-export function taskLook({ type, panelType, schedule, panelSchedule }: Task) {
+export function taskAppearance({ type, panelType, schedule, panelSchedule }: Task) {
   const kind = namedPanelTypes.find((named) => named === panelType) ?? type;
   return {
     icon: icons[kind],

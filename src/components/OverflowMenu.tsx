@@ -30,7 +30,7 @@ interface Props {
   toggle?: Toggle;
 }
 
-export function ActionMenu({ name, actions, button, toggle }: Props) {
+export function OverflowMenu({ name, actions, button, toggle }: Props) {
   const t = useText();
   const palette = usePalette();
   const isWritable = useContext(Writable);

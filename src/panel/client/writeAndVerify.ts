@@ -21,7 +21,13 @@ interface Steps {
 }
 
 /** Sends a write once, then goes by what the server shows rather than by what the panel says. */
-export async function verified({ send, readBack, heldBefore, settles, noEffect }: Steps): Promise<Changed> {
+export async function writeAndVerify({
+  send,
+  readBack,
+  heldBefore,
+  settles,
+  noEffect,
+}: Steps): Promise<Changed> {
   const look = () => readBack().catch(() => null);
   try {
     await send();

@@ -22,32 +22,32 @@ type Reason =
   | 'background';
 
 /** Why there is no shell. The message is ready to show. */
-export interface Ending {
+export interface CloseReason {
   reason: Reason | 'failed';
   message: string;
 }
 
-export const ending = (reason: Reason): Ending => ({
+export const closeReason = (reason: Reason): CloseReason => ({
   reason,
   // Its banner can outlast a change of language.
   get message() {
     return t(`terminal.endings.${reason}`);
   },
 });
-export const failedWith = (message: string): Ending => ({ reason: 'failed', message });
+export const failedWith = (message: string): CloseReason => ({ reason: 'failed', message });
 const shutOut = (problem: Problem) => failedWith(noAccess(problem).message);
 
-export const callsForLogin = ({ reason }: Ending) => loginReasons.some((one) => one === reason);
+export const callsForLogin = ({ reason }: CloseReason) => loginReasons.some((one) => one === reason);
 
 /** These releases want a browser's session on the socket. */
 const mayRefuseKey = (edition: Edition) =>
   edition.family === 'aapanel' && !isOlderThan(edition, '6.5') && isOlderThan(edition, '6.8.27');
 
 /** For a socket that closed before any shell opened. */
-export function endingOfEarlyClose(edition: Edition, error?: TransportError) {
+export function closeReasonOfEarlyClose(edition: Edition, error?: TransportError) {
   const problem = error && error.failure !== 'dropped' && diagnoseFailure(error, true);
   if (problem) return shutOut(problem);
-  return ending(mayRefuseKey(edition) ? 'needs-update' : 'no-socket');
+  return closeReason(mayRefuseKey(edition) ? 'needs-update' : 'no-socket');
 }
 
 const wrappedFailure = /^\{'result': ['"](.*)['"]\}$|^BT-Terminal Error:(.*)|^(unknown error:.*)/s;
@@ -61,9 +61,13 @@ const sshFailures: [RegExp, Reason][] = [
 ];
 
 /** A WebSocket's first frame is either the shell's greeting, which gives null, or the reason for no shell. */
-export function endingOfFirstFrame(frame: string, edition: Edition, login: SshLogin | null): Ending | null {
+export function closeReasonOfFirstFrame(
+  frame: string,
+  edition: Edition,
+  login: SshLogin | null,
+): CloseReason | null {
   if (/^(<Response \d+ bytes|token error$)/.test(frame))
-    return mayRefuseKey(edition) ? ending('needs-update') : shutOut({ cause: 'api-off' });
+    return mayRefuseKey(edition) ? closeReason('needs-update') : shutOut({ cause: 'api-off' });
 
   const decoded = decodeBody(frame);
   const refusal = decoded.kind === 'refusal' ? decoded.message : undefined;
@@ -72,7 +76,8 @@ export function endingOfFirstFrame(frame: string, edition: Edition, login: SshLo
 
   const unwrapped = refusal ?? wrappedFailure.exec(frame)?.slice(1).join('');
   const reason = sshFailures.find(([pattern]) => pattern.test(unwrapped ?? frame))?.[1];
-  if (reason) return !login && callsForLogin(ending(reason)) ? ending('needs-login') : ending(reason);
+  if (reason)
+    return !login && callsForLogin(closeReason(reason)) ? closeReason('needs-login') : closeReason(reason);
   if (unwrapped === undefined) return null;
 
   // Of a traceback, only the last line says anything to a user.

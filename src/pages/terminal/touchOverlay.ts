@@ -12,31 +12,31 @@ export function gridOf({ element, cols, rows }: Terminal) {
  * Covers the terminal with a clear pane that scrolls as the phone's own lists do, since xterm.js follows only
  * a mouse. It also keeps every touch from links in the output, and reads the rows out to a screen reader.
  */
-export function coverWithGlass(terminal: Terminal) {
-  const glass = document.body.appendChild(document.createElement('section'));
-  const extent = glass.appendChild(document.createElement('div'));
-  glass.className = 'glass';
-  glass.tabIndex = 0;
-  glass.setAttribute('role', 'img');
+export function addTouchOverlay(terminal: Terminal) {
+  const overlay = document.body.appendChild(document.createElement('section'));
+  const extent = overlay.appendChild(document.createElement('div'));
+  overlay.className = 'overlay';
+  overlay.tabIndex = 0;
+  overlay.setAttribute('role', 'img');
   let placedAt = 0;
 
   terminal.onRender(() => {
     const { active } = terminal.buffer;
     const { cellHeight } = gridOf(terminal);
     extent.style.height = `calc(100% + ${active.baseY * cellHeight}px)`;
-    const row = Math.min(active.baseY, Math.max(0, Math.round(glass.scrollTop / cellHeight)));
-    if (row !== active.viewportY) glass.scrollTop = active.viewportY * cellHeight;
-    placedAt = glass.scrollTop;
-    glass.setAttribute('aria-label', textOfRows(active, active.viewportY, terminal.rows).join('\n').trim());
+    const row = Math.min(active.baseY, Math.max(0, Math.round(overlay.scrollTop / cellHeight)));
+    if (row !== active.viewportY) overlay.scrollTop = active.viewportY * cellHeight;
+    placedAt = overlay.scrollTop;
+    overlay.setAttribute('aria-label', textOfRows(active, active.viewportY, terminal.rows).join('\n').trim());
   });
 
-  glass.addEventListener('scroll', () => {
+  overlay.addEventListener('scroll', () => {
     const { cellHeight } = gridOf(terminal);
-    if (glass.scrollTop === placedAt || cellHeight === 0) return;
-    placedAt = glass.scrollTop;
-    if (glass.scrollHeight - glass.clientHeight - placedAt < cellHeight / 2) terminal.scrollToBottom();
+    if (overlay.scrollTop === placedAt || cellHeight === 0) return;
+    placedAt = overlay.scrollTop;
+    if (overlay.scrollHeight - overlay.clientHeight - placedAt < cellHeight / 2) terminal.scrollToBottom();
     else terminal.scrollToLine(Math.max(0, Math.round(placedAt / cellHeight)));
   });
 
-  return glass;
+  return overlay;
 }

@@ -1,8 +1,8 @@
 import type { Disk, Snapshot } from './status';
 
-type Strain = 'normal' | 'high' | 'critical';
+type UsageLevel = 'normal' | 'high' | 'critical';
 
-export function strainOf(usedPct: number): Strain {
+export function usageLevelOf(usedPct: number): UsageLevel {
   if (usedPct > 90) return 'critical';
   return usedPct > 80 ? 'high' : 'normal';
 }
@@ -13,4 +13,4 @@ export const memoryPct = ({ memUsedMB, memTotalMB }: Snapshot) => (100 * memUsed
 export const loadPct = ({ load1, cpuCores }: Snapshot) => (100 * load1) / (2 * (cpuCores || 1));
 
 export const fullDisks = ({ disks }: Pick<Snapshot, 'disks'>): Disk[] =>
-  disks.filter((disk) => strainOf(disk.usedPct) === 'critical');
+  disks.filter((disk) => usageLevelOf(disk.usedPct) === 'critical');
