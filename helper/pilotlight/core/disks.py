@@ -1,7 +1,7 @@
 """Which disk a path is on, and whether it has room."""
 import os
 import re
-from typing import Set
+from typing import Dict, Set
 
 from pilotlight.core.errors import JobError
 
@@ -9,13 +9,19 @@ from pilotlight.core.errors import JobError
 SMALL_BYTES = 4 * 1024 * 1024
 
 
+def mount_types() -> Dict[str, str]:
+    """Each mount point, with its kind of file system."""
+    with open('/proc/self/mounts', 'rb') as file:
+        mounts = [line.split(b' ')[1:3] for line in file]
+    return {_unescape(path): os.fsdecode(kind) for path, kind in mounts}
+
+
 def mount_points() -> Set[str]:
-    with open('/proc/self/mountinfo', 'rb') as file:
-        escaped = [line.split(b' ')[4] for line in file]
-    return {
-        os.fsdecode(re.sub(rb'\\([0-7]{3})', lambda match: bytes([int(match.group(1), 8)]), path))
-        for path in escaped
-    }
+    return set(mount_types())
+
+
+def _unescape(path: bytes) -> str:
+    return os.fsdecode(re.sub(rb'\\([0-7]{3})', lambda match: bytes([int(match.group(1), 8)]), path))
 
 
 def mount_of(real_path: str) -> str:

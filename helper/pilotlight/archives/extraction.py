@@ -1,0 +1,67 @@
+"""Unpacks zip, tar, tar.gz, tar.bz2, tar.xz and gz, told apart by their first bytes."""
+import os
+import zlib
+from importlib import import_module
+from typing import BinaryIO, Optional
+
+from pilotlight.archives.destination import Attributes, Destination
+from pilotlight.core.errors import JobError
+from pilotlight.core.job import Job
+from pilotlight.core.paths import Folder
+from pilotlight.core.staging import stage
+from pilotlight.files.owners import Owner
+
+MODULES_BY_SIGNATURE = {b'\x1f\x8b\x08': 'gzip', b'BZh': 'bz2', b'\xfd7z': 'lzma'}
+
+
+def extract(
+    job: Job, file: BinaryIO, name: str, near: Folder,
+    owner: Optional[Owner] = None, password: str = '', encoding: Optional[str] = None,
+) -> Folder:
+    """Returns a staged folder, on the disk of `near`, with all of the archive's entries.
+
+    Without an `owner`, a tar archive's own are kept. `encoding` is that of a zip's names; with 'utf-8',
+    their bytes stay as they are. A plain gz file is called `name` without its ending.
+    """
+    size = os.fstat(file.fileno()).st_size
+    private = stage(job, near)
+    os.mkdir(private.at('entries'))
+    folder = job.cleanup.enter_context(private.child('entries'))
+    destination = Destination(folder, owner, lambda: job.progress('unpacking', file.tell(), size))
+    try:
+        _read(file, name, destination, password, encoding)
+    except ImportError as error:
+        raise JobError('noDecompressor', module=error.name)
+    except Exception as error:
+        raise JobError('damagedArchive') if _is_damage(error) else error
+    if not destination.finish():
+        raise JobError('emptyArchive')
+    return folder
+
+
+def _is_damage(error: Exception) -> bool:
+    """Each decompressor has its own way to say so, and some builds of Python lack lzma."""
+    if isinstance(error, OSError):
+        return error.errno is None
+    return isinstance(error, (EOFError, zlib.error)) or type(error).__name__ == 'LZMAError'
+
+
+def _read(
+    file: BinaryIO, name: str, destination: Destination, password: str, encoding: Optional[str]
+) -> None:
+    signature = os.pread(file.fileno(), 3, 0)
+    if signature in (b'PK\x03', b'PK\x05', b'PK\x07'):
+        from pilotlight.archives.zip_reader import read_zip
+        return read_zip(file, destination, password, encoding)
+
+    from pilotlight.archives.tar_reader import is_tar, read_tar
+    if is_tar(file):
+        return read_tar(file, destination)
+    if signature not in MODULES_BY_SIGNATURE:
+        raise JobError('damagedArchive')
+    with import_module(MODULES_BY_SIGNATURE[signature]).open(file) as stream:
+        if is_tar(stream):
+            return read_tar(stream, destination)
+        found = os.fstat(file.fileno())
+        attributes = Attributes(found.st_mode & 0o666, found.st_mtime)
+        destination.add_file(os.path.splitext(name)[0], attributes, stream.read)

@@ -1,0 +1,31 @@
+"""Job: finds what must be asked before a zip is unpacked: a password, or the encoding of its names."""
+import zipfile
+from typing import List, Optional
+
+from pilotlight.archives.zip_reader import ENCRYPTED, open_zip, undecoded_names
+from pilotlight.core.errors import Json
+from pilotlight.core.job import Job
+from pilotlight.core.paths import open_target
+
+SAMPLE_NAMES = 3
+
+
+def run(job: Job, params: Json) -> Json:
+    folder, name = open_target(params['path'])
+    with folder, folder.open_file(name) as file:
+        if not zipfile.is_zipfile(file):
+            return {'hasPassword': False, 'samples': []}
+        with open_zip(file) as archive:
+            names = undecoded_names(archive)
+            has_password = any(entry.flag_bits & ENCRYPTED for entry in archive.infolist())
+    samples = [{'encoding': encoding, 'names': _sample(names, encoding)} for encoding in params['encodings']]
+    return {'hasPassword': has_password, 'samples': [sample for sample in samples if sample['names']]}
+
+
+def _sample(names: List[bytes], encoding: str) -> Optional[List[str]]:
+    """None if the names cannot be in this encoding. With UTF-8 their bytes are kept, which always works."""
+    try:
+        paths = [name.decode(encoding, 'replace' if encoding == 'utf-8' else 'strict') for name in names]
+    except UnicodeDecodeError:
+        return None
+    return paths[:SAMPLE_NAMES]

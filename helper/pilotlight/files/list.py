@@ -1,0 +1,18 @@
+"""Job: lists a folder whose path or names the panel would alter."""
+from pilotlight.core.errors import Json
+from pilotlight.core.job import Job
+from pilotlight.core.paths import open_folder
+from pilotlight.files.entries import row
+from pilotlight.files.recycle_bin import is_bin_on
+
+
+def run(job: Job, params: Json) -> Json:
+    try:
+        folder = open_folder(params['path'])
+    except (FileNotFoundError, NotADirectoryError):
+        return {'folder': None}
+    with folder:
+        search = params['search'].lower()
+        names = sorted(name for name in folder.names() if search in name.lower())
+        entries = [row(folder, name) for name in names[:params['most']]]
+    return {'folder': {'entries': entries, 'total': len(names), 'hasRecycleBin': is_bin_on(job)}}

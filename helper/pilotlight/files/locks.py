@@ -1,0 +1,78 @@
+"""The immutable flag: the panel puts it on each site's .user.ini, and an administrator on anything."""
+import os
+import stat
+from contextlib import suppress
+from typing import Iterator, Tuple
+
+from pilotlight.core.attributes import is_immutable, set_immutable
+from pilotlight.core.disks import mount_points
+from pilotlight.core.errors import JobError
+from pilotlight.core.job import Job
+from pilotlight.core.paths import Folder, is_within
+from pilotlight.files.tree import Node, walk
+
+USER_INI = '.user.ini'
+
+
+def rename(source: Folder, name: str, target: Folder, new_name: str) -> None:
+    """Replaces a file of the new name. The panel's lock goes along with the name .user.ini."""
+    try:
+        os.rename(source.at(name), target.at(new_name))
+    except PermissionError:
+        if name != USER_INI:
+            raise
+        with source.open_file(name) as file:
+            was_locked = is_immutable(file.fileno())
+            set_immutable(file.fileno(), False)
+            try:
+                os.rename(source.at(name), target.at(new_name))
+                was_locked = was_locked and new_name == USER_INI
+            finally:
+                set_immutable(file.fileno(), was_locked)
+
+
+def is_panels_user_ini(folder: Folder, name: str) -> bool:
+    """The panel's is locked, or at least root's on a disk without locks. One that a site brought is not."""
+    found = folder.lstat(name) if name == USER_INI else None
+    if found is None or not stat.S_ISREG(found.st_mode):
+        return False
+    with folder.open_file(name) as file:
+        return found.st_uid == os.geteuid() or is_immutable(file.fileno())
+
+
+def lock_user_ini(folder: Folder, name: str) -> None:
+    if is_panels_user_ini(folder, name):
+        with suppress(OSError), folder.open_file(name) as file:
+            set_immutable(file.fileno(), True)
+
+
+def refuse_mounts(folder: Folder, name: str) -> None:
+    for mount in mount_points():
+        if is_within(mount, folder.path_of(name)):
+            raise JobError('mountPoint', path=mount)
+
+
+def require_removable(job: Job, folder: Folder, name: str) -> None:
+    """Finds beforehand what would stop a removal halfway."""
+    refuse_mounts(folder, name)
+    for node, _ in _locked(job, folder, name):
+        if node.name != USER_INI:
+            raise JobError('fileLocked', path=node.folder.path_of(node.name))
+
+
+def unlock_all(job: Job, folder: Folder, name: str) -> None:
+    for _, fd in _locked(job, folder, name):
+        set_immutable(fd, False)
+
+
+def _locked(job: Job, folder: Folder, name: str) -> Iterator[Tuple[Node, int]]:
+    for node in walk(folder, [name]):
+        job.check_cancelled()
+        if stat.S_ISREG(node.stat.st_mode) or stat.S_ISDIR(node.stat.st_mode):
+            with suppress(FileNotFoundError):
+                fd = node.folder.open_fd(node.name, os.O_RDONLY)
+                try:
+                    if is_immutable(fd):
+                        yield node, fd
+                finally:
+                    os.close(fd)
