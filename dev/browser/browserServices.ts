@@ -1,4 +1,5 @@
 import type { DeviceNetwork, DeviceUnlock, Services } from '../../src/device/services';
+import { sleep } from '../../src/utils/sleep';
 import { RELAY_PATH } from '../relay/protocol';
 import { webCrypto } from '../webCrypto';
 import { createBrowserFiles, type FileCache } from './files';
@@ -37,6 +38,7 @@ export function createBrowserServices(storage: Storage): Services {
     files: createBrowserFiles(cache),
     network,
     unlock,
+    sleep,
     PageHost: FramePageHost,
   };
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Transport } from '../panel/client/transport';
+import { sleep } from '../utils/sleep';
 import { phoneCrypto } from './phoneCrypto';
 import { createPhoneFiles } from './phoneFiles';
 import { phoneKeyStore } from './phoneKeyStore';
@@ -17,5 +18,6 @@ export const createPhoneServices = (transport: Transport): Services => ({
   files: createPhoneFiles(),
   network: phoneNetwork,
   unlock: phoneUnlock,
+  sleep,
   PageHost: WebViewHost,
 });

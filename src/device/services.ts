@@ -3,6 +3,7 @@ import type { ComponentType, Ref } from 'react';
 import type { Transport } from '../panel/client/transport';
 import type { KeyStore } from '../storage/secrets';
 import type { TextStore } from '../storage/records';
+import type { Sleep } from '../utils/sleep';
 
 /** All that the app needs from the device. An entry point builds one and hands it in. */
 export interface Services {
@@ -13,6 +14,8 @@ export interface Services {
   files: DeviceFiles;
   network: DeviceNetwork;
   unlock: DeviceUnlock;
+  /** The pause between two looks at a server. */
+  sleep: Sleep;
   PageHost: ComponentType<PageHostProps>;
 }
 

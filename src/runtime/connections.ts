@@ -26,7 +26,7 @@ function afterContact(status: ServerStatus, problem: Problem | null): ServerStat
 export type Connections = ReturnType<typeof createConnections>;
 
 /** Keeps one panel client for each saved server, and records what its calls show about reaching it. */
-export function createConnections({ transport, keyStore, crypto }: Services, storage: Storage) {
+export function createConnections({ transport, keyStore, crypto, sleep }: Services, storage: Storage) {
   const servers = storage.open(serverRecords);
   const statuses = storage.open(statusRecords);
   const panels = new Map<string, Panel>();
@@ -55,6 +55,7 @@ export function createConnections({ transport, keyStore, crypto }: Services, sto
       pin,
       transport,
       md5: crypto.md5,
+      sleep,
       readKey: () => readSecret(keyStore, apiKeyRef),
       edition: () => serverOf(serverId).edition,
       // Looking for the key again costs the panel nothing.

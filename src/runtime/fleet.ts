@@ -21,7 +21,7 @@ export function createFleet(
   queries: QueryClient,
   running: RunningJobs,
 ) {
-  const { keyStore, crypto, transport, files } = services;
+  const { keyStore, crypto, transport, files, sleep } = services;
   const servers = storage.open(serverRecords);
   const ordered = () => inSortOrder(servers.state.getState());
 
@@ -56,6 +56,7 @@ export function createFleet(
         readKey,
         transport,
         md5: crypto.md5,
+        sleep,
       });
 
       const server: Server = { ...identity, ...form, pin, edition };

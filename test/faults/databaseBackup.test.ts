@@ -1,11 +1,7 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { fullEditionNames } from '../../dev/panel/editions';
 import { appWithShop, shopBackups } from '../support/databaseJobs';
-
-vi.mock('../../src/utils/sleep', () => ({
-  sleep: (ms) => new Promise((wake) => setTimeout(wake, ms / 100)),
-}));
 
 describe.each(fullEditionNames)('on %s', (edition) => {
   test.each([

@@ -3,10 +3,6 @@ import { describe, expect, test, vi } from 'vitest';
 import { fullEditionNames } from '../../dev/panel/editions';
 import { appWithShop, newestBackup, shopBackups, startsRestore } from '../support/databaseJobs';
 
-vi.mock('../../src/utils/sleep', () => ({
-  sleep: (ms) => new Promise((wake) => setTimeout(wake, ms / 100)),
-}));
-
 const stepsBeforeImport = ['lock', 'check', 'connect', 'safety', 'keep-triggers'];
 const readsOutput = ({ params }) => /(?<!\/check)\/out$/.test(params.path ?? '');
 

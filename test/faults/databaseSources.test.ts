@@ -4,10 +4,6 @@ import { expect, test, vi } from 'vitest';
 import { phoneSource } from '../../src/panel/databases/restore/request';
 import { appWithShop, newestBackup } from '../support/databaseJobs';
 
-vi.mock('../../src/utils/sleep', () => ({
-  sleep: (ms) => new Promise((wake) => setTimeout(wake, ms / 100)),
-}));
-
 const CUT = 'CREATE TABLE orders (id int);';
 const fromPhone = ({ services }, sql = '-- Dump completed') =>
   phoneSource(services.files.stage('a.sql', sql));

@@ -1,5 +1,3 @@
-import { vi } from 'vitest';
-
 import { databaseNamed } from '../../dev/panel/databases/state';
 import {
   accessChange,
@@ -17,10 +15,6 @@ import { readPassword } from '../../src/panel/databases/password';
 import { phoneSource } from '../../src/panel/databases/restore/request';
 import { newestBackup, shopBackups, shopOn, startsRestore } from '../support/databaseJobs';
 import { readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
-
-vi.mock('../../src/utils/sleep', () => ({
-  sleep: (ms) => new Promise((wake) => setTimeout(wake, ms / 100)),
-}));
 
 const shop = { id: 1, name: 'shop_db', username: 'shop_db', isRemote: false };
 const password = 'Another-Passw0rd';

@@ -161,7 +161,7 @@ test('a backup that lost its link is done only once its archive is listed', asyn
   standIn.faults.on('ToBackup', 'drop-before');
   await expect(backup.run(panel, job)).rejects.toMatchObject({ code: 'unknown' });
 
-  const resumed = siteBackupResumer.resume(job.trails[0].data, createMemoryServices());
+  const resumed = siteBackupResumer.resume(job.checkpoints[0].data, createMemoryServices());
   await expect(resumed.run(panel, job)).rejects.toThrow('not listed yet');
   await backup.run(panel, job);
   expect(await resumed.run(panel, job)).toEqual({ verified: true });

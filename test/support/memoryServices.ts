@@ -6,6 +6,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { nodeTransport } from '../../dev/transport/nodeTransport';
 import { webCrypto } from '../../dev/webCrypto';
 import type { Services } from '../../src/device/services';
+import { sleep } from '../../src/utils/sleep';
 
 export function memoryTextStore(items = new Map<string, string>()) {
   return {
@@ -110,6 +111,7 @@ export function createMemoryServices<Overrides extends Partial<Services>>(overri
       authenticate: async () => true,
       hideFromTaskSwitcher: async () => {},
     },
+    sleep: (ms: number, signal?: AbortSignal) => sleep(ms / 100, signal),
     PageHost: () => null,
     ...overrides,
   };

@@ -5,7 +5,7 @@ import { createPanel, type PanelSettings } from '../../src/panel/client/createPa
 import { createMemoryServices } from './memoryServices';
 import { replayTransport, type Recording } from './recordings';
 
-const { transport, crypto } = createMemoryServices();
+const { transport, crypto, sleep } = createMemoryServices();
 
 export const settingsFor = ({ url, key }: { url: string; key: string }) => ({
   baseUrl: url,
@@ -13,6 +13,7 @@ export const settingsFor = ({ url, key }: { url: string; key: string }) => ({
   readKey: async () => key,
   transport,
   md5: crypto.md5,
+  sleep,
 });
 
 /** The app's client for a stand-in. */
@@ -28,18 +29,18 @@ export function replaying(recordings: Recording[]) {
   return { panel: clientFor(address, { transport: replay }), sent: replay.sent };
 }
 
-/** A job that keeps the steps and trails that it is told of. */
+/** A job that keeps the steps and checkpoints that it is told of. */
 export function watchedJob(signal = new AbortController().signal) {
   const steps: string[] = [];
-  const trails: { kind: string; data: unknown }[] = [];
+  const checkpoints: { kind: string; data: unknown }[] = [];
   return {
     signal,
     steps,
-    trails,
+    checkpoints,
     step: (label: string) => void steps.push(label),
     confirm: async () => true,
     refresh() {},
     commit() {},
-    saveCheckpoint: async (kind: string, data: unknown) => void trails.push({ kind, data }),
+    saveCheckpoint: async (kind: string, data: unknown) => void checkpoints.push({ kind, data }),
   };
 }

@@ -32,7 +32,7 @@ export async function controlApplication(panel: Panel, { id, name }: Application
   return writeAndVerify({
     send: () => panel.write('/system?action=ServiceAdmin', params, { timeoutMs: INIT_SCRIPT_MS }),
     readBack: isAsWanted,
-    settles: true,
+    settlesOn: panel,
     heldBefore: command === 'restart' || command === 'reload',
     noEffect: t(`applications.not.${wanted}`, { name }),
   });

@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 
+import { poll } from '../../utils/poll';
+import type { Sleep } from '../../utils/sleep';
 import { createCallGate } from './callGate';
 import { createCaller, type Answer, type Call } from './caller';
 import { decodeBody } from './decode';
@@ -24,6 +26,7 @@ export interface PanelSettings {
   edition: () => Edition;
   transport: Transport;
   md5: Md5;
+  sleep: Sleep;
   /** A refusal from before the app last started. */
   blockedBy?: Problem | null;
   /** Hears of each answer (null), and of each call that shows the panel to be out of reach. */
@@ -56,6 +59,7 @@ export function createPanel(settings: PanelSettings): Panel {
   const gate = createCallGate(blockedBy, onContact);
   const sign = createSigner(settings.readKey, settings.md5);
   const memory = createMemory();
+  const sharedValues = new Map<unknown, unknown>();
 
   const post = (route: string, params: Params, isWrite: boolean, options: CallOptions = {}): Call => {
     const { pace, signal, multipart, timeoutMs: timeout = timeouts[pace ?? 'usual'] } = options;
@@ -98,6 +102,17 @@ export function createPanel(settings: PanelSettings): Panel {
       return view('background');
     },
     doubt: gate.doubt,
+
+    shared<T>(create: (panel: Panel) => T) {
+      if (!sharedValues.has(create)) sharedValues.set(create, create(view()));
+      return sharedValues.get(create) as T;
+    },
+
+    async poll(check, options) {
+      const found = await poll(check, options, settings.sleep);
+      if (found === undefined && options.signal?.aborted) throw new PanelError('cancelled');
+      return found;
+    },
 
     remember(load, options) {
       const loadNow = () => load(view(lane));

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import type { PollOptions } from '../../utils/poll';
 import type { Edition } from './edition';
 import type { Params } from './http';
 import type { ProgressListener, Reply, Socket, SocketListener, UploadRequest } from './transport';
@@ -55,6 +56,10 @@ export interface Panel {
    * result is given at once and renewed in the background.
    */
   remember<T>(load: (panel: Panel) => Promise<T>, options?: { acceptsOld: boolean }): Promise<T>;
+  /** One value for this server, whichever view of its panel asks, such as a queue or a kept socket. */
+  shared<T>(create: (panel: Panel) => T): T;
+  /** Asks until `check` gives a value; undefined once the attempts run out. Throws if cancelled. */
+  poll<T>(check: (attempt: number) => Promise<T | undefined>, options: PollOptions): Promise<T | undefined>;
   /** After a pause or a change of network: the next call goes alone, and the rest wait for it. */
   doubt(): void;
 }

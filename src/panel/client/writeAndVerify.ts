@@ -1,7 +1,7 @@
-import { sleep } from '../../utils/sleep';
 import { hasCode, PanelError } from './errors';
+import type { Panel } from './panel';
 
-const SETTLE_MS = 700;
+const settling = { attempts: 2, intervalMs: 700 };
 
 /** What every write returns. Without `verified`, all that may be said is that the panel accepted it. */
 export interface Changed {
@@ -14,8 +14,8 @@ interface Steps {
   readBack: () => Promise<boolean>;
   /** Set when `readBack` holds without the write too, as "running" does for a restart. */
   heldBefore?: boolean;
-  /** Set when the effect can lag a moment behind the answer, as a daemon's pid file does. */
-  settles?: boolean;
+  /** The panel to ask once more, where the effect can lag behind the answer as a daemon's pid file does. */
+  settlesOn?: Panel;
   /** What to say when the panel claims success and `readBack` disagrees. */
   noEffect?: string;
 }
@@ -25,7 +25,7 @@ export async function writeAndVerify({
   send,
   readBack,
   heldBefore,
-  settles,
+  settlesOn,
   noEffect,
 }: Steps): Promise<Changed> {
   const look = () => readBack().catch(() => null);
@@ -35,8 +35,8 @@ export async function writeAndVerify({
     if (hasCode(error, 'unknown') && !heldBefore && (await look())) return { verified: true };
     throw error;
   }
-  let holds = await look();
-  if (holds === false && settles) holds = await sleep(SETTLE_MS).then(look);
-  if (holds === false) throw new PanelError('no-effect', noEffect);
+  const check = () => look().then((holds) => (holds === false ? undefined : holds));
+  const holds = await (settlesOn ? settlesOn.poll(check, settling) : check());
+  if (holds === undefined) throw new PanelError('no-effect', noEffect);
   return { verified: holds === true };
 }

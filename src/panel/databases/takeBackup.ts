@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { t } from '../../locales';
-import { sleep } from '../../utils/sleep';
 import { listBackupRows, type BackupRow } from '../backups/backupRows';
 import { hasCode, PanelError } from '../client/errors';
 import type { Job } from '../client/job';
@@ -14,7 +13,7 @@ import { checkFile, type JobTools } from './serverJob';
 
 export const BACKUP_CHECKPOINT = 'database-backup';
 /** A backup goes on after its call is cut, and its row appears only at the end. */
-const lateRow = { looks: 30, pauseMs: 2000 };
+const lateRow = { attempts: 30, intervalMs: 2000 };
 
 export const jobDatabase = z.object({ id: z.number(), name: z.string(), isRemote: z.boolean() });
 export type JobDatabase = z.infer<typeof jobDatabase>;
@@ -39,11 +38,8 @@ const findNewRow = async (panel: Panel, { database, lastRowId }: BackupCheckpoin
 
 async function awaitLateRow(panel: Panel, job: Job, checkpoint: BackupCheckpoint) {
   job.step(t('databases.backUp.waiting'));
-  for (let look = 0; look < lateRow.looks; look += 1) {
-    const row = await findNewRow(panel, checkpoint);
-    if (row) return row;
-    await sleep(lateRow.pauseMs);
-  }
+  const row = await panel.poll(() => findNewRow(panel, checkpoint), lateRow);
+  if (row) return row;
   throw new PanelError('unknown', t('databases.backUp.cannotTell', { name: checkpoint.database.name }));
 }
 

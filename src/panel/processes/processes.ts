@@ -48,7 +48,7 @@ export async function endProcess(panel: Panel, process: Process) {
   return writeAndVerify({
     send: () => panel.write('/ajax?action=KillProcess', { pid }),
     readBack: async () => !(await isRunning(panel, process)),
-    settles: true,
+    settlesOn: panel,
     noEffect: t('processes.stillThere', { name }),
   });
 }

@@ -1,11 +1,11 @@
 import PQueue from 'p-queue';
 
-import { sleep } from '../../utils/sleep';
 import { hasCode, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { readSystemFile } from './systemFile';
 
-const LONGEST_PAUSE_MS = 1500;
+/** About six hours. */
+const following = { attempts: 14_400, intervalMs: (look: number) => Math.min(200 * look, 1500) };
 /** Counted in looks, not in time, which runs on while the app is suspended. */
 const patience = { forStart: 8, forLink: 4, betweenLifeSigns: 4 };
 
@@ -16,11 +16,10 @@ export function jobFolder(id: string) {
 }
 
 // The panel passes every command through one file, so of two at once one could run twice and one never.
-const shellQueues = new WeakMap<Panel, PQueue>();
+const createShellQueue = () => new PQueue({ concurrency: 1 });
 
 function runInShell(panel: Panel, shell: string) {
-  const queue = shellQueues.get(panel) ?? new PQueue({ concurrency: 1 });
-  shellQueues.set(panel, queue);
+  const queue = panel.shared(createShellQueue);
   return queue.add(() => panel.write('/files?action=ExecShell', { path: '/root', shell }));
 }
 
@@ -51,7 +50,8 @@ export async function followOutput<Report extends { pid?: number; exit?: number 
   }
   const isAlive = async () => (await readSystemFile(panel, `/proc/${pid}/cmdline`))?.includes(folder);
 
-  for (let look = 1, failures = 0; ; look += 1) {
+  let failures = 0;
+  const ended = await panel.poll(async (look) => {
     try {
       const report = await readReport();
       if (report.exit !== undefined) return report;
@@ -64,8 +64,10 @@ export async function followOutput<Report extends { pid?: number; exit?: number 
       failures += 1;
       if (failures >= patience.forLink) throw error;
     }
-    await sleep(Math.min(200 * look, LONGEST_PAUSE_MS));
-  }
+    return undefined;
+  }, following);
+  if (ended === undefined) throw new PanelError('unknown');
+  return ended;
 }
 
 /** Nobody waits for it: a folder that is left behind harms nothing. */
