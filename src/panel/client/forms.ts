@@ -1,21 +1,4 @@
-import { t } from '../../locales';
-import { PanelError } from './errors';
 import type { Params } from './http';
-
-export function encodeQuery(params: Params) {
-  try {
-    return Object.entries(params)
-      .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
-      .join('&');
-  } catch {
-    throw new PanelError('invalid', t('rules.notUnicode'));
-  }
-}
-
-export const urlEncodedForm = (params: Params) => ({
-  type: 'application/x-www-form-urlencoded',
-  body: encodeQuery(params),
-});
 
 export function multipartForm(params: Params) {
   const fields = Object.entries(params).map(

@@ -1,6 +1,8 @@
 import axios, { type AxiosAdapter } from 'axios';
 
-import { encodeQuery, multipartForm, urlEncodedForm } from './forms';
+import { t } from '../../locales';
+import { PanelError } from './errors';
+import { multipartForm } from './forms';
 import type { DownloadRequest, Endpoint, Reply, SocketListener, Transport, UploadRequest } from './transport';
 
 /** Fixed, because panels turn away any agent that holds "bot", as some phone models do. */
@@ -12,6 +14,16 @@ export type Params = Record<string, string | number>;
 type Limits = { timeout: number; signal?: AbortSignal };
 type PostOptions = Limits & { isWrite: boolean; multipart?: boolean };
 type Transfer<Request> = Omit<Request, keyof Endpoint>;
+
+/** An encoder would replace half of a surrogate pair, and the call would then name something else. */
+function wellFormed(params: Params) {
+  if (Object.values(params).some((value) => /\p{Surrogate}/u.test(String(value)))) {
+    throw new PanelError('invalid', t('rules.notUnicode'));
+  }
+  return params;
+}
+
+const withQuery = (url: string, query: Params) => axios.getUri({ url, params: wellFormed(query) });
 
 /** One server's address, pin and cookie, applied to all that is sent to it. */
 export function createHttp(transport: Transport, baseUrl: string, pin: string | null) {
@@ -47,7 +59,9 @@ export function createHttp(transport: Transport, baseUrl: string, pin: string | 
 
   return {
     async post(route: string, params: Params, { isWrite, multipart, ...limits }: PostOptions) {
-      const { type, body } = (multipart ? multipartForm : urlEncodedForm)(params);
+      const { type, body } = multipart
+        ? multipartForm(params)
+        : { type: 'application/x-www-form-urlencoded', body: wellFormed(params) };
       const config = { ...limits, headers: { 'Content-Type': type } };
       const { data: reply } = await (isWrite ? writes : reads).post<Reply>(route, body, config);
       for (const cookie of reply.cookies) cookies.set(cookie.split('=')[0] ?? '', cookie);
@@ -56,17 +70,17 @@ export function createHttp(transport: Transport, baseUrl: string, pin: string | 
 
     /** Leaves the server's cookie alone: a login cookie on a signed call makes it fail. */
     async get(path: string, query: Params, limits: Limits) {
-      return (await writes.get<Reply>(`${path}?${encodeQuery(query)}`, limits)).data;
+      return (await writes.get<Reply>(withQuery(path, query), limits)).data;
     },
 
     download: (path: string, query: Params, transfer: Transfer<DownloadRequest>) =>
-      transport.download({ ...endpoint(`${path}?${encodeQuery(query)}`), ...transfer }),
+      transport.download({ ...endpoint(withQuery(path, query)), ...transfer }),
 
     upload: (route: string, transfer: Transfer<UploadRequest>) =>
       transport.upload({ ...endpoint(route), ...transfer }),
 
     openSocket(path: string, query: Params, listener: SocketListener, cookie?: string) {
-      const target = endpoint(`${path}?${encodeQuery(query)}`, cookie);
+      const target = endpoint(withQuery(path, query), cookie);
       return transport.openSocket({ ...target, url: target.url.replace(/^http/, 'ws') }, listener);
     },
   };
