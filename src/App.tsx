@@ -17,6 +17,7 @@ import { createRuntime } from './runtime/runtime';
 import { AppLock } from './screens/shell/AppLock';
 import { AppShell } from './screens/shell/AppShell';
 import { allResumers } from './state/resumers';
+import { allUndoers } from './state/undoers';
 
 function ThemedApp() {
   const theme = useChosenTheme();
@@ -36,7 +37,7 @@ function ThemedApp() {
 
 export function createApp(services: Services) {
   void preventAutoHideAsync();
-  const runtime = createRuntime(services, allResumers);
+  const runtime = createRuntime(services, { resumers: allResumers, undoers: allUndoers });
 
   return function App() {
     const isReady = useStartup(runtime);

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
 import { useText } from '../locales/useText';
@@ -9,35 +10,51 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MOST_LINES = 3;
+const LINE_HEIGHT = 20;
+
 interface Props {
   text: string;
-  isError?: boolean;
+  tone?: 'bad' | 'warning';
   actions: { label: string; onPress: () => void }[];
+  /** Offered when the text does not fit in its three lines. */
+  onDetails?: () => void;
   onDismiss?: () => void;
   /** From 0 to 1, or `unknown` for work of no known size. */
   progress?: number | 'unknown';
 }
 
-export function ToastBar({ text, isError, actions, onDismiss, progress }: Props) {
+export function ToastBar({ text, tone, actions, onDetails, onDismiss, progress }: Props) {
   const t = useText();
   const palette = usePalette();
   // A running job's time would be read out every second.
   const isAnnounced = progress === undefined;
-  const needsOwnLine = isAnnounced && actions.length > 0 && text.length > 60;
+  const tooTall = (MOST_LINES + 0.5) * LINE_HEIGHT * useWindowDimensions().fontScale;
+  const [isCut, setCut] = useState(false);
+  const buttons =
+    isCut && onDetails ? [{ label: t('common.details'), onPress: onDetails }, ...actions] : actions;
+  const needsOwnLine = isAnnounced && buttons.length > 0 && text.length > 60;
 
   return (
     <View
-      role={isError ? 'alert' : 'status'}
+      role={tone === 'bad' ? 'alert' : 'status'}
       aria-live={isAnnounced ? 'polite' : 'off'}
-      style={[styles.toast, { backgroundColor: palette.toast }, isError && styles.error]}
+      style={[
+        styles.toast,
+        { backgroundColor: palette.toast },
+        tone && { borderLeftWidth: 4, borderLeftColor: palettes.dark[tone] },
+      ]}
     >
       <View style={styles.line}>
-        <Text
-          numberOfLines={8}
-          style={[styles.text, needsOwnLine && styles.wholeLine, { color: palette.onToast }]}
-        >
-          {text}
-        </Text>
+        <View style={[styles.text, needsOwnLine && styles.wholeLine]}>
+          <Text
+            numberOfLines={isCut || !onDetails ? MOST_LINES : MOST_LINES + 1}
+            onLayout={({ nativeEvent }) => nativeEvent.layout.height > tooTall && setCut(true)}
+            style={{ color: palette.onToast, lineHeight: LINE_HEIGHT }}
+          >
+            {text}
+          </Text>
+        </View>
         <View style={styles.buttons}>
           {actions.map(({ label, onPress }) => (
             <Touchable key={label} onPress={onPress} style={styles.action}>
@@ -71,7 +88,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.35)',
   },
-  error: { borderLeftWidth: 4, borderLeftColor: palettes.dark.bad },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

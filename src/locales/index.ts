@@ -8,6 +8,15 @@ import type { KeysOf } from './translation';
 import { zh } from './zh';
 
 type TextKey = KeysOf<typeof en>;
+type Values = Record<string, string | number | Message>;
+
+/** Words kept as data, so that they can be stored now and drawn later in the language of that day. */
+export interface Message {
+  key?: string;
+  values?: Values;
+  /** As first worded. It stands where there is no key, or where a later release has dropped the key. */
+  text: string;
+}
 
 export const i18n = createInstance();
 
@@ -19,6 +28,32 @@ void i18n.init({
   // Strings are drawn as text, never as HTML.
   interpolation: { escapeValue: false },
 });
+i18n.services.formatter?.add('lowerFirst', (text: string) => text.charAt(0).toLowerCase() + text.slice(1));
+
+const translated = (values: Values = {}) =>
+  Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [name, isMessage(value) ? translate(value) : value]),
+  );
+
+const isMessage = (value: unknown): value is Message => typeof value === 'object' && value !== null;
 
 /** Components get this from `useText`, so as to follow a change of language. */
-export const t = (key: TextKey, values?: Record<string, string | number>): string => i18n.t(key, values);
+export const t = (key: TextKey, values?: Values): string => i18n.t(key, values && translated(values));
+
+/** A message is stored, so its values must contain no secret. */
+export const msg = (key: TextKey, values?: Values): Message => ({ key, values, text: t(key, values) });
+
+/** Words that are not ours to translate, such as a panel's or a file's name. */
+export const verbatim = (text: string): Message => ({ text });
+
+export function translate({ key, values, text }: Message): string {
+  if (key === undefined) return text;
+  let isWhole = true;
+  const worded: string = i18n.t(key, {
+    ...translated(values),
+    defaultValue: '',
+    // A later release's string may ask for a value that was not stored.
+    missingInterpolationHandler: () => ((isWhole = false), ''),
+  });
+  return isWhole && worded !== '' ? worded : text;
+}

@@ -2,6 +2,7 @@ import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-
 import { NavigationContainer, type Theme } from '@react-navigation/native';
 
 import { DRAWER_WIDTH, useIsWide } from '../components/screen/useIsWide';
+import { useRuntime } from '../hooks/app/useRuntime';
 import { useText } from '../locales/useText';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -15,9 +16,10 @@ const renderDrawer = (props: DrawerContentComponentProps) => <DrawerContent {...
 
 export function RootNavigator({ theme }: { theme: Theme }) {
   const t = useText();
+  const { toasts } = useRuntime();
   const isWide = useIsWide();
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onStateChange={toasts.leaveScreen}>
       <Drawer.Navigator
         drawerContent={renderDrawer}
         screenLayout={withErrorBoundary}

@@ -1,165 +1,213 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import type { Services } from '../device/services';
-import { t } from '../locales';
-import { hasCode, PanelError } from '../panel/client/errors';
+import { msg, t } from '../locales';
+import { FieldError, hasCode, PanelError } from '../panel/client/errors';
 import type { Confirmation, Job } from '../panel/client/job';
 import type { Changed } from '../panel/client/writeAndVerify';
 import { activityRecords, addActivity, type ActivityEntry } from '../storage/activity';
 import type { Storage } from '../storage/storage';
 import { errorMessage } from '../utils/errorMessage';
-import type { Change, ChangeResult, Resumer } from './change';
+import { onAbort } from '../utils/onAbort';
+import { createCancellation } from './cancellation';
+import type { Change, ChangeResult, Resumer, StartOptions } from './change';
 import type { Connections } from './connections';
+import { overlap } from './overlap';
 import type { Questions } from './questions';
-import { createRunningJobs, jobKey } from './runningJobs';
+import { reportOf, toastOf } from './report';
+import { atStep, createRunningJobs, jobsTouching } from './runningJobs';
 import type { Toasts } from './toasts';
+import { createUndo, type Undoer } from './undo';
 
-interface RunnerParts {
+/** Functions, so that an area's code loads only when one of its stored changes is needed. */
+export interface StoredChanges {
+  resumers: () => Resumer[];
+  undoers: () => Undoer[];
+}
+
+interface RunnerParts extends StoredChanges {
   storage: Storage;
   queries: QueryClient;
   connections: Connections;
   toasts: Toasts;
   questions: Questions;
   services: Services;
-  resumers: () => Resumer[];
 }
 
 const failure = (error: unknown) => ({ kind: 'failed', error, message: errorMessage(error) }) as const;
 
-function outcomeOf(outcome: ChangeResult<Changed>): ActivityEntry['outcome'] {
-  if (outcome.kind === 'done') return outcome.result.verified ? 'done' : 'accepted';
-  if (outcome.kind === 'skipped') return 'cancelled';
-  return hasCode(outcome.error, 'unknown') ? 'unknown' : 'failed';
-}
+/** Its form shows this, beside a field or as a question. */
+const isForForm = (outcome: ChangeResult<Changed>) =>
+  outcome.kind === 'failed' && (outcome.error instanceof FieldError || hasCode(outcome.error, 'conflict'));
 
-/** The one way in which the app changes a server. A change outlives its screen and is never sent again. */
-export function createChangeRunner({
-  storage,
-  queries,
-  connections,
-  toasts,
-  questions,
-  services,
-  resumers,
-}: RunnerParts) {
+/** The one way in which the app changes a server. Once sent, a change outlives its screen. */
+export function createChangeRunner(parts: RunnerParts) {
+  const { storage, queries, connections, toasts, questions, services, resumers } = parts;
   const activity = storage.open(activityRecords);
   const running = createRunningJobs();
-  const ask = (serverId: string, confirmation: Confirmation) =>
-    questions.confirm(confirmation, connections.serverOf(serverId).name);
-  const updateEntry = (id: string, news: Partial<ActivityEntry>) =>
-    activity.update(id, (entry) => entry && { ...entry, ...news });
+  const ask = (serverId: string, confirmation: Confirmation, signal?: AbortSignal) =>
+    questions.confirm(confirmation, connections.serverOf(serverId).name, signal);
+  // A phone with a full disk must still be able to fix a server.
+  const updateEntry = (id: string, news: Partial<ActivityEntry> | null) =>
+    activity
+      .update(id, (entry) => (entry && news ? { ...entry, ...news } : undefined))
+      .catch(() => undefined);
+  const { undo, checkUndo } = createUndo({ ...parts, activity, updateEntry, start });
+  const dismissToastsOf = (serverId: string, { touches }: Change) =>
+    toasts.dismiss((toast) => toast.serverId === serverId && overlap(toast.touches ?? [], touches));
+
+  const patchCacheOf =
+    (serverId: string) =>
+    <Data>(key: QueryKey, change: (cached: Data) => Data) =>
+      void queries.setQueriesData<Data>(
+        { queryKey: [serverId, ...key] },
+        (cached) => cached && change(cached),
+      );
 
   function announce<Result extends Changed>(
     serverId: string,
     change: Change<Result>,
     outcome: ChangeResult<Result>,
+    onUndo?: () => void,
   ) {
-    if (outcome.kind === 'skipped') return outcome;
-    const accepted = t('changes.accepted', { title: change.title });
-    const text =
-      outcome.kind === 'failed'
-        ? outcome.message
-        : outcome.result.verified
-          ? change.done(outcome.result)
-          : accepted;
     const offer = change.offer?.(outcome);
-    const action = offer && { label: offer.label, onPress: () => void start(serverId, offer.change) };
-    if (text) toasts.show({ text, serverId, isError: outcome.kind === 'failed', action });
+    toasts.show({
+      ...toastOf(reportOf(change, outcome)),
+      serverId,
+      touches: change.touches,
+      untilReached: outcome.kind === 'failed' && !connections.canWrite(serverId),
+      action: offer
+        ? { label: offer.label, onPress: () => void start(serverId, offer.change) }
+        : onUndo && { label: t('common.undo'), onPress: onUndo },
+    });
     return outcome;
   }
 
-  async function carryOut<Result extends Changed>(entry: ActivityEntry, change: Change<Result>) {
+  async function carryOut<Result extends Changed>(
+    entry: ActivityEntry,
+    change: Change<Result>,
+    { signal: leaving, onSent, identity }: StartOptions & { identity?: string } = {},
+  ) {
     const { id, serverId, title, startedAt } = entry;
-    const key = jobKey(serverId, change.target);
-    const canceller = new AbortController();
-    const cancel = change.cancellable ? () => canceller.abort() : undefined;
+    const { touches, steps = [], cancellable } = change;
+    let { checkpoint } = entry;
+    const cancellation = createCancellation({
+      cancellable,
+      isSent: checkpoint !== undefined,
+      onChange(state) {
+        if (state.isSent && !running.get(id)?.isSent) onSent?.();
+        running.update(id, state);
+      },
+    });
+    const showsToast = Boolean(change.long);
     running.add({
+      id,
       serverId,
-      target: change.target,
-      entryId: id,
+      touches,
       title,
+      identity,
       startedAt,
-      showsToast: !!change.long,
-      cancel,
+      steps,
+      showsToast,
+      ...cancellation.state(),
+    });
+    dismissToastsOf(serverId, change);
+    const stopListening = onAbort(leaving, () => {
+      if (cancellation.state().isSent)
+        toasts.show({ text: t('changes.goesOn', { title }), serverId, touches });
+      else cancellation.cancel();
     });
 
-    let trail = entry.trail;
     const job: Job = {
-      signal: canceller.signal,
-      step: (step, fraction) => running.update(key, { step, fraction }),
-      confirm: (confirmation) => ask(serverId, confirmation),
+      signal: cancellation.signal,
+      commit: cancellation.commit,
+      confirm: (confirmation) => ask(serverId, confirmation, cancellation.signal),
+      step(label, fraction) {
+        const shown = running.get(id);
+        if (shown) running.update(id, atStep(shown, label, fraction));
+      },
       refresh() {
         for (const read of change.refresh) void queries.invalidateQueries({ queryKey: [serverId, ...read] });
       },
-      commit() {
-        if (canceller.signal.aborted) throw new PanelError('cancelled');
-        running.update(key, { cancel: undefined });
+      async saveCheckpoint(kind, data) {
+        if (!running.get(id)) throw new PanelError('cancelled');
+        await updateEntry(id, { checkpoint: (checkpoint = { kind, data }) });
       },
-      saveCheckpoint: (kind, data) => updateEntry(id, { trail: (trail = { kind, data }) }),
     };
 
     let outcome: ChangeResult<Result>;
     let isCutOff = false;
     try {
-      // A phone with a full disk must still be able to mend a server.
       if (!change.unlisted) await addActivity(activity, entry).catch(() => undefined);
-      outcome = { kind: 'done', result: await change.run(connections.panelOf(serverId), job) };
+      const panel = connections.panelOf(serverId).forChange(cancellation.beginWrite);
+      outcome = { kind: 'done', result: await cancellation.unlessCancelled(change.run(panel, job)) };
     } catch (error) {
-      isCutOff =
-        trail !== undefined && hasCode(error, 'no-access', 'unknown') && !connections.isInTouch(serverId);
+      const mayBeRunning = checkpoint !== undefined && cancellation.state().isSent;
+      isCutOff = mayBeRunning && hasCode(error, 'no-access', 'unknown') && !connections.isInTouch(serverId);
       if (hasCode(error, 'cancelled')) outcome = { kind: 'skipped' };
-      else outcome = failure(isCutOff ? new PanelError('unknown', t('changes.cutOff', { title })) : error);
+      else outcome = failure(isCutOff ? new PanelError('unknown', msg('changes.cutOff', { title })) : error);
     }
+    stopListening();
+    if (outcome.kind === 'done') change.update?.(outcome.result, patchCacheOf(serverId));
 
-    const detail = outcome.kind === 'failed' ? outcome.message : undefined;
-    const news = { outcome: outcomeOf(outcome), detail, trail: isCutOff ? trail : undefined };
-    await updateEntry(id, news).catch(() => undefined);
-    running.remove(key);
+    const report = { ...reportOf(change, outcome), undo: change.undo?.(outcome) };
+    const ending = isCutOff ? { checkpoint } : { checkpoint: undefined, endedAt: Date.now() };
+    const isFormOpen = leaving !== undefined && !leaving.aborted;
+    const neverLeftForm = isFormOpen && isForForm(outcome) && !cancellation.state().isSent;
+    await updateEntry(id, neverLeftForm ? null : { ...report, ...ending });
+    running.remove(id);
     job.refresh();
+
+    dismissToastsOf(serverId, change);
+    const isOnScreen =
+      outcome.kind === 'done' ? change.quiet && outcome.result.verified : isFormOpen && isForForm(outcome);
+    if (outcome.kind !== 'skipped' && (!isOnScreen || leaving?.aborted)) {
+      announce(serverId, change, outcome, report.undo && (() => void undo(id)));
+    }
     // The server may have come back while the outcome was being stored.
     if (isCutOff && connections.isInTouch(serverId)) void resume(serverId);
-    return announce(serverId, change, outcome);
+    return outcome;
   }
 
   async function start<Result extends Changed>(
     serverId: string,
     change: Change<Result>,
+    options: StartOptions = {},
   ): Promise<ChangeResult<Result>> {
-    const obstacle = (): ChangeResult<Result> | null => {
-      const other = running.state.getState()[jobKey(serverId, change.target)];
-      if (other?.title === change.title) return { kind: 'skipped' };
-      if (!other && connections.canWrite(serverId)) return null;
-      const reason = other ? t('changes.busy', { title: other.title }) : t('changes.offline');
-      return announce(serverId, change, failure(new PanelError('invalid', reason)));
-    };
+    const { confirm, title, touches } = change;
+    const identity = hashKey([title, touches, confirm, change.input, options.input]);
 
-    const early = obstacle();
-    if (early) return early;
-    const { confirm, title } = change;
-    if (confirm && !(await ask(serverId, confirm))) {
-      return { kind: 'skipped' };
+    function refusal(): ChangeResult<Result> | null {
+      const [other] = jobsTouching(running.state.getState(), serverId, touches);
+      if (other?.identity === identity || options.signal?.aborted) return { kind: 'skipped' };
+      if (!other && connections.canWrite(serverId)) return null;
+      const reason = other ? msg('changes.busy', { title: other.title }) : msg('changes.offline');
+      return announce(serverId, change, failure(new PanelError('invalid', reason)));
     }
+
+    const early = refusal();
+    if (early) return early;
+    if (confirm && !(await ask(serverId, confirm, options.signal))) return { kind: 'skipped' };
     const id = `${serverId}/${services.crypto.uuid()}`;
-    return obstacle() ?? carryOut({ id, serverId, title, startedAt: Date.now(), outcome: 'unknown' }, change);
+    const entry = { id, serverId, title, startedAt: Date.now(), outcome: 'unknown' } as const;
+    return refusal() ?? carryOut(entry, change, { ...options, identity });
   }
 
   /** Asks a server how the jobs ended that lost their link, or that the app was closed on. */
   async function resume(serverId: string) {
     await activity.loaded;
     for (const entry of Object.values(activity.state.getState())) {
-      const { trail } = entry;
-      if (entry.serverId !== serverId || !trail) continue;
+      const { checkpoint } = entry;
+      if (entry.serverId !== serverId || !checkpoint || running.get(entry.id)) continue;
       try {
-        const change = resumers()
-          .find(({ kind }) => kind === trail.kind)
-          ?.resume(trail.data, services);
-        if (change && !running.has(jobKey(serverId, change.target))) void carryOut(entry, change);
+        const resumer = resumers().find(({ kind }) => kind === checkpoint.kind);
+        if (resumer) void carryOut(entry, resumer.resume(checkpoint.data, services));
       } catch {
-        // A damaged trail leads nowhere, and the entry already says that the outcome is unknown.
-        await updateEntry(entry.id, { trail: undefined });
+        // The checkpoint cannot be parsed, and the entry already says that the outcome is unknown.
+        await updateEntry(entry.id, { checkpoint: undefined });
       }
     }
   }
 
-  return { running, start, resume };
+  return { running, start, resume, undo, checkUndo };
 }

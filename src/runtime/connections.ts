@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '../device/services';
-import { t } from '../locales';
+import { msg } from '../locales';
 import { PAUSE_MS } from '../panel/client/callGate';
 import { createPanel } from '../panel/client/createPanel';
 import { PanelError } from '../panel/client/errors';
@@ -37,7 +37,7 @@ export function createConnections({ transport, keyStore, crypto, sleep }: Servic
 
   function serverOf(serverId: string) {
     const server = servers.state.getState()[serverId];
-    if (!server) throw new PanelError('invalid', t('servers.gone'));
+    if (!server) throw new PanelError('invalid', msg('servers.gone'));
     return server;
   }
 

@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Services } from '../device/services';
-import { t } from '../locales';
+import { msg } from '../locales';
 import { PanelError } from '../panel/client/errors';
 import { withScheme } from '../panel/servers/address';
 import type { ServerForm } from '../panel/servers/rules';
@@ -34,7 +34,7 @@ export function createFleet(
   /** A running job holds the server's old client, and would go on writing with it. */
   function refuseWhileBusy(serverId: string) {
     const job = Object.values(running.state.getState()).find((each) => each.serverId === serverId);
-    if (job) throw new PanelError('invalid', t('changes.busy', { title: job.title }));
+    if (job) throw new PanelError('invalid', msg('changes.busy', { title: job.title }));
   }
 
   /** A new address may be another machine, which must get neither the old one's SSH login nor its consent. */

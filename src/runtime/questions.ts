@@ -2,6 +2,7 @@ import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 
 import type { Confirmation } from '../panel/client/job';
+import { onAbort } from '../utils/onAbort';
 
 interface Question extends Confirmation {
   id: string;
@@ -17,21 +18,27 @@ export function createQuestions() {
   const inTurn = new PQueue({ concurrency: 1 });
   const unanswered = new Set<string>();
 
-  const ask = (question: Omit<Question, 'answer'>) =>
+  const ask = (question: Omit<Question, 'answer'>, signal?: AbortSignal) =>
     new Promise<boolean>((resolve) => {
+      let isAnswered = false;
       const answer = (agreed: boolean) => {
-        if (unanswered.delete(question.id)) open.setState(null, true);
+        if (isAnswered) return;
+        isAnswered = true;
+        unanswered.delete(question.id);
+        open.setState(null, true);
         resolve(agreed);
       };
-      open.setState({ ...question, answer }, true);
+      if (!signal?.aborted) open.setState({ ...question, answer }, true);
+      onAbort(signal, () => answer(false));
     });
 
-  async function confirm(confirmation: Confirmation, serverName?: string) {
+  /** Aborting `signal` withdraws the question, as when the form that asked has gone. */
+  async function confirm(confirmation: Confirmation, serverName?: string, signal?: AbortSignal) {
     const id = JSON.stringify([serverName, confirmation]);
     // The same question again is a double tap.
     if (unanswered.has(id)) return false;
     unanswered.add(id);
-    return inTurn.add(() => ask({ ...confirmation, id, serverName }));
+    return inTurn.add(() => ask({ ...confirmation, id, serverName }, signal));
   }
 
   return { open, confirm };

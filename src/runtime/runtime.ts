@@ -5,8 +5,7 @@ import type { Services } from '../device/services';
 import { serverRecords, statusRecords } from '../storage/servers';
 import { SETTINGS_ID, settingsRecords } from '../storage/settings';
 import { createStorage } from '../storage/storage';
-import type { Resumer } from './change';
-import { createChangeRunner } from './changeRunner';
+import { createChangeRunner, type StoredChanges } from './changeRunner';
 import { createConnections } from './connections';
 import { createFleet } from './fleet';
 import { createQuestions } from './questions';
@@ -20,7 +19,7 @@ notifyManager.setScheduler(queueMicrotask);
 export type Runtime = ReturnType<typeof createRuntime>;
 
 /** Everything that outlives a screen. */
-export function createRuntime(device: Services, resumers: () => Resumer[]) {
+export function createRuntime(device: Services, storedChanges: StoredChanges) {
   const isLocked = createStore(() => false);
   const sheets = createSystemSheets(device.files, isLocked);
   const services = { ...device, files: sheets.files };
@@ -38,10 +37,11 @@ export function createRuntime(device: Services, resumers: () => Resumer[]) {
     toasts,
     questions,
     services,
-    resumers,
+    ...storedChanges,
   });
 
   connections.onReached((serverId) => {
+    toasts.dismiss((toast) => toast.serverId === serverId && toast.untilReached === true);
     void changes.resume(serverId);
     void queries.invalidateQueries(
       { queryKey: [serverId], predicate: ({ state }) => state.status === 'error' },

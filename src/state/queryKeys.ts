@@ -17,4 +17,5 @@ export const queryKeys = {
   /** A whole key, kept apart from the server's other reads so that no change restarts the poll. */
   statusPoll: (serverId: string, intervalMs: unknown) => ['status', serverId, intervalMs],
   tasks: ['tasks'],
+  undo: ['undo'],
 };

@@ -22,13 +22,16 @@ export const formatExact = (ms: number, zone?: Zone) =>
 const nearDays = ['yesterday', 'today', 'tomorrow'] as const;
 const dayNumber = ({ year, month, day }: DateTime) => Date.UTC(year, month - 1, day) / DAY_MS;
 
-/** `Today 14:02`, `Yesterday 03:00`, `5 Jan 03:00`, `12 Dec 2026 03:00` */
-export function formatWhen(ms: number, zone?: Zone) {
+/** `Today`, `Yesterday`, `5 Jan`, `12 Dec 2026` */
+export function formatNearDay(ms: number, zone?: Zone) {
   const [then, now] = [at(ms, zone), at(Date.now(), zone)];
   const near = nearDays[dayNumber(then) - dayNumber(now) + 1];
   const pattern = then.year === now.year ? 'time.dayPattern' : 'time.datePattern';
-  return `${near ? t(`time.${near}`) : then.toFormat(t(pattern))} ${then.toFormat('HH:mm')}`;
+  return near ? t(`time.${near}`) : then.toFormat(t(pattern));
 }
+
+/** `Today 14:02`, `5 Jan 03:00` */
+export const formatWhen = (ms: number, zone?: Zone) => `${formatNearDay(ms, zone)} ${formatTime(ms, zone)}`;
 
 const units = [
   ['days', DAY_MS],

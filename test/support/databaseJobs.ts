@@ -1,7 +1,7 @@
 import { jobsOf } from '../../dev/panel/databases/jobs';
 import { databaseNamed } from '../../dev/panel/databases/state';
 import type { EditionName } from '../../dev/panel/editions';
-import { databaseBackup, databaseRestore, databaseResumers } from '../../src/state/databases/jobs';
+import { databaseBackup, databaseRestore } from '../../src/state/databases/jobs';
 import { runtimeForTest } from './runtimeForTest';
 import { standInForTest } from './standInForTest';
 
@@ -23,11 +23,11 @@ export async function appWithShop(edition?: EditionName) {
     standIn,
     shop,
     jobs: jobsOf(standIn.machine),
-    app: await runtimeForTest([standIn], { resumers: databaseResumers }),
+    app: await runtimeForTest([standIn]),
     backUp: () => scene.app.changes.start('server-1', databaseBackup(scene.app.services, database())),
     restore: (source = newestBackup(standIn)) =>
       scene.app.changes.start('server-1', databaseRestore(scene.app.services, database(), source)),
-    toast: () => scene.app.toasts.shown.getState().at(-1),
+    toast: () => scene.app.toasts.queue.getState().at(-1),
     outcome: () => scene.app.activity()[0].outcome,
     restoresSent: () => standIn.calls.filter(startsRestore).length,
     jobFolders: () => standIn.machine.disk.list('/root/.pilotlight'),
@@ -38,7 +38,7 @@ export async function appWithShop(edition?: EditionName) {
       const { services } = scene.app;
       const never = () => new Promise(() => undefined);
       Object.assign(scene.app.connections.panelOf('server-1'), { read: never, write: never, upload: never });
-      scene.app = await runtimeForTest([], { services, resumers: databaseResumers });
+      scene.app = await runtimeForTest([], { services });
       await scene.reconnect();
     },
   };

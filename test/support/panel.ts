@@ -1,6 +1,7 @@
 import { learntEdition } from '../../dev/demo/seedServers';
 import { DEMO_KEY } from '../../dev/demoKey';
 import type { EditionName } from '../../dev/panel/editions';
+import type { Message } from '../../src/locales';
 import { createPanel, type PanelSettings } from '../../src/panel/client/createPanel';
 import { createMemoryServices } from './memoryServices';
 import { replayTransport, type Recording } from './recordings';
@@ -37,7 +38,7 @@ export function watchedJob(signal = new AbortController().signal) {
     signal,
     steps,
     checkpoints,
-    step: (label: string) => void steps.push(label),
+    step: ({ text }: Message) => void steps.push(text),
     confirm: async () => true,
     refresh() {},
     commit() {},

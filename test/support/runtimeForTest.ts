@@ -1,5 +1,7 @@
-import type { Resumer } from '../../src/runtime/change';
 import { createRuntime } from '../../src/runtime/runtime';
+import type { Undoer } from '../../src/runtime/undo';
+import { allResumers } from '../../src/state/resumers';
+import { allUndoers } from '../../src/state/undoers';
 import { activityRecords, newestFirst } from '../../src/storage/activity';
 import { saveStandIns, type TestServer } from './fleet';
 import { createMemoryServices } from './memoryServices';
@@ -7,16 +9,16 @@ import { createMemoryServices } from './memoryServices';
 interface Options {
   /** Hand in an earlier run's, with no servers, to restart the app. */
   services?: ReturnType<typeof createMemoryServices>;
-  resumers?: Resumer[];
+  undoers?: () => Undoer[];
 }
 
 /** The app without its screens. Servers get the ids `server-1` and on, and every question is agreed to. */
 export async function runtimeForTest(
   servers: TestServer[],
-  { services = createMemoryServices(), resumers = [] }: Options = {},
+  { services = createMemoryServices(), undoers = allUndoers }: Options = {},
 ) {
   await saveStandIns(services, servers);
-  const runtime = createRuntime(services, () => resumers);
+  const runtime = createRuntime(services, { resumers: allResumers, undoers });
   runtime.questions.open.subscribe((question) => question?.answer(true));
   await runtime.loaded;
   const activity = () => newestFirst(runtime.storage.open(activityRecords).state.getState());

@@ -9,6 +9,7 @@ import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { useFrame } from './frame';
 import { Header, type HeaderProps } from './Header';
+import { ToastSlot } from './ToastSlot';
 
 interface Props extends HeaderProps {
   children: ReactNode;
@@ -26,7 +27,7 @@ function WhileInFront({ children }: { children: ReactNode }) {
 
 /** A header, the connection banner and toasts, around content kept clear of the keyboard and safe areas. */
 export function Screen({ children, fab, footer, wide, ...header }: Props) {
-  const { banner, toasts } = useFrame();
+  const { banner } = useFrame();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const safeArea = {
@@ -48,11 +49,11 @@ export function Screen({ children, fab, footer, wide, ...header }: Props) {
           <WhileInFront>{banner}</WhileInFront>
           <View style={layout.fill}>
             {children}
-            <View style={styles.floating}>
-              {fab ? <View style={styles.fab}>{fab}</View> : null}
-              <WhileInFront>{toasts}</WhileInFront>
-            </View>
+            {fab ? <View style={styles.fab}>{fab}</View> : null}
           </View>
+          <WhileInFront>
+            <ToastSlot />
+          </WhileInFront>
           {footer}
         </View>
       </View>
@@ -62,13 +63,5 @@ export function Screen({ children, fab, footer, wide, ...header }: Props) {
 
 const styles = StyleSheet.create({
   column: { ...layout.readable, maxWidth: 960 },
-  floating: {
-    position: 'absolute',
-    left: space.md,
-    right: space.md,
-    bottom: space.md,
-    gap: space.sm,
-    pointerEvents: 'box-none',
-  },
-  fab: { alignSelf: 'flex-end', margin: space.xs, pointerEvents: 'box-none' },
+  fab: { position: 'absolute', right: space.lg, bottom: space.lg, pointerEvents: 'box-none' },
 });

@@ -2,8 +2,8 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import type { Changed } from '../../panel/client/writeAndVerify';
-import type { Change } from '../../runtime/change';
-import { jobKey } from '../../runtime/runningJobs';
+import type { Change, StartOptions } from '../../runtime/change';
+import { jobsTouching } from '../../runtime/runningJobs';
 import { useRuntime } from '../app/useRuntime';
 import { useServer } from './useServer';
 
@@ -12,12 +12,14 @@ export function useStartChange() {
   const { changes } = useRuntime();
   const { id } = useServer();
   return useCallback(
-    <Result extends Changed>(change: Change<Result>) => changes.start(id, change),
+    <Result extends Changed>(change: Change<Result>, options?: StartOptions) =>
+      changes.start(id, change, options),
     [changes, id],
   );
 }
 
-export function useIsChanging(target: string) {
-  const key = jobKey(useServer().id, target);
-  return useStore(useRuntime().changes.running.state, (jobs) => key in jobs);
+/** Whether a running change touches any of these, or something around or inside them. */
+export function useIsChanging(...targets: string[]) {
+  const { id } = useServer();
+  return useStore(useRuntime().changes.running.state, (jobs) => jobsTouching(jobs, id, targets).length > 0);
 }

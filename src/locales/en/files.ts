@@ -181,7 +181,7 @@ export const files = {
     done: 'Uploaded {{name}}',
     outOfStep: 'The panel did not take the whole file. Check the server’s free space.',
   },
-  download: { title: 'Download {{name}}' },
+  download: { title: 'Download {{name}}', done: 'Downloaded {{name}}' },
   refused: {
     space: 'a space',
     invisible: 'an invisible character',

@@ -10,6 +10,7 @@ export const shared = {
     copyNamed: 'Copy {{name}}',
     create: 'Create',
     delete: 'Delete',
+    details: 'Details',
     discard: 'Discard',
     dismiss: 'Dismiss',
     done: 'Done',
@@ -110,6 +111,7 @@ export const shared = {
     'no-effect': 'The panel reported success, but the server shows no change.',
     failed: 'Something went wrong.',
     unknown: 'No clear answer came, so this may or may not have happened. Check before trying again.',
+    conflict: 'This has changed on the server since you opened it, so nothing was saved.',
     cancelled: 'Cancelled',
     storage: 'The saved servers could not be read. Nothing was changed; restart the app.',
     localFile: 'The file on this phone could not be read or written. Check its free space.',
@@ -117,9 +119,10 @@ export const shared = {
   changes: {
     accepted: '{{title}}: accepted by the panel',
     busy: 'Wait for “{{title}}” to finish.',
+    goesOn: '“{{title}}” was already sent and continues. Its result will appear here.',
     offline: 'Nothing was sent: the server cannot be reached now.',
     tooManyLong: 'Three long jobs are already running on this server. Try again when one has finished.',
-    cutOff: '{{title}}: the link was lost. Pilotlight will find out how it ended once the server is back.',
+    cutOff: '{{title}}: the connection was lost. Pilotlight will check the result when the server is back.',
   },
   rules: {
     userName: 'Use 3 to 16 characters from a–z, 0–9 and _.',

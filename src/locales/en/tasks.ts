@@ -117,6 +117,7 @@ export const tasks = {
     done: 'Deleted “{{name}}”',
   },
   run: {
+    done: 'Started “{{name}}”',
     action: 'Run now',
     title: 'Run “{{name}}”',
     question: 'Run “{{name}}” now?',

@@ -183,7 +183,7 @@ export const files: Translation<typeof english> = {
     done: '已上传 {{name}}',
     outOfStep: '面板没有收下完整的文件，请检查服务器的剩余空间。',
   },
-  download: { title: '下载 {{name}}' },
+  download: { title: '下载 {{name}}', done: '已下载 {{name}}' },
   refused: {
     space: '空格',
     invisible: '不可见字符',

@@ -13,6 +13,7 @@ export const shared: Translation<typeof english> = {
     copyNamed: '复制{{name}}',
     create: '创建',
     delete: '删除',
+    details: '详情',
     discard: '放弃',
     dismiss: '忽略',
     done: '完成',
@@ -113,6 +114,7 @@ export const shared: Translation<typeof english> = {
     'no-effect': '面板提示成功，但服务器上没有任何变化。',
     failed: '出现错误。',
     unknown: '未收到明确答复，操作可能已生效，也可能没有。请先检查再重试。',
+    conflict: '打开后，服务器上的内容已被更改，因此未保存。',
     cancelled: '已取消',
     storage: '无法读取已保存的服务器。数据未被更改，请重启应用。',
     localFile: '无法读写手机上的文件，请检查剩余空间。',
@@ -120,6 +122,7 @@ export const shared: Translation<typeof english> = {
   changes: {
     accepted: '{{title}}：面板已受理',
     busy: '请等待“{{title}}”完成。',
+    goesOn: '“{{title}}”已发出，仍会继续。结果将显示在这里。',
     offline: '未发送任何请求：当前无法访问服务器。',
     tooManyLong: '此服务器已有三项耗时任务在进行，请等其中一项完成后再试。',
     cutOff: '{{title}}：连接已中断。服务器恢复连接后将自动查询结果。',

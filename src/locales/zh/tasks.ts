@@ -116,6 +116,7 @@ export const tasks: Translation<typeof english> = {
     done: '已删除“{{name}}”',
   },
   run: {
+    done: '已开始执行“{{name}}”',
     action: '立即执行',
     title: '执行“{{name}}”',
     question: '立即执行“{{name}}”？',

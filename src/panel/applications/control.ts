@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
@@ -34,6 +34,6 @@ export async function controlApplication(panel: Panel, { id, name }: Application
     readBack: isAsWanted,
     settlesOn: panel,
     heldBefore: command === 'restart' || command === 'reload',
-    noEffect: t(`applications.not.${wanted}`, { name }),
+    noEffect: msg(`applications.not.${wanted}`, { name }),
   });
 }

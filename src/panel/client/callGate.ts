@@ -1,6 +1,6 @@
 import PQueue from 'p-queue';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { noAccess, PanelError } from './errors';
 import { isBlocking, type Problem } from './problem';
 
@@ -13,6 +13,8 @@ export const PAUSE_MS = 60_000;
 export interface Admission {
   lane?: 'background' | 'long';
   isWrite?: boolean;
+  /** Given for every call of a change. It hears of a write as that leaves, and throws to hold it back. */
+  beginWrite?: () => void;
   /** The user asked for this call, so it goes even after a refusal. */
   asked?: boolean;
 }
@@ -22,15 +24,18 @@ export type CallGate = ReturnType<typeof createCallGate>;
 /** Keeps a server's calls from ever adding up to the 20 refusals that lock the phone's address out. */
 export function createCallGate(initialBlock: Problem | null, onContact: (problem: Problem | null) => void) {
   const calls = new PQueue({ concurrency: 1 });
+  // Places of their own, so that slow reads cannot hold a change up.
+  const changeCalls = new PQueue({ concurrency: MOST_IN_FLIGHT });
   const lanes = { background: new PQueue({ concurrency: 2 }), long: new PQueue({ concurrency: MOST_LONG }) };
   let block = initialBlock;
   let lastFailure: Problem | null = null;
   let lastAnswerAt = 0;
 
+  const isInDoubt = () => Date.now() - lastAnswerAt > PAUSE_MS;
+
   /** In doubt one call goes at a time, apart from long ones, whose answers are too far off to wait for. */
   function resize() {
-    const isInDoubt = Date.now() - lastAnswerAt > PAUSE_MS;
-    calls.concurrency = isInDoubt ? 1 + lanes.long.pending : MOST_IN_FLIGHT;
+    calls.concurrency = isInDoubt() ? 1 + lanes.long.pending : MOST_IN_FLIGHT;
   }
   lanes.long.on('next', resize);
 
@@ -43,18 +48,20 @@ export function createCallGate(initialBlock: Problem | null, onContact: (problem
     /** Makes the next call go alone, with the rest waiting for its answer. */
     doubt,
 
-    async admit<T>(send: () => Promise<T>, { lane, isWrite, asked }: Admission): Promise<T> {
+    async admit<T>(send: () => Promise<T>, { lane, isWrite, asked, beginWrite }: Admission): Promise<T> {
       // No write goes out long after its tap: not behind slow transfers, and not behind a failed call.
       if (isWrite && lane === 'long' && lanes.long.pending === MOST_LONG) {
-        throw new PanelError('invalid', t('changes.tooManyLong'));
+        throw new PanelError('invalid', msg('changes.tooManyLong'));
       }
       const failureWhenQueued = lastFailure;
       const start = async () => {
         if (block && !asked) throw noAccess(block);
         if (lastFailure && lastFailure !== failureWhenQueued) throw noAccess(lastFailure);
+        if (isWrite) beginWrite?.();
         return send();
       };
-      const enqueue = () => calls.add(start, { priority: lane === 'background' ? 0 : 1 });
+      const priority = beginWrite ? 2 : lane === 'background' ? 0 : 1;
+      const enqueue = () => (beginWrite && !isInDoubt() ? changeCalls : calls).add(start, { priority });
       resize();
       return lane ? lanes[lane].add(enqueue) : enqueue();
     },

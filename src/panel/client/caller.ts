@@ -1,6 +1,6 @@
 import { isCancel } from 'axios';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import type { Admission, CallGate } from './callGate';
 import { decodeBody, type Decoded } from './decode';
 import { diagnoseFailure, diagnoseMessage, diagnosePage, diagnoseRedirect } from './diagnose';
@@ -42,7 +42,7 @@ export function createCaller({ gate, sign, sendStatus, isHttps }: CallerParts) {
     if (error instanceof PanelError && error.problem) return shutOut(error.problem);
     if (isCancel(error)) return new PanelError('cancelled');
     if (!(error instanceof TransportError)) return error;
-    if (error.failure === 'local-file') return new PanelError('failed', t('errors.localFile'));
+    if (error.failure === 'local-file') return new PanelError('failed', msg('errors.localFile'));
 
     const problem = diagnoseFailure(error, isHttps);
     const isBusy = lane === 'long' || (error.failure === 'timeout' && stallingCalls > 0);

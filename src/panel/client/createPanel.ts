@@ -94,13 +94,15 @@ export function createPanel(settings: PanelSettings): Panel {
     };
   }
 
-  const view = (lane?: 'background'): Panel => ({
+  const view = (lane?: 'background', beginWrite?: () => void): Panel => ({
     get edition() {
       return settings.edition();
     },
     get background() {
       return view('background');
     },
+    forChange: (listener) => view(undefined, listener),
+    beginWrite: () => beginWrite?.(),
     doubt: gate.doubt,
 
     shared<T>(create: (panel: Panel) => T) {
@@ -130,11 +132,12 @@ export function createPanel(settings: PanelSettings): Panel {
     },
 
     async read(route, params, schema, options) {
-      const answer = await call({ lane, ...post(route, params, false, options) });
+      const answer = await call({ lane, beginWrite, ...post(route, params, false, options) });
       return parseReply(schema, valueOf(answer, params, options?.falseIsData));
     },
 
-    write: async (route, params, options) => valueOf(await call(post(route, params, true, options)), params),
+    write: async (route, params, options) =>
+      valueOf(await call({ beginWrite, ...post(route, params, true, options) }), params),
 
     async upload(route, params, part, options) {
       const send = (signature: Params) => {
@@ -142,7 +145,7 @@ export function createPanel(settings: PanelSettings): Panel {
         const fields = Object.fromEntries(entries.map(([name, value]) => [name, String(value)]));
         return http.upload(route, { fields, part, idleTimeoutMs: timeouts.transfer, ...options });
       };
-      return valueOf(await call({ send, isWrite: true, lane: 'long' }), params);
+      return valueOf(await call({ send, beginWrite, isWrite: true, lane: 'long' }), params);
     },
 
     async download(filename, fileUri, options) {
@@ -156,7 +159,7 @@ export function createPanel(settings: PanelSettings): Panel {
       gate.admit(
         async () =>
           http.openSocket(path, login?.query ?? (await sign()), watchFirstFrame(listener), login?.cookie),
-        {},
+        { beginWrite },
       ),
 
     visit: (path, query) => gate.admit(() => http.get(path, query, { timeout: timeouts.usual }), {}),

@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, translate, verbatim, type Message } from '../../locales';
 import type { Problem } from './problem';
 
 type ErrorCode =
@@ -18,22 +18,42 @@ type ErrorCode =
   | 'failed'
   /** A write was sent and no answer tells what came of it. */
   | 'unknown'
+  /** The value has changed on the server since its form read it, so nothing was written. */
+  | 'conflict'
   | 'cancelled';
 
 /** The message is ready to show, and never holds a secret. */
 export class PanelError extends Error {
+  /** More about the failure, which Activity keeps. */
+  details?: Message[];
+
   constructor(
     readonly code: ErrorCode,
-    message: string = t(`errors.${code}`),
+    readonly reason: Message = msg(`errors.${code}`),
     readonly problem?: Problem,
   ) {
-    super(message);
+    super(translate(reason));
     this.name = 'PanelError';
   }
 }
 
+/** A value that only the server could tell was wrong, such as a name in use. Its form shows it by the field. */
+export class FieldError extends PanelError {
+  constructor(
+    readonly field: string,
+    reason: Message,
+  ) {
+    super('invalid', reason);
+  }
+}
+
+export function reasonOf(error: unknown): Message {
+  if (error instanceof PanelError) return error.reason;
+  return error instanceof Error && error.message ? verbatim(error.message) : msg('errors.failed');
+}
+
 export const noAccess = (problem: Problem) =>
-  new PanelError('no-access', t(`problems.${problem.cause}.title`), problem);
+  new PanelError('no-access', msg(`problems.${problem.cause}.title`), problem);
 
 export const hasCode = (error: unknown, ...codes: ErrorCode[]): error is PanelError =>
   error instanceof PanelError && codes.includes(error.code);

@@ -1,6 +1,6 @@
 import axios, { type AxiosAdapter } from 'axios';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { PanelError } from './errors';
 import { multipartForm } from './forms';
 import type { DownloadRequest, Endpoint, Reply, SocketListener, Transport, UploadRequest } from './transport';
@@ -18,7 +18,7 @@ type Transfer<Request> = Omit<Request, keyof Endpoint>;
 /** An encoder would replace half of a surrogate pair, and the call would then name something else. */
 function wellFormed(params: Params) {
   if (Object.values(params).some((value) => /\p{Surrogate}/u.test(String(value)))) {
-    throw new PanelError('invalid', t('rules.notUnicode'));
+    throw new PanelError('invalid', msg('rules.notUnicode'));
   }
   return params;
 }

@@ -1,3 +1,5 @@
+import type { Message } from '../../locales';
+
 export interface Confirmation {
   title: string;
   message: string;
@@ -15,12 +17,12 @@ export interface Confirmation {
 /** How work of several steps tells the app what it is doing. */
 export interface Job {
   /** Names the current step. `fraction` runs from 0 to 1 where the size of the work is known. */
-  step(label: string, fraction?: number): void;
+  step(label: Message, fraction?: number): void;
   /** Asks the user midway, in a dialog that names the server. */
   confirm(confirmation: Confirmation): Promise<boolean>;
   /** Fetches the job's lists again now, to show a result that is already there. */
   refresh(): void;
-  /** Aborted when the user cancels a job that allows it. */
+  /** Aborted when the user cancels. */
   signal: AbortSignal;
   /** The point of no return: throws if the job has been cancelled, and takes Cancel away. */
   commit(): void;

@@ -30,6 +30,10 @@ export interface Panel {
   readonly edition: Edition;
   /** The same panel, for reads that no one is waiting for. */
   readonly background: Panel;
+  /** The same panel for one change: its calls wait behind no read, and `beginWrite` hears of each write. */
+  forChange(beginWrite: () => void): Panel;
+  /** Call it just before a write leaves by a socket. It throws if the change has been cancelled. */
+  beginWrite(): void;
   /** `asked` sends the call even after a refusal, and lifts the block if it is answered. */
   status<T>(schema: z.ZodType<T>, asked?: boolean): Promise<T>;
   /** The schema keeps only the fields that it names, which is how secrets in a reply are dropped. */

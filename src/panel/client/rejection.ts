@@ -1,3 +1,4 @@
+import { verbatim } from '../../locales';
 import { PanelError } from './errors';
 import type { Params } from './http';
 import { plainText } from './text';
@@ -11,5 +12,5 @@ export function rejection(message: string, sent: Params) {
   const text = Object.entries(sent)
     .filter(([name, value]) => /password/.test(name) && value !== '')
     .reduce((shown, [, secret]) => shown.split(String(secret)).join('•••'), plainText(message));
-  return new PanelError('rejected', text || undefined);
+  return new PanelError('rejected', text ? verbatim(text) : undefined);
 }

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { t, verbatim } from '../../locales';
 import { PanelError } from './errors';
 
 /** Applies a form's own rule once more where the value is sent, since the panel checks almost nothing. */
 export function parseOrThrow<Rule extends z.ZodType>(rule: Rule, input: z.input<Rule>): z.output<Rule> {
   const result = rule.safeParse(input);
-  if (!result.success) throw new PanelError('invalid', result.error.issues[0]?.message);
+  if (!result.success) throw new PanelError('invalid', verbatim(result.error.issues[0]?.message ?? ''));
   return result.data;
 }
 

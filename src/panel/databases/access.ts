@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { PanelError } from '../client/errors';
 import { optionalText } from '../client/fields';
 import type { Panel } from '../client/panel';
@@ -34,7 +34,7 @@ export async function setAccess(panel: Panel, database: Database, typed: string)
   const access = parseOrThrow(accessRule, typed);
   const [before, password] = await Promise.all([readAccess(panel, database), readPassword(panel, database)]);
   // Each host is made anew with the stored password, unescaped. A row synced from MySQL has none.
-  if (!/^[^'\\]+$/.test(password)) throw new PanelError('invalid', t('databases.access.needsPassword'));
+  if (!/^[^'\\]+$/.test(password)) throw new PanelError('invalid', msg('databases.access.needsPassword'));
 
   const isBaota = panel.edition.family === 'baota';
   // aaPanel makes the user anew, and without its need for SSL unless that is named again.

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { PanelError } from '../client/errors';
 import { noteText, numeric, optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
@@ -59,7 +59,7 @@ export async function findDatabase(panel: Panel, { id, name }: DatabaseRef) {
 export async function refuseNamesake(panel: Panel, { id, name }: DatabaseRef, username?: string) {
   const others = (await listAllDatabases(panel)).filter((other) => other.id !== id);
   if (others.some((other) => other.name === name))
-    throw new PanelError('invalid', t('databases.shared.name', { name }));
+    throw new PanelError('invalid', msg('databases.shared.name', { name }));
   if (username && others.some((other) => other.username === username))
-    throw new PanelError('invalid', t('databases.shared.user', { username }));
+    throw new PanelError('invalid', msg('databases.shared.user', { username }));
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg, t, verbatim } from '../../locales';
 import { isOlderThan } from '../client/edition';
 import { PanelError } from '../client/errors';
 import { numeric, optionalText, text } from '../client/fields';
@@ -17,7 +17,7 @@ export const loginsNamed = (panel: Panel, name: string) => rowsNamed(panel, name
 
 export async function readPassword(panel: Panel, { id, name }: DatabaseRef) {
   const login = (await loginsNamed(panel, name)).find((found) => found.id === id);
-  if (!login) throw new PanelError('failed', t('databases.gone', { name }));
+  if (!login) throw new PanelError('failed', msg('databases.gone', { name }));
   // BaoTa escapes these two and leaves `&` alone, so a full HTML decoder would alter some passwords.
   const isEscaped = panel.edition.family === 'baota';
   return isEscaped ? login.password.replaceAll('&lt;', '<').replaceAll('&gt;', '>') : login.password;
@@ -41,7 +41,7 @@ export async function passwordObstacle(panel: Panel, { name, username, isRemote 
 export async function changePassword(panel: Panel, database: Database, typed: string) {
   const password = parseOrThrow(databasePasswordRule, typed);
   const obstacle = await passwordObstacle(panel, database);
-  if (obstacle) throw new PanelError('unsupported', obstacle);
+  if (obstacle) throw new PanelError('unsupported', verbatim(obstacle));
   const route = `${panel.edition.hasV2 ? '/v2' : ''}/database?action=ResDatabasePassword`;
   return writeAndVerify({
     send: () => panel.write(route, { id: database.id, name: database.username, password }),

@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { hasCode, PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
@@ -48,7 +48,7 @@ export async function startJob(
   { mode, database, file, safetyCopy = '' }: JobOrder,
 ) {
   const unsafe = [database, file, safetyCopy].find((word) => !isShellSafe(word));
-  if (unsafe !== undefined) throw new PanelError('invalid', t('databases.job.unsafe', { word: unsafe }));
+  if (unsafe !== undefined) throw new PanelError('invalid', msg('databases.job.unsafe', { word: unsafe }));
   await launch(
     panel,
     id,
@@ -59,7 +59,7 @@ export async function startJob(
 export const followJob = (panel: Panel, id: string, job: Job) =>
   followOutput(panel, id, (output) => {
     const report = parseJobReport(output);
-    if (report.step) job.step(t(`databases.job.steps.${report.step}`));
+    if (report.step) job.step(msg(`databases.job.steps.${report.step}`));
     return report;
   });
 
@@ -71,7 +71,7 @@ export async function checkFile(
   id: string,
   order: Omit<JobOrder, 'mode'>,
 ) {
-  job.step(t('databases.job.steps.check'));
+  job.step(msg('databases.job.steps.check'));
   try {
     await uploadScript(panel, tools, id);
     await startJob(panel, id, { ...order, mode: 'check' });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import { listBackupRows, type BackupRow } from '../backups/backupRows';
 import { hasCode, PanelError } from '../client/errors';
 import type { Job } from '../client/job';
@@ -37,16 +37,16 @@ const findNewRow = async (panel: Panel, { database, lastRowId }: BackupCheckpoin
   );
 
 async function awaitLateRow(panel: Panel, job: Job, checkpoint: BackupCheckpoint) {
-  job.step(t('databases.backUp.waiting'));
+  job.step(msg('databases.backUp.waiting'));
   const row = await panel.poll(() => findNewRow(panel, checkpoint), lateRow);
   if (row) return row;
-  throw new PanelError('unknown', t('databases.backUp.cannotTell', { name: checkpoint.database.name }));
+  throw new PanelError('unknown', msg('databases.backUp.cannotTell', { name: checkpoint.database.name }));
 }
 
 /** Goes by the list whatever the reply: BaoTa calls a good backup failed if the database has a view. */
 async function makeRow(panel: Panel, job: Job, checkpoint: BackupCheckpoint) {
-  job.step(t('databases.backUp.dumping'));
-  let failure = new PanelError('no-effect', t('databases.backUp.noRow'));
+  job.step(msg('databases.backUp.dumping'));
+  let failure = new PanelError('no-effect', msg('databases.backUp.noRow'));
   try {
     await panel.write('/database?action=ToBackup', { id: checkpoint.database.id }, { pace: 'long' });
   } catch (error) {
@@ -83,7 +83,7 @@ async function checkRow(
   const flaw = flawIn(report, database);
   if (flaw) {
     await markBackup(panel, row, 'failedCheck');
-    throw new PanelError('failed', t('databases.backUp.unsound', { name: database.name, flaw }));
+    throw new PanelError('failed', msg('databases.backUp.unsound', { name: database.name, flaw }));
   }
   const isCompared = !database.isRemote && report.liveTables !== undefined;
   return { verified: true, row, tables: report.file?.tables ?? 0, isCompared };

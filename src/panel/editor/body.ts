@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { PanelError } from '../client/errors';
 import { flag, numeric } from '../client/fields';
 import type { Panel } from '../client/panel';
@@ -43,10 +43,10 @@ const bodyReply = z
 export async function readBody(panel: Panel, path: string, signal?: AbortSignal): Promise<TextFile | null> {
   // The panel puts the web server's name in place of "null" here.
   if (/\/(rewrite|vhost)\/null\//.test(path))
-    throw new PanelError('invalid', t('files.refused.misread', { path }));
+    throw new PanelError('invalid', msg('files.refused.misread', { path }));
   // It would read a device for ever.
   if (/^\/(dev\/(?!shm\/)|proc\/kmsg)/.test(path))
-    throw new PanelError('invalid', t('editor.refused.device'));
+    throw new PanelError('invalid', msg('editor.refused.device'));
 
   const params = { path: pathForReading(panel.edition, path) };
   const body = await panel.read('/files?action=GetFileBody', params, bodyReply, { signal });

@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { PanelError } from '../client/errors';
 
 /** The web server's test failed at a line of the file that was being saved. */
@@ -7,7 +7,7 @@ export class ConfigFault extends PanelError {
     readonly line: number,
     reason: string,
   ) {
-    super('rejected', t('editor.refused.config', { line, reason }));
+    super('rejected', msg('editor.refused.config', { line, reason }));
   }
 }
 

@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { hasCode, nullIfAbsent, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { statPath, type FileEntry } from '../files/listing';
@@ -21,7 +21,7 @@ type Opened = { kind: 'text'; file: TextFile } | NotText;
 
 /** An Apache site has no .htaccess until it has rules, and the panel's save makes that one file. */
 function openMissing(path: string): Opened {
-  if (nameOf(path) !== '.htaccess') throw new PanelError('failed', t('editor.refused.missing', { path }));
+  if (nameOf(path) !== '.htaccess') throw new PanelError('failed', msg('editor.refused.missing', { path }));
   const readOnly = whyReadOnly(path, '', 'utf-8');
   return { kind: 'text', file: { path, text: '', encoding: 'utf-8', mtime: null, readOnly } };
 }
@@ -46,7 +46,7 @@ async function readFile(
     entry = await looking;
     if (entry?.linkTarget)
       return realPath(panel, path).then((target) => readFile(panel, target, mostBytes, signal));
-    if (entry?.isDir) throw new PanelError('failed', t('editor.refused.folder', { path }));
+    if (entry?.isDir) throw new PanelError('failed', msg('editor.refused.folder', { path }));
     if (entry && entry.sizeBytes > mostBytes) return { kind: 'large', path, entry };
     if (!entry && !earlyRead) return openMissing(path);
 
@@ -77,6 +77,6 @@ export async function openFile(
 /** For what must be text, such as a template, or one that has grown past the limit while open. */
 export async function openText(panel: Panel, path: string) {
   const opened = await readFile(panel, path, MOST_BODY_BYTES);
-  if (opened.kind !== 'text') throw new PanelError('failed', t('editor.refused.notText', { path }));
+  if (opened.kind !== 'text') throw new PanelError('failed', msg('editor.refused.notText', { path }));
   return opened.file;
 }

@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import { hasCode, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { writeAndVerify, type Changed } from '../client/writeAndVerify';
@@ -24,10 +24,10 @@ export class Conflict extends Error {
 
 function checkSavable({ path, encoding }: Version, text: string) {
   const reason = whyReadOnly(path, text, encoding);
-  if (reason) throw new PanelError('invalid', t(`editor.readOnly.${reason}`, { encoding }));
-  if (text === 'undefined') throw new PanelError('invalid', t('editor.refused.undefined'));
+  if (reason) throw new PanelError('invalid', msg(`editor.readOnly.${reason}`, { encoding }));
+  if (text === 'undefined') throw new PanelError('invalid', msg('editor.refused.undefined'));
   if (new TextEncoder().encode(text).length > MOST_BODY_BYTES) {
-    throw new PanelError('invalid', t('editor.refused.tooLong'));
+    throw new PanelError('invalid', msg('editor.refused.tooLong'));
   }
 }
 
@@ -74,7 +74,7 @@ async function saveThroughCopy(panel: Panel, known: Version, wanted: Version) {
     checkUnchanged(known, now);
   } catch (error) {
     await unstage(panel, staged);
-    throw hasCode(error, 'unknown') ? new PanelError('failed', t('editor.refused.interrupted')) : error;
+    throw hasCode(error, 'unknown') ? new PanelError('failed', msg('editor.refused.interrupted')) : error;
   }
   if (!replaces) return unstage(panel, staged).then(() => savePlainly(panel, known, wanted));
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { nullIfAbsent, PanelError } from '../client/errors';
 import { numeric } from '../client/fields';
 import type { Panel } from '../client/panel';
@@ -17,7 +17,7 @@ import { charactersNotIn, type ReadOnlyReason } from './fidelity';
 const MOST_NAMED_CHARACTERS = 8;
 const ROOT_HOME = '/root';
 
-const noPlace = () => new PanelError('failed', t('editor.refused.noPlace'));
+const noPlace = () => new PanelError('failed', msg('editor.refused.noPlace'));
 
 async function makePrivate(panel: Panel, folder: string) {
   const look = () => statPath(panel, folder);
@@ -62,7 +62,7 @@ function unsavable(characters: string[], { text, encoding }: Version) {
     line: text.slice(0, text.indexOf(first)).split(/\r\n?|\n/).length,
     encoding,
   };
-  return new PanelError('invalid', t('editor.refused.characters', values));
+  return new PanelError('invalid', msg('editor.refused.characters', values));
 }
 
 /** Saves the new text in a copy, which has the file's mode and owner, and proves that all of it arrived. */
@@ -70,7 +70,7 @@ export async function stage(panel: Panel, wanted: Version, staged: string) {
   await sendCopy(panel, wanted.path, staged);
   await sendBody(panel, { ...wanted, path: staged, mtime: null });
   const copy = await readBody(panel, staged);
-  if (!copy) throw new PanelError('invalid', t('editor.refused.tooLong'));
+  if (!copy) throw new PanelError('invalid', msg('editor.refused.tooLong'));
   if (copy.text !== wanted.text) throw unsavable(charactersNotIn(copy.text, wanted.text), wanted);
 }
 
@@ -100,7 +100,7 @@ export async function obstacleToCopy(panel: Panel, path: string): Promise<ReadOn
 export async function checkReplaceable(panel: Panel, path: string, staged: string) {
   const [entry, obstacle] = await Promise.all([statPath(panel, path), obstacleToMove(panel, staged, path)]);
   const reason = entry?.linkTarget === null ? obstacle : 'linked';
-  if (reason) throw new PanelError('failed', t(`editor.refused.${reason}`));
+  if (reason) throw new PanelError('failed', msg(`editor.refused.${reason}`));
 }
 
 /** A copy that is left behind does no harm, so a failure here is not the user's concern. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { hasCode, PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
@@ -43,7 +43,7 @@ async function makePrivate(panel: Panel, path: string) {
     // With the link lost, the job's checkpoint leads back here.
     if (hasCode(error, 'no-access')) throw error;
   }
-  throw new PanelError('failed', t('files.pack.stillOpen', { name: nameOf(path) }));
+  throw new PanelError('failed', msg('files.pack.stillOpen', { name: nameOf(path) }));
 }
 
 async function finishPack(panel: Panel, path: string) {
@@ -89,14 +89,14 @@ export async function pack(
       await untilOutOfQueue(panel, path, job);
     },
     readBack: () => isPacked(panel, path),
-    noEffect: t('files.pack.nothing'),
+    noEffect: msg('files.pack.nothing'),
   });
   return finishPack(panel, path);
 }
 
 /** The panel's own call hides failures, resets the owners of what is there, and hands inner names to a shell. */
 async function unpackInto(panel: Panel, archive: FileEntry, path: string, password: string, job: Job) {
-  if (!isArchive(archive)) throw new PanelError('invalid', t('files.unpack.unknownKind'));
+  if (!isArchive(archive)) throw new PanelError('invalid', msg('files.unpack.unknownKind'));
   parseOrThrow(archivePathRule, archive.path);
   await recheck(panel, [archive]);
 

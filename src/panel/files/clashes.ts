@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Confirmation } from '../client/job';
 import type { Panel } from '../client/panel';
@@ -27,10 +27,10 @@ export async function findClashes(panel: Panel, placings: Placing[], folder: str
   const { found } = await lookUp(panel, folder, placings);
   return placings.flatMap(({ entry, name }) => {
     if (isWithin(folder, entry.path))
-      throw new PanelError('invalid', t('files.refused.intoItself', { name }));
+      throw new PanelError('invalid', msg('files.refused.intoItself', { name }));
     const other = found.get(name);
     if (other && (other.isDir !== entry.isDir || other.linkTarget || entry.linkTarget))
-      throw new PanelError('invalid', t('files.refused.otherKind', { name, folder }));
+      throw new PanelError('invalid', msg('files.refused.otherKind', { name, folder }));
     return other ?? [];
   });
 }

@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { writeAndVerify } from '../client/writeAndVerify';
@@ -53,7 +53,7 @@ async function copyOne(panel: Panel, { name, path, isDir }: FileEntry, to: strin
       return copy !== null && (copied >= size || copied >= (await totalSize(panel, path)));
     },
     heldBefore: old !== null,
-    noEffect: t('files.copy.incomplete', { name }),
+    noEffect: msg('files.copy.incomplete', { name }),
   });
   return { verified: result.verified && !isAsBefore };
 }

@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import { nullIfAbsent, PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
@@ -31,7 +31,7 @@ export async function deleteEntries(panel: Panel, selection: Selection, expectsB
     recheck(panel, selection),
     binItems().catch(nullIfAbsent),
   ]);
-  if (expectsBin && !hasRecycleBin) throw new PanelError('invalid', t('files.delete.binNowOff'));
+  if (expectsBin && !hasRecycleBin) throw new PanelError('invalid', msg('files.delete.binNowOff'));
 
   const older = new Set(before?.map(({ id }) => id));
   const names = new Set(selection.filter(({ path }) => canComeBack(path)).map(({ name }) => name));
@@ -53,15 +53,15 @@ export async function deleteEntries(panel: Panel, selection: Selection, expectsB
   });
   // When its move to the bin fails, the panel deletes for good.
   if (lost.length > 0)
-    throw new PanelError('failed', t('files.delete.missedBin', { names: someNames(lost) }));
+    throw new PanelError('failed', msg('files.delete.missedBin', { names: someNames(lost) }));
   return { ...result, binned };
 }
 
 /** The panel would overwrite what has taken the name since, so that goes to the bin first, if the user agrees. */
 async function restoreOne(panel: Panel, { id, name, path }: BinItem, job: Job) {
-  if (!canComeBack(path)) throw new PanelError('invalid', t('files.bin.wrongPlace', { name }));
+  if (!canComeBack(path)) throw new PanelError('invalid', msg('files.bin.wrongPlace', { name }));
   const [folder, { items }] = await Promise.all([listFolder(panel, parentOf(path), name), readBin(panel)]);
-  if (!items.some((item) => item.id === id)) throw new PanelError('invalid', t('files.bin.gone', { name }));
+  if (!items.some((item) => item.id === id)) throw new PanelError('invalid', msg('files.bin.gone', { name }));
 
   const newer = entryNamed(folder, name);
   if (newer) {

@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, t, verbatim } from '../../locales';
 import { hasCode, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import type { Changed } from '../client/writeAndVerify';
@@ -54,9 +54,9 @@ export async function startFileJob(panel: Panel, id: string, order: FileOrder) {
 export async function followFileJob(panel: Panel, id: string): Promise<Changed> {
   const report = await followOutput(panel, id, parseOutput);
   removeJob(panel, id);
-  if (!report) throw new PanelError('no-effect', t('files.job.notStarted'));
-  if (report.exit === undefined) throw new PanelError('unknown', t('files.job.interrupted'));
-  if (report.exit !== 0) throw new PanelError('failed', complaintOf(report.exit, report.words));
+  if (!report) throw new PanelError('no-effect', msg('files.job.notStarted'));
+  if (report.exit === undefined) throw new PanelError('unknown', msg('files.job.interrupted'));
+  if (report.exit !== 0) throw new PanelError('failed', verbatim(complaintOf(report.exit, report.words)));
   return { verified: true };
 }
 

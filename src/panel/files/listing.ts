@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { isOlderThan, type Edition } from '../client/edition';
 import { PanelError } from '../client/errors';
 import { flag, numeric, optionalText, text } from '../client/fields';
@@ -115,7 +115,7 @@ export async function findFolder(panel: Panel, path: string, search = '') {
 
 export async function listFolder(panel: Panel, path: string, search?: string) {
   const folder = await findFolder(panel, path, search);
-  if (!folder) throw new PanelError('rejected', t('files.refused.noFolder', { path }));
+  if (!folder) throw new PanelError('rejected', msg('files.refused.noFolder', { path }));
   return folder;
 }
 

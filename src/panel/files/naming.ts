@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
@@ -24,7 +24,7 @@ export const unusedIn = (folder: Folder) =>
 /** Also throws if the folder is gone, which the panel would silently make again. */
 export async function freePath(panel: Panel, folder: string, name: string) {
   if (entryNamed(await listFolder(panel, folder, name), name))
-    throw new PanelError('invalid', t('files.refused.taken', { name, folder }));
+    throw new PanelError('invalid', msg('files.refused.taken', { name, folder }));
   return joinPath(folder, name);
 }
 
@@ -33,7 +33,7 @@ async function takeAfterFolder(panel: Panel, made: FileEntry, owner: string) {
   const perms = made.isDir ? '755' : '644';
   if (made.owner === owner && made.perms === perms) return { verified: true };
   return setPermissions(panel, made, { perms, owner, isRecursive: false }).catch(() => {
-    throw new PanelError('failed', t('files.create.stillOpen', { name: made.name, owner }));
+    throw new PanelError('failed', msg('files.create.stillOpen', { name: made.name, owner }));
   });
 }
 
@@ -47,7 +47,7 @@ export async function createEntry(panel: Panel, folder: string, name: string, ki
     send: () => sendCreate(panel, path, kind),
     readBack: async () => (seen.made = await statPath(panel, path)) !== null,
   });
-  if (!seen.made) throw new PanelError('unknown', t('files.create.stillOpen', { name, owner }));
+  if (!seen.made) throw new PanelError('unknown', msg('files.create.stillOpen', { name, owner }));
   return takeAfterFolder(panel, seen.made, owner);
 }
 

@@ -1,6 +1,6 @@
 import { decodeHTML } from 'entities';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import type { Edition } from '../client/edition';
 import { PanelError } from '../client/errors';
 
@@ -36,9 +36,9 @@ const escapeOnce = (path: string) =>
  * into `/` and decode HTML entities, which would reach another file. Escaping is proven only on aaPanel 7 on.
  */
 export function sentPath(edition: Edition, path: string, decoded: 'once' | 'twice' = 'once') {
-  if (!path.startsWith('/')) throw new PanelError('invalid', t('rules.pathAbsolute'));
-  if (path.includes('./')) throw new PanelError('invalid', t('rules.pathEndsInDot'));
-  if (/\p{Cs}/u.test(path)) throw new PanelError('invalid', t('rules.notUnicode'));
+  if (!path.startsWith('/')) throw new PanelError('invalid', msg('rules.pathAbsolute'));
+  if (path.includes('./')) throw new PanelError('invalid', msg('rules.pathEndsInDot'));
+  if (/\p{Cs}/u.test(path)) throw new PanelError('invalid', msg('rules.notUnicode'));
   if (!/->|\\/.test(path) && decodeHTML(path) === path) return path;
   if (!edition.hasV2) throw misread(path);
   return decoded === 'twice' ? escapeOnce(path.replaceAll('&', '&amp;')) : escapeOnce(path);
@@ -58,4 +58,4 @@ export function pathForDownload(path: string) {
   return path;
 }
 
-const misread = (path: string) => new PanelError('invalid', t('files.refused.misread', { path }));
+const misread = (path: string) => new PanelError('invalid', msg('files.refused.misread', { path }));

@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
@@ -11,7 +11,7 @@ import { recheck } from './selection';
 export async function setPermissions(panel: Panel, entry: FileEntry, input: Permissions) {
   const { perms, owner, isRecursive } = parseOrThrow(permissionsRule, input);
   const { name, path, linkTarget } = entry;
-  if (linkTarget !== null) throw new PanelError('invalid', t('files.permissions.ofLink', { name }));
+  if (linkTarget !== null) throw new PanelError('invalid', msg('files.permissions.ofLink', { name }));
   const filename = sentPath(panel.edition, parseOrThrow(quotedRule, path));
   const { found } = await recheck(panel, [entry]);
   // The panel runs `chown user:user`, which would also replace the group. With no user, that changes nothing.
@@ -23,6 +23,6 @@ export async function setPermissions(panel: Panel, entry: FileEntry, input: Perm
     send: () => panel.write('/files?action=SetFileAccess', params, isRecursive ? { pace: 'long' } : {}),
     readBack: async () => holds(await statPath(panel, path)),
     heldBefore: holds(found.get(name)),
-    noEffect: t('files.permissions.noEffect', { owner }),
+    noEffect: msg('files.permissions.noEffect', { owner }),
   });
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { PanelError } from '../client/errors';
 import { numeric } from '../client/fields';
 import type { Job } from '../client/job';
@@ -39,7 +39,7 @@ export const untilOutOfQueue = (panel: Panel, resultPath: string, job: Job) =>
     const tasks = await panel.read('/task?action=get_task_lists', { status: -3 }, unfinishedTasks);
     const own = tasks.find(({ other }) => other?.dfile === resultPath);
     if (!own && tasks.length < MOST_LISTED) return true;
-    job.step(t(own?.status === -1 ? 'files.progress.working' : 'files.progress.queued'));
+    job.step(msg(own?.status === -1 ? 'files.progress.working' : 'files.progress.queued'));
     return false;
   });
 

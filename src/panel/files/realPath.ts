@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { entryNamed, findFolder, statPath, type FileEntry, type Folder } from './listing';
@@ -24,7 +24,7 @@ async function resolve(look: Look, path: string, linksLeft = MOST_LINKS): Promis
   const entries = await Promise.all(stepsTo(path).map(look));
   const link = entries.find((entry) => entry?.linkTarget);
   if (!link?.linkTarget) return path;
-  if (linksLeft === 0) throw new PanelError('failed', t('files.refused.linkLoop'));
+  if (linksLeft === 0) throw new PanelError('failed', msg('files.refused.linkLoop'));
   const rest = path.slice(link.path.length);
   return resolve(look, follow(parentOf(link.path), link.linkTarget + rest), linksLeft - 1);
 }

@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, t, verbatim } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Confirmation, Job } from '../client/job';
 import type { Panel } from '../client/panel';
@@ -53,9 +53,9 @@ export async function recheck(panel: Panel, selection: Selection) {
   for (const { name, isDir, linkTarget, isAmbiguous } of selection) {
     const entry = now.found.get(name);
     if (isAmbiguous || entry?.isAmbiguous || altered.includes(name))
-      throw new PanelError('invalid', t('files.refused.inexact', { name }));
+      throw new PanelError('invalid', msg('files.refused.inexact', { name }));
     if (entry?.isDir !== isDir || entry.linkTarget !== linkTarget)
-      throw new PanelError('invalid', t('files.refused.gone', { name }));
+      throw new PanelError('invalid', msg('files.refused.gone', { name }));
   }
   return now;
 }
@@ -74,13 +74,13 @@ export async function inTurn<Item extends { name: string }, Result>(
   const results: Result[] = [];
   for (const [done, item] of items.entries()) {
     if (job.signal.aborted) throw new PanelError('cancelled');
-    if (total > 1) job.step(item.name, done / total);
+    if (total > 1) job.step(verbatim(item.name), done / total);
     try {
       results.push(await act(item));
     } catch (error) {
       if (done === 0 || !(error instanceof PanelError)) throw error;
       const progress = { name: item.name, done, total, reason: error.message };
-      throw new PanelError(error.code, t('files.partly', progress), error.problem);
+      throw new PanelError(error.code, msg('files.partly', progress), error.problem);
     }
   }
   return results;

@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, verbatim } from '../../locales';
 import { formatBytes } from '../../utils/sizes';
 import { hasCode, PanelError } from '../client/errors';
 import type { Job } from '../client/job';
@@ -24,10 +24,10 @@ export interface LocalFile {
 export const reportTransfer = (job: Job, doneBytes: number, totalBytes: number | null) =>
   totalBytes
     ? job.step(
-        t('files.progress.bytes', { done: formatBytes(doneBytes), total: formatBytes(totalBytes) }),
+        msg('files.progress.bytes', { done: formatBytes(doneBytes), total: formatBytes(totalBytes) }),
         doneBytes / totalBytes,
       )
-    : job.step(formatBytes(doneBytes));
+    : job.step(verbatim(formatBytes(doneBytes)));
 
 async function sendParts(panel: Panel, { uri, sizeBytes }: LocalFile, path: string, job: Job) {
   let offset = 0;
@@ -45,7 +45,7 @@ async function sendParts(panel: Panel, { uri, sizeBytes }: LocalFile, path: stri
     offset += length;
     // Until the file is whole, the panel answers with how much of it has arrived.
     const isInStep = offset < sizeBytes ? reply === offset : typeof reply !== 'number';
-    if (!isInStep) throw new PanelError('failed', t('files.upload.outOfStep'));
+    if (!isInStep) throw new PanelError('failed', msg('files.upload.outOfStep'));
   } while (offset < sizeBytes);
 }
 
@@ -81,7 +81,7 @@ export async function uploadFile(panel: Panel, file: LocalFile, path: string, jo
   const old = entryNamed(folder, name);
   if (old) {
     if (old.isDir || old.linkTarget !== null)
-      throw new PanelError('invalid', t('files.refused.otherKind', { name, folder: parentOf(path) }));
+      throw new PanelError('invalid', msg('files.refused.otherKind', { name, folder: parentOf(path) }));
     await agreeOrCancel(job, replacing([old]));
     return uploadOver(panel, file, path, job);
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { nullIfAbsent, PanelError } from '../client/errors';
 import { flag, noteText, numeric, optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
@@ -37,7 +37,7 @@ export const listAllFtpAccounts = (panel: Panel) => readWholeTable(panel, ftps, 
 export async function readFtpPassword(panel: Panel, id: number) {
   const rows = await readWholeTable(panel, ftps, z.object({ id: numeric, password: optionalText }));
   const password = rows.find((row) => row.id === id)?.password;
-  if (password === undefined) throw new PanelError('failed', t('ftp.gone'));
+  if (password === undefined) throw new PanelError('failed', msg('ftp.gone'));
   // BaoTa escapes these two and no others, so a full unescape would spoil a password that holds `&amp;`.
   return panel.edition.family === 'baota' ? password.replace(/&lt;/g, '<').replace(/&gt;/g, '>') : password;
 }

@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, t, verbatim } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
@@ -12,7 +12,7 @@ import { alteredInPassword, ftpEditRule, type FtpAccountInput } from './rules';
 /** BaoTa's call sets the password too, and needs the folder to be there already. */
 async function sendPathToBaota(panel: Panel, { id, username }: FtpAccount, path: string, exists: boolean) {
   const password = await readFtpPassword(panel, id);
-  if (alteredInPassword.test(password)) throw new PanelError('invalid', t('ftp.rules.passwordFirst'));
+  if (alteredInPassword.test(password)) throw new PanelError('invalid', msg('ftp.rules.passwordFirst'));
   if (!exists) await sendCreate(panel, path, 'Dir');
   return panel.write(
     '/ftp?action=SetUser',
@@ -62,7 +62,7 @@ export async function editFtpAccount(
       if (!(await set(panel, account, wanted[field])).verified) isVerified = false;
     } catch (error) {
       if (!(error instanceof PanelError)) throw error;
-      throw new PanelError(error.code, [error.message, ...saved].join('\n'), error.problem);
+      throw new PanelError(error.code, verbatim([error.message, ...saved].join('\n')), error.problem);
     }
     if (field !== 'note') saved.push(t(`ftp.edit.saved.${field}`));
   }

@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
@@ -18,8 +18,8 @@ export const readFtpAccount = async (panel: Panel, id: number) =>
 /** The panel's chown would also take a file, and follows a link to wherever it leads. */
 export async function inspectFolder(panel: Panel, path: string) {
   const [entry, destination] = await Promise.all([statPath(panel, path), realPath(panel, path)]);
-  if (entry && !entry.isDir) throw new PanelError('invalid', t('ftp.rules.notAFolder', { path }));
-  if (isBarredToFtp(destination)) throw new PanelError('invalid', t('ftp.rules.systemFolder'));
+  if (entry && !entry.isDir) throw new PanelError('invalid', msg('ftp.rules.notAFolder', { path }));
+  if (isBarredToFtp(destination)) throw new PanelError('invalid', msg('ftp.rules.systemFolder'));
   return { exists: entry !== null };
 }
 
@@ -29,7 +29,7 @@ export async function createFtpAccount(panel: Panel, input: FtpAccountInput, sit
     (await listAllFtpAccounts(panel)).some((account) => account.username === username);
   const [isTaken] = await Promise.all([isListed(), inspectFolder(panel, path)]);
   // After a lost answer, an older account of this name would pass for the new one.
-  if (isTaken) throw new PanelError('invalid', t('ftp.rules.taken', { name: username }));
+  if (isTaken) throw new PanelError('invalid', msg('ftp.rules.taken', { name: username }));
 
   // Without `ps`, even an empty one, aaPanel makes a working account that it does not list.
   const params = {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { flag, numeric } from '../client/fields';
 import type { Panel } from '../client/panel';
 import { writeAndVerify } from '../client/writeAndVerify';
@@ -21,6 +21,6 @@ export async function startRecording(panel: Panel) {
   return writeAndVerify({
     send: () => panel.write(ROUTE, { type: 1, day: MOST_DAYS }),
     readBack: async () => (await readRecording(panel)).isOn,
-    noEffect: t('monitoring.turnOn.stillOff'),
+    noEffect: msg('monitoring.turnOn.stillOff'),
   });
 }

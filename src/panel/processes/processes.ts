@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { PanelError } from '../client/errors';
 import { numeric, optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
@@ -41,14 +41,14 @@ async function isRunning(panel: Panel, { pid, name }: Process) {
 
 export async function endProcess(panel: Panel, process: Process) {
   const { pid, name } = process;
-  if (isVital(process)) throw new PanelError('invalid', t('processes.vital', { name }));
+  if (isVital(process)) throw new PanelError('invalid', msg('processes.vital', { name }));
   // The list may be minutes old, and its pid may since have gone to another program.
-  if (!(await isRunning(panel, process))) throw new PanelError('invalid', t('processes.gone', { name }));
+  if (!(await isRunning(panel, process))) throw new PanelError('invalid', msg('processes.gone', { name }));
 
   return writeAndVerify({
     send: () => panel.write('/ajax?action=KillProcess', { pid }),
     readBack: async () => !(await isRunning(panel, process)),
     settlesOn: panel,
-    noEffect: t('processes.stillThere', { name }),
+    noEffect: msg('processes.stillThere', { name }),
   });
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { listBackupRows, type BackupRow } from '../backups/backupRows';
 import { PanelError } from '../client/errors';
 import type { Job } from '../client/job';
@@ -29,7 +29,7 @@ export async function backUpSite(panel: Panel, { id, label }: Pick<Site, 'id' | 
   await writeAndVerify({
     send: () => panel.write('/site?action=ToBackup', { id }, { pace: 'long' }),
     readBack: async () => (backup = await findNewBackup(panel, checkpoint)) !== undefined,
-    noEffect: t('sites.backups.notMade'),
+    noEffect: msg('sites.backups.notMade'),
   });
   return backup ? checkWhole(panel, backup.path) : { verified: false };
 }
@@ -37,7 +37,7 @@ export async function backUpSite(panel: Panel, { id, label }: Pick<Site, 'id' | 
 /** With no row yet, the panel may still be packing. */
 export async function findBackupOutcome(panel: Panel, checkpoint: Checkpoint) {
   const backup = await findNewBackup(panel, checkpoint);
-  if (!backup) throw new PanelError('unknown', t('sites.backups.notListedYet', { name: checkpoint.label }));
+  if (!backup) throw new PanelError('unknown', msg('sites.backups.notListedYet', { name: checkpoint.label }));
   return checkWhole(panel, backup.path);
 }
 

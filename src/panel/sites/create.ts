@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
@@ -22,7 +22,7 @@ const CHARSET = 'utf8mb4';
 
 export function mainDomainOf({ domains }: Pick<NewSite, 'domains'>) {
   const main = mainDomainIn(domains);
-  if (!main) throw new PanelError('invalid', t('sites.rules.noDomain'));
+  if (!main) throw new PanelError('invalid', msg('sites.rules.noDomain'));
   return main;
 }
 
@@ -35,17 +35,17 @@ async function sitesNamedAfter(panel: Panel, { name, port }: Domain) {
 
 async function refuseTakenName(panel: Panel, kind: LoginKind, { isWanted, name }: NewSite[LoginKind]) {
   if (isWanted && (await listLogins(panel, kind)).some((login) => login.name === name)) {
-    throw new PanelError('invalid', t(`sites.${kind}.taken`, { name }));
+    throw new PanelError('invalid', msg(`sites.${kind}.taken`, { name }));
   }
 }
 
 /** The panel would also take a file for a root, and follows a link to wherever it leads. */
 async function inspectRoot(panel: Panel, path: string) {
   const [entry, destination] = await Promise.all([statPath(panel, path), realPath(panel, path)]);
-  if (isBarredToSites(destination)) throw new PanelError('invalid', t('sites.rules.systemFolder'));
+  if (isBarredToSites(destination)) throw new PanelError('invalid', msg('sites.rules.systemFolder'));
   if (!entry) return { isEmpty: true };
   const folder = await findFolder(panel, path);
-  if (!folder) throw new PanelError('invalid', t('ftp.rules.notAFolder', { path }));
+  if (!folder) throw new PanelError('invalid', msg('ftp.rules.notAFolder', { path }));
   return { isEmpty: folder.total === 0 };
 }
 

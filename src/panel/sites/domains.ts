@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg, t, verbatim } from '../../locales';
 import { hasCode, nullIfAbsent, PanelError } from '../client/errors';
 import { numeric, text } from '../client/fields';
 import type { Panel } from '../client/panel';
@@ -46,7 +46,7 @@ export async function refuseTakenDomains(panel: Panel, wanted: Domain[]) {
   if (!taken || !owner) return;
   throw new PanelError(
     'invalid',
-    t('sites.domains.taken', { domain: readableDomain(taken), site: owner.label }),
+    msg('sites.domains.taken', { domain: readableDomain(taken), site: owner.label }),
   );
 }
 
@@ -62,7 +62,7 @@ export async function addDomains(panel: Panel, site: Site, typed: string) {
 
   // Leaving out those that it has lets the same list be sent again after a failure halfway.
   let missing = await readMissing();
-  if (missing.length === 0) throw new PanelError('invalid', t('sites.domains.alreadyThere'));
+  if (missing.length === 0) throw new PanelError('invalid', msg('sites.domains.alreadyThere'));
   await refuseTakenDomains(panel, missing);
 
   const params = { id: site.id, webname: site.name, domain: missing.map(formatDomain).join(',') };
@@ -75,7 +75,7 @@ export async function addDomains(panel: Panel, site: Site, typed: string) {
   } catch (error) {
     if (!hasCode(error, 'no-effect')) throw error;
     const notAdded = t('sites.domains.notAdded', { domains: missing.map(readableDomain).join(', ') });
-    throw new PanelError('no-effect', [notAdded, ...reasons].join('\n'));
+    throw new PanelError('no-effect', verbatim([notAdded, ...reasons].join('\n')));
   }
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import { PanelError } from '../client/errors';
 import { text } from '../client/fields';
 import type { Panel } from '../client/panel';
@@ -33,7 +33,7 @@ export async function setPhpVersion(panel: Panel, site: Site, chosen: string) {
   const version = parseOrThrow(phpVersionRule, chosen);
   // The panel accepts a version that is not installed, and the site then answers 502.
   if (!(await listPhpVersions(panel)).includes(version)) {
-    throw new PanelError('invalid', t('sites.php.notInstalled', { php: phpName(version) }));
+    throw new PanelError('invalid', msg('sites.php.notInstalled', { php: phpName(version) }));
   }
   return writeAndVerify({
     send: () => writeSite(panel, 'SetPHPVersion', { siteName: site.name, version }),

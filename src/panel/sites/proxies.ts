@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { PanelError } from '../client/errors';
 import { flag, optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
@@ -50,9 +50,9 @@ export async function addProxy(panel: Panel, known: Site, typed: NewProxy) {
   const proxy = parseOrThrow(newProxyRule, typed);
   const [site, others] = await Promise.all([readSite(panel, known), listProxies(panel, known)]);
   // A stopped site's includes are commented out, so a bad target would pass the test and fail at its start.
-  if (site?.status !== 'running') throw new PanelError('invalid', t('sites.proxies.needsRunning'));
+  if (site?.status !== 'running') throw new PanelError('invalid', msg('sites.proxies.needsRunning'));
   if (others.some(({ path }) => path === proxy.path)) {
-    throw new PanelError('invalid', t('sites.proxies.pathTaken', { path: proxy.path }));
+    throw new PanelError('invalid', msg('sites.proxies.pathTaken', { path: proxy.path }));
   }
 
   const name = nameFor(proxy, site, others);
@@ -78,7 +78,7 @@ export async function addProxy(panel: Panel, known: Site, typed: NewProxy) {
 async function restorePhp(panel: Panel, site: Site, version: string) {
   if (version === STATIC || (await readPhpVersion(panel, site)) !== STATIC) return;
   const restored = await setPhpVersion(panel, site, version);
-  if (!restored.verified) throw new PanelError('failed', t('sites.proxies.phpUnconfirmed'));
+  if (!restored.verified) throw new PanelError('failed', msg('sites.proxies.phpUnconfirmed'));
 }
 
 /** A proxy on `/` needs the `phpVersion` that the site is to run afterwards. */

@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, t, verbatim } from '../../locales';
 import { hasCode, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { absolutePathRule, parseOrThrow } from '../client/rules';
@@ -64,7 +64,7 @@ export async function planRemoval(panel: Panel, { id }: Site) {
     readLinks(panel, id),
   ]);
   const site = sites.find((listed) => listed.id === id);
-  if (!site) throw new PanelError('invalid', t('sites.gone'));
+  if (!site) throw new PanelError('invalid', msg('sites.gone'));
   const others = [...sites, ...projects].filter((other) => other.id !== id);
   const named: Extras = { files: site.path, database: links.database[0]?.name, ftp: links.ftp[0]?.name };
   return {
@@ -78,9 +78,9 @@ export async function planRemoval(panel: Panel, { id }: Site) {
 
 async function refuseIfChanged(panel: Panel, site: Site, extras: Extras) {
   const { named, rootStays } = await planRemoval(panel, site);
-  if (extras.files && rootStays) throw new PanelError('invalid', rootStays);
+  if (extras.files && rootStays) throw new PanelError('invalid', verbatim(rootStays));
   if (siteParts.some((part) => extras[part] && extras[part] !== named[part])) {
-    throw new PanelError('invalid', t('sites.remove.changed'));
+    throw new PanelError('invalid', msg('sites.remove.changed'));
   }
 }
 
@@ -113,7 +113,7 @@ export async function deleteSite(panel: Panel, site: Site, extras: Extras) {
   if (deleted.verified && left?.length) {
     throw new PanelError(
       'no-effect',
-      t('sites.remove.leftovers', { name: site.label, left: left.join(', ') }),
+      msg('sites.remove.leftovers', { name: site.label, left: left.join(', ') }),
     );
   }
   return { verified: deleted.verified && left !== null };

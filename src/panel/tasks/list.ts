@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { isOlderThan } from '../client/edition';
 import { PanelError } from '../client/errors';
 import { flag, numeric, optionalText, text } from '../client/fields';
@@ -107,7 +107,7 @@ export async function listTasks(panel: Panel): Promise<Task[]> {
   });
 }
 
-export const taskIsGone = () => new PanelError('failed', t('tasks.gone'));
+export const taskIsGone = () => new PanelError('failed', msg('tasks.gone'));
 
 /** Undefined once the task has been deleted. */
 export const readIsEnabled = async (panel: Panel, id: number) =>

@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import type { Edition } from '../client/edition';
 import { PanelError } from '../client/errors';
 import type { Job } from '../client/job';
@@ -83,13 +83,13 @@ export async function editTask(panel: Panel, id: number, input: TaskInput) {
   const task = parseOrThrow(taskRule, input);
   const stored = await readTask(panel, id);
   const obstacle = obstacleToEditing(stored, panel.edition);
-  if (obstacle) throw new PanelError('invalid', t(`tasks.notEditable.${obstacle}`));
+  if (obstacle) throw new PanelError('invalid', msg(`tasks.notEditable.${obstacle}`));
   // The panel would keep both, and say that it had changed them.
   if (task.type !== stored.type || ('target' in task && task.target !== stored.target)) {
-    throw new PanelError('invalid', t('tasks.rules.fixed'));
+    throw new PanelError('invalid', msg('tasks.rules.fixed'));
   }
   if (task.type === 'script' && stored.sudoUser && endsWrapping(task.script)) {
-    throw new PanelError('invalid', t('tasks.rules.endsWrapping'));
+    throw new PanelError('invalid', msg('tasks.rules.endsWrapping'));
   }
 
   const params = {

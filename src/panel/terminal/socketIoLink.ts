@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import type { TransportError } from '../client/transport';
@@ -26,7 +26,7 @@ const notices = new Map<string, Parameters<typeof closeReason>[0]>([
 async function loginCookie(panel: Panel) {
   const { msg: token } = await panel.read('/config?action=get_tmp_token', {}, z.object({ msg: z.string() }));
   const reply = await panel.visit('/login', { tmp_token: token }).catch(() => null);
-  if (reply?.status !== 302) throw new PanelError('failed', t('terminal.noPanelSession'));
+  if (reply?.status !== 302) throw new PanelError('failed', msg('terminal.noPanelSession'));
   return reply.cookies.join('; ');
 }
 

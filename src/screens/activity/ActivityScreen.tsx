@@ -1,45 +1,63 @@
-import { Badge } from '../../components/Badge';
+import { useState } from 'react';
+
 import { EmptyState } from '../../components/list/EmptyState';
 import { RecyclingList } from '../../components/list/RecyclingList';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/screen/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
 import { useActivity } from '../../hooks/app/useActivity';
 import { useText } from '../../locales/useText';
-import { formatWhen } from '../../utils/times';
-
-const looks = {
-  running: { icon: 'progress-clock', tone: 'second' },
-  done: { icon: 'check-circle-outline', tone: 'good' },
-  accepted: { icon: 'send-check-outline', tone: 'second' },
-  failed: { icon: 'alert-circle-outline', tone: 'bad' },
-  cancelled: { icon: 'cancel', tone: 'muted' },
-  unknown: { icon: 'help-circle-outline', tone: 'warning' },
-} as const;
+import { byDay, type PastChange } from '../../state/activity/history';
+import { ActivityDialog } from './ActivityDialog';
+import { ActivityRow } from './ActivityRow';
+import { RunningJobCard } from './RunningJobCard';
 
 export function ActivityScreen() {
   const t = useText();
-  const entries = useActivity();
+  const { running, past } = useActivity();
+  const [search, setSearch] = useState('');
+  const [opened, open] = useState<{ entry: PastChange; onUndo?: () => void }>();
+  const isEmpty = running.length === 0 && past.length === 0;
 
   return (
-    <Screen title={t('navigation.activity')} subtitle={t('activity.about')}>
-      {entries.length === 0 ? (
+    <Screen
+      title={t('navigation.activity')}
+      subtitle={t('activity.about')}
+      search={isEmpty ? undefined : { placeholder: t('activity.search'), onSearch: setSearch }}
+    >
+      {isEmpty ? (
         <EmptyState icon="history" title={t('activity.empty')} message={t('activity.emptyHint')} />
       ) : (
         <RecyclingList
-          data={entries}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item: { title, serverName, startedAt, state, detail } }) => (
-            <Row
-              wraps
-              icon={looks[state].icon}
-              iconTone={looks[state].tone}
-              title={title}
-              detail={[`${serverName} · ${formatWhen(startedAt)}`, detail].filter(Boolean).join('\n')}
-              titleBadge={<Badge label={t(`activity.outcome.${state}`)} tone={looks[state].tone} />}
-            />
-          )}
+          data={byDay(past, search)}
+          keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+          getItemType={(item) => typeof item}
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <SectionTitle>{item}</SectionTitle>
+            ) : (
+              <ActivityRow entry={item} onPress={(onUndo) => open({ entry: item, onUndo })} />
+            )
+          }
+          ListHeaderComponent={
+            <>
+              {running.length > 0 && <SectionTitle>{t('activity.running')}</SectionTitle>}
+              {running.map((job) => (
+                <RunningJobCard key={job.id} job={job} />
+              ))}
+            </>
+          }
+          ListEmptyComponent={
+            search ? (
+              <EmptyState
+                icon="magnify"
+                title={t('common.noMatches', { search })}
+                message={t('common.noMatchesHint')}
+              />
+            ) : null
+          }
         />
       )}
+      {opened && <ActivityDialog {...opened} onDismiss={() => open(undefined)} />}
     </Screen>
   );
 }

@@ -2,13 +2,14 @@ import { OverflowMenu } from '../../components/OverflowMenu';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 import { useToggle } from '../../components/useToggle';
-import { applicationCommand, applicationTarget } from '../../state/applications/changes';
+import { applicationCommand } from '../../state/applications/changes';
 import { applicationStateQuery } from '../../state/applications/queries';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useText } from '../../locales/useText';
 import { commands } from '../../panel/applications/control';
 import type { Application } from '../../panel/applications/list';
+import { applicationTarget } from '../../state/targets';
 
 const kindIcons = {
   web: 'web',

@@ -1,4 +1,5 @@
 import { Button } from '../../components/Button';
+import { translate } from '../../locales';
 import { applicationCommand } from '../../state/applications/changes';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
@@ -13,8 +14,8 @@ export function StartButton({ application }: { application: Application }) {
       writes
       variant="text"
       label={t('applications.start.action')}
-      spokenLabel={change.title}
-      loading={useIsChanging(change.target)}
+      spokenLabel={translate(change.title)}
+      loading={useIsChanging(...change.touches)}
       onPress={() => start(change)}
     />
   );

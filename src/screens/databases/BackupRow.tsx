@@ -2,12 +2,13 @@ import type { Zone } from 'luxon';
 import { memo } from 'react';
 
 import { Button } from '../../components/Button';
-import { backupDeletion, databaseTarget } from '../../state/databases/changes';
+import { backupDeletion } from '../../state/databases/changes';
 import { useDatabaseJobs } from '../../hooks/databases/useDatabaseJobs';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import { backupMarks, type Backup } from '../../panel/databases/backups';
 import type { Database } from '../../panel/databases/list';
+import { databaseTarget } from '../../state/targets';
 import { formatExact, formatWhen } from '../../utils/times';
 import { BackupFileRow } from '../shared/BackupFileRow';
 

@@ -4,13 +4,13 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Warning } from '../../components/Warning';
-import { databaseTarget } from '../../state/databases/changes';
 import { accessQuery, backupsQuery, databaseQuery } from '../../state/databases/queries';
 import { useDatabaseJobs } from '../../hooks/databases/useDatabaseJobs';
 import { useIsChanging } from '../../hooks/panel/useChanges';
 import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
 import { useText } from '../../locales/useText';
 import type { Database } from '../../panel/databases/list';
+import { databaseTarget } from '../../state/targets';
 import { useServerNavigation } from '../routes';
 
 export const DatabaseRow = memo(function DatabaseRow({ database }: { database: Database }) {

@@ -18,7 +18,7 @@ export function NotTextDetails({ kind, path, entry }: NotText) {
   const t = useText();
   const start = useStartChange();
   const download = fileDownload(useServices().files, path);
-  const isDownloading = useIsChanging(download.target);
+  const isDownloading = useIsChanging(...download.touches);
   return (
     <ScrollBody contentStyle={[layout.readable, styles.content]}>
       <Notice text={t(`editor.notText.${kind}`)} />

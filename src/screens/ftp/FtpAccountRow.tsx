@@ -2,10 +2,11 @@ import { OverflowMenu, type MenuAction } from '../../components/OverflowMenu';
 import { EnabledBadge } from '../../components/EnabledBadge';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { ftpDeletion, ftpSwitch, ftpTarget } from '../../state/ftp/changes';
+import { ftpDeletion, ftpSwitch } from '../../state/ftp/changes';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import type { FtpAccount } from '../../panel/ftp/accounts';
+import { ftpTarget } from '../../state/targets';
 import { useServerNavigation } from '../routes';
 
 interface Props {

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/list/EmptyState';
 import { Loaded } from '../../components/list/Loaded';
 import { Notice } from '../../components/Notice';
 import { ScrollBody } from '../../components/screen/ScrollBody';
+import { translate } from '../../locales';
 import { monitoringStart } from '../../state/monitoring/changes';
 import { recordingQuery } from '../../state/monitoring/queries';
 import { useHistories } from '../../hooks/monitoring/useHistories';
@@ -36,8 +37,8 @@ export function ChartList({ period, cardWidth, onRefresh }: Props) {
 
   const start = useStartChange();
   const change = monitoringStart();
-  const loading = useIsChanging(change.target);
-  const turnOn = { label: change.title, writes: true, loading, onPress: () => void start(change) };
+  const loading = useIsChanging(...change.touches);
+  const turnOn = { label: translate(change.title), writes: true, loading, onPress: () => void start(change) };
 
   const whole = {
     data: answered[0]?.data,

@@ -9,9 +9,10 @@ import { useAwakeForJobs } from '../../hooks/app/useAwakeForJobs';
 import { useIsConnected } from '../../hooks/app/useLink';
 import { useRuntime } from '../../hooks/app/useRuntime';
 import { OfflineBanner } from './OfflineBanner';
-import { ToastStack } from './ToastStack';
+import { ToastDetails } from './ToastDetails';
+import { Toasts } from './Toasts';
 
-const frame = { banner: <OfflineBanner />, toasts: <ToastStack /> };
+const frame = { banner: <OfflineBanner />, toasts: <Toasts /> };
 
 function OpenQuestion() {
   const question = useStore(useRuntime().questions.open);
@@ -25,6 +26,7 @@ export function AppShell({ children }: { children: ReactNode }) {
       <Writable value={useIsConnected()}>
         <Portal.Host>
           {children}
+          <ToastDetails />
           <OpenQuestion />
         </Portal.Host>
       </Writable>

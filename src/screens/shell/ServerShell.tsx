@@ -9,7 +9,7 @@ import { useReach } from '../../hooks/servers/useServers';
 import { useStatusPoll } from '../../hooks/servers/useStatusPoll';
 import type { Server } from '../../storage/servers';
 import { ServerBanner } from './ServerBanner';
-import { ToastStack } from './ToastStack';
+import { Toasts } from './Toasts';
 
 const RECOVERY_POLL_MS = 5000;
 
@@ -22,7 +22,7 @@ export function ServerShell({ server, children }: { server: Server; children: Re
     () => ({
       serverName: server.name,
       banner: <ServerBanner server={server} />,
-      toasts: <ToastStack currentServerId={server.id} />,
+      toasts: <Toasts currentServerId={server.id} />,
       portalLeft,
     }),
     [server, portalLeft],

@@ -7,11 +7,11 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { siteBackupTarget } from '../../state/sites/backupChanges';
-import { siteDeletion, siteTarget } from '../../state/sites/changes';
+import { siteDeletion } from '../../state/sites/changes';
 import { removalQuery } from '../../state/sites/queries';
 import { useText } from '../../locales/useText';
 import { siteParts, type Extras, type SitePart } from '../../panel/sites/remove';
+import { siteBackupTarget, siteTarget } from '../../state/targets';
 import { errorMessage } from '../../utils/errorMessage';
 import type { SiteDialogProps } from './siteDialog';
 

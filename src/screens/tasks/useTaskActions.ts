@@ -1,6 +1,7 @@
 import type { MenuAction } from '../../components/OverflowMenu';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
-import { taskDeletion, taskRun, taskSwitch, taskTarget } from '../../state/tasks/changes';
+import { taskTarget } from '../../state/targets';
+import { taskDeletion, taskRun, taskSwitch } from '../../state/tasks/changes';
 import { useText } from '../../locales/useText';
 import type { Task } from '../../panel/tasks/list';
 import { useServerNavigation } from '../routes';

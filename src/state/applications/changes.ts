@@ -1,16 +1,15 @@
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import { controlApplication, type Command } from '../../panel/applications/control';
 import type { Application } from '../../panel/applications/list';
 import type { Change } from '../../runtime/change';
 import { queryKeys } from '../queryKeys';
-
-export const applicationTarget = ({ id }: Application) => `application:${id}`;
+import { applicationTarget } from '../targets';
 
 export function applicationCommand(application: Application, command: Command): Change {
   const named = { name: application.name };
   return {
-    target: applicationTarget(application),
-    title: t(`applications.${command}.title`, named),
+    touches: [applicationTarget(application)],
+    title: msg(`applications.${command}.title`, named),
     confirm: {
       title: t(`applications.${command}.question`, named),
       message: t(`applications.${command}.message`),
@@ -18,7 +17,7 @@ export function applicationCommand(application: Application, command: Command): 
       destructive: command === 'stop',
     },
     run: (panel) => controlApplication(panel, application, command),
-    done: () => t(`applications.${command}.done`, named),
+    done: () => msg(`applications.${command}.done`, named),
     refresh: [queryKeys.applications],
   };
 }

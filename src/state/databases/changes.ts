@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import { setAccess } from '../../panel/databases/access';
 import { deleteBackup, type Backup } from '../../panel/databases/backups';
 import type { Database, DatabaseRef } from '../../panel/databases/list';
@@ -7,21 +7,19 @@ import { changePassword } from '../../panel/databases/password';
 import type { NewDatabase } from '../../panel/databases/rules';
 import type { Change } from '../../runtime/change';
 import { queryKeys } from '../queryKeys';
-
-/** One target for all of a database's changes, so that nothing is deleted from under a running job. */
-export const databaseTarget = ({ name }: { name: string }) => `database:${name}`;
+import { databaseTarget } from '../targets';
 
 const reported = (verb: 'create' | 'password' | 'access' | 'note' | 'delete', name: string) => ({
-  target: databaseTarget({ name }),
-  title: t(`databases.${verb}.title`, { name }),
-  done: () => t(`databases.${verb}.done`, { name }),
+  touches: [databaseTarget({ name })],
+  title: msg(`databases.${verb}.title`, { name }),
+  done: () => msg(`databases.${verb}.done`, { name }),
   refresh: [queryKeys.databases],
 });
 
 export const databaseCreation = (input: NewDatabase, siteId?: number): Change => ({
   ...reported('create', input.name),
   run: (panel) => createDatabase(panel, input, siteId),
-  done: () => null,
+  quiet: true,
 });
 
 export const passwordChange = (database: Database, password: string): Change => ({
@@ -55,8 +53,8 @@ export const databaseDeletion = ({ id, name, isRemote, backupCount }: Database):
 export function backupDeletion(database: DatabaseRef, backup: Backup, label: string): Change {
   const named = { name: database.name, source: label, file: backup.fileName };
   return {
-    target: databaseTarget(database),
-    title: t('databases.deleteBackup.title', named),
+    touches: [databaseTarget(database)],
+    title: msg('databases.deleteBackup.title', named),
     confirm: {
       title: t('databases.deleteBackup.question', named),
       message: t('databases.deleteBackup.message', named),
@@ -64,7 +62,7 @@ export function backupDeletion(database: DatabaseRef, backup: Backup, label: str
       destructive: true,
     },
     run: (panel) => deleteBackup(panel, database, backup),
-    done: () => t('databases.deleteBackup.done', named),
+    done: () => msg('databases.deleteBackup.done', named),
     refresh: [queryKeys.databases],
   };
 }

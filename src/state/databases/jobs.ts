@@ -1,35 +1,41 @@
-import { t } from '../../locales';
+import { z } from 'zod';
+
+import { msg, t } from '../../locales';
 import { RestoreFailure, type Restored } from '../../panel/databases/restore/outcome';
 import {
   RESTORE_CHECKPOINT,
   restoreCheckpoint,
   safestRestore,
-  type RestoreRequest,
+  serverSource,
   type RestoreCheckpoint,
+  type RestoreRequest,
 } from '../../panel/databases/restore/request';
 import { restore, resumeRestore } from '../../panel/databases/restore/restore';
 import type { JobTools } from '../../panel/databases/serverJob';
 import {
-  BACKUP_CHECKPOINT,
   backUp,
+  BACKUP_CHECKPOINT,
   backupCheckpoint,
+  jobDatabase,
   resumeBackup,
   type BackedUp,
   type JobDatabase,
 } from '../../panel/databases/takeBackup';
+import { statPath } from '../../panel/files/listing';
 import type { Change, ChangeResult, Resumer } from '../../runtime/change';
+import { defineUndo } from '../../runtime/undo';
 import { formatBytes } from '../../utils/sizes';
 import { queryKeys } from '../queryKeys';
-import { databaseTarget } from './changes';
+import { databaseTarget } from '../targets';
 
 export function databaseBackup(tools: JobTools, database: JobDatabase): Change<BackedUp> {
   const { name } = database;
   return {
-    target: databaseTarget(database),
-    title: t('databases.backUp.title', { name }),
+    touches: [databaseTarget(database)],
+    title: msg('databases.backUp.title', { name }),
     run: (panel, job) => backUp(panel, tools, job, database),
     done: ({ row, tables, isCompared }) =>
-      t(isCompared ? 'databases.backUp.done' : 'databases.backUp.doneUncompared', {
+      msg(isCompared ? 'databases.backUp.done' : 'databases.backUp.doneUncompared', {
         name,
         count: tables,
         size: formatBytes(row.sizeBytes),
@@ -50,18 +56,18 @@ export function retryAfter({ source }: Pick<RestoreRequest, 'source'>, outcome: 
 }
 
 /** How a restore is reported, whether it is watched from its start or found again later. */
-function restoreReport(tools: JobTools, { database, label, stage }: Omit<RestoreCheckpoint, 'id'>) {
+function restoreReport({ database, label, stage }: Omit<RestoreCheckpoint, 'id'>) {
   const named = { name: database.name, source: label };
   return {
-    target: databaseTarget(database),
-    title: t('databases.restore.title', named),
-    done: ({ remarks }: Restored) => [t('databases.restore.done', named), ...remarks].join('\n'),
+    touches: [databaseTarget(database)],
+    title: msg('databases.restore.title', named),
+    done: () => msg('databases.restore.done', named),
     refresh: [queryKeys.databases],
     long: true,
-    offer(outcome: ChangeResult<Restored>): { label: string; change: Change } | undefined {
+    undo(outcome: ChangeResult<Restored>) {
       const { undo } = remedyAfter(outcome);
       const way = stage === 'panel' ? 'panel' : 'safe';
-      return undo && { label: t('common.undo'), change: restoration(tools, { database, source: undo, way }) };
+      return undo && restoreUndo.with({ database, source: undo, way });
     },
   };
 }
@@ -69,7 +75,7 @@ function restoreReport(tools: JobTools, { database, label, stage }: Omit<Restore
 function restoration(tools: JobTools, request: RestoreRequest): Change<Restored> {
   const { database, source, way } = request;
   const named = { name: database.name, source: source.label };
-  const report = restoreReport(tools, {
+  const report = restoreReport({
     database,
     label: source.label,
     stage: way === 'panel' ? 'panel' : 'job',
@@ -93,7 +99,7 @@ function restoration(tools: JobTools, request: RestoreRequest): Change<Restored>
           label: t(`databases.restore.${retry}.action`),
           change: restoration(tools, { ...request, way: retry }),
         };
-      return report.offer(outcome);
+      return undefined;
     },
   };
 }
@@ -114,12 +120,19 @@ export const databaseResumers: Resumer[] = [
   },
   {
     kind: RESTORE_CHECKPOINT,
-    resume(data, tools): Change<Restored> {
+    resume(data): Change<Restored> {
       const checkpoint = restoreCheckpoint.parse(data);
       return {
-        ...restoreReport(tools, checkpoint),
+        ...restoreReport(checkpoint),
         run: (panel, job) => resumeRestore(panel, job, checkpoint),
       };
     },
   },
 ];
+
+export const restoreUndo = defineUndo({
+  kind: 'script-restore',
+  schema: z.object({ database: jobDatabase, source: serverSource, way: z.enum(['safe', 'panel']) }),
+  change: (request, tools): Change => restoration(tools, request),
+  isPossible: async (panel, { source }) => (await statPath(panel, source.path)) !== null,
+});

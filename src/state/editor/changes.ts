@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { PanelError } from '../../panel/client/errors';
 import type { TextFile, Version } from '../../panel/editor/body';
 import { Conflict, saveFile, type Saved } from '../../panel/editor/save';
@@ -15,15 +15,16 @@ export function fileSaving(
 ): Change<Saved> {
   const named = { name: nameOf(known.path) };
   return {
-    target: changeAt(known.path).target,
-    title: t('editor.saving', named),
+    touches: changeAt(known.path).touches,
+    input: text,
+    title: msg('editor.saving', named),
     run: (panel) =>
       saveFile(panel, known, text).catch((error: unknown) => {
         if (!(error instanceof Conflict)) throw error;
         onConflict(error.theirs);
         throw new PanelError('cancelled');
       }),
-    done: () => t('editor.saved', named),
+    done: () => msg('editor.saved', named),
     refresh: [queryKeys.files, queryKeys.sites],
   };
 }

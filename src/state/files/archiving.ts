@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import {
   ARCHIVE_CHECKPOINT,
   archiveName,
@@ -18,8 +18,8 @@ import { changeAt } from './changes';
 
 const archiverJob = ({ work, path }: Pick<ArchiveCheckpoint, 'work' | 'path'>, name = nameOf(path)) => ({
   ...changeAt(path),
-  title: t(work === 'pack' ? 'files.pack.title' : 'files.unpack.title', { name }),
-  done: () => t(work === 'pack' ? 'files.pack.done' : 'files.unpack.done', { name: nameOf(path) }),
+  title: msg(work === 'pack' ? 'files.pack.title' : 'files.unpack.title', { name }),
+  done: () => msg(work === 'pack' ? 'files.pack.done' : 'files.unpack.done', { name: nameOf(path) }),
   long: true,
 });
 

@@ -1,5 +1,5 @@
 import type { PickedFile } from '../../device/services';
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import { parseOrThrow } from '../../panel/client/rules';
 import { copyEntries } from '../../panel/files/copy';
 import type { FileEntry } from '../../panel/files/listing';
@@ -12,30 +12,34 @@ import { nameOrCount, type Selection } from '../../panel/files/selection';
 import { uploadFile } from '../../panel/files/upload';
 import type { Change } from '../../runtime/change';
 import { queryKeys } from '../queryKeys';
+import { pathTarget } from '../targets';
 
-export const changeAt = (path: string) => ({ target: `file:${path}`, refresh: [queryKeys.files] });
+export const changeAt = (...paths: string[]) => ({
+  touches: paths.map(pathTarget),
+  refresh: [queryKeys.files],
+});
 
 export const entryCreation = (folder: string, name: string, kind: 'File' | 'Dir'): Change => ({
   ...changeAt(joinPath(folder, name)),
-  title: t('files.create.title', { name }),
+  title: msg('files.create.title', { name }),
   run: (panel) => createEntry(panel, folder, name, kind),
-  done: () => t('files.create.done', { name }),
+  done: () => msg('files.create.done', { name }),
 });
 
 export const entryRenaming = (entry: FileEntry, newName: string): Change => ({
   ...changeAt(entry.path),
-  title: t('files.rename.title', { name: entry.name, newName }),
+  title: msg('files.rename.title', { name: entry.name, newName }),
   run: (panel) => renameEntry(panel, entry, newName),
-  done: () => t('files.rename.done', { name: entry.name, newName }),
+  done: () => msg('files.rename.done', { name: entry.name, newName }),
 });
 
 export function copyOrMove(way: 'copy' | 'move', selection: Selection, folder: string): Change {
   const name = nameOrCount(selection);
   return {
-    ...changeAt(selection[0].path),
-    title: t(`files.${way}.title`, { name }),
+    ...changeAt(...selection.flatMap((entry) => [entry.path, joinPath(folder, entry.name)])),
+    title: msg(`files.${way}.title`, { name }),
     run: (panel, job) => (way === 'copy' ? copyEntries : moveEntries)(panel, selection, folder, job),
-    done: () => t(`files.${way}.done`, { name, folder }),
+    done: () => msg(`files.${way}.done`, { name, folder }),
     long: true,
     cancellable: selection.length > 1,
   };
@@ -46,7 +50,7 @@ export function permissionsChange(entry: FileEntry, permissions: Permissions): C
   const words = { name: entry.name, path: entry.path, perms, owner };
   return {
     ...changeAt(entry.path),
-    title: t('files.permissions.title', words),
+    title: msg('files.permissions.title', words),
     ...(isRecursive && {
       long: true,
       confirm: {
@@ -57,17 +61,17 @@ export function permissionsChange(entry: FileEntry, permissions: Permissions): C
       },
     }),
     run: (panel) => setPermissions(panel, entry, permissions),
-    done: () => t('files.permissions.done', words),
+    done: () => msg('files.permissions.done', words),
   };
 }
 
 export const fileUpload = (file: PickedFile, folder: string): Change => ({
   ...changeAt(joinPath(folder, file.name)),
-  title: t('files.upload.title', { name: file.name }),
+  title: msg('files.upload.title', { name: file.name }),
   // A document provider chooses the name, and a slash in it would lead to another folder.
   run: async (panel, job) =>
     uploadFile(panel, file, joinPath(folder, parseOrThrow(uploadedNameRule, file.name)), job),
-  done: () => t('files.upload.done', { name: file.name }),
+  done: () => msg('files.upload.done', { name: file.name }),
   long: true,
   cancellable: true,
 });

@@ -1,18 +1,21 @@
-import { t } from '../../locales';
+import { z } from 'zod';
+
+import { msg, t } from '../../locales';
 import { deleteEntries, isRealFolder, restoreItems, undoProspect } from '../../panel/files/deletion';
 import { parentOf } from '../../panel/files/paths';
 import { purge, type BinItem } from '../../panel/files/recycleBin';
 import { folderOf, nameOrCount, someNames, type Selection } from '../../panel/files/selection';
 import type { Change } from '../../runtime/change';
+import { defineUndo } from '../../runtime/undo';
 import { changeAt } from './changes';
 
 function restoration(items: [BinItem, ...BinItem[]]): Change {
   const name = nameOrCount(items);
   return {
-    ...changeAt(items[0].path),
-    title: t('files.bin.restoreTitle', { name }),
+    ...changeAt(...items.map(({ path }) => path)),
+    title: msg('files.bin.restoreTitle', { name }),
     run: (panel, job) => restoreItems(panel, items, job),
-    done: () => t('files.bin.restored', { name }),
+    done: () => msg('files.bin.restored', { name }),
     long: true,
   };
 }
@@ -33,8 +36,8 @@ export function deletion(
 ): Change<Awaited<ReturnType<typeof deleteEntries>>> {
   const name = nameOrCount(selection);
   return {
-    ...changeAt(selection[0].path),
-    title: t('files.delete.title', { name }),
+    ...changeAt(...selection.map(({ path }) => path)),
+    title: msg('files.delete.title', { name }),
     confirm: {
       title: t('files.delete.question', { name }),
       message: t(selection.some(isRealFolder) ? 'files.delete.withContents' : 'files.delete.message', {
@@ -46,12 +49,12 @@ export function deletion(
       destructive: true,
     },
     run: (panel, job) => deleteEntries(panel, selection, hasRecycleBin, job),
-    done: () => t('files.delete.done', { name }),
+    done: () => msg('files.delete.done', { name }),
     long: true,
     cancellable: selection.length > 1,
-    offer(outcome) {
+    undo(outcome) {
       const [first, ...others] = outcome.kind === 'done' ? outcome.result.binned : [];
-      return first && { label: t('common.undo'), change: restoration([first, ...others]) };
+      return first && deletionUndo.with([first, ...others]);
     },
   };
 }
@@ -60,7 +63,7 @@ export function purging(item: BinItem): Change {
   const words = { name: item.name, folder: parentOf(item.path) };
   return {
     ...changeAt(item.path),
-    title: t('files.bin.purgeTitle', words),
+    title: msg('files.bin.purgeTitle', words),
     confirm: {
       title: t('files.bin.purgeQuestion', words),
       message: t('files.bin.purgeMessage', words),
@@ -68,7 +71,24 @@ export function purging(item: BinItem): Change {
       destructive: true,
     },
     run: (panel) => purge(panel, item),
-    done: () => t('files.bin.purged', words),
+    done: () => msg('files.bin.purged', words),
     long: true,
   };
 }
+
+const binItem = z.object({
+  id: z.string(),
+  name: z.string(),
+  path: z.string(),
+  isDir: z.boolean(),
+  sizeBytes: z.number(),
+  deletedAt: z.number(),
+});
+
+export const deletionUndo = defineUndo({
+  kind: 'panel-bin',
+  schema: z.tuple([binItem], binItem),
+  change: restoration,
+  isPossible: async (panel, items) =>
+    (await readBin(panel)).items.some(({ id }) => items.some((item) => item.id === id)),
+});

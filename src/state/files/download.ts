@@ -1,5 +1,5 @@
 import type { DeviceFiles } from '../../device/services';
-import { t } from '../../locales';
+import { msg } from '../../locales';
 import { nameOf, pathForDownload } from '../../panel/files/paths';
 import { reportTransfer } from '../../panel/files/upload';
 import type { Change } from '../../runtime/change';
@@ -8,8 +8,8 @@ import type { Change } from '../../runtime/change';
 export function fileDownload(files: DeviceFiles, path: string): Change {
   const name = nameOf(path);
   return {
-    target: `download:${path}`,
-    title: t('files.download.title', { name }),
+    touches: [`download:${path}`],
+    title: msg('files.download.title', { name }),
     async run(panel, job) {
       const uri = files.reserve(name);
       try {
@@ -23,7 +23,8 @@ export function fileDownload(files: DeviceFiles, path: string): Change {
         files.discard(uri);
       }
     },
-    done: () => null,
+    done: () => msg('files.download.done', { name }),
+    quiet: true,
     refresh: [],
     long: true,
     cancellable: true,

@@ -1,24 +1,23 @@
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import type { FtpAccount } from '../../panel/ftp/accounts';
 import { editFtpAccount } from '../../panel/ftp/edit';
 import { createFtpAccount, deleteFtpAccount, setFtpEnabled, setFtpPassword } from '../../panel/ftp/manage';
 import type { FtpAccountInput } from '../../panel/ftp/rules';
 import type { Change } from '../../runtime/change';
 import { queryKeys } from '../queryKeys';
+import { ftpTarget } from '../targets';
 
 type Named = Pick<FtpAccount, 'username'>;
-
-export const ftpTarget = ({ username }: Named) => `ftp:${username}`;
 
 const accountChange = (
   verb: 'create' | 'edit' | 'password' | 'enable' | 'disable' | 'delete',
   account: Named,
   run: Change['run'],
 ): Change => ({
-  target: ftpTarget(account),
-  title: t(`ftp.${verb}.title`, { name: account.username }),
+  touches: [ftpTarget(account)],
+  title: msg(`ftp.${verb}.title`, { name: account.username }),
   run,
-  done: () => t(`ftp.${verb}.done`, { name: account.username }),
+  done: () => msg(`ftp.${verb}.done`, { name: account.username }),
   refresh: [queryKeys.ftp],
 });
 

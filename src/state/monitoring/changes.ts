@@ -1,18 +1,18 @@
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import { MOST_DAYS } from '../../panel/monitoring/range';
 import { startRecording } from '../../panel/monitoring/recording';
 import type { Change } from '../../runtime/change';
 import { recordingQuery } from './queries';
 
 export const monitoringStart = (): Change => ({
-  target: 'monitoring',
-  title: t('monitoring.turnOn.title'),
+  touches: ['monitoring'],
+  title: msg('monitoring.turnOn.title'),
   confirm: {
     title: t('monitoring.turnOn.question'),
     message: t('monitoring.turnOn.message', { days: MOST_DAYS }),
     action: t('monitoring.turnOn.action'),
   },
   run: startRecording,
-  done: () => t('monitoring.turnOn.done'),
+  done: () => msg('monitoring.turnOn.done'),
   refresh: [recordingQuery.key],
 });

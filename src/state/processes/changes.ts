@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import { endProcess, type Process } from '../../panel/processes/processes';
 import type { Change } from '../../runtime/change';
 import { queryKeys } from '../queryKeys';
@@ -7,8 +7,8 @@ import { processesQuery } from './queries';
 export function processKill(process: Process): Change {
   const { name, pid } = process;
   return {
-    target: `process:${pid}`,
-    title: t('processes.end.title', { name, pid }),
+    touches: [`process:${pid}`],
+    title: msg('processes.end.title', { name, pid }),
     confirm: {
       title: t('processes.end.question', { name, pid }),
       message: t('processes.end.message'),
@@ -16,7 +16,7 @@ export function processKill(process: Process): Change {
       destructive: true,
     },
     run: (panel) => endProcess(panel, process),
-    done: () => t('processes.end.done', { name }),
+    done: () => msg('processes.end.done', { name }),
     refresh: [processesQuery.key, queryKeys.applications],
   };
 }

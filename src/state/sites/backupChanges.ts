@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import type { BackupRow } from '../../panel/backups/backupRows';
 import {
   BACKUP_CHECKPOINT,
@@ -10,17 +10,15 @@ import {
 import type { Site } from '../../panel/sites/sites';
 import type { Change, Resumer } from '../../runtime/change';
 import { queryKeys } from '../queryKeys';
+import { siteBackupTarget } from '../targets';
 
 const listsOfBackups = ({ id }: Pick<Site, 'id'>) => [queryKeys.sitePart(id, 'backups'), queryKeys.siteRows];
 
-/** Apart from the site's own, so that a site can be stopped while it is being packed. */
-export const siteBackupTarget = ({ id }: Pick<Site, 'id'>) => `site-backup:${id}`;
-
 export const siteBackup = (site: Pick<Site, 'id' | 'label'>): Change => ({
-  target: siteBackupTarget(site),
-  title: t('sites.backups.job', { name: site.label }),
+  touches: [siteBackupTarget(site)],
+  title: msg('sites.backups.job', { name: site.label }),
   run: (panel, job) => backUpSite(panel, site, job),
-  done: () => t('sites.backups.done', { name: site.label }),
+  done: () => msg('sites.backups.done', { name: site.label }),
   refresh: listsOfBackups(site),
   long: true,
 });
@@ -34,8 +32,8 @@ export const siteBackupResumer: Resumer = {
 };
 
 export const siteBackupDeletion = (site: Site, backup: BackupRow): Change => ({
-  target: `backup:${backup.id}`,
-  title: t('sites.remove.job', { name: backup.fileName }),
+  touches: [`backup:${backup.id}`],
+  title: msg('sites.remove.job', { name: backup.fileName }),
   confirm: {
     title: t('sites.backups.deleteQuestion'),
     message: t('sites.backups.deleteMessage', { name: backup.fileName }),
@@ -43,6 +41,6 @@ export const siteBackupDeletion = (site: Site, backup: BackupRow): Change => ({
     destructive: true,
   },
   run: (panel) => deleteSiteBackup(panel, site, backup),
-  done: () => t('sites.remove.done', { name: backup.fileName }),
+  done: () => msg('sites.remove.done', { name: backup.fileName }),
   refresh: listsOfBackups(site),
 });

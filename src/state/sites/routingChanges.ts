@@ -1,4 +1,4 @@
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import { readableDomain, type Domain } from '../../panel/sites/domainNames';
 import { addDomains, removeDomain } from '../../panel/sites/domains';
 import { addProxy, coversSite, removeProxy, type SiteProxy } from '../../panel/sites/proxies';
@@ -7,17 +7,17 @@ import { domainsIn } from '../../panel/sites/rules';
 import type { Site } from '../../panel/sites/sites';
 import type { Change } from '../../runtime/change';
 import { queryKeys } from '../queryKeys';
-import { siteTarget } from './changes';
+import { siteTarget } from '../targets';
 import { domainsQuery, proxiesQuery } from './queries';
 
 export function domainsAddition(site: Site, typed: string): Change {
   const names = domainsIn(typed).map(readableDomain);
   const domain = names.length > 2 ? t('sites.domains.count', { count: names.length }) : names.join(', ');
   return {
-    target: siteTarget(site),
-    title: t('sites.domains.addJob', { domain, name: site.label }),
+    touches: [siteTarget(site)],
+    title: msg('sites.domains.addJob', { domain, name: site.label }),
     run: (panel) => addDomains(panel, site, typed),
-    done: () => t('sites.added', { name: domain }),
+    done: () => msg('sites.added', { name: domain }),
     refresh: [domainsQuery(site).key, queryKeys.siteRows],
   };
 }
@@ -25,8 +25,8 @@ export function domainsAddition(site: Site, typed: string): Change {
 export function domainRemoval(site: Site, removed: Domain): Change {
   const words = { domain: readableDomain(removed), name: site.label };
   return {
-    target: siteTarget(site),
-    title: t('sites.domains.removeJob', words),
+    touches: [siteTarget(site)],
+    title: msg('sites.domains.removeJob', words),
     confirm: {
       title: t('sites.domains.removeQuestion', words),
       message: t('sites.domains.removeMessage', words),
@@ -34,7 +34,7 @@ export function domainRemoval(site: Site, removed: Domain): Change {
       destructive: true,
     },
     run: (panel) => removeDomain(panel, site, removed),
-    done: () => t('sites.domains.removed', words),
+    done: () => msg('sites.domains.removed', words),
     refresh: [domainsQuery(site).key, queryKeys.siteRows],
   };
 }
@@ -48,10 +48,10 @@ function proxyChange(site: Site, verb: 'add' | 'remove', { path, target }: NewPr
     destructive: true,
   };
   return {
-    target: siteTarget(site),
-    title: t(`sites.proxies.${verb}.job`, words),
+    touches: [siteTarget(site)],
+    title: msg(`sites.proxies.${verb}.job`, words),
     confirm: asks ? question : undefined,
-    done: () => t(`sites.proxies.${verb}.done`, words),
+    done: () => msg(`sites.proxies.${verb}.done`, words),
     refresh: [proxiesQuery(site).key, queryKeys.siteRows],
   };
 }

@@ -1,11 +1,11 @@
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import { phpName, setPhpVersion } from '../../panel/sites/php';
 import { setDocuments, setExpiry, setSiteNote, setStatus } from '../../panel/sites/settings';
 import { STATIC, type Site } from '../../panel/sites/sites';
 import type { Change } from '../../runtime/change';
 import { daysUntil, formatCalendarDay } from '../../utils/calendarDays';
 import { queryKeys } from '../queryKeys';
-import { siteTarget } from './changes';
+import { siteTarget } from '../targets';
 import { documentsQuery } from './queries';
 
 type Setting = 'start' | 'stop' | 'php' | 'documents' | 'expiry' | 'note';
@@ -13,10 +13,10 @@ type Setting = 'start' | 'stop' | 'php' | 'documents' | 'expiry' | 'note';
 function settingChange(site: Site, setting: Setting, run: Change['run'], value = ''): Change {
   const words = { name: site.label, value };
   return {
-    target: siteTarget(site),
-    title: t(`sites.${setting}.job`, words),
+    touches: [siteTarget(site)],
+    title: msg(`sites.${setting}.job`, words),
     run,
-    done: () => t(`sites.${setting}.done`, words),
+    done: () => msg(`sites.${setting}.done`, words),
     refresh: [setting === 'documents' ? documentsQuery(site).key : queryKeys.siteRows],
   };
 }

@@ -1,30 +1,29 @@
-import { t } from '../../locales';
+import { msg, t } from '../../locales';
 import { deleteTask, runTask, setTaskEnabled } from '../../panel/tasks/control';
 import type { Task } from '../../panel/tasks/list';
 import type { TaskInput } from '../../panel/tasks/rules';
 import { addTask, confirmIfChanged, editTask, type OpenedTask } from '../../panel/tasks/save';
 import type { Change } from '../../runtime/change';
 import { queryKeys } from '../queryKeys';
+import { taskTarget } from '../targets';
 
 type Named = Pick<Task, 'id' | 'name'>;
 
-export const taskTarget = ({ id }: Pick<Task, 'id'>) => `task:${id}`;
-
 const reported = (verb: 'add' | 'edit' | 'enable' | 'disable' | 'delete', name: string) => ({
-  title: t(`tasks.${verb}.title`, { name }),
-  done: () => t(`tasks.${verb}.done`, { name }),
+  title: msg(`tasks.${verb}.title`, { name }),
+  done: () => msg(`tasks.${verb}.done`, { name }),
   refresh: [queryKeys.tasks],
 });
 
 export const taskCreation = (input: TaskInput): Change => ({
   ...reported('add', input.name),
-  target: `new-task:${input.name}`,
+  touches: [`new-task:${input.name}`],
   run: (panel) => addTask(panel, input),
 });
 
 export const taskEdit = (task: OpenedTask, input: TaskInput): Change => ({
   ...reported('edit', input.name),
-  target: taskTarget(task),
+  touches: [taskTarget(task)],
   async run(panel, job) {
     await confirmIfChanged(panel, job, task);
     return editTask(panel, task.id, input);
@@ -33,13 +32,13 @@ export const taskEdit = (task: OpenedTask, input: TaskInput): Change => ({
 
 export const taskSwitch = (task: Named, enabled: boolean): Change => ({
   ...reported(enabled ? 'enable' : 'disable', task.name),
-  target: taskTarget(task),
+  touches: [taskTarget(task)],
   run: (panel) => setTaskEnabled(panel, task.id, enabled),
 });
 
 export const taskDeletion = (task: Named): Change => ({
   ...reported('delete', task.name),
-  target: taskTarget(task),
+  touches: [taskTarget(task)],
   confirm: {
     title: t('tasks.delete.question', { name: task.name }),
     message: t('tasks.delete.message'),
@@ -50,8 +49,8 @@ export const taskDeletion = (task: Named): Change => ({
 });
 
 export const taskRun = (task: Task): Change => ({
-  target: taskTarget(task),
-  title: t('tasks.run.title', { name: task.name }),
+  touches: [taskTarget(task)],
+  title: msg('tasks.run.title', { name: task.name }),
   confirm: {
     title: t('tasks.run.question', { name: task.name }),
     message:
@@ -61,6 +60,6 @@ export const taskRun = (task: Task): Change => ({
     action: t('tasks.run.action'),
   },
   run: (panel) => runTask(panel, task.id),
-  done: () => null,
+  done: () => msg('tasks.run.done', { name: task.name }),
   refresh: [queryKeys.tasks, queryKeys.logs],
 });

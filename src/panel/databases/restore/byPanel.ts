@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../../locales';
+import { msg, t } from '../../../locales';
 import { formatExact } from '../../../utils/times';
 import { hasCode, nullIfAbsent } from '../../client/errors';
 import { numeric, text } from '../../client/fields';
@@ -50,7 +50,7 @@ export async function findPanelRestore(panel: Panel, checkpoint: RestoreCheckpoi
   const rows = await recentLog(panel, checkpoint);
   const hasEnded = rows.some(({ id, log }) => id > lastLogId && endings.some((words) => log.includes(words)));
   if (!hasEnded) throw cannotTell(checkpoint);
-  return { verified: false, undo, remarks: [] };
+  return { verified: false, undo };
 }
 
 /** Never more than accepted: the panel reports success after errors, and nothing can be read back. */
@@ -60,7 +60,7 @@ export async function runPanelRestore(
   checkpoint: RestoreCheckpoint,
   file: string,
 ): Promise<Restored> {
-  job.step(t('databases.job.steps.import'));
+  job.step(msg('databases.job.steps.import'));
   try {
     // Classic on every edition: `/v2` passes the text of an error to a root shell.
     await panel.write(
@@ -73,5 +73,5 @@ export async function runPanelRestore(
     if (hasCode(error, 'unsupported')) throw unchanged(checkpoint, error.message);
     throw hasCode(error, 'rejected') ? halfDone(checkpoint, error.message) : error;
   }
-  return { verified: false, undo: checkpoint.undo, remarks: [] };
+  return { verified: false, undo: checkpoint.undo };
 }

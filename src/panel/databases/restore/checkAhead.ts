@@ -1,4 +1,4 @@
-import { t } from '../../../locales';
+import { t, verbatim } from '../../../locales';
 import { PanelError } from '../../client/errors';
 import type { Job } from '../../client/job';
 import type { Panel } from '../../client/panel';
@@ -26,7 +26,7 @@ export async function checkAhead(
   // A safety copy gets its name only once it is whole.
   if (file.startsWith(`${safetyFolder(name)}/`)) return;
   const report = await checkFile(panel, tools, job, `${id}/check`, { database: name, file });
-  if (report && failedItsCheck(report)) throw new PanelError('failed', flawOfFile(report));
+  if (report && failedItsCheck(report)) throw new PanelError('failed', verbatim(flawOfFile(report)));
 
   const doubt = doubtAbout(source, report);
   if (!doubt) return;

@@ -1,4 +1,4 @@
-import { t } from '../../../locales';
+import { msg, t, verbatim } from '../../../locales';
 import { PanelError } from '../../client/errors';
 import type { Changed } from '../../client/writeAndVerify';
 import { reached, wasInterrupted, type JobReport } from '../jobReport';
@@ -6,8 +6,6 @@ import type { RestoreCheckpoint, RestoreWay, ServerSource } from './request';
 
 export interface Restored extends Changed {
   undo?: ServerSource;
-  /** Sentences that follow "Restored…". */
-  remarks: string[];
 }
 
 /** A restore that failed, and what can be done about it. */
@@ -16,7 +14,7 @@ export class RestoreFailure extends PanelError {
     message: string,
     readonly remedy: { undo?: ServerSource; retry?: Exclude<RestoreWay, 'safe'> },
   ) {
-    super('failed', message);
+    super('failed', verbatim(message));
   }
 }
 
@@ -30,7 +28,7 @@ export const halfDone = ({ database, undo }: RestoreCheckpoint, cause: string) =
   new RestoreFailure(t('databases.restore.halfDone', { name: database.name, cause }).trim(), { undo });
 
 export const cannotTell = ({ database }: RestoreCheckpoint) =>
-  new PanelError('unknown', t('databases.restore.cannotTell', { name: database.name }));
+  new PanelError('unknown', msg('databases.restore.cannotTell', { name: database.name }));
 
 export const failedItsCheck = (report: JobReport) => report.step === 'check' && !wasInterrupted(report);
 
@@ -68,12 +66,12 @@ export function outcomeOf(checkpoint: RestoreCheckpoint, report: JobReport | nul
   if (exit !== 0 && exit !== 2)
     throw halfDone(checkpoint, errors.find((line) => /ERROR/.test(line)) ?? errors.at(-1) ?? '');
 
-  const remarks = [
+  const warnings = [
     triggers.length > 0 &&
-      t('databases.restore.keptTriggers', { count: triggers.length, names: triggers.join(', ') }),
-    exit === 2 && t('databases.restore.lostTrigger', { error: errors.at(-1) ?? '' }),
-    exit === 2 && checkpoint.undo !== undefined && t('databases.restore.safetyCopyHasIt'),
-    !file?.isComplete && t('databases.restore.noLastLine'),
+      msg('databases.restore.keptTriggers', { count: triggers.length, names: triggers.join(', ') }),
+    exit === 2 && msg('databases.restore.lostTrigger', { error: errors.at(-1) ?? '' }),
+    exit === 2 && checkpoint.undo !== undefined && msg('databases.restore.safetyCopyHasIt'),
+    !file?.isComplete && msg('databases.restore.noLastLine'),
   ];
-  return { verified: true, undo: checkpoint.undo, remarks: remarks.filter((remark) => remark !== false) };
+  return { verified: true, undo: checkpoint.undo, warnings: warnings.filter((warning) => warning !== false) };
 }

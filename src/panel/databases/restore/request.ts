@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { t } from '../../../locales';
+import { msg } from '../../../locales';
 import { formatBytes } from '../../../utils/sizes';
 import { PanelError } from '../../client/errors';
 import type { LocalFile } from '../../files/upload';
@@ -11,7 +11,11 @@ export const RESTORE_CHECKPOINT = 'database-restore';
 const LARGEST_IMPORT_BYTES = 2 * 1024 ** 3;
 
 /** `label` names it inside a sentence, as in "the backup of 5 Jan 2027 03:00:02". */
-const serverSource = z.object({ label: z.string(), path: z.string(), isUnsound: z.boolean().optional() });
+export const serverSource = z.object({
+  label: z.string(),
+  path: z.string(),
+  isUnsound: z.boolean().optional(),
+});
 export type ServerSource = z.infer<typeof serverSource>;
 
 export interface PhoneSource {
@@ -46,7 +50,7 @@ export function safestRestore(database: JobDatabase, source: RestoreRequest['sou
     !database.isRemote && isShellSafe(database.name) && ('file' in source || isShellSafe(source.path));
   // The panel would run it as root, free to write to any database, and can pass an error's text to a shell.
   if (!canRunJob && 'file' in source)
-    throw new PanelError('invalid', t('databases.import.refused.needsJob', { name: database.name }));
+    throw new PanelError('invalid', msg('databases.import.refused.needsJob', { name: database.name }));
   return { database, source, way: canRunJob ? 'safe' : 'panel' };
 }
 
@@ -56,7 +60,7 @@ export function phoneSource(file: LocalFile & { name: string }): PhoneSource {
   const refusal = (key: 'tar' | 'kind' | 'empty' | 'large') =>
     new PanelError(
       'invalid',
-      t(`databases.import.refused.${key}`, { name, limit: formatBytes(LARGEST_IMPORT_BYTES) }),
+      msg(`databases.import.refused.${key}`, { name, limit: formatBytes(LARGEST_IMPORT_BYTES) }),
     );
 
   if (/\.(tgz|tar( ?\(\d+\))?\.gz)$/i.test(name)) throw refusal('tar');

@@ -1,4 +1,4 @@
-import { t } from '../../../locales';
+import { msg, t } from '../../../locales';
 import { errorMessage } from '../../../utils/errorMessage';
 import { hasCode, PanelError } from '../../client/errors';
 import type { Job } from '../../client/job';
@@ -20,7 +20,7 @@ import {
 
 async function refuseWhatPanelMisreads(panel: Panel, { database, source }: RestoreRequest) {
   if ('path' in source && !/^\/[\p{L}\p{N}._/-]+$/u.test(source.path)) {
-    throw new PanelError('invalid', t('databases.job.unsafe', { word: source.path }));
+    throw new PanelError('invalid', msg('databases.job.unsafe', { word: source.path }));
   }
   await refuseNamesake(panel, database);
 }
@@ -41,7 +41,7 @@ async function prepare(
   if ('file' in source) await uploadFile(panel, source.file, file, job);
   await checkAhead(panel, tools, job, request, { id: checkpoint.id, file });
 
-  job.step(t('databases.job.steps.lock'));
+  job.step(msg('databases.job.steps.lock'));
   const ready = await (way === 'panel'
     ? preparePanelRestore(panel, tools, job, checkpoint)
     : prepareJob(panel, tools, checkpoint, way === 'safe'));

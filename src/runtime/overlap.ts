@@ -1,0 +1,6 @@
+const contains = (outer: string, inner: string) =>
+  inner === outer || inner.startsWith(outer.endsWith('/') ? outer : `${outer}/`);
+
+/** Targets nest at slashes, so a folder overlaps all that is inside it. */
+export const overlap = (some: string[], others: string[]) =>
+  some.some((one) => others.some((other) => contains(one, other) || contains(other, one)));

@@ -1,0 +1,43 @@
+import { msg, translate } from '../locales';
+import { hasCode, PanelError, reasonOf } from '../panel/client/errors';
+import type { Changed } from '../panel/client/writeAndVerify';
+import type { ActivityEntry } from '../storage/activity';
+import type { Change, ChangeResult } from './change';
+import type { Toast } from './toasts';
+
+type Report = Pick<ActivityEntry, 'outcome' | 'summary' | 'warnings' | 'details'>;
+
+/** How a change ended, in the words that both its toast and Activity use. */
+export function reportOf<Result extends Changed>(
+  change: Change<Result>,
+  outcome: ChangeResult<Result>,
+): Report {
+  if (outcome.kind === 'skipped') return { outcome: 'cancelled', summary: undefined };
+  if (outcome.kind === 'failed') {
+    const { error } = outcome;
+    const details = error instanceof PanelError ? error.details : undefined;
+    return { outcome: hasCode(error, 'unknown') ? 'unknown' : 'failed', summary: reasonOf(error), details };
+  }
+  const { verified, stopped, warnings, details } = outcome.result;
+  if (!verified && !stopped) {
+    return {
+      outcome: 'accepted',
+      summary: msg('changes.accepted', { title: change.title }),
+      warnings,
+      details,
+    };
+  }
+  return { outcome: stopped ? 'stopped' : 'done', summary: change.done(outcome.result), warnings, details };
+}
+
+export function toastOf({
+  outcome,
+  summary,
+  warnings = [],
+}: Report): Pick<Toast, 'text' | 'isError' | 'isWarning'> {
+  return {
+    text: [...(summary ? [summary] : []), ...warnings].map(translate).join('\n'),
+    isError: outcome === 'failed' || outcome === 'unknown',
+    isWarning: warnings.length > 0,
+  };
+}

@@ -1,0 +1,40 @@
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useUndo } from '../../hooks/app/useActivity';
+import { useText } from '../../locales/useText';
+import { factsOf, headlineOf, type PastChange } from '../../state/activity/history';
+import { iconOf } from './outcomeIcons';
+
+export function ActivityRow({ entry, onPress }: { entry: PastChange; onPress: (undo?: () => void) => void }) {
+  const t = useText();
+  const undo = useUndo(entry);
+  const title = headlineOf(entry);
+  const { icon, tone } = iconOf(entry);
+
+  return (
+    <Row
+      wraps
+      icon={icon}
+      iconTone={tone}
+      title={title}
+      detail={
+        <Text variant="caption" tone="muted" numberOfLines={2}>
+          {factsOf(entry)}
+        </Text>
+      }
+      controls={
+        undo && (
+          <Button
+            writes
+            variant="text"
+            label={t('common.undo')}
+            spokenLabel={t('activity.undoNamed', { title })}
+            onPress={undo}
+          />
+        )
+      }
+      onPress={() => onPress(undo)}
+    />
+  );
+}

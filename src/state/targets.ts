@@ -1,0 +1,16 @@
+/** What changes touch. Two changes conflict when a target of one is, or is inside, a target of the other. */
+
+export const applicationTarget = ({ id }: { id: string }) => `application:${id}`;
+
+export const databaseTarget = ({ name }: { name: string }) => `database:${name}`;
+
+export const ftpTarget = ({ username }: { username: string }) => `ftp:${username}`;
+
+export const pathTarget = (path: string) => `file:${path}`;
+
+export const siteTarget = ({ id }: { id: number }) => `site:${id}`;
+
+/** Apart from the site's own, so that a site can be stopped while it is being packed. */
+export const siteBackupTarget = ({ id }: { id: number }) => `site-backup:${id}`;
+
+export const taskTarget = ({ id }: { id: number }) => `task:${id}`;

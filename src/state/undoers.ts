@@ -1,0 +1,5 @@
+import type { Undoer } from '../runtime/undo';
+import { restoreUndo } from './databases/jobs';
+import { deletionUndo } from './files/deletions';
+
+export const allUndoers = (): Undoer[] => [restoreUndo, deletionUndo];
