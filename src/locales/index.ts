@@ -49,11 +49,12 @@ export const verbatim = (text: string): Message => ({ text });
 export function translate({ key, values, text }: Message): string {
   if (key === undefined) return text;
   let isWhole = true;
-  const worded: string = i18n.t(key, {
+  const worded: unknown = i18n.t(key, {
     ...translated(values),
     defaultValue: '',
+    returnObjects: true,
     // A later release's string may ask for a value that was not stored.
     missingInterpolationHandler: () => ((isWhole = false), ''),
   });
-  return isWhole && worded !== '' ? worded : text;
+  return isWhole && typeof worded === 'string' && worded !== '' ? worded : text;
 }

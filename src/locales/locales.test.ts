@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { t } from '.';
+import { msg, t, translate } from '.';
 import { en } from './en';
 import { zh } from './zh';
 
@@ -23,4 +23,17 @@ test('Chinese has every string, with the same placeholders', () => {
 test("a server's text is never taken for markup or a template", () => {
   const name = '<b>$t(common.save) {{name}} $&';
   expect(t('common.actionsFor', { name })).toBe(`Actions for ${name}`);
+});
+
+test.each([
+  ['whose key has gone', { key: 'common.dropped', text: 'As first worded' }],
+  ['whose string now needs another value', { key: 'common.actionsFor', text: 'As first worded' }],
+  ['whose key has become a section', { key: 'common', text: 'As first worded' }],
+])('a stored message %s keeps its words', (_case, message) => {
+  expect(translate(message)).toBe('As first worded');
+});
+
+test('a stored message keeps a name that looks like a template', () => {
+  const message = msg('common.actionsFor', { name: '{{other}}' });
+  expect(translate({ ...message, text: '' })).toBe('Actions for {{other}}');
 });

@@ -107,7 +107,12 @@ test("a server moved to another address does not take the old machine's SSH logi
 
 test('a server is not deleted from under a running job', async () => {
   const { app } = await appWithServer();
-  const endless = { target: 'a', title: 'Pack logs', run: () => new Promise(() => {}), refresh: [] };
+  const endless = {
+    touches: ['a'],
+    title: { text: 'Pack logs' },
+    run: () => new Promise(() => {}),
+    refresh: [],
+  };
   void app.changes.start('server-1', endless);
   await expect(app.fleet.remove('server-1')).rejects.toThrow('Wait for “Pack logs”');
 });

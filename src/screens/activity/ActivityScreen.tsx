@@ -22,7 +22,7 @@ export function ActivityScreen() {
     <Screen
       title={t('navigation.activity')}
       subtitle={t('activity.about')}
-      search={isEmpty ? undefined : { placeholder: t('activity.search'), onSearch: setSearch }}
+      search={isEmpty ? undefined : { label: t('activity.search'), onSearch: setSearch }}
     >
       {isEmpty ? (
         <EmptyState icon="history" title={t('activity.empty')} message={t('activity.emptyHint')} />

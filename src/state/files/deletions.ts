@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { msg, t } from '../../locales';
 import { deleteEntries, isRealFolder, restoreItems, undoProspect } from '../../panel/files/deletion';
 import { parentOf } from '../../panel/files/paths';
-import { purge, type BinItem } from '../../panel/files/recycleBin';
+import { purge, readBin, type BinItem } from '../../panel/files/recycleBin';
 import { folderOf, nameOrCount, someNames, type Selection } from '../../panel/files/selection';
 import type { Change } from '../../runtime/change';
 import { defineUndo } from '../../runtime/undo';
