@@ -10,7 +10,7 @@ interface DemoServer extends Omit<StandInOptions, 'port' | 'host'> {
 const servers: DemoServer[] = [
   {
     name: 'Shop',
-    edition: 'aapanel-8.10',
+    edition: 'aapanel-8.29',
     profile: {
       hostName: 'shop',
       memoryPct: 61,
@@ -22,7 +22,7 @@ const servers: DemoServer[] = [
   },
   {
     name: 'Client sites',
-    edition: 'baota-11.7',
+    edition: 'baota-11.8',
     certificate: 'self-signed',
     pin: '3accf8002f272d12ef1e861101fcf1fdb2759a8d6b421ef4a9f3df9314f9bc69',
     profile: {
@@ -35,7 +35,7 @@ const servers: DemoServer[] = [
       disks: [{ path: '/', sizeGB: 80, usedPct: 93 }],
     },
   },
-  { name: 'Staging', edition: 'aapanel-8.10', offline: true },
+  { name: 'Staging', edition: 'aapanel-8.29', offline: true },
   {
     name: 'Mail',
     edition: 'aapanel-6.8',

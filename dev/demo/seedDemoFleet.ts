@@ -11,7 +11,7 @@ const lastSeenHoursAgo = (): Partial<ServerStatus> => ({
   lastCheckedAt: Date.now() - 5 * 3_600_000,
   lastSnapshot: {
     os: 'Debian 12',
-    panelVersion: '8.10.0',
+    panelVersion: '8.29.0',
     cpuPct: 4,
     cpuCores: 2,
     memTotalMB: 3904,

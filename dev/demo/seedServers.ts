@@ -4,7 +4,7 @@ import { secretRef } from '../../src/storage/secrets';
 import { serverRecords, statusRecords, unknownStatus, type ServerStatus } from '../../src/storage/servers';
 import { createStorage } from '../../src/storage/storage';
 import { DEMO_KEY } from '../demoKey';
-import { editions, type EditionName } from '../panel/editions';
+import { baseOf, editions, type EditionName } from '../panel/editions';
 
 export type Stores = Pick<Services, 'textStore' | 'keyStore'>;
 
@@ -18,9 +18,9 @@ export interface ServerSeed {
 }
 
 export const learntEdition = (name: EditionName): Edition => ({
-  family: name === 'baota-11.7' ? 'baota' : 'aapanel',
+  family: baseOf(name) === 'baota-11.7' ? 'baota' : 'aapanel',
   version: editions[name].version,
-  hasV2: name === 'aapanel-8.10',
+  hasV2: baseOf(name) === 'aapanel-8.10',
 });
 
 /** Leaves the stores as if the user had added these servers, each with the demo key. */

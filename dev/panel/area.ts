@@ -1,12 +1,12 @@
 import type { Call } from './core/call';
 import type { Refusal } from './core/gatekeeper';
 import type { PanelSocket } from './core/panelSocket';
-import type { EditionName } from './editions';
+import type { BaseEdition } from './editions';
 import type { Machine } from './machine/machine';
 
 /** What one part of the panel adds to the stand-in. List it in areas.ts. */
 export interface Area {
-  /** Keyed like `/site?action=AddSite` or `/download`. Routes under `/v2` exist on 8.10 only. */
+  /** Keyed like `/site?action=AddSite` or `/download`. Routes under `/v2` exist on aaPanel 8 only. */
   routes?: Record<string, Handler>;
   /** Routes that answer without a signature. */
   unsignedRoutes?: Record<string, Handler>;
@@ -34,7 +34,7 @@ export type SocketHandler = (
   refusal: Refusal | null,
 ) => void;
 
-export type AnswerMs = number | Record<EditionName, number> | ((call: Call, machine: Machine) => number);
+export type AnswerMs = number | Record<BaseEdition, number> | ((call: Call, machine: Machine) => number);
 
 export interface Row {
   id: number;

@@ -14,7 +14,7 @@ import { type Link, pause, Wire } from './core/link';
 import { Listener } from './core/listener';
 import { panelSocket } from './core/panelSocket';
 import { answerMsFor, socketHandlerFor } from './core/router';
-import type { EditionName } from './editions';
+import { baseOf, type EditionName } from './editions';
 import { Machine } from './machine/machine';
 import type { Profile } from './machine/profile';
 
@@ -62,7 +62,7 @@ export class StandIn {
       .on('upgrade', (request, socket, head) =>
         this.upgrade(request, socket, head).catch(() => socket.destroy()),
       );
-    this.listener = new Listener(web, host, port, edition === 'aapanel-8.10' ? 'redirect' : 'reset');
+    this.listener = new Listener(web, host, port, baseOf(edition) === 'aapanel-8.10' ? 'redirect' : 'reset');
     if (certificate) this.useCertificate(certificate);
   }
 

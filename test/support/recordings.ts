@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { type EditionName, editionNames } from '../../dev/panel/editions';
+import { type EditionName, editionNames, latestEditionNames } from '../../dev/panel/editions';
 
 export { expectRecordedShape, sendRecorded } from './recordedShape';
 export { recordedRequest, replayTransport, toReply } from './replay';
@@ -31,7 +31,7 @@ export interface Recording {
 
 /** The recordings in dev/recordings/<edition>/<stem>.json whose "edition/name" matches. None is an error. */
 export function recordings(stem: string, pattern: RegExp | string = ''): Recording[] {
-  const found = editionNames
+  const found = [...editionNames, ...latestEditionNames]
     .flatMap((edition) => load(stem, edition))
     .filter(({ edition, name }) => new RegExp(pattern).test(`${edition}/${name}`));
   if (found.length === 0) throw new Error(`No recording in ${stem} matches ${pattern}`);

@@ -24,7 +24,7 @@ export async function openShell(page: Page, standIn: StandIn) {
   if (standIn.edition === 'aapanel-6.3') {
     await goTo(page, 'Enter SSH login');
     await logIn(page);
-  } else if (standIn.edition !== 'baota-11.7') await goTo(page, 'Open terminal');
+  } else if (!standIn.machine.isBaota) await goTo(page, 'Open terminal');
   await expect(output(page)).toContainText(':~#');
   return sshdOf(standIn.machine).shells.at(-1)!;
 }

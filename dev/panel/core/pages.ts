@@ -1,6 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 
-import type { EditionName } from '../editions';
+import type { BaseEdition } from '../editions';
 import { HTML, RawReply } from './replies';
 
 /** The panels imitate nginx's error pages. */
@@ -16,9 +16,9 @@ function titledPage(status: number, title = `${status} ${STATUS_CODES[status]}`)
   return new RawReply(status, { 'content-type': HTML }, body);
 }
 
-export const notFoundPage = (edition: EditionName) =>
+export const notFoundPage = (edition: BaseEdition) =>
   edition === 'aapanel-6.3' ? titledPage(404) : nginxPage(404);
-export const crashPage = (edition: EditionName) =>
+export const crashPage = (edition: BaseEdition) =>
   edition === 'aapanel-6.3' ? titledPage(500) : nginxPage(404);
-export const forbiddenPage = (edition: EditionName) =>
+export const forbiddenPage = (edition: BaseEdition) =>
   edition === 'aapanel-6.3' ? titledPage(200, 'Access Denied') : nginxPage(403);

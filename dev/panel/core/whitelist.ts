@@ -1,10 +1,10 @@
 import { BlockList, isIPv4 } from 'node:net';
 
-import type { EditionName } from '../editions';
+import type { BaseEdition } from '../editions';
 
 /** `broken` is a list with an entry that the edition cannot parse, which fails listed addresses too. */
 export function checkWhitelist(
-  edition: EditionName,
+  edition: BaseEdition,
   whitelist: string[],
   address: string,
 ): 'listed' | 'not-listed' | 'broken' {

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { DEMO_KEY } from '../../demoKey';
-import type { EditionName } from '../editions';
+import type { BaseEdition } from '../editions';
 
 const FAILURES_TO_LOCK = 20;
 const LOCK_MS = 3_600_000;
@@ -26,7 +26,7 @@ export class Gate {
 
   private readonly counters = new Map<string, { failures: number; until: number }>();
 
-  constructor(edition: EditionName) {
+  constructor(edition: BaseEdition) {
     this.cookieName = edition === 'aapanel-6.3' ? 'BT_PANEL_6' : randomBytes(16).toString('hex');
   }
 

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 
 import type { Area, Row, Table } from '../area';
-import { type EditionName, editions } from '../editions';
+import { type BaseEdition, baseOf, type EditionName, editions } from '../editions';
 import { Disk } from './disk';
 import { Gate } from './gate';
 import { Processes } from './processes';
@@ -35,6 +35,8 @@ interface Operation {
 
 /** All that areas share of one server. An area keeps the rest with `machineState`. */
 export class Machine {
+  /** What it answers as wherever `release` does not differ: 8.10 for 8.29, and 11.7 for 11.8. */
+  readonly edition: BaseEdition;
   readonly profile: Profile;
   readonly gate: Gate;
   readonly disk: Disk;
@@ -49,17 +51,18 @@ export class Machine {
   mysqlRootPassword = 'StandIn-Root-7f3a';
 
   constructor(
-    readonly edition: EditionName,
+    readonly release: EditionName,
     areas: Area[],
     profile: Partial<Profile> = {},
   ) {
-    this.profile = { ...defaultProfile(edition), ...profile };
-    this.gate = new Gate(edition);
+    this.edition = baseOf(release);
+    this.profile = { ...defaultProfile(release), ...profile };
+    this.gate = new Gate(this.edition);
     this.disk = new Disk(() => Math.floor(this.nowMs() / 1000));
     this.processes = new Processes(this.disk);
     this.services = createServices(this.disk, this.processes);
     this.tables = Object.fromEntries(areas.flatMap((area) => Object.entries(area.tables ?? {})));
-    this.version = editions[edition].version;
+    this.version = editions[release].version;
     this.bootedAt = this.now().minus({ hours: this.profile.uptimeDays * 24 });
     for (const area of areas) area.seed?.(this);
   }

@@ -1,7 +1,7 @@
 import type { Area, Handler } from '../area';
 import type { Call } from '../core/call';
 import { success } from '../core/replies';
-import { type EditionName, perEdition } from '../editions';
+import { type BaseEdition, perEdition } from '../editions';
 import type { Machine } from '../machine/machine';
 import { machineState } from '../machine/state';
 import { pastReadings } from './pastReadings';
@@ -87,7 +87,7 @@ function logSwitch(machine: Machine, isOn: boolean, time = machine.now()): void 
   machine.log(machine.say('Panel configuration', '面板配置'), text, time);
 }
 
-type Times = Record<EditionName, number>;
+type Times = Record<BaseEdition, number>;
 
 /** Grows from the recorded time of a few rows to that of 31 days. */
 const answerTime =

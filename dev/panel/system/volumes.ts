@@ -1,4 +1,4 @@
-import type { EditionName } from '../editions';
+import type { BaseEdition } from '../editions';
 import type { Volume } from '../machine/profile';
 
 const GIB = 2 ** 30;
@@ -10,7 +10,7 @@ export const mountLine = ({ path }: Volume, index: number) =>
   `${deviceAt(index)} ${path.replaceAll(' ', '\\040')} ext4 rw,relatime 0 0\n`;
 
 /** Each edition writes sizes in its own way. */
-export function describeVolume({ path, sizeGB, usedPct }: Volume, index: number, edition: EditionName) {
+export function describeVolume({ path, sizeGB, usedPct }: Volume, index: number, edition: BaseEdition) {
   const usedGB = (sizeGB * usedPct) / 100;
   const amounts = [sizeGB, usedGB, sizeGB - usedGB];
   const written = (digits: number, unit: string) => amounts.map((amount) => amount.toFixed(digits) + unit);
