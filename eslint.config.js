@@ -15,6 +15,37 @@ const knowNoPanel = {
 };
 const shipsWithoutDev = { target: ['./src', './index.ts', './modules'], from: ['./dev', './test'] };
 
+const message = 'Hermes, the engine on phones, lacks this.';
+const hermesLacks = {
+  'no-restricted-properties': [
+    'error',
+    ...['toSorted', 'groupBy', 'throwIfAborted', 'fromAsync', 'isWellFormed', 'toWellFormed'].map(
+      (property) => ({ property, message }),
+    ),
+    ...['RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'].map((property) => ({
+      object: 'Intl',
+      property,
+      message,
+    })),
+    { object: 'AbortSignal', property: 'abort', message },
+  ],
+  'no-restricted-globals': ['error', ...['crypto', 'Iterator', 'Buffer'].map((name) => ({ name, message }))],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        'MemberExpression[property.name=/^(map|filter|find|some|every|reduce|forEach|flatMap|take|drop|toArray)$/]' +
+        ' > CallExpression[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]',
+      message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
+    },
+    {
+      selector:
+        'CallExpression[callee.property.name="add"] > ObjectExpression:nth-child(2) > Property[key.name="signal"]',
+      message: "p-queue's signal calls throwIfAborted, which Hermes lacks.",
+    },
+  ],
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'build', '**/generated', '**/expo-env.d.ts']),
   expo,
@@ -38,6 +69,18 @@ module.exports = defineConfig([
       'no-console': 'error',
       'import/no-restricted-paths': ['error', { zones: [...oneWay, knowNoPanel, shipsWithoutDev] }],
     },
+  },
+  {
+    files: ['{src,modules,dev}/**/*.{ts,tsx}', 'index.ts'],
+    ignores: ['**/*.test.*'],
+    languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
+    rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
+  {
+    // The pages run in a web view.
+    files: ['src/**', 'index.ts'],
+    ignores: ['**/*.test.*', 'src/pages/**'],
+    rules: hermesLacks,
   },
   {
     files: ['src/panel/**', 'src/storage/**', 'src/runtime/**', 'src/state/**'],
