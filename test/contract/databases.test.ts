@@ -1,6 +1,7 @@
 import { expect, onTestFinished } from 'vitest';
 
 import { addDatabase, databaseNamed } from '../../dev/panel/databases/state';
+import { testPasswords } from '../../dev/testLogins';
 import { readAccess, setAccess } from '../../src/panel/databases/access';
 import { deleteBackup, listBackups } from '../../src/panel/databases/backups';
 import { findDatabase, listAllDatabases, listDatabases } from '../../src/panel/databases/list';
@@ -17,7 +18,7 @@ const tools = createMemoryServices();
 const typed = (name: string) => ({
   name,
   username: name,
-  password: 'Contract-Passw0rd',
+  password: testPasswords.database,
   access: 'localhost',
   charset: 'utf8mb4',
 });
@@ -44,7 +45,7 @@ contract('databases', ({ reads, writes, onStandIn }) => {
   writes('keeps a login, its hosts and its note', async (panel, name) => {
     const database = await temporaryDatabase(panel, name);
     expect(database).toMatchObject({ username: name, note: '', backupCount: 0, siteId: null });
-    expect(await readPassword(panel, database)).toBe('Contract-Passw0rd');
+    expect(await readPassword(panel, database)).toBe(testPasswords.database);
     expect((await readAccess(panel, database)).hosts).toEqual(['localhost']);
 
     await setAccess(panel, database, '192.0.2.7 192.0.2.8');
@@ -68,14 +69,14 @@ contract('databases', ({ reads, writes, onStandIn }) => {
   });
 
   onStandIn('changes the password in MySQL, or sends nothing', async (panel, { machine, calls, edition }) => {
-    const changed = await changePassword(panel, await named(panel, 'analytics'), 'Another-Passw0rd').catch(
+    const changed = await changePassword(panel, await named(panel, 'analytics'), testPasswords.changed).catch(
       (error) => error,
     );
     if (edition === 'aapanel-6.8') {
       expect(changed.message).toContain('MariaDB 10.11');
       expect(calls.map(({ action }) => action)).not.toContain('ResDatabasePassword');
     } else {
-      expect(databaseNamed(machine, 'analytics')?.login.password).toBe('Another-Passw0rd');
+      expect(databaseNamed(machine, 'analytics')?.login.password).toBe(testPasswords.changed);
     }
   });
 

@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 
 import { addFtpAccount, ftpAccountsOf } from '../../dev/panel/ftp/accounts';
+import { testPasswords } from '../../dev/testLogins';
 import type { Panel } from '../../src/panel/client/panel';
 import { sendDelete } from '../../src/panel/files/calls';
 import { listAllFtpAccounts, listFtpAccounts, readFtpLogin } from '../../src/panel/ftp/accounts';
@@ -11,7 +12,7 @@ import { contract } from '../support/contract';
 const named = async (panel: Panel, name: string) =>
   (await listAllFtpAccounts(panel)).find(({ username }) => username === name)!;
 
-const input = { username: 'deploy', password: 'Example-Ftp-1', path: '/www/wwwroot/deploy', note: '' };
+const input = { username: 'deploy', password: testPasswords.ftp, path: '/www/wwwroot/deploy', note: '' };
 
 contract('ftp', ({ reads, writes, onStandIn }) => {
   reads('the first page starts the whole list, and neither holds a password', async (panel) => {

@@ -1,4 +1,5 @@
 import { databaseNamed } from '../../dev/panel/databases/state';
+import { testPasswords } from '../../dev/testLogins';
 import {
   accessChange,
   backupDeletion,
@@ -17,7 +18,7 @@ import { newestBackup, shopBackups, shopOn, startsRestore } from '../support/dat
 import { readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
 
 const shop = { id: 1, name: 'shop_db', username: 'shop_db', isRemote: false };
-const password = 'Another-Passw0rd';
+const password = testPasswords.changed;
 const safetyCopy = '/www/backup/pilotlight/shop_db/copy.sql.gz';
 const deleteNewest = async ({ panel }) =>
   backupDeletion(shop, (await listBackups(panel, shop))[0], 'the backup');

@@ -1,5 +1,6 @@
 import { ftpAccountsOf } from '../../dev/panel/ftp/accounts';
 import type { StandIn } from '../../dev/panel/standIn';
+import { testPasswords } from '../../dev/testLogins';
 import { ftpCreation, ftpDeletion, ftpEdit, ftpPasswordChange, ftpSwitch } from '../../src/state/ftp/changes';
 import {
   listAllFtpAccounts,
@@ -10,7 +11,7 @@ import {
 import type { Change } from '../../src/runtime/change';
 import { readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
 
-const [password, path] = ['Example-Ftp-1', '/www/wwwroot/deploy'];
+const [password, path] = [testPasswords.ftp, '/www/wwwroot/deploy'];
 
 const stored = ({ machine }: StandIn, wanted = 'shop_ftp') =>
   ftpAccountsOf(machine).all.find(({ name }) => name === wanted);

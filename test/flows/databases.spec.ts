@@ -2,6 +2,7 @@ import { jobsOf } from '../../dev/panel/databases/jobs';
 import { addDatabase, databaseNamed } from '../../dev/panel/databases/state';
 import { tasksOf } from '../../dev/panel/tasks/state';
 import { fullEditionNames } from '../../dev/panel/editions';
+import { testPasswords } from '../../dev/testLogins';
 import { confirmByName, dialogButton, restoreButtons } from '../support/databaseFlow';
 import { control, expect, goTo, test } from '../support/flow';
 
@@ -90,9 +91,9 @@ test('changes the password, the hosts and the note', async ({ page, openServer }
   await goTo(page, 'More', 'Databases', 'shop_db', 'Password', 'Show Password');
   await expect(page.getByText(shop.password)).toBeVisible();
   await goTo(page, 'Change password');
-  await page.getByLabel('New password').fill('Another-Passw0rd');
+  await page.getByLabel('New password').fill(testPasswords.changed);
   await goTo(page, 'Save', 'Show Password');
-  await expect(page.getByText('Another-Passw0rd')).toBeVisible();
+  await expect(page.getByText(testPasswords.changed)).toBeVisible();
 
   await goTo(page, 'Done', 'More actions', 'Change access');
   await page.getByLabel('Access host').fill('192.0.2.7，192.0.2.8');
@@ -100,8 +101,8 @@ test('changes the password, the hosts and the note', async ({ page, openServer }
   await page.getByLabel('Note', { exact: true }).fill('R&D <b>');
   await goTo(page, 'Save');
   await expect(page.getByText('R&D <b>', { exact: true })).toBeVisible();
-  expect(shop.login).toMatchObject({ password: 'Another-Passw0rd', hosts: ['192.0.2.7', '192.0.2.8'] });
-  expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain('Another-Passw0rd');
+  expect(shop.login).toMatchObject({ password: testPasswords.changed, hosts: ['192.0.2.7', '192.0.2.8'] });
+  expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain(testPasswords.changed);
 });
 
 test('switches a daily backup on, edits it over a change made meanwhile, and switches it off', async ({

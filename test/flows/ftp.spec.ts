@@ -1,5 +1,6 @@
 import { fullEditionNames } from '../../dev/panel/editions';
 import { addFtpAccount, ftpAccountsOf } from '../../dev/panel/ftp/accounts';
+import { testPasswords } from '../../dev/testLogins';
 import { control, expect, goTo, test } from '../support/flow';
 
 for (const edition of fullEditionNames) {
@@ -52,7 +53,7 @@ test('a new password can be copied, and is neither shown nor kept', async ({ pag
 test('search finds a name with an underscore beyond the first page', async ({ page, openServer }) => {
   const { machine } = await openServer();
   for (let number = 1; number <= 30; number += 1) {
-    addFtpAccount(machine, { name: `client${number}`, password: 'Example-Ftp-1', path: '/srv/clients' });
+    addFtpAccount(machine, { name: `client${number}`, password: testPasswords.ftp, path: '/srv/clients' });
   }
   await goTo(page, 'More', 'FTP');
   await expect(page.getByText('34 accounts')).toBeVisible();

@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { databasesOf } from '../../dev/panel/databases/state';
 import { ftpAccountsOf } from '../../dev/panel/ftp/accounts';
 import { DEMO_SSH_PASSWORD } from '../../dev/panel/terminal/sshd';
+import { testPasswords } from '../../dev/testLogins';
 import { openInEditor, SHOP, typeAtEnd } from '../support/editorPage';
 import { control, expect, goTo, test } from '../support/flow';
 import { logIn, output } from '../support/terminalPage';
@@ -31,7 +32,7 @@ test('a walk through the app leaves no secret in storage, logs or error text', a
 
   await goTo(page, 'Sites', 'shop.example.test', 'Database', 'Password', 'Show Password', 'Done');
   await goTo(page, 'More', 'FTP', 'Actions for shop_ftp', 'Change password');
-  await page.getByLabel('New password').fill('NeverSavedPassw0rd');
+  await page.getByLabel('New password').fill(testPasswords.secret);
   const msg = 'pure-pw failed near NeverSavedPassw0rd';
   faults.on('SetUserPassword', { reply: { body: JSON.stringify({ status: false, msg }) } });
   await goTo(page, 'Save');
@@ -63,7 +64,7 @@ test('a walk through the app leaves no secret in storage, logs or error text', a
     machine.mysqlRootPassword,
     DEMO_SSH_PASSWORD,
     PRIVATE_KEY,
-    'NeverSavedPassw0rd',
+    testPasswords.secret,
     'typedInADraft',
   ];
   const stored = await page.evaluate(() => JSON.stringify([sessionStorage, localStorage]));

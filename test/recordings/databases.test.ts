@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { addDatabase } from '../../dev/panel/databases/state';
 import { fullEditionNames } from '../../dev/panel/editions';
+import { testPasswords } from '../../dev/testLogins';
 import { listBackupRows } from '../../src/panel/backups/backupRows';
 import { readAccess, setAccess } from '../../src/panel/databases/access';
 import { parseJobReport } from '../../src/panel/databases/jobReport';
@@ -26,7 +27,7 @@ const checkpoint = {
 const typed = {
   name: 'fresh',
   username: 'fresh',
-  password: 'Passw0rd1234',
+  password: testPasswords.recorded,
   access: 'localhost',
   charset: 'utf8mb4',
 };

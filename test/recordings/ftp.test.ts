@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { fullEditionNames } from '../../dev/panel/editions';
 import { ftpAccountsOf } from '../../dev/panel/ftp/accounts';
+import { testPasswords } from '../../dev/testLogins';
 import { listAllFtpAccounts, listFtpAccounts } from '../../src/panel/ftp/accounts';
 import { editFtpAccount } from '../../src/panel/ftp/edit';
 import { createFtpAccount, deleteFtpAccount, setFtpEnabled } from '../../src/panel/ftp/manage';
@@ -28,7 +29,7 @@ describe.each(fullEditionNames)('%s', (edition) => {
   test('each write has the recorded route and fields', async () => {
     const standIn = await standInForTest(edition);
     const panel = clientFor(standIn);
-    const input = { username: 'deploy', password: 'Example-Ftp-1', path: '/www/wwwroot/deploy', note: '' };
+    const input = { username: 'deploy', password: testPasswords.ftp, path: '/www/wwwroot/deploy', note: '' };
     await createFtpAccount(panel, input, 1);
     const [account] = await listAllFtpAccounts(panel);
     await editFtpAccount(panel, account, { ...input, path: '/srv/deploy' });

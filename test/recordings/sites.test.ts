@@ -4,6 +4,7 @@ import { addDatabase } from '../../dev/panel/databases/state';
 import { fullEditionNames } from '../../dev/panel/editions';
 import { addFtpAccount } from '../../dev/panel/ftp/accounts';
 import { addSite } from '../../dev/panel/sites/state';
+import { testPasswords } from '../../dev/testLogins';
 import { findRewriteFiles } from '../../src/panel/sites/configFiles';
 import { createSite, readNewSite } from '../../src/panel/sites/create';
 import { addDomains, listDomains } from '../../src/panel/sites/domains';
@@ -92,7 +93,7 @@ async function serverFor({ edition, name }) {
   const { machine } = standIn;
   for (const taken of ['a', 'one']) addSite(machine, { name: `${taken}.example.test` });
   for (const taken of ['c_db', 'shop']) addDatabase(machine, { name: taken });
-  addFtpAccount(machine, { name: 'shop', password: 'Example-Ftp-1', path: '/data/shop' });
+  addFtpAccount(machine, { name: 'shop', password: testPasswords.ftp, path: '/data/shop' });
   machine.services.mysqld.running = !name.endsWith('mysql-down');
   return standIn;
 }

@@ -1,3 +1,4 @@
+import { testPasswords } from '../../dev/testLogins';
 import type { Panel } from '../../src/panel/client/panel';
 import type { NewSite } from '../../src/panel/sites/newSite';
 import { searchSites } from '../../src/panel/sites/sites';
@@ -7,7 +8,7 @@ export const SHOP = 'shop.example.test';
 export const listedSite = async (panel: Panel, name = SHOP) =>
   (await searchSites(panel, name)).find((site) => site.name === name)!;
 
-export const login = (name?: string, password = 'Example-Pass-1') => ({
+export const login = (name?: string, password = testPasswords.site) => ({
   isWanted: !!name,
   name: name ?? '',
   password,

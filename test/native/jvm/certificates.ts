@@ -3,7 +3,9 @@ import { X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const STORE_PASSWORD = 'changeit';
+import { testPasswords } from '../../../dev/testLogins';
+
+const STORE_PASSWORD = testPasswords.javaKeyStore;
 
 /** Makes the kinds of certificate that panels present, and a trust store that knows one issuer. */
 export function makeCertificates(folder) {

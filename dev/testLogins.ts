@@ -1,0 +1,13 @@
+/** The passwords that tests give to the accounts they create. */
+export const testPasswords = {
+  database: 'Contract-Passw0rd',
+  changed: 'Another-Passw0rd',
+  ftp: 'Example-Ftp-1',
+  site: 'Example-Pass-1',
+  mysqlRoot: 'Private-Root-51',
+  /** As it appears in the recordings. */
+  recorded: 'Passw0rd1234',
+  /** Searched for in everything that is stored or shown. */
+  secret: 'NeverSavedPassw0rd',
+  javaKeyStore: 'changeit',
+};
