@@ -106,7 +106,7 @@ describe.each(fullEditionNames)('%s', (edition) => {
   ])('takes %s for restored', async (name, remarks) => {
     const restored = await outcome(`${name}-result`);
     expect(restored).toMatchObject({ verified: true, undo });
-    expect(restored.remarks.join(' ')).toMatch(remarks);
+    expect(restored.warnings.map(({ text }) => text).join(' ')).toMatch(remarks);
   });
 
   test.each([

@@ -9,7 +9,7 @@ import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { useNow } from '../useNow';
 import { Writable } from '../writable';
-import type { Loadable } from './Loaded';
+import type { Loadable } from './loadable';
 
 /** Says how old data is that could not be refreshed. If the whole server is out of reach, the banner says why. */
 export function DataAge({ query }: { query: Loadable<unknown> }) {

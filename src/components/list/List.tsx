@@ -6,7 +6,8 @@ import { useText } from '../../locales/useText';
 import { Button } from '../Button';
 import { DataAge } from './DataAge';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { Loaded, type Loadable } from './Loaded';
+import type { Loadable } from './loadable';
+import { Loaded } from './Loaded';
 import { RecyclingList } from './RecyclingList';
 import { usePullToRefresh } from './usePullToRefresh';
 

@@ -4,16 +4,8 @@ import { useText } from '../../locales/useText';
 import { errorMessage } from '../../utils/errorMessage';
 import { DataAge } from './DataAge';
 import { EmptyState } from './EmptyState';
+import type { Loadable } from './loadable';
 import { Skeleton } from './Skeleton';
-
-/** The part of a query's result that decides what is drawn. */
-export interface Loadable<Data> {
-  data: Data | undefined;
-  error: Error | null;
-  isPaused: boolean;
-  dataUpdatedAt: number;
-  refetch: () => Promise<unknown>;
-}
 
 interface Props<Data> {
   query: Loadable<Data>;

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { Loadable } from '../../components/list/Loaded';
+import type { Loadable } from '../../components/list/loadable';
 import type { Choice } from '../../components/Segments';
 import type { LogKind, LogSource } from '../../panel/logs/logs';
 import { useFetchAhead } from '../panel/useFetchAhead';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import type { Listing } from '../../components/list/List';
-import type { Loadable } from '../../components/list/Loaded';
+import type { Loadable } from '../../components/list/loadable';
 import { PAGE_SIZE } from '../../panel/client/table';
 
 /** Pages on the phone what the panel sends whole. `rows` are the query's, after any filter. */

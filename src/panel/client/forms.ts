@@ -1,6 +1,4 @@
-import type { Params } from './http';
-
-export function multipartForm(params: Params) {
+export function multipartForm(params: Record<string, string | number>) {
   const fields = Object.entries(params).map(
     ([name, value]) => `Content-Disposition: form-data; name="${name}"\r\n\r\n${value}`,
   );

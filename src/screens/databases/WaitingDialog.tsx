@@ -1,6 +1,7 @@
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { Loaded, type Loadable } from '../../components/list/Loaded';
+import type { Loadable } from '../../components/list/loadable';
+import { Loaded } from '../../components/list/Loaded';
 import { useText } from '../../locales/useText';
 
 interface Props {

@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import type { FormFieldProps } from '../../components/form/FormField';
 import { SelectField } from '../../components/form/SelectField';
-import type { Loadable } from '../../components/list/Loaded';
+import type { Loadable } from '../../components/list/loadable';
 import { Notice } from '../../components/Notice';
 import { useText } from '../../locales/useText';
 import { phpName } from '../../panel/sites/php';

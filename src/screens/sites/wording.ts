@@ -1,4 +1,4 @@
-import type { Loadable } from '../../components/list/Loaded';
+import type { Loadable } from '../../components/list/loadable';
 import { t } from '../../locales';
 import type { Certificate, Site } from '../../panel/sites/sites';
 import { daysUntil, formatCalendarDay } from '../../utils/calendarDays';
