@@ -7,10 +7,15 @@ const project = (name, include, timeout) => ({
 export default defineConfig({
   test: {
     projects: [
-      project('unit', ['{src,dev,modules}/**/*.test.ts', 'test/!(native|restore)/**/*.test.ts'], 30_000),
-      // These need a JDK and MariaDB, so `npm test` leaves them out.
+      project(
+        'unit',
+        ['{src,dev,modules}/**/*.test.ts', 'test/!(native|restore|server)/**/*.test.ts'],
+        30_000,
+      ),
+      // These need a JDK, MariaDB, or root and a web server, so `npm test` leaves them out.
       project('native', ['test/native/**/*.test.ts'], 600_000),
       project('restore', ['test/restore/**/*.test.ts'], 300_000),
+      project('server', ['test/server/**/*.test.ts'], 120_000),
     ],
   },
 });

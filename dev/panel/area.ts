@@ -2,6 +2,7 @@ import type { Call } from './core/call';
 import type { Refusal } from './core/gatekeeper';
 import type { PanelSocket } from './core/panelSocket';
 import type { BaseEdition } from './editions';
+import type { JobHandler } from './helper/job';
 import type { Machine } from './machine/machine';
 
 /** What one part of the panel adds to the stand-in. List it in areas.ts. */
@@ -16,6 +17,8 @@ export interface Area {
   tables?: Record<string, Table>;
   /** WebSocket handlers, by path. */
   sockets?: Record<string, SocketHandler>;
+  /** What the helper's jobs do, by name, such as `files.rename`. */
+  jobs?: Record<string, JobHandler>;
   /** Adds the demo data. Areas are seeded in the order of areas.ts. */
   seed?(machine: Machine): void;
 }

@@ -3,6 +3,7 @@ import { databases } from './databases';
 import { editor } from './editor';
 import { files } from './files';
 import { ftp } from './ftp';
+import { helper } from './helper';
 import { logs } from './logs';
 import { monitoring } from './monitoring';
 import { processes } from './processes';
@@ -12,12 +13,15 @@ import { system } from './system';
 import { tables } from './tables';
 import { tasks } from './tasks';
 import { terminal } from './terminal';
+import { webServer } from './webServer';
 
 /** In the order in which they are seeded, and asked about a route that they share. */
 export const areas: Area[] = [
   system,
+  helper,
   processes,
   services,
+  webServer,
   tables,
   sites,
   databases,

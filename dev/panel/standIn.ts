@@ -15,6 +15,8 @@ import { Listener } from './core/listener';
 import { panelSocket } from './core/panelSocket';
 import { answerMsFor, socketHandlerFor } from './core/router';
 import { baseOf, type EditionName } from './editions';
+import { ActedHelper } from './helper/actedHelper';
+import { shellOf } from './helper/shell';
 import { Machine } from './machine/machine';
 import type { Profile } from './machine/profile';
 
@@ -39,7 +41,8 @@ export class StandIn {
   /** The key it starts with. Changing `machine.gate.key` makes this one wrong. */
   readonly key = DEMO_KEY;
   readonly machine: Machine;
-  /** Every request and socket that reached the panel, refused ones too. */
+  readonly helper: ActedHelper;
+  /** Every request, socket and helper job that reached the panel, refused ones too. */
   readonly calls: Call[] = [];
   readonly faults = new Faults();
   link: Link = { latencyMs: 0, bitsPerSecond: Infinity, panelTime: false };
@@ -55,6 +58,10 @@ export class StandIn {
   constructor({ edition, port = 0, host = '127.0.0.1', certificate, profile }: StandInOptions) {
     this.edition = edition;
     this.machine = new Machine(edition, areas, profile);
+    const jobs = Object.fromEntries(areas.flatMap((area) => Object.entries(area.jobs ?? {})));
+    this.helper = new ActedHelper(this.machine, jobs, () => this.link.panelTime);
+    shellOf(this.machine).program = this.helper;
+    shellOf(this.machine).receive = (call) => this.list(call);
 
     // Either fails when the caller goes away midway or sends a body that cannot be parsed.
     const web = createServer({ keepAliveTimeout: 0 })
@@ -122,9 +129,13 @@ export class StandIn {
   private async receive(request: IncomingMessage, body?: Buffer<ArrayBuffer>) {
     await this.inbound.travel();
     const call = await parseCall(request, body);
-    this.calls.push(call);
-    const fault = this.faults.take(call);
+    const fault = this.list(call);
     await pause(fault.delayMs);
     return { call, fault };
+  }
+
+  private list(call: Call) {
+    this.calls.push(call);
+    return this.faults.take(call);
   }
 }

@@ -13,6 +13,10 @@ export interface Refusal {
   reply: RawReply;
 }
 
+/** A socket opens whatever the key, and gets this as its first frame. */
+export const refusalFrame = ({ reply: { status, body } }: Refusal) =>
+  status === 200 ? body.toString() : `<Response ${body.length} bytes [404 NOT FOUND]>`;
+
 const LONGEST_URL = 1024;
 const LOCKED_OUT = '20 consecutive verification failures, prohibited for 1 hour';
 const NOT_LISTED = perEdition(

@@ -5,8 +5,8 @@ import { noSuchFile } from '../files/changes';
 import { withPath } from '../files/rewriting';
 import { sizeOf } from '../machine/entries';
 import type { Machine } from '../machine/machine';
+import { MAIN_CONFIG, testNginx } from '../webServer/nginxTest';
 import { encode } from './encodings';
-import { testNginx } from './nginxTest';
 import { MOST_EDITED_BYTES } from './read';
 
 /** A file with no extension is judged by its text. */
@@ -22,7 +22,10 @@ function altered(path: string, sent: string) {
   return data.includes('\r\n') && isTakenForSource(path, data) ? data.replace(/\r\n?/g, '\n') : data;
 }
 
-function configRefusal(machine: Machine, output: string) {
+function configRefusal(machine: Machine, { reason, file, line }: NonNullable<ReturnType<typeof testNginx>>) {
+  const output =
+    `${machine.now().toFormat('yyyy/MM/dd HH:mm:ss')} [emerg] 3730#3730: ${reason} in ${file}:${line}\n` +
+    `nginx: configuration file ${MAIN_CONFIG} test failed\n`;
   if (!machine.isBaota) {
     return failure(`ERROR:<br><font style="color:red;">${output.replaceAll('\n', '<br>')}</font>`);
   }
@@ -48,11 +51,13 @@ export const saveFileBody = withPath((path, call, machine) => {
   if (data === 'undefined')
     return refuse('Wrong file content, please save again!', '错误的文件内容,请重新保存!');
 
-  // A refused config is rolled back with its modified time, which is the same as never writing it.
-  const nginxOutput = /nginx|apache|rewrite/.test(path) ? testNginx(machine, path, data) : null;
-  if (nginxOutput) return configRefusal(machine, nginxOutput);
-
+  const before = file?.kind === 'file' && { bytes: file.bytes, mtime: file.mtime };
   const { mtime } = machine.disk.write(path, encode(altered(path, data), call.need('encoding')));
+  const fault = /nginx|apache|rewrite/.test(path) && testNginx(machine);
+  if (fault && before) {
+    machine.disk.write(path, before.bytes, { mtime: before.mtime });
+    return configRefusal(machine, fault);
+  }
   machine.log(
     machine.say('File manager', '文件管理'),
     machine.say(`Successfully saved file [${path}]!`, `文件[${path}]保存成功!`),

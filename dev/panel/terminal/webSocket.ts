@@ -1,13 +1,10 @@
 import type { SocketHandler } from '../area';
 import type { Call } from '../core/call';
-import type { Refusal } from '../core/gatekeeper';
+import { refusalFrame } from '../core/gatekeeper';
 import type { Machine } from '../machine/machine';
 import { chunksOf, parseJson } from './frames';
 import { Shell } from './shell';
 import { type Credentials, logIn, type LoginFailure } from './sshd';
-
-const refusalFrame = ({ reply: { status, body } }: Refusal) =>
-  status === 200 ? body.toString() : `<Response ${body.length} bytes [404 NOT FOUND]>`;
 
 function failureFrame(failure: LoginFailure, user: string, call: Call, machine: Machine) {
   const wrongLogin = `${machine.say('Account or Password incorrect', '帐号或密码错误')}: Authentication failed.,${user}@127.0.0.1:22`;

@@ -65,7 +65,7 @@ class Job:
             entry = {'job': self.name, 'data': data, 'locks': self._locks, 'staging': self.staging_parents}
             journals.write(self.folders, self.id, entry)
 
-    def lock(self, name: str, wait_seconds: float = 0) -> None:
+    def lock(self, name: str, wait_seconds: float = 0.3) -> None:
         """Keeps other jobs, from any phone, off something like 'database:shop' until this one ends."""
         if name in self._locks:
             return

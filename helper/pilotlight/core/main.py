@@ -4,7 +4,7 @@ run ID [REQUEST]    Start the job unless ID is claimed, and follow it.
 start ID [REQUEST]  The same, for a caller that reads jobs/ID/state.json in place of the output.
 follow ID SECONDS   Follow a job that was sent that long ago, and never start it.
 cancel ID           Stop the job, unless it has passed its point of no return.
-forget ID           Drop a read's result.
+forget ID           Drop a read's result, or a request that was uploaded and then cancelled.
 task REQUEST        Run under a new id and print only the end, for a scheduled task.
 
 REQUEST is JSON in base64. Without one, it is taken from the uploaded request-ID.json.
@@ -56,6 +56,7 @@ def _dispatch(mode: str, claim: Claim, argument: str = '') -> Json:
         return {}
     if mode == 'forget':
         claim.remove()
+        _take_request(claim, '')
         return {}
     if mode not in ('run', 'start', 'task', 'follow'):
         raise JobError('badRequest')

@@ -7,7 +7,7 @@ from pilotlight.core import journals
 from pilotlight.core.claim import KEEP_WRITE_SECONDS, Claim, claimed_ids, is_final
 from pilotlight.core.detach import detach
 from pilotlight.core.folders import Folders
-from pilotlight.core.worker import recover_dead
+from pilotlight.core.worker import Notify, recover_dead
 
 KEEP_UPLOAD_SECONDS = 600
 
@@ -15,7 +15,7 @@ KEEP_UPLOAD_SECONDS = 600
 def start_recovery(claim: Claim) -> int:
     """The caller holds the claim."""
     claim.write({'committed': True, 'recovering': True})
-    return detach(lambda _: recover_dead(claim))
+    return detach(lambda notify: _recover_and_clear(claim, notify))
 
 
 def recover_journalled(folders: Folders) -> None:
@@ -37,6 +37,15 @@ def sweep(folders: Folders) -> None:
                 if now - entry.stat().st_mtime > keep_seconds:
                     os.unlink(entry.path)
     clear_abandoned(folders)
+
+
+def _recover_and_clear(claim: Claim, notify: Notify) -> None:
+    from pilotlight.core.staging import clear_abandoned
+
+    recover_dead(claim)
+    claim.release()
+    notify()
+    clear_abandoned(claim.folders)
 
 
 def _sweep_claim(claim: Claim, now: float) -> None:

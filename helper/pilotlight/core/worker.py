@@ -89,11 +89,11 @@ def _recover(job: Job, journal: Json, if_undone: Json) -> Json:
 
 
 def _finish(claim: Claim, job: Job, state: Json, is_read: bool) -> None:
+    release_locks(job)
     if job.staging_parents and not journals.read(job.folders, job.id):
         from pilotlight.core.staging import clear_own
         with suppress(OSError):
             clear_own(job)
-    release_locks(job)
 
     keep_seconds = KEEP_READ_SECONDS if is_read else KEEP_WRITE_SECONDS
     try:

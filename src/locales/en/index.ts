@@ -5,6 +5,7 @@ import { editor } from './editor';
 import { files } from './files';
 import { ftp } from './ftp';
 import { help } from './help';
+import { helper } from './helper';
 import { logs } from './logs';
 import { monitoring } from './monitoring';
 import { overview } from './overview';
@@ -22,6 +23,7 @@ export const en = {
   problems,
   servers,
   help,
+  helper,
   overview,
   applications,
   sites,

@@ -62,10 +62,10 @@ export function createPanel(settings: PanelSettings): Panel {
   const sharedValues = new Map<unknown, unknown>();
 
   const post = (route: string, params: Params, isWrite: boolean, options: CallOptions = {}): Call => {
-    const { pace, signal, multipart, timeoutMs: timeout = timeouts[pace ?? 'usual'] } = options;
+    const { pace, signal, multipart, fileField, timeoutMs: timeout = timeouts[pace ?? 'usual'] } = options;
     return {
       send: (signature) =>
-        http.post(route, { ...params, ...signature }, { isWrite, timeout, signal, multipart }),
+        http.post(route, { ...params, ...signature }, { isWrite, timeout, signal, multipart, fileField }),
       isWrite,
       stallsPanel: pace === 'stalling',
       ...(pace && { lane: 'long' }),

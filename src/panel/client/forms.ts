@@ -1,7 +1,9 @@
-export function multipartForm(params: Record<string, string | number>) {
-  const fields = Object.entries(params).map(
-    ([name, value]) => `Content-Disposition: form-data; name="${name}"\r\n\r\n${value}`,
-  );
+/** As text, which is all that a transport sends. */
+export function multipartForm(params: Record<string, string | number>, fileField?: string) {
+  const fields = Object.entries(params).map(([name, value]) => {
+    const asFile = name === fileField ? `; filename="${name}"` : '';
+    return `Content-Disposition: form-data; name="${name}"${asFile}\r\n\r\n${value}`;
+  });
   let boundary = 'pilotlight-form';
   while (fields.some((field) => field.includes(boundary))) boundary += Math.floor(Math.random() * 10);
   return {

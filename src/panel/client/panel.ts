@@ -12,6 +12,8 @@ export interface CallOptions {
   timeoutMs?: number;
   /** For a large text: URL-encoding can triple it, and BaoTa limits such a form to 4 MiB. */
   multipart?: boolean;
+  /** Sends this parameter as an uploaded file, which keeps it out of the panel's request log. */
+  fileField?: string;
   signal?: AbortSignal;
 }
 

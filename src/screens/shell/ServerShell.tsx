@@ -4,6 +4,7 @@ import { Portal } from 'react-native-paper';
 import { Frame } from '../../components/screen/frame';
 import { DRAWER_WIDTH, useIsWide } from '../../components/screen/useIsWide';
 import { Writable } from '../../components/writable';
+import { useKeptHelperSocket } from '../../hooks/panel/useHelperSocket';
 import { ServerContext } from '../../hooks/panel/useServer';
 import { useReach } from '../../hooks/servers/useServers';
 import { useStatusPoll } from '../../hooks/servers/useStatusPoll';
@@ -17,6 +18,7 @@ const RECOVERY_POLL_MS = 5000;
 export function ServerShell({ server, children }: { server: Server; children: ReactNode }) {
   const reach = useReach(server.id);
   useStatusPoll(server.id, RECOVERY_POLL_MS, reach === 'offline');
+  useKeptHelperSocket(server);
   const portalLeft = useIsWide() ? DRAWER_WIDTH : 0;
   const frame = useMemo(
     () => ({

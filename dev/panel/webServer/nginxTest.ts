@@ -1,7 +1,7 @@
 import type { Machine } from '../machine/machine';
 
-const MAIN_CONFIG = '/www/server/nginx/conf/nginx.conf';
-const siteConfig = /^\/www\/server\/panel\/vhost\/(nginx|rewrite)\/.*\.conf$/;
+export const MAIN_CONFIG = '/www/server/nginx/conf/nginx.conf';
+const INCLUDED_FOLDERS = ['/www/server/panel/vhost/nginx', '/www/server/panel/vhost/rewrite'];
 const token = /#.*|"(?:\\.|[^"\\])*"|'(?:\\.|[^'\\])*'|[;{}\n]|[^\s;{}]+/g;
 const directive =
   /^(server|listen|index|root|alias|include|location|if|set|return|rewrite|break|allow|deny|expires|charset|gzip|http2|internal|autoindex|[a-z]+_\w+)$/;
@@ -26,13 +26,14 @@ function findFault(text: string): [string, number] | null {
   return depth > 0 ? ['unexpected end of file, expecting "}"', line] : null;
 }
 
-/** What `nginx -t` would print with this text in that file; null when the test passes. */
-export function testNginx(machine: Machine, path: string, text: string): string | null {
-  const report = (fault: string, place: string) =>
-    `${machine.now().toFormat('yyyy/MM/dd HH:mm:ss')} [emerg] 3730#3730: ${fault} in ${place}\n` +
-    `nginx: configuration file ${MAIN_CONFIG} test failed\n`;
-
-  if (machine.services.nginx.brokenConfig) return report('unknown directive "nosuch"', `${MAIN_CONFIG}:5`);
-  const fault = siteConfig.test(path) ? findFault(text) : null;
-  return fault && report(fault[0], `${path}:${fault[1]}`);
+/** The first fault that `nginx -t` would find in the files on the disk; null when the test passes. */
+export function testNginx({ disk, services }: Machine) {
+  const fault = (reason: string, line: number, file: string) => ({ program: 'nginx', reason, file, line });
+  if (!services.nginx.installed) return null;
+  if (services.nginx.brokenConfig) return fault('unknown directive "nosuch"', 5, MAIN_CONFIG);
+  for (const { path } of INCLUDED_FOLDERS.flatMap((folder) => disk.walk(folder))) {
+    const found = path.endsWith('.conf') && findFault(disk.readText(path) ?? '');
+    if (found) return fault(...found, path);
+  }
+  return null;
 }
