@@ -29,7 +29,11 @@ async function listSafetyCopies(panel: Panel, database: DatabaseRef): Promise<Ba
       sizeBytes,
       madeAt: modifiedAt,
       note: backupMarks.beforeRestore,
-      isScheduled: false,
+      ownerKind: 'database' as const,
+      ownerId: database.id,
+      isInCloud: false,
+      isSafetyCopy: true,
+      hasFailed: false,
       isMissing: false,
     }));
 }

@@ -33,7 +33,7 @@ export const lastRowIdOf = async (panel: Panel, database: JobDatabase) =>
 
 const findNewRow = async (panel: Panel, { database, lastRowId }: BackupCheckpoint) =>
   (await listBackupRows(panel, 'database', database.id)).find(
-    (row) => row.id > lastRowId && !row.isScheduled,
+    (row) => row.id > lastRowId && !row.path.includes('/crontab_backup/'),
   );
 
 async function awaitLateRow(panel: Panel, job: Job, checkpoint: BackupCheckpoint) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { msg } from '../../locales';
+import { parseBackupScript, type OwnBackup } from '../backups/script';
 import { isOlderThan } from '../client/edition';
 import { PanelError } from '../client/errors';
 import { flag, numeric, optionalText, text } from '../client/fields';
@@ -28,6 +29,8 @@ export interface Task {
   target: string;
   /** How many backups it keeps. */
   copies: number | null;
+  /** Set for a script that runs our own backup of a site or database. */
+  ownBackup: OwnBackup | null;
   enabled: boolean;
   /** Null where the timing is no plain cron line, such as every few seconds or at start-up. */
   schedule: Schedule | null;
@@ -49,6 +52,7 @@ export const taskRow = z.object({
   status: flag,
   sType: optionalText,
   sName: optionalText,
+  sBody: optionalText,
   db_type: optionalText,
   save: optionalText,
   type: optionalText,
@@ -76,6 +80,7 @@ export function toTask(row: z.infer<typeof taskRow>): Omit<Task, 'lastRunAt'> {
     panelType: row.sType,
     target: row.sName,
     copies: Number(row.save) || null,
+    ownBackup: parseBackupScript(row.sBody),
     enabled: row.status,
     schedule,
     panelSchedule: schedule ? '' : plainText(row.cycle),

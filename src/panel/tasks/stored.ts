@@ -20,9 +20,7 @@ const optionNames = [
   'version',
 ];
 
-const storedRow = taskRow
-  .extend({ sBody: optionalText, urladdress: optionalText, backupTo: optionalText })
-  .catchall(optionalText);
+const storedRow = taskRow.extend({ urladdress: optionalText, backupTo: optionalText }).catchall(optionalText);
 
 const noRow = z.union([z.null(), z.tuple([])]).transform(() => null);
 

@@ -6,7 +6,7 @@ import { backupDeletion } from '../../state/databases/changes';
 import { useDatabaseJobs } from '../../hooks/databases/useDatabaseJobs';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
-import { backupMarks, type Backup } from '../../panel/databases/backups';
+import { type Backup } from '../../panel/databases/backups';
 import type { Database } from '../../panel/databases/list';
 import { databaseTarget } from '../../state/targets';
 import { formatExact, formatWhen } from '../../utils/times';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export const BackupRow = memo(function BackupRow({ database, backup, zone }: Props) {
-  const { id, path, madeAt, note, isMissing } = backup;
+  const { id, path, madeAt, isMissing } = backup;
   const t = useText();
   const start = useStartChange();
   const jobs = useDatabaseJobs();
@@ -28,8 +28,8 @@ export const BackupRow = memo(function BackupRow({ database, backup, zone }: Pro
   const when = formatWhen(madeAt, zone);
   const time = formatExact(madeAt, zone);
   const label = t(id === null ? 'databases.source.safetyCopy' : 'databases.source.backup', { time });
-  const isBeforeRestore = note === backupMarks.beforeRestore;
-  const isUnsound = note === backupMarks.failedCheck;
+  const isBeforeRestore = backup.isSafetyCopy;
+  const isUnsound = backup.hasFailed;
 
   return (
     <BackupFileRow
