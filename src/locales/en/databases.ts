@@ -96,8 +96,6 @@ export const databases = {
     count_one: '{{count}} backup',
     count_other: '{{count}} backups',
     none: 'No backup',
-    concern: '{{name}} has no backup',
-    manyConcerns: '{{total}} databases have no backup',
     empty: 'No backups yet',
     emptyHint: 'Tap Backup now, or switch on Back up daily.',
     beforeRestore: '{{when}} · before restore',

@@ -17,5 +17,7 @@ export const overview = {
     dismiss: 'Dismiss “{{title}}”',
     disk: 'Disk {{path}} is {{percent}} full',
     stopped: '{{name}} is stopped',
+    noBackup: '{{name}} has no backup',
+    noBackups: '{{total}} databases have no backup',
   },
 };

@@ -93,8 +93,6 @@ export const databases: Translation<typeof english> = {
   backups: {
     count_other: '{{count}} 个备份',
     none: '无备份',
-    concern: '{{name}} 没有备份',
-    manyConcerns: '{{total}} 个数据库没有备份',
     empty: '还没有备份',
     emptyHint: '点按“立即备份”，或开启“每天备份”。',
     beforeRestore: '{{when}} · 恢复前',

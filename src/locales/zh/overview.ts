@@ -19,5 +19,7 @@ export const overview: Translation<typeof english> = {
     dismiss: '忽略“{{title}}”',
     disk: '磁盘 {{path}} 已用 {{percent}}',
     stopped: '{{name}} 已停止',
+    noBackup: '{{name}} 没有备份',
+    noBackups: '{{total}} 个数据库没有备份',
   },
 };

@@ -10,7 +10,7 @@ import { readableName } from '../../panel/sites/domainNames';
 import { isCovered } from '../../panel/sites/domains';
 import { formatCalendarDay } from '../../utils/calendarDays';
 import type { SiteDialogProps } from './siteDialog';
-import { certificateWarning } from './wording';
+import { certificateWarning } from '../../state/sites/certificateWarning';
 
 export function CertificateDialog({ site, onDismiss }: SiteDialogProps) {
   const t = useText();

@@ -20,7 +20,8 @@ import { CertificateDialog } from './CertificateDialog';
 import { DialogRow } from './DialogRow';
 import { DocumentsDialog } from './DocumentsDialog';
 import { PhpDialog } from './PhpDialog';
-import { certificateWarning, firstAndMore, summarise } from './wording';
+import { certificateWarning } from '../../state/sites/certificateWarning';
+import { firstAndMore, summarise } from './wording';
 
 function CertificateRow({ site }: { site: Site }) {
   const t = useText();

@@ -12,7 +12,8 @@ import type { Site } from '../../panel/sites/sites';
 import { space } from '../../styles/tokens';
 import { useServerNavigation } from '../routes';
 import { useSiteActions } from './useSiteActions';
-import { certificateWarning, describeExpiry, statusBadge } from './wording';
+import { certificateWarning } from '../../state/sites/certificateWarning';
+import { describeExpiry, statusBadge } from './wording';
 
 interface Props {
   site: Site;

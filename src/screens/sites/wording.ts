@@ -1,9 +1,7 @@
 import type { Loadable } from '../../components/list/loadable';
 import { t } from '../../locales';
-import type { Certificate, Site } from '../../panel/sites/sites';
+import type { Site } from '../../panel/sites/sites';
 import { daysUntil, formatCalendarDay } from '../../utils/calendarDays';
-
-const SOON_DAYS = 14;
 
 export const isExpired = ({ expiry }: Site) => expiry !== null && daysUntil(expiry) < 0;
 
@@ -12,18 +10,6 @@ export function describeExpiry(site: Site) {
   return t(isExpired(site) ? 'sites.expiry.past' : 'sites.expiry.future', {
     date: formatCalendarDay(site.expiry),
   });
-}
-
-/** Undefined while the certificate has time left. */
-export function certificateWarning(certificate: Certificate | null) {
-  if (!certificate || certificate.daysLeft > SOON_DAYS) return undefined;
-  const { daysLeft: count, endsOn } = certificate;
-  // The panel rounds towards zero, so 0 also stands for the day after the end.
-  if (count < 0 || daysUntil(endsOn) < 0) return { text: t('sites.ssl.ended'), tone: 'bad' } as const;
-  return {
-    text: count === 0 ? t('sites.ssl.endsNow') : t('sites.ssl.endsIn', { count }),
-    tone: 'warning',
-  } as const;
 }
 
 /** `shop.example.test and 2 more` */
