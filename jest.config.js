@@ -8,6 +8,7 @@ const untranspiled = [
   'standard-navigation',
   '@shopify/flash-list',
   '@noble',
+  '@exodus',
   'color',
   'entities',
   'p-queue',
