@@ -3,6 +3,7 @@ import { Button } from './Button';
 import { CopyButton } from './CopyButton';
 import { CopyField } from './CopyField';
 import { Dialog, type DialogProps } from './Dialog';
+import { useDialog } from './DialogHost';
 
 export interface ConnectionDetail {
   label: string;
@@ -10,7 +11,7 @@ export interface ConnectionDetail {
   secret?: boolean;
 }
 
-interface Props extends Pick<DialogProps, 'title' | 'onDismiss'>, Partial<Pick<DialogProps, 'children'>> {
+interface Props extends Pick<DialogProps, 'title'>, Partial<Pick<DialogProps, 'children'>> {
   details: ConnectionDetail[];
   /** Some have not been read yet, so there is no "all" to copy. */
   isPartial?: boolean;
@@ -19,6 +20,7 @@ interface Props extends Pick<DialogProps, 'title' | 'onDismiss'>, Partial<Pick<D
 /** What a client program needs in order to log in, to copy piece by piece or all at once. */
 export function ConnectionDialog({ details, isPartial, children, ...dialog }: Props) {
   const t = useText();
+  const { close } = useDialog();
   const everything = details.map(({ label, value }) => `${label}: ${value}`).join('\n');
   return (
     <Dialog
@@ -26,7 +28,7 @@ export function ConnectionDialog({ details, isPartial, children, ...dialog }: Pr
       buttons={
         <>
           {!isPartial && <CopyButton text={everything} label={t('common.copyAll')} />}
-          <Button label={t('common.done')} onPress={dialog.onDismiss} />
+          <Button label={t('common.done')} onPress={close} />
         </>
       }
     >

@@ -5,6 +5,8 @@ import { ThemeProvider, useTheme } from 'react-native-paper';
 import { useText } from '../locales/useText';
 import { layout } from '../styles/layout';
 import { READABLE_WIDTH, space } from '../styles/tokens';
+import { Button } from './Button';
+import { useDialog } from './DialogHost';
 import { Icon } from './Icon';
 import { ModalSheet } from './ModalSheet';
 import { useFrame } from './screen/frame';
@@ -13,18 +15,21 @@ import { Text } from './Text';
 
 export interface DialogProps {
   title: string;
-  onDismiss: () => void;
   children: ReactNode;
-  buttons: ReactNode;
+  /** A Close button unless given. */
+  buttons?: ReactNode;
+  /** Takes over Android's Back and a tap outside, which otherwise close it. */
+  onDismiss?: () => void;
   /** Inside a server it is that server unless given. */
   serverName?: string;
   holdsInput?: boolean;
 }
 
-/** Shown for as long as it is mounted. It names its server, scrolls, and stays clear of the keyboard. */
+/** Open it with `useDialog`. It names its server, scrolls, and stays clear of the keyboard. */
 export function Dialog({ title, onDismiss, children, buttons, serverName, holdsInput }: DialogProps) {
   const t = useText();
   const theme = useTheme();
+  const { close } = useDialog();
   const frame = useFrame();
   const server = serverName ?? frame.serverName;
   const widest = useIsLow() ? READABLE_WIDTH : 480;
@@ -32,7 +37,13 @@ export function Dialog({ title, onDismiss, children, buttons, serverName, holdsI
   const onCard = { ...theme, colors: { ...theme.colors, background: theme.colors.surface } };
 
   return (
-    <ModalSheet label={title} widest={widest} margin={20} onDismiss={onDismiss} holdsInput={holdsInput}>
+    <ModalSheet
+      label={title}
+      widest={widest}
+      margin={20}
+      onDismiss={onDismiss ?? close}
+      holdsInput={holdsInput}
+    >
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
@@ -54,7 +65,9 @@ export function Dialog({ title, onDismiss, children, buttons, serverName, holdsI
         </View>
         <ThemeProvider theme={onCard}>{children}</ThemeProvider>
       </ScrollView>
-      <View style={styles.buttons}>{buttons}</View>
+      <View style={styles.buttons}>
+        {buttons ?? <Button variant="text" label={t('common.close')} onPress={close} />}
+      </View>
     </ModalSheet>
   );
 }

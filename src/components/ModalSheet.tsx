@@ -7,6 +7,7 @@ import { useText } from '../locales/useText';
 import { layout } from '../styles/layout';
 import { usePalette } from '../styles/theme';
 import { space } from '../styles/tokens';
+import { DialogContext, useDialog } from './DialogHost';
 
 interface Props {
   label: string;
@@ -24,6 +25,7 @@ interface Props {
 /** A card over a backdrop, clear of the keyboard. Unlike a native modal, it stays under the app lock. */
 export function ModalSheet({ label, onDismiss, children, widest, margin, height, holdsInput }: Props) {
   const t = useText();
+  const dialog = useDialog();
   const backgroundColor = usePalette().card;
   // On iOS Paper splits a style over two views, where a share of the width and a maximum do not combine.
   const width = Math.min(widest, useWindowDimensions().width - 2 * margin);
@@ -45,7 +47,7 @@ export function ModalSheet({ label, onDismiss, children, widest, margin, height,
               height !== undefined && { height },
             ]}
           >
-            {children}
+            <DialogContext value={dialog}>{children}</DialogContext>
           </Modal>
         </View>
       </KeyboardAvoidingView>

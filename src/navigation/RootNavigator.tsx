@@ -9,7 +9,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { DrawerContent } from './DrawerContent';
 import { FleetStack } from './FleetStack';
 import { isPushed } from './navigationState';
-import { withErrorBoundary } from './stackOptions';
+import { screenLayout } from './stackOptions';
 
 const Drawer = createDrawerNavigator();
 const renderDrawer = (props: DrawerContentComponentProps) => <DrawerContent {...props} />;
@@ -22,7 +22,7 @@ export function RootNavigator({ theme }: { theme: Theme }) {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onStateChange={toasts.leaveScreen}>
       <Drawer.Navigator
         drawerContent={renderDrawer}
-        screenLayout={withErrorBoundary}
+        screenLayout={screenLayout}
         screenOptions={({ navigation }) => ({
           headerShown: false,
           drawerType: isWide ? 'permanent' : 'front',

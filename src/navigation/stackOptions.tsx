@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 
+import { DialogHost } from '../components/DialogHost';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { layout } from '../styles/layout';
 
-export const withErrorBoundary = ({ children }: { children: ReactElement }) => (
-  <ErrorBoundary>{children}</ErrorBoundary>
+export const screenLayout = ({ children }: { children: ReactElement }) => (
+  <ErrorBoundary>
+    <DialogHost>{children}</DialogHost>
+  </ErrorBoundary>
 );
 
 /** Screens draw their own headers. */
 export const stackOptions = {
   screenOptions: { headerShown: false, cardStyle: layout.fill },
-  screenLayout: withErrorBoundary,
+  screenLayout,
 };

@@ -1,13 +1,13 @@
 import { DateTime } from 'luxon';
 import { useMemo, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { DatePickerModalContent } from 'react-native-paper-dates';
 
 import { space } from '../../styles/tokens';
 import { formatDate } from '../../utils/times';
+import { useDialog } from '../DialogHost';
 import { ModalSheet } from '../ModalSheet';
 import { useIsLow } from '../screen/useIsLow';
-import { useToggle } from '../useToggle';
 import { PickerField, type PickerFieldProps } from './PickerField';
 import { pickerLocale } from './pickerLocale';
 
@@ -28,52 +28,51 @@ function Room({ children }: { children: ReactNode }) {
   return useIsLow() ? <ScrollView contentContainerStyle={styles.whole}>{children}</ScrollView> : children;
 }
 
-export function DateField({ value, onChange, earliest, latest, ...field }: Props) {
-  const calendar = useToggle();
-  // A new Date object would make the open calendar forget the day just tapped.
+function CalendarDialog({ label, value, onChange, earliest, latest }: Props) {
+  const { close } = useDialog();
+  // A new Date object would make the calendar forget the day just tapped.
   const date = useMemo(() => midnightOf(value), [value]);
 
-  function open() {
-    Keyboard.dismiss();
-    calendar.turnOn();
-  }
-
   return (
-    <>
-      <PickerField {...field} icon="calendar-outline" text={formatDate(date.getTime())} onPress={open} />
-      {calendar.isOn && (
-        // The library's own modal has no name for screen readers, and would lie above the app lock.
-        <ModalSheet
-          label={field.label}
-          widest={360}
-          margin={space.xs}
-          height={HEIGHT}
-          onDismiss={calendar.turnOff}
-        >
-          <Room>
-            <DatePickerModalContent
-              mode="single"
-              disableSafeTop
-              disableStatusBar
-              locale={pickerLocale()}
-              label={field.label}
-              placeholder={field.label}
-              date={date}
-              validRange={{
-                startDate: earliest ? midnightOf(earliest) : undefined,
-                endDate: latest ? midnightOf(latest) : undefined,
-              }}
-              onDismiss={calendar.turnOff}
-              onConfirm={(picked) => {
-                calendar.turnOff();
-                const day = picked.date && DateTime.fromJSDate(picked.date).toISODate();
-                if (day) onChange(day);
-              }}
-            />
-          </Room>
-        </ModalSheet>
-      )}
-    </>
+    // The library's own modal has no name for screen readers, and would lie above the app lock.
+    <ModalSheet label={label} widest={360} margin={space.xs} height={HEIGHT} onDismiss={close}>
+      <Room>
+        <DatePickerModalContent
+          mode="single"
+          disableSafeTop
+          disableStatusBar
+          locale={pickerLocale()}
+          label={label}
+          placeholder={label}
+          date={date}
+          validRange={{
+            startDate: earliest ? midnightOf(earliest) : undefined,
+            endDate: latest ? midnightOf(latest) : undefined,
+          }}
+          onDismiss={close}
+          onConfirm={(picked) => {
+            close();
+            const day = picked.date && DateTime.fromJSDate(picked.date).toISODate();
+            if (day) onChange(day);
+          }}
+        />
+      </Room>
+    </ModalSheet>
+  );
+}
+
+export function DateField(props: Props) {
+  const { label, hint, error, value } = props;
+  const dialog = useDialog();
+  return (
+    <PickerField
+      label={label}
+      hint={hint}
+      error={error}
+      icon="calendar-outline"
+      text={formatDate(midnightOf(value).getTime())}
+      onPress={() => dialog.open(<CalendarDialog {...props} />)}
+    />
   );
 }
 

@@ -1,30 +1,31 @@
 import { useText } from '../../locales/useText';
-import { Button, type ButtonProps } from '../Button';
+import { Button } from '../Button';
 import { Dialog, type DialogProps } from '../Dialog';
 import { Notice } from '../Notice';
-
-interface Props extends Omit<DialogProps, 'buttons'> {
-  submit: ButtonProps;
-  /** Why the last attempt failed. The dialog stays open, with what was typed. */
-  failure?: string;
-}
+import { submitButtonOf, type FormProps } from './form';
 
 /** A short form. A stray tap outside does not close it, as that would lose what was typed. */
-export function FormDialog({ submit, failure, children, ...dialog }: Props) {
+export function FormDialog({
+  title,
+  children,
+  ...props
+}: FormProps & Pick<DialogProps, 'title' | 'children'>) {
   const t = useText();
+  const { form } = props;
   return (
     <Dialog
-      {...dialog}
+      title={title}
       holdsInput
+      onDismiss={form.close}
       buttons={
         <>
-          <Button variant="text" label={t('common.cancel')} onPress={dialog.onDismiss} />
-          <Button {...submit} />
+          <Button variant="text" label={t('common.cancel')} onPress={form.close} />
+          <Button {...submitButtonOf(props)} />
         </>
       }
     >
       {children}
-      {failure !== undefined && <Notice tone="bad" text={failure} />}
+      {form.rootError !== undefined && <Notice tone="bad" text={form.rootError} />}
     </Dialog>
   );
 }

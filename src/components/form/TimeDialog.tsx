@@ -8,6 +8,7 @@ import { space } from '../../styles/tokens';
 import { twoDigits, type TimeOfDay } from '../../utils/timeOfDay';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
+import { useDialog } from '../DialogHost';
 import { IconButton } from '../IconButton';
 import { useToggle } from '../useToggle';
 import { TextField } from './TextField';
@@ -50,11 +51,11 @@ interface Props {
   title: string;
   initial: TimeOfDay;
   onPick: (time: TimeOfDay) => void;
-  onDismiss: () => void;
 }
 
-export function TimeDialog({ initial, onPick, ...dialog }: Props) {
+export function TimeDialog({ title, initial, onPick }: Props) {
   const t = useText();
+  const { close, closing } = useDialog();
   const { width, height } = useWindowDimensions();
   const [time, setTime] = useState(initial);
   const [hand, setHand] = useState<'hours' | 'minutes'>('hours');
@@ -74,14 +75,14 @@ export function TimeDialog({ initial, onPick, ...dialog }: Props) {
 
   return (
     <Dialog
-      {...dialog}
+      title={title}
       buttons={
         <>
           <View style={styles.start}>
             {clockFits && <IconButton {...otherWay} disabled={isIncomplete} />}
           </View>
-          <Button variant="text" label={t('common.cancel')} onPress={dialog.onDismiss} />
-          <Button label={t('common.done')} disabled={isIncomplete} onPress={() => onPick(time)} />
+          <Button variant="text" label={t('common.cancel')} onPress={close} />
+          <Button label={t('common.done')} disabled={isIncomplete} onPress={closing(() => onPick(time))} />
         </>
       }
     >

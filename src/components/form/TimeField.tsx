@@ -1,7 +1,5 @@
-import { Keyboard } from 'react-native';
-
 import { formatTimeOfDay, type TimeOfDay } from '../../utils/timeOfDay';
-import { useToggle } from '../useToggle';
+import { useDialog } from '../DialogHost';
 import { PickerField, type PickerFieldProps } from './PickerField';
 import { TimeDialog } from './TimeDialog';
 
@@ -11,24 +9,7 @@ interface Props extends Pick<PickerFieldProps, 'label' | 'hint' | 'error'> {
 }
 
 export function TimeField({ value, onChange, ...field }: Props) {
-  const picker = useToggle();
-
-  function open() {
-    Keyboard.dismiss();
-    picker.turnOn();
-  }
-
-  function pick(time: TimeOfDay) {
-    picker.turnOff();
-    onChange(time);
-  }
-
-  return (
-    <>
-      <PickerField {...field} text={formatTimeOfDay(value)} icon="clock-outline" onPress={open} />
-      {picker.isOn && (
-        <TimeDialog title={field.label} initial={value} onPick={pick} onDismiss={picker.turnOff} />
-      )}
-    </>
-  );
+  const dialog = useDialog();
+  const open = () => dialog.open(<TimeDialog title={field.label} initial={value} onPick={onChange} />);
+  return <PickerField {...field} text={formatTimeOfDay(value)} icon="clock-outline" onPress={open} />;
 }

@@ -6,7 +6,7 @@ import type { Panel } from '../../panel/client/panel';
 import { openFile } from '../../panel/editor/open';
 import { queryKeys } from '../../state/queryKeys';
 import { openDraft } from '../../storage/drafts';
-import { useLeaveGuard } from '../app/useLeaveGuard';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useIsForeground } from '../app/useLink';
 import { useRuntime } from '../app/useRuntime';
 import { usePanelQuery } from '../panel/usePanelQuery';

@@ -5,12 +5,16 @@ import { useStartChange } from '../panel/useChanges';
 import { fileSaving } from '../../state/editor/changes';
 import type { Editing } from '../../state/editor/editing';
 
-type Saving =
-  | { step: 'idle' | 'saving' }
-  | { step: 'failed'; error: unknown }
-  | { step: 'conflict'; theirs: TextFile; mine: string };
+type Saving = { step: 'idle' | 'saving' } | { step: 'failed'; error: unknown };
 
-export function useSaving(editing: Editing) {
+export interface FileConflict {
+  theirs: string;
+  mine: string;
+  onOverwrite: () => void;
+  onReload: () => void;
+}
+
+export function useSaving(editing: Editing, onConflict: (conflict: FileConflict) => void) {
   const start = useStartChange();
   const [saving, setSaving] = useState<Saving>({ step: 'idle' });
 
@@ -21,14 +25,19 @@ export function useSaving(editing: Editing) {
     const { text, known, markSaved } = prepared;
     const expected = overwritten ? { ...overwritten, encoding: known.encoding } : known;
 
-    let next: Saving = { step: 'idle' };
+    const ask = (theirs: TextFile) =>
+      onConflict({
+        theirs: theirs.text,
+        mine: text,
+        onOverwrite: () => void save(theirs),
+        onReload: () => editing.start(theirs),
+      });
+
     setSaving({ step: 'saving' });
-    const outcome = await start(
-      fileSaving(expected, text, (theirs) => (next = { step: 'conflict', theirs, mine: text })),
-    );
+    const outcome = await start(fileSaving(expected, text, ask));
     // Until the text has been read back it counts as unsaved, so that its draft stays.
     if (outcome.kind === 'done' && outcome.result.file) markSaved(outcome.result.file);
-    setSaving(outcome.kind === 'failed' ? { step: 'failed', error: outcome.error } : next);
+    setSaving(outcome.kind === 'failed' ? { step: 'failed', error: outcome.error } : { step: 'idle' });
   }
 
   return { saving, save, dismiss: () => setSaving({ step: 'idle' }) };

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useRef, useState } from 'react';
 
 import { t } from '../../locales';
 import { hasCode, noAccess } from '../../panel/client/errors';
@@ -7,8 +6,7 @@ import { isBlocking, isRefusal } from '../../panel/client/problem';
 import { hostOf, isExposed, parsePanelUrl, withScheme } from '../../panel/servers/address';
 import { serverFormRule, type ServerForm } from '../../panel/servers/rules';
 import type { Server } from '../../storage/servers';
-import { useLeaveGuard } from '../app/useLeaveGuard';
-import { useRuleForm } from '../app/useRuleForm';
+import { useRuleForm } from '../forms/useRuleForm';
 import { useRuntime } from '../app/useRuntime';
 import { useToast } from '../app/useToast';
 import { mayCallAgain } from '../../state/servers/lockOutWarning';
@@ -19,36 +17,50 @@ interface Consent {
   pin: string | null;
 }
 
-export function useServerForm(existing: Server | undefined, onSaved: () => void) {
+export interface PlainHttpQuestion {
+  url: string;
+  onAccept: () => void;
+  onTryHttps: () => void;
+}
+
+export function useServerForm(
+  existing: Server | undefined,
+  askAboutHttp: (question: PlainHttpQuestion) => void,
+) {
   const { fleet, connections, questions } = useRuntime();
   const toast = useToast();
   const { name = '', baseUrl = '', allowSelfSigned = false } = existing ?? {};
-  const form = useRuleForm(serverFormRule(!!existing), { name, baseUrl, apiKey: '', allowSelfSigned });
-  const [consent, setConsent] = useState<Consent | undefined>(existing);
+  const form = useRuleForm({
+    rule: serverFormRule(!!existing),
+    defaults: { name, baseUrl, apiKey: '', allowSelfSigned },
+    writes: true,
+    onSubmit: testAndSave,
+  });
+  const consent = useRef<Consent | undefined>(existing);
   const [failure, setFailure] = useState<({ error: unknown } & Consent) | undefined>(() => {
     const problem = existing && connections.statusOf(existing.id).problem;
     return problem && isBlocking(problem)
       ? { error: noAccess(problem), baseUrl, pin: existing.pin }
       : undefined;
   });
-  const [exposedUrl, setExposedUrl] = useState<string>();
   const [refusals, setRefusals] = useState(existing ? connections.statusOf(existing.id).refusals : 0);
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
   function finish(savedName: string) {
-    allowLeaving();
     toast.show(t('servers.saved', { name: savedName }));
-    onSaved();
+    form.close();
   }
 
-  async function testAndSave(values: ServerForm, given: Consent | undefined) {
-    Keyboard.dismiss();
+  async function testAndSave(values: ServerForm): Promise<void> {
     setFailure(undefined);
     if (existing && !values.apiKey && hostOf(values.baseUrl) !== hostOf(existing.baseUrl)) {
       return form.setError('apiKey', { message: t('servers.form.keyForNewHost') }, { shouldFocus: true });
     }
-    const agreed = given?.baseUrl === values.baseUrl ? given : undefined;
-    if (isExposed(values.baseUrl) && !agreed) return setExposedUrl(values.baseUrl);
+    const url = values.baseUrl;
+    const agreed = consent.current?.baseUrl === url ? consent.current : undefined;
+    if (isExposed(url) && !agreed) {
+      const onAccept = () => submitWith({ baseUrl: url, pin: null });
+      return askAboutHttp({ url, onAccept, onTryHttps: () => retryWith('https') });
+    }
     if (!(await mayCallAgain(questions, refusals, values.name))) return;
 
     const pin = (values.allowSelfSigned && agreed?.pin) || null;
@@ -61,31 +73,26 @@ export function useServerForm(existing: Server | undefined, onSaved: () => void)
     }
   }
 
-  function submit(given = consent) {
-    setExposedUrl(undefined);
-    setConsent(given);
-    if (!form.formState.isSubmitting) void form.handleSubmit((values) => testAndSave(values, given))();
+  function submitWith(given: Consent) {
+    consent.current = given;
+    form.submit();
+  }
+
+  function retryWith(scheme: 'http' | 'https') {
+    const typed = parsePanelUrl(form.getValues('baseUrl'));
+    if ('baseUrl' in typed)
+      form.setValue('baseUrl', withScheme(typed.baseUrl, scheme), { shouldDirty: true });
+    form.submit();
   }
 
   return {
     form,
     failure,
-    /** Set while the user is being asked about plain http. */
-    exposedUrl,
-    test: () => submit(),
-    acceptHttp: () => exposedUrl && submit({ baseUrl: exposedUrl, pin: null }),
-    declineHttp: () => setExposedUrl(undefined),
+    retryWith,
 
     trust(pin: string) {
       form.setValue('allowSelfSigned', true, { shouldDirty: true });
-      if (failure) submit({ baseUrl: failure.baseUrl, pin });
-    },
-
-    retryWith(scheme: 'http' | 'https') {
-      const typed = parsePanelUrl(form.getValues('baseUrl'));
-      if ('baseUrl' in typed)
-        form.setValue('baseUrl', withScheme(typed.baseUrl, scheme), { shouldDirty: true });
-      submit();
+      if (failure) submitWith({ baseUrl: failure.baseUrl, pin });
     },
 
     /** A server that cannot be reached can still be renamed. */

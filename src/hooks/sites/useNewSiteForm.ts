@@ -4,7 +4,7 @@ import { SITES_FOLDER } from '../../panel/files/paths';
 import { newSiteRule, proposeLoginName, type NewSite } from '../../panel/sites/newSite';
 import { mainDomainIn } from '../../panel/sites/rules';
 import { usePasswordGenerator } from '../app/usePasswordGenerator';
-import { useChangeForm } from '../panel/useChangeForm';
+import { useChangeForm } from '../forms/useChangeForm';
 import { usePanelQuery } from '../panel/usePanelQuery';
 import { siteCreation } from '../../state/sites/changes';
 import { loginNamesQuery, phpVersionsQuery, setupQuery } from '../../state/sites/queries';
@@ -23,7 +23,7 @@ export function useNewSiteForm(onCreated: (site: NewSite) => void) {
     const login = () => ({ isWanted: false, name: '', password: generatePassword() });
     return { domains: '', path: '', phpVersion: '', database: login(), ftp: login() };
   });
-  const { form, submit } = useChangeForm({
+  const form = useChangeForm({
     rule: newSiteRule,
     defaults,
     change: siteCreation,
@@ -53,5 +53,5 @@ export function useNewSiteForm(onCreated: (site: NewSite) => void) {
   const proposeAgain = useEffectEvent(propose);
   useEffect(() => proposeAgain(), [phpVersions.data, setup, takenNames]);
 
-  return { form, submit, propose, setup, phpVersions };
+  return { form, propose, setup, phpVersions };
 }

@@ -1,24 +1,17 @@
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 
+import { useDialog } from '../../components/DialogHost';
 import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PasswordField } from '../../components/form/PasswordField';
 import { SelectField } from '../../components/form/SelectField';
-import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
 import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
 import { databaseCreation } from '../../state/databases/changes';
-import { useChangeForm } from '../../hooks/panel/useChangeForm';
+import { useChangeForm } from '../../hooks/forms/useChangeForm';
 import { useText } from '../../locales/useText';
-import {
-  charsets,
-  hostsIn,
-  LOCALHOST,
-  newDatabaseRule,
-  userNameFor,
-  type NewDatabase,
-} from '../../panel/databases/rules';
-import { useServerNavigation, type ServerScreenProps } from '../routes';
+import { charsets, hostsIn, LOCALHOST, newDatabaseRule, userNameFor } from '../../panel/databases/rules';
+import type { ServerScreenProps } from '../routes';
 import { AccessField } from './AccessField';
 import { LoginDialog } from './LoginDialog';
 
@@ -27,20 +20,21 @@ const charsetChoices = charsets.map((value) => ({ value, label: value }));
 export function CreateDatabaseScreen({ route }: ServerScreenProps<'CreateDatabase'>) {
   const { siteId, name = '' } = route.params ?? {};
   const t = useText();
-  const navigation = useServerNavigation();
+  const dialog = useDialog();
   const generate = usePasswordGenerator();
   const [password] = useState(generate);
   const [userFollowsName, setUserFollowsName] = useState(true);
-  const [created, setCreated] = useState<NewDatabase>();
 
-  const { form, submit } = useChangeForm({
+  const form = useChangeForm({
     rule: newDatabaseRule,
     defaults: { name, username: userNameFor(name), password, access: LOCALHOST, charset: 'utf8mb4' },
     change: (values) => databaseCreation(values, siteId),
-    onDone: (_result, values) => setCreated(values),
+    onDone(_result, login) {
+      const title = t('databases.create.done', { name: login.name });
+      dialog.open(<LoginDialog title={title} login={login} hosts={hostsIn(login.access)} />, form.close);
+    },
   });
   const { control, formState } = form;
-  const allowLeaving = useLeaveGuard(formState.isDirty && !created && !submit.loading);
 
   function followName(typed: string) {
     if (userFollowsName)
@@ -48,7 +42,7 @@ export function CreateDatabaseScreen({ route }: ServerScreenProps<'CreateDatabas
   }
 
   return (
-    <FormScreen title={t('databases.create.action')} submit={{ ...submit, label: t('common.create') }}>
+    <FormScreen title={t('databases.create.action')} form={form} action={t('common.create')}>
       <FormField
         control={control}
         name="name"
@@ -80,18 +74,6 @@ export function CreateDatabaseScreen({ route }: ServerScreenProps<'CreateDatabas
           />
         )}
       />
-      {created && (
-        <LoginDialog
-          title={t('databases.create.done', { name: created.name })}
-          login={created}
-          hosts={hostsIn(created.access)}
-          onDismiss={() => {
-            setCreated(undefined);
-            allowLeaving();
-            navigation.goBack();
-          }}
-        />
-      )}
     </FormScreen>
   );
 }

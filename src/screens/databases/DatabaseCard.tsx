@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { useDialog } from '../../components/DialogHost';
 import { Fact } from '../../components/Fact';
 import { Text } from '../../components/Text';
 import { Warning } from '../../components/Warning';
+import type { Database } from '../../panel/databases/list';
 import { accessQuery } from '../../state/databases/queries';
 import { useBackupTask } from '../../hooks/databases/useBackupTask';
 import { useDatabaseJobs } from '../../hooks/databases/useDatabaseJobs';
@@ -16,15 +18,16 @@ import { databaseTarget } from '../../state/targets';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { errorMessage } from '../../utils/errorMessage';
-import type { DatabasePartProps } from './dialogs';
+import { ConnectionDetailsDialog } from './ConnectionDetailsDialog';
 
 const NOT_KNOWN = '–';
 /** A longer name is cut in the header. */
 const LONGEST_TITLE = 20;
 
-export function DatabaseCard({ database, onOpen }: DatabasePartProps) {
+export function DatabaseCard({ database }: { database: Database }) {
   const { name, username, note, isRemote } = database;
   const t = useText();
+  const dialog = useDialog();
   const jobs = useDatabaseJobs();
   const isChanging = useIsChanging(databaseTarget(database));
   const access = usePanelQuery(accessQuery(database));
@@ -63,7 +66,7 @@ export function DatabaseCard({ database, onOpen }: DatabasePartProps) {
           variant="outlined"
           icon="key-outline"
           label={t('common.password')}
-          onPress={() => onOpen('login')}
+          onPress={() => dialog.open(<ConnectionDetailsDialog database={database} />)}
           style={styles.half}
         />
         <Button

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { EmptyState } from '../../components/list/EmptyState';
 import { List } from '../../components/list/List';
 import { Loaded } from '../../components/list/Loaded';
@@ -14,24 +12,10 @@ import { useText } from '../../locales/useText';
 import { queryKeys } from '../../state/queryKeys';
 import { describeServerZone } from '../../utils/times';
 import type { ServerScreenProps } from '../routes';
-import { AccessDialog } from './AccessDialog';
 import { BackupRow } from './BackupRow';
-import { ConnectionDetailsDialog } from './ConnectionDetailsDialog';
 import { DatabaseCard } from './DatabaseCard';
 import { DatabaseMenu } from './DatabaseMenu';
-import { DatabaseNoteDialog } from './DatabaseNoteDialog';
-import type { DatabaseDialog } from './dialogs';
-import { PasswordDialog } from './PasswordDialog';
-import { ScheduleDialog } from './ScheduleDialog';
 import { ScheduleSwitch } from './ScheduleSwitch';
-
-const dialogs = {
-  login: ConnectionDetailsDialog,
-  password: PasswordDialog,
-  access: AccessDialog,
-  note: DatabaseNoteDialog,
-  schedule: ScheduleDialog,
-};
 
 export function DatabaseDetailScreen({ route: { params } }: ServerScreenProps<'DatabaseDetail'>) {
   const t = useText();
@@ -40,11 +24,9 @@ export function DatabaseDetailScreen({ route: { params } }: ServerScreenProps<'D
   const pages = useLocalPages(backups, backups.data);
   const zone = useServerClock()?.zone;
   const [refreshDatabase, refreshTasks] = [useRefresh(queryKeys.databases), useRefresh(queryKeys.tasks)];
-  const [dialog, setDialog] = useState<DatabaseDialog>();
 
   const database = row.data === undefined ? params.listed : row.data;
   const refresh = () => Promise.all([refreshDatabase(), refreshTasks()]);
-  const OpenDialog = dialog && dialogs[dialog];
 
   function body() {
     if (!database) {
@@ -63,8 +45,8 @@ export function DatabaseDetailScreen({ route: { params } }: ServerScreenProps<'D
     const count = backups.data?.length ?? 0;
     const header = (
       <>
-        <DatabaseCard database={database} onOpen={setDialog} />
-        <ScheduleSwitch name={database.name} onOpen={setDialog} />
+        <DatabaseCard database={database} />
+        <ScheduleSwitch database={database} />
         {count > 0 && <SectionTitle>{t('databases.backups.count', { count })}</SectionTitle>}
       </>
     );
@@ -88,12 +70,9 @@ export function DatabaseDetailScreen({ route: { params } }: ServerScreenProps<'D
       title={params.name}
       subtitle={zone && describeServerZone(zone)}
       onRefresh={refresh}
-      actions={database && <DatabaseMenu database={database} onOpen={setDialog} />}
+      actions={database && <DatabaseMenu database={database} />}
     >
       {body()}
-      {database && OpenDialog && (
-        <OpenDialog database={database} onOpen={setDialog} onDismiss={() => setDialog(undefined)} />
-      )}
     </Screen>
   );
 }

@@ -1,18 +1,23 @@
+import { useDialog } from '../../components/DialogHost';
 import { OverflowMenu } from '../../components/OverflowMenu';
+import type { Database } from '../../panel/databases/list';
 import { databaseDeletion } from '../../state/databases/changes';
 import { useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import { useServerNavigation } from '../routes';
-import type { DatabasePartProps } from './dialogs';
+import { AccessDialog } from './AccessDialog';
+import { ChangePasswordDialog } from './ConnectionDetailsDialog';
+import { DatabaseNoteDialog } from './DatabaseNoteDialog';
 
 const settings = [
-  { dialog: 'password', icon: 'key-outline' },
-  { dialog: 'access', icon: 'lan-connect' },
-  { dialog: 'note', icon: 'note-edit-outline' },
+  { name: 'password', Setting: ChangePasswordDialog, icon: 'key-outline' },
+  { name: 'access', Setting: AccessDialog, icon: 'lan-connect' },
+  { name: 'note', Setting: DatabaseNoteDialog, icon: 'note-edit-outline' },
 ] as const;
 
-export function DatabaseMenu({ database, onOpen }: DatabasePartProps) {
+export function DatabaseMenu({ database }: { database: Database }) {
   const t = useText();
+  const dialog = useDialog();
   const navigation = useServerNavigation();
   const start = useStartChange();
 
@@ -24,11 +29,11 @@ export function DatabaseMenu({ database, onOpen }: DatabasePartProps) {
   return (
     <OverflowMenu
       actions={[
-        ...settings.map(({ dialog, icon }) => ({
-          label: t(`databases.${dialog}.action`),
+        ...settings.map(({ name, Setting, icon }) => ({
+          label: t(`databases.${name}.action`),
           icon,
           writes: true,
-          onPress: () => onOpen(dialog),
+          onPress: () => dialog.open(<Setting database={database} />),
         })),
         {
           label: t('databases.delete.action'),

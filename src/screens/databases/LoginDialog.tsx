@@ -11,7 +11,6 @@ interface Props {
   login: { name: string; username: string; password: string; isRemote?: boolean };
   /** From where the user may connect. */
   hosts?: string[];
-  onDismiss: () => void;
   children?: ReactNode;
 }
 

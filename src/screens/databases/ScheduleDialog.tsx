@@ -5,22 +5,22 @@ import { FormDialog } from '../../components/form/FormDialog';
 import { FormField } from '../../components/form/FormField';
 import { TimeField } from '../../components/form/TimeField';
 import { useBackupTask } from '../../hooks/databases/useBackupTask';
-import { useChangeForm } from '../../hooks/panel/useChangeForm';
+import { useChangeForm } from '../../hooks/forms/useChangeForm';
+import type { Database } from '../../panel/databases/list';
 import { taskCreation, taskEdit } from '../../state/tasks/changes';
 import { useText } from '../../locales/useText';
 import { dailyBackupRule } from '../../panel/databases/backupTask';
-import type { DatabaseDialogProps } from './dialogs';
 
 const usual = { time: { hour: 3, minute: 0 }, copies: 7 };
 
-export function ScheduleDialog({ database: { name }, onDismiss }: DatabaseDialogProps) {
+export function ScheduleDialog({ database: { name } }: { database: Database }) {
   const t = useText();
   const found = useBackupTask(name).task;
   const task = found?.target === name ? found : undefined;
   const [opened] = useState(task);
   const title = t('databases.schedule.title', { name });
 
-  const { form, submit, failure } = useChangeForm({
+  const form = useChangeForm({
     rule: dailyBackupRule,
     defaults: {
       time: task?.schedule?.kind === 'daily' ? task.schedule : usual.time,
@@ -32,16 +32,10 @@ export function ScheduleDialog({ database: { name }, onDismiss }: DatabaseDialog
         ? taskEdit(opened ?? task, { ...input, name: task.name })
         : taskCreation({ ...input, name: title });
     },
-    onDone: onDismiss,
   });
 
   return (
-    <FormDialog
-      title={title}
-      failure={failure}
-      onDismiss={onDismiss}
-      submit={{ ...submit, label: t('common.save') }}
-    >
+    <FormDialog title={title} form={form} action={t('common.save')}>
       <Controller
         control={form.control}
         name="time"

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useDialog } from '../../components/DialogHost';
 import { SwitchRow } from '../../components/form/SwitchRow';
 import { IconButton } from '../../components/IconButton';
 import { useBackupTask } from '../../hooks/databases/useBackupTask';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
+import type { Database } from '../../panel/databases/list';
 import { taskTarget } from '../../state/targets';
 import { taskSwitch } from '../../state/tasks/changes';
 import { useText } from '../../locales/useText';
@@ -11,10 +13,12 @@ import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { errorMessage } from '../../utils/errorMessage';
 import { useServerNavigation } from '../routes';
-import type { DatabasePartProps } from './dialogs';
+import { ScheduleDialog } from './ScheduleDialog';
 
-export function ScheduleSwitch({ name, onOpen }: { name: string } & Pick<DatabasePartProps, 'onOpen'>) {
+export function ScheduleSwitch({ database }: { database: Database }) {
+  const { name } = database;
   const t = useText();
+  const dialog = useDialog();
   const navigation = useServerNavigation();
   const start = useStartChange();
   const { task, timing, isKnown, error } = useBackupTask(name);
@@ -22,6 +26,7 @@ export function ScheduleSwitch({ name, onOpen }: { name: string } & Pick<Databas
   // Switching that task off here would leave every other database without backups.
   const coversAll = task !== undefined && task.target !== name;
   const isDaily = !task || task.schedule?.kind === 'daily';
+  const editSchedule = () => dialog.open(<ScheduleDialog database={database} />);
 
   function hint() {
     if (!isKnown) return error ? errorMessage(error) : t('common.loading');
@@ -36,7 +41,7 @@ export function ScheduleSwitch({ name, onOpen }: { name: string } & Pick<Databas
         label={t(isDaily ? 'databases.schedule.daily' : 'databases.schedule.other')}
         hint={hint()}
         value={task?.enabled ?? false}
-        onChange={(enabled) => (task ? start(taskSwitch(task, enabled)) : onOpen('schedule'))}
+        onChange={(enabled) => (task ? start(taskSwitch(task, enabled)) : editSchedule())}
         writes
         disabled={!isKnown || isChanging || coversAll}
         style={layout.fill}
@@ -47,7 +52,7 @@ export function ScheduleSwitch({ name, onOpen }: { name: string } & Pick<Databas
           label={t('databases.schedule.edit')}
           writes
           onPress={() =>
-            isDaily && !coversAll ? onOpen('schedule') : navigation.navigate('TaskForm', { taskId: task.id })
+            isDaily && !coversAll ? editSchedule() : navigation.navigate('TaskForm', { taskId: task.id })
           }
         />
       )}

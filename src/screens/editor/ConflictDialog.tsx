@@ -1,32 +1,27 @@
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { useDialog } from '../../components/DialogHost';
 import { Text } from '../../components/Text';
+import type { FileConflict } from '../../hooks/editor/useSaving';
 import { useText } from '../../locales/useText';
 import { Difference } from './Difference';
 
-interface Props {
-  theirs: string;
-  mine: string;
-  onOverwrite: () => void;
-  onReload: () => void;
-  onDismiss: () => void;
-}
-
-export function ConflictDialog({ theirs, mine, onOverwrite, onReload, onDismiss }: Props) {
+export function ConflictDialog({ theirs, mine, onOverwrite, onReload }: FileConflict) {
   const t = useText();
-  function reload() {
-    onReload();
-    onDismiss();
-  }
+  const dialog = useDialog();
   return (
     <Dialog
       title={t('editor.conflict.title')}
-      onDismiss={onDismiss}
       buttons={
         <>
-          <Button variant="text" label={t('common.cancel')} onPress={onDismiss} />
-          <Button variant="outlined" label={t('editor.conflict.reload')} onPress={reload} />
-          <Button destructive writes label={t('editor.conflict.overwrite')} onPress={onOverwrite} />
+          <Button variant="text" label={t('common.cancel')} onPress={dialog.close} />
+          <Button variant="outlined" label={t('editor.conflict.reload')} onPress={dialog.closing(onReload)} />
+          <Button
+            destructive
+            writes
+            label={t('editor.conflict.overwrite')}
+            onPress={dialog.closing(onOverwrite)}
+          />
         </>
       }
     >

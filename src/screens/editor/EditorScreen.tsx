@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { useDialog } from '../../components/DialogHost';
 import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/list/Loaded';
 import { Screen } from '../../components/screen/Screen';
@@ -27,15 +27,17 @@ import { TemplateDialog } from './TemplateDialog';
 
 function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['route']['params']) {
   const t = useText();
+  const dialog = useDialog();
   const confirm = useConfirm();
   const { editing, opening, file, isDirty, isRestored } = useEditing(path);
   const { PageHost, hostKey, hostProps, post, matches } = useEditorPage(editing);
-  const { saving, save, dismiss } = useSaving(editing);
+  const { saving, save, dismiss } = useSaving(editing, (conflict) =>
+    dialog.open(<ConflictDialog {...conflict} />),
+  );
   const isNarrow = useWindowDimensions().width < 360;
   const finding = useToggle();
-  const [dialog, setDialog] = useState<'line' | 'templates'>();
-  const closeDialog = () => setDialog(undefined);
   const goToLine = (line: number) => post({ kind: 'goToLine', line });
+  const rewrite = (text: string) => post({ kind: 'rewrite', text });
   const isEditable = file?.readOnly === null;
   const isSaving = saving.step === 'saving';
 
@@ -66,7 +68,7 @@ function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['ro
       )}
       <EditorMenu
         overflow={isNarrow && find}
-        onGoToLine={() => setDialog('line')}
+        onGoToLine={() => dialog.open(<GoToLineDialog onGo={goToLine} />)}
         onDiscard={discard}
         canDiscard={isDirty && !isSaving}
       />
@@ -101,7 +103,7 @@ function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['ro
               <Button
                 variant="text"
                 label={t('editor.templates.title')}
-                onPress={() => setDialog('templates')}
+                onPress={() => dialog.open(<TemplateDialog templates={templates} onChosen={rewrite} />)}
               />
             )}
           </FileLine>
@@ -118,24 +120,6 @@ function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['ro
           </View>
         )}
       </View>
-
-      {dialog === 'line' && <GoToLineDialog onGo={goToLine} onDismiss={closeDialog} />}
-      {dialog === 'templates' && (
-        <TemplateDialog
-          templates={templates}
-          onChosen={(text) => post({ kind: 'rewrite', text })}
-          onDismiss={closeDialog}
-        />
-      )}
-      {saving.step === 'conflict' && (
-        <ConflictDialog
-          theirs={saving.theirs.text}
-          mine={saving.mine}
-          onOverwrite={() => save(saving.theirs)}
-          onReload={() => editing.start(saving.theirs)}
-          onDismiss={dismiss}
-        />
-      )}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { FormDialog } from '../../components/form/FormDialog';
 import { FormField } from '../../components/form/FormField';
-import { useRuleForm } from '../../hooks/app/useRuleForm';
+import { useRuleForm } from '../../hooks/forms/useRuleForm';
 import { t as translate } from '../../locales';
 import { useText } from '../../locales/useText';
 import { typedText } from '../../panel/client/rules';
@@ -11,19 +11,18 @@ const lineRule = z.object({
   line: typedText.regex(/^\d{1,9}$/, { error: () => translate('editor.line.invalid') }).transform(Number),
 });
 
-export function GoToLineDialog({ onGo, onDismiss }: { onGo: (line: number) => void; onDismiss: () => void }) {
+export function GoToLineDialog({ onGo }: { onGo: (line: number) => void }) {
   const t = useText();
-  const form = useRuleForm(lineRule, { line: '' });
-  const go = form.handleSubmit(({ line }) => {
-    onDismiss();
-    onGo(line);
+  const form = useRuleForm({
+    rule: lineRule,
+    defaults: { line: '' },
+    onSubmit({ line }) {
+      form.close();
+      onGo(line);
+    },
   });
   return (
-    <FormDialog
-      title={t('editor.line.title')}
-      onDismiss={onDismiss}
-      submit={{ label: t('editor.line.go'), onPress: go }}
-    >
+    <FormDialog title={t('editor.line.title')} form={form} action={t('editor.line.go')}>
       <FormField
         control={form.control}
         name="line"
@@ -31,7 +30,7 @@ export function GoToLineDialog({ onGo, onDismiss }: { onGo: (line: number) => vo
         keyboardType="number-pad"
         autoFocus
         mono
-        onSubmitEditing={() => go()}
+        onSubmitEditing={form.submit}
       />
     </FormDialog>
   );

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { useDialog } from '../../components/DialogHost';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Warning } from '../../components/Warning';
@@ -17,11 +17,11 @@ import { errorMessage } from '../../utils/errorMessage';
 interface Props {
   templates: { name: string; path: string }[];
   onChosen: (text: string) => void;
-  onDismiss: () => void;
 }
 
-export function TemplateDialog({ templates, onChosen, onDismiss }: Props) {
+export function TemplateDialog({ templates, onChosen }: Props) {
   const t = useText();
+  const dialog = useDialog();
   const { icon: spinnerColor } = usePalette();
   const getPanel = usePanelGetter();
   const reading = useMutation({
@@ -34,16 +34,12 @@ export function TemplateDialog({ templates, onChosen, onDismiss }: Props) {
     reading.mutate(path, {
       onSuccess({ text }) {
         onChosen(withoutBom(text));
-        onDismiss();
+        dialog.close();
       },
     });
 
   return (
-    <Dialog
-      title={t('editor.templates.title')}
-      onDismiss={onDismiss}
-      buttons={<Button variant="text" label={t('common.cancel')} onPress={onDismiss} />}
-    >
+    <Dialog title={t('editor.templates.title')}>
       <Text tone="muted">{t('editor.templates.about')}</Text>
       <View style={styles.rows}>
         {templates.map(({ name, path }) => {

@@ -1,8 +1,7 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
+import { useDialog } from '../../components/DialogHost';
 import { FormField, type FormFieldProps } from '../../components/form/FormField';
-import { useToggle } from '../../components/useToggle';
 import { useText } from '../../locales/useText';
 import { absolutePathRule } from '../../panel/client/rules';
 import { SITES_FOLDER } from '../../panel/files/paths';
@@ -11,34 +10,27 @@ import { FolderPicker } from './FolderPicker';
 /** A folder on the server, typed or picked. `onChangeText` hears of both. */
 export function FolderField<Values extends FieldValues, Output>(props: FormFieldProps<Values, Output>) {
   const t = useText();
-  const picking = useToggle();
+  const dialog = useDialog();
   const { field } = useController({ control: props.control, name: props.name });
 
-  function browse() {
-    Keyboard.dismiss();
-    picking.turnOn();
-  }
+  const browse = () =>
+    dialog.open(
+      <FolderPicker
+        title={t('files.picker.title')}
+        action={t('files.picker.action')}
+        start={absolutePathRule.safeParse(field.value).data ?? SITES_FOLDER}
+        onPick={(path) => {
+          field.onChange(path);
+          props.onChangeText?.(path);
+        }}
+      />,
+    );
 
   return (
-    <>
-      <FormField
-        mono
-        {...props}
-        button={{ icon: 'folder-open-outline', label: t('files.picker.browse'), onPress: browse }}
-      />
-      {picking.isOn && (
-        <FolderPicker
-          title={t('files.picker.title')}
-          action={t('files.picker.action')}
-          start={absolutePathRule.safeParse(field.value).data ?? SITES_FOLDER}
-          onDismiss={picking.turnOff}
-          onPick={(path) => {
-            field.onChange(path);
-            props.onChangeText?.(path);
-            picking.turnOff();
-          }}
-        />
-      )}
-    </>
+    <FormField
+      mono
+      {...props}
+      button={{ icon: 'folder-open-outline', label: t('files.picker.browse'), onPress: browse }}
+    />
   );
 }

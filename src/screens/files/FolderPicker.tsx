@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { useDialog } from '../../components/DialogHost';
 import { Loaded } from '../../components/list/Loaded';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -23,11 +24,11 @@ interface Props {
   start: string;
   accepts?: (path: string) => boolean;
   onPick: (path: string) => void;
-  onDismiss: () => void;
 }
 
-export function FolderPicker({ title, action, start, accepts, onPick, onDismiss }: Props) {
+export function FolderPicker({ title, action, start, accepts, onPick }: Props) {
   const t = useText();
+  const dialog = useDialog();
   const [path, setPath] = useState(start);
   const query = usePanelQuery(folderQuery(path));
   const { data: folder } = query;
@@ -44,14 +45,13 @@ export function FolderPicker({ title, action, start, accepts, onPick, onDismiss 
   return (
     <Dialog
       title={title}
-      onDismiss={onDismiss}
       buttons={
         <>
-          <Button variant="text" label={t('common.cancel')} onPress={onDismiss} />
+          <Button variant="text" label={t('common.cancel')} onPress={dialog.close} />
           <Button
             label={action}
             disabled={!folder || accepts?.(path) === false}
-            onPress={() => onPick(path)}
+            onPress={dialog.closing(() => onPick(path))}
           />
         </>
       }

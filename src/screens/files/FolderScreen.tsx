@@ -1,3 +1,4 @@
+import { useDialog } from '../../components/DialogHost';
 import { EmptyState } from '../../components/list/EmptyState';
 import { List } from '../../components/list/List';
 import { Screen } from '../../components/screen/Screen';
@@ -12,7 +13,6 @@ import { parentOf } from '../../panel/files/paths';
 import type { Order } from '../../panel/files/sorting';
 import { Breadcrumbs } from './Breadcrumbs';
 import { GoToDialog } from './dialogs/GoToDialog';
-import { PromptDialog } from './dialogs/PromptDialog';
 import { EntryRow } from './EntryRow';
 import { FolderMenu } from './FolderMenu';
 import { ListingNotice } from './ListingNotice';
@@ -32,15 +32,15 @@ interface Props {
 
 export function FolderScreen({ path, order, onSort, openFolder }: Props) {
   const t = useText();
+  const dialog = useDialog();
   const { query, entries, search, setSearch } = useFolder(path, order);
   const { data: folder } = query;
   const listing = useLocalPages(query, entries);
   const selection = useSelection(path, entries);
   const list = useScrollOnArrival(path, order, listing.data);
-  const hasRecycleBin = folder?.hasRecycleBin ?? false;
-  const { prompt, ask, ...actions } = useEntryActions({ hasRecycleBin, openFolder, onActed: selection.end });
+  const actions = useEntryActions({ path, folder, openFolder, onActed: selection.end });
   const dial = useToggle();
-  const goTo = useToggle();
+  const goTo = () => dialog.open(<GoToDialog path={path} openFolder={openFolder} openEntry={actions.open} />);
   const uploadInto = useUpload();
 
   const upload = {
@@ -51,7 +51,7 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
   } as const;
   const creating = (type: 'File' | 'Dir') => ({
     label: t(`files.create.${type}`),
-    onPress: () => ask({ kind: 'create', type }),
+    onPress: () => actions.create(type),
   });
   const keyOf = (entry: FileEntry) => (entry.isAmbiguous ? `/${folder?.entries.indexOf(entry)}` : entry.name);
 
@@ -63,7 +63,7 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
       actions={
         <>
           <SortMenu order={order} onChange={onSort} />
-          <FolderMenu path={path} onRefresh={query.refetch} onGoTo={goTo.turnOn} onSelect={selection.begin} />
+          <FolderMenu path={path} onRefresh={query.refetch} onGoTo={goTo} onSelect={selection.begin} />
         </>
       }
       fab={
@@ -92,7 +92,7 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
         )
       }
     >
-      <Breadcrumbs path={path} onOpen={(step) => (step === path ? goTo.turnOn() : openFolder(step))} />
+      <Breadcrumbs path={path} onOpen={(step) => (step === path ? goTo() : openFolder(step))} />
       {folder === null ? (
         <EmptyState
           icon="folder-alert-outline"
@@ -135,10 +135,6 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
         />
       )}
       <SpeedDialScrim toggle={dial} />
-      {goTo.isOn && (
-        <GoToDialog path={path} openFolder={openFolder} openEntry={actions.open} onDismiss={goTo.turnOff} />
-      )}
-      {prompt && folder && <PromptDialog prompt={prompt} folder={folder} ask={ask} onActed={selection.end} />}
     </Screen>
   );
 }

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import type { MenuAction } from '../../components/OverflowMenu';
 import { useServices } from '../../hooks/app/useRuntime';
 import { deletion } from '../../state/files/deletions';
@@ -7,26 +5,28 @@ import { fileDownload } from '../../state/files/download';
 import { useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import { isArchive } from '../../panel/files/archives';
-import type { FileEntry } from '../../panel/files/listing';
+import type { FileEntry, Folder } from '../../panel/files/listing';
 import { isSelection } from '../../panel/files/selection';
 import { useServerNavigation } from '../routes';
-import type { Prompt } from './dialogs/PromptDialog';
+import { useEntryDialogs } from './dialogs/useEntryDialogs';
 import { canOpen, isReachable } from './kinds';
 
 interface Parts {
-  hasRecycleBin: boolean;
+  path: string;
+  folder: Folder | null | undefined;
   openFolder: (path: string) => void;
   /** An action on the selected entries has been carried out, or is under way. */
   onActed: () => void;
 }
 
-/** What can be done with one entry or with several, and the dialog that is asking about it. */
-export function useEntryActions({ hasRecycleBin, openFolder, onActed }: Parts) {
+/** What can be done with one entry or with several. */
+export function useEntryActions({ path, folder, openFolder, onActed }: Parts) {
   const t = useText();
   const navigation = useServerNavigation();
   const start = useStartChange();
   const { files } = useServices();
-  const [prompt, ask] = useState<Prompt | null>(null);
+  const dialogs = useEntryDialogs(path, folder, onActed);
+  const hasRecycleBin = folder?.hasRecycleBin ?? false;
 
   // Looked up once here, since every row has a menu.
   const looks = {
@@ -43,7 +43,7 @@ export function useEntryActions({ hasRecycleBin, openFolder, onActed }: Parts) {
   } satisfies Record<string, Omit<MenuAction, 'onPress'>>;
 
   function open(entry: FileEntry) {
-    if (!canOpen(entry)) ask({ kind: 'details', entry });
+    if (!canOpen(entry)) dialogs.details(entry);
     else if (entry.isDir) openFolder(entry.path);
     else navigation.navigate('Editor', { path: entry.path });
   }
@@ -55,7 +55,7 @@ export function useEntryActions({ hasRecycleBin, openFolder, onActed }: Parts) {
   const forSeveral = (entries: FileEntry[]): MenuAction[] => [
     ...(['copy', 'move', 'pack'] as const).map((kind) => ({
       ...looks[kind],
-      onPress: () => isSelection(entries) && ask({ kind, selection: entries }),
+      onPress: () => isSelection(entries) && dialogs[kind](entries),
     })),
     { ...looks.delete, onPress: () => remove(entries) },
   ];
@@ -63,7 +63,7 @@ export function useEntryActions({ hasRecycleBin, openFolder, onActed }: Parts) {
   function forOne(entry: FileEntry) {
     const asking = (kind: 'details' | 'rename' | 'permissions' | 'unpack') => ({
       ...looks[kind],
-      onPress: () => ask({ kind, entry }),
+      onPress: () => dialogs[kind](entry),
     });
     if (entry.isAmbiguous) return [asking('details')];
     return [
@@ -78,5 +78,5 @@ export function useEntryActions({ hasRecycleBin, openFolder, onActed }: Parts) {
     ];
   }
 
-  return { prompt, ask, open, forOne, forSeveral };
+  return { create: dialogs.create, open, forOne, forSeveral };
 }

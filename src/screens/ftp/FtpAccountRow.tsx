@@ -1,3 +1,4 @@
+import { useDialog } from '../../components/DialogHost';
 import { OverflowMenu, type MenuAction } from '../../components/OverflowMenu';
 import { EnabledBadge } from '../../components/EnabledBadge';
 import { Row } from '../../components/Row';
@@ -8,19 +9,17 @@ import { useText } from '../../locales/useText';
 import type { FtpAccount } from '../../panel/ftp/accounts';
 import { ftpTarget } from '../../state/targets';
 import { useServerNavigation } from '../routes';
+import { FtpConnectionDialog } from './FtpConnectionDialog';
+import { FtpPasswordDialog } from './FtpPasswordDialog';
 
-interface Props {
-  account: FtpAccount;
-  onConnect: (account: FtpAccount) => void;
-  onChangePassword: (account: FtpAccount) => void;
-}
-
-export function FtpAccountRow({ account, onConnect, onChangePassword }: Props) {
+export function FtpAccountRow({ account }: { account: FtpAccount }) {
   const { username, path, note, enabled } = account;
   const t = useText();
+  const dialog = useDialog();
   const navigation = useServerNavigation();
   const start = useStartChange();
   const isChanging = useIsChanging(ftpTarget(account));
+  const showConnection = () => dialog.open(<FtpConnectionDialog account={account} />);
 
   const changes: MenuAction[] = [
     {
@@ -28,7 +27,11 @@ export function FtpAccountRow({ account, onConnect, onChangePassword }: Props) {
       icon: enabled ? 'pause-circle-outline' : 'check-circle-outline',
       onPress: () => start(ftpSwitch(account, !enabled)),
     },
-    { label: t('ftp.password.action'), icon: 'key-outline', onPress: () => onChangePassword(account) },
+    {
+      label: t('ftp.password.action'),
+      icon: 'key-outline',
+      onPress: () => dialog.open(<FtpPasswordDialog account={account} />),
+    },
     {
       label: t('common.edit'),
       icon: 'pencil-outline',
@@ -42,7 +45,7 @@ export function FtpAccountRow({ account, onConnect, onChangePassword }: Props) {
     },
   ];
   const actions: MenuAction[] = [
-    { label: t('ftp.connection'), icon: 'lan-connect', onPress: () => onConnect(account) },
+    { label: t('ftp.connection'), icon: 'lan-connect', onPress: showConnection },
     ...changes.map((change) => ({ ...change, writes: true, disabled: isChanging })),
   ];
 
@@ -64,7 +67,7 @@ export function FtpAccountRow({ account, onConnect, onChangePassword }: Props) {
         </>
       }
       titleBadge={<EnabledBadge isEnabled={enabled} isChanging={isChanging} />}
-      onPress={() => onConnect(account)}
+      onPress={showConnection}
       controls={<OverflowMenu name={username} actions={actions} />}
     />
   );

@@ -8,11 +8,8 @@ import { useFtpServer } from '../../hooks/ftp/useFtpServer';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { allSitesQuery } from '../../state/sites/queries';
 import { useText } from '../../locales/useText';
-import type { FtpAccount } from '../../panel/ftp/accounts';
 import { useServerNavigation, type ServerScreenProps } from '../routes';
 import { FtpAccountRow } from './FtpAccountRow';
-import { FtpConnectionDialog } from './FtpConnectionDialog';
-import { FtpPasswordDialog } from './FtpPasswordDialog';
 import { FtpServerNotice } from './FtpServerNotice';
 
 export function FtpAccountsScreen({ route }: ServerScreenProps<'FtpAccounts'>) {
@@ -20,8 +17,6 @@ export function FtpAccountsScreen({ route }: ServerScreenProps<'FtpAccounts'>) {
   const t = useText();
   const navigation = useServerNavigation();
   const [search, setSearch] = useState('');
-  const [connecting, setConnecting] = useState<FtpAccount>();
-  const [changingPassword, setChangingPassword] = useState<FtpAccount>();
   const accounts = useFtpAccounts(search, siteId);
   const server = useFtpServer();
   const site = usePanelQuery(allSitesQuery, { enabled: siteId !== undefined }).data?.find(
@@ -50,9 +45,7 @@ export function FtpAccountsScreen({ route }: ServerScreenProps<'FtpAccounts'>) {
         query={{ ...accounts, refetch: refresh }}
         search={search}
         keyOf={({ id }) => id}
-        renderRow={(account) => (
-          <FtpAccountRow account={account} onConnect={setConnecting} onChangePassword={setChangingPassword} />
-        )}
+        renderRow={(account) => <FtpAccountRow account={account} />}
         empty={
           server.isMissing
             ? {
@@ -69,10 +62,6 @@ export function FtpAccountsScreen({ route }: ServerScreenProps<'FtpAccounts'>) {
               }
         }
       />
-      {connecting && <FtpConnectionDialog account={connecting} onDismiss={() => setConnecting(undefined)} />}
-      {changingPassword && (
-        <FtpPasswordDialog account={changingPassword} onDismiss={() => setChangingPassword(undefined)} />
-      )}
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import type { FtpAccount } from '../../panel/ftp/accounts';
 import { hostOf } from '../../panel/servers/address';
 import { errorMessage } from '../../utils/errorMessage';
 
-export function FtpConnectionDialog({ account, onDismiss }: { account: FtpAccount; onDismiss: () => void }) {
+export function FtpConnectionDialog({ account }: { account: FtpAccount }) {
   const t = useText();
   const { data: login, error, isPaused, refetch } = usePanelQuery(ftpLoginQuery(account.id), { gcTime: 0 });
   const host = { label: t('ftp.host'), value: hostOf(useServer().baseUrl) };
@@ -25,7 +25,7 @@ export function FtpConnectionDialog({ account, onDismiss }: { account: FtpAccoun
     : [host, username];
 
   return (
-    <ConnectionDialog title={t('ftp.connection')} details={details} isPartial={!login} onDismiss={onDismiss}>
+    <ConnectionDialog title={t('ftp.connection')} details={details} isPartial={!login}>
       {!login && !error && <Notice text={t(isPaused ? 'common.waitingForLink' : 'common.loading')} />}
       {error && (
         <Notice tone="bad" text={errorMessage(error)}>

@@ -5,21 +5,19 @@ import { Fact } from '../../components/Fact';
 import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PasswordField } from '../../components/form/PasswordField';
-import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
 import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
 import { ftpCreation, ftpEdit } from '../../state/ftp/changes';
-import { useChangeForm } from '../../hooks/panel/useChangeForm';
+import { useChangeForm } from '../../hooks/forms/useChangeForm';
 import { useText } from '../../locales/useText';
 import { newUserNameRule } from '../../panel/client/rules';
 import { joinPath, SITES_FOLDER } from '../../panel/files/paths';
 import { ftpEditRule, newFtpAccountRule } from '../../panel/ftp/rules';
 import { FolderField } from '../files/FolderField';
-import { useServerNavigation, type ServerScreenProps } from '../routes';
+import type { ServerScreenProps } from '../routes';
 
 export function FtpFormScreen({ route }: ServerScreenProps<'FtpForm'>) {
   const { account, site } = route.params ?? {};
   const t = useText();
-  const navigation = useServerNavigation();
   const generate = usePasswordGenerator();
   const [defaults] = useState(() => ({
     username: account?.username ?? '',
@@ -27,16 +25,11 @@ export function FtpFormScreen({ route }: ServerScreenProps<'FtpForm'>) {
     path: account?.path ?? site?.path ?? '',
     note: account?.note ?? '',
   }));
-  const { form, submit } = useChangeForm({
+  const form = useChangeForm({
     rule: account ? ftpEditRule(account) : newFtpAccountRule,
     defaults,
     change: (input) => (account ? ftpEdit(account, input) : ftpCreation(input, site?.id)),
-    onDone() {
-      allowLeaving();
-      if (navigation.isFocused()) navigation.goBack();
-    },
   });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const hasOwnPath = useRef(defaults.path !== '');
 
   function suggestPath(typedName: string) {
@@ -49,7 +42,8 @@ export function FtpFormScreen({ route }: ServerScreenProps<'FtpForm'>) {
   return (
     <FormScreen
       title={t(account ? 'ftp.edit.action' : 'ftp.create.action')}
-      submit={{ ...submit, label: t(account ? 'common.save' : 'common.create') }}
+      form={form}
+      action={t(account ? 'common.save' : 'common.create')}
     >
       {account ? (
         <Card>

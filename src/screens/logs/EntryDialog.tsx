@@ -5,6 +5,7 @@ import { CodeBlock } from '../../components/CodeBlock';
 import { CopyButton } from '../../components/CopyButton';
 import { CopyField } from '../../components/CopyField';
 import { Dialog } from '../../components/Dialog';
+import { useDialog } from '../../components/DialogHost';
 import { Fact } from '../../components/Fact';
 import { Notice } from '../../components/Notice';
 import { exportedText } from '../../hooks/logs/useLogExport';
@@ -19,22 +20,21 @@ interface Props {
   entry: LogEntry;
   kind: LogKind;
   zone: Zone | undefined;
-  onDismiss: () => void;
 }
 
-export function EntryDialog({ entry, kind, zone, onDismiss }: Props) {
+export function EntryDialog({ entry, kind, zone }: Props) {
   const t = useText();
+  const dialog = useDialog();
   const { time, text, request } = entry;
   const clockName = zone && describeServerZone(zone);
 
   return (
     <Dialog
       title={t(`logs.kinds.${kind}.name`)}
-      onDismiss={onDismiss}
       buttons={
         <>
           <CopyButton text={exportedText(entry, kind, zone)} />
-          <Button variant="text" label={t('common.close')} onPress={onDismiss} />
+          <Button variant="text" label={t('common.close')} onPress={dialog.close} />
         </>
       }
     >

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useDialog } from '../../components/DialogHost';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
@@ -31,12 +32,12 @@ function linkedLog(params: LogRoutes['Logs']): LogSource {
 
 export function LogsScreen({ route }: ServerScreenProps<'Logs'>) {
   const t = useText();
+  const dialog = useDialog();
   const server = useServer();
   const zone = useServerClock()?.zone;
   const { kind, setKind, source, subject } = useLogChoice(linkedLog(route.params));
   const [search, setSearch] = useState('');
   const [chosenClass, setStatusClass] = useState<StatusClass>('all');
-  const [opened, setOpened] = useState<LogEntry | null>(null);
   const following = useToggle();
 
   const statusClass = kind === 'siteAccess' ? chosenClass : 'all';
@@ -49,6 +50,7 @@ export function LogsScreen({ route }: ServerScreenProps<'Logs'>) {
   const fileName = `${subject?.chosen?.label ?? server.name} ${t(`logs.kinds.${kind}.name`)}.txt`;
   const { copy, share } = useLogExport(matching, kind, fileName, zone);
   const awaitedSubject = source ? null : subject;
+  const openEntry = (entry: LogEntry) => dialog.open(<EntryDialog entry={entry} kind={kind} zone={zone} />);
   const disabled = matching.length === 0;
 
   return (
@@ -106,7 +108,7 @@ export function LogsScreen({ route }: ServerScreenProps<'Logs'>) {
           query={listing}
           search={search}
           keyOf={({ id }) => id}
-          renderRow={(entry) => <LogRow entry={entry} kind={kind} zone={zone} onOpen={setOpened} />}
+          renderRow={(entry) => <LogRow entry={entry} kind={kind} zone={zone} onOpen={openEntry} />}
           empty={
             statusClass === 'all'
               ? { icon: 'text-box-outline', title: t('logs.empty'), message: t(`logs.kinds.${kind}.about`) }
@@ -119,7 +121,6 @@ export function LogsScreen({ route }: ServerScreenProps<'Logs'>) {
           }
         />
       )}
-      {opened && <EntryDialog entry={opened} kind={kind} zone={zone} onDismiss={() => setOpened(null)} />}
     </Screen>
   );
 }

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { useDialog } from '../../components/DialogHost';
 import { Screen } from '../../components/screen/Screen';
 import { Segments } from '../../components/Segments';
-import { useToggle } from '../../components/useToggle';
 import { useRefresh } from '../../hooks/panel/useRefresh';
 import { clockQuery, useServerClock } from '../../hooks/panel/useServerClock';
 import { useText } from '../../locales/useText';
@@ -17,13 +17,14 @@ import { RangeDialog } from './RangeDialog';
 
 export function MonitoringScreen() {
   const t = useText();
+  const dialog = useDialog();
   const zone = useServerClock()?.zone;
   const refreshCharts = useRefresh(queryKeys.monitoring);
   const refreshClock = useRefresh(clockQuery.key);
   const refresh = () => Promise.all([refreshCharts(), refreshClock()]);
   const [period, setPeriod] = useState<Period>('today');
   const [cardWidth, setCardWidth] = useState(0);
-  const choosing = useToggle();
+  const chooseRange = () => dialog.open(<RangeDialog shown={period} onChoose={setPeriod} />);
   const isCustom = typeof period === 'object';
 
   return (
@@ -36,7 +37,7 @@ export function MonitoringScreen() {
         <Segments
           label={t('monitoring.range')}
           value={isCustom ? 'custom' : period}
-          onChange={(chosen) => (chosen === 'custom' ? choosing.turnOn() : setPeriod(chosen))}
+          onChange={(chosen) => (chosen === 'custom' ? chooseRange() : setPeriod(chosen))}
           choices={[...presets, 'custom' as const].map((value) => ({
             value,
             label: t(`monitoring.periods.${value}`),
@@ -47,22 +48,11 @@ export function MonitoringScreen() {
             variant="text"
             icon="calendar-edit"
             label={`${formatWhen(period.start, zone)} – ${formatWhen(period.end, zone)}`}
-            onPress={choosing.turnOn}
+            onPress={chooseRange}
           />
         )}
       </View>
       <ChartList key={JSON.stringify(period)} period={period} cardWidth={cardWidth} onRefresh={refresh} />
-      {choosing.isOn && zone && (
-        <RangeDialog
-          shown={period}
-          zone={zone}
-          onDismiss={choosing.turnOff}
-          onChoose={(range) => {
-            choosing.turnOff();
-            setPeriod(range);
-          }}
-        />
-      )}
     </Screen>
   );
 }

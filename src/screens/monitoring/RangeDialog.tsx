@@ -1,12 +1,15 @@
 import { DateTime, type Zone } from 'luxon';
-import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
 
 import { DateField } from '../../components/form/DateField';
 import { FormDialog } from '../../components/form/FormDialog';
 import { TimeField } from '../../components/form/TimeField';
+import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { useToggle } from '../../components/useToggle';
+import { useRuleForm } from '../../hooks/forms/useRuleForm';
+import { useServerClock } from '../../hooks/panel/useServerClock';
 import { useText } from '../../locales/useText';
 import { MOST_DAYS, rangeOf, rangeRule, type Period, type Range } from '../../panel/monitoring/range';
 import { layout } from '../../styles/layout';
@@ -46,24 +49,26 @@ function MomentFields({ edge, time, zone, onChange }: MomentProps) {
 
 interface Props {
   shown: Period;
-  zone: Zone;
   onChoose: (range: Range) => void;
-  onDismiss: () => void;
 }
 
-export function RangeDialog({ shown, zone, onChoose, onDismiss }: Props) {
+function RangeForm({ shown, zone, onChoose }: Props & { zone: Zone }) {
   const t = useText();
-  const [range, setRange] = useState(() => rangeOf(shown, zone));
-  const tried = useToggle();
-  const problem = rangeRule(zone).safeParse(range).error?.issues[0]?.message;
+  const form = useRuleForm({
+    rule: z.object({ range: rangeRule(zone) }),
+    defaults: { range: rangeOf(shown, zone) },
+    onSubmit(values) {
+      form.close();
+      onChoose(values.range);
+    },
+  });
+  const {
+    field: { value: range, onChange: setRange },
+    fieldState: { error },
+  } = useController({ control: form.control, name: 'range' });
 
   return (
-    <FormDialog
-      title={t('monitoring.customRange')}
-      onDismiss={onDismiss}
-      submit={{ label: t('monitoring.show'), onPress: problem ? tried.turnOn : () => onChoose(range) }}
-      failure={tried.isOn ? problem : undefined}
-    >
+    <FormDialog title={t('monitoring.customRange')} form={form} action={t('monitoring.show')}>
       {(['start', 'end'] as const).map((edge) => (
         <MomentFields
           key={edge}
@@ -76,8 +81,15 @@ export function RangeDialog({ shown, zone, onChoose, onDismiss }: Props) {
       <Text variant="caption" tone="muted">
         {[t('monitoring.limit', { days: MOST_DAYS }), describeServerZone(zone)].filter(Boolean).join(' · ')}
       </Text>
+      {error?.message !== undefined && <Notice tone="bad" text={error.message} />}
     </FormDialog>
   );
+}
+
+/** Days and times are the server's, so the form waits for its zone. */
+export function RangeDialog(props: Props) {
+  const zone = useServerClock()?.zone;
+  return zone && <RangeForm {...props} zone={zone} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { useDialog } from '../../components/DialogHost';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useToggle } from '../../components/useToggle';
 import { useIsConnected } from '../../hooks/app/useLink';
 import { useStatus } from '../../hooks/servers/useServers';
 import { useText } from '../../locales/useText';
@@ -23,13 +23,13 @@ export function CardProblem({ server }: { server: Server }) {
   const borderColor = usePalette().line;
   const navigation = useFleetNavigation();
   const problem = useStatus(server.id, 'problem');
-  const details = useToggle();
+  const dialog = useDialog();
   if (!useIsConnected() || !problem) return null;
   const needsUser = isBlocking(problem);
 
   return (
     <View style={[styles.problem, { borderColor }]}>
-      <Touchable onPress={details.turnOn} style={styles.cause}>
+      <Touchable onPress={() => dialog.open(<ProblemDialog server={server} />)} style={styles.cause}>
         <Text tone={needsUser ? 'bad' : 'muted'} style={layout.fill}>
           {t(`problems.${problem.cause}.title`)}
         </Text>
@@ -45,7 +45,6 @@ export function CardProblem({ server }: { server: Server }) {
           <TryAgainButton server={server} variant="outlined" />
         </View>
       )}
-      {details.isOn && <ProblemDialog server={server} problem={problem} onDismiss={details.turnOff} />}
     </View>
   );
 }

@@ -1,25 +1,20 @@
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { useDialog } from '../../components/DialogHost';
 import { Text } from '../../components/Text';
+import type { PlainHttpQuestion } from '../../hooks/servers/useServerForm';
 import { useText } from '../../locales/useText';
 
-interface Props {
-  url: string;
-  onAccept: () => void;
-  onTryHttps: () => void;
-  onDismiss: () => void;
-}
-
-export function PlainHttpDialog({ url, onAccept, onTryHttps, onDismiss }: Props) {
+export function PlainHttpDialog({ url, onAccept, onTryHttps }: PlainHttpQuestion) {
   const t = useText();
+  const { closing } = useDialog();
   return (
     <Dialog
       title={t('servers.http.title')}
-      onDismiss={onDismiss}
       buttons={
         <>
-          <Button variant="text" destructive label={t('servers.http.proceed')} onPress={onAccept} />
-          <Button label={t('problems.tryHttps')} onPress={onTryHttps} />
+          <Button variant="text" destructive label={t('servers.http.proceed')} onPress={closing(onAccept)} />
+          <Button label={t('problems.tryHttps')} onPress={closing(onTryHttps)} />
         </>
       }
     >

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/Button';
+import { useDialog } from '../../components/DialogHost';
 import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SwitchRow } from '../../components/form/SwitchRow';
@@ -18,12 +19,12 @@ import { TestFailure } from './TestFailure';
 
 export function ServerFormScreen({ route }: { route: RouteProp<FleetRoutes, 'ServerForm'> }) {
   const t = useText();
+  const dialog = useDialog();
   const navigation = useFleetNavigation();
   const scroll = useRef<KeyboardAwareScrollViewRef>(null);
   const existing = useSavedServer(route.params?.serverId);
-  const { form, failure, exposedUrl, ...actions } = useServerForm(
-    existing,
-    () => navigation.isFocused() && navigation.goBack(),
+  const { form, failure, ...actions } = useServerForm(existing, (question) =>
+    dialog.open(<PlainHttpDialog {...question} />),
   );
   const { control, setFocus, formState } = form;
   const selfSigned = useController({ control, name: 'allowSelfSigned' }).field;
@@ -34,12 +35,8 @@ export function ServerFormScreen({ route }: { route: RouteProp<FleetRoutes, 'Ser
       title={t(existing ? 'servers.edit' : 'servers.add')}
       subtitle={existing?.name}
       scrollRef={scroll}
-      submit={{
-        label: t('servers.form.test'),
-        loading: formState.isSubmitting,
-        writes: true,
-        onPress: actions.test,
-      }}
+      form={form}
+      action={t('servers.form.test')}
     >
       <FormField
         control={control}
@@ -68,7 +65,7 @@ export function ServerFormScreen({ route }: { route: RouteProp<FleetRoutes, 'Ser
         mono
         secret
         returnKeyType="go"
-        onSubmitEditing={actions.test}
+        onSubmitEditing={form.submit}
       />
       <SwitchRow
         label={t('servers.form.selfSigned')}
@@ -95,14 +92,6 @@ export function ServerFormScreen({ route }: { route: RouteProp<FleetRoutes, 'Ser
           onPress={() => navigation.navigate('ConnectionHelp')}
         />
       </Notice>
-      {exposedUrl !== undefined && (
-        <PlainHttpDialog
-          url={exposedUrl}
-          onAccept={actions.acceptHttp}
-          onTryHttps={() => actions.retryWith('https')}
-          onDismiss={actions.declineHttp}
-        />
-      )}
     </FormScreen>
   );
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { FormDialog } from '../../components/form/FormDialog';
 import { FormField } from '../../components/form/FormField';
-import { useChangeForm } from '../../hooks/panel/useChangeForm';
+import { useChangeForm } from '../../hooks/forms/useChangeForm';
 import { useText } from '../../locales/useText';
 import { noteRule } from '../../panel/client/rules';
 import type { Change } from '../../runtime/change';
@@ -13,27 +13,25 @@ interface Props {
   title: string;
   note: string;
   change: (note: string) => Change;
-  onDismiss: () => void;
 }
 
-export function NoteDialog({ note, change, ...dialog }: Props) {
+export function NoteDialog({ title, note, change }: Props) {
   const t = useText();
-  const { form, submit, failure } = useChangeForm({
+  const form = useChangeForm({
     rule,
     defaults: { note },
     change: (values) => change(values.note),
-    onDone: dialog.onDismiss,
   });
 
   return (
-    <FormDialog {...dialog} submit={{ ...submit, label: t('common.save') }} failure={failure}>
+    <FormDialog title={title} form={form} action={t('common.save')}>
       <FormField
         control={form.control}
         name="note"
         label={t('common.note')}
         autoFocus
         autoCapitalize="sentences"
-        onSubmitEditing={submit.onPress}
+        onSubmitEditing={form.submit}
       />
     </FormDialog>
   );

@@ -3,6 +3,7 @@ import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DialogHost } from '../../components/DialogHost';
 import { Frame } from '../../components/screen/frame';
 import { Writable } from '../../components/writable';
 import { useAwakeForJobs } from '../../hooks/app/useAwakeForJobs';
@@ -25,9 +26,11 @@ export function AppShell({ children }: { children: ReactNode }) {
     <Frame value={frame}>
       <Writable value={useIsConnected()}>
         <Portal.Host>
-          {children}
-          <ToastDetails />
-          <OpenQuestion />
+          <DialogHost>
+            {children}
+            <ToastDetails />
+            <OpenQuestion />
+          </DialogHost>
         </Portal.Host>
       </Writable>
     </Frame>

@@ -1,6 +1,6 @@
 import { Button } from '../../components/Button';
+import { useDialog } from '../../components/DialogHost';
 import { Notice } from '../../components/Notice';
-import { useToggle } from '../../components/useToggle';
 import { useIsConnected } from '../../hooks/app/useLink';
 import { useStatus } from '../../hooks/servers/useServers';
 import { useText } from '../../locales/useText';
@@ -15,7 +15,7 @@ import { OfflineBanner } from './OfflineBanner';
 export function ServerBanner({ server }: { server: Server }) {
   const t = useText();
   const problem = useStatus(server.id, 'problem');
-  const details = useToggle();
+  const dialog = useDialog();
   if (!useIsConnected()) return <OfflineBanner />;
   if (!problem) return null;
 
@@ -23,9 +23,12 @@ export function ServerBanner({ server }: { server: Server }) {
   return (
     <Notice tone={isBlocking(problem) ? 'bad' : 'warning'} text={text} style={layout.aboveContent}>
       {problem.address !== undefined && <CopyButton text={problem.address} />}
-      <Button variant="text" label={t('problems.details')} onPress={details.turnOn} />
+      <Button
+        variant="text"
+        label={t('problems.details')}
+        onPress={() => dialog.open(<ProblemDialog server={server} />)}
+      />
       {isBlocking(problem) && <TryAgainButton server={server} variant="text" />}
-      {details.isOn && <ProblemDialog server={server} problem={problem} onDismiss={details.turnOff} />}
     </Notice>
   );
 }

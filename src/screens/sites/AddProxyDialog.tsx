@@ -1,29 +1,23 @@
 import { FormDialog } from '../../components/form/FormDialog';
 import { FormField } from '../../components/form/FormField';
-import { useChangeForm } from '../../hooks/panel/useChangeForm';
+import { useChangeForm } from '../../hooks/forms/useChangeForm';
+import type { Site } from '../../panel/sites/sites';
 import { proxyAddition } from '../../state/sites/routingChanges';
 import { useText } from '../../locales/useText';
 import { newProxyRule, VISITORS_HOST } from '../../panel/sites/proxyRules';
-import type { SiteDialogProps } from './siteDialog';
 
 const fields = ['target', 'path', 'sentHost'] as const;
 
-export function AddProxyDialog({ site, onDismiss }: SiteDialogProps) {
+export function AddProxyDialog({ site }: { site: Site }) {
   const t = useText();
-  const { form, submit, failure } = useChangeForm({
+  const form = useChangeForm({
     rule: newProxyRule,
     defaults: { target: '', path: '/', sentHost: VISITORS_HOST },
     change: (proxy) => proxyAddition(site, proxy),
-    onDone: onDismiss,
   });
 
   return (
-    <FormDialog
-      title={t('sites.proxies.new')}
-      onDismiss={onDismiss}
-      submit={{ ...submit, label: t('common.add') }}
-      failure={failure}
-    >
+    <FormDialog title={t('sites.proxies.new')} form={form} action={t('common.add')}>
       {fields.map((name) => (
         <FormField
           key={name}

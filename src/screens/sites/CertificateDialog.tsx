@@ -1,19 +1,21 @@
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { useDialog } from '../../components/DialogHost';
 import { Fact } from '../../components/Fact';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import type { Site } from '../../panel/sites/sites';
 import { domainsQuery } from '../../state/sites/queries';
 import { useText } from '../../locales/useText';
 import { readableName } from '../../panel/sites/domainNames';
 import { isCovered } from '../../panel/sites/domains';
 import { formatCalendarDay } from '../../utils/calendarDays';
-import type { SiteDialogProps } from './siteDialog';
 import { certificateWarning } from '../../state/sites/certificateWarning';
 
-export function CertificateDialog({ site, onDismiss }: SiteDialogProps) {
+export function CertificateDialog({ site }: { site: Site }) {
   const t = useText();
+  const dialog = useDialog();
   const { certificate } = site;
   const warning = certificateWarning(certificate);
   const domains = usePanelQuery(domainsQuery(site)).data ?? [];
@@ -24,8 +26,7 @@ export function CertificateDialog({ site, onDismiss }: SiteDialogProps) {
   return (
     <Dialog
       title={t('sites.ssl.heading')}
-      onDismiss={onDismiss}
-      buttons={<Button label={t('common.done')} onPress={onDismiss} />}
+      buttons={<Button label={t('common.done')} onPress={dialog.close} />}
     >
       {certificate ? (
         <>

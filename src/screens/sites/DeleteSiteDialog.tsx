@@ -1,41 +1,41 @@
-import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
 
 import { Button } from '../../components/Button';
 import { FormDialog } from '../../components/form/FormDialog';
 import { SwitchRow } from '../../components/form/SwitchRow';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
+import { useChangeForm } from '../../hooks/forms/useChangeForm';
+import { useIsChanging } from '../../hooks/panel/useChanges';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import type { Site } from '../../panel/sites/sites';
 import { siteDeletion } from '../../state/sites/changes';
 import { removalQuery } from '../../state/sites/queries';
 import { useText } from '../../locales/useText';
 import { siteParts, type Extras, type SitePart } from '../../panel/sites/remove';
-import { siteBackupTarget, siteTarget } from '../../state/targets';
+import { siteBackupTarget } from '../../state/targets';
 import { errorMessage } from '../../utils/errorMessage';
-import type { SiteDialogProps } from './siteDialog';
 
-export function DeleteSiteDialog({
-  site,
-  onDismiss,
-  onDeleted,
-}: SiteDialogProps & { onDeleted?: () => void }) {
+const rule = z.object({ extras: z.custom<Extras>() });
+
+export function DeleteSiteDialog({ site, onDeleted }: { site: Site; onDeleted?: () => void }) {
   const t = useText();
-  const start = useStartChange();
   const { data: plan, error, refetch } = usePanelQuery(removalQuery(site), { gcTime: 0 });
-  const isBusy = useIsChanging(siteTarget(site));
   const isBackingUp = useIsChanging(siteBackupTarget(site));
-  const [extras, setExtras] = useState<Extras>({});
-  const [failure, setFailure] = useState<string>();
-
-  async function send() {
-    setFailure(undefined);
-    const outcome = await start(siteDeletion(site, extras));
-    if (outcome.kind === 'failed') setFailure(outcome.message);
-    if (outcome.kind !== 'done') return;
-    onDismiss();
-    onDeleted?.();
-  }
+  const form = useChangeForm({
+    rule,
+    defaults: { extras: {} },
+    change: (values) => siteDeletion(site, values.extras),
+    onDone() {
+      form.close();
+      onDeleted?.();
+    },
+  });
+  const { value: extras, onChange: setExtras } = useController({
+    control: form.control,
+    name: 'extras',
+  }).field;
 
   function option(part: SitePart) {
     if (!plan) return { hint: t(error ? 'sites.remove.unchecked' : 'sites.remove.checking'), disabled: true };
@@ -47,16 +47,10 @@ export function DeleteSiteDialog({
   return (
     <FormDialog
       title={t('sites.remove.question', { name: site.label })}
-      onDismiss={onDismiss}
-      failure={failure}
-      submit={{
-        label: t('sites.remove.action'),
-        destructive: true,
-        writes: true,
-        disabled: isBackingUp,
-        loading: isBusy,
-        onPress: send,
-      }}
+      form={form}
+      action={t('sites.remove.action')}
+      destructive
+      disabled={isBackingUp}
     >
       <Text>{t('sites.remove.message')}</Text>
       {siteParts.map((part) => (

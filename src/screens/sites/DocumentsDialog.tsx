@@ -5,13 +5,13 @@ import { FormDialog } from '../../components/form/FormDialog';
 import { FormField } from '../../components/form/FormField';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { useChangeForm } from '../../hooks/panel/useChangeForm';
+import { useChangeForm } from '../../hooks/forms/useChangeForm';
+import type { Site } from '../../panel/sites/sites';
 import { documentsChange } from '../../state/sites/settingChanges';
 import { useText } from '../../locales/useText';
 import { documentsFormRule } from '../../panel/sites/rules';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
-import type { SiteDialogProps } from './siteDialog';
 
 const movedUp = (names: string[], index: number) => [
   ...names.slice(0, index - 1),
@@ -19,13 +19,12 @@ const movedUp = (names: string[], index: number) => [
   ...names.slice(index + 1),
 ];
 
-export function DocumentsDialog({ site, onDismiss, current }: SiteDialogProps & { current: string[] }) {
+export function DocumentsDialog({ site, current }: { site: Site; current: string[] }) {
   const t = useText();
-  const { form, submit, failure } = useChangeForm({
+  const form = useChangeForm({
     rule: documentsFormRule,
     defaults: { listed: current, typed: '' },
     change: (values) => documentsChange(site, values.names),
-    onDone: onDismiss,
   });
   const { value: listed, onChange } = useController({ control: form.control, name: 'listed' }).field;
   const addTyped = form.handleSubmit(({ names }) => {
@@ -34,12 +33,7 @@ export function DocumentsDialog({ site, onDismiss, current }: SiteDialogProps & 
   });
 
   return (
-    <FormDialog
-      title={t('sites.documents.title')}
-      onDismiss={onDismiss}
-      submit={{ ...submit, label: t('common.save') }}
-      failure={failure}
-    >
+    <FormDialog title={t('sites.documents.title')} form={form} action={t('common.save')}>
       <Text tone="muted">{t('sites.documents.about')}</Text>
       <View>
         {listed.map((name, index) => (

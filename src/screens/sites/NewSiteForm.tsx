@@ -1,11 +1,10 @@
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PasswordField } from '../../components/form/PasswordField';
 import { SwitchRow } from '../../components/form/SwitchRow';
-import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
 import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
 import { useNewSiteForm } from '../../hooks/sites/useNewSiteForm';
 import { useText } from '../../locales/useText';
@@ -51,12 +50,11 @@ function OptionalLogin({ control, kind, lacksServer }: LoginProps) {
 
 export function NewSiteForm({ onCreated }: { onCreated: (site: NewSite) => void }) {
   const t = useText();
-  const { form, submit, propose, setup, phpVersions } = useNewSiteForm(onCreated);
+  const { form, propose, setup, phpVersions } = useNewSiteForm(onCreated);
   const { control } = form;
-  useLeaveGuard(useWatch({ control, compute: ({ domains }: NewSite) => domains.trim() !== '' }));
 
   return (
-    <FormScreen title={t('sites.create.title')} submit={{ ...submit, label: t('common.create') }}>
+    <FormScreen title={t('sites.create.title')} form={form} action={t('common.create')}>
       <DomainsField control={control} name="domains" onChangeText={propose} />
       <FolderField control={control} name="path" label={t('sites.root')} />
       <PhpField control={control} name="phpVersion" versions={phpVersions} />

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { useDialog } from '../../components/DialogHost';
 import { Fact } from '../../components/Fact';
-import { FormScreen } from '../../components/form/FormScreen';
 import { Loaded } from '../../components/list/Loaded';
 import { Notice } from '../../components/Notice';
+import { ActionScreen } from '../../components/screen/ActionScreen';
 import { Text } from '../../components/Text';
-import { useToggle } from '../../components/useToggle';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { newSiteQuery } from '../../state/sites/queries';
 import { useText } from '../../locales/useText';
@@ -32,7 +32,7 @@ interface Props {
 export function NewSiteResult({ asked, onAmend }: Props) {
   const t = useText();
   const navigation = useServerNavigation();
-  const adding = useToggle();
+  const dialog = useDialog();
   const query = usePanelQuery(newSiteQuery(asked.domains), { gcTime: 0 });
   const { data: made } = query;
 
@@ -42,9 +42,9 @@ export function NewSiteResult({ asked, onAmend }: Props) {
   const outcome = missing.length > 0 || dropped ? 'sites.create.partly' : 'sites.create.done';
 
   return (
-    <FormScreen
+    <ActionScreen
       title={t(made ? outcome : 'sites.create.checking')}
-      submit={{
+      button={{
         label: t('sites.create.open'),
         disabled: !made,
         onPress: () => made && navigation.replace('SiteDetail', { site: made.site }),
@@ -66,7 +66,12 @@ export function NewSiteResult({ asked, onAmend }: Props) {
             </Card>
             {!!dropped && (
               <Notice tone="warning" text={t('sites.domains.notAdded', { domains: dropped })}>
-                <Button variant="text" writes label={t('sites.domains.add')} onPress={adding.turnOn} />
+                <Button
+                  variant="text"
+                  writes
+                  label={t('sites.domains.add')}
+                  onPress={() => dialog.open(<AddDomainsDialog site={site} typed={dropped} />)}
+                />
               </Notice>
             )}
             {missing.map((kind) => (
@@ -81,10 +86,9 @@ export function NewSiteResult({ asked, onAmend }: Props) {
             {wanted.map(
               (kind) => !missing.includes(kind) && <LoginCard key={kind} kind={kind} login={asked[kind]} />,
             )}
-            {adding.isOn && <AddDomainsDialog site={site} typed={dropped} onDismiss={adding.turnOff} />}
           </>
         )}
       </Loaded>
-    </FormScreen>
+    </ActionScreen>
   );
 }

@@ -1,30 +1,24 @@
 import { FormDialog } from '../../components/form/FormDialog';
-import { useChangeForm } from '../../hooks/panel/useChangeForm';
+import { useChangeForm } from '../../hooks/forms/useChangeForm';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import type { Site } from '../../panel/sites/sites';
 import { phpVersionsQuery } from '../../state/sites/queries';
 import { phpChange } from '../../state/sites/settingChanges';
 import { useText } from '../../locales/useText';
 import { phpChoiceRule } from '../../panel/sites/rules';
 import { PhpField } from './PhpField';
-import type { SiteDialogProps } from './siteDialog';
 
-export function PhpDialog({ site, onDismiss }: SiteDialogProps) {
+export function PhpDialog({ site }: { site: Site }) {
   const t = useText();
   const versions = usePanelQuery(phpVersionsQuery);
-  const { form, submit, failure } = useChangeForm({
+  const form = useChangeForm({
     rule: phpChoiceRule,
     defaults: { version: site.phpVersion },
     change: ({ version }) => phpChange(site, version),
-    onDone: onDismiss,
   });
 
   return (
-    <FormDialog
-      title={t('sites.php.change')}
-      onDismiss={onDismiss}
-      submit={{ ...submit, label: t('common.save') }}
-      failure={failure}
-    >
+    <FormDialog title={t('sites.php.change')} form={form} action={t('common.save')}>
       <PhpField control={form.control} name="version" versions={versions} hint={t('sites.php.hint')} />
     </FormDialog>
   );

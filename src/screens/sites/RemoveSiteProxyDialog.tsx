@@ -1,35 +1,33 @@
 import { FormDialog } from '../../components/form/FormDialog';
 import { Text } from '../../components/Text';
-import { useChangeForm } from '../../hooks/panel/useChangeForm';
+import { useChangeForm } from '../../hooks/forms/useChangeForm';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { phpVersionsQuery } from '../../state/sites/queries';
 import { proxyRemoval } from '../../state/sites/routingChanges';
 import { useText } from '../../locales/useText';
 import { phpVersionBefore, type SiteProxy } from '../../panel/sites/proxies';
 import { phpChoiceRule } from '../../panel/sites/rules';
-import { STATIC } from '../../panel/sites/sites';
+import { STATIC, type Site } from '../../panel/sites/sites';
 import { PhpField } from './PhpField';
-import type { SiteDialogProps } from './siteDialog';
 
 /** Removes a proxy on `/`, after which the site's own files are served again and need their PHP back. */
-export function RemoveSiteProxyDialog({ site, proxy, onDismiss }: SiteDialogProps & { proxy: SiteProxy }) {
+export function RemoveSiteProxyDialog({ site, proxy }: { site: Site; proxy: SiteProxy }) {
   const t = useText();
   const versions = usePanelQuery(phpVersionsQuery);
   const before = phpVersionBefore(proxy, versions.data ?? []);
-  const { form, submit, failure } = useChangeForm({
+  const form = useChangeForm({
     rule: phpChoiceRule,
     defaults: { version: before },
     change: ({ version }) => proxyRemoval(site, proxy, version),
-    onDone: onDismiss,
   });
   const words = { name: site.label, path: proxy.path, target: proxy.target };
 
   return (
     <FormDialog
       title={t('sites.proxies.remove.question', words)}
-      onDismiss={onDismiss}
-      submit={{ ...submit, label: t('common.remove'), destructive: true }}
-      failure={failure}
+      form={form}
+      action={t('common.remove')}
+      destructive
     >
       <Text>{t('sites.proxies.remove.message', words)}</Text>
       {site.phpVersion === STATIC && (

@@ -1,6 +1,6 @@
+import { useDialog } from '../../components/DialogHost';
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
-import { useToggle } from '../../components/useToggle';
 import { Warning } from '../../components/Warning';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import {
@@ -17,7 +17,6 @@ import { phpName } from '../../panel/sites/php';
 import type { Site } from '../../panel/sites/sites';
 import { useServerNavigation } from '../routes';
 import { CertificateDialog } from './CertificateDialog';
-import { DialogRow } from './DialogRow';
 import { DocumentsDialog } from './DocumentsDialog';
 import { PhpDialog } from './PhpDialog';
 import { certificateWarning } from '../../state/sites/certificateWarning';
@@ -25,18 +24,18 @@ import { firstAndMore, summarise } from './wording';
 
 function CertificateRow({ site }: { site: Site }) {
   const t = useText();
+  const dialog = useDialog();
   const { certificate } = site;
   const warning = certificateWarning(certificate);
   const facts = certificate
     ? `${certificate.issuer} · ${t('sites.ssl.daysLeft', { count: certificate.daysLeft })}`
     : t('sites.ssl.none');
   return (
-    <DialogRow
-      site={site}
-      dialog={CertificateDialog}
+    <Row
       icon={certificate ? 'lock-check-outline' : 'lock-open-variant-outline'}
       title={t('sites.ssl.title')}
       detail={warning ? <Warning {...warning} /> : facts}
+      onPress={() => dialog.open(<CertificateDialog site={site} />)}
     />
   );
 }
@@ -45,7 +44,7 @@ export function ServingRows({ site }: { site: Site }) {
   const t = useText();
   const navigation = useServerNavigation();
   const whenRead = useWhenRead();
-  const ordering = useToggle();
+  const dialog = useDialog();
   const domains = usePanelQuery(domainsQuery(site)).data?.map(readableDomain);
   const documents = usePanelQuery(documentsQuery(site));
   const rewrite = usePanelQuery(rewriteQuery(site));
@@ -60,24 +59,24 @@ export function ServingRows({ site }: { site: Site }) {
         detail={firstAndMore(domains?.[0] ?? site.label, domains?.length ?? site.domainCount)}
         onPress={() => navigation.navigate('SiteDomains', { site })}
       />
-      <DialogRow
+      <Row
         writes
-        site={site}
-        dialog={PhpDialog}
         icon="language-php"
         title={t('sites.php.title')}
         detail={phpName(site.phpVersion)}
+        onPress={() => dialog.open(<PhpDialog site={site} />)}
       />
       <Row
         writes
         icon="file-document-outline"
         title={t('sites.documents.title')}
         detail={summarise(documents, (names) => names.join(', '))}
-        onPress={() => whenRead(documentsQuery(site), ordering.turnOn)}
+        onPress={() =>
+          whenRead(documentsQuery(site), (current) =>
+            dialog.open(<DocumentsDialog site={site} current={current} />),
+          )
+        }
       />
-      {ordering.isOn && documents.data && (
-        <DocumentsDialog site={site} current={documents.data} onDismiss={ordering.turnOff} />
-      )}
       <Row
         icon="swap-horizontal"
         title={t('sites.rewrite.title')}

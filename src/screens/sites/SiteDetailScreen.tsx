@@ -1,10 +1,10 @@
+import { useDialog } from '../../components/DialogHost';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { EmptyState } from '../../components/list/EmptyState';
 import { Loaded } from '../../components/list/Loaded';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollBody } from '../../components/screen/ScrollBody';
-import { useToggle } from '../../components/useToggle';
 import { useRefresh } from '../../hooks/panel/useRefresh';
 import { useSite } from '../../hooks/sites/useSite';
 import { useText } from '../../locales/useText';
@@ -22,7 +22,7 @@ export function SiteDetailScreen({ route }: ServerScreenProps<'SiteDetail'>) {
   const navigation = useServerNavigation();
   const actions = useSiteActions();
   const refresh = useRefresh(queryKeys.sites);
-  const deleting = useToggle();
+  const dialog = useDialog();
   const query = useSite(route.params.site);
   const site = query.data ?? route.params.site;
   const leave = () => navigation.isFocused() && navigation.goBack();
@@ -52,7 +52,7 @@ export function SiteDetailScreen({ route }: ServerScreenProps<'SiteDetail'>) {
                 writes
                 icon="trash-can-outline"
                 title={t('sites.remove.action')}
-                onPress={deleting.turnOn}
+                onPress={() => dialog.open(<DeleteSiteDialog site={site} onDeleted={leave} />)}
               />
             </ScrollBody>
           ) : (
@@ -60,7 +60,6 @@ export function SiteDetailScreen({ route }: ServerScreenProps<'SiteDetail'>) {
           )
         }
       </Loaded>
-      {deleting.isOn && <DeleteSiteDialog site={site} onDismiss={deleting.turnOff} onDeleted={leave} />}
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
+import { useDialog } from '../../components/DialogHost';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { Fab } from '../../components/Fab';
 import { List } from '../../components/list/List';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/screen/Screen';
-import { useToggle } from '../../components/useToggle';
 import { useStartChange } from '../../hooks/panel/useChanges';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { domainsQuery } from '../../state/sites/queries';
@@ -21,7 +21,7 @@ export function SiteDomainsScreen({ route }: ServerScreenProps<'SiteDomains'>) {
   const t = useText();
   const start = useStartChange();
   const actions = useSiteActions();
-  const adding = useToggle();
+  const dialog = useDialog();
   const domains = usePanelQuery(domainsQuery(site));
   const isLast = domains.data?.length === 1;
 
@@ -65,7 +65,13 @@ export function SiteDomainsScreen({ route }: ServerScreenProps<'SiteDomains'>) {
       title={t('sites.domains.title')}
       subtitle={site.label}
       onRefresh={domains.refetch}
-      fab={<Fab writes label={t('sites.domains.add')} onPress={adding.turnOn} />}
+      fab={
+        <Fab
+          writes
+          label={t('sites.domains.add')}
+          onPress={() => dialog.open(<AddDomainsDialog site={site} />)}
+        />
+      }
     >
       <List
         query={domains}
@@ -73,7 +79,6 @@ export function SiteDomainsScreen({ route }: ServerScreenProps<'SiteDomains'>) {
         renderRow={renderRow}
         empty={{ icon: 'earth', title: t('sites.domains.empty'), message: t('sites.domains.emptyHint') }}
       />
-      {adding.isOn && <AddDomainsDialog site={site} onDismiss={adding.turnOff} />}
     </Screen>
   );
 }

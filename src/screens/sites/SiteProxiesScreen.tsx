@@ -1,13 +1,11 @@
-import { useState } from 'react';
-
 import { Badge } from '../../components/Badge';
+import { useDialog } from '../../components/DialogHost';
 import { Fab } from '../../components/Fab';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/list/List';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
-import { useToggle } from '../../components/useToggle';
 import { useStartChange } from '../../hooks/panel/useChanges';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { phpVersionsQuery, proxiesQuery } from '../../state/sites/queries';
@@ -27,14 +25,17 @@ export function SiteProxiesScreen({ route }: ServerScreenProps<'SiteProxies'>) {
   const t = useText();
   const start = useStartChange();
   const whenRead = useWhenRead();
-  const adding = useToggle();
-  const [toRemove, setToRemove] = useState<SiteProxy>();
+  const dialog = useDialog();
   const proxies = usePanelQuery(proxiesQuery(site));
 
-  const add = { label: t('sites.proxies.new'), writes: true, onPress: adding.turnOn };
+  const add = {
+    label: t('sites.proxies.new'),
+    writes: true,
+    onPress: () => dialog.open(<AddProxyDialog site={site} />),
+  };
   const remove = (proxy: SiteProxy) =>
     coversSite(proxy)
-      ? whenRead(phpVersionsQuery, () => setToRemove(proxy))
+      ? whenRead(phpVersionsQuery, () => dialog.open(<RemoveSiteProxyDialog site={site} proxy={proxy} />))
       : start(proxyRemoval(site, proxy));
 
   const renderRow = (proxy: SiteProxy) => (
@@ -76,10 +77,6 @@ export function SiteProxiesScreen({ route }: ServerScreenProps<'SiteProxies'>) {
           action: add,
         }}
       />
-      {adding.isOn && <AddProxyDialog site={site} onDismiss={adding.turnOff} />}
-      {toRemove && (
-        <RemoveSiteProxyDialog site={site} proxy={toRemove} onDismiss={() => setToRemove(undefined)} />
-      )}
     </Screen>
   );
 }

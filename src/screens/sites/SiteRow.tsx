@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDialog } from '../../components/DialogHost';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
@@ -11,14 +12,10 @@ import { phpName } from '../../panel/sites/php';
 import type { Site } from '../../panel/sites/sites';
 import { space } from '../../styles/tokens';
 import { useServerNavigation } from '../routes';
+import { DeleteSiteDialog } from './DeleteSiteDialog';
 import { useSiteActions } from './useSiteActions';
 import { certificateWarning } from '../../state/sites/certificateWarning';
 import { describeExpiry, statusBadge } from './wording';
-
-interface Props {
-  site: Site;
-  onDelete: (site: Site) => void;
-}
 
 function Facts({ site, text }: { site: Site; text: string }) {
   const warning = certificateWarning(site.certificate);
@@ -37,8 +34,9 @@ function Facts({ site, text }: { site: Site; text: string }) {
   );
 }
 
-export const SiteRow = memo(function SiteRow({ site, onDelete }: Props) {
+export const SiteRow = memo(function SiteRow({ site }: { site: Site }) {
   const t = useText();
+  const dialog = useDialog();
   const navigation = useServerNavigation();
   const actions = useSiteActions();
 
@@ -76,7 +74,7 @@ export const SiteRow = memo(function SiteRow({ site, onDelete }: Props) {
               icon: 'trash-can-outline',
               destructive: true,
               writes: true,
-              onPress: () => onDelete(site),
+              onPress: () => dialog.open(<DeleteSiteDialog site={site} />),
             },
           ]}
         />

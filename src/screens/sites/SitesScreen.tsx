@@ -7,9 +7,7 @@ import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
 import { phpVersionsQuery } from '../../state/sites/queries';
 import { useSiteList } from '../../hooks/sites/useSiteList';
 import { useText } from '../../locales/useText';
-import type { Site } from '../../panel/sites/sites';
 import { useServerNavigation } from '../routes';
-import { DeleteSiteDialog } from './DeleteSiteDialog';
 import { SiteRow } from './SiteRow';
 
 export function SitesScreen() {
@@ -17,7 +15,6 @@ export function SitesScreen() {
   const navigation = useServerNavigation();
   const fetchAhead = useFetchAhead();
   const [search, setSearch] = useState('');
-  const [toDelete, setToDelete] = useState<Site>();
   const sites = useSiteList(search);
 
   const create = {
@@ -39,10 +36,9 @@ export function SitesScreen() {
         query={sites}
         search={search}
         keyOf={({ id }) => id}
-        renderRow={(site) => <SiteRow site={site} onDelete={setToDelete} />}
+        renderRow={(site) => <SiteRow site={site} />}
         empty={{ icon: 'web', title: t('sites.empty'), message: t('sites.emptyHint'), action: create }}
       />
-      {toDelete && <DeleteSiteDialog site={toDelete} onDismiss={() => setToDelete(undefined)} />}
     </Screen>
   );
 }

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { useDialog } from '../../components/DialogHost';
 import { FormField } from '../../components/form/FormField';
 import { IconButton } from '../../components/IconButton';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useConfirm } from '../../hooks/app/useConfirm';
-import { useRuleForm } from '../../hooks/app/useRuleForm';
+import { useRuleForm } from '../../hooks/forms/useRuleForm';
 import { savedCommandRule, useCommands } from '../../hooks/terminal/useCommands';
 import { useText } from '../../locales/useText';
 import { usePalette } from '../../styles/theme';
@@ -19,11 +20,11 @@ const lists = ['saved', 'recent'] as const;
 
 interface Props {
   onChoose: (command: string) => void;
-  onDismiss: () => void;
 }
 
-export function CommandsDialog({ onChoose, onDismiss }: Props) {
+export function CommandsDialog({ onChoose }: Props) {
   const t = useText();
+  const dialog = useDialog();
   const confirm = useConfirm();
   const borderColor = usePalette().line;
   const { saved, recent, save, unsave, clearHistory } = useCommands();
@@ -32,10 +33,13 @@ export function CommandsDialog({ onChoose, onDismiss }: Props) {
   const [savedAtFirst] = useState(saved);
   const shown = list === 'saved' ? [...new Set([...savedAtFirst, ...saved])] : recent;
 
-  const form = useRuleForm(savedCommandRule, { command: '' });
-  const saveTyped = form.handleSubmit(({ command }) => {
-    save(command);
-    form.reset();
+  const form = useRuleForm({
+    rule: savedCommandRule,
+    defaults: { command: '' },
+    onSubmit({ command }) {
+      save(command);
+      form.reset();
+    },
   });
 
   async function askToClear() {
@@ -52,7 +56,7 @@ export function CommandsDialog({ onChoose, onDismiss }: Props) {
     const isSaved = saved.includes(command);
     return (
       <View key={command} style={[styles.row, { borderColor }]}>
-        <Touchable onPress={() => onChoose(command)} style={styles.command}>
+        <Touchable onPress={dialog.closing(() => onChoose(command))} style={styles.command}>
           <Text mono numberOfLines={4}>
             {command}
           </Text>
@@ -70,7 +74,6 @@ export function CommandsDialog({ onChoose, onDismiss }: Props) {
   return (
     <Dialog
       title={t('terminal.commands.title')}
-      onDismiss={onDismiss}
       buttons={
         <>
           {list === 'recent' && recent.length > 0 && (
@@ -81,7 +84,7 @@ export function CommandsDialog({ onChoose, onDismiss }: Props) {
               onPress={() => void askToClear()}
             />
           )}
-          <Button variant="text" label={t('common.close')} onPress={onDismiss} />
+          <Button variant="text" label={t('common.close')} onPress={dialog.close} />
         </>
       }
     >
@@ -102,7 +105,7 @@ export function CommandsDialog({ onChoose, onDismiss }: Props) {
           label={t('terminal.commands.new')}
           mono
           multiline
-          button={{ icon: 'plus', label: t('common.save'), onPress: () => void saveTyped() }}
+          button={{ icon: 'plus', label: t('common.save'), onPress: form.submit }}
         />
       )}
     </Dialog>

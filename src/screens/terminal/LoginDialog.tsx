@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { FormDialog } from '../../components/form/FormDialog';
@@ -9,56 +9,46 @@ import { SwitchRow } from '../../components/form/SwitchRow';
 import { Segments } from '../../components/Segments';
 import { Warning } from '../../components/Warning';
 import { useIsConnected } from '../../hooks/app/useLink';
-import { useRuleForm } from '../../hooks/app/useRuleForm';
+import { useRuleForm } from '../../hooks/forms/useRuleForm';
 import { useServer } from '../../hooks/panel/useServer';
 import { useText } from '../../locales/useText';
-import type { CloseReason } from '../../panel/terminal/closeReasons';
 import { speaksSocketIo, sshLoginRule, takesPassphrase } from '../../panel/terminal/login';
 import type { TerminalProps } from './props';
 
 const methods = ['password', 'key'] as const;
 
-export function LoginDialog({
-  terminal: { access, session },
-  onDismiss,
-}: TerminalProps & { onDismiss: () => void }) {
+export function LoginDialog({ terminal: { access, session } }: TerminalProps) {
   const t = useText();
   const { edition, baseUrl } = useServer();
   const isOnline = useIsConnected();
   const current = useStore(access.state);
   const hasShell = useStore(session.state, (state) => state.phase === 'connected');
   const [isKept, setKept] = useState(current.isKept);
-  const [failure, setFailure] = useState<CloseReason>();
-  const { control, handleSubmit, setValue, formState } = useRuleForm(sshLoginRule, {
-    user: current.login?.user ?? 'root',
-    method: current.login?.method ?? 'password',
-    password: '',
-    privateKey: '',
-    passphrase: '',
+  const form = useRuleForm({
+    rule: sshLoginRule,
+    defaults: {
+      user: current.login?.user ?? 'root',
+      method: current.login?.method ?? 'password',
+      password: '',
+      privateKey: '',
+      passphrase: '',
+    },
+    async onSubmit(login) {
+      const closeReason = await access.logIn(login, isKept);
+      if (closeReason) form.setError('root', { message: closeReason.message });
+      else form.close();
+    },
+    onCancel: () => session.close('closed'),
   });
+  const { control, setValue } = form;
   const method = useWatch({ control, name: 'method' });
-  const loading = formState.isSubmitting;
-
-  const logIn = handleSubmit(async (login) => {
-    Keyboard.dismiss();
-    setFailure(undefined);
-    const closeReason = await access.logIn(login, isKept);
-    if (closeReason) setFailure(closeReason);
-    else onDismiss();
-  });
-  const submit = () => void (loading || logIn());
-
-  function cancel() {
-    if (loading) session.close('closed');
-    onDismiss();
-  }
 
   return (
     <FormDialog
       title={t('terminal.login.title')}
-      onDismiss={cancel}
-      failure={failure?.message}
-      submit={{ label: t('terminal.login.action'), onPress: submit, loading, disabled: !isOnline }}
+      form={form}
+      action={t('terminal.login.action')}
+      disabled={!isOnline}
     >
       <FormField control={control} name="user" label={t('terminal.login.user')} mono />
       <Segments
@@ -75,7 +65,7 @@ export function LoginDialog({
           mono
           secret
           autoFocus
-          onSubmitEditing={submit}
+          onSubmitEditing={form.submit}
         />
       )}
       {method === 'key' && (
@@ -106,7 +96,7 @@ export function LoginDialog({
         onChange={setKept}
       />
       {baseUrl.startsWith('http:') && <Warning text={t('terminal.login.plainHttp')} />}
-      {hasShell && !loading && <Warning text={t('terminal.login.closesShell')} />}
+      {hasShell && !form.isSubmitting && <Warning text={t('terminal.login.closesShell')} />}
     </FormDialog>
   );
 }

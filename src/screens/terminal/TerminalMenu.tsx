@@ -2,8 +2,8 @@ import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
+import { useDialog } from '../../components/DialogHost';
 import { OverflowMenu } from '../../components/OverflowMenu';
-import { useToggle } from '../../components/useToggle';
 import { useToast } from '../../hooks/app/useToast';
 import { useTextSize } from '../../hooks/terminal/useTextSize';
 import { useText } from '../../locales/useText';
@@ -13,7 +13,7 @@ import type { LeadsToLogin } from './props';
 export function TerminalMenu({ terminal: { session, access, typing, post }, onLogIn }: LeadsToLogin) {
   const t = useText();
   const toast = useToast();
-  const commands = useToggle();
+  const dialog = useDialog();
   const { larger, smaller } = useTextSize();
   const isConnected = useStore(session.state, (state) => state.phase === 'connected');
   const hasOutput = useStore(session.state, (state) => state.hasHadShell);
@@ -22,55 +22,51 @@ export function TerminalMenu({ terminal: { session, access, typing, post }, onLo
   const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
 
   function fillIn(command: string) {
-    commands.turnOff();
     typing.setDirect(false);
     typing.insert(command);
   }
 
   return (
-    <>
-      <OverflowMenu
-        actions={[
-          hasOutput && {
-            label: t('terminal.commands.title'),
-            icon: 'star-outline',
-            onPress: commands.turnOn,
-          },
-          isConnected && {
-            label: t(isDirect ? 'terminal.direct.off' : 'terminal.direct.on'),
-            icon: isDirect ? 'console-line' : 'keyboard-outline',
-            onPress: () => typing.setDirect(!isDirect),
-          },
-          isKeyboardOpen && {
-            label: t('terminal.hideKeyboard'),
-            icon: 'keyboard-close',
-            onPress: Keyboard.dismiss,
-          },
-          hasOutput && {
-            label: t('terminal.selectAll'),
-            icon: 'select-all',
-            onPress: () => post({ type: 'selectAll' }),
-          },
-          hasOutput && { label: t('terminal.largerText'), icon: 'format-font-size-increase', ...larger },
-          hasOutput && { label: t('terminal.smallerText'), icon: 'format-font-size-decrease', ...smaller },
-          { label: t('terminal.login.title'), icon: 'key-outline', onPress: onLogIn },
-          user !== undefined && {
-            label: t('terminal.login.forget'),
-            icon: 'key-remove',
-            onPress: () =>
-              void access
-                .forget()
-                .then(() => toast.show(t('terminal.login.forgotten', { user })), toast.failure),
-          },
-          isConnected && {
-            label: t('terminal.disconnect'),
-            icon: 'lan-disconnect',
-            destructive: true,
-            onPress: () => session.close('closed'),
-          },
-        ]}
-      />
-      {commands.isOn && <CommandsDialog onChoose={fillIn} onDismiss={commands.turnOff} />}
-    </>
+    <OverflowMenu
+      actions={[
+        hasOutput && {
+          label: t('terminal.commands.title'),
+          icon: 'star-outline',
+          onPress: () => dialog.open(<CommandsDialog onChoose={fillIn} />),
+        },
+        isConnected && {
+          label: t(isDirect ? 'terminal.direct.off' : 'terminal.direct.on'),
+          icon: isDirect ? 'console-line' : 'keyboard-outline',
+          onPress: () => typing.setDirect(!isDirect),
+        },
+        isKeyboardOpen && {
+          label: t('terminal.hideKeyboard'),
+          icon: 'keyboard-close',
+          onPress: Keyboard.dismiss,
+        },
+        hasOutput && {
+          label: t('terminal.selectAll'),
+          icon: 'select-all',
+          onPress: () => post({ type: 'selectAll' }),
+        },
+        hasOutput && { label: t('terminal.largerText'), icon: 'format-font-size-increase', ...larger },
+        hasOutput && { label: t('terminal.smallerText'), icon: 'format-font-size-decrease', ...smaller },
+        { label: t('terminal.login.title'), icon: 'key-outline', onPress: onLogIn },
+        user !== undefined && {
+          label: t('terminal.login.forget'),
+          icon: 'key-remove',
+          onPress: () =>
+            void access
+              .forget()
+              .then(() => toast.show(t('terminal.login.forgotten', { user })), toast.failure),
+        },
+        isConnected && {
+          label: t('terminal.disconnect'),
+          icon: 'lan-disconnect',
+          destructive: true,
+          onPress: () => session.close('closed'),
+        },
+      ]}
+    />
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Badge } from '../../components/Badge';
+import { useDialog } from '../../components/DialogHost';
 import { Screen } from '../../components/screen/Screen';
-import { useToggle } from '../../components/useToggle';
 import { useTerminal } from '../../hooks/terminal/useTerminal';
 import { useText } from '../../locales/useText';
 import { terminalColors } from '../../styles/terminalColors';
@@ -19,13 +19,14 @@ const tones = { connecting: 'warning', connected: 'good', disconnected: 'muted' 
 
 export function TerminalScreen({ route }: ServerScreenProps<'Terminal'>) {
   const t = useText();
+  const dialog = useDialog();
   const navigation = useServerNavigation();
   const { terminal, PageHost, hostKey, hostProps } = useTerminal();
   const { session, access } = terminal;
   const phase = useStore(session.state, (state) => state.phase);
   const hasHadShell = useStore(session.state, (state) => state.hasHadShell);
   const needsConsent = useStore(access.state, (state) => state.needsConsent);
-  const loggingIn = useToggle();
+  const logIn = () => dialog.open(<LoginDialog terminal={terminal} />);
   const folder = route.params?.folder;
   const showsOutput = hasHadShell && !needsConsent;
 
@@ -41,17 +42,14 @@ export function TerminalScreen({ route }: ServerScreenProps<'Terminal'>) {
       wide
       title={t('navigation.terminal')}
       badge={phase !== 'idle' && <Badge label={t(`terminal.phases.${phase}`)} tone={tones[phase]} />}
-      actions={<TerminalMenu terminal={terminal} onLogIn={loggingIn.turnOn} />}
+      actions={<TerminalMenu terminal={terminal} onLogIn={logIn} />}
       fab={<CopySelection terminal={terminal} />}
-      footer={
-        (showsOutput || phase === 'connecting') && <InputBar terminal={terminal} onLogIn={loggingIn.turnOn} />
-      }
+      footer={(showsOutput || phase === 'connecting') && <InputBar terminal={terminal} onLogIn={logIn} />}
     >
       <View style={styles.output}>
         <PageHost key={hostKey} {...hostProps} />
       </View>
-      {!showsOutput && <NoShell terminal={terminal} onLogIn={loggingIn.turnOn} />}
-      {loggingIn.isOn && <LoginDialog terminal={terminal} onDismiss={loggingIn.turnOff} />}
+      {!showsOutput && <NoShell terminal={terminal} onLogIn={logIn} />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
+import { useDialog } from '../../../components/DialogHost';
 import { Notice } from '../../../components/Notice';
 import { useServices } from '../../../hooks/app/useRuntime';
 import { fileDownload } from '../../../state/files/download';
@@ -14,26 +15,28 @@ interface Props {
   entry: FileEntry;
   onUnpack: () => void;
   onStart: (change: Change) => void;
-  onDismiss: () => void;
 }
 
-export function DetailsDialog({ entry, onUnpack, onStart, onDismiss }: Props) {
+export function DetailsDialog({ entry, onUnpack, onStart }: Props) {
   const t = useText();
+  const dialog = useDialog();
   const { files } = useServices();
   const isReachableFile = !entry.isDir && isReachable(entry);
 
   return (
     <Dialog
       title={entry.name}
-      onDismiss={onDismiss}
       buttons={
         <>
-          <Button variant="text" label={t('common.close')} onPress={onDismiss} />
+          <Button variant="text" label={t('common.close')} onPress={dialog.close} />
           {isReachableFile && isArchive(entry) && (
             <Button variant="text" writes label={t('files.unpack.action')} onPress={onUnpack} />
           )}
           {isReachableFile && (
-            <Button label={t('common.download')} onPress={() => onStart(fileDownload(files, entry.path))} />
+            <Button
+              label={t('common.download')}
+              onPress={dialog.closing(() => onStart(fileDownload(files, entry.path)))}
+            />
           )}
         </>
       }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { FormDialog } from '../../../components/form/FormDialog';
 import { FormField } from '../../../components/form/FormField';
-import { useRuleForm } from '../../../hooks/app/useRuleForm';
+import { useRuleForm } from '../../../hooks/forms/useRuleForm';
 import { usePathLookup } from '../../../hooks/files/usePathLookup';
 import { useText } from '../../../locales/useText';
 import { absolutePathRule } from '../../../panel/client/rules';
@@ -15,35 +15,31 @@ interface Props {
   path: string;
   openFolder: (path: string) => void;
   openEntry: (entry: FileEntry) => void;
-  onDismiss: () => void;
 }
 
-export function GoToDialog({ path: current, openFolder, openEntry, onDismiss }: Props) {
+export function GoToDialog({ path: current, openFolder, openEntry }: Props) {
   const t = useText();
-  const { control, handleSubmit, setError } = useRuleForm(rule, { path: current });
   const lookup = usePathLookup();
+  const form = useRuleForm({
+    rule,
+    defaults: { path: current },
+    async onSubmit({ path }): Promise<void> {
+      const onError = (error: unknown) => form.setError('path', { message: errorMessage(error) });
+      await lookup.mutateAsync(path, { onSuccess: arrive }).catch(onError);
+    },
+  });
 
-  function arrive(entry: FileEntry | null, path: string) {
-    if (!entry && path !== '/') return setError('path', { message: t('files.goTo.nothing') });
-    onDismiss();
+  function arrive(entry: FileEntry | null, path: string): void {
+    if (!entry && path !== '/') return form.setError('path', { message: t('files.goTo.nothing') });
+    form.close();
     if (entry) openEntry(entry);
     else openFolder(path);
   }
-  const go = handleSubmit(({ path }) =>
-    lookup.mutate(path, {
-      onSuccess: arrive,
-      onError: (error) => setError('path', { message: errorMessage(error) }),
-    }),
-  );
 
   return (
-    <FormDialog
-      title={t('files.goTo.title')}
-      submit={{ label: t('files.goTo.action'), loading: lookup.isPending, onPress: go }}
-      onDismiss={onDismiss}
-    >
+    <FormDialog title={t('files.goTo.title')} form={form} action={t('files.goTo.action')}>
       <FormField
-        control={control}
+        control={form.control}
         name="path"
         label={t('files.details.path')}
         hint={t('files.goTo.hint')}
@@ -51,7 +47,7 @@ export function GoToDialog({ path: current, openFolder, openEntry, onDismiss }: 
         autoFocus
         selectTextOnFocus
         returnKeyType="go"
-        onSubmitEditing={() => go()}
+        onSubmitEditing={form.submit}
       />
     </FormDialog>
   );

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { FormDialog } from '../../../components/form/FormDialog';
 import { FormField } from '../../../components/form/FormField';
-import { useChangeForm } from '../../../hooks/panel/useChangeForm';
+import { useChangeForm } from '../../../hooks/forms/useChangeForm';
 import { useText } from '../../../locales/useText';
 import type { Change } from '../../../runtime/change';
 
@@ -13,20 +13,18 @@ interface Props {
   current?: string;
   rule: z.ZodType<string, string>;
   change: (name: string) => Change;
-  onDismiss: () => void;
 }
 
-export function NameDialog({ title, action, folder, current = '', rule, change, onDismiss }: Props) {
+export function NameDialog({ title, action, folder, current = '', rule, change }: Props) {
   const t = useText();
-  const { form, submit, failure } = useChangeForm({
+  const form = useChangeForm({
     rule: z.object({ name: rule.refine((name) => name !== current, t('files.rename.same')) }),
     defaults: { name: current },
     change: ({ name }) => change(name),
-    onDone: onDismiss,
   });
 
   return (
-    <FormDialog title={title} submit={{ ...submit, label: action }} failure={failure} onDismiss={onDismiss}>
+    <FormDialog title={title} form={form} action={action}>
       <FormField
         control={form.control}
         name="name"
@@ -35,7 +33,7 @@ export function NameDialog({ title, action, folder, current = '', rule, change, 
         mono
         autoFocus
         returnKeyType="done"
-        onSubmitEditing={submit.onPress}
+        onSubmitEditing={form.submit}
       />
     </FormDialog>
   );

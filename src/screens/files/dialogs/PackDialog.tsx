@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { FormDialog } from '../../../components/form/FormDialog';
 import { FormField } from '../../../components/form/FormField';
 import { Segments } from '../../../components/Segments';
-import { useRuleForm } from '../../../hooks/app/useRuleForm';
+import { useRuleForm } from '../../../hooks/forms/useRuleForm';
 import { packing } from '../../../state/files/archiving';
 import { useText } from '../../../locales/useText';
 import { archiveFormats, archiveName, type ArchiveFormat } from '../../../panel/files/archives';
@@ -19,18 +19,24 @@ interface Props {
   selection: Selection;
   folder: Folder;
   onStart: (change: Change) => void;
-  onDismiss: () => void;
 }
 
-export function PackDialog({ selection, folder, onStart, onDismiss }: Props) {
+export function PackDialog({ selection, folder, onStart }: Props) {
   const t = useText();
   const [format, setFormat] = useState<ArchiveFormat>('zip');
   const subject = selection.length > 1 ? nameOf(folder.path) : selection[0].name;
-  const { control, handleSubmit, getValues, setValue } = useRuleForm(
-    z.object({ name: newNameRule.overwrite((name) => archiveName(name, format)).check(unusedIn(folder)) }),
-    { name: suggestName(archiveName(subject, format), folder) },
-  );
-  const submit = handleSubmit(({ name }) => onStart(packing(selection, name, format)));
+  const form = useRuleForm({
+    rule: z.object({
+      name: newNameRule.overwrite((name) => archiveName(name, format)).check(unusedIn(folder)),
+    }),
+    defaults: { name: suggestName(archiveName(subject, format), folder) },
+    writes: true,
+    onSubmit({ name }) {
+      form.close();
+      onStart(packing(selection, name, format));
+    },
+  });
+  const { control, getValues, setValue } = form;
 
   function chooseFormat(chosen: ArchiveFormat) {
     setFormat(chosen);
@@ -40,8 +46,8 @@ export function PackDialog({ selection, folder, onStart, onDismiss }: Props) {
   return (
     <FormDialog
       title={t('files.pack.dialog', { name: nameOrCount(selection) })}
-      submit={{ label: t('files.pack.as', { format }), writes: true, onPress: submit }}
-      onDismiss={onDismiss}
+      form={form}
+      action={t('files.pack.as', { format })}
     >
       <Segments
         label={t('files.pack.format')}
@@ -58,7 +64,7 @@ export function PackDialog({ selection, folder, onStart, onDismiss }: Props) {
         onChangeText={(name: string) =>
           setFormat(archiveFormats.find((extension) => name.endsWith(`.${extension}`)) ?? format)
         }
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={form.submit}
       />
     </FormDialog>
   );

@@ -6,7 +6,7 @@ import { FormField } from '../../../components/form/FormField';
 import { SwitchRow } from '../../../components/form/SwitchRow';
 import { Text } from '../../../components/Text';
 import { permissionsChange } from '../../../state/files/changes';
-import { useChangeForm } from '../../../hooks/panel/useChangeForm';
+import { useChangeForm } from '../../../hooks/forms/useChangeForm';
 import { useText } from '../../../locales/useText';
 import type { FileEntry } from '../../../panel/files/listing';
 import { permissionsRule } from '../../../panel/files/rules';
@@ -14,22 +14,20 @@ import { layout } from '../../../styles/layout';
 import { space } from '../../../styles/tokens';
 import { ModeGrid } from './ModeGrid';
 
-export function PermissionsDialog({ entry, onDismiss }: { entry: FileEntry; onDismiss: () => void }) {
+export function PermissionsDialog({ entry }: { entry: FileEntry }) {
   const t = useText();
-  const { form, submit, failure } = useChangeForm({
+  const form = useChangeForm({
     rule: permissionsRule,
     defaults: { perms: entry.perms, owner: entry.owner, isRecursive: false },
     change: (permissions) => permissionsChange(entry, permissions),
-    onDone: onDismiss,
   });
   const { control } = form;
 
   return (
     <FormDialog
       title={t('files.permissions.dialog', { name: entry.name })}
-      submit={{ ...submit, label: t('common.save') }}
-      failure={failure}
-      onDismiss={onDismiss}
+      form={form}
+      action={t('common.save')}
     >
       <Controller
         control={control}

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { FormDialog } from '../../../components/form/FormDialog';
 import { FormField } from '../../../components/form/FormField';
 import { Segments } from '../../../components/Segments';
-import { useRuleForm } from '../../../hooks/app/useRuleForm';
+import { useRuleForm } from '../../../hooks/forms/useRuleForm';
 import { unpacking, unpackingInPlace } from '../../../state/files/archiving';
 import { useText } from '../../../locales/useText';
 import type { FileEntry, Folder } from '../../../panel/files/listing';
@@ -19,27 +19,31 @@ interface Props {
   archive: FileEntry;
   folder: Folder;
   onStart: (change: Change) => void;
-  onDismiss: () => void;
 }
 
-export function UnpackDialog({ archive, folder, onStart, onDismiss }: Props) {
+export function UnpackDialog({ archive, folder, onStart }: Props) {
   const t = useText();
   const [place, setPlace] = useState<(typeof places)[number]>('newFolder');
   const isInPlace = place === 'thisFolder';
 
-  const { control, handleSubmit } = useRuleForm(
-    z.object({ name: isInPlace ? z.string() : newNameRule.check(unusedIn(folder)), password: z.string() }),
-    { name: suggestName(splitExtension(archive.name).stem, folder), password: '' },
-  );
-  const submit = handleSubmit(({ name, password }) =>
-    onStart(isInPlace ? unpackingInPlace(archive, password) : unpacking(archive, name, password)),
-  );
+  const form = useRuleForm({
+    rule: z.object({
+      name: isInPlace ? z.string() : newNameRule.check(unusedIn(folder)),
+      password: z.string(),
+    }),
+    defaults: { name: suggestName(splitExtension(archive.name).stem, folder), password: '' },
+    writes: true,
+    onSubmit({ name, password }) {
+      form.close();
+      onStart(isInPlace ? unpackingInPlace(archive, password) : unpacking(archive, name, password));
+    },
+  });
 
   return (
     <FormDialog
       title={t('files.unpack.dialog', { name: archive.name })}
-      submit={{ label: t('files.unpack.action'), writes: true, onPress: submit }}
-      onDismiss={onDismiss}
+      form={form}
+      action={t('files.unpack.action')}
     >
       <Segments
         label={t('files.unpack.into')}
@@ -49,7 +53,7 @@ export function UnpackDialog({ archive, folder, onStart, onDismiss }: Props) {
       />
       {!isInPlace && (
         <FormField
-          control={control}
+          control={form.control}
           name="name"
           label={t('files.unpack.folderName')}
           hint={t('files.create.inFolder', { folder: folder.path })}
@@ -58,7 +62,7 @@ export function UnpackDialog({ archive, folder, onStart, onDismiss }: Props) {
       )}
       {archive.name.endsWith('.zip') && (
         <FormField
-          control={control}
+          control={form.control}
           name="password"
           label={t('common.password')}
           hint={t('files.unpack.passwordHint')}

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { t } from '../../locales';
-import { useConfirm } from './useConfirm';
+import { useConfirm } from '../app/useConfirm';
 
 /**
  * Asks before unsaved input is lost, by Back or by a switch of server. Call what it returns once the input

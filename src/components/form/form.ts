@@ -1,0 +1,28 @@
+/** What a form's dialog or screen needs of the hook that runs it. */
+export interface Form {
+  submit: () => void;
+  isSubmitting: boolean;
+  /** Submitting changes the server. */
+  writes: boolean;
+  /** Leaves without a question. */
+  close: () => void;
+  /** A fault of the input that belongs to no single field. */
+  rootError?: string;
+}
+
+export interface FormProps {
+  form: Form;
+  /** The label of the main button. */
+  action: string;
+  destructive?: boolean;
+  disabled?: boolean;
+}
+
+export const submitButtonOf = ({ form, action, destructive, disabled }: FormProps) => ({
+  label: action,
+  onPress: form.submit,
+  loading: form.isSubmitting,
+  writes: form.writes,
+  destructive,
+  disabled,
+});

@@ -1,6 +1,0 @@
-import type { Site } from '../../panel/sites/sites';
-
-export interface SiteDialogProps {
-  site: Site;
-  onDismiss: () => void;
-}
