@@ -22,11 +22,10 @@ export interface DialogProps {
   onDismiss?: () => void;
   /** Inside a server it is that server unless given. */
   serverName?: string;
-  holdsInput?: boolean;
 }
 
 /** Open it with `useDialog`. It names its server, scrolls, and stays clear of the keyboard. */
-export function Dialog({ title, onDismiss, children, buttons, serverName, holdsInput }: DialogProps) {
+export function Dialog({ title, onDismiss, children, buttons, serverName }: DialogProps) {
   const t = useText();
   const theme = useTheme();
   const { close } = useDialog();
@@ -37,13 +36,7 @@ export function Dialog({ title, onDismiss, children, buttons, serverName, holdsI
   const onCard = { ...theme, colors: { ...theme.colors, background: theme.colors.surface } };
 
   return (
-    <ModalSheet
-      label={title}
-      widest={widest}
-      margin={20}
-      onDismiss={onDismiss ?? close}
-      holdsInput={holdsInput}
-    >
+    <ModalSheet label={title} widest={widest} margin={20} onDismiss={onDismiss ?? close}>
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"

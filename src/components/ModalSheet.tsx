@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 
 import { useText } from '../locales/useText';
 import { layout } from '../styles/layout';
 import { usePalette } from '../styles/theme';
 import { space } from '../styles/tokens';
-import { DialogContext, useDialog } from './DialogHost';
+import { Portal } from './Portal';
+import { ToastSlot } from './screen/ToastSlot';
 
 interface Props {
   label: string;
@@ -18,14 +19,11 @@ interface Props {
   margin: number;
   /** For content that fills what it is given; otherwise the sheet fits its content. */
   height?: number;
-  /** A tap outside then does not close it. */
-  holdsInput?: boolean;
 }
 
 /** A card over a backdrop, clear of the keyboard. Unlike a native modal, it stays under the app lock. */
-export function ModalSheet({ label, onDismiss, children, widest, margin, height, holdsInput }: Props) {
+export function ModalSheet({ label, onDismiss, children, widest, margin, height }: Props) {
   const t = useText();
-  const dialog = useDialog();
   const backgroundColor = usePalette().card;
   // On iOS Paper splits a style over two views, where a share of the width and a maximum do not combine.
   const width = Math.min(widest, useWindowDimensions().width - 2 * margin);
@@ -36,8 +34,6 @@ export function ModalSheet({ label, onDismiss, children, widest, margin, height,
         <View role="dialog" aria-label={label} style={layout.fill}>
           <Modal
             visible
-            dismissable={!holdsInput}
-            dismissableBackButton
             onDismiss={onDismiss}
             overlayAccessibilityLabel={t('common.closeDialog')}
             style={styles.room}
@@ -47,9 +43,10 @@ export function ModalSheet({ label, onDismiss, children, widest, margin, height,
               height !== undefined && { height },
             ]}
           >
-            <DialogContext value={dialog}>{children}</DialogContext>
+            {children}
           </Modal>
         </View>
+        <ToastSlot inDialog />
       </KeyboardAvoidingView>
     </Portal>
   );

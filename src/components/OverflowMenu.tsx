@@ -8,7 +8,6 @@ import { usePalette } from '../styles/theme';
 import { radius } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { useFrame } from './screen/frame';
 import { useBackOverride } from './screen/useHardwareBack';
 import { useToggle, type Toggle } from './useToggle';
 import { Writable, type Availability } from './writable';
@@ -34,7 +33,6 @@ export function OverflowMenu({ name, actions, button, toggle }: Props) {
   const t = useText();
   const palette = usePalette();
   const isWritable = useContext(Writable);
-  const { portalLeft = 0 } = useFrame();
   const ownToggle = useToggle();
   const { isOn, turnOn, turnOff } = toggle ?? ownToggle;
   useBackOverride(isOn ? turnOff : null);
@@ -53,8 +51,6 @@ export function OverflowMenu({ name, actions, button, toggle }: Props) {
       statusBarHeight={0}
       onDismiss={turnOff}
       overlayAccessibilityLabel={t('common.close')}
-      // Paper measures the anchor in the window, but places the menu in its host.
-      style={{ marginLeft: -portalLeft }}
       contentStyle={[styles.menu, { borderColor: palette.line }]}
     >
       <View role="menu">

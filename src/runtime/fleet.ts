@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import PQueue from 'p-queue';
 
 import type { Services } from '../device/services';
 import { msg } from '../locales';
@@ -10,6 +11,7 @@ import { readSecret, removeSecrets, secretRef } from '../storage/secrets';
 import { inSortOrder, serverRecords, unknownStatus, type Server } from '../storage/servers';
 import type { Storage } from '../storage/storage';
 import { keyLoginConsents } from '../storage/terminal';
+import type { StartOptions } from './change';
 import type { Connections } from './connections';
 import type { RunningJobs } from './runningJobs';
 
@@ -23,6 +25,8 @@ export function createFleet(
 ) {
   const { keyStore, crypto, transport, files, sleep } = services;
   const servers = storage.open(serverRecords);
+  // A save and a delete each take several steps, which must not interleave.
+  const inTurn = new PQueue({ concurrency: 1 });
   const ordered = () => inSortOrder(servers.state.getState());
 
   function newServer() {
@@ -43,9 +47,26 @@ export function createFleet(
     await storage.open(keyLoginConsents).remove(serverId);
   }
 
+  async function store(server: Server, apiKey: string, existing?: Server) {
+    if (existing && withScheme(existing.baseUrl, 'https') !== withScheme(server.baseUrl, 'https'))
+      await forgetMachine(server.id);
+    if (apiKey) await keyStore.set(server.apiKeyRef, apiKey);
+    try {
+      await servers.put(server.id, server);
+    } catch (error) {
+      await servers.update(server.id, () => existing).catch(() => undefined);
+      throw error;
+    }
+  }
+
   return {
-    /** Saves nothing unless the panel lets the key in. */
-    async testAndSave({ apiKey, ...form }: ServerForm, pin: string | null, existing?: Server) {
+    /** Saves nothing unless the panel lets the key in, nor once its form has been left. */
+    async testAndSave(
+      { apiKey, ...form }: ServerForm,
+      pin: string | null,
+      existing?: Server,
+      { signal, onSent }: StartOptions = {},
+    ) {
       const identity = existing ?? newServer();
       refuseWhileBusy(identity.id);
       const readKey = async () => apiKey || readSecret(keyStore, identity.apiKeyRef);
@@ -59,16 +80,16 @@ export function createFleet(
         sleep,
       });
 
-      const server: Server = { ...identity, ...form, pin, edition };
-      if (existing && withScheme(existing.baseUrl, 'https') !== withScheme(baseUrl, 'https'))
-        await forgetMachine(server.id);
-      if (apiKey) await keyStore.set(server.apiKeyRef, apiKey);
-      try {
-        await servers.put(server.id, server);
-      } catch (error) {
-        await servers.update(server.id, () => existing).catch(() => undefined);
-        throw error;
-      }
+      const server = await inTurn.add(async () => {
+        if (signal?.aborted) throw new PanelError('cancelled');
+        // The server may have been deleted, moved or put to work during the test.
+        const latest = existing && connections.serverOf(existing.id);
+        refuseWhileBusy(identity.id);
+        onSent?.();
+        const tested = { ...identity, ...latest, ...form, pin, edition };
+        await store(tested, apiKey, latest);
+        return tested;
+      });
       const seen = { lastStatus: 'online', lastSnapshot: snapshot, lastCheckedAt: Date.now() } as const;
       await connections.updateStatus(server.id, () => ({ ...unknownStatus, ...seen }));
       connections.disconnect(server.id);
@@ -93,14 +114,15 @@ export function createFleet(
     },
 
     /** Secrets go first, so that a failure leaves a server that can be deleted again. */
-    async remove(serverId: string) {
-      refuseWhileBusy(serverId);
-      await removeSecrets(keyStore, serverId);
-      await files.kept.removeAll(serverId);
-      connections.disconnect(serverId);
-      await servers.remove(serverId);
-      await storage.removeServerRecords(serverId);
-      queries.removeQueries({ queryKey: [serverId] });
-    },
+    remove: (serverId: string) =>
+      inTurn.add(async () => {
+        refuseWhileBusy(serverId);
+        await removeSecrets(keyStore, serverId);
+        await files.kept.removeAll(serverId);
+        connections.disconnect(serverId);
+        await servers.remove(serverId);
+        await storage.removeServerRecords(serverId);
+        queries.removeQueries({ queryKey: [serverId] });
+      }),
   };
 }

@@ -4,7 +4,7 @@ import { Dialog, type DialogProps } from '../Dialog';
 import { Notice } from '../Notice';
 import { submitButtonOf, type FormProps } from './form';
 
-/** A short form. A stray tap outside does not close it, as that would lose what was typed. */
+/** A short form. Android's Back and a tap outside may be slips, so they ask before they discard. */
 export function FormDialog({
   title,
   children,
@@ -15,11 +15,14 @@ export function FormDialog({
   return (
     <Dialog
       title={title}
-      holdsInput
-      onDismiss={form.close}
+      onDismiss={form.dismiss}
       buttons={
         <>
-          <Button variant="text" label={t('common.cancel')} onPress={form.close} />
+          <Button
+            variant="text"
+            label={t(form.isSent ? 'common.close' : 'common.cancel')}
+            onPress={form.close}
+          />
           <Button {...submitButtonOf(props)} />
         </>
       }

@@ -2,10 +2,14 @@
 export interface Form {
   submit: () => void;
   isSubmitting: boolean;
+  /** Leaving no longer stops what was submitted. */
+  isSent: boolean;
   /** Submitting changes the server. */
   writes: boolean;
   /** Leaves without a question. */
   close: () => void;
+  /** Leaves, but asks before it discards input. */
+  dismiss: () => void;
   /** A fault of the input that belongs to no single field. */
   rootError?: string;
 }

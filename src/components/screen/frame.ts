@@ -6,8 +6,8 @@ interface FrameParts {
   serverName?: string;
   banner?: ReactNode;
   toasts?: ReactNode;
-  /** How far from the window's left edge menus are hosted. */
-  portalLeft?: number;
+  /** Gives the server's context to what a portal draws outside its screens. */
+  withServer?: (content: ReactNode) => ReactNode;
 }
 
 export const Frame = createContext<FrameParts>({});

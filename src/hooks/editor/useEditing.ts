@@ -6,14 +6,13 @@ import type { Panel } from '../../panel/client/panel';
 import { openFile } from '../../panel/editor/open';
 import { queryKeys } from '../../state/queryKeys';
 import { openDraft } from '../../storage/drafts';
-import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useIsForeground } from '../app/useLink';
 import { useRuntime } from '../app/useRuntime';
 import { usePanelQuery } from '../panel/usePanelQuery';
 import { useServer } from '../panel/useServer';
 import { createEditing } from '../../state/editor/editing';
 
-/** Opens a file with its draft, if there is one, and guards the edits from then on. */
+/** Opens a file with its draft, if there is one. */
 export function useEditing(path: string) {
   const { services, toasts } = useRuntime();
   const server = useServer();
@@ -37,7 +36,6 @@ export function useEditing(path: string) {
   useEffect(() => {
     if (!isForeground) void editing.keepDraftNow();
   }, [isForeground, editing]);
-  useLeaveGuard(isDirty, editing.discard);
 
   return { editing, opening, file, isDirty, isRestored };
 }

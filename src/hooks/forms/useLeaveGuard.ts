@@ -1,20 +1,26 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 
+import { useDialog } from '../../components/DialogHost';
 import { t } from '../../locales';
 import { useConfirm } from '../app/useConfirm';
+import type { Submission } from './useSubmission';
 
 /**
- * Asks before unsaved input is lost, by Back or by a switch of server. Call what it returns once the input
- * is saved, just before navigating away.
+ * Every way out of a screen or dialog that takes input. Each stops what has not been sent. Back, a tap
+ * outside and a switch of server then ask before unsaved input is lost.
  */
-export function useLeaveGuard(hasUnsaved: boolean, onDiscard?: () => void) {
+export function useLeaveGuard(hasUnsaved: boolean, submission: Submission, onDiscard?: () => void) {
   const navigation = useNavigation();
+  const route = useRoute();
+  const dialog = useDialog();
   const confirm = useConfirm();
-  const isSaved = useRef(false);
+  const isClosing = useRef(false);
 
-  usePreventRemove(hasUnsaved, async ({ data }) => {
-    if (!isSaved.current) {
+  async function askThen(leave: () => void) {
+    // Aborting comes first, so that "has not been saved" stays true while the question is up.
+    const goesOn = submission.abort();
+    if (hasUnsaved && !goesOn && !isClosing.current) {
       const agreed = await confirm({
         title: t('common.unsavedTitle'),
         message: t('common.unsavedMessage'),
@@ -25,10 +31,21 @@ export function useLeaveGuard(hasUnsaved: boolean, onDiscard?: () => void) {
       if (!agreed) return;
       onDiscard?.();
     }
-    navigation.dispatch(data.action);
-  });
+    leave();
+  }
 
-  return function allowLeaving() {
-    isSaved.current = true;
-  };
+  usePreventRemove(
+    hasUnsaved || submission.isSubmitting,
+    ({ data }) => void askThen(() => navigation.dispatch(data.action)),
+  );
+
+  function close() {
+    isClosing.current = true;
+    submission.abort();
+    if (dialog.isInDialog) return dialog.close();
+    // With a source and a target, this screen goes even when another is in front.
+    navigation.dispatch({ ...CommonActions.goBack(), source: route.key, target: navigation.getState()?.key });
+  }
+
+  return { close, dismiss: () => void askThen(close) };
 }

@@ -1,12 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
-import { useDialog } from '../../components/DialogHost';
 import type { Form } from '../../components/form/form';
+import { FieldError } from '../../panel/client/errors';
+import { errorMessage } from '../../utils/errorMessage';
+import { useToast } from '../app/useToast';
 import { useLeaveGuard } from './useLeaveGuard';
+import { useSubmission, type Attempt } from './useSubmission';
 
 export interface FormOptions<Input, Output> {
   /** The same rule that `src/panel` applies before it sends the values. */
@@ -15,8 +23,8 @@ export interface FormOptions<Input, Output> {
 }
 
 interface Options<Input, Output> extends FormOptions<Input, Output> {
-  onSubmit: (values: Output) => unknown;
-  onCancel?: () => void;
+  /** What it throws is shown: a `FieldError` by its field, and anything else on a toast. */
+  onSubmit: (values: Output, attempt: Attempt) => unknown;
   writes?: boolean;
 }
 
@@ -27,33 +35,36 @@ export function useRuleForm<Input extends FieldValues, Output>({
   rule,
   defaults,
   onSubmit,
-  onCancel,
   writes = false,
 }: Options<Input, Output>): RuleForm<Input, Output> {
-  const navigation = useNavigation();
-  const dialog = useDialog();
+  const toast = useToast();
   const fields = useForm<Input, unknown, Output>({ resolver: zodResolver(rule), defaultValues: defaults });
-  const { isDirty, isSubmitting, errors } = fields.formState;
-  const allowLeaving = useLeaveGuard(isDirty && !dialog.isInDialog);
+  const { isDirty, errors } = fields.formState;
+  const submission = useSubmission();
+  const exits = useLeaveGuard(isDirty, submission);
 
-  const send = fields.handleSubmit((values) => {
+  function show(error: unknown) {
+    const field = error instanceof FieldError && (error.field as FieldPath<Input>);
+    if (!field || fields.getValues(field) === undefined) return toast.failure(error);
+    fields.setError(field, { message: errorMessage(error) }, { shouldFocus: true });
+  }
+
+  async function send(values: Output, attempt: Attempt) {
     Keyboard.dismiss();
-    return onSubmit(values);
-  });
-
-  function close() {
-    if (isSubmitting) onCancel?.();
-    if (dialog.isInDialog) return dialog.close();
-    allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
+    try {
+      await onSubmit(values, attempt);
+    } catch (error) {
+      if (!attempt.signal.aborted) show(error);
+    }
   }
 
   return {
     ...fields,
-    submit: () => void (isSubmitting || send()),
-    isSubmitting,
+    ...exits,
+    submit: () => void submission.run((attempt) => fields.handleSubmit((values) => send(values, attempt))()),
+    isSubmitting: submission.isSubmitting,
+    isSent: submission.isSent,
     writes,
-    close,
     rootError: errors.root?.message,
   };
 }

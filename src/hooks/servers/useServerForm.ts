@@ -10,6 +10,7 @@ import { useRuleForm } from '../forms/useRuleForm';
 import { useRuntime } from '../app/useRuntime';
 import { useToast } from '../app/useToast';
 import { mayCallAgain } from '../../state/servers/lockOutWarning';
+import type { Attempt } from '../forms/useSubmission';
 
 /** What the user has agreed to. Each holds for one address only. */
 interface Consent {
@@ -33,7 +34,6 @@ export function useServerForm(
   const form = useRuleForm({
     rule: serverFormRule(!!existing),
     defaults: { name, baseUrl, apiKey: '', allowSelfSigned },
-    writes: true,
     onSubmit: testAndSave,
   });
   const consent = useRef<Consent | undefined>(existing);
@@ -50,7 +50,7 @@ export function useServerForm(
     form.close();
   }
 
-  async function testAndSave(values: ServerForm): Promise<void> {
+  async function testAndSave(values: ServerForm, attempt: Attempt): Promise<void> {
     setFailure(undefined);
     if (existing && !values.apiKey && hostOf(values.baseUrl) !== hostOf(existing.baseUrl)) {
       return form.setError('apiKey', { message: t('servers.form.keyForNewHost') }, { shouldFocus: true });
@@ -61,15 +61,16 @@ export function useServerForm(
       const onAccept = () => submitWith({ baseUrl: url, pin: null });
       return askAboutHttp({ url, onAccept, onTryHttps: () => retryWith('https') });
     }
-    if (!(await mayCallAgain(questions, refusals, values.name))) return;
+    if (!(await mayCallAgain(questions, refusals, values.name, attempt.signal))) return;
 
     const pin = (values.allowSelfSigned && agreed?.pin) || null;
     try {
-      await fleet.testAndSave(values, pin, existing);
+      await fleet.testAndSave(values, pin, existing, attempt);
       finish(values.name);
     } catch (error) {
-      if (hasCode(error, 'no-access') && error.problem && isRefusal(error.problem)) setRefusals(refusals + 1);
-      setFailure({ error, baseUrl: values.baseUrl, pin });
+      if (hasCode(error, 'no-access') && error.problem && isRefusal(error.problem))
+        setRefusals((count) => count + 1);
+      if (!attempt.signal.aborted) setFailure({ error, baseUrl: values.baseUrl, pin });
     }
   }
 

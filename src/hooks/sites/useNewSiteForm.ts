@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { SITES_FOLDER } from '../../panel/files/paths';
+import type { MadeSite } from '../../panel/sites/create';
 import { newSiteRule, proposeLoginName, type NewSite } from '../../panel/sites/newSite';
 import { mainDomainIn } from '../../panel/sites/rules';
 import { usePasswordGenerator } from '../app/usePasswordGenerator';
@@ -13,7 +14,7 @@ const proposedFields = ['path', 'phpVersion', 'database.name', 'ftp.name'] as co
 type Proposals = Record<(typeof proposedFields)[number], string>;
 
 /** Only the domains need typing: each other field follows them, or the server, until it is edited. */
-export function useNewSiteForm(onCreated: (site: NewSite) => void) {
+export function useNewSiteForm(onCreated: (site: NewSite, made?: MadeSite) => void) {
   const generatePassword = usePasswordGenerator();
   const phpVersions = usePanelQuery(phpVersionsQuery);
   const setup = usePanelQuery(setupQuery).data;
@@ -27,14 +28,14 @@ export function useNewSiteForm(onCreated: (site: NewSite) => void) {
     rule: newSiteRule,
     defaults,
     change: siteCreation,
-    onDone: (_result, site) => onCreated(site),
+    onDone: ({ made }, site) => onCreated(site, made),
   });
 
   const lastProposals = useRef<Partial<Proposals>>({});
   function propose() {
-    const { isSubmitting, isSubmitted } = form.formState;
+    const { isSubmitted } = form.formState;
     // The new site's own names are among the taken ones by the time that it is made.
-    if (isSubmitting) return;
+    if (form.isSubmitting) return;
     const domain = mainDomainIn(form.getValues('domains'))?.name;
     const name = domain ? proposeLoginName(domain, takenNames ?? []) : '';
     const proposals: Proposals = {

@@ -1,13 +1,13 @@
 import { msg } from '../../locales';
-import { PanelError } from '../client/errors';
+import { FieldError, PanelError } from '../client/errors';
 
 /** The web server's test failed at a line of the file that was being saved. */
-export class ConfigFault extends PanelError {
+export class ConfigFault extends FieldError {
   constructor(
     readonly line: number,
     reason: string,
   ) {
-    super('rejected', msg('editor.refused.config', { line, reason }));
+    super('text', msg('editor.refused.config', { line, reason }));
   }
 }
 

@@ -105,6 +105,13 @@ export async function readNewSite(panel: Panel, domains: string) {
   return { site, bound, dropped: domainsMissing(domainsIn(domains), bound), links };
 }
 
+export type MadeSite = Awaited<ReturnType<typeof readNewSite>>;
+
+export const missingLogins = (asked: NewSite, { links }: MadeSite) =>
+  loginKinds.filter(
+    (kind) => asked[kind].isWanted && !links[kind].some(({ name }) => name === asked[kind].name),
+  );
+
 /** Unlike `AddSite`, these calls say why they fail. */
 export function addLogin(panel: Panel, site: Site, kind: LoginKind, { name, password }: Login) {
   const login = { username: name, password };

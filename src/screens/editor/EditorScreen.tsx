@@ -31,7 +31,7 @@ function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['ro
   const confirm = useConfirm();
   const { editing, opening, file, isDirty, isRestored } = useEditing(path);
   const { PageHost, hostKey, hostProps, post, matches } = useEditorPage(editing);
-  const { saving, save, dismiss } = useSaving(editing, (conflict) =>
+  const { save, isSaving, fault, dismiss } = useSaving(editing, (conflict) =>
     dialog.open(<ConflictDialog {...conflict} />),
   );
   const isNarrow = useWindowDimensions().width < 360;
@@ -39,11 +39,10 @@ function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['ro
   const goToLine = (line: number) => post({ kind: 'goToLine', line });
   const rewrite = (text: string) => post({ kind: 'rewrite', text });
   const isEditable = file?.readOnly === null;
-  const isSaving = saving.step === 'saving';
 
   function saveEdits() {
     post({ kind: 'run', command: 'hideKeyboard' });
-    void save();
+    save();
   }
 
   async function discard() {
@@ -92,8 +91,8 @@ function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['ro
         <>
           <EditorNotice
             file={file}
-            failure={saving.step === 'failed' ? saving.error : undefined}
-            isRestored={isRestored}
+            failure={fault}
+            isRestored={isRestored && !isSaving}
             onGoToLine={goToLine}
             onDismiss={dismiss}
             onDiscard={discard}

@@ -8,6 +8,7 @@ import { SwitchRow } from '../../components/form/SwitchRow';
 import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
 import { useNewSiteForm } from '../../hooks/sites/useNewSiteForm';
 import { useText } from '../../locales/useText';
+import type { MadeSite } from '../../panel/sites/create';
 import type { LoginKind, NewSite } from '../../panel/sites/newSite';
 import { layout } from '../../styles/layout';
 import { FolderField } from '../files/FolderField';
@@ -48,7 +49,7 @@ function OptionalLogin({ control, kind, lacksServer }: LoginProps) {
   );
 }
 
-export function NewSiteForm({ onCreated }: { onCreated: (site: NewSite) => void }) {
+export function NewSiteForm({ onCreated }: { onCreated: (site: NewSite, made?: MadeSite) => void }) {
   const t = useText();
   const { form, propose, setup, phpVersions } = useNewSiteForm(onCreated);
   const { control } = form;

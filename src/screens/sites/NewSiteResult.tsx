@@ -10,6 +10,7 @@ import { Notice } from '../../components/Notice';
 import { ActionScreen } from '../../components/screen/ActionScreen';
 import { Text } from '../../components/Text';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { missingLogins, type MadeSite } from '../../panel/sites/create';
 import { newSiteQuery } from '../../state/sites/queries';
 import { useText } from '../../locales/useText';
 import { readableDomain } from '../../panel/sites/domainNames';
@@ -25,19 +26,24 @@ import { statusBadge } from './wording';
 
 interface Props {
   asked: NewSite;
+  created?: MadeSite;
   /** A part was added afterwards, perhaps under another name or password. */
   onAmend: (asked: NewSite) => void;
 }
 
-export function NewSiteResult({ asked, onAmend }: Props) {
+export function NewSiteResult({ asked, created, onAmend }: Props) {
   const t = useText();
   const navigation = useServerNavigation();
   const dialog = useDialog();
-  const query = usePanelQuery(newSiteQuery(asked.domains), { gcTime: 0 });
+  const query = usePanelQuery(newSiteQuery(asked.domains), {
+    gcTime: 0,
+    staleTime: Infinity,
+    initialData: created,
+  });
   const { data: made } = query;
 
   const wanted = loginKinds.filter((kind) => asked[kind].isWanted);
-  const missing = wanted.filter((kind) => !made?.links[kind].some(({ name }) => name === asked[kind].name));
+  const missing = made ? missingLogins(asked, made) : [];
   const dropped = made?.dropped.map(readableDomain).join(', ');
   const outcome = missing.length > 0 || dropped ? 'sites.create.partly' : 'sites.create.done';
 

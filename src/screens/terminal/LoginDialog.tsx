@@ -13,6 +13,7 @@ import { useRuleForm } from '../../hooks/forms/useRuleForm';
 import { useServer } from '../../hooks/panel/useServer';
 import { useText } from '../../locales/useText';
 import { speaksSocketIo, sshLoginRule, takesPassphrase } from '../../panel/terminal/login';
+import { onAbort } from '../../utils/onAbort';
 import type { TerminalProps } from './props';
 
 const methods = ['password', 'key'] as const;
@@ -33,12 +34,13 @@ export function LoginDialog({ terminal: { access, session } }: TerminalProps) {
       privateKey: '',
       passphrase: '',
     },
-    async onSubmit(login) {
-      const closeReason = await access.logIn(login, isKept);
+    async onSubmit(login, { signal }) {
+      const stopListening = onAbort(signal, () => session.close('closed'));
+      const closeReason = await access.logIn(login, isKept).finally(stopListening);
+      if (signal.aborted) return;
       if (closeReason) form.setError('root', { message: closeReason.message });
       else form.close();
     },
-    onCancel: () => session.close('closed'),
   });
   const { control, setValue } = form;
   const method = useWatch({ control, name: 'method' });

@@ -7,7 +7,7 @@ import type { Change } from '../../runtime/change';
 import { changeAt } from '../files/changes';
 import { queryKeys } from '../queryKeys';
 
-/** A conflict is a question for the user, not a failure: it goes to `onConflict`, and the save is called off. */
+/** A conflict goes to `onConflict` with the server's version, for the editor to ask about. */
 export function fileSaving(
   known: Version,
   text: string,
@@ -22,7 +22,7 @@ export function fileSaving(
       saveFile(panel, known, text).catch((error: unknown) => {
         if (!(error instanceof Conflict)) throw error;
         onConflict(error.theirs);
-        throw new PanelError('cancelled');
+        throw new PanelError('conflict');
       }),
     done: () => msg('editor.saved', named),
     refresh: [queryKeys.files, queryKeys.sites],

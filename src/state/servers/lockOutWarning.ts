@@ -3,7 +3,12 @@ import { REFUSALS_BEFORE_WARNING } from '../../panel/client/problem';
 import type { Questions } from '../../runtime/questions';
 
 /** Whether to call a panel that has refused this many calls in a row. Near a lock-out, the user decides. */
-export async function mayCallAgain(questions: Questions, refusals: number, serverName: string) {
+export async function mayCallAgain(
+  questions: Questions,
+  refusals: number,
+  serverName: string,
+  signal?: AbortSignal,
+) {
   if (refusals < REFUSALS_BEFORE_WARNING) return true;
   const warning = {
     title: t('problems.nearLockOut.title'),
@@ -11,5 +16,5 @@ export async function mayCallAgain(questions: Questions, refusals: number, serve
     action: t('common.tryAgain'),
     destructive: true,
   };
-  return questions.confirm(warning, serverName);
+  return questions.confirm(warning, serverName, signal);
 }

@@ -1,5 +1,15 @@
 import { msg, t } from '../../locales';
-import { addLogin, createSite, mainDomainOf } from '../../panel/sites/create';
+import type { Job } from '../../panel/client/job';
+import type { Panel } from '../../panel/client/panel';
+import type { Changed } from '../../panel/client/writeAndVerify';
+import {
+  addLogin,
+  createSite,
+  mainDomainOf,
+  missingLogins,
+  readNewSite,
+  type MadeSite,
+} from '../../panel/sites/create';
 import { readableDomain } from '../../panel/sites/domainNames';
 import type { Login, LoginKind, NewSite } from '../../panel/sites/newSite';
 import { deleteSite, type Extras } from '../../panel/sites/remove';
@@ -10,12 +20,29 @@ import { databaseTarget, ftpTarget, pathTarget, siteBackupTarget, siteTarget } f
 
 const listsOfParts = [queryKeys.siteRows, queryKeys.databases, queryKeys.ftp, queryKeys.files];
 
-export function siteCreation(site: NewSite): Change {
+export interface SiteCreation extends Changed {
+  made?: MadeSite;
+}
+
+/** A part that the panel dropped is a warning, so that it is told even if the form has been left. */
+async function createAndCheck(panel: Panel, site: NewSite, job: Job): Promise<SiteCreation> {
+  const created = await createSite(panel, site, job);
+  const made = await readNewSite(panel, site.domains).catch(() => undefined);
+  if (!made) return { verified: false };
+  const warnings = missingLogins(site, made).map((kind) =>
+    msg(`sites.${kind}.missing`, { name: site[kind].name }),
+  );
+  const domains = made.dropped.map(readableDomain).join(', ');
+  if (domains) warnings.push(msg('sites.domains.notAdded', { domains }));
+  return { ...created, made, warnings };
+}
+
+export function siteCreation(site: NewSite): Change<SiteCreation> {
   const name = readableDomain(mainDomainOf(site));
   return {
     touches: [`new-site:${name}`],
     title: msg('sites.create.job', { name }),
-    run: (panel, job) => createSite(panel, site, job),
+    run: (panel, job) => createAndCheck(panel, site, job),
     done: () => msg('sites.create.done', { name }),
     quiet: true,
     refresh: listsOfParts,

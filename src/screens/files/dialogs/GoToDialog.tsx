@@ -3,11 +3,12 @@ import { z } from 'zod';
 import { FormDialog } from '../../../components/form/FormDialog';
 import { FormField } from '../../../components/form/FormField';
 import { useRuleForm } from '../../../hooks/forms/useRuleForm';
-import { usePathLookup } from '../../../hooks/files/usePathLookup';
+import { usePanelGetter } from '../../../hooks/panel/useServer';
+import { msg } from '../../../locales';
 import { useText } from '../../../locales/useText';
+import { FieldError } from '../../../panel/client/errors';
 import { absolutePathRule } from '../../../panel/client/rules';
-import type { FileEntry } from '../../../panel/files/listing';
-import { errorMessage } from '../../../utils/errorMessage';
+import { statPath, type FileEntry } from '../../../panel/files/listing';
 
 const rule = z.object({ path: absolutePathRule });
 
@@ -19,22 +20,19 @@ interface Props {
 
 export function GoToDialog({ path: current, openFolder, openEntry }: Props) {
   const t = useText();
-  const lookup = usePathLookup();
+  const getPanel = usePanelGetter();
   const form = useRuleForm({
     rule,
     defaults: { path: current },
-    async onSubmit({ path }): Promise<void> {
-      const onError = (error: unknown) => form.setError('path', { message: errorMessage(error) });
-      await lookup.mutateAsync(path, { onSuccess: arrive }).catch(onError);
+    async onSubmit({ path }, { signal }) {
+      const entry = await statPath(getPanel(), path);
+      if (signal.aborted) return;
+      if (!entry && path !== '/') throw new FieldError('path', msg('files.goTo.nothing'));
+      form.close();
+      if (entry) openEntry(entry);
+      else openFolder(path);
     },
   });
-
-  function arrive(entry: FileEntry | null, path: string): void {
-    if (!entry && path !== '/') return form.setError('path', { message: t('files.goTo.nothing') });
-    form.close();
-    if (entry) openEntry(entry);
-    else openFolder(path);
-  }
 
   return (
     <FormDialog title={t('files.goTo.title')} form={form} action={t('files.goTo.action')}>
