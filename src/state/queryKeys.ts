@@ -4,6 +4,7 @@ export const queryKeys = {
   bootTime: ['boot-time'],
   clock: ['clock'],
   databases: ['databases'],
+  edit: ['edit'],
   editor: ['editor'],
   files: ['files'],
   ftp: ['ftp'],

@@ -1,13 +1,13 @@
 import { databaseNamed } from '../../dev/panel/databases/state';
 import { testPasswords } from '../../dev/testLogins';
+import { tasksOf } from '../../dev/panel/tasks/state';
 import {
-  accessChange,
   backupDeletion,
   databaseCreation,
   databaseDeletion,
-  noteChange,
   passwordChange,
 } from '../../src/state/databases/changes';
+import { accessEdit, backupScheduleEdit, databaseNoteEdit } from '../../src/state/databases/edits';
 import { databaseBackup, databaseRestore } from '../../src/state/databases/jobs';
 import { readAccess } from '../../src/panel/databases/access';
 import { listBackups } from '../../src/panel/databases/backups';
@@ -15,7 +15,7 @@ import { findDatabase, listAllDatabases, listDatabases } from '../../src/panel/d
 import { readPassword } from '../../src/panel/databases/password';
 import { phoneSource } from '../../src/panel/databases/restore/request';
 import { newestBackup, shopBackups, shopOn, startsRestore } from '../support/databaseJobs';
-import { readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
+import { editsSurviveFaults, readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
 
 const shop = { id: 1, name: 'shop_db', username: 'shop_db', isRemote: false };
 const password = testPasswords.changed;
@@ -43,18 +43,6 @@ writesSurviveFaults([
     call: 'ResDatabasePassword',
     change: () => passwordChange(shop, password),
     tookEffect: (standIn) => shopOn(standIn).login.password === password,
-  },
-  {
-    name: 'change access',
-    call: 'SetDatabaseAccess',
-    change: () => accessChange(shop, '%'),
-    tookEffect: (standIn) => shopOn(standIn).login.hosts.includes('%'),
-  },
-  {
-    name: 'edit a note',
-    call: 'setPs',
-    change: () => noteChange(shop, 'Moved'),
-    tookEffect: (standIn) => shopOn(standIn).ps === 'Moved',
   },
   {
     name: 'delete a database',
@@ -103,6 +91,35 @@ writesSurviveFaults([
       databaseRestore(services, { ...shop, isRemote: true }, newestBackup(standIn)),
     tookEffect: holds('as backed up'),
   },
+]);
+
+const schedule = (name: string) => ({
+  edit: () => backupScheduleEdit({ id: 0, name }),
+  input: { copies: '21' },
+  meanwhile: { time: { hour: 5, minute: 5 } },
+  tookEffect: ({ machine }) =>
+    tasksOf(machine).all.some(({ sName, save }) => sName === name && Number(save) === 21),
+});
+
+editsSurviveFaults([
+  {
+    name: 'change access',
+    call: 'SetDatabaseAccess',
+    edit: () => accessEdit(shop),
+    input: { access: '%' },
+    meanwhile: { access: '203.0.113.9' },
+    tookEffect: (standIn) => shopOn(standIn).login.hosts.includes('%'),
+  },
+  {
+    name: 'edit a note',
+    call: 'setPs',
+    edit: () => databaseNoteEdit(shop),
+    input: { note: 'Moved' },
+    meanwhile: { note: 'Theirs' },
+    tookEffect: (standIn) => shopOn(standIn).ps === 'Moved',
+  },
+  { name: 'change a backup schedule', call: 'modify_crond', ...schedule('shop_db') },
+  { name: 'add a backup schedule', call: 'AddCrontab', ...schedule('wiki_db') },
 ]);
 
 readsSurviveFaults({

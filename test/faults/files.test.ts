@@ -1,18 +1,13 @@
 import { RECYCLE_BIN } from '../../dev/panel/files/recycleBin';
 import { packing, unpacking, unpackingInPlace } from '../../src/state/files/archiving';
-import {
-  copyOrMove,
-  entryCreation,
-  entryRenaming,
-  fileUpload,
-  permissionsChange,
-} from '../../src/state/files/changes';
+import { copyOrMove, entryCreation, entryRenaming, fileUpload } from '../../src/state/files/changes';
 import { deletion, purging, restorationFromBin } from '../../src/state/files/deletions';
 import { fileDownload } from '../../src/state/files/download';
 import { findFolder, statPath, totalSize } from '../../src/panel/files/listing';
 import { untilOutOfQueue } from '../../src/panel/files/queue';
 import { readBin } from '../../src/panel/files/recycleBin';
-import { readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
+import { permissionsEdit } from '../../src/state/files/edits';
+import { editsSurviveFaults, readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
 import { createMemoryServices } from '../support/memoryServices';
 import { watchedJob } from '../support/panel';
 
@@ -74,12 +69,6 @@ const writes = [
     onBinned(purging),
     ({ machine }) => machine.disk.list(RECYCLE_BIN).length === 0,
   ],
-  [
-    'set permissions',
-    'SetFileAccess',
-    on('logo.png', (entry) => permissionsChange(entry, { perms: '600', owner: 'www', isRecursive: false })),
-    ({ machine }) => machine.disk.stat(`${SHOP}/logo.png`).mode === 0o600,
-  ],
   ['pack', 'Zip', on('assets', (entry) => packing([entry], 'assets', 'zip')), holds('assets.zip')],
   [
     'unpack',
@@ -97,6 +86,17 @@ const writes = [
 ];
 
 writesSurviveFaults(writes.map(([name, call, change, tookEffect]) => ({ name, call, change, tookEffect })));
+
+editsSurviveFaults([
+  {
+    name: 'set permissions',
+    call: 'SetFileAccess',
+    edit: on('logo.png', permissionsEdit),
+    input: { perms: '600' },
+    meanwhile: { perms: '640' },
+    tookEffect: ({ machine }) => machine.disk.stat(`${SHOP}/logo.png`).mode === 0o600,
+  },
+]);
 
 readsSurviveFaults({
   'a folder': (panel) => findFolder(panel, SHOP),

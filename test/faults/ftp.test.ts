@@ -1,7 +1,9 @@
+import { expect, test } from 'vitest';
+
 import { ftpAccountsOf } from '../../dev/panel/ftp/accounts';
 import type { StandIn } from '../../dev/panel/standIn';
 import { testPasswords } from '../../dev/testLogins';
-import { ftpCreation, ftpDeletion, ftpEdit, ftpPasswordChange, ftpSwitch } from '../../src/state/ftp/changes';
+import { ftpCreation, ftpDeletion, ftpPasswordChange, ftpSwitch } from '../../src/state/ftp/changes';
 import {
   listAllFtpAccounts,
   listFtpAccounts,
@@ -9,7 +11,11 @@ import {
   type FtpAccount,
 } from '../../src/panel/ftp/accounts';
 import type { Change } from '../../src/runtime/change';
-import { readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
+import { ftpAccountEdit } from '../../src/state/ftp/edits';
+import { editsSurviveFaults, openEdit, readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
+import { clientFor } from '../support/panel';
+import { runtimeForTest } from '../support/runtimeForTest';
+import { standInForTest } from '../support/standInForTest';
 
 const [password, path] = [testPasswords.ftp, '/www/wwwroot/deploy'];
 
@@ -20,11 +26,6 @@ const onAccount =
   (change: (account: FtpAccount) => Change, wanted = 'shop_ftp') =>
   async ({ panel }) =>
     change((await listAllFtpAccounts(panel)).find(({ username }) => username === wanted)!);
-
-const editing = (fields: object) =>
-  onAccount((account) => ftpEdit(account, { ...account, password: '', ...fields }));
-
-const move = { change: editing({ path }), tookEffect: (on: StandIn) => stored(on)!.path === path };
 
 writesSurviveFaults([
   {
@@ -51,14 +52,6 @@ writesSurviveFaults([
     change: onAccount((account) => ftpPasswordChange(account, password)),
     tookEffect: (on) => stored(on)!.loginPassword === password,
   },
-  { name: 'move an FTP account on aaPanel', call: 'set_user_home', ...move },
-  { name: 'move an FTP account on BaoTa', call: 'SetUser', edition: 'baota-11.7', ...move },
-  {
-    name: 'change an FTP note',
-    call: 'setPs',
-    change: editing({ note: 'New' }),
-    tookEffect: (on) => stored(on)!.ps === 'New',
-  },
   {
     name: 'delete an FTP account',
     call: 'DeleteUser',
@@ -66,6 +59,45 @@ writesSurviveFaults([
     tookEffect: (on) => !stored(on),
   },
 ]);
+
+const edit = ({ standIn }) => ftpAccountEdit(stored(standIn)!);
+const move = {
+  edit,
+  input: { path },
+  meanwhile: { note: 'Theirs' },
+  tookEffect: (on) => stored(on)!.path === path,
+};
+
+editsSurviveFaults([
+  { name: 'move an FTP account on aaPanel', call: 'set_user_home', ...move },
+  { name: 'move an FTP account on BaoTa', call: 'SetUser', edition: 'baota-11.7', ...move },
+  {
+    name: 'change an FTP note',
+    call: 'setPs',
+    edit,
+    input: { note: 'New' },
+    meanwhile: { path },
+    tookEffect: (on) => stored(on)!.ps === 'New',
+  },
+]);
+
+test('after an edit that saved only its path, typing the old path back restores it', async () => {
+  const standIn = await standInForTest();
+  const { changes } = await runtimeForTest([standIn]);
+  const oldPath = stored(standIn)!.path;
+  const form = await openEdit(edit({ standIn }), clientFor(standIn));
+
+  standIn.faults.on('setPs', 'refuse');
+  expect(await changes.start('server-1', form.saving({ path, note: 'New' }))).toMatchObject({
+    kind: 'failed',
+  });
+  expect(stored(standIn)!.path).toBe(path);
+
+  expect(await changes.start('server-1', form.saving({ path: oldPath, note: 'New' }))).toMatchObject({
+    kind: 'done',
+  });
+  expect(stored(standIn)).toMatchObject({ path: oldPath, ps: 'New' });
+});
 
 readsSurviveFaults({
   listAllFtpAccounts,

@@ -4,6 +4,7 @@ import { domainsOf, proxiesOfSite, siteNamed } from '../../dev/panel/sites/state
 import { readSetting } from '../../dev/panel/sites/vhost';
 import { siteBackup, siteBackupDeletion, siteBackupResumer } from '../../src/state/sites/backupChanges';
 import { loginAddition, siteCreation, siteDeletion } from '../../src/state/sites/changes';
+import { documentsEdit, expiryEdit, phpEdit, siteNoteEdit } from '../../src/state/sites/edits';
 import {
   domainRemoval,
   domainsAddition,
@@ -21,7 +22,7 @@ import { listProxies } from '../../src/panel/sites/proxies';
 import { planRemoval } from '../../src/panel/sites/remove';
 import { readDocuments } from '../../src/panel/sites/settings';
 import { listAllSites, listSites, readSite } from '../../src/panel/sites/sites';
-import { readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
+import { editsSurviveFaults, readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
 import { createMemoryServices } from '../support/memoryServices';
 import { clientFor, watchedJob } from '../support/panel';
 import { listedSite, login, SHOP, siteForm } from '../support/sites';
@@ -62,26 +63,6 @@ writesSurviveFaults([
     'old.example.test',
   ),
   write(
-    'SetPHPVersion',
-    (site) => settings.phpChange(site, '74'),
-    (machine) => readSetting(machine, SHOP, 'php') === '74',
-  ),
-  write(
-    'SetIndex',
-    (site) => settings.documentsChange(site, ['a.html']),
-    (machine) => readSetting(machine, SHOP, 'index') === 'a.html',
-  ),
-  write(
-    'SetEdate',
-    (site) => settings.expiryChange(site, '2020-01-01'),
-    (machine) => shop(machine)?.edate === '2020-01-01',
-  ),
-  write(
-    'setPs',
-    (site) => settings.siteNoteChange(site, 'New'),
-    (machine) => shop(machine)?.ps === 'New',
-  ),
-  write(
     'AddDomain',
     (site) => domainsAddition(site, 'new.test'),
     (machine) => isBound(machine, 'new.test'),
@@ -108,6 +89,26 @@ writesSurviveFaults([
     async (site, panel) => siteBackupDeletion(site, (await listSiteBackups(panel, site))[0]),
     (machine) => backupCount(machine) < 4,
   ),
+]);
+
+const edit = (call, editOf, input, meanwhile, tookEffect) => {
+  const { change, ...row } = write(call, editOf, tookEffect);
+  return { ...row, edit: change, input, meanwhile };
+};
+const hasSetting = (name, value) => (machine) => readSetting(machine, SHOP, name) === value;
+const hasColumn = (name, value) => (machine) => shop(machine)?.[name] === value;
+
+editsSurviveFaults([
+  edit('SetPHPVersion', phpEdit, { version: '74' }, { version: '00' }, hasSetting('php', '74')),
+  edit('SetIndex', documentsEdit, { listed: ['a.html'] }, { typed: 'b.html' }, hasSetting('index', 'a.html')),
+  edit(
+    'SetEdate',
+    expiryEdit,
+    { day: '2020-01-01' },
+    { day: '2040-01-01' },
+    hasColumn('edate', '2020-01-01'),
+  ),
+  edit('setPs', siteNoteEdit, { note: 'New' }, { note: 'Theirs' }, hasColumn('ps', 'New')),
 ]);
 
 const readsOfSite = {

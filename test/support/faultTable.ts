@@ -4,8 +4,11 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import type { Match } from '../../dev/panel/core/faults';
 import type { EditionName } from '../../dev/panel/editions';
 import type { StandIn } from '../../dev/panel/standIn';
+import { t } from '../../src/locales';
 import type { Panel } from '../../src/panel/client/panel';
-import type { Change } from '../../src/runtime/change';
+import type { Change, StartOptions } from '../../src/runtime/change';
+import { toastOf } from '../../src/runtime/report';
+import { startEdit, type Edit } from '../../src/state/edit';
 import type { createMemoryServices } from './memoryServices';
 import { clientFor } from './panel';
 import { runtimeForTest } from './runtimeForTest';
@@ -39,7 +42,8 @@ async function prepare({ call, change, tookEffect, edition }: Write, others: Sta
   return {
     app,
     standIn,
-    start: () => app.changes.start('server-1', prepared),
+    change: prepared,
+    start: (options?: StartOptions) => app.changes.start('server-1', prepared, options),
     seen: () => ({
       sent: standIn.calls.slice(callsBefore).filter(matches).length,
       tookEffect: tookEffect(standIn),
@@ -72,6 +76,36 @@ export function writesSurviveFaults(writes: Write[]) {
       expect(other.calls.map(({ action }) => action)).toEqual(['GetNetWork']);
     });
 
+    test('is never sent if its form is left while the panel is slow', async () => {
+      const { app, standIn, change, seen } = await prepare(write);
+      const form = new AbortController();
+      let work: Promise<unknown>;
+      function run(panel, job) {
+        setTimeout(() => form.abort());
+        return (work = change.run(panel, job));
+      }
+      // The first call to a server goes alone, so the change waits behind this one.
+      standIn.faults.on('GetNetWork', { delayMs: 30 });
+      const slowCall = app.status.refresh('server-1', 'automatic');
+
+      const outcome = await app.changes.start('server-1', { ...change, run }, { signal: form.signal });
+      await Promise.allSettled([slowCall, work]);
+      expect(outcome).toEqual({ kind: 'skipped' });
+      expect(seen()).toEqual({ sent: 0, tookEffect: false, outcome: 'cancelled' });
+    });
+
+    test('goes on, and shows its result, if its form is left after it was sent', async () => {
+      const { app, start, seen } = await prepare(write);
+      const form = new AbortController();
+      const toasts = new Set<string>();
+      app.toasts.queue.subscribe(([shown]) => shown && toasts.add(shown.text));
+
+      await start({ signal: form.signal, onSent: () => queueMicrotask(() => form.abort()) });
+      expect(seen()).toEqual({ sent: 1, tookEffect: true, outcome: expect.stringMatching(/done|accepted/) });
+      const [entry] = app.activity();
+      expect([...toasts]).toEqual([t('changes.goesOn', { title: entry.title }), toastOf(entry).text]);
+    });
+
     test('is neither sent nor kept for later while offline', async () => {
       const { app, start, seen } = await prepare(write);
       onTestFinished(() => onlineManager.setOnline(true));
@@ -81,6 +115,55 @@ export function writesSurviveFaults(writes: Write[]) {
       await app.status.refreshAll('prompted');
       expect(seen()).toMatchObject({ sent: 0, tookEffect: false });
     });
+  });
+}
+
+type AnyEdit = Edit<unknown, object, object>;
+
+interface EditRow extends Omit<Write, 'change'> {
+  edit(scene: Scene): Promise<AnyEdit> | AnyEdit;
+  /** The fields that the user changes. */
+  input: object;
+  /** The fields that someone else saves while the form is open. */
+  meanwhile: object;
+}
+
+/** Opens an edit as its form does. `saving` gives the change for what was typed over its first values. */
+export async function openEdit(edit: AnyEdit, panel: Panel) {
+  const opened = await edit.read(panel);
+  const session = startEdit(edit, opened);
+  const saving = (input: object) =>
+    session.change(edit.rule(opened).parse({ ...edit.values(opened), ...input }));
+  return { ...session, saving };
+}
+
+/** As `writesSurviveFaults`, and no edit overwrites a value that its user has not seen. */
+export function editsSurviveFaults(rows: EditRow[]) {
+  writesSurviveFaults(
+    rows.map((row) => ({
+      ...row,
+      change: async (scene) => (await openEdit(await row.edit(scene), scene.panel)).saving(row.input),
+    })),
+  );
+
+  test.each(rows)('$name overwrites a value changed meanwhile only if the user agrees', async (row) => {
+    const standIn = await standInForTest(row.edition);
+    const { changes, services } = await runtimeForTest([standIn]);
+    const panel = clientFor(standIn);
+    const edit = await row.edit({ standIn, panel, services });
+    const [mine, other] = [await openEdit(edit, panel), await openEdit(edit, panel)];
+    expect(await changes.start('server-1', other.saving(row.meanwhile))).toMatchObject({ kind: 'done' });
+    const described = edit.describe(await edit.read(panel));
+    expect(described, 'the question would not show the change').not.toBe(edit.describe(mine.opened));
+
+    const { error } = await changes.start('server-1', mine.saving(row.input));
+    expect(error).toMatchObject({ code: 'conflict' });
+    expect(edit.describe(error.theirs)).toBe(described);
+    expect(row.tookEffect(standIn)).toBe(false);
+
+    mine.allowOverwriting(error.theirs);
+    expect(await changes.start('server-1', mine.saving(row.input))).toMatchObject({ kind: 'done' });
+    expect(row.tookEffect(standIn)).toBe(true);
   });
 }
 

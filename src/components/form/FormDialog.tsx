@@ -1,8 +1,8 @@
 import { useText } from '../../locales/useText';
 import { Button } from '../Button';
 import { Dialog, type DialogProps } from '../Dialog';
-import { Notice } from '../Notice';
 import { submitButtonOf, type FormProps } from './form';
+import { FormBody } from './FormBody';
 
 /** A short form. Android's Back and a tap outside may be slips, so they ask before they discard. */
 export function FormDialog({
@@ -27,8 +27,9 @@ export function FormDialog({
         </>
       }
     >
-      {children}
-      {form.rootError !== undefined && <Notice tone="bad" text={form.rootError} />}
+      <FormBody form={form} rows={1}>
+        {children}
+      </FormBody>
     </Dialog>
   );
 }

@@ -1,3 +1,5 @@
+import type { Loadable } from '../list/Loaded';
+
 /** What a form's dialog or screen needs of the hook that runs it. */
 export interface Form {
   submit: () => void;
@@ -10,6 +12,8 @@ export interface Form {
   close: () => void;
   /** Leaves, but asks before it discards input. */
   dismiss: () => void;
+  /** The read of its first values, until they are in. */
+  opening?: Loadable<unknown>;
   /** A fault of the input that belongs to no single field. */
   rootError?: string;
 }

@@ -7,12 +7,12 @@ import { radius, space } from '../../styles/tokens';
 const titleWidths = ['55%', '70%', '45%', '62%', '50%'] as const;
 
 /** The outline of rows that are on their way. */
-export function Skeleton() {
+export function Skeleton({ rows }: { rows?: number }) {
   const t = useText();
   const shade = { backgroundColor: usePalette().line };
   return (
     <View role="progressbar" aria-label={t('common.loading')}>
-      {titleWidths.map((width, index) => (
+      {titleWidths.slice(0, rows).map((width, index) => (
         <View key={width} style={[styles.row, { opacity: 0.8 - index * 0.14 }]}>
           <View style={[styles.icon, shade]} />
           <View style={styles.lines}>

@@ -46,8 +46,6 @@ export const editor = {
     title: 'File changed on server',
     message:
       'Overwrite replaces the server’s text with yours. Reload drops your edits and opens the server’s.',
-    overwrite: 'Overwrite',
-    reload: 'Reload',
     removed: 'Only on the server',
     added: 'Only in your text',
     tooDifferent: 'The two differ in too many lines to list.',

@@ -124,6 +124,14 @@ export const shared = {
     tooManyLong: 'Three long jobs are already running on this server. Try again when one has finished.',
     cutOff: '{{title}}: the connection was lost. Pilotlight will check the result when the server is back.',
   },
+  conflict: {
+    title: 'Changed on server',
+    message:
+      'This changed after you opened the form. Overwrite saves yours instead. Reload drops your edits and shows what the server has now:',
+    empty: '(nothing)',
+    overwrite: 'Overwrite',
+    reload: 'Reload',
+  },
   rules: {
     userName: 'Use 3 to 16 characters from a–z, 0–9 and _.',
     range: 'Enter a whole number from {{min}} to {{max}}.',

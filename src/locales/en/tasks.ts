@@ -102,11 +102,6 @@ export const tasks = {
   },
   add: { action: 'Add Task', title: 'Add task “{{name}}”', done: 'Added “{{name}}”' },
   edit: { action: 'Edit Task', title: 'Edit task “{{name}}”', done: 'Saved “{{name}}”' },
-  changed: {
-    question: '“{{name}}” has changed on the server',
-    message: 'It was edited after you opened this form. Saving replaces that edit with what you see here.',
-    action: 'Overwrite',
-  },
   enable: { action: 'Enable', title: 'Enable task “{{name}}”', done: '“{{name}}” is enabled' },
   disable: { action: 'Disable', title: 'Disable task “{{name}}”', done: '“{{name}}” is disabled' },
   delete: {

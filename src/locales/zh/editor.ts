@@ -48,8 +48,6 @@ export const editor: Translation<typeof english> = {
   conflict: {
     title: '服务器上的文件已被修改',
     message: '“覆盖”会用你的内容替换服务器上的内容；“重新加载”会放弃你的修改，打开服务器上的版本。',
-    overwrite: '覆盖',
-    reload: '重新加载',
     removed: '仅服务器上有',
     added: '仅你的内容中有',
     tooDifferent: '不同的行太多，无法逐一列出。',

@@ -127,6 +127,14 @@ export const shared: Translation<typeof english> = {
     tooManyLong: '此服务器已有三项耗时任务在进行，请等其中一项完成后再试。',
     cutOff: '{{title}}：连接已中断。服务器恢复连接后将自动查询结果。',
   },
+  conflict: {
+    title: '服务器上的内容已被修改',
+    message:
+      '打开此表单后，该内容被修改过。“覆盖”会改为保存您的内容；“重新加载”会放弃您的修改，显示服务器上现在的内容：',
+    empty: '（空）',
+    overwrite: '覆盖',
+    reload: '重新加载',
+  },
   rules: {
     userName: '请使用 3 到 16 个字符，限 a–z、0–9 和 _。',
     range: '请输入 {{min}} 到 {{max}} 之间的整数。',

@@ -101,11 +101,6 @@ export const tasks: Translation<typeof english> = {
   },
   add: { action: '添加任务', title: '添加任务“{{name}}”', done: '已添加“{{name}}”' },
   edit: { action: '编辑任务', title: '编辑任务“{{name}}”', done: '已保存“{{name}}”' },
-  changed: {
-    question: '“{{name}}”已在服务器上被修改',
-    message: '打开此表单后，该任务被修改过。保存将用当前内容覆盖那次修改。',
-    action: '覆盖',
-  },
   enable: { action: '启用', title: '启用任务“{{name}}”', done: '已启用“{{name}}”' },
   disable: { action: '停用', title: '停用任务“{{name}}”', done: '已停用“{{name}}”' },
   delete: {

@@ -1,13 +1,11 @@
-import { msg, t } from '../../locales';
+import { msg } from '../../locales';
 import type { Edition } from '../client/edition';
 import { PanelError } from '../client/errors';
-import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
 import { unescapeText } from '../client/text';
 import { writeAndVerify } from '../client/writeAndVerify';
-import { agreeOrCancel } from '../files/selection';
-import { listTasks, panelTaskTypes, taskRoute, type Task } from './list';
+import { listTasks, panelTaskTypes, taskRoute } from './list';
 import { cronPattern } from './nextRuns';
 import { taskRule, type TaskInput } from './rules';
 import { scheduleParams } from './schedule';
@@ -59,23 +57,6 @@ export function obstacleToEditing({ type, schedule, enabled }: StoredTask, { fam
   if (type === 'other' || !schedule) return 'foreign';
   // aaPanel refuses, or on `/v2` stores the edit while Run now goes on running the old script.
   return !enabled && family === 'aapanel' ? 'disabled' : null;
-}
-
-/** A task as its form first showed it. A listed row serves a form that has no script or URL. */
-export type OpenedTask = Task | StoredTask;
-
-const shownIn = ({ name, schedule, copies, type, body, url }: StoredTask) =>
-  JSON.stringify([name, schedule, copies, type === 'script' && body, url]);
-
-export async function confirmIfChanged(panel: Panel, job: Job, opened: OpenedTask) {
-  const stored = await readTask(panel, opened.id);
-  if (shownIn({ ...stored, ...opened }) === shownIn(stored)) return;
-  await agreeOrCancel(job, {
-    title: t('tasks.changed.question', { name: opened.name }),
-    message: t('tasks.changed.message'),
-    action: t('tasks.changed.action'),
-    destructive: true,
-  });
 }
 
 /** Keeps all that the form does not show, such as a cloud store, excluded files or the user it runs as. */

@@ -1,6 +1,6 @@
 import type { Database } from '../../panel/databases/list';
-import { noteChange } from '../../state/databases/changes';
 import { useText } from '../../locales/useText';
+import { databaseNoteEdit } from '../../state/databases/edits';
 import { NoteDialog } from '../shared/NoteDialog';
 
 export function DatabaseNoteDialog({ database }: { database: Database }) {
@@ -8,8 +8,7 @@ export function DatabaseNoteDialog({ database }: { database: Database }) {
   return (
     <NoteDialog
       title={t('databases.note.title', { name: database.name })}
-      note={database.note}
-      change={(note) => noteChange(database, note)}
+      edit={databaseNoteEdit(database)}
     />
   );
 }

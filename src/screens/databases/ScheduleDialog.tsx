@@ -1,38 +1,17 @@
-import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { FormDialog } from '../../components/form/FormDialog';
 import { FormField } from '../../components/form/FormField';
 import { TimeField } from '../../components/form/TimeField';
-import { useBackupTask } from '../../hooks/databases/useBackupTask';
-import { useChangeForm } from '../../hooks/forms/useChangeForm';
+import { useEditForm } from '../../hooks/forms/useEditForm';
 import type { Database } from '../../panel/databases/list';
-import { taskCreation, taskEdit } from '../../state/tasks/changes';
+import { backupScheduleEdit } from '../../state/databases/edits';
 import { useText } from '../../locales/useText';
-import { dailyBackupRule } from '../../panel/databases/backupTask';
 
-const usual = { time: { hour: 3, minute: 0 }, copies: 7 };
-
-export function ScheduleDialog({ database: { name } }: { database: Database }) {
+export function ScheduleDialog({ database }: { database: Database }) {
   const t = useText();
-  const found = useBackupTask(name).task;
-  const task = found?.target === name ? found : undefined;
-  const [opened] = useState(task);
-  const title = t('databases.schedule.title', { name });
-
-  const form = useChangeForm({
-    rule: dailyBackupRule,
-    defaults: {
-      time: task?.schedule?.kind === 'daily' ? task.schedule : usual.time,
-      copies: String(task?.copies ?? usual.copies),
-    },
-    change({ time, copies }) {
-      const input = { type: 'database', target: name, copies, schedule: { kind: 'daily', ...time } } as const;
-      return task
-        ? taskEdit(opened ?? task, { ...input, name: task.name })
-        : taskCreation({ ...input, name: title });
-    },
-  });
+  const form = useEditForm(backupScheduleEdit(database));
+  const title = t('databases.schedule.title', { name: database.name });
 
   return (
     <FormDialog title={title} form={form} action={t('common.save')}>

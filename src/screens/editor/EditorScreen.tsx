@@ -15,10 +15,10 @@ import { nameOf } from '../../panel/files/paths';
 import { layout } from '../../styles/layout';
 import type { ServerScreenProps } from '../routes';
 import { CodeSkeleton } from './CodeSkeleton';
-import { ConflictDialog } from './ConflictDialog';
 import { EditorKeys } from './EditorKeys';
 import { EditorMenu } from './EditorMenu';
 import { EditorNotice } from './EditorNotice';
+import { FileConflictDialog } from './FileConflictDialog';
 import { FileLine } from './FileLine';
 import { FindBar } from './FindBar';
 import { GoToLineDialog } from './GoToLineDialog';
@@ -32,7 +32,7 @@ function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['ro
   const { editing, opening, file, isDirty, isRestored } = useEditing(path);
   const { PageHost, hostKey, hostProps, post, matches } = useEditorPage(editing);
   const { save, isSaving, fault, dismiss } = useSaving(editing, (conflict) =>
-    dialog.open(<ConflictDialog {...conflict} />),
+    dialog.open(<FileConflictDialog {...conflict} />),
   );
   const isNarrow = useWindowDimensions().width < 360;
   const finding = useToggle();

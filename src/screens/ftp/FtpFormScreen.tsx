@@ -4,33 +4,28 @@ import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
 import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
-import { PasswordField } from '../../components/form/PasswordField';
 import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
-import { ftpCreation, ftpEdit } from '../../state/ftp/changes';
+import { useEditForm } from '../../hooks/forms/useEditForm';
+import type { FtpAccount } from '../../panel/ftp/accounts';
+import { ftpCreation } from '../../state/ftp/changes';
 import { useChangeForm } from '../../hooks/forms/useChangeForm';
 import { useText } from '../../locales/useText';
 import { newUserNameRule } from '../../panel/client/rules';
 import { joinPath, SITES_FOLDER } from '../../panel/files/paths';
-import { ftpEditRule, newFtpAccountRule } from '../../panel/ftp/rules';
-import { FolderField } from '../files/FolderField';
+import { newFtpAccountRule } from '../../panel/ftp/rules';
+import { ftpAccountEdit } from '../../state/ftp/edits';
 import type { ServerScreenProps } from '../routes';
+import { FtpFields } from './FtpFields';
 
-export function FtpFormScreen({ route }: ServerScreenProps<'FtpForm'>) {
-  const { account, site } = route.params ?? {};
+function NewAccountForm({ site }: { site?: { id: number; path?: string } }) {
   const t = useText();
-  const generate = usePasswordGenerator();
-  const [defaults] = useState(() => ({
-    username: account?.username ?? '',
-    password: account ? '' : generate(),
-    path: account?.path ?? site?.path ?? '',
-    note: account?.note ?? '',
-  }));
+  const [password] = useState(usePasswordGenerator());
   const form = useChangeForm({
-    rule: account ? ftpEditRule(account) : newFtpAccountRule,
-    defaults,
-    change: (input) => (account ? ftpEdit(account, input) : ftpCreation(input, site?.id)),
+    rule: newFtpAccountRule,
+    defaults: { username: '', password, path: site?.path ?? '', note: '' },
+    change: (input) => ftpCreation(input, site?.id),
   });
-  const hasOwnPath = useRef(defaults.path !== '');
+  const hasOwnPath = useRef(site?.path !== undefined);
 
   function suggestPath(typedName: string) {
     if (hasOwnPath.current) return;
@@ -40,41 +35,35 @@ export function FtpFormScreen({ route }: ServerScreenProps<'FtpForm'>) {
   }
 
   return (
-    <FormScreen
-      title={t(account ? 'ftp.edit.action' : 'ftp.create.action')}
-      form={form}
-      action={t(account ? 'common.save' : 'common.create')}
-    >
-      {account ? (
-        <Card>
-          <Fact label={t('ftp.username')} value={account.username} />
-        </Card>
-      ) : (
-        <FormField
-          mono
-          autoFocus
-          control={form.control}
-          name="username"
-          label={t('ftp.username')}
-          hint={t('ftp.form.usernameHint')}
-          onChangeText={suggestPath}
-        />
-      )}
-      <PasswordField
+    <FormScreen title={t('ftp.create.action')} form={form} action={t('common.create')}>
+      <FormField
+        mono
+        autoFocus
         control={form.control}
-        name="password"
-        label={account && t('ftp.form.newPassword')}
-        hint={t(account ? 'ftp.form.keepPassword' : 'ftp.form.passwordHint')}
-        generate={generate}
+        name="username"
+        label={t('ftp.username')}
+        hint={t('ftp.form.usernameHint')}
+        onChangeText={suggestPath}
       />
-      <FolderField
-        control={form.control}
-        name="path"
-        label={t('ftp.path')}
-        hint={t(account ? 'ftp.form.movedOwner' : 'ftp.form.newOwner')}
-        onChangeText={() => (hasOwnPath.current = true)}
-      />
-      <FormField control={form.control} name="note" label={t('common.note')} autoCapitalize="sentences" />
+      <FtpFields isNew control={form.control} onChangePath={() => (hasOwnPath.current = true)} />
     </FormScreen>
   );
+}
+
+function EditAccountForm({ account }: { account: FtpAccount }) {
+  const t = useText();
+  const form = useEditForm(ftpAccountEdit(account));
+  return (
+    <FormScreen title={t('ftp.edit.action')} form={form} action={t('common.save')}>
+      <Card>
+        <Fact label={t('ftp.username')} value={account.username} />
+      </Card>
+      <FtpFields isNew={false} control={form.control} />
+    </FormScreen>
+  );
+}
+
+export function FtpFormScreen({ route }: ServerScreenProps<'FtpForm'>) {
+  const { account, site } = route.params ?? {};
+  return account ? <EditAccountForm account={account} /> : <NewAccountForm site={site} />;
 }

@@ -1,27 +1,12 @@
-import { z } from 'zod';
-
 import { FormDialog } from '../../components/form/FormDialog';
 import { FormField } from '../../components/form/FormField';
-import { useChangeForm } from '../../hooks/forms/useChangeForm';
+import { useEditForm } from '../../hooks/forms/useEditForm';
 import { useText } from '../../locales/useText';
-import { noteRule } from '../../panel/client/rules';
-import type { Change } from '../../runtime/change';
+import type { NoteEdit } from '../../state/noteEdit';
 
-const rule = z.object({ note: noteRule });
-
-interface Props {
-  title: string;
-  note: string;
-  change: (note: string) => Change;
-}
-
-export function NoteDialog({ title, note, change }: Props) {
+export function NoteDialog({ title, edit }: { title: string; edit: NoteEdit }) {
   const t = useText();
-  const form = useChangeForm({
-    rule,
-    defaults: { note },
-    change: (values) => change(values.note),
-  });
+  const form = useEditForm(edit);
 
   return (
     <FormDialog title={title} form={form} action={t('common.save')}>

@@ -1,18 +1,12 @@
 import { useDialog } from '../../components/DialogHost';
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
-import { siteNoteChange } from '../../state/sites/settingChanges';
+import { siteNoteEdit } from '../../state/sites/edits';
 import { useText } from '../../locales/useText';
 import type { Site } from '../../panel/sites/sites';
 import { NoteDialog } from '../shared/NoteDialog';
 import { ExpiryDialog } from './ExpiryDialog';
 import { describeExpiry } from './wording';
-
-function SiteNoteDialog({ site }: { site: Site }) {
-  const t = useText();
-  const change = (note: string) => siteNoteChange(site, note);
-  return <NoteDialog title={t('sites.note.job', { name: site.label })} note={site.note} change={change} />;
-}
 
 export function AboutRows({ site }: { site: Site }) {
   const t = useText();
@@ -25,7 +19,11 @@ export function AboutRows({ site }: { site: Site }) {
         icon="note-text-outline"
         title={t('common.note')}
         detail={site.note || t('sites.none')}
-        onPress={() => dialog.open(<SiteNoteDialog site={site} />)}
+        onPress={() =>
+          dialog.open(
+            <NoteDialog title={t('sites.note.job', { name: site.label })} edit={siteNoteEdit(site)} />,
+          )
+        }
       />
       <Row
         writes

@@ -1,15 +1,14 @@
-import { useController } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { FormDialog } from '../../components/form/FormDialog';
 import { FormField } from '../../components/form/FormField';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { useChangeForm } from '../../hooks/forms/useChangeForm';
+import { useEditForm } from '../../hooks/forms/useEditForm';
 import type { Site } from '../../panel/sites/sites';
-import { documentsChange } from '../../state/sites/settingChanges';
+import { documentsEdit } from '../../state/sites/edits';
 import { useText } from '../../locales/useText';
-import { documentsFormRule } from '../../panel/sites/rules';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 
@@ -19,45 +18,51 @@ const movedUp = (names: string[], index: number) => [
   ...names.slice(index + 1),
 ];
 
-export function DocumentsDialog({ site, current }: { site: Site; current: string[] }) {
+function DocumentList({ listed, onChange }: { listed: string[]; onChange: (names: string[]) => void }) {
   const t = useText();
-  const form = useChangeForm({
-    rule: documentsFormRule,
-    defaults: { listed: current, typed: '' },
-    change: (values) => documentsChange(site, values.names),
-  });
-  const { value: listed, onChange } = useController({ control: form.control, name: 'listed' }).field;
+  return (
+    <View>
+      {listed.map((name, index) => (
+        <View key={name} style={styles.document}>
+          <Text mono tone="accent" style={styles.place}>
+            {index + 1}
+          </Text>
+          <Text mono oneLine style={layout.fill}>
+            {name}
+          </Text>
+          <IconButton
+            icon="arrow-up"
+            label={t('sites.documents.moveUp', { name })}
+            disabled={index === 0}
+            onPress={() => onChange(movedUp(listed, index))}
+          />
+          <IconButton
+            icon="close"
+            label={t('sites.documents.remove', { name })}
+            onPress={() => onChange(listed.filter((other) => other !== name))}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function DocumentsDialog({ site }: { site: Site }) {
+  const t = useText();
+  const form = useEditForm(documentsEdit(site));
   const addTyped = form.handleSubmit(({ names }) => {
-    onChange(names);
+    form.setValue('listed', names, { shouldDirty: true });
     form.setValue('typed', '');
   });
 
   return (
     <FormDialog title={t('sites.documents.title')} form={form} action={t('common.save')}>
       <Text tone="muted">{t('sites.documents.about')}</Text>
-      <View>
-        {listed.map((name, index) => (
-          <View key={name} style={styles.document}>
-            <Text mono tone="accent" style={styles.place}>
-              {index + 1}
-            </Text>
-            <Text mono oneLine style={layout.fill}>
-              {name}
-            </Text>
-            <IconButton
-              icon="arrow-up"
-              label={t('sites.documents.moveUp', { name })}
-              disabled={index === 0}
-              onPress={() => onChange(movedUp(listed, index))}
-            />
-            <IconButton
-              icon="close"
-              label={t('sites.documents.remove', { name })}
-              onPress={() => onChange(listed.filter((other) => other !== name))}
-            />
-          </View>
-        ))}
-      </View>
+      <Controller
+        control={form.control}
+        name="listed"
+        render={({ field }) => <DocumentList listed={field.value} onChange={field.onChange} />}
+      />
       <FormField
         control={form.control}
         name="typed"

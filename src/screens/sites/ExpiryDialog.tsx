@@ -1,42 +1,41 @@
-import { useController } from 'react-hook-form';
-import { z } from 'zod';
+import { Controller } from 'react-hook-form';
 
 import { DateField } from '../../components/form/DateField';
 import { FormDialog } from '../../components/form/FormDialog';
 import { SwitchRow } from '../../components/form/SwitchRow';
-import { useChangeForm } from '../../hooks/forms/useChangeForm';
+import { useEditForm } from '../../hooks/forms/useEditForm';
 import type { Site } from '../../panel/sites/sites';
-import { expiryChange } from '../../state/sites/settingChanges';
+import { expiryEdit } from '../../state/sites/edits';
 import { useText } from '../../locales/useText';
-import { expiryRule } from '../../panel/sites/rules';
 import { dayInAYear } from '../../utils/calendarDays';
-
-const rule = z.object({ day: expiryRule });
 
 export function ExpiryDialog({ site }: { site: Site }) {
   const t = useText();
-  const form = useChangeForm({
-    rule,
-    defaults: { day: site.expiry },
-    change: ({ day }) => expiryChange(site, day),
-  });
-  const { value: day, onChange } = useController({ control: form.control, name: 'day' }).field;
+  const form = useEditForm(expiryEdit(site));
 
   return (
     <FormDialog title={t('sites.expiry.title')} form={form} action={t('common.save')}>
-      <SwitchRow
-        label={t('sites.expiry.never')}
-        value={day === null}
-        onChange={(isNever) => onChange(isNever ? null : (site.expiry ?? dayInAYear()))}
+      <Controller
+        control={form.control}
+        name="day"
+        render={({ field: { value: day, onChange } }) => (
+          <>
+            <SwitchRow
+              label={t('sites.expiry.never')}
+              value={day === null}
+              onChange={(isNever) => onChange(isNever ? null : (form.current?.expiry ?? dayInAYear()))}
+            />
+            {day !== null && (
+              <DateField
+                label={t('sites.expiry.lastDay')}
+                hint={t('sites.expiry.hint')}
+                value={day}
+                onChange={onChange}
+              />
+            )}
+          </>
+        )}
       />
-      {day !== null && (
-        <DateField
-          label={t('sites.expiry.lastDay')}
-          hint={t('sites.expiry.hint')}
-          value={day}
-          onChange={onChange}
-        />
-      )}
     </FormDialog>
   );
 }

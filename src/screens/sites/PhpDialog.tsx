@@ -1,21 +1,16 @@
 import { FormDialog } from '../../components/form/FormDialog';
-import { useChangeForm } from '../../hooks/forms/useChangeForm';
+import { useEditForm } from '../../hooks/forms/useEditForm';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import type { Site } from '../../panel/sites/sites';
+import { phpEdit } from '../../state/sites/edits';
 import { phpVersionsQuery } from '../../state/sites/queries';
-import { phpChange } from '../../state/sites/settingChanges';
 import { useText } from '../../locales/useText';
-import { phpChoiceRule } from '../../panel/sites/rules';
 import { PhpField } from './PhpField';
 
 export function PhpDialog({ site }: { site: Site }) {
   const t = useText();
   const versions = usePanelQuery(phpVersionsQuery);
-  const form = useChangeForm({
-    rule: phpChoiceRule,
-    defaults: { version: site.phpVersion },
-    change: ({ version }) => phpChange(site, version),
-  });
+  const form = useEditForm(phpEdit(site));
 
   return (
     <FormDialog title={t('sites.php.change')} form={form} action={t('common.save')}>

@@ -71,11 +71,7 @@ export function ServingRows({ site }: { site: Site }) {
         icon="file-document-outline"
         title={t('sites.documents.title')}
         detail={summarise(documents, (names) => names.join(', '))}
-        onPress={() =>
-          whenRead(documentsQuery(site), (current) =>
-            dialog.open(<DocumentsDialog site={site} current={current} />),
-          )
-        }
+        onPress={() => dialog.open(<DocumentsDialog site={site} />)}
       />
       <Row
         icon="swap-horizontal"

@@ -1,37 +1,28 @@
 import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
-import { useChangeForm } from '../../hooks/forms/useChangeForm';
-import { taskCreation, taskEdit } from '../../state/tasks/changes';
 import { useText } from '../../locales/useText';
 import type { StoredTask } from '../../panel/tasks/stored';
 import { ScheduleFields } from './ScheduleFields';
-import { taskFormRule, type TaskFields } from './taskFields';
+import type { TaskFormState } from './taskFields';
 import { WorkFields } from './WorkFields';
 
-/** Edits `task`, or without one adds a task. */
-export function TaskForm({ task, defaults }: { task?: StoredTask; defaults: TaskFields }) {
+export function TaskForm({ form, task, isNew }: { form: TaskFormState; task?: StoredTask; isNew?: boolean }) {
   const t = useText();
-  const form = useChangeForm({
-    rule: taskFormRule,
-    defaults,
-    change: (input) => (task ? taskEdit(task, input) : taskCreation(input)),
-  });
-
   return (
     <FormScreen
-      title={t(task ? 'tasks.edit.action' : 'tasks.add.action')}
+      title={t(isNew ? 'tasks.add.action' : 'tasks.edit.action')}
       form={form}
-      action={t(task ? 'common.save' : 'common.add')}
+      action={t(isNew ? 'common.add' : 'common.save')}
     >
       <FormField
         control={form.control}
         name="name"
         label={t('tasks.form.name')}
         autoCapitalize="sentences"
-        autoFocus={defaults.name === ''}
+        autoFocus={form.formState.defaultValues?.name === ''}
       />
       <WorkFields form={form} task={task} />
-      <ScheduleFields form={form} offersDays={defaults.schedule.kind === 'days'} />
+      <ScheduleFields form={form} offersDays={task?.schedule?.kind === 'days'} />
     </FormScreen>
   );
 }

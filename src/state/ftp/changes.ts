@@ -24,7 +24,7 @@ const accountChange = (
 export const ftpCreation = (input: FtpAccountInput, siteId?: number) =>
   accountChange('create', input, (panel) => createFtpAccount(panel, input, siteId));
 
-export const ftpEdit = (account: FtpAccount, input: FtpAccountInput) =>
+export const ftpAccountChange = (account: FtpAccount, input: FtpAccountInput) =>
   accountChange('edit', account, (panel) => editFtpAccount(panel, account, input));
 
 export const ftpPasswordChange = (account: FtpAccount, password: string) =>

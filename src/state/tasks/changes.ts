@@ -2,7 +2,7 @@ import { msg, t } from '../../locales';
 import { deleteTask, runTask, setTaskEnabled } from '../../panel/tasks/control';
 import type { Task } from '../../panel/tasks/list';
 import type { TaskInput } from '../../panel/tasks/rules';
-import { addTask, confirmIfChanged, editTask, type OpenedTask } from '../../panel/tasks/save';
+import { addTask, editTask } from '../../panel/tasks/save';
 import type { Change } from '../../runtime/change';
 import { queryKeys } from '../queryKeys';
 import { taskTarget } from '../targets';
@@ -21,13 +21,10 @@ export const taskCreation = (input: TaskInput): Change => ({
   run: (panel) => addTask(panel, input),
 });
 
-export const taskEdit = (task: OpenedTask, input: TaskInput): Change => ({
+export const taskChange = (task: Named, input: TaskInput): Change => ({
   ...reported('edit', input.name),
   touches: [taskTarget(task)],
-  async run(panel, job) {
-    await confirmIfChanged(panel, job, task);
-    return editTask(panel, task.id, input);
-  },
+  run: (panel) => editTask(panel, task.id, input),
 });
 
 export const taskSwitch = (task: Named, enabled: boolean): Change => ({

@@ -13,12 +13,6 @@ export const storedTaskQuery = (id: number) => ({
   read: (panel: Panel) => readTask(panel, id),
 });
 
-/** Under a key of its own, so that a form never starts from what another screen read earlier. */
-export const taskToEditQuery = (id: number) => ({
-  ...storedTaskQuery(id),
-  key: [...queryKeys.tasks, 'edited', id],
-});
-
 export const backupTargetsQuery = (type: BackupType) => ({
   key: [...queryKeys.tasks, 'targets', type],
   read: (panel: Panel) => listBackupTargets(panel, type),

@@ -5,22 +5,17 @@ import { FormDialog } from '../../../components/form/FormDialog';
 import { FormField } from '../../../components/form/FormField';
 import { SwitchRow } from '../../../components/form/SwitchRow';
 import { Text } from '../../../components/Text';
-import { permissionsChange } from '../../../state/files/changes';
-import { useChangeForm } from '../../../hooks/forms/useChangeForm';
+import { useEditForm } from '../../../hooks/forms/useEditForm';
 import { useText } from '../../../locales/useText';
 import type { FileEntry } from '../../../panel/files/listing';
-import { permissionsRule } from '../../../panel/files/rules';
+import { permissionsEdit } from '../../../state/files/edits';
 import { layout } from '../../../styles/layout';
 import { space } from '../../../styles/tokens';
 import { ModeGrid } from './ModeGrid';
 
 export function PermissionsDialog({ entry }: { entry: FileEntry }) {
   const t = useText();
-  const form = useChangeForm({
-    rule: permissionsRule,
-    defaults: { perms: entry.perms, owner: entry.owner, isRecursive: false },
-    change: (permissions) => permissionsChange(entry, permissions),
-  });
+  const form = useEditForm(permissionsEdit(entry));
   const { control } = form;
 
   return (
