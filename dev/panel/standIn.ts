@@ -131,6 +131,7 @@ export class StandIn {
     const call = await parseCall(request, body);
     const fault = this.list(call);
     await pause(fault.delayMs);
+    await fault.heldUntil;
     return { call, fault };
   }
 

@@ -19,6 +19,8 @@ export type NamedFault =
 export interface FaultSettings {
   /** A wait before the handler runs. */
   delayMs?: number;
+  /** The same, for as long as a test likes. */
+  heldUntil?: Promise<void>;
   /** Sent in place of anything the gate or the handler would say. */
   reply?: { status?: number; headers?: Record<string, string>; body?: string | Buffer };
   /** The body arrives steadily over this time. */
