@@ -7,6 +7,7 @@ import { SHOP } from '../support/sites';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const ftpAccount = (machine, wanted) => ftpAccountsOf(machine).all.find(({ name }) => name === wanted);
+const discard = (page) => goTo(page, 'Close', 'Discard');
 const GOES_ON = 'was already sent and continues';
 
 const createSite = {
@@ -19,7 +20,7 @@ const createSite = {
   },
   submit: (page) => goTo(page, 'Create'),
   write: 'AddSite',
-  result: 'new.example.test',
+  result: 'Created new.example.test',
   isDone: (machine) => !!siteNamed(machine, 'new.example.test'),
 };
 
@@ -42,7 +43,8 @@ const deleteSite = {
     await page.getByRole('switch').last().click();
   },
   submit: (page) => goTo(page, 'Delete site'),
-  cancel: ['Cancel'],
+  // Its progress toast has a Cancel too.
+  cancel: (page) => page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click(),
   write: 'DeleteSite',
   result: `Deleted ${SHOP}`,
   isDone: (machine) => !siteNamed(machine, SHOP),
@@ -67,14 +69,14 @@ const editorSave = {
     await typeAtEnd(page, 'MINE');
   },
   submit: (page) => goTo(page, 'Save'),
-  cancel: ['Back', 'Discard'],
+  cancel: (page) => goTo(page, 'Back', 'Discard'),
   write: 'SaveFileBody',
   leave: 'Back',
   result: 'Saved index.php',
   isDone: ({ disk }) => disk.readText(`${SHOP_ROOT}/index.php`).includes('MINE'),
 };
 
-for (const { name, fill, submit, cancel = ['Close', 'Discard'], isDone } of [
+for (const { name, fill, submit, cancel = discard, isDone } of [
   createSite,
   createFtpAccount,
   deleteSite,
@@ -86,7 +88,7 @@ for (const { name, fill, submit, cancel = ['Close', 'Discard'], isDone } of [
     const held = holdCalls(standIn);
     await submit(page);
     await held.arrived;
-    await goTo(page, ...cancel);
+    await cancel(page);
     await held.release();
     expect(isDone(standIn.machine)).toBe(false);
     await expect(page.getByRole('dialog')).toBeHidden();

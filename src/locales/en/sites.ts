@@ -33,6 +33,7 @@ export const sites = {
     job: 'Create {{name}}',
     checking: 'Checking the site',
     done: 'Site created',
+    created: 'Created {{name}}',
     partly: 'Site created in part',
     open: 'Open site',
     usedRootQuestion: 'Use a folder that holds files?',

@@ -34,6 +34,7 @@ export const sites: Translation<typeof english> = {
     job: '添加站点 {{name}}',
     checking: '正在核对站点',
     done: '站点已创建',
+    created: '已创建 {{name}}',
     partly: '站点仅部分创建',
     open: '进入站点',
     usedRootQuestion: '使用已有文件的目录？',

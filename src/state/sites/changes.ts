@@ -43,7 +43,7 @@ export function siteCreation(site: NewSite): Change<SiteCreation> {
     touches: [`new-site:${name}`],
     title: msg('sites.create.job', { name }),
     run: (panel, job) => createAndCheck(panel, site, job),
-    done: () => msg('sites.create.done', { name }),
+    done: () => msg('sites.create.created', { name }),
     quiet: true,
     refresh: listsOfParts,
   };
