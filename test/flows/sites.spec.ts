@@ -46,7 +46,7 @@ test('keeps an edited root, and adds just the database that was dropped', async 
   machine.services.mysqld.running = false;
   await field(page, 'Domains').fill('half.example.test');
   await goTo(page, 'Create', 'Add the database', 'Add');
-  await expect(page.getByRole('alert')).toContainText('mysql');
+  await expect(page.getByRole('alert').last()).toContainText('mysql');
   machine.services.mysqld.running = true;
   await goTo(page, 'Add');
   await expect(page.getByText('Site created', { exact: true })).toBeVisible();
