@@ -1,5 +1,6 @@
 import { ftpAccountsOf } from '../../dev/panel/ftp/accounts';
 import { siteNamed } from '../../dev/panel/sites/state';
+import { testPasswords } from '../../dev/testLogins';
 import { openInEditor, SHOP as SHOP_ROOT, typeAtEnd } from '../support/editorPage';
 import { card, control, expect, goTo, test } from '../support/flow';
 import { holdCalls } from '../support/heldCalls';
@@ -54,12 +55,12 @@ const ftpPassword = {
   name: 'an FTP password',
   async fill(page) {
     await goTo(page, 'More', 'FTP', 'Actions for shop_ftp', 'Change password');
-    await field(page, 'New password').fill('Example-Ftp-2');
+    await field(page, 'New password').fill(testPasswords.ftp);
   },
   submit: (page) => goTo(page, 'Save'),
   write: 'SetUserPassword',
   result: 'Changed the password of shop_ftp',
-  isDone: (machine) => ftpAccount(machine, 'shop_ftp').loginPassword === 'Example-Ftp-2',
+  isDone: (machine) => ftpAccount(machine, 'shop_ftp').loginPassword === testPasswords.ftp,
 };
 
 const editorSave = {
@@ -183,7 +184,7 @@ test('a tap outside a dialog asks before it discards what was typed', async ({ p
   await ftpPassword.fill(page);
   await tapOutside();
   await goTo(page, 'Keep editing');
-  await expect(field(page, 'New password')).toHaveValue('Example-Ftp-2');
+  await expect(field(page, 'New password')).toHaveValue(testPasswords.ftp);
   await tapOutside();
   await goTo(page, 'Discard', 'Actions for shop_ftp', 'Change password');
   await expect(field(page, 'New password')).toHaveValue('');

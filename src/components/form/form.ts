@@ -1,4 +1,4 @@
-import type { Loadable } from '../list/Loaded';
+import type { Loadable } from '../list/loadable';
 
 /** What a form's dialog or screen needs of the hook that runs it. */
 export interface Form {
