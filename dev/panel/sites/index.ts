@@ -1,9 +1,14 @@
 import type { Area } from '../area';
 import { perEdition } from '../editions';
 import { backupRoutes } from './backups';
+import { checkSite } from './check';
 import { domainRoutes } from './domains';
 import { lifecycleRoutes } from './lifecycle';
+import { nodeRoutes } from './nodeProjects';
+import { passwordRoutes } from './password';
+import { phpLimitRoutes } from './phpLimits';
 import { proxyRoutes } from './proxies';
+import { redirectRoutes } from './redirects';
 import { seedSites } from './seed';
 import { settingRoutes } from './settings';
 import { domainTable, projectRoutes, sitesTable } from './tables';
@@ -16,7 +21,12 @@ export const sites: Area = {
     ...proxyRoutes,
     ...backupRoutes,
     ...projectRoutes,
+    ...redirectRoutes,
+    ...passwordRoutes,
+    ...phpLimitRoutes,
+    ...nodeRoutes,
   },
+  jobs: { 'sites.check': checkSite },
   answerMs: {
     AddSite: perEdition(528, 784, 348),
     SiteStop: perEdition(214, 212, 119),

@@ -1,5 +1,6 @@
 import type { Machine } from '../machine/machine';
 import { backUpSite } from './backups';
+import { listeningPorts } from './nodeProjects';
 import { addSite, bindDomain, proxiesOf } from './state';
 import { rewritePath, TEMPLATE_FOLDER, writeSetting } from './vhost';
 
@@ -56,7 +57,10 @@ export function seedSites(machine: Machine) {
     const time = machine.now().minus({ days }).set({ hour: 2, minute: 30, second: 4 });
     backUpSite(machine, shop, time, 212_000_000 - days * 900_000);
   }
-  machine.disk.write('/proc/net/tcp', socketTable([22, 80, 3000, 3306, 6379]));
+  machine.disk.generate('/proc/net/tcp', () => socketTable(listeningPorts(machine)));
+  machine.disk.generate('/www/server/panel/data/proxyfile.json', () =>
+    JSON.stringify([...proxiesOf(machine)]),
+  );
   proxiesOf(machine).add({
     proxyname: 'events',
     sitename: api.name,

@@ -1,24 +1,45 @@
 import type { Handler } from '../area';
-import { type Call, orCrash } from '../core/call';
 import { failure, success, v2 } from '../core/replies';
 import type { Machine } from '../machine/machine';
 import { phpVersions } from '../machine/services';
-import { logSiteWork, sitesOf } from './state';
-import { readSetting, TEMPLATE_FOLDER, writeSetting } from './vhost';
+import { logSiteWork, type Site, siteOf, sitesOf } from './state';
+import { editVhost, readSetting, servedPath, TEMPLATE_FOLDER, writeSetting } from './vhost';
 
 export const installedVersions = (machine: Machine) => [
   '00',
   ...phpVersions.filter((version) => machine.services[`php-fpm-${version}`].installed),
 ];
 
-const siteOf = (call: Call, machine: Machine) => orCrash(sitesOf(machine).get(call.need('id')));
+const STOP_PAGE = '/www/server/stop';
+
+/** BaoTa notes a served folder other than `/` when it stops a site, and never clears the note. */
+function stopServing(machine: Machine, site: Site) {
+  const served = servedPath(machine, site.name);
+  if (machine.isBaota && served !== site.path) site.notedRunPath = served.slice(site.path.length);
+  writeSetting(
+    machine,
+    site.name,
+    'root',
+    machine.isBaota ? STOP_PAGE : served.replace(site.path, STOP_PAGE),
+  );
+  editVhost(machine, site.name, (text) => text.replaceAll('include', '#include'));
+}
+
+function startServing(machine: Machine, { name, path, notedRunPath = '' }: Site) {
+  editVhost(machine, name, (text) =>
+    text.replace(STOP_PAGE, path + notedRunPath).replaceAll('#include', 'include'),
+  );
+}
 
 /** aaPanel reports success for a site that it does not have. */
 const setStatus =
   (status: '0' | '1', english: string, chinese: string): Handler =>
   (call, machine) => {
     const site = machine.isBaota ? siteOf(call, machine) : sitesOf(machine).get(call.need('id'));
-    if (site) site.status = status;
+    if (site && site.status !== status) {
+      (status === '0' ? stopServing : startServing)(machine, site);
+      site.status = status;
+    }
     const name = call.need('name');
     logSiteWork(machine, `Site [${name}] ${english}!`, `网站[${name}]已被${chinese}!`);
     return success(machine.say(`Site ${english}`, `站点已${chinese}`));

@@ -1,3 +1,4 @@
+import { type Call, orCrash } from '../core/call';
 import type { Machine } from '../machine/machine';
 import { Rows } from '../machine/rows';
 import { machineState } from '../machine/state';
@@ -13,6 +14,8 @@ export interface Site {
   addtime: string;
   edate: string;
   project_type: string;
+  /** BaoTa's `php_run_path`. */
+  notedRunPath?: string;
   certificate?: { issuer: string; dns: string[]; daysLeft: number };
 }
 
@@ -26,11 +29,26 @@ interface Proxy {
   advanced: number;
 }
 
+export interface Redirect {
+  sitename: string;
+  redirectname: string;
+  tourl: string;
+  redirectdomain: string[];
+  redirectpath: string;
+  redirecttype: string;
+  type: number;
+  domainorpath: string;
+  holdpath: number;
+}
+
 export const sitesOf = machineState(() => new Rows<Site>());
 export const domainsOf = machineState(
   () => new Rows<{ id: number; pid: number; name: string; port: number; addtime: string }>(),
 );
 export const proxiesOf = machineState(() => new Set<Proxy>());
+export const redirectsOf = machineState(() => new Set<Redirect>());
+
+export const siteOf = (call: Call, machine: Machine) => orCrash(sitesOf(machine).get(call.need('id')));
 
 export const siteNamed = (machine: Machine, name: string) =>
   sitesOf(machine).all.find((site) => site.name === name);
@@ -40,6 +58,9 @@ export const domainsOfSite = (machine: Machine, id: number | string) =>
 
 export const proxiesOfSite = (machine: Machine, name: string) =>
   [...proxiesOf(machine)].filter(({ sitename }) => sitename === name);
+
+export const redirectsOfSite = (machine: Machine, name: string) =>
+  [...redirectsOf(machine)].filter(({ sitename }) => sitename === name);
 
 export const bindDomain = (machine: Machine, site: Site, name: string, port = 80) =>
   domainsOf(machine).add({ pid: site.id, name, port, addtime: machine.localTime() });

@@ -40,6 +40,7 @@ export const sitesTable = table({
     return {
       ...site,
       certificate: undefined,
+      notedRunPath: undefined,
       backup_count: machine.backups.all.filter(({ type, pid }) => type === 0 && pid === site.id).length,
       domain: domainsOfSite(machine, site.id).length,
       ssl: sslOf(site, machine),
@@ -53,10 +54,6 @@ export const projectRoutes: Record<string, Handler> = {
   '/v2/site?action=get_site_list': v2((_call, machine) =>
     sitesOf(machine).all.map(({ id, name }) => ({ id, name })),
   ),
-  // Not recorded. In the source of 6.8, it sends the stored rows with their programs' state added.
-  '/project/nodejs/get_project_list': (_call, machine) => ({
-    data: sitesOf(machine).all.filter((site) => site.project_type === 'Node'),
-  }),
 };
 
 export const domainTable = table({

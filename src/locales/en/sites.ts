@@ -1,7 +1,9 @@
+import { siteCheck } from './siteCheck';
 import { siteSettings } from './siteSettings';
 
 export const sites = {
   ...siteSettings,
+  ...siteCheck,
   count_one: '{{count}} site',
   count_other: '{{count}} sites',
   search: 'Search sites',

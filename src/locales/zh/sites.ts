@@ -1,9 +1,11 @@
 import type { sites as english } from '../en/sites';
 import type { Translation } from '../translation';
+import { siteCheck } from './siteCheck';
 import { siteSettings } from './siteSettings';
 
 export const sites: Translation<typeof english> = {
   ...siteSettings,
+  ...siteCheck,
   count_other: '{{count}} 个网站',
   search: '搜索网站',
   empty: '还没有网站',

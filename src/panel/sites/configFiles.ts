@@ -6,12 +6,16 @@ import { knownSetup } from '../system/setup';
 import { readSystemFile } from '../system/systemFile';
 import type { Site } from './sites';
 
-const PANEL_FOLDER = '/www/server/panel';
+export const PANEL_FOLDER = '/www/server/panel';
+export const LOGS_FOLDER = '/www/wwwlogs';
 
-export async function findConfigFile(panel: Panel, { name }: Site) {
+/** The panel keeps a site's file for each web server up to date, whichever one is installed. */
+export const vhostPath = ({ name }: Pick<Site, 'name'>, folder = 'nginx') =>
+  `${PANEL_FOLDER}/vhost/${folder}/${name}.conf`;
+
+export async function findConfigFile(panel: Panel, site: Site) {
   const { webServer } = await knownSetup(panel);
-  const folder = webServer === 'openlitespeed' ? 'openlitespeed/detail' : webServer;
-  return `${PANEL_FOLDER}/vhost/${folder}/${name}.conf`;
+  return vhostPath(site, webServer === 'openlitespeed' ? 'openlitespeed/detail' : webServer);
 }
 
 const rewriteReply = z.object({ rewrite: z.array(text), sitePath: z.string().optional() });
@@ -25,9 +29,7 @@ export async function findRewriteFiles(panel: Panel, { name }: Site) {
   );
   const templateFolder = `${PANEL_FOLDER}/rewrite/${sitePath ? 'apache' : 'nginx'}`;
   return {
-    path: sitePath
-      ? `${sitePath.replace(/\/+$/, '')}/.htaccess`
-      : `${PANEL_FOLDER}/vhost/rewrite/${name}.conf`,
+    path: sitePath ? `${sitePath.replace(/\/+$/, '')}/.htaccess` : vhostPath({ name }, 'rewrite'),
     // "0.Current", in the panel's language, stands for the site's own rules.
     templates: rewrite
       .filter((template) => !template.startsWith('0.'))

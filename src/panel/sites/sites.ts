@@ -1,6 +1,8 @@
 import { DateTime } from 'luxon';
 import { z } from 'zod';
 
+import { msg } from '../../locales';
+import { PanelError } from '../client/errors';
 import { escapedText, numeric, optionalText, text } from '../client/fields';
 import type { Params } from '../client/http';
 import type { Panel } from '../client/panel';
@@ -97,6 +99,12 @@ export async function readSite(panel: Panel, { id, name }: Pick<Site, 'id' | 'na
   // aaPanel 6.8 stores some international names unconverted, where their converted form finds nothing.
   const found = await searchSites(panel, name.replace(/[^\w.-]+/g, ' '));
   return found.find((site) => site.id === id) ?? null;
+}
+
+export async function requireSite(panel: Panel, site: Pick<Site, 'id' | 'name'>) {
+  const found = await readSite(panel, site);
+  if (!found) throw new PanelError('failed', msg('sites.gone'));
+  return found;
 }
 
 /** Most of these test and reload the web server before they answer, which is slow with many sites. */

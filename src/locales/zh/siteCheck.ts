@@ -1,0 +1,41 @@
+import type { siteCheck as english } from '../en/siteCheck';
+import type { Translation } from '../translation';
+
+export const siteCheck: Translation<typeof english> = {
+  check: {
+    checking: '正在检查…',
+    asking: '正在从服务器访问首页',
+    checked: '从服务器检查 · {{ago}}',
+    again: '重新检查',
+    failed: '无法检查',
+    noAddress: '该网站的配置文件中没有可访问的域名和端口。',
+    up: '响应 {{status}} · {{ms}} 毫秒',
+    redirects: '重定向到 {{host}}',
+    refusing: '响应 {{why}}',
+    locked: '需要密码才能访问',
+    stopped: '已停止',
+    stoppedHint: '访客看到的是面板的“网站已停止”页面',
+    down: '无法访问 · {{why}}',
+    refused: '连接被拒绝',
+    timeout: '10 秒内没有响应',
+    broken: '连接被关闭',
+    loop: '循环重定向',
+    phpError: 'PHP 错误',
+  },
+  causes: {
+    service: '{{name}} 已停止',
+    config: '{{program}} 配置无法加载',
+    php: 'PHP 致命错误',
+    rules: 'Apache 无法使用伪静态规则',
+    proxy: '没有程序监听 {{target}}',
+    denied: 'www 无法读取 {{name}}',
+    missing: '运行目录不存在',
+    noDocument: '运行目录中没有默认文档',
+    loop: '网站不断重定向到自身',
+    unknown: '未找到原因，请查看日志。',
+    place: '{{file}}，第 {{line}} 行',
+    openFile: '打开文件',
+    permissions: '权限',
+    proxies: '反向代理',
+  },
+};
