@@ -19,6 +19,7 @@ import { ActedHelper } from './helper/actedHelper';
 import { shellOf } from './helper/shell';
 import { Machine } from './machine/machine';
 import type { Profile } from './machine/profile';
+import { powerOf } from './system/restarts';
 
 export interface StandInOptions {
   edition: EditionName;
@@ -50,6 +51,7 @@ export class StandIn {
   mostInFlight = 0;
 
   private inFlight = 0;
+  private downUntil = 0;
   private readonly inbound = new Wire(() => this.link);
   private readonly outbound = new Wire(() => this.link);
   private readonly sockets = new WebSocketServer({ noServer: true });
@@ -62,6 +64,7 @@ export class StandIn {
     this.helper = new ActedHelper(this.machine, jobs, () => this.link.panelTime);
     shellOf(this.machine).program = this.helper;
     shellOf(this.machine).receive = (call) => this.list(call);
+    powerOf(this.machine).goDown = (...how) => void this.goDown(...how);
 
     // Either fails when the caller goes away midway or sends a body that cannot be parsed.
     const web = createServer({ keepAliveTimeout: 0 })
@@ -85,6 +88,15 @@ export class StandIn {
   readonly dropConnections = () => this.listener.dropConnections();
   /** Open connections break, as when a real panel restarts with a new certificate. */
   readonly useCertificate = (name: CertificateName) => this.listener.useCertificate(name);
+
+  private async goDown(downMs: number, restart: () => void, isReboot = false) {
+    const scale = this.link.panelTime ? 1 : 0.01;
+    await pause(this.link.latencyMs + 2000 * scale);
+    this.downUntil = Date.now() + downMs * scale;
+    this.dropConnections();
+    restart();
+    if (isReboot) await this.helper.reboot();
+  }
 
   private async answer(request: IncomingMessage, response: ServerResponse): Promise<void> {
     this.inFlight += 1;
@@ -128,6 +140,7 @@ export class StandIn {
 
   private async receive(request: IncomingMessage, body?: Buffer<ArrayBuffer>) {
     await this.inbound.travel();
+    if (Date.now() < this.downUntil) throw new Error('The panel is restarting');
     const call = await parseCall(request, body);
     const fault = this.list(call);
     await pause(fault.delayMs);

@@ -135,3 +135,24 @@ test('a download that ends while the app is locked is shared only once it is unl
   services.files.discard(uri);
   expect(services.files.shared).toHaveLength(1);
 });
+
+test('a status call that crashes once is tried once more, and a refusing panel is not', async () => {
+  const { standIn, app, status } = await appWithServer();
+  standIn.faults.on('GetNetWork', 'crash-after');
+  await app.status.refresh('server-1', 'automatic');
+  expect(status()).toMatchObject({ lastStatus: 'online', problem: null });
+
+  standIn.faults.on('GetNetWork', 'crash-after', { times: Infinity });
+  await app.status.refreshAll('automatic');
+  await app.status.refreshAll('prompted');
+  expect(status()).toMatchObject({ problem: { cause: 'api-off' }, refusals: 2 });
+  expect(standIn.calls).toHaveLength(2 + 2 + 1);
+});
+
+test('a BaoTa that redirects its first visitor can be added', async () => {
+  const standIn = await standInForTest('baota-11.7');
+  standIn.faults.on(({ isV2 }) => isV2, { reply: { status: 302, headers: { location: '/bind' } } });
+  const { fleet } = await runtimeForTest([]);
+  const form = { name: 'Shop', baseUrl: standIn.url, apiKey: standIn.key, allowSelfSigned: false };
+  expect((await fleet.testAndSave(form, null)).edition).toMatchObject({ family: 'baota', hasV2: false });
+});

@@ -4,13 +4,15 @@ import { editionNames } from '../../dev/panel/editions';
 import { endProcess, listProcesses } from '../../src/panel/processes/processes';
 import { serverClock } from '../../src/panel/system/clock';
 import { identify } from '../../src/panel/system/identify';
+import { restart } from '../../src/panel/system/restart';
 import { readSnapshot } from '../../src/panel/system/status';
 import { readBootTime } from '../../src/panel/system/uptime';
 import { contract } from '../support/contract';
+import { watchedJob } from '../support/panel';
 
 contract(
   'system',
-  ({ reads, onStandIn }) => {
+  ({ reads, writes, onStandIn }) => {
     reads('the status has memory and a root disk', async (panel) => {
       const { memUsedMB, memTotalMB, disks, panelVersion } = await readSnapshot(panel);
       expect(memUsedMB).toBeGreaterThan(0);
@@ -26,6 +28,10 @@ contract(
     reads('it has a clock and booted in the past', async (panel) => {
       expect((await serverClock(panel)).zone.isValid).toBe(true);
       expect(await readBootTime(panel)).toBeLessThan(Date.now());
+    });
+
+    writes('the panel restarts, proved by its new pid', async (panel) => {
+      expect(await restart(panel, 'panel', watchedJob())).toEqual({ verified: true });
     });
 
     reads('processes are listed', async (panel) => {

@@ -7,6 +7,7 @@ import { createPanel } from '../../src/panel/client/createPanel';
 import type { Panel } from '../../src/panel/client/panel';
 import { serverFormRule } from '../../src/panel/servers/rules';
 import { testConnection } from '../../src/panel/servers/testConnection';
+import { sleep } from '../../src/utils/sleep';
 import { clientFor, settingsFor } from './panel';
 import { standInForTest } from './standInForTest';
 
@@ -19,6 +20,7 @@ async function connectLive() {
   const { baseUrl: url, apiKey: key } = serverFormRule(false).parse(typed);
   const settings = {
     ...settingsFor({ url, key }),
+    sleep,
     pin: PANEL_PIN?.replaceAll(':', '').toLowerCase() ?? null,
   };
   const { edition } = await testConnection(settings).catch((error) => {

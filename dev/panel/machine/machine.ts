@@ -60,7 +60,7 @@ export class Machine {
     this.gate = new Gate(this.edition);
     this.disk = new Disk(() => Math.floor(this.nowMs() / 1000));
     this.processes = new Processes(this.disk);
-    this.services = createServices(this.disk, this.processes);
+    this.services = createServices(this.disk, this.processes, this.profile.hostName);
     this.tables = Object.fromEntries(areas.flatMap((area) => Object.entries(area.tables ?? {})));
     this.version = editions[release].version;
     this.bootedAt = this.now().minus({ hours: this.profile.uptimeDays * 24 });

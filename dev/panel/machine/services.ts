@@ -1,10 +1,12 @@
+import { posix } from 'node:path';
+
 import type { Disk } from './disk';
 import type { NewProcess, Processes } from './processes';
 
 interface Software {
   version: string;
   folder: string;
-  /** Within the folder. */
+  /** Absolute, or within the folder. */
   pidFile: string;
   process: NewProcess;
 }
@@ -69,14 +71,14 @@ export class Service {
   }
 
   private get pidFile(): string {
-    return `${this.software.folder}/${this.software.pidFile}`;
+    return posix.resolve(this.software.folder, this.software.pidFile);
   }
 }
 
 export const phpVersions = ['74', '82', '83'] as const;
 
 /** Keyed by the names that `ServiceAdmin` takes. */
-export function createServices(disk: Disk, processes: Processes) {
+export function createServices(disk: Disk, processes: Processes, hostName: string) {
   const service = (folder: string, version: string, pidFile: string, process: NewProcess) =>
     new Service({ folder: `/www/server/${folder}`, version, pidFile, process }, disk, processes);
   const php = (short: (typeof phpVersions)[number], version: string, share: number) =>
@@ -94,7 +96,7 @@ export function createServices(disk: Disk, processes: Processes) {
       cpuShare: 0.08,
       memoryShare: 0.03,
     }),
-    mysqld: service('mysql', 'mariadb_10.11.18', 'mysqld.pid', {
+    mysqld: service('mysql', 'mariadb_10.11.18', `/www/server/data/${hostName}.pid`, {
       name: 'mysqld',
       user: 'mysql',
       cpuShare: 0.24,
@@ -104,7 +106,7 @@ export function createServices(disk: Disk, processes: Processes) {
     'php-fpm-74': php('74', '7.4.33', 0.04),
     'php-fpm-82': php('82', '8.2.28', 0.32),
     'php-fpm-83': php('83', '8.3.19', 0.1),
-    'pure-ftpd': service('pure-ftpd', '1.0.50', 'pure-ftpd.pid', { name: 'pure-ftpd' }),
+    'pure-ftpd': service('pure-ftpd', '1.0.50', '/var/run/pure-ftpd.pid', { name: 'pure-ftpd' }),
     redis: service('redis', '7.0.15', 'redis.pid', {
       name: 'redis-server',
       user: 'redis',

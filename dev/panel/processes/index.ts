@@ -9,7 +9,6 @@ import { uptimeOf } from '../system/status';
 /** The services start their own. */
 const DEMO_PROCESSES: NewProcess[] = [
   { name: 'cron' },
-  { name: 'BT-Panel', cpuShare: 0.04, memoryShare: 0.04, threads: 2 },
   { name: 'BT-Task', cpuShare: 0.01, memoryShare: 0.015, threads: 10 },
   { name: 'fail2ban-server', cpuShare: 0.01, memoryShare: 0.012, threads: 5 },
   { name: 'node', user: 'www', cpuShare: 0.12, memoryShare: 0.11, threads: 11 },

@@ -2,6 +2,10 @@ import type { Handler } from '../area';
 import { failure, plainSuccess, success } from '../core/replies';
 import type { Machine } from '../machine/machine';
 import type { Service } from '../machine/services';
+import { writeLog } from './errorLogs';
+
+/** What aaPanel 8.29's watchdog starts again, unless `/v2` stopped it. The real one takes 6 s. */
+const WATCHED = ['nginx', 'mysqld'];
 
 /** What `nginx -t` prints while `services.nginx.brokenConfig` is set, marked up as the panels quote it. */
 function nginxTestOutput(machine: Machine): string {
@@ -13,6 +17,7 @@ function nginxTestOutput(machine: Machine): string {
 }
 
 function failedStart(name: string, machine: Machine) {
+  writeLog(machine, name, 'failed to load the configuration file');
   if (!name.startsWith('php-fpm'))
     return failure(machine.say(`${name} service failed to start`, `${name}服务启动失败`));
   const time = machine.now().toFormat('dd-MMM-yyyy HH:mm:ss');
@@ -52,6 +57,9 @@ export const serviceAdmin: Handler = (call, machine) => {
   if (starts && !service.running) {
     if (service.brokenConfig) return failedStart(name, machine);
     service.running = true;
+    writeLog(machine, name);
   }
+  if (type === 'stop' && machine.release === 'aapanel-8.29' && !call.isV2)
+    service.running = WATCHED.includes(name);
   return plainSuccess(machine);
 };

@@ -10,10 +10,11 @@ function systemDate(machine: Machine): string {
   return `${machine.localTime(now)} ${letters} ${now.toFormat('ZZZ')}`;
 }
 
-const describe = ({ installed, version, running }: Service) => ({
+/** The panel goes by a socket or pid file, which a crash leaves behind. */
+const describe = ({ installed, version, seemsRunning }: Service) => ({
   setup: installed,
   version: installed && version,
-  status: running,
+  status: seemsRunning,
 });
 
 /** Like the real reply, it gives away the MySQL root password and the security entrance. */
@@ -32,7 +33,7 @@ export function configInfo(machine: Machine) {
         ? { setup: true, version, max: '50', maxTime: 0, pathinfo: true, status: seemsRunning }
         : [];
     }),
-    web: { ...describe(services.nginx), type: 'nginx' },
+    web: { ...describe(services.nginx), status: services.nginx.running, type: 'nginx' },
     tomcat: { setup: false, status: false, version: false },
     mysql: describe(services.mysqld),
     // The panels call a running Redis stopped, and BaoTa calls it absent too.

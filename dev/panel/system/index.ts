@@ -2,6 +2,7 @@ import type { Area } from '../area';
 import { envelope } from '../core/replies';
 import { perEdition } from '../editions';
 import { configInfo } from './configInfo';
+import { reboot, restartPanel, startPanelProcess } from './restarts';
 import { loadAverage, network, systemTotal, uptimeOf } from './status';
 import { mountLine } from './volumes';
 
@@ -23,6 +24,8 @@ export const system: Area = {
     '/v2/system?action=GetSystemTotal': (_, machine) => envelope(machine, systemTotal(machine)),
     '/system?action=GetLoadAverage': (_, machine) => loadAverage(machine),
     '/system?action=GetConcifInfo': (_, machine) => configInfo(machine),
+    '/system?action=ReWeb': restartPanel,
+    '/system?action=RestartServer': reboot,
   },
   answerMs: {
     GetNetWork: perEdition(87, 202, 23, 760),
@@ -39,6 +42,8 @@ export const system: Area = {
     disk.write(`/usr/share/zoneinfo/${profile.zone}`, 'TZif2\0');
     disk.link('/etc/localtime', `/usr/share/zoneinfo/${profile.zone}`);
     disk.generate('/proc/self/mounts', () => profile.disks.map(mountLine).join(''));
+    disk.generate('/proc/sys/kernel/hostname', () => `${profile.hostName}\n`);
+    startPanelProcess(machine);
     disk.generate('/proc/uptime', () => {
       const seconds = uptimeOf(machine).as('seconds');
       const idleSeconds = seconds * profile.cores * (1 - profile.cpuPct / 100);

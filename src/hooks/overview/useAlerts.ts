@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import type { Alert } from '../../state/alerts/alert';
 import { backupAlerts, certificateAlerts, diskAlerts, serviceAlerts } from '../../state/alerts/rules';
-import { stoppedApplicationsQuery } from '../../state/applications/queries';
+import { applicationsQuery } from '../../state/applications/queries';
 import { allDatabasesQuery } from '../../state/databases/queries';
 import type { PanelQuery } from '../../state/queries';
 import { allSitesQuery } from '../../state/sites/queries';
@@ -48,7 +48,7 @@ function useUndismissed(kind: Alert['kind'], found: Alert[] | undefined) {
 
 export function useAlerts(isDue: boolean) {
   const disks = useFromSnapshot(useServer().id, (snapshot) => snapshot.disks);
-  const stopped = useAlertQuery(stoppedApplicationsQuery, isDue);
+  const stopped = useAlertQuery(applicationsQuery, isDue)?.filter(({ state }) => state === 'stopped');
   const sites = useAlertQuery(allSitesQuery, isDue);
   const databases = useAlertQuery(allDatabasesQuery, isDue);
   return [

@@ -24,6 +24,7 @@ export const applications = {
     question: 'Start {{name}}?',
     message: 'It starts with its current configuration.',
     done: '{{name}} is running',
+    noEffect: 'The panel reported success, but {{name}} is not running.',
   },
   stop: {
     action: 'Stop',
@@ -31,13 +32,15 @@ export const applications = {
     question: 'Stop {{name}}?',
     message: 'Everything that depends on it stops working until it is started again.',
     done: '{{name}} is stopped',
+    noEffect: 'The panel reported success, but {{name}} is still running.',
   },
   restart: {
     action: 'Restart',
     title: 'Restart {{name}}',
     question: 'Restart {{name}}?',
-    message: 'Open connections are cut, and it is away for a moment.',
-    done: 'Restart accepted; {{name}} is running',
+    message: 'Open connections are closed, and it is briefly unavailable.',
+    done: 'Restarted {{name}}',
+    noEffect: 'The panel reported success, but {{name}} did not restart.',
   },
   reload: {
     action: 'Reload',
@@ -45,9 +48,7 @@ export const applications = {
     question: 'Reload {{name}}?',
     message: 'It reads its configuration again without stopping.',
     done: 'Reload accepted; {{name}} is running',
+    noEffect: '{{name}} is not running after the reload.',
   },
-  not: {
-    running: 'The panel reported success, but {{name}} is not running. Check its configuration.',
-    stopped: 'The panel reported success, but {{name}} is still running.',
-  },
+  withLog: '{{reason}}\nThe last lines of its log:\n{{lines}}',
 };

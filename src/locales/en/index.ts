@@ -11,6 +11,7 @@ import { monitoring } from './monitoring';
 import { overview } from './overview';
 import { problems } from './problems';
 import { processes } from './processes';
+import { restart } from './restart';
 import { servers } from './servers';
 import { settings } from './settings';
 import { shared } from './shared';
@@ -22,6 +23,7 @@ export const en = {
   ...shared,
   problems,
   servers,
+  restart,
   help,
   helper,
   overview,

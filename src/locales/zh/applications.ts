@@ -26,6 +26,7 @@ export const applications: Translation<typeof english> = {
     question: '启动 {{name}}？',
     message: '将使用当前配置启动。',
     done: '{{name}} 已在运行',
+    noEffect: '面板提示成功，但 {{name}} 并未运行。',
   },
   stop: {
     action: '停止',
@@ -33,13 +34,15 @@ export const applications: Translation<typeof english> = {
     question: '停止 {{name}}？',
     message: '在重新启动之前，依赖它的一切都将无法工作。',
     done: '{{name}} 已停止',
+    noEffect: '面板提示成功，但 {{name}} 仍在运行。',
   },
   restart: {
     action: '重启',
     title: '重启 {{name}}',
     question: '重启 {{name}}？',
     message: '现有连接会被断开，服务将短暂中断。',
-    done: '面板已受理重启，{{name}} 正在运行',
+    done: '已重启 {{name}}',
+    noEffect: '面板提示成功，但 {{name}} 并未重启。',
   },
   reload: {
     action: '重载',
@@ -47,9 +50,7 @@ export const applications: Translation<typeof english> = {
     question: '重载 {{name}}？',
     message: '将在不停止服务的情况下重新读取配置。',
     done: '面板已受理重载，{{name}} 正在运行',
+    noEffect: '重载后 {{name}} 未在运行。',
   },
-  not: {
-    running: '面板提示成功，但 {{name}} 并未运行，请检查其配置。',
-    stopped: '面板提示成功，但 {{name}} 仍在运行。',
-  },
+  withLog: '{{reason}}\n日志的最后几行：\n{{lines}}',
 };

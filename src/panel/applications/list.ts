@@ -1,19 +1,23 @@
+import { z } from 'zod';
+
 import { hasCode } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { readSetup, type Setup } from '../system/setup';
 import { readSystemFile } from '../system/systemFile';
+import { readMainProcess } from './mainProcess';
 
-export type ApplicationState = 'running' | 'stopped' | 'unknown';
-
-export interface Application {
+export const applicationSchema = z.object({
   /** The name that the panel's service control knows it by. */
-  id: string;
-  kind: 'web' | 'database' | 'php' | 'ftp' | 'cache';
-  name: string;
-  version: string;
-  /** Null where the panel's word cannot be trusted, until `readState` has looked at the process. */
-  state: ApplicationState | null;
-}
+  id: z.string(),
+  kind: z.enum(['web', 'database', 'php', 'ftp', 'cache']),
+  name: z.string(),
+  version: z.string(),
+  state: z.enum(['running', 'stopped', 'unknown']),
+  /** From its pid file, which a crash leaves behind. */
+  pid: z.number().optional(),
+});
+
+export type Application = z.infer<typeof applicationSchema>;
 
 const webServers: Record<string, { id: string; name: string }> = {
   nginx: { id: 'nginx', name: 'nginx' },
@@ -21,11 +25,12 @@ const webServers: Record<string, { id: string; name: string }> = {
   openlitespeed: { id: 'webserver', name: 'OpenLiteSpeed' },
 };
 
-function stateOf(running: boolean | null): ApplicationState {
+function stateOf(running: boolean | null): Application['state'] {
   if (running === null) return 'unknown';
   return running ? 'running' : 'stopped';
 }
 
+/** The states here stand only where there is no pid file. A dead PHP is listed as running, so it needs one. */
 function listedIn({ web, webServer, mysql, php, ftp }: Setup) {
   const listed: Application[] = [];
   if (web) {
@@ -39,7 +44,7 @@ function listedIn({ web, webServer, mysql, php, ftp }: Setup) {
   }
   for (const { version: digits } of php.filter(({ version }) => /^\d{2,3}$/.test(version))) {
     const version = `${digits[0]}.${digits.slice(1)}`;
-    listed.push({ id: `php-fpm-${digits}`, kind: 'php', name: `PHP ${version}`, version, state: null });
+    listed.push({ id: `php-fpm-${digits}`, kind: 'php', name: `PHP ${version}`, version, state: 'stopped' });
   }
   if (ftp) {
     const { version, running } = ftp;
@@ -49,37 +54,33 @@ function listedIn({ web, webServer, mysql, php, ftp }: Setup) {
 }
 
 /** The panel's word on Redis is wrong either way, so its version file shows whether it is installed. */
-export async function listApplications(panel: Panel): Promise<Application[]> {
+async function listInstalled(panel: Panel): Promise<Application[]> {
   const [setup, redis] = await Promise.all([
     readSetup(panel),
     readSystemFile(panel, '/www/server/redis/version.pl'),
   ]);
   const listed = listedIn(setup);
   if (redis === null) return listed;
-  return [...listed, { id: 'redis', kind: 'cache', name: 'Redis', version: redis.trim(), state: null }];
+  return [...listed, { id: 'redis', kind: 'cache', name: 'Redis', version: redis.trim(), state: 'stopped' }];
 }
 
-async function isAlive(panel: Panel, pidFile: string, command: string) {
-  const pid = (await readSystemFile(panel, pidFile))?.trim() ?? '';
-  if (!/^\d+$/.test(pid)) return false;
-  return (await readSystemFile(panel, `/proc/${pid}/comm`))?.startsWith(command) ?? false;
-}
-
-/** A dead PHP is listed as running while its socket file remains, so PHP and Redis are found by pid. */
-export async function readState(panel: Panel, id: string): Promise<ApplicationState> {
-  const php = /^php-fpm-(\d+)$/.exec(id)?.[1];
+/** The panel goes by files that a crash leaves behind, so the process itself is looked for. */
+async function withTrueState(panel: Panel, listed: Application): Promise<Application> {
   try {
-    if (php) return stateOf(await isAlive(panel, `/www/server/php/${php}/var/run/php-fpm.pid`, 'php-fpm'));
-    if (id === 'redis') return stateOf(await isAlive(panel, '/www/server/redis/redis.pid', 'redis-server'));
-    return listedIn(await readSetup(panel)).find((listed) => listed.id === id)?.state ?? 'unknown';
+    const process = await readMainProcess(panel, listed.id);
+    return process ? { ...listed, state: stateOf(process.isAlive), pid: process.pid } : listed;
   } catch (error) {
-    if (hasCode(error, 'unsupported', 'bad-reply')) return 'unknown';
+    if (hasCode(error, 'unsupported', 'bad-reply')) return { ...listed, state: 'unknown' };
     throw error;
   }
 }
 
-export async function listStoppedApplications(panel: Panel) {
-  const applications = await listApplications(panel);
-  const states = await Promise.all(applications.map(({ id, state }) => state ?? readState(panel, id)));
-  return applications.filter((_, index) => states[index] === 'stopped');
+export async function listApplications(panel: Panel) {
+  return Promise.all((await listInstalled(panel)).map((listed) => withTrueState(panel, listed)));
+}
+
+/** Null if it is not installed. */
+export async function readApplication(panel: Panel, id: string) {
+  const listed = (await listInstalled(panel)).find((application) => application.id === id);
+  return listed ? withTrueState(panel, listed) : null;
 }

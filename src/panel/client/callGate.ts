@@ -48,6 +48,8 @@ export function createCallGate(initialBlock: Problem | null, onContact: (problem
     /** Makes the next call go alone, with the rest waiting for its answer. */
     doubt,
 
+    isBlocked: () => block !== null,
+
     async admit<T>(send: () => Promise<T>, { lane, isWrite, asked, beginWrite }: Admission): Promise<T> {
       // No write goes out long after its tap: not behind slow transfers, and not behind a failed call.
       if (isWrite && lane === 'long' && lanes.long.pending === MOST_LONG) {

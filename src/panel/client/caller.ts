@@ -11,7 +11,7 @@ import { TransportError, type Reply, type TransportFailure } from './transport';
 
 export interface Call extends Admission {
   send: (signature: Params) => Promise<Reply>;
-  /** The status call cannot crash, so a page in place of its answer is the gate's doing. */
+  /** The status call does not crash twice, so a page in place of its answer is the gate's doing. */
   isStatus?: boolean;
   /** The panel answers nothing else while it works on this. */
   stallsPanel?: boolean;
@@ -20,6 +20,10 @@ export interface Call extends Admission {
 export type Answer = Extract<Decoded, { kind: 'data' | 'refusal' }>;
 
 const mayHaveArrived: TransportFailure[] = ['timeout', 'dropped', 'too-large'];
+
+/** BaoTa's status call can crash once, and a panel that no one has opened redirects its first visitor. */
+const mayPassNextTime = ({ status, headers }: Reply, { isStatus, isWrite }: Call) =>
+  (isStatus && status === 404) || (!isWrite && /\/bind\b/.test(headers.location ?? ''));
 
 interface CallerParts {
   gate: CallGate;
@@ -74,6 +78,7 @@ export function createCaller({ gate, sign, sendStatus, isHttps }: CallerParts) {
     if (call.stallsPanel) stallingCalls += 1;
     try {
       reply = await call.send(await sign());
+      if (mayPassNextTime(reply, call) && !gate.isBlocked()) reply = await call.send(await sign());
     } catch (error) {
       throw explain(error, call);
     } finally {

@@ -24,3 +24,16 @@ export async function startRecording(panel: Panel) {
     noEffect: msg('monitoring.turnOn.stillOff'),
   });
 }
+
+/** Puts back a setting that `readRecording` gave earlier, if it has changed. */
+export async function restoreRecording(panel: Panel, { isOn, daysKept }: z.infer<typeof settingReply>) {
+  async function isAsBefore() {
+    const now = await readRecording(panel);
+    return now.isOn === isOn && (!isOn || now.daysKept === daysKept);
+  }
+  if (await isAsBefore()) return { verified: true };
+  return writeAndVerify({
+    send: () => panel.write(ROUTE, isOn ? { type: 1, day: daysKept } : { type: 0 }),
+    readBack: isAsBefore,
+  });
+}

@@ -14,3 +14,8 @@ export async function readSystemFile(panel: Panel, path: string) {
     throw error;
   }
 }
+
+export async function readPidFile(panel: Panel, path: string) {
+  const pid = (await readSystemFile(panel, path))?.trim() ?? '';
+  return /^\d+$/.test(pid) ? Number(pid) : null;
+}

@@ -3,9 +3,7 @@ import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 import { useToggle } from '../../components/useToggle';
 import { applicationCommand } from '../../state/applications/changes';
-import { applicationStateQuery } from '../../state/applications/queries';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
-import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useText } from '../../locales/useText';
 import { commands } from '../../panel/applications/control';
 import type { Application } from '../../panel/applications/list';
@@ -39,11 +37,8 @@ export function ApplicationRow({ application }: { application: Application }) {
   const t = useText();
   const start = useStartChange();
   const menu = useToggle();
-  const probe = usePanelQuery(applicationStateQuery(id), { enabled: listedState === null });
   const isChanging = useIsChanging(applicationTarget(application));
-  const state = isChanging
-    ? 'working'
-    : (listedState ?? probe.data ?? (probe.isLoading ? 'checking' : 'unknown'));
+  const state = isChanging ? 'working' : listedState;
 
   const actions = commands.map((command) => ({
     label: t(`applications.${command}.action`),

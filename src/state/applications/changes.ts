@@ -1,11 +1,10 @@
 import { msg, t } from '../../locales';
-import { controlApplication, type Command } from '../../panel/applications/control';
-import type { Application } from '../../panel/applications/list';
+import { controlApplication, type ApplicationRef, type Command } from '../../panel/applications/control';
 import type { Change } from '../../runtime/change';
 import { queryKeys } from '../queryKeys';
 import { applicationTarget } from '../targets';
 
-export function applicationCommand(application: Application, command: Command): Change {
+export function applicationCommand(application: ApplicationRef, command: Command): Change {
   const named = { name: application.name };
   return {
     touches: [applicationTarget(application)],
