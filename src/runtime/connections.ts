@@ -26,7 +26,11 @@ function afterContact(status: ServerStatus, problem: Problem | null): ServerStat
 export type Connections = ReturnType<typeof createConnections>;
 
 /** Keeps one panel client for each saved server, and records what its calls show about reaching it. */
-export function createConnections({ transport, keyStore, crypto, sleep }: Services, storage: Storage) {
+export function createConnections(
+  { transport, keyStore, crypto, sleep }: Services,
+  storage: Storage,
+  onConnect: (serverId: string, panel: Panel) => void,
+) {
   const servers = storage.open(serverRecords);
   const statuses = storage.open(statusRecords);
   const panels = new Map<string, Panel>();
@@ -68,6 +72,7 @@ export function createConnections({ transport, keyStore, crypto, sleep }: Servic
       },
     });
     panels.set(serverId, panel);
+    onConnect(serverId, panel);
     return panel;
   }
 

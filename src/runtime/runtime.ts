@@ -2,6 +2,8 @@ import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '../device/services';
+import { onMoved } from '../panel/files/moves';
+import { createDrafts } from '../storage/drafts';
 import { serverRecords, statusRecords } from '../storage/servers';
 import { SETTINGS_ID, settingsRecords } from '../storage/settings';
 import { createStorage } from '../storage/storage';
@@ -27,7 +29,10 @@ export function createRuntime(device: Services, storedChanges: StoredChanges) {
   const settings = storage.open(settingsRecords);
   // A retry after a refusal would count toward the panel's lock-out.
   const queries = new QueryClient({ defaultOptions: { queries: { retry: false, gcTime: 30 * 60_000 } } });
-  const connections = createConnections(services, storage);
+  const drafts = createDrafts(services);
+  const connections = createConnections(services, storage, (serverId, panel) =>
+    onMoved(panel, (from, to) => void drafts.move(serverId, from, to).catch(() => undefined)),
+  );
   const toasts = createToasts();
   const questions = createQuestions();
   const changes = createChangeRunner({
@@ -54,6 +59,7 @@ export function createRuntime(device: Services, storedChanges: StoredChanges) {
     isLocked,
     sheets,
     storage,
+    drafts,
     queries,
     connections,
     toasts,

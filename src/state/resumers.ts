@@ -1,10 +1,12 @@
 import type { Resumer } from '../runtime/change';
 import { restartResumer } from './servers/restarts';
 import { databaseResumers } from './databases/jobs';
+import { saveResumer } from './editor/changes';
 import { archiverResumer } from './files/archiving';
 import { siteBackupResumer } from './sites/backupChanges';
 
 export const allResumers = (): Resumer[] => [
+  saveResumer,
   restartResumer,
   siteBackupResumer,
   ...databaseResumers,

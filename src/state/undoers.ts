@@ -1,5 +1,6 @@
 import type { Undoer } from '../runtime/undo';
 import { restoreUndo } from './databases/jobs';
+import { saveUndo } from './editor/reverting';
 import { deletionUndo } from './files/deletions';
 
-export const allUndoers = (): Undoer[] => [restoreUndo, deletionUndo];
+export const allUndoers = (): Undoer[] => [restoreUndo, deletionUndo, saveUndo];

@@ -1,22 +1,30 @@
 import { expect } from 'vitest';
 
+import { readHistory } from '../../src/panel/editor/history';
 import { openFile, openText } from '../../src/panel/editor/open';
-import { Conflict, saveFile } from '../../src/panel/editor/save';
+import { saveFile } from '../../src/panel/editor/save';
+import { Conflict } from '../../src/panel/editor/saveErrors';
 import { sendCreate, sendDelete } from '../../src/panel/files/calls';
 import { statPath } from '../../src/panel/files/listing';
+import { testWebServerConfig } from '../../src/panel/webServer/config';
 import { contract } from '../support/contract';
+import { watchedJob } from '../support/panel';
 
 contract('editor', ({ reads, writes }) => {
   reads('opens a text file', async (panel) => {
     expect(await openText(panel, '/etc/hosts')).toMatchObject({
       text: expect.stringContaining('localhost'),
       mtime: expect.any(Number),
-      readOnly: null,
+      isLocked: false,
     });
   });
 
   reads('says that a missing file is missing', async (panel) => {
     await expect(openFile(panel, '/etc/pilotlight-none.txt')).rejects.toThrow('does not exist');
+  });
+
+  reads("tests the web server's config through the helper", async (panel) => {
+    expect(await testWebServerConfig(panel)).toEqual({ isTested: expect.any(Boolean), fault: null });
   });
 
   writes(
@@ -29,7 +37,7 @@ contract('editor', ({ reads, writes }) => {
         const empty = await openText(panel, path);
         let file = empty;
         for (const text of ['héllo 中文 😀 <b>&amp; a+b %20\n', 'a\r\nb\nc\r\n']) {
-          ({ file } = await saveFile(panel, file, text));
+          ({ file } = await saveFile(panel, file, { ...file, text }, watchedJob()));
           expect((await openText(panel, path)).text).toBe(text);
           expect(await statPath(panel, path)).toMatchObject({
             perms,
@@ -37,7 +45,10 @@ contract('editor', ({ reads, writes }) => {
             sizeBytes: Buffer.byteLength(text),
           });
         }
-        await expect(saveFile(panel, empty, 'stale')).rejects.toBeInstanceOf(Conflict);
+        await expect(
+          saveFile(panel, empty, { ...empty, text: 'stale' }, watchedJob()),
+        ).rejects.toBeInstanceOf(Conflict);
+        expect((await readHistory(panel, path)).versions).toHaveLength(2);
       } finally {
         await sendDelete(panel, path, 'File');
       }

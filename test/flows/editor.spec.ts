@@ -1,3 +1,5 @@
+import iconv from 'iconv-lite';
+
 import { fullEditionNames } from '../../dev/panel/editions';
 import { editorFrame, editorText, openInEditor, SHOP, typeAtEnd } from '../support/editorPage';
 import { card, control, expect, goTo, test } from '../support/flow';
@@ -58,10 +60,10 @@ test('a draft outlasts a dropped link and a restart, and goes on Save', async ({
   const standIn = await openServer();
   await openInEditor(page, '.env');
   await typeAtEnd(page, 'X');
-  standIn.faults.on('SaveFileBody', 'drop-before');
+  standIn.faults.on('editor.save', 'drop-before');
   await goTo(page, 'Save');
-  await expect(page.getByText('No clear answer came').first()).toBeVisible();
-  await expect.poll(() => keptFiles(page)).toBe(2);
+  await expect(page.getByText('did not reach the server').first()).toBeVisible();
+  await expect.poll(() => keptFiles(page)).toBe(3);
 
   await page.reload();
   await card(page, 'Shop').click();
@@ -86,7 +88,7 @@ test('edits outlast a visit to another tab, and leaving with them asks first', a
   await expect(page.locator('iframe')).toHaveCount(0);
   await goTo(page, '.env');
   await expect(editorText(page)).toContainText(/MAINTENANCE=0$/);
-  expect(standIn.calls.map(({ action }) => action)).not.toContain('SaveFileBody');
+  expect(standIn.calls.map(({ action }) => action)).not.toContain('editor.save');
 });
 
 test('a failed read leaves nothing to type into or save', async ({ page, openServer }) => {
@@ -108,4 +110,68 @@ test('a file that turns out not to be text can be downloaded', async ({ page, op
   const download = page.waitForEvent('download');
   await goTo(page, 'Download');
   expect((await download).suggestedFilename()).toContain('env');
+});
+
+test('an encoding is chosen from its sample, can be corrected, and is kept', async ({ page, openServer }) => {
+  const { disk } = (await openServer()).machine;
+  disk.write(ENV, iconv.encode('NAME=Müller\r\n', 'win1252'));
+  await goTo(page, 'Files', 'shop.example.test', '.env');
+  await page.getByText('Simplified Chinese · GBK').click();
+  await expect(editorText(page)).toContainText('M黮ler');
+  await goTo(page, 'More actions', 'Encoding');
+  await page.getByText('Western · Windows-1252').click();
+  await expect(editorText(page)).toContainText('Müller');
+
+  await typeAtEnd(page, '€中');
+  await goTo(page, 'Save');
+  await expect(page.getByRole('alert')).toContainText('cannot store 中 (line 2)');
+  await editorText(page).press('Control+End');
+  await editorText(page).press('Backspace');
+  await goTo(page, 'Save');
+  await expect.poll(() => disk.read(ENV)).toEqual(iconv.encode('NAME=Müller\r\n€', 'win1252'));
+});
+
+test('a save can be undone, and an earlier version brought back', async ({ page, openServer }) => {
+  const { disk } = (await openServer()).machine;
+  disk.write(ENV, 'A=1\r\n');
+  await openInEditor(page, '.env');
+  await typeAtEnd(page, 'B=2');
+  await goTo(page, 'Save');
+  await page.getByText('Undo', { exact: true }).click();
+  await expect(editorText(page)).toHaveText('A=1');
+
+  await goTo(page, 'More actions', 'Earlier versions');
+  await page.getByText('8 B', { exact: true }).click();
+  await expect(page.getByRole('dialog').last()).toContainText(/Only in this version.*B=2/);
+  await goTo(page, 'Restore');
+  await expect(editorText(page)).toContainText('B=2');
+  expect(disk.readText(ENV)).toBe('A=1\r\nB=2');
+});
+
+test('a file that is gone can be created again, or saved under another name', async ({
+  page,
+  openServer,
+}) => {
+  const { disk } = (await openServer()).machine;
+  disk.write(ENV, 'A=1', { mode: 0o600 });
+  await openInEditor(page, '.env');
+  await typeAtEnd(page, '2');
+  disk.remove(ENV);
+  await goTo(page, 'Save', 'Create');
+  await expect(page.getByText('Saved .env')).toBeVisible();
+  expect(disk.readText(ENV)).toBe('A=12');
+
+  await typeAtEnd(page, '3');
+  disk.remove(ENV);
+  await goTo(page, 'Save', 'Save as');
+  const path = page.getByLabel('Path of the new file');
+  const save = page.getByRole('dialog').getByRole('button', { name: 'Save' });
+  await path.fill(`${SHOP}/index.php`);
+  await save.click();
+  await expect(page.getByText('This name is already taken.')).toBeVisible();
+  await path.fill(`${SHOP}/my .env`);
+  await save.click();
+  await expect(page.getByText('Saved my .env')).toBeVisible();
+  await expect(control(page, 'Save')).toBeDisabled();
+  expect([disk.readText(`${SHOP}/my .env`), disk.stat(`${SHOP}/my .env`).mode]).toEqual(['A=123', 0o600]);
 });

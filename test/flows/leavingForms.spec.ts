@@ -71,7 +71,7 @@ const editorSave = {
   },
   submit: (page) => goTo(page, 'Save'),
   cancel: (page) => goTo(page, 'Back', 'Discard'),
-  write: 'SaveFileBody',
+  write: 'editor.save',
   leave: 'Back',
   result: 'Saved index.php',
   isDone: ({ disk }) => disk.readText(`${SHOP_ROOT}/index.php`).includes('MINE'),

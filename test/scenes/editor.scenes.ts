@@ -32,14 +32,19 @@ scenes('editor', async ({ page, openServer, capture }) => {
 
 scenes('editor-limits', async ({ page, openServer, capture }) => {
   const { disk } = (await openServer('baota-11.7')).machine;
+  const authors = '{\n  "authors": ["Jörg Müller", "Zoë Ångström"],\n  "city": "Orl';
   disk.write(
     `${SHOP}/composer.json`,
-    Buffer.from(`\ufeff${disk.readText(`${SHOP}/composer.json`)}`, 'utf16le'),
+    Buffer.concat([Buffer.from(authors), Buffer.from('éans"\n}\n', 'latin1')]),
   );
   disk.write(`${SHOP}/cache`, Buffer.alloc(48_000));
-  await openInEditor(page, 'composer.json');
-  await expect(editorText(page)).toHaveAttribute('contenteditable', 'false');
-  await capture('read-only');
+  await goTo(page, 'Files', 'shop.example.test', 'composer.json');
+  const utf8 = page.getByText('Unicode · UTF-8');
+  await expect(utf8).toBeVisible();
+  await capture('encoding');
+  await utf8.click();
+  await expect(editorText(page)).toContainText('Orl\\xE9ans');
+  await capture('stray-byte');
 
   await goTo(page, 'Back', 'cache');
   await expect(page.getByText('This file is not text.')).toBeVisible();
@@ -57,4 +62,39 @@ scenes('editor-rewrite', async ({ page, openServer, capture }) => {
   await goTo(page, 'Save', 'Go to line 4');
   await expect(editorText(page).locator('.cm-activeLine')).toContainText('rewrit');
   await capture('refused');
+});
+
+scenes('editor-history', async ({ page, openServer, capture }) => {
+  const { disk } = (await openServer()).machine;
+  const path = `${SHOP}/index.php`;
+  for (const hours of [2, 30, 200]) {
+    const text = disk.readText(path).replace('a few minutes', `${hours} hours`);
+    disk.write(`/www/backup/file_history${path}/${Math.floor(Date.now() / 1000) - hours * 3600}`, text);
+  }
+  await openInEditor(page, 'index.php');
+  await typeAtEnd(page, '// Draft');
+  await goTo(page, 'More actions', 'Earlier versions');
+  const newest = page
+    .getByRole('dialog')
+    .getByText(/\d K?B$/)
+    .first();
+  await expect(newest).toBeVisible();
+  await capture('list');
+  await newest.click();
+  await expect(page.getByText('Only in this version')).toBeVisible();
+  await capture('version');
+
+  await page.reload();
+  disk.write(path, disk.readText(path).replace('/.env', '/.env.live'));
+  await card(page, 'Shop').click();
+  await openInEditor(page, 'index.php');
+  await goTo(page, 'Review');
+  await capture('old-draft');
+
+  disk.remove(path);
+  await goTo(page, 'Open', 'Save');
+  await expect(page.getByText('File no longer on server')).toBeVisible();
+  await capture('gone');
+  await goTo(page, 'Save as');
+  await capture('save-as');
 });

@@ -1,21 +1,12 @@
-import { once } from 'node:events';
-import { createServer } from 'node:net';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { reloadWebServer, testWebServerConfig } from '../../src/panel/webServer/config';
 import { watchedJob } from '../support/panel';
 import { realServer } from '../support/realServer';
-import { startApache, startNginx, startPhp } from '../support/webStack';
+import { startApache, startNginx, startPhp, takenPort } from '../support/webStack';
 
 const REWRITE = '/www/server/panel/vhost/rewrite/shop.test.conf';
 const VHOST = '/www/server/panel/vhost/apache/shop.test.conf';
-
-async function takenPort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  onTestFinished(() => void listener.close());
-  return listener.address().port;
-}
 
 describe('nginx', () => {
   async function start() {

@@ -29,6 +29,13 @@ export async function freePort() {
   return port as number;
 }
 
+export async function takenPort() {
+  const listener = createServer().listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  onTestFinished(() => void listener.close());
+  return listener.address().port;
+}
+
 function write(path: string, content: string, mode = 0o644) {
   fs.mkdirSync(dirname(path), { recursive: true });
   fs.writeFileSync(path, content, { mode });

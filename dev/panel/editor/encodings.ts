@@ -16,18 +16,5 @@ export function decode(bytes: Buffer, guesses: boolean): { encoding: string; dat
     return { encoding: guesses && data !== '' && isAscii(bytes) ? 'ascii' : 'utf-8', data };
   }
   const data = iconv.decode(bytes, 'gbk');
-  return encode(data, 'GBK').equals(bytes) ? { encoding: 'GBK', data } : null;
-}
-
-/** Drops what the encoding lacks, without a word. */
-export function encode(text: string, encoding: string): Buffer {
-  if (/^(ascii|utf-8)$/i.test(encoding)) return Buffer.from(text);
-  if (encoding === 'UTF-8-SIG') return Buffer.from(BOM + text);
-  // Python's GBK has no euro sign.
-  const fits = (character: string) =>
-    character !== '€' && iconv.decode(iconv.encode(character, encoding), encoding) === character;
-  return iconv.encode(
-    text.replace(/\P{ASCII}/gu, (character) => (fits(character) ? character : '')),
-    encoding,
-  );
+  return iconv.encode(data, 'gbk').equals(bytes) ? { encoding: 'GBK', data } : null;
 }

@@ -1,9 +1,10 @@
 import type { Area } from '../area';
 import { perEdition } from '../editions';
+import { editorJobs } from './jobs';
 import { getFileBody } from './read';
-import { saveFileBody } from './save';
 
 export const editor: Area = {
-  routes: { '/files?action=GetFileBody': getFileBody, '/files?action=SaveFileBody': saveFileBody },
+  routes: { '/files?action=GetFileBody': getFileBody },
+  jobs: editorJobs,
   answerMs: { GetFileBody: perEdition(23, 18, 8) },
 };

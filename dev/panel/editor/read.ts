@@ -7,7 +7,7 @@ import { sizeOf } from '../machine/entries';
 import type { Machine } from '../machine/machine';
 import { decode } from './encodings';
 
-export const MOST_EDITED_BYTES = 3_145_928;
+const MOST_EDITED_BYTES = 3_145_928;
 const TAIL_BYTES = 256_000;
 const refusedExtension =
   /\.(gz|zip|rar|exe|db|pdf|docx?|xlsx?|pptx?|7z|bz2|png|gif|jpe?g|bmp|icon?|py[cd]|class|so)$/;

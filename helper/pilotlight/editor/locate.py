@@ -6,7 +6,10 @@ from pilotlight.editor.snapshot import stamp_of
 
 
 def run(job: Job, params: Json) -> Json:
-    folder, name = open_target(params['path'])
+    try:
+        folder, name = open_target(params['path'])
+    except (FileNotFoundError, NotADirectoryError):
+        return {'path': params['path'], 'stamp': None}
     with folder:
         status = folder.lstat(name)
     return {'path': folder.path_of(name), 'stamp': status and stamp_of(status)}

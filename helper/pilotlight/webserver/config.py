@@ -89,6 +89,16 @@ def _workers(master: int) -> Set[str]:
     return {pid for pid in os.listdir('/proc') if pid.isdigit() and parent_of(pid) == [str(master)]}
 
 
+def _start_apache(job: Job, server: WebServer) -> None:
+    """Its old workers can hold the ports for a moment."""
+    with suppress(FileNotFoundError):
+        os.unlink(server.pid_file)
+    for _ in range(10):
+        if run_program(job, [server.test_argv[0], '-k', 'start'], timeout=30, check=False).status == 0:
+            return
+        time.sleep(0.5)
+
+
 def _reload(job: Job, server: WebServer) -> bool:
     """A config can pass the test and still not load, as when its port is taken."""
     master = _master_pid(server)
@@ -110,7 +120,7 @@ def _reload(job: Job, server: WebServer) -> bool:
         has_exited = not re.search(r'\) [^Z]', _read(f'/proc/{master}/stat'))
         if has_exited and server.name == 'Apache':
             # By the job's end, its caller has put the old config back.
-            job.cleanup.callback(run_program, job, [server.test_argv[0], '-k', 'start'], b'', 30, False)
+            job.cleanup.callback(_start_apache, job, server)
         if refusal or has_exited or time.monotonic() > deadline:
             reason = refusal.group(1) if refusal else news.strip()[-500:]
             raise JobError('reloadFailed', program=server.name, reason=reason)

@@ -13,7 +13,7 @@ import { useEditorSettings } from './useEditorSettings';
 export type PostToEditor = (message: ToEditor) => void;
 
 /** Keeps the page showing the work in `editing`, also after the system has ended it. */
-export function useEditorPage(editing: Editing) {
+export function useEditorPage(editing: Editing, line?: number) {
   const t = useText();
   const [matches, setMatches] = useState<Matches>();
   const page = usePage<ToEditor, FromEditor>({
@@ -41,11 +41,12 @@ export function useEditorPage(editing: Editing) {
       if (!work) return;
       const { revision, base, edits, file } = work;
       const text = withoutBom(base);
-      post({ kind: 'open', revision, text, edits, path: file.path, isReadOnly: file.readOnly !== null });
+      post({ kind: 'open', revision, text, edits, path: file.path, isReadOnly: file.isLocked });
+      if (line !== undefined && revision === 1) post({ kind: 'goToLine', line, focus: false });
     }
     show();
     return editing.state.subscribe((work, before) => work?.revision !== before?.revision && show());
-  }, [post, hostKey, editing]);
+  }, [post, hostKey, editing, line]);
 
   return { ...page, matches };
 }

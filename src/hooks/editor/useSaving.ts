@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { FieldError } from '../../panel/client/errors';
-import type { TextFile } from '../../panel/editor/body';
+import type { TextFile } from '../../panel/editor/open';
+import { Conflict, TextFault } from '../../panel/editor/saveErrors';
+import type { SaveContext } from '../../state/editor/afterSave';
+import { fileSaving } from '../../state/editor/changes';
+import type { Editing } from '../../state/editor/editing';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useSubmission, type Attempt } from '../forms/useSubmission';
 import { useStartChange } from '../panel/useChanges';
-import { fileSaving } from '../../state/editor/changes';
-import type { Editing } from '../../state/editor/editing';
 
 export interface FileConflict {
   theirs: string;
@@ -16,42 +17,53 @@ export interface FileConflict {
   onReload: () => void;
 }
 
+interface Options extends SaveContext {
+  onConflict: (conflict: FileConflict) => void;
+  onGone: (createAgain: () => void) => void;
+}
+
+interface Save {
+  /** An earlier version, in place of the edited text. */
+  version?: TextFile;
+  /** What the user has seen on the server, and chosen to replace. */
+  overwritten?: TextFile;
+}
+
 /** Saves the edits, and guards them until they are saved. */
-export function useSaving(editing: Editing, onConflict: (conflict: FileConflict) => void) {
+export function useSaving(editing: Editing, { onConflict, onGone, ...context }: Options) {
   const start = useStartChange();
   const submission = useSubmission();
   const isDirty = useStore(editing.state, (work) => work?.isDirty ?? false);
   useLeaveGuard(isDirty, submission, editing.discard);
   /** A fault in the text itself. Any other failure is a toast. */
-  const [fault, setFault] = useState<FieldError>();
+  const [fault, setFault] = useState<TextFault>();
 
-  /** `overwritten` is the server's version that the user has seen and chosen to replace. */
-  async function send(attempt: Attempt, overwritten?: TextFile) {
+  async function send(attempt: Attempt, { version, overwritten }: Save) {
     const prepared = editing.prepareSave();
     if (!prepared) return;
-    const { text, known, markSaved } = prepared;
-    const expected = overwritten ? { ...overwritten, encoding: known.encoding } : known;
-    const ask = (theirs: TextFile) =>
-      onConflict({
-        theirs: theirs.text,
-        mine: text,
-        onOverwrite: () => save(theirs),
-        onReload: () => editing.start(theirs),
-      });
+    const [known, wanted] = [overwritten ?? prepared.known, version ?? prepared.wanted];
 
     setFault(undefined);
-    const outcome = await start(
-      fileSaving(expected, text, (theirs) => attempt.signal.aborted || ask(theirs)),
-      attempt,
-    );
-    // Until the text has been read back it counts as unsaved, so that its draft stays.
-    if (outcome.kind === 'done' && outcome.result.file) markSaved(outcome.result.file);
-    if (outcome.kind === 'failed' && outcome.error instanceof FieldError) setFault(outcome.error);
+    const outcome = await start(fileSaving(known, wanted, context), attempt);
+    if (outcome.kind === 'done') (version ? editing.start : prepared.markSaved)(outcome.result.file);
+    if (outcome.kind !== 'failed' || attempt.signal.aborted) return;
+
+    const { error } = outcome;
+    if (error instanceof TextFault) setFault(version ? new TextFault(error.reason) : error);
+    if (!(error instanceof Conflict)) return;
+    const { theirs } = error;
+    if (!theirs) return onGone(() => save({ version, overwritten: { ...known, text: '', mtime: null } }));
+    onConflict({
+      theirs: theirs.text,
+      mine: wanted.text,
+      onOverwrite: () => save({ version, overwritten: theirs }),
+      onReload: () => editing.start(theirs),
+    });
   }
 
-  function save(overwritten?: TextFile) {
-    void submission.run((attempt) => send(attempt, overwritten));
+  function save(what: Save = {}) {
+    void submission.run((attempt) => send(attempt, what));
   }
 
-  return { save, isSaving: submission.isSubmitting, fault, dismiss: () => setFault(undefined) };
+  return { save, isSaving: submission.isSubmitting, fault, dismissFault: () => setFault(undefined) };
 }

@@ -36,11 +36,11 @@ export function rewrite(view: EditorView, text: string) {
   });
 }
 
-export function goToLine(view: EditorView, line: number) {
+export function goToLine(view: EditorView, line: number, focus: boolean) {
   const { doc } = view.state;
   const anchor = doc.line(Math.min(Math.max(line, 1), doc.lines)).from;
   view.dispatch({ selection: { anchor }, effects: EditorView.scrollIntoView(anchor, { y: 'center' }) });
-  view.focus();
+  if (focus) view.focus();
 }
 
 export const commands: Record<Command, Action> = {

@@ -18,6 +18,7 @@ import { commands, goToLine, rewrite, type } from './commands';
 import { createEditLog } from './editLog';
 import { countMatches, find, finding } from './finding';
 import { indentOf, languageOf } from './languages';
+import { strayBytes } from './strayBytes';
 import { lookOf } from './theme';
 import type { FromEditor, Opening, ToEditor } from './messages';
 
@@ -32,6 +33,7 @@ const forEveryFile = [
   highlightActiveLineGutter(),
   // Pasted from a web page, these look like spaces and break a config.
   highlightSpecialChars({ addSpecialChars: /[\u00a0\u202f]/ }),
+  strayBytes,
   history(),
   keymap.of([{ key: 'Enter', run: insertNewlineKeepIndent }, ...standardKeymap, ...historyKeymap]),
   finding,
@@ -78,7 +80,7 @@ function receive(message: ToEditor) {
     case 'rewrite':
       return rewrite(view, message.text);
     case 'goToLine':
-      return goToLine(view, message.line);
+      return goToLine(view, message.line, message.focus);
     case 'find':
       return find(view, message.query);
   }

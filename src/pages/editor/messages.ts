@@ -43,7 +43,7 @@ export type ToEditor =
   | { kind: 'run'; command: Command }
   | { kind: 'type'; text: string }
   | { kind: 'rewrite'; text: string }
-  | { kind: 'goToLine'; line: number }
+  | { kind: 'goToLine'; line: number; focus: boolean }
   /** Null ends the search. */
   | { kind: 'find'; query: Query | null };
 

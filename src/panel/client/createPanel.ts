@@ -62,10 +62,10 @@ export function createPanel(settings: PanelSettings): Panel {
   const sharedValues = new Map<unknown, unknown>();
 
   const post = (route: string, params: Params, isWrite: boolean, options: CallOptions = {}): Call => {
-    const { pace, signal, multipart, fileField, timeoutMs: timeout = timeouts[pace ?? 'usual'] } = options;
+    const { pace, signal, fileField, timeoutMs: timeout = timeouts[pace ?? 'usual'] } = options;
     return {
       send: (signature) =>
-        http.post(route, { ...params, ...signature }, { isWrite, timeout, signal, multipart, fileField }),
+        http.post(route, { ...params, ...signature }, { isWrite, timeout, signal, fileField }),
       isWrite,
       stallsPanel: pace === 'stalling',
       ...(pace && { lane: 'long' }),
@@ -104,6 +104,7 @@ export function createPanel(settings: PanelSettings): Panel {
     forChange: (listener) => view(undefined, listener),
     beginWrite: () => beginWrite?.(),
     doubt: gate.doubt,
+    md5: settings.md5,
 
     shared<T>(create: (panel: Panel) => T) {
       if (!sharedValues.has(create)) sharedValues.set(create, create(view()));

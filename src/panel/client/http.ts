@@ -12,7 +12,7 @@ export const LARGEST_REPLY_BYTES = 16 * 1024 * 1024;
 
 export type Params = Record<string, string | number>;
 type Limits = { timeout: number; signal?: AbortSignal };
-type PostOptions = Limits & { isWrite: boolean; multipart?: boolean; fileField?: string };
+type PostOptions = Limits & { isWrite: boolean; fileField?: string };
 type Transfer<Request> = Omit<Request, keyof Endpoint>;
 
 /** An encoder would replace half of a surrogate pair, and the call would then name something else. */
@@ -58,11 +58,10 @@ export function createHttp(transport: Transport, baseUrl: string, pin: string | 
   const writes = axios.create({ adapter: adapter(false) });
 
   return {
-    async post(route: string, params: Params, { isWrite, multipart, fileField, ...limits }: PostOptions) {
-      const { type, body } =
-        multipart || fileField
-          ? multipartForm(params, fileField)
-          : { type: 'application/x-www-form-urlencoded', body: wellFormed(params) };
+    async post(route: string, params: Params, { isWrite, fileField, ...limits }: PostOptions) {
+      const { type, body } = fileField
+        ? multipartForm(params, fileField)
+        : { type: 'application/x-www-form-urlencoded', body: wellFormed(params) };
       const config = { ...limits, headers: { 'Content-Type': type } };
       const { data: reply } = await (isWrite ? writes : reads).post<Reply>(route, body, config);
       for (const cookie of reply.cookies) cookies.set(cookie.split('=')[0] ?? '', cookie);

@@ -10,8 +10,6 @@ export interface CallOptions {
   pace?: 'long' | 'stalling';
   /** A limit of this call's own, in place of its pace's. */
   timeoutMs?: number;
-  /** For a large text: URL-encoding can triple it, and BaoTa limits such a form to 4 MiB. */
-  multipart?: boolean;
   /** Sends this parameter as an uploaded file, which keeps it out of the panel's request log. */
   fileField?: string;
   signal?: AbortSignal;
@@ -66,6 +64,7 @@ export interface Panel {
   shared<T>(create: (panel: Panel) => T): T;
   /** Asks until `check` gives a value; undefined once the attempts run out. Throws if cancelled. */
   poll<T>(check: (attempt: number) => Promise<T | undefined>, options: PollOptions): Promise<T | undefined>;
+  md5(text: string): Promise<string>;
   /** After a pause or a change of network: the next call goes alone, and the rest wait for it. */
   doubt(): void;
 }

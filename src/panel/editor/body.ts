@@ -1,69 +1,45 @@
 import { z } from 'zod';
 
-import { msg } from '../../locales';
-import { PanelError } from '../client/errors';
+import { BOM } from '../../utils/edits';
+import { encodeText, type Encoding } from '../../utils/encodings';
 import { flag, numeric } from '../client/fields';
 import type { Panel } from '../client/panel';
-import { pathForReading, sentPath } from '../files/paths';
-import { whyReadOnly, type ReadOnlyReason } from './fidelity';
 
 export const MOST_OPENED_BYTES = 2 * 1024 * 1024;
-/** Past this, the panel neither reads a file whole nor saves it. */
-export const MOST_BODY_BYTES = 3 * 1024 * 1024;
-/** Saving a config also tests and reloads the web server. */
-const SAVE_MS = 60_000;
-/** Some BaoTa set-ups refuse a URL-encoded form over 4 MB, in which a character takes up to 9 bytes. */
-const MOST_FORM_CHARACTERS = 400_000;
 
-/** A file's content at one moment. */
-export interface Version {
-  path: string;
-  text: string;
-  /** As the panel names it. */
-  encoding: string;
-  /** In Unix seconds; null where the panel gave none, or the file is yet to be made. */
-  mtime: number | null;
-}
-
-export interface TextFile extends Version {
-  readOnly: ReadOnlyReason | null;
-}
+/** Of the panel's guesses, those whose text gives back the bytes. */
+const reversible: Partial<Record<string, Encoding>> = {
+  ascii: 'UTF-8',
+  'utf-8': 'UTF-8',
+  'utf-8-sig': 'UTF-8',
+  gbk: 'GBK',
+};
 
 const bodyReply = z
   .object({
     data: z.string(),
-    encoding: z.string().catch('utf-8'),
+    encoding: z.string().toLowerCase().catch(''),
     size: numeric.optional(),
     only_read: flag.catch(false),
-    st_mtime: numeric.nullable().catch(null),
+    st_mtime: numeric.optional().catch(undefined),
   })
   .nullable();
 
-/** Null for a file that is too large, of which the panel may have sent only the end. */
-export async function readBody(panel: Panel, path: string, signal?: AbortSignal): Promise<TextFile | null> {
-  // The panel puts the web server's name in place of "null" here.
-  if (/\/(rewrite|vhost)\/null\//.test(path))
-    throw new PanelError('invalid', msg('files.refused.misread', { path }));
-  // It would read a device for ever.
-  if (/^\/(dev\/(?!shm\/)|proc\/kmsg)/.test(path))
-    throw new PanelError('invalid', msg('editor.refused.device'));
+/**
+ * The panels decode, cut or refuse many symbols, put the web server's name in place of "null", and would
+ * read a device for ever.
+ */
+export const isReadableByPanel = (path: string) =>
+  /^\/[\w /.,+=@~()[\]\u00a1-\ud7ff-]+$/.test(path) &&
+  !/\.\/|\/(rewrite|vhost)\/null\/|^\/(dev\/(?!shm\/)|proc\/kmsg)|\s$/.test(path);
 
-  const params = { path: pathForReading(panel.edition, path) };
-  const body = await panel.read('/files?action=GetFileBody', params, bodyReply, { signal });
-  if (!body || (body.size ?? body.data.length) > MOST_BODY_BYTES) return null;
-  const { data: text, encoding } = body;
-  const readOnly = body.only_read ? 'locked' : whyReadOnly(path, text, encoding);
-  return { path, text, encoding, mtime: body.st_mtime, readOnly };
-}
-
-/** The plain save. Given an `mtime`, newer panels refuse if the file has another. */
-export async function sendBody(panel: Panel, { path, text, encoding, mtime }: Version) {
-  const params = {
-    path: sentPath(panel.edition, path),
-    data: text,
-    encoding,
-    ...(mtime !== null && { st_mtime: mtime }),
-  };
-  const multipart = panel.edition.family === 'baota' && text.length > MOST_FORM_CHARACTERS;
-  await panel.write('/files?action=SaveFileBody', params, { timeoutMs: SAVE_MS, multipart });
+/** A file as the panel reads it. `bytes` is null unless the reply proves what they are. */
+export async function readBody(panel: Panel, path: string, signal?: AbortSignal) {
+  const body = await panel.read('/files?action=GetFileBody', { path }, bodyReply, { signal });
+  if (!body) return null;
+  const encoding = reversible[body.encoding];
+  const bytes = encoding && encodeText((body.encoding === 'utf-8-sig' ? BOM : '') + body.data, encoding);
+  // Of a large file the panel sends only the end. Those under /proc have the size 0.
+  const isWhole = bytes && (!body.size || body.size === bytes.length);
+  return { bytes: isWhole ? bytes : null, mtime: body.st_mtime, isLocked: body.only_read };
 }

@@ -1,82 +1,100 @@
 import { msg } from '../../locales';
-import { hasCode, nullIfAbsent, PanelError } from '../client/errors';
+import { BOM } from '../../utils/edits';
+import { decodeDeclared, encodingChoices } from '../../utils/encodingChoices';
+import { decodeText, encodeText, type Encoding } from '../../utils/encodings';
+import { strayByte } from '../../utils/strayBytes';
+import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
-import { statPath, type FileEntry } from '../files/listing';
-import { isWithin, nameOf } from '../files/paths';
-import { realPath } from '../files/realPath';
-import { MOST_BODY_BYTES, MOST_OPENED_BYTES, readBody, type TextFile } from './body';
-import { plainSaveAlters, whyReadOnly } from './fidelity';
-import { obstacleToCopy } from './staging';
+import { nameOf } from '../files/paths';
+import { printable } from '../helper';
+import { readFile, type RawFile } from './read';
 
-const REWRITE_RULES = '/www/server/panel/vhost/rewrite';
-
-export interface NotText {
-  /** `undecoded` is the panel's refusal, of an extension or of an encoding. */
-  kind: 'large' | 'binary' | 'undecoded';
-  path: string;
-  entry: FileEntry | null;
+/** A file's content at one moment. */
+export interface TextFile extends Pick<RawFile, 'path' | 'perms' | 'isLocked'> {
+  /** With its BOM, if it has one. */
+  text: string;
+  encoding: Encoding;
+  /** In Unix seconds; null for a file that is yet to be made. */
+  mtime: number | null;
+  /** Null for its folder's owner. */
+  owner: string | null;
 }
 
-type Opened = { kind: 'text'; file: TextFile } | NotText;
+export type Opened =
+  | { kind: 'text'; file: TextFile }
+  | { kind: 'undeclared'; file: RawFile; choices: ReturnType<typeof encodingChoices> }
+  | { kind: 'large' | 'binary'; file: RawFile };
 
-/** An Apache site has no .htaccess until it has rules, and the panel's save makes that one file. */
-function openMissing(path: string): Opened {
-  if (nameOf(path) !== '.htaccess') throw new PanelError('failed', msg('editor.refused.missing', { path }));
-  const readOnly = whyReadOnly(path, '', 'utf-8');
-  return { kind: 'text', file: { path, text: '', encoding: 'utf-8', mtime: null, readOnly } };
+interface Options {
+  signal?: AbortSignal;
+  /** The one that was chosen earlier, for a file that declares none. */
+  encoding?: Encoding;
 }
 
-/** One round trip for most files. A link opens its target, which is the only safe place to save to. */
-async function readFile(
-  panel: Panel,
-  path: string,
-  mostBytes: number,
-  signal?: AbortSignal,
-): Promise<Opened> {
-  const looking = statPath(panel, path).catch(nullIfAbsent);
-  const reading = new AbortController();
-  signal?.addEventListener('abort', () => reading.abort());
-  const read = () => readBody(panel, path, reading.signal);
-  // Reading creates a missing file whose path holds "rewrite". Only a site's own rules should be.
-  const earlyRead = path.includes('rewrite') && !isWithin(path, REWRITE_RULES) ? null : read();
-  earlyRead?.catch(() => undefined);
+const withText = (
+  { path, mtime, perms, owner, isLocked }: RawFile,
+  text: string,
+  encoding: Encoding,
+): TextFile => ({
+  path,
+  mtime,
+  perms,
+  owner,
+  isLocked,
+  text,
+  encoding,
+});
 
-  let entry: FileEntry | null = null;
-  try {
-    entry = await looking;
-    if (entry?.linkTarget)
-      return realPath(panel, path).then((target) => readFile(panel, target, mostBytes, signal));
-    if (entry?.isDir) throw new PanelError('failed', msg('editor.refused.folder', { path }));
-    if (entry && entry.sizeBytes > mostBytes) return { kind: 'large', path, entry };
-    if (!entry && !earlyRead) return openMissing(path);
-
-    const file = await (earlyRead ?? read());
-    if (!file) return { kind: 'large', path, entry };
-    return file.text.includes('\0') ? { kind: 'binary', path, entry } : { kind: 'text', file };
-  } catch (error) {
-    if (!hasCode(error, 'rejected')) throw error;
-    return entry ? { kind: 'undecoded', path, entry } : openMissing(path);
-  } finally {
-    reading.abort();
-  }
+/** Null if too much of the file is not valid in that encoding. */
+export function decodeAs(file: RawFile, encoding: Encoding) {
+  const text = file.bytes && decodeText(file.bytes, encoding);
+  return text === null ? null : withText(file, text, encoding);
 }
 
-/** For editing. Only a file that must be saved through a copy takes a further look. */
+export const hasChosenEncoding = ({ text, encoding }: TextFile) =>
+  !text.startsWith(BOM) && (encoding !== 'UTF-8' || strayByte.test(text));
+
+/** Back to its bytes, to choose another encoding. */
+export function undecode({ text, encoding, mtime, owner, ...facts }: TextFile) {
+  const bytes = encodeText(text, encoding) ?? new Uint8Array();
+  const file: RawFile = { ...facts, bytes, sizeBytes: bytes.length, mtime: mtime ?? 0, owner: owner ?? '' };
+  return { file, choices: encodingChoices(bytes) };
+}
+
+export function decodeFile(file: RawFile, encoding?: Encoding): Opened {
+  if (!file.bytes) return { kind: 'large', file };
+  const declared = decodeDeclared(file.bytes);
+  if (declared) return { kind: 'text', file: withText(file, declared.text, declared.encoding) };
+
+  const choices = encodingChoices(file.bytes);
+  const chosen =
+    encoding && choices.some((choice) => choice.encoding === encoding) && decodeAs(file, encoding);
+  if (chosen) return { kind: 'text', file: chosen };
+  return choices.length > 0 ? { kind: 'undeclared', file, choices } : { kind: 'binary', file };
+}
+
 export async function openFile(
   panel: Panel,
   path: string,
-  { signal }: { signal?: AbortSignal } = {},
+  { signal, encoding }: Options = {},
 ): Promise<Opened> {
-  const opened = await readFile(panel, path, MOST_OPENED_BYTES, signal);
-  if (opened.kind !== 'text') return opened;
-  const { file } = opened;
-  if (file.readOnly || !plainSaveAlters(file.path, file.text)) return opened;
-  return { kind: 'text', file: { ...file, readOnly: await obstacleToCopy(panel, file.path) } };
+  const file = await readFile(panel, path, signal);
+  if (file) return decodeFile(file, encoding);
+  // An Apache site has no .htaccess until it has rules.
+  if (nameOf(path) !== '.htaccess') {
+    throw new PanelError('failed', msg('editor.refused.missing', { path: printable(path) }));
+  }
+  return {
+    kind: 'text',
+    file: { path, text: '', encoding: 'UTF-8', mtime: null, perms: '644', owner: null, isLocked: false },
+  };
 }
 
-/** For what must be text, such as a template, or one that has grown past the limit while open. */
-export async function openText(panel: Panel, path: string) {
-  const opened = await readFile(panel, path, MOST_BODY_BYTES);
-  if (opened.kind !== 'text') throw new PanelError('failed', msg('editor.refused.notText', { path }));
-  return opened.file;
+export function requireText(opened: Opened) {
+  if (opened.kind === 'text') return opened.file;
+  throw new PanelError('failed', msg('editor.refused.notText', { path: printable(opened.file.path) }));
 }
+
+/** For what must be text, such as a template or an earlier version. */
+export const openText = async (panel: Panel, path: string, options?: Options) =>
+  requireText(await openFile(panel, path, options));

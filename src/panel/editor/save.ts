@@ -1,100 +1,118 @@
-import { msg, t } from '../../locales';
-import { hasCode, PanelError } from '../client/errors';
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { z } from 'zod';
+
+import { msg } from '../../locales';
+import { encodeText } from '../../utils/encodings';
+import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
-import { writeAndVerify, type Changed } from '../client/writeAndVerify';
-import { sendMove } from '../files/calls';
-import { statPath } from '../files/listing';
-import { MOST_BODY_BYTES, readBody, sendBody, type TextFile, type Version } from './body';
-import { asConfigFault } from './configFault';
-import { canBeReplaced, isLegacy, mayDropCharacters, plainSaveAlters, whyReadOnly } from './fidelity';
-import { openText } from './open';
-import { checkReplaceable, chooseStagedPath, stage, unstage } from './staging';
+import type { Changed } from '../client/writeAndVerify';
+import {
+  defineJob,
+  describeFailure,
+  failedWith,
+  failureSchema,
+  helperWrite,
+  reattach,
+  type Ticket,
+} from '../helper';
+import { configFaultSchema, describeFault } from '../webServer/config';
+import { MOST_OPENED_BYTES } from './body';
+import { configCheckOf } from './configChecks';
+import { decodeFile, requireText, type TextFile } from './open';
+import { readByHelper } from './read';
+import { Conflict, saveErrors, TextFault, unsavableCharacters } from './saveErrors';
 
-export interface Saved extends Changed {
-  /** As read back; null where that failed. */
-  file: TextFile | null;
+export const SAVE_CHECKPOINT = 'file-save';
+/** Lets a file that was opened at the limit still take an edit. */
+const MOST_SAVED_BYTES = MOST_OPENED_BYTES + 100_000;
+
+const resultSchema = z.object({
+  /** With no link in it. */
+  path: z.string(),
+  mtime: z.number(),
+  stamp: z.string(),
+  /** The path of the replaced version's copy in the panel's history. */
+  earlier: z.string().nullable(),
+  historyError: failureSchema.nullable(),
+  /** In another file, which was broken already. */
+  fault: configFaultSchema.nullable(),
+  isReloaded: z.boolean(),
+});
+
+const saveJob = defineJob({ name: 'editor.save', result: resultSchema, errors: saveErrors, secret: true });
+
+export type Written = z.infer<typeof resultSchema> & Changed;
+
+export interface Saved extends Written {
+  file: TextFile;
+  before: TextFile;
 }
 
-/** Nothing was saved, because the server now holds `theirs`. */
-export class Conflict extends Error {
-  constructor(readonly theirs: TextFile) {
-    super(t('editor.conflict.title'));
-  }
+function written(result: z.infer<typeof resultSchema>): Written {
+  const { historyError, fault } = result;
+  const warnings = [
+    fault && msg('editor.stillBroken', { fault: describeFault(fault) }),
+    historyError && msg('editor.noHistory', { reason: describeFailure(historyError) }),
+  ];
+  return { ...result, verified: true, warnings: warnings.filter((warning) => warning !== null) };
 }
 
-function checkSavable({ path, encoding }: Version, text: string) {
-  const reason = whyReadOnly(path, text, encoding);
-  if (reason) throw new PanelError('invalid', msg(`editor.readOnly.${reason}`, { encoding }));
-  if (text === 'undefined') throw new PanelError('invalid', msg('editor.refused.undefined'));
-  if (new TextEncoder().encode(text).length > MOST_BODY_BYTES) {
-    throw new PanelError('invalid', msg('editor.refused.tooLong'));
-  }
+async function send(panel: Panel, path: string, params: object, job: Job) {
+  const checkpoint = { kind: SAVE_CHECKPOINT, data: { path } };
+  return written(
+    await helperWrite(panel, saveJob, { path, check: configCheckOf(path), ...params }, job, { checkpoint }),
+  );
 }
 
-/** Older panels do not compare the time, and none sees a change within the same second. */
-function checkUnchanged(known: Version, now: TextFile) {
-  if (now.mtime !== known.mtime || now.text !== known.text) throw new Conflict(now);
+/** The time alone would miss a change within the same second. */
+async function expectationOf(panel: Panel, { text, encoding, mtime }: TextFile) {
+  if (mtime === null) return null;
+  return { mtime, digest: await panel.md5(toBase64(encodeText(text, encoding) ?? new Uint8Array())) };
 }
 
-async function putInPlace(panel: Panel, wanted: Version, send: () => Promise<unknown>): Promise<Saved> {
-  let file: TextFile | null = null;
-  const result = await writeAndVerify({
-    send,
-    async readBack() {
-      const now = await readBody(panel, wanted.path);
-      if (now?.text === wanted.text) file = { ...wanted, mtime: now.mtime, readOnly: null };
-      // A few bytes can pass for another encoding, and then the text proves nothing.
-      else if (!now || (isLegacy(wanted.encoding) && now.encoding !== wanted.encoding))
-        throw new PanelError('unknown');
-      return file !== null;
-    },
-  });
-  return { ...result, file };
-}
+/** Puts a text in place of the `known` version, or throws with the file as it was. */
+export async function saveFile(
+  panel: Panel,
+  known: TextFile,
+  { text, encoding }: Pick<TextFile, 'text' | 'encoding'>,
+  job: Job,
+): Promise<Saved> {
+  const bytes = encodeText(text, encoding);
+  if (!bytes) throw unsavableCharacters(text, encoding);
+  if (bytes.length > MOST_SAVED_BYTES) throw new TextFault(msg('editor.refused.tooLong'));
 
-const savePlainly = (panel: Panel, known: Version, wanted: Version) =>
-  putInPlace(panel, wanted, () => sendBody(panel, wanted)).catch(async (error: unknown) => {
-    if (!hasCode(error, 'rejected')) throw error;
-    // The panel words its own refusal of a changed file in many languages.
-    const now = await openText(panel, known.path).catch(() => null);
-    if (now) checkUnchanged(known, now);
-    throw asConfigFault(error, known.path);
-  });
-
-async function saveThroughCopy(panel: Panel, known: Version, wanted: Version) {
-  const { path } = wanted;
-  const replaces = canBeReplaced(path);
-  const staged = await chooseStagedPath(panel, path);
+  const { path, perms, owner } = known;
+  const expected = await expectationOf(panel, known);
   try {
-    await stage(panel, wanted, staged);
-    const [now] = await Promise.all([
-      openText(panel, path),
-      replaces && checkReplaceable(panel, path, staged),
-    ]);
-    checkUnchanged(known, now);
+    const result = await send(
+      panel,
+      path,
+      { content: toBase64(bytes), expected, like: { perms, owner } },
+      job,
+    );
+    return {
+      ...result,
+      before: known,
+      file: { ...known, text, encoding, path: result.path, mtime: result.mtime },
+    };
   } catch (error) {
-    await unstage(panel, staged);
-    throw hasCode(error, 'unknown') ? new PanelError('failed', msg('editor.refused.interrupted')) : error;
+    if (expected && failedWith(error, 'notFound')) throw new Conflict(null);
+    if (!failedWith(error, 'changed')) throw error;
+    const theirs = await readByHelper(panel, path);
+    throw new Conflict(theirs && requireText(decodeFile(theirs, known.encoding)));
   }
-  if (!replaces) return unstage(panel, staged).then(() => savePlainly(panel, known, wanted));
-
-  return putInPlace(panel, wanted, () => sendMove(panel, staged, path)).catch(async (error: unknown) => {
-    // A move deletes the original first, so the copy goes only once the original is seen to be there.
-    const isIntact = hasCode(error, 'rejected') && (await statPath(panel, path).catch(() => null));
-    if (isIntact) await unstage(panel, staged);
-    throw error;
-  });
 }
 
-/** Puts `text` in place of the `known` version, or throws with the file as it was. */
-export async function saveFile(panel: Panel, known: Version, text: string): Promise<Saved> {
-  checkSavable(known, text);
-  const now = await openText(panel, known.path);
-  // An earlier save may have arrived although its answer did not.
-  if (now.text === text) return { verified: true, file: now };
-  if (now.path !== known.path) throw new Conflict(now);
-  checkUnchanged(known, now);
+/** Puts back the text from before a save, unless the file has changed again. */
+export const revertSave = (panel: Panel, { file, before }: Saved, job: Job) =>
+  saveFile(panel, file, before, job);
 
-  const needsCopy = plainSaveAlters(known.path, text) || mayDropCharacters(known, text);
-  return (needsCopy ? saveThroughCopy : savePlainly)(panel, known, { ...known, text });
-}
+/** The same from the panel's history, which needs no text to be kept on the phone. */
+export const revertFromHistory = (
+  panel: Panel,
+  { path, stamp, earlier }: { path: string; stamp: string; earlier: string },
+  job: Job,
+) => send(panel, path, { source: earlier, expected: { stamp } }, job);
+
+export const followSave = async (panel: Panel, ticket: Ticket, job: Job) =>
+  written(await reattach(panel, saveJob, ticket, job));

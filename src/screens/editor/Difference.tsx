@@ -8,6 +8,7 @@ import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { radius, space } from '../../styles/tokens';
 import { difference, type DifferenceLine } from '../../utils/difference';
+import { showStrayBytes } from '../../utils/strayBytes';
 
 const marks = {
   removed: { sign: '−', tone: 'bad' },
@@ -24,17 +25,24 @@ function Line({ kind, number, text }: DifferenceLine) {
         {`${String(number).padStart(3)} ${sign} `}
       </Text>
       <Text mono selectable variant="caption" tone={kind === 'same' ? 'muted' : 'text'} style={styles.text}>
-        {text}
+        {showStrayBytes(text)}
       </Text>
     </View>
   );
 }
 
-/** What overwriting would do to the server's text. */
-export function Difference({ theirs, mine }: { theirs: string; mine: string }) {
+interface Props {
+  /** Whose words label the two sides. */
+  of: 'conflict' | 'history';
+  before: string;
+  after: string;
+}
+
+/** What a save would do to the server's text. */
+export function Difference({ of, before, after }: Props) {
   const t = useText();
   const palette = usePalette();
-  const groups = useMemo(() => difference(theirs, mine), [theirs, mine]);
+  const groups = useMemo(() => difference(before, after), [before, after]);
   if (!groups) return <Notice text={t('editor.conflict.tooDifferent')} />;
   if (groups.length === 0) return <Notice text={t('editor.conflict.lineEndsOnly')} />;
 
@@ -43,7 +51,7 @@ export function Difference({ theirs, mine }: { theirs: string; mine: string }) {
       <View style={layout.spread}>
         {(['removed', 'added'] as const).map((kind) => (
           <Text key={kind} variant="caption" strong tone={marks[kind].tone}>
-            {`${marks[kind].sign} ${t(`editor.conflict.${kind}`)}`}
+            {`${marks[kind].sign} ${t(`editor.${of}.${kind}`)}`}
           </Text>
         ))}
       </View>

@@ -1,32 +1,38 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
+import { useDialog } from '../../components/DialogHost';
 import { Notice } from '../../components/Notice';
 import { useText } from '../../locales/useText';
-import type { TextFile } from '../../panel/editor/body';
-import { ConfigFault } from '../../panel/editor/configFault';
+import type { TextFault } from '../../panel/editor/saveErrors';
+import type { Editing } from '../../state/editor/editing';
 import { layout } from '../../styles/layout';
 import { errorMessage } from '../../utils/errorMessage';
+import { OldDraftDialog } from './OldDraftDialog';
 
 interface Props {
-  file: TextFile;
-  /** Why the last save failed. It stays in view while the text is mended. */
-  failure: unknown;
-  isRestored: boolean;
+  editing: Editing;
+  /** Why the last save was refused. It stays in view while the text is being fixed. */
+  fault: TextFault | undefined;
   onGoToLine: (line: number) => void;
   onDismiss: () => void;
   onDiscard: () => void;
 }
 
 /** The one thing that the user most needs to know about this text, if there is any. */
-export function EditorNotice({ file, failure, isRestored, onGoToLine, onDismiss, onDiscard }: Props) {
+export function EditorNotice({ editing, fault, onGoToLine, onDismiss, onDiscard }: Props) {
   const t = useText();
+  const dialog = useDialog();
+  const isLocked = useStore(editing.state, (work) => work?.file.isLocked);
+  const isRestored = useStore(editing.state, (work) => work?.isRestored);
+  const hasOffer = useStore(editing.state, (work) => Boolean(work?.offered && !work.isDirty));
 
-  if (failure !== undefined) {
-    const line = failure instanceof ConfigFault ? failure.line : null;
+  if (fault) {
+    const { line } = fault;
     return (
       <ScrollView keyboardShouldPersistTaps="always" style={[layout.aboveContent, styles.failure]}>
-        <Notice tone="bad" text={errorMessage(failure)}>
+        <Notice tone="bad" text={errorMessage(fault)}>
           {line !== null && (
             <Button variant="text" label={t('editor.line.goTo', { line })} onPress={() => onGoToLine(line)} />
           )}
@@ -35,9 +41,17 @@ export function EditorNotice({ file, failure, isRestored, onGoToLine, onDismiss,
       </ScrollView>
     );
   }
-  if (file.readOnly) {
-    const reason = t(`editor.readOnly.${file.readOnly}`, { encoding: file.encoding });
-    return <Notice icon="lock-outline" text={reason} style={layout.aboveContent} />;
+  if (isLocked) return <Notice icon="lock-outline" text={t('editor.locked')} style={layout.aboveContent} />;
+  if (hasOffer) {
+    return (
+      <Notice icon="history" text={t('editor.oldDraft.notice')} style={layout.aboveContent}>
+        <Button
+          variant="text"
+          label={t('editor.oldDraft.review')}
+          onPress={() => dialog.open(<OldDraftDialog editing={editing} />)}
+        />
+      </Notice>
+    );
   }
   if (!isRestored) return null;
   return (

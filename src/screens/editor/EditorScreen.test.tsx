@@ -30,7 +30,7 @@ test('when the web view dies, nothing is sent, and its successor gets the text w
   fireEvent(screen.getByTestId('page'), 'gone');
   pageSays('ready');
   await waitFor(() => expect(lastOpening()).toMatchObject({ text: 'A=1\n', edits }));
-  expect(standIn.calls.map(({ action }) => action)).not.toContain('SaveFileBody');
+  expect(standIn.calls.map(({ action }) => action)).not.toContain('editor.save');
 
   fireEvent(screen.getByTestId('page'), 'gone');
   await goTo('Save');

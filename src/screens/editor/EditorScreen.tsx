@@ -12,33 +12,43 @@ import { useEditorPage } from '../../hooks/editor/useEditorPage';
 import { useSaving } from '../../hooks/editor/useSaving';
 import { useText } from '../../locales/useText';
 import { nameOf } from '../../panel/files/paths';
+import { printable } from '../../panel/helper';
 import { layout } from '../../styles/layout';
 import type { ServerScreenProps } from '../routes';
 import { CodeSkeleton } from './CodeSkeleton';
 import { EditorKeys } from './EditorKeys';
 import { EditorMenu } from './EditorMenu';
 import { EditorNotice } from './EditorNotice';
+import { EncodingQuestion } from './EncodingQuestion';
 import { FileConflictDialog } from './FileConflictDialog';
+import { FileGoneDialog } from './FileGoneDialog';
 import { FileLine } from './FileLine';
 import { FindBar } from './FindBar';
-import { GoToLineDialog } from './GoToLineDialog';
 import { NotTextDetails } from './NotTextDetails';
 import { TemplateDialog } from './TemplateDialog';
 
-function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['route']['params']) {
+function Editor({
+  path,
+  line,
+  title,
+  templates = [],
+  ...context
+}: ServerScreenProps<'Editor'>['route']['params']) {
   const t = useText();
   const dialog = useDialog();
   const confirm = useConfirm();
-  const { editing, opening, file, isDirty, isRestored } = useEditing(path);
-  const { PageHost, hostKey, hostProps, post, matches } = useEditorPage(editing);
-  const { save, isSaving, fault, dismiss } = useSaving(editing, (conflict) =>
-    dialog.open(<FileConflictDialog {...conflict} />),
-  );
+  const { editing, loading, file, isDirty } = useEditing(path);
+  const { PageHost, hostKey, hostProps, post, matches } = useEditorPage(editing, line);
+  const { save, isSaving, fault, dismissFault } = useSaving(editing, {
+    ...context,
+    onConflict: (conflict) => dialog.open(<FileConflictDialog {...conflict} />),
+    onGone: (createAgain) => dialog.open(<FileGoneDialog editing={editing} onCreateAgain={createAgain} />),
+  });
   const isNarrow = useWindowDimensions().width < 360;
   const finding = useToggle();
-  const goToLine = (line: number) => post({ kind: 'goToLine', line });
+  const goToLine = (number: number) => post({ kind: 'goToLine', line: number, focus: true });
   const rewrite = (text: string) => post({ kind: 'rewrite', text });
-  const isEditable = file?.readOnly === null;
+  const isEditable = file?.isLocked === false;
 
   function saveEdits() {
     post({ kind: 'run', command: 'hideKeyboard' });
@@ -55,7 +65,7 @@ function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['ro
     });
     if (!agreed) return;
     editing.discard();
-    dismiss();
+    dismissFault();
   }
 
   const find = { icon: 'magnify', label: t('editor.find.open'), onPress: finding.turnOn } as const;
@@ -66,10 +76,14 @@ function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['ro
         <Button label={t('common.save')} writes disabled={!isDirty} loading={isSaving} onPress={saveEdits} />
       )}
       <EditorMenu
+        editing={editing}
+        file={file}
         overflow={isNarrow && find}
-        onGoToLine={() => dialog.open(<GoToLineDialog onGo={goToLine} />)}
+        isDirty={isDirty}
+        isSaving={isSaving}
+        onGoToLine={goToLine}
+        onRestore={(version) => save({ version })}
         onDiscard={discard}
-        canDiscard={isDirty && !isSaving}
       />
     </>
   );
@@ -82,21 +96,22 @@ function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['ro
   return (
     <Screen
       wide
-      title={title ?? nameOf(path)}
+      title={title ?? printable(nameOf(file?.path ?? path))}
       subtitle={isDirty ? t('editor.unsaved') : undefined}
       actions={actions}
       footer={footer}
     >
       {file && (
         <>
-          <EditorNotice
-            file={file}
-            failure={fault}
-            isRestored={isRestored && !isSaving}
-            onGoToLine={goToLine}
-            onDismiss={dismiss}
-            onDiscard={discard}
-          />
+          {!isSaving && (
+            <EditorNotice
+              editing={editing}
+              fault={fault}
+              onGoToLine={goToLine}
+              onDismiss={dismissFault}
+              onDiscard={discard}
+            />
+          )}
           <FileLine file={file}>
             {isEditable && templates.length > 0 && (
               <Button
@@ -113,8 +128,14 @@ function Editor({ path, title, templates = [] }: ServerScreenProps<'Editor'>['ro
         <PageHost key={hostKey} {...hostProps} />
         {!file && (
           <View style={StyleSheet.absoluteFill}>
-            <Loaded query={opening} skeleton={<CodeSkeleton />}>
-              {(opened) => opened.kind !== 'text' && <NotTextDetails {...opened} />}
+            <Loaded query={loading} skeleton={<CodeSkeleton />}>
+              {({ opened, draft }) =>
+                opened.kind === 'undeclared' ? (
+                  <EncodingQuestion {...opened} onDecoded={(decoded) => editing.start(decoded, draft)} />
+                ) : (
+                  opened.kind !== 'text' && <NotTextDetails {...opened} />
+                )
+              }
             </Loaded>
           </View>
         )}

@@ -7,7 +7,7 @@ export function FileConflictDialog({ theirs, mine, ...choices }: FileConflict) {
   const t = useText();
   return (
     <ConflictDialog title={t('editor.conflict.title')} message={t('editor.conflict.message')} {...choices}>
-      <Difference theirs={theirs} mine={mine} />
+      <Difference of="conflict" before={theirs} after={mine} />
     </ConflictDialog>
   );
 }

@@ -2,16 +2,16 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import type { TextFile } from '../../panel/editor/body';
+import type { TextFile } from '../../panel/editor/open';
+import { printable } from '../../panel/helper';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 import { BOM, lineEndsOf } from '../../utils/edits';
 
 function describeForm({ encoding, text }: TextFile) {
-  const name = text.startsWith(BOM) ? `${encoding}-SIG` : encoding;
   const lineEnds = lineEndsOf(text).map((end) => end.name);
-  return `${name.toUpperCase().replace('ASCII', 'UTF-8').replace('-SIG', ' BOM')} · ${lineEnds.join('+')}`;
+  return `${encoding}${text.startsWith(BOM) ? ' BOM' : ''} · ${lineEnds.join('+')}`;
 }
 
 /** Which file this is, and the encoding and line ends that a save keeps. */
@@ -21,7 +21,7 @@ export function FileLine({ file, children }: { file: TextFile; children: ReactNo
   return (
     <View style={[layout.row, styles.line, { borderColor }]}>
       <Text mono oneLine variant="caption" tone="muted" maxFontSizeMultiplier={1.3} style={styles.path}>
-        {file.path}
+        {printable(file.path)}
       </Text>
       {children || (
         <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3} style={styles.form}>

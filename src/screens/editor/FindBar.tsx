@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import type { PostToEditor } from '../../hooks/editor/useEditorPage';
 import { useText } from '../../locales/useText';
 import type { Command, Matches, Query } from '../../pages/editor/messages';
+import { straighten } from '../../panel/terminal/typedText';
 import { usePalette } from '../../styles/theme';
 import { monoText, radius, space, TOUCH_TARGET } from '../../styles/tokens';
 
@@ -17,6 +18,9 @@ interface Props {
   canReplace: boolean;
   onClose: () => void;
 }
+
+/** iOS turns quotes and dashes into typographic ones, and a text field cannot switch that off. */
+const asTyped = (text: string) => (Platform.OS === 'ios' ? straighten(text) : text);
 
 function Field({ label, children, ...input }: TextInputProps & { label: string }) {
   const palette = usePalette();
@@ -61,7 +65,8 @@ export function FindBar({ post, matches, canReplace, onClose }: Props) {
           label={t('editor.find.search')}
           autoFocus
           returnKeyType="search"
-          onChangeText={(search) => update({ search })}
+          value={query.search}
+          onChangeText={(text) => update({ search: asTyped(text) })}
           onSubmitEditing={run('findNext')}
         >
           {counted && (
@@ -87,7 +92,11 @@ export function FindBar({ post, matches, canReplace, onClose }: Props) {
       </View>
       {canReplace && (
         <View style={styles.row}>
-          <Field label={t('editor.find.replaceWith')} onChangeText={(replace) => update({ replace })} />
+          <Field
+            label={t('editor.find.replaceWith')}
+            value={query.replace}
+            onChangeText={(text) => update({ replace: asTyped(text) })}
+          />
           <View style={styles.replacers}>
             <Button variant="text" label={t('editor.find.replace')} {...onMatch('replaceNext')} />
             <Button

@@ -8,25 +8,32 @@ import { useServices } from '../../hooks/app/useRuntime';
 import { fileDownload } from '../../state/files/download';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
-import type { NotText } from '../../panel/editor/open';
+import type { Opened } from '../../panel/editor/open';
+import { nameOf } from '../../panel/files/paths';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { EntryFacts } from '../files/EntryFacts';
 
 /** In place of the editor, for a file that it cannot show. */
-export function NotTextDetails({ kind, path, entry }: NotText) {
+export function NotTextDetails({ kind, file }: Extract<Opened, { kind: 'large' | 'binary' }>) {
   const t = useText();
   const start = useStartChange();
-  const download = fileDownload(useServices().files, path);
+  const download = fileDownload(useServices().files, file.path);
   const isDownloading = useIsChanging(...download.touches);
+  const entry = {
+    ...file,
+    name: nameOf(file.path),
+    modifiedAt: file.mtime * 1000,
+    isDir: false,
+    linkTarget: null,
+    isAmbiguous: false,
+  };
   return (
     <ScrollBody contentStyle={[layout.readable, styles.content]}>
       <Notice text={t(`editor.notText.${kind}`)} />
-      {entry && (
-        <Card>
-          <EntryFacts entry={entry} />
-        </Card>
-      )}
+      <Card>
+        <EntryFacts entry={entry} />
+      </Card>
       <Button
         icon="download"
         label={t('common.download')}

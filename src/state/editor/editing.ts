@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { TextFile, Version } from '../../panel/editor/body';
-import type { Draft, DraftStore } from '../../storage/drafts';
-import { replayOn, type Edit } from '../../utils/edits';
+import type { TextFile } from '../../panel/editor/open';
+import { movedPath, type Draft, type Drafts, type FoundDraft } from '../../storage/drafts';
+import { BOM, replayOn, withoutBom, type Edit } from '../../utils/edits';
 
 const DRAFT_INTERVAL_MS = 300;
 
-interface Work extends Draft {
+interface Work extends Omit<Draft, 'encoding'> {
   /** As last read from the server. A restored draft may rest on an older version. */
   file: TextFile;
   replay: (edits: Edit[]) => string;
@@ -14,9 +14,12 @@ interface Work extends Draft {
   revision: number;
   isDirty: boolean;
   isRestored: boolean;
+  /** A draft of a text that the file no longer has. It may be another file's, so the user decides. */
+  offered?: FoundDraft;
 }
 
 export type Editing = ReturnType<typeof createEditing>;
+export type PreparedSave = NonNullable<ReturnType<Editing['prepareSave']>>;
 
 const untouched = ({ text, mtime }: TextFile): Draft => ({
   base: text,
@@ -24,24 +27,29 @@ const untouched = ({ text, mtime }: TextFile): Draft => ({
   saved: { edits: [], mtime },
 });
 
+/** BaoTa gave version 1 a file's text without its BOM. */
+const withFilesBom = (found: FoundDraft, { text }: TextFile) =>
+  found.encoding === undefined && text.startsWith(BOM) ? BOM + withoutBom(found.base) : found.base;
+
 /** The work on one file. It is held here and not in the page, which the system may end at any time. */
-export function createEditing(drafts: DraftStore, onDraftFailure: () => void) {
+export function createEditing(allDrafts: Drafts, serverId: string, onDraftFailure: () => void) {
   const state = createStore<Work | null>(() => null);
+  const drafts = allDrafts.open(serverId, moveFile);
   let draftTimer: ReturnType<typeof setTimeout> | undefined;
   let hasWarned = false;
 
-  async function keepDraft() {
+  function warn() {
+    if (!hasWarned) onDraftFailure();
+    hasWarned = true;
+  }
+
+  function keepDraft() {
     clearTimeout(draftTimer);
     draftTimer = undefined;
     const work = state.getState();
-    try {
-      await (work?.isDirty
-        ? drafts.write({ base: work.base, edits: work.edits, saved: work.saved })
-        : drafts.remove());
-    } catch {
-      if (!hasWarned) onDraftFailure();
-      hasWarned = true;
-    }
+    if (!work?.isDirty) return void drafts.remove().catch(warn);
+    const { file, base, edits, saved } = work;
+    drafts.write(file.path, { base, edits, saved, encoding: file.encoding }).catch(warn);
   }
 
   function set(work: Omit<Work, 'isDirty'>) {
@@ -49,21 +57,42 @@ export function createEditing(drafts: DraftStore, onDraftFailure: () => void) {
     const isDirty = work.replay(work.edits) !== work.file.text;
     state.setState({ ...work, isDirty, isRestored: work.isRestored && isDirty }, true);
     if (isDirty) draftTimer ??= setTimeout(keepDraft, DRAFT_INTERVAL_MS);
-    else if (wasDirty) void keepDraft();
+    else if (wasDirty) keepDraft();
   }
 
-  function start(file: TextFile, found?: Draft | null) {
-    // A draft that the server already holds is left from a save whose answer was lost.
-    const isRestored = !!found && replayOn(found.base)(found.edits) !== file.text;
-    const draft = isRestored ? found : untouched(file);
+  function begin(file: TextFile, { base, edits, saved }: Draft, more: Pick<Work, 'isRestored' | 'offered'>) {
     const revision = (state.getState()?.revision ?? 0) + 1;
-    set({ ...draft, file, revision, replay: replayOn(draft.base), isRestored });
-    if (found && !isRestored) void keepDraft();
+    set({ file, base, edits, saved, revision, replay: replayOn(base), ...more });
+  }
+
+  function restore(file: TextFile, found: FoundDraft) {
+    drafts.adopt(found).catch(warn);
+    begin(file, { ...found, base: withFilesBom(found, file) }, { isRestored: true });
+  }
+
+  function start(file: TextFile, found?: FoundDraft | null) {
+    const replay = found && replayOn(withFilesBom(found, file));
+    // A draft that the server already has is left from a save whose answer was lost.
+    const isSaved = found && replay?.(found.edits) === file.text;
+    if (isSaved) drafts.remove(found).catch(warn);
+    else if (found && replay?.(found.saved.edits) === file.text) {
+      return restore(file, { ...found, saved: { ...found.saved, mtime: file.mtime } });
+    }
+    begin(file, untouched(file), { isRestored: false, offered: (!isSaved && found) || undefined });
+  }
+
+  function moveFile(from: string, to: string) {
+    const work = state.getState();
+    const path = work && movedPath(work.file.path, from, to);
+    if (path && path !== work.file.path) set({ ...work, file: { ...work.file, path } });
   }
 
   return {
     state,
     start,
+    moveFile,
+    findDraft: drafts.find,
+    holdDraft: drafts.hold,
 
     edit(revision: number, edits: Edit[]) {
       const work = state.getState();
@@ -72,25 +101,36 @@ export function createEditing(drafts: DraftStore, onDraftFailure: () => void) {
 
     discard() {
       const work = state.getState();
-      if (work) start(work.file);
+      if (work) begin(work.file, untouched(work.file), { isRestored: false, offered: work.offered });
+    },
+
+    answerOffer(isWanted: boolean) {
+      const work = state.getState();
+      if (!work?.offered) return;
+      if (isWanted) return restore(work.file, work.offered);
+      drafts.remove(work.offered).catch(warn);
+      set({ ...work, offered: undefined });
     },
 
     /** For when the app leaves the screen, since its timers then stop. */
-    keepDraftNow: () => (draftTimer === undefined ? undefined : keepDraft()),
+    keepDraftNow() {
+      if (draftTimer !== undefined) keepDraft();
+      return drafts.flush();
+    },
 
     /** The text as it is now. What is typed while it is being saved stays unsaved. */
     prepareSave() {
       const work = state.getState();
       if (!work) return null;
       const { file, replay, edits, saved, revision } = work;
-      const known: Version = { ...file, text: replay(saved.edits), mtime: saved.mtime };
+      const known: TextFile = { ...file, text: replay(saved.edits), mtime: saved.mtime };
 
       function markSaved(savedFile: TextFile) {
         const latest = state.getState();
         if (latest?.revision !== revision) return start(savedFile);
         set({ ...latest, file: savedFile, saved: { edits, mtime: savedFile.mtime }, isRestored: false });
       }
-      return { text: replay(edits), known, markSaved };
+      return { wanted: { text: replay(edits), encoding: file.encoding }, known, markSaved };
     },
   };
 }
