@@ -1,5 +1,6 @@
 import { activity } from './activity';
 import { applications } from './applications';
+import { databaseJobs } from './databaseJobs';
 import { databases } from './databases';
 import { editor } from './editor';
 import { files } from './files';
@@ -30,6 +31,7 @@ export const en = {
   applications,
   sites,
   databases,
+  databaseJobs,
   files,
   editor,
   terminal,

@@ -8,12 +8,12 @@ import { deliver, type Order, type Ticket } from './delivery';
 import { errorOf } from './errors';
 import type { JobState, Progress } from './states';
 
-interface ReadOptions {
+export interface ReadOptions {
   signal?: AbortSignal;
   onProgress?: (progress: Progress) => void;
 }
 
-interface WriteOptions {
+export interface WriteOptions {
   /** With one, the `helperResumer` of that kind reports the job's end after a lost link or a restart. */
   checkpoint?: { kind: string; data: unknown };
 }

@@ -1,0 +1,204 @@
+"""Loads a file beside the live database, and swaps it in."""
+
+import re
+from typing import Iterable, List, Optional, Set
+
+from pilotlight.core.errors import JobError, Json
+from pilotlight.mysql import catalog
+from pilotlight.mysql.carry_over import Before, Loaded, carry_over
+from pilotlight.mysql.database import Database
+from pilotlight.mysql.foreign_keys import ForeignKey, read_foreign_keys, refuse_outside_references
+from pilotlight.mysql.loader import Loader
+from pilotlight.mysql.objects import StoredObject, creation, in_creation_order, read_objects, use
+from pilotlight.mysql.restoration import Restoration
+from pilotlight.mysql.session import MysqlError
+from pilotlight.mysql.set_aside import SetAside, drop_database, turn_into_copy
+from pilotlight.mysql.sql_file import SqlFile
+from pilotlight.mysql.swap import Plan, Swap, read_plan
+from pilotlight.sql.dialect import quote_name
+
+UNKNOWN_DATABASE = 1049
+
+
+def side_name(database: str, role: str, token: str) -> str:
+    """Starts as the live name does, which a grant on a prefix may cover. It needs no quotes."""
+    return '{:.39}_pilotlight_{}_{}'.format(
+        re.sub(r'\W|^(?=\d)', '_', database, flags=re.A), role, token
+    ).lower()
+
+
+def can_make_scratch(database: Database) -> bool:
+    """Asks without writing: MySQL checks the right before it looks for the database."""
+    try:
+        database.server.query(f'CREATE TABLE {side_name(database.name, "new", "0" * 8)}.t (i INT)')
+    except MysqlError as error:
+        if not error.is_refusal:
+            raise
+        return error.number == UNKNOWN_DATABASE
+    return True
+
+
+class BySwap(Restoration):
+    @property
+    def _scratch(self) -> str:
+        return side_name(self.database.name, 'new', self.token)
+
+    @property
+    def _aside(self) -> str:
+        return side_name(self.database.name, 'old', self.token)
+
+    def stage(self) -> None:
+        live = self.database.name
+        file = self.open_file()
+        holdings, watch = self.check_ahead(file.source.estimate_sql_bytes())
+        self.require_rights(holdings.objects, [])
+        if not self.keeps_others:
+            refuse_outside_references(self.server, live, [table.name for table in holdings.tables[live]])
+
+        self.note()
+        names = (self._scratch, self._aside)
+        if not self.server.allows(
+            *(f'CREATE DATABASE {name} COLLATE {holdings.collation}' for name in names)
+        ):
+            raise JobError('noScratch')
+        loader = Loader(self.job, file, self._scratch, self.token)
+        loader.run(watch)
+        self._prepare(file, loader)
+
+    def apply(self) -> None:
+        self.job.progress('swapping')
+        swap = self._swap()
+        swap.run()
+        self._settle(swap)
+
+    def finish(self) -> Json:
+        self.job.progress('saving' if self.copy_path else 'swapping')
+        self._drop_scratch()
+        plan = read_plan(self.state['plan'])
+        if not self.copy_path:
+            drop_database(self.job, self.server, plan.aside)
+            return self.result()
+        aside = SetAside(plan.aside, self.copy_path, plan.old_collation, plan.kept, plan.old_objects)
+        return self.result(
+            setAside=None if turn_into_copy(self.job, self.database, aside, 'saving') else plan.aside
+        )
+
+    def recover(self) -> Optional[Json]:
+        self.server.end_worker(self.token)
+        if self.state.get('plan') and not self.state.get('isLive'):
+            swap = self._swap()
+            if swap.has_begun():
+                self._settle(swap)
+            else:
+                swap.put_back()
+                # Without the scratch tables, the plan would look as if it had been carried out.
+                self.note(plan=None)
+        if self.state.get('isLive'):
+            return self.finish()
+        self._drop_scratch()
+        drop_database(self.job, self.server, self._aside)
+        return None
+
+    def _swap(self) -> Swap:
+        return Swap(self.job, self.server, read_plan(self.state['plan']), self.token)
+
+    def _settle(self, swap: Swap) -> None:
+        report = self.state['report']
+        self.note(isLive=True, report={**report, 'skippedObjects': report['skippedObjects'] + swap.finish()})
+
+    def _drop_scratch(self) -> None:
+        drop_database(self.job, self.server, self._scratch)
+        self.account.drop()
+
+    def _prepare(self, file: SqlFile, loader: Loader) -> None:
+        """Plans from the live database as it is now, since the load may have taken an hour."""
+        live, server = self.database.name, self.server
+        tables, incoming = catalog.read_tables(server, live), list(catalog.read_tables(server, self._scratch))
+        before = Before(read_objects(server, live), catalog.read_layouts(server, live))
+        self.require_rights(before.objects, file.contents.objects)
+        others = file.contents.lacked(tables) - {*incoming}
+        kept = others if self.keeps_others else set()
+        leaving = [table for table in tables.values() if table.name not in kept]
+        layouts = catalog.read_layouts(server, self._scratch)
+
+        keys = self._crossing_keys(kept, {*incoming})
+        if self.keeps_others:
+            refuse_outside_references(server, live, [table.name for table in leaving])
+        objects = self._rehearse(loader, keys, kept, before.objects)
+        loaded = Loaded(objects, layouts, loader.waiting_views, file.says_nothing_of_triggers)
+        outcome = carry_over(before, loaded, kept, self.keeps_others)
+
+        collation = catalog.read_collation(server, live)
+        plan = Plan(
+            live,
+            self._scratch,
+            self._aside,
+            [table.name for table in leaving if table.engine or self.copy_path],
+            incoming,
+            sorted(kept),
+            [table.name for table in leaving if not table.engine and not self.copy_path],
+            collation,
+            file.collation or collation,
+            before.objects,
+            outcome.objects,
+            keys,
+        )
+        self.note(
+            plan=plan._asdict(),
+            report={
+                **outcome.report,
+                'tables': len(incoming),
+                'keptTables': plan.kept,
+                'removedTables': sorted(others - kept),
+                'adaptations': file.contents.adaptations,
+            },
+        )
+
+    def _crossing_keys(self, kept: Set[str], incoming: Set[str]) -> List[ForeignKey]:
+        """The keys that the rename would leave pointing into the scratch or the set-aside database."""
+
+        def leaving(database: str, tables: Set[str]) -> Iterable[ForeignKey]:
+            keys = read_foreign_keys(self.server, database) if tables else []
+            return (
+                k
+                for k in keys
+                if k.table in tables and k.parent_database == database and k.parent not in tables
+            )
+
+        return [*leaving(self.database.name, kept), *leaving(self._scratch, incoming)]
+
+    def _rehearse(
+        self, loader: Loader, keys: List[ForeignKey], kept: Set[str], live_objects: List[StoredObject]
+    ) -> List[StoredObject]:
+        """Tries the keys and views that need kept tables on empty twins. Returns the file's objects."""
+        live, scratch = self.database.name, self._scratch
+        twins = [
+            name for name in kept if loader.waiting_views or any(name in (k.table, k.parent) for k in keys)
+        ]
+        self.server.query(
+            *(f'CREATE TABLE {quote_name(scratch, name)} LIKE {quote_name(live, name)}' for name in twins)
+        )
+        for key in (key for key in keys if key.table in kept):
+            try:
+                self.server.query(key.addition(scratch))
+            except MysqlError as error:
+                raise (
+                    JobError('keptTableKey', table=key.table, reason=error.reason)
+                    if error.is_refusal
+                    else error
+                )
+
+        borrowed = set()
+        if loader.waiting_views and self.keeps_others:
+            sources = [one for one in live_objects if one.kind in ('VIEW', 'FUNCTION') and not one.is_hidden]
+            for one in in_creation_order([one for one in sources if one.name not in loader.waiting_views]):
+                if self.server.allows(
+                    use(scratch), *creation(self.server, one.with_definer(self.server.account))
+                ):
+                    borrowed.add(one.key)
+            loader.create_waiting_views()
+        objects = [one for one in loader.read_scratch_objects() if one.key not in borrowed]
+
+        triggers = [f'DROP TRIGGER {quote_name(scratch, one.name)}' for one in objects if one.table]
+        self.server.query(*triggers, *(f'DROP TABLE {quote_name(scratch, name)}' for name in twins))
+        return objects

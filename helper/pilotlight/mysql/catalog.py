@@ -1,0 +1,74 @@
+"""The tables that a database holds."""
+
+from typing import Dict, Iterable, List, NamedTuple, Optional
+
+from pilotlight.core.errors import JobError
+from pilotlight.mysql.server import Server
+from pilotlight.sql.dialect import quote_name, quote_text
+
+SNAPSHOT_ENGINES = ('innodb', 'rocksdb', 'tokudb')
+
+# Each table's columns, with their types.
+Layouts = Dict[str, List[List[str]]]
+
+
+class Table(NamedTuple):
+    name: str
+    is_sequence: bool
+    # None if MySQL cannot open the table.
+    engine: Optional[str]
+    rows: int
+    data_bytes: int
+    index_bytes: int
+
+    @property
+    def has_snapshots(self) -> bool:
+        return self.is_sequence or (self.engine or '').lower() in SNAPSHOT_ENGINES
+
+
+def find_collation(server: Server, database: str) -> Optional[str]:
+    """None if there is no such database."""
+    rows = server.query(
+        'SELECT default_collation_name FROM information_schema.schemata'
+        f' WHERE schema_name = {quote_text(database)}'
+    )
+    return rows[0][0] if rows else None
+
+
+def read_collation(server: Server, database: str) -> str:
+    collation = find_collation(server, database)
+    if not collation:
+        raise JobError('mysqlLacksDatabase')
+    return collation
+
+
+def collation_change(database: str, collation: str) -> str:
+    return f'ALTER DATABASE {quote_name(database)} COLLATE {collation}'
+
+
+def read_tables(server: Server, database: str) -> Dict[str, Table]:
+    rows = server.query(
+        "SELECT table_name, table_type, IFNULL(engine, ''), IFNULL(table_rows, 0), IFNULL(data_length, 0),"
+        ' IFNULL(index_length, 0) FROM information_schema.tables'
+        f" WHERE table_schema = {quote_text(database)} AND table_type <> 'VIEW'"
+    )
+    return {
+        name: Table(name, kind == 'SEQUENCE', engine or None, *map(int, figures))
+        for name, kind, engine, *figures in sorted(rows)
+    }
+
+
+def read_layouts(server: Server, database: str) -> Layouts:
+    layouts: Layouts = {}
+    for table, *column in server.query(
+        'SELECT table_name, column_name, column_type, is_nullable FROM information_schema.columns'
+        f' WHERE table_schema = {quote_text(database)} ORDER BY ordinal_position'
+    ):
+        layouts.setdefault(table, []).append(column)
+    return layouts
+
+
+def refuse_unreadable(tables: Iterable[Table]) -> None:
+    names = [table.name for table in tables if not table.engine]
+    if names:
+        raise JobError('unreadableTables', names=names)

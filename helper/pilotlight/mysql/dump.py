@@ -1,0 +1,128 @@
+"""Our dump: mysqldump's tables and then our own text for the objects, compressed and checked as it goes."""
+
+import gzip
+import os
+import re
+from typing import Dict, Iterator, List, NamedTuple
+
+from pilotlight.core.errors import JobError
+from pilotlight.core.job import Job
+from pilotlight.core.paths import open_folder
+from pilotlight.core.staging import stage
+from pilotlight.mysql import catalog
+from pilotlight.mysql.catalog import Table
+from pilotlight.mysql.database import Database
+from pilotlight.mysql.login import start_client
+from pilotlight.mysql.objects import StoredObject, in_creation_order, read_objects
+from pilotlight.mysql.space import Need, SpaceWatch
+from pilotlight.sql.contents import OWN_HEADER, TRAILER
+from pilotlight.sql.dialect import quote_name
+
+# Twice as fast as gzip's default, for a file that is a few percent larger.
+COMPRESSION_LEVEL = 4
+# Less than a dump usually takes, since a guess must not refuse work that would fit.
+LEAST_SHARE_OF_DATA = 0.1
+CHUNK_BYTES = 1024 * 1024
+TABLE_START = b'\nCREATE TABLE '
+# Each release of mysqldump knows only some of the loose ones.
+OPTIONS = (
+    '--skip-triggers',
+    '--hex-blob',
+    '--no-tablespaces',
+    '--loose-set-gtid-purged=OFF',
+    '--loose-column-statistics=0',
+)
+WARNING = re.compile(r'^.*(unknown (variable|option) .loose-|\[Warning\]).*\n?', re.M)
+
+
+class Holdings(NamedTuple):
+    """What a dump is to hold."""
+
+    collation: str
+    # By the database in which they are now.
+    tables: Dict[str, List[Table]]
+    objects: List[StoredObject]
+
+    @property
+    def data_bytes(self) -> int:
+        return sum(table.data_bytes for tables in self.tables.values() for table in tables)
+
+    def need(self, path: str) -> Need:
+        return path, int(self.data_bytes * LEAST_SHARE_OF_DATA)
+
+
+def read_holdings(database: Database) -> Holdings:
+    name, _, server = database
+    collation = catalog.read_collation(server, name)
+    return Holdings(
+        collation, {name: list(catalog.read_tables(server, name).values())}, read_objects(server, name)
+    )
+
+
+def write_dump(job: Job, database: Database, holdings: Holdings, path: str, step: str) -> None:
+    """The file appears under its name only once it is whole, checked and on the disk."""
+    catalog.refuse_unreadable(table for tables in holdings.tables.values() for table in tables)
+    parent, name = os.path.split(path)
+    watch = SpaceWatch([holdings.need(parent)])
+    os.makedirs(parent, exist_ok=True)
+    with open_folder(parent) as folder, stage(job, folder) as staging:
+        try:
+            with staging.create_file(name) as file:
+                with gzip.GzipFile(name, 'wb', COMPRESSION_LEVEL, file) as packed:
+                    total = holdings.data_bytes
+                    for chunk in _sql(job, database, holdings):
+                        packed.write(chunk)
+                        job.progress(step, min(packed.tell(), total), total)
+                        watch.check()
+                file.flush()
+                os.fsync(file.fileno())
+            os.rename(staging.at(name), folder.at(name))
+            folder.sync()
+        finally:
+            # While the job has a journal, its staging folder is not cleared.
+            if staging.lstat(name):
+                os.unlink(staging.at(name))
+
+
+def _sql(job: Job, database: Database, holdings: Holdings) -> Iterator[bytes]:
+    yield os.fsencode(OWN_HEADER.format(collation=holdings.collation, name=database.name))
+    yield b'SET NAMES utf8mb4;\n'
+    for schema, tables in holdings.tables.items():
+        # MyISAM tables can only be locked. They go first, so that the snapshot starts as their lock ends.
+        for has_snapshots, option in ((False, '--lock-tables'), (True, '--single-transaction')):
+            group = [table for table in tables if table.has_snapshots == has_snapshots]
+            if group:
+                yield from _tables_sql(job, database, schema, group, option)
+    for one in in_creation_order([one for one in holdings.objects if not one.is_hidden]):
+        yield os.fsencode(_object_sql(one))
+    yield f'\n{TRAILER}\n'.encode()
+
+
+def _tables_sql(
+    job: Job, database: Database, schema: str, tables: List[Table], option: str
+) -> Iterator[bytes]:
+    names = [table.name for table in tables]
+    process = start_client(job, database.server.login, 'mysqldump', *OPTIONS, option, '--', schema, *names)
+    found, end = 0, b''
+    while process.stdout:
+        chunk = os.read(process.stdout.fileno(), CHUNK_BYTES)
+        if not chunk:
+            break
+        found += (end[1 - len(TABLE_START):] + chunk).count(TABLE_START)
+        end = (end + chunk[-200:])[-200:]
+        yield chunk
+    errors = WARNING.sub('', process.communicate()[1].decode(errors='replace')).strip()
+    job.check_cancelled()
+    is_whole = TRAILER.encode() in end and found >= sum(not table.is_sequence for table in tables)
+    if process.returncode or not is_whole:
+        raise JobError('dumpFailed', reason=errors[:400])
+
+
+def _object_sql(one: StoredObject) -> str:
+    if one.kind == 'VIEW':
+        # A view that has lost its table cannot be made again, so the one that is there is not dropped first.
+        return f'\n{one.context};\n{one.sql.replace("CREATE", "CREATE OR REPLACE", 1)};\nSET NAMES utf8mb4;\n'
+    return (
+        f'\nDROP {one.kind} IF EXISTS {quote_name(one.name)};\n{one.context};\n'
+        f'DELIMITER ;;\n{one.sql}\n;;\nDELIMITER ;\nSET NAMES utf8mb4;\n'
+    )

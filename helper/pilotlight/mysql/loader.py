@@ -1,0 +1,196 @@
+"""Runs an adapted file in one database, as an account that has no rights to any other."""
+
+import os
+from collections import deque
+from typing import Deque, Dict, Iterator, List, Set, Tuple
+
+from pilotlight.core.errors import JobError
+from pilotlight.core.job import Job
+from pilotlight.mysql import objects
+from pilotlight.mysql.accounts import LoadAccount
+from pilotlight.mysql.objects import Key, StoredObject, use
+from pilotlight.mysql.server import NO_TIME_LIMITS, PLAIN_CONTEXT, worker_setup
+from pilotlight.mysql.session import MysqlError, Session, charset_switch
+from pilotlight.mysql.space import SpaceWatch
+from pilotlight.mysql.sql_file import SqlFile
+from pilotlight.sql.adapter import Adapted
+from pilotlight.sql.definition import Definition
+from pilotlight.sql.dialect import Dialect, quote_name
+from pilotlight.sql.qualifiers import as_qualifier
+from pilotlight.sql.reader import Statement
+
+# Files that set no mode still hold zero dates and backslash escapes.
+UNWANTED_MODES = {'NO_ZERO_DATE', 'NO_ZERO_IN_DATE', 'TRADITIONAL', 'NO_BACKSLASH_ESCAPES', ''}
+# More than fit in the pipe to the client, so the one that fails is among them.
+REMEMBERED_STATEMENTS = 8192
+EXCERPT_BYTES = 200
+# A view's table, column, function or database is not there.
+MISSING_SOURCE_ERRORS = (1049, 1054, 1146, 1305, 1356, 1630)
+NOT_PREPARABLE = 1295
+READ_CONTEXT = 'SELECT @@character_set_client, @@collation_connection, @@sql_mode, @@time_zone LIMIT 1'
+
+
+class Loader:
+    def __init__(self, job: Job, file: SqlFile, into: str, token: str) -> None:
+        # Views whose sources have not appeared yet.
+        self.waiting_views: Dict[str, StoredObject] = {}
+        self._job = job
+        self._file = file
+        self._live, _, self._server = file.database
+        self._into = into
+        self._token = token
+        self._account = self._server.account
+        self._recent: Deque[Tuple[int, int, bytes]] = deque(maxlen=REMEMBERED_STATEMENTS)
+        self._final_definers: Dict[Key, str] = {}
+        self._enabled_events: Set[Key] = set()
+
+    def run(self, watch: SpaceWatch, step: str = 'loading', is_patch: bool = False) -> None:
+        with self._connect() as session:
+            session.wait()
+            session.on_wait = watch.check
+            try:
+                self._feed(session, step, is_patch)
+                session.send('COMMIT')
+                session.wait()
+            except MysqlError as error:
+                failed = next((sent for sent in reversed(self._recent) if sent[0] <= error.line), None)
+                raise _statement_failed(error, *failed[1:]) if failed else error
+        self.create_waiting_views()
+
+    def create_waiting_views(self) -> None:
+        while [name for name, view in list(self.waiting_views.items()) if self._create_view(view)]:
+            pass
+
+    def read_scratch_objects(self) -> List[StoredObject]:
+        """As they are to be in the live database."""
+        return [self._for_live(one) for one in objects.read_objects(self._server, self._into)]
+
+    def _connect(self) -> Session:
+        account = LoadAccount(self._server, self._token)
+        login = account.create(self._into, refers_elsewhere=not self._file.is_import)
+        self._account = account.name if login else self._server.account
+        # Strict, so that text in the wrong encoding is an error and not question marks.
+        modes = {'STRICT_TRANS_TABLES', *self._server.variables['sql_mode'].split(',')} - UNWANTED_MODES
+        settings = f"SET sql_mode = '{','.join(sorted(modes))}', autocommit = 1, lock_wait_timeout = 10"
+        setup = [
+            worker_setup(self._token),
+            use(self._into),
+            f'{settings}, {NO_TIME_LIMITS}',
+            'SET NAMES utf8mb4',
+        ]
+        return Session(self._job, login or self._server.login, setup, runs_a_file=True)
+
+    def _feed(self, session: Session, step: str, is_patch: bool) -> None:
+        if not is_patch:
+            # Not every tool writes tables in the order of their keys.
+            session.send('SET foreign_key_checks = 0')
+        client_charset = 'utf8mb4'
+        for adapted in self._file.statements(self._into, step, is_patch):
+            statement = adapted.statement
+            client_charset = _follow_charset(session, client_charset, adapted.dialect)
+            if adapted.definition or adapted.removal:
+                self._run_for_file(session, adapted, is_patch)
+            else:
+                self._recent.append((session.line, statement.line, statement.text[:EXCERPT_BYTES]))
+                session.send(statement.text, self._limited(statement))
+
+    def _limited(self, statement: Statement) -> Iterator[bytes]:
+        """The server would only hang up."""
+        size, limit = len(statement.text), int(self._server.variables['max_allowed_packet'])
+        for piece in statement.rest or ():
+            size += len(piece)
+            if size < limit:
+                yield piece
+        if size >= limit:
+            raise JobError('statementTooLarge', line=statement.line, sizeBytes=size, limitBytes=limit)
+
+    def _run_for_file(self, session: Session, adapted: Adapted, is_patch: bool) -> None:
+        """Definers, and triggers under a binary log, take an administrator: the panel's login steps in."""
+        session.send('COMMIT')
+        session.send('UNLOCK TABLES')
+        session.wait()
+        context = session.query(READ_CONTEXT)[0]
+        try:
+            if adapted.removal:
+                self._server.change(use(self._into), adapted.removal)
+            elif adapted.definition:
+                self._define(adapted.definition, context, is_patch)
+        except MysqlError as error:
+            raise _statement_failed(error, adapted.statement.line, adapted.statement.text[:EXCERPT_BYTES])
+
+    def _define(self, definition: Definition, context: List[str], is_patch: bool) -> None:
+        self._set_owner(definition)
+        one = StoredObject(definition.kind, definition.name, '', '', *context).edited(definition)
+        if self._file.is_import and ';' in one.sql:
+            self._require_single_statement(one)
+        if one.kind == 'VIEW' and not is_patch:
+            self._create_view(one)
+        else:
+            self._create(one)
+
+    def _set_owner(self, definition: Definition) -> None:
+        """In the scratch database, objects run with the file's own rights and events do not fire."""
+        key = objects.key_of(definition.kind, definition.name)
+        definer = self._final_definers[key] = self._file.definers.choose(definition.definer())
+        if self._into != self._live:
+            # A backup's view may read another database, and a view on top of it needs that to work.
+            definer = self._server.account if key[0] == 'VIEW' and not self._file.is_import else self._account
+            status = definition.event_status() if definition.kind == 'EVENT' else None
+            if status:
+                (self._enabled_events.add if status == 'ENABLE' else self._enabled_events.discard)(key)
+                definition.set_event_status('DISABLE')
+        definition.set_definer(definer)
+
+    def _require_single_statement(self, one: StoredObject) -> None:
+        """A second statement would run as the panel's login. PREPARE runs nothing, and takes only one."""
+        try:
+            text = os.fsencode(one.sql).hex()
+            self._server.query(
+                one.context, f"SET @text = x'{text}'", 'PREPARE alone FROM @text', PLAIN_CONTEXT
+            )
+        except MysqlError as error:
+            if error.number != NOT_PREPARABLE:
+                raise
+
+    def _create(self, one: StoredObject) -> None:
+        self._server.change(use(self._into), *objects.creation(self._server, one))
+
+    def _create_view(self, view: StoredObject) -> bool:
+        self.waiting_views[view.name] = view
+        try:
+            self._create(view)
+        except MysqlError as error:
+            if error.number not in MISSING_SOURCE_ERRORS:
+                raise
+            return False
+        del self.waiting_views[view.name]
+        return True
+
+    def _for_live(self, one: StoredObject) -> StoredObject:
+        # The scratch database's name is random, so it stands nowhere but where we put it.
+        live = self._live
+        sql = one.sql.replace(quote_name(self._into), quote_name(live)).replace(
+            self._into, as_qualifier(live)
+        )
+        definition = one._replace(sql=sql).parse()
+        definition.set_definer(self._final_definers.get(one.key) or self._file.definers.choose(None))
+        if one.key in self._enabled_events:
+            definition.set_event_status('ENABLE')
+        return one.edited(definition)
+
+
+def _follow_charset(session: Session, current: str, dialect: Dialect) -> str:
+    """The client finds the ends of strings for itself, and does not notice a SET NAMES."""
+    needed = dialect.charset if dialect.is_double_byte else 'utf8mb4'
+    if needed != current:
+        session.send('SET @pl_client = @@character_set_client, @pl_collation = @@collation_connection')
+        session.send(charset_switch(needed))
+        session.send('SET character_set_client = @pl_client, collation_connection = @pl_collation')
+    return needed
+
+
+def _statement_failed(error: MysqlError, line: int, start: bytes) -> JobError:
+    if error.is_disconnected:
+        return JobError(error.code, **error.data)
+    statement = ' '.join(start.decode(errors='replace').split())
+    return JobError('statementFailed', line=line, statement=statement, reason=error.reason)

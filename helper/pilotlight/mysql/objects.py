@@ -1,0 +1,170 @@
+"""Views, triggers, routines and events: reading them, and making a database hold exactly a given set."""
+
+import os
+from typing import Dict, Iterable, List, NamedTuple, Set, Tuple
+
+from pilotlight.core.errors import JobError
+from pilotlight.core.job import Job
+from pilotlight.mysql.server import PLAIN_CONTEXT, Server
+from pilotlight.mysql.session import charset_switch, patiently
+from pilotlight.sql.definition import Definition, parse_definition
+from pilotlight.sql.dialect import dialect_of, quote_name, quote_text
+from pilotlight.sql.tokens import Tokens
+
+# A view needs its functions to exist. Nothing else is checked when it is made.
+CREATION_ORDER = ('TRIGGER', 'PACKAGE', 'PACKAGE BODY', 'FUNCTION', 'PROCEDURE', 'VIEW', 'EVENT')
+SHOWN_COLUMNS = {
+    'VIEW': ('sql', 'charset', 'collation'),
+    'EVENT': ('sql_mode', 'time_zone', 'sql', 'charset', 'collation'),
+}
+USUAL_COLUMNS = ('sql_mode', 'sql', 'charset', 'collation')
+
+Key = Tuple[str, str]
+
+
+class StoredObject(NamedTuple):
+    kind: str
+    name: str
+    # A trigger's.
+    table: str
+    # Its CREATE statement. The bytes are in `charset`, and kept as a file name's would be.
+    sql: str
+    charset: str
+    collation: str
+    sql_mode: str = ''
+    time_zone: str = 'SYSTEM'
+
+    @property
+    def key(self) -> Key:
+        return key_of(self.kind, self.name)
+
+    @property
+    def is_hidden(self) -> bool:
+        """MySQL shows another account's routine only to an administrator."""
+        return self.sql == 'NULL'
+
+    @property
+    def context(self) -> str:
+        """The settings that it was made under, and runs under."""
+        return (
+            f'SET character_set_client = {self.charset}, collation_connection = {self.collation},'
+            f" sql_mode = '{self.sql_mode}', time_zone = '{self.time_zone}'"
+        )
+
+    def parse(self) -> Definition:
+        definition = parse_definition(Tokens(os.fsencode(self.sql), dialect_of(self.charset, self.sql_mode)))
+        if not definition:
+            raise JobError('lacksRights', names=[self.name])
+        return definition
+
+    def edited(self, definition: Definition) -> 'StoredObject':
+        return self._replace(sql=os.fsdecode(definition.tokens.render()))
+
+    def with_definer(self, account: str) -> 'StoredObject':
+        definition = self.parse()
+        definition.set_definer(account)
+        return self.edited(definition)
+
+
+class Change(NamedTuple):
+    target: StoredObject
+    is_drop: bool
+    statements: List[str]
+
+
+def key_of(kind: str, name: str) -> Key:
+    return kind, name if kind in ('VIEW', 'TRIGGER') else name.lower()
+
+
+def list_objects(server: Server, database: str) -> List[List[str]]:
+    """The kind, name and table of each. A table's triggers are in the order in which they fire."""
+    schema = quote_text(database)
+    return server.query(
+        "SELECT 'TRIGGER', trigger_name, event_object_table FROM information_schema.triggers"
+        f' WHERE event_object_schema = {schema} ORDER BY 3, action_timing, event_manipulation, action_order',
+        "SELECT routine_type, routine_name, '' FROM information_schema.routines"
+        f' WHERE routine_schema = {schema}',
+        f"SELECT 'VIEW', table_name, '' FROM information_schema.views WHERE table_schema = {schema}",
+        f"SELECT 'EVENT', event_name, '' FROM information_schema.events WHERE event_schema = {schema}",
+    )
+
+
+def count_kinds(kinds: Iterable[str]) -> Dict[str, int]:
+    counts = {'views': 0, 'triggers': 0, 'routines': 0, 'events': 0}
+    for kind in kinds:
+        plural = kind.lower() + 's'
+        counts[plural if plural in counts else 'routines'] += 1
+    return counts
+
+
+def read_objects(server: Server, database: str) -> List[StoredObject]:
+    listed = list_objects(server, database)
+    shown = (
+        server.query(use(database), *(f'SHOW CREATE {kind} {quote_name(name)}' for kind, name, _ in listed))
+        if listed
+        else []
+    )
+    return [
+        StoredObject(kind, name, table, **dict(zip(SHOWN_COLUMNS.get(kind, USUAL_COLUMNS), row[1:])))
+        for (kind, name, table), row in zip(listed, shown)
+    ]
+
+
+def use(database: str) -> str:
+    """The comment keeps an old client from taking it for a command of its own."""
+    return f'/*!32300 USE */ {quote_name(database)}'
+
+
+def in_creation_order(objects: List[StoredObject]) -> List[StoredObject]:
+    """A view comes after those that it reads."""
+    ordered: List[StoredObject] = []
+    seen: Set[Key] = set()
+    views = [one for one in objects if one.kind == 'VIEW']
+
+    def add(one: StoredObject) -> None:
+        if one.key not in seen:
+            seen.add(one.key)
+            sources = one.parse().sources() if one.kind == 'VIEW' else set()
+            for view in views:
+                if view.name in sources:
+                    add(view)
+            ordered.append(one)
+
+    for one in sorted(objects, key=lambda one: CREATION_ORDER.index(one.kind)):
+        add(one)
+    return ordered
+
+
+def creation(server: Server, one: StoredObject) -> List[str]:
+    statements = [one.context, one.sql if server.can_set_definers else one.with_definer(server.account).sql]
+    if dialect_of(one.charset, one.sql_mode).is_double_byte:
+        statements = [charset_switch(one.charset), *statements, charset_switch('utf8mb4')]
+    return [*statements, PLAIN_CONTEXT]
+
+
+def plan_changes(server: Server, current: List[StoredObject], wanted: List[StoredObject]) -> List[Change]:
+    """Leaves alone what is already right, with the rights granted on it."""
+
+    def triggers_on(table: str, objects: List[StoredObject]) -> List[StoredObject]:
+        return [one for one in objects if one.table == table]
+
+    right = {
+        one
+        for one in {*current} & {*wanted}
+        if not one.table or triggers_on(one.table, current) == triggers_on(one.table, wanted)
+    }
+    drops = [Change(one, True, [f'DROP {one.kind} IF EXISTS {quote_name(one.name)}']) for one in current]
+    missing = in_creation_order([one for one in wanted if one not in right])
+    return [
+        *(drop for drop in drops if drop.target not in right),
+        *(Change(one, False, creation(server, one)) for one in missing),
+    ]
+
+
+def reconcile(job: Job, server: Server, database: str, wanted: List[StoredObject]) -> List[StoredObject]:
+    """Safe to repeat. Returns the objects that MySQL refused."""
+    return [
+        change.target
+        for change in plan_changes(server, read_objects(server, database), wanted)
+        if not patiently(job, lambda: server.allows(use(database), *change.statements))
+    ]

@@ -1,0 +1,112 @@
+"""A MySQL server, as the panel's login sees it."""
+
+import re
+from contextlib import suppress
+from functools import lru_cache
+from typing import Dict, List
+
+from pilotlight.core.errors import JobError
+from pilotlight.core.job import Job
+from pilotlight.mysql.login import Login
+from pilotlight.mysql.session import MysqlError, Rows, Session, Sql, patiently
+from pilotlight.sql.dialect import quote_account, quote_text
+from pilotlight.sql.engine import Engine
+
+# With binary results, a routine's text comes back in the bytes in which it was written.
+PLAIN_CONTEXT = "SET NAMES utf8mb4, character_set_results = binary, sql_mode = '', time_zone = DEFAULT"
+NO_TIME_LIMITS = (
+    'wait_timeout = 604800 /*!50708 , max_execution_time = 0 */ /*M!100101 , max_statement_time = 0 */'
+)
+# A statement that waits for a table stalls every query behind it, so ours wait only a second.
+SETUP = (
+    PLAIN_CONTEXT,
+    'SET autocommit = 1, foreign_key_checks = 0, sql_quote_show_create = 1, lock_wait_timeout = 1,'
+    f' {NO_TIME_LIMITS} /*!80003 , information_schema_stats_expiry = 0 */',
+)
+VARIABLES = (
+    'version',
+    'datadir',
+    'log_bin',
+    'log_bin_basename',
+    'log_bin_trust_function_creators',
+    'sql_mode',
+    'max_allowed_packet',
+    'lower_case_table_names',
+    'partial_revokes',
+    'read_only',
+)
+ADMINISTRATOR_RIGHTS = {'ALL PRIVILEGES', 'SUPER'}
+DEFINER_RIGHTS = {*ADMINISTRATOR_RIGHTS, 'SET USER', 'SET_USER_ID', 'SET_ANY_DEFINER'}
+
+
+class Server:
+    def __init__(self, job: Job, login: Login) -> None:
+        self._job = job
+        self.login = login
+        self.query = Session(job, login, SETUP).query
+        rows = self.query(f'SHOW GLOBAL VARIABLES WHERE variable_name IN {VARIABLES}')
+        self.variables: Dict[str, str] = {name: value for name, value in rows}
+        major, minor, patch = map(int, re.findall(r'\d+', self.variables['version'])[:3])
+        self.version = major * 10000 + minor * 100 + min(patch, 99)
+        self.is_mariadb = 'MariaDB' in self.variables['version']
+        self.restricts_functions = self.is_on('log_bin') and not self.is_on('log_bin_trust_function_creators')
+
+        (account, client), *grants = self.query('SELECT CURRENT_USER(), USER()', 'SHOW GRANTS')
+        self.account = quote_account(*account.rsplit('@', 1))
+        self.client_host = client.rpartition('@')[2]
+        granted = ','.join(re.findall(r'^GRANT (.*?) ON \*\.\* ', '\n'.join(row[0] for row in grants), re.M))
+        rights = {right.strip() for right in granted.split(',')}
+        self.can_set_definers = bool(rights & DEFINER_RIGHTS)
+        self.can_create_triggers = not self.restricts_functions or bool(rights & ADMINISTRATOR_RIGHTS)
+
+    def is_on(self, variable: str) -> bool:
+        return self.variables.get(variable) == 'ON'
+
+    def change(self, *statements: Sql) -> None:
+        """For statements that wait for tables which the site is using."""
+        patiently(self._job, lambda: self.query(*statements))
+
+    def allows(self, *statements: Sql) -> bool:
+        return bool(self.rows_if_allowed(*statements, 'SELECT 1'))
+
+    def rows_if_allowed(self, *statements: Sql) -> Rows:
+        try:
+            return self.query(*statements)
+        except MysqlError as error:
+            if not error.is_refusal:
+                raise
+            return []
+
+    def read_engine(self) -> Engine:
+        @lru_cache(maxsize=100)
+        def knows_mode(mode: str) -> bool:
+            return self.allows(f'SET sql_mode = {quote_text(mode)}', PLAIN_CONTEXT)
+
+        collations = {row[0] for row in self.query('SHOW COLLATION')}
+        lowers_names = self.variables['lower_case_table_names'] == '1'
+        return Engine(
+            self.version, self.is_mariadb, collations, knows_mode, self.restricts_functions, lowers_names
+        )
+
+    def is_replica(self) -> bool:
+        """A login that may not see the replication's status can still see that the server is read-only."""
+        source = 'ALL SLAVES' if self.is_mariadb else 'REPLICA' if self.version >= 80022 else 'SLAVE'
+        return self.is_on('read_only') or bool(self.rows_if_allowed(f'SHOW {source} STATUS'))
+
+    def connected_replicas(self) -> List[str]:
+        rows = self.query("SELECT host FROM information_schema.processlist WHERE command LIKE 'Binlog Dump%'")
+        return sorted({re.sub(r':\d+$', '', host) for (host,) in rows})
+
+    def end_worker(self, token: str) -> None:
+        """Ends the connection that ran `worker_setup`: its statement goes on when its client dies."""
+        name = 'pilotlight_' + token
+        holder = self.query(f"SELECT IS_USED_LOCK('{name}')")[0][0]
+        if holder.isdigit():
+            with suppress(MysqlError):
+                self.query(f'KILL {holder}')
+            if self.query(f"SELECT GET_LOCK('{name}', 600)", f"DO RELEASE_LOCK('{name}')") != [['1']]:
+                raise JobError('tablesBusy')
+
+
+def worker_setup(token: str) -> str:
+    return f"DO GET_LOCK('pilotlight_{token}', 60)"

@@ -1,0 +1,68 @@
+"""A file of SQL on the server, as it will run in one database."""
+
+import os
+from typing import Iterator, Optional
+
+from pilotlight.core.errors import JobError
+from pilotlight.core.job import Job
+from pilotlight.core.paths import open_target
+from pilotlight.mysql.accounts import Definers
+from pilotlight.mysql.database import Database
+from pilotlight.mysql.safety_copies import first_release_folder
+from pilotlight.sql.adapter import Adapted, Adapter
+from pilotlight.sql.contents import Contents
+from pilotlight.sql.source import Source
+
+
+class SqlFile:
+    def __init__(
+        self, job: Job, database: Database, path: str, is_import: bool, must_be_complete: bool
+    ) -> None:
+        folder, name = open_target(path)
+        with folder:
+            self.source = Source(job.cleanup.enter_context(folder.open_file(name)))
+        self.database = database
+        self.is_import = is_import
+        self.definers = Definers(database, is_import)
+        self.engine = database.server.read_engine()
+        # Whole once the statements have been read.
+        self.contents = Contents(database.name)
+        self._job = job
+        self._must_be_complete = must_be_complete
+        self._is_first_release_copy = os.path.dirname(path) == first_release_folder(job, database.row)
+
+    @property
+    def collation(self) -> Optional[str]:
+        """The default that the database had when this backup of it was made, if that is known."""
+        stated = self.contents.collation
+        return self.engine.nearest_collation(stated) if stated and not self.is_import else None
+
+    @property
+    def says_nothing_of_triggers(self) -> bool:
+        """Our own dumps hold every trigger. Another file may come from a tool that leaves them out."""
+        is_own = self.contents.tool == 'Pilotlight' or self._is_first_release_copy
+        return not is_own and all(kind != 'TRIGGER' for kind, _ in self.contents.objects)
+
+    def statements(self, into: str, step: str, is_patch: bool = False) -> Iterator[Adapted]:
+        adapter = Adapter(self.engine, self.database.name, into, is_patch)
+        contents = self.contents = adapter.contents
+        self.source.on_read = lambda position: self._job.progress(step, position, self.source.size)
+        for adapted in adapter.adapt(self.source):
+            stated = adapted.definition.definer() if adapted.definition else None
+            if stated and self.definers.choose(stated) != stated:
+                contents.note_adaptation('definer', _plain(stated), _plain(self.definers.choose(stated)))
+            yield adapted
+        if self._must_be_complete and not contents.is_complete:
+            raise JobError('fileIncomplete')
+        # The panel can pack a file for each table. Any other set of files is several dumps, or has an order.
+        if len(contents.files) > 1 and (contents.has_rival_files or contents.is_patch):
+            raise JobError('severalFiles', names=contents.files[:20])
+
+    def survey(self, step: str = 'checking') -> Contents:
+        for _ in self.statements(self.database.name, step, is_patch=True):
+            pass
+        return self.contents
+
+
+def _plain(account: str) -> str:
+    return account.replace('`', '')

@@ -1,0 +1,191 @@
+"""Exchanges the live tables for the scratch ones, and finishes or undoes an exchange that was cut short."""
+
+from typing import Iterable, List, NamedTuple, Tuple
+
+from pilotlight.core.errors import JobError, Json
+from pilotlight.core.job import Job
+from pilotlight.mysql import catalog
+from pilotlight.mysql.foreign_keys import ForeignKey, read_foreign_keys
+from pilotlight.mysql.objects import StoredObject, plan_changes, reconcile, use
+from pilotlight.mysql.server import SETUP, Server, worker_setup
+from pilotlight.mysql.session import MysqlError, Session, patiently
+from pilotlight.sql.dialect import quote_name, quote_text
+
+# The site's queries wait behind our lock, and then for the swap. Together that must stay under a second.
+LOCK_SECONDS = 0.4
+
+
+class Plan(NamedTuple):
+    live: str
+    scratch: str
+    aside: str
+    outgoing: List[str]
+    incoming: List[str]
+    kept: List[str]
+    # Cannot be renamed, and the user has chosen to go without a copy.
+    damaged: List[str]
+    old_collation: str
+    new_collation: str
+    old_objects: List[StoredObject]
+    new_objects: List[StoredObject]
+    # Those between a kept table and an incoming one.
+    keys: List[ForeignKey]
+
+
+def read_plan(stored: Json) -> Plan:
+    plan = Plan(**stored)
+    return plan._replace(
+        old_objects=[StoredObject(*one) for one in plan.old_objects],
+        new_objects=[StoredObject(*one) for one in plan.new_objects],
+        keys=[ForeignKey(*key) for key in plan.keys],
+    )
+
+
+class Swap:
+    def __init__(self, job: Job, server: Server, plan: Plan, token: str) -> None:
+        self._job = job
+        self._server = server
+        self._plan = plan
+        self._token = token
+        self._renames_under_lock = server.version >= 80013 and not server.is_mariadb and not plan.damaged
+
+    def run(self) -> None:
+        """Returns once tables have moved. `finish` then sees to whatever the batch did not get to."""
+        patiently(self._job, self._attempt)
+
+    def has_begun(self) -> bool:
+        moves = self._moves(self._plan.outgoing, self._plan.incoming)
+        return not moves or self._remaining_moves() != moves
+
+    def finish(self) -> List[str]:
+        """Safe to repeat. Returns the names of the objects that MySQL refused."""
+        plan = self._plan
+        if not catalog.find_collation(self._server, plan.live):
+            return []
+        # Before MySQL 8, a crash of the server can stop a rename halfway.
+        self._server.change(*_rename(self._remaining_moves()))
+        refused = reconcile(self._job, self._server, plan.live, plan.new_objects)
+        self._repair_keys()
+        self._repair_sequence_defaults()
+        return [one.name for one in refused]
+
+    def put_back(self) -> None:
+        plan = self._plan
+        collation = catalog.find_collation(self._server, plan.live)
+        if not collation:
+            return
+        if collation != plan.old_collation:
+            self._server.change(catalog.collation_change(plan.live, plan.old_collation))
+        refused = reconcile(self._job, self._server, plan.live, plan.old_objects)
+        if refused:
+            raise JobError('lacksRights', names=[one.name for one in refused])
+
+    def _attempt(self) -> None:
+        before, batch = self._statements()
+        setup = [*SETUP, worker_setup(self._token), use(self._plan.live)]
+        try:
+            with Session(self._job, self._server.login, setup) as session:
+                session.query(*before)
+                # No trigger is dropped until the lock shows that nothing else holds the tables.
+                session.query(*self._lock(), timeout=LOCK_SECONDS)
+                session.query(*batch)
+        except (MysqlError, TimeoutError):
+            self._server.end_worker(self._token)
+            if not self.has_begun():
+                self.put_back()
+                raise
+
+    def _lock(self) -> List[str]:
+        plan = self._plan
+        related = {table for key in plan.keys for table in (key.table, key.parent)} & {*plan.kept}
+        scratch = _qualified(plan.scratch, plan.incoming) if self._renames_under_lock else []
+        return _lock([*_qualified(plan.live, [*plan.outgoing, *related]), *scratch])
+
+    def _statements(self) -> Tuple[List[str], List[str]]:
+        """Those that cannot run under the lock but must precede it, and the batch that follows it."""
+        plan = self._plan
+        before: List[str] = []
+        if plan.new_collation != plan.old_collation:
+            before.append(catalog.collation_change(plan.live, plan.new_collation))
+        old_triggers: List[str] = []
+        new_triggers: List[str] = []
+        others: List[str] = []
+        for target, is_drop, statements in plan_changes(
+            self._server, self._staying_objects(), plan.new_objects
+        ):
+            is_in_the_way = target.table or target.kind == 'VIEW' and target.name in plan.incoming
+            (before if is_drop and is_in_the_way else new_triggers if target.table else others).extend(
+                statements
+            )
+        for trigger in plan.old_objects:
+            if trigger.table in plan.outgoing:
+                old_triggers.append(f'DROP TRIGGER {quote_name(trigger.name)}')
+
+        rename = _rename(self._moves(plan.outgoing, plan.incoming))
+        if not self._renames_under_lock:
+            drops = [f'DROP TABLE IF EXISTS {quote_name(table)}' for table in plan.damaged]
+            triggered = {one.table for one in plan.new_objects if one.table}
+            rename = ['UNLOCK TABLES', *drops, *rename, *_lock(map(quote_name, triggered))]
+        keys = [
+            statement for key in plan.keys for statement in (key.removal(plan.live), key.addition(plan.live))
+        ]
+        return before, [*old_triggers, *rename, *new_triggers, 'UNLOCK TABLES', *keys, *others]
+
+    def _staying_objects(self) -> List[StoredObject]:
+        """A table cannot take its triggers to another database."""
+        return [one for one in self._plan.old_objects if not one.table or one.table in self._plan.kept]
+
+    def _moves(self, outgoing: Iterable[str], incoming: Iterable[str]) -> List[str]:
+        live, scratch, aside = self._plan[:3]
+        return [
+            *(f'{quote_name(live, table)} TO {quote_name(aside, table)}' for table in outgoing),
+            *(f'{quote_name(scratch, table)} TO {quote_name(live, table)}' for table in incoming),
+        ]
+
+    def _remaining_moves(self) -> List[str]:
+        set_aside, waiting = (
+            catalog.read_tables(self._server, name) for name in (self._plan.aside, self._plan.scratch)
+        )
+        return self._moves(
+            [table for table in self._plan.outgoing if table not in set_aside],
+            [table for table in self._plan.incoming if table in waiting],
+        )
+
+    def _repair_keys(self) -> None:
+        live = self._plan.live
+        present = {key[:2]: key for key in read_foreign_keys(self._server, live)} if self._plan.keys else {}
+        for key in self._plan.keys:
+            found = present.get(key[:2])
+            if not found or found.parent_database != live:
+                if found:
+                    self._server.change(key.removal(live))
+                self._server.change(key.addition(live))
+
+    def _repair_sequence_defaults(self) -> None:
+        """MariaDB writes the database's name into a default such as NEXTVAL(ids)."""
+        live, scratch, _ = self._plan[:3]
+        for table, column, default in (
+            self._server.query(
+                'SELECT table_name, column_name, column_default FROM information_schema.columns'
+                f' WHERE table_schema = {quote_text(live)} AND LOCATE({quote_text(scratch)}, column_default)'
+            )
+            if self._server.is_mariadb
+            else []
+        ):
+            mended = default.replace(quote_name(scratch), quote_name(live))
+            self._server.change(
+                f'ALTER TABLE {quote_name(live, table)} ALTER {quote_name(column)} SET DEFAULT ({mended})'
+            )
+
+
+def _qualified(database: str, tables: Iterable[str]) -> List[str]:
+    return [quote_name(database, table) for table in tables]
+
+
+def _lock(tables: Iterable[str]) -> List[str]:
+    locks = ', '.join(f'{table} WRITE' for table in tables)
+    return [f'LOCK TABLES {locks}'] if locks else []
+
+
+def _rename(moves: List[str]) -> List[str]:
+    return ['RENAME TABLE ' + ', '.join(moves)] if moves else []
