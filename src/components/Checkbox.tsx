@@ -1,8 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Checkbox as PaperCheckbox } from 'react-native-paper';
 
-import { radius, TOUCH_TARGET } from '../styles/tokens';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { usePalette } from '../styles/theme';
+import { TOUCH_TARGET } from '../styles/tokens';
+
+/** What Paper's box lacks of a thumb's width, on each side. */
+const MARGIN = (TOUCH_TARGET - 36) / 2;
 
 interface Props {
   /** Spoken, not shown: the box stands in a row or a table that names it. */
@@ -13,16 +16,18 @@ interface Props {
 
 export function Checkbox({ label, value, onChange }: Props) {
   return (
-    <Touchable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      style={styles.box}
-    >
-      <Icon name={value ? 'checkbox-marked' : 'checkbox-blank-outline'} tone={value ? 'icon' : 'muted'} />
-    </Touchable>
+    <View style={styles.target}>
+      {/* The iOS variant draws nothing while it is unchecked. */}
+      <PaperCheckbox.Android
+        aria-label={label}
+        aria-checked={value}
+        status={value ? 'checked' : 'unchecked'}
+        color={usePalette().icon}
+        hitSlop={MARGIN}
+        onPress={() => onChange(!value)}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ box: { padding: (TOUCH_TARGET - 24) / 2, borderRadius: radius.pill } });
+const styles = StyleSheet.create({ target: { padding: MARGIN } });

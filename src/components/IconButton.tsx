@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { radius, TOUCH_TARGET } from '../styles/tokens';
 import { Icon, type IconName, type IconTone } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 import { useDisabled, type Availability } from './writable';
 
@@ -10,13 +11,20 @@ interface Props extends Availability {
   label: string;
   onPress: () => void;
   tone?: IconTone;
+  loading?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone = 'muted', ...availability }: Props) {
+export function IconButton({ icon, label, onPress, tone = 'muted', loading, ...availability }: Props) {
   const disabled = useDisabled(availability);
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.button}>
-      <Icon name={icon} tone={disabled ? 'disabled' : tone} />
+    <Touchable
+      aria-label={label}
+      aria-busy={loading}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      {loading ? <Spinner /> : <Icon name={icon} tone={disabled ? 'disabled' : tone} />}
     </Touchable>
   );
 }

@@ -54,5 +54,12 @@ export function ModalSheet({ label, onDismiss, children, widest, margin, height 
 
 const styles = StyleSheet.create({
   room: { paddingVertical: space.sm },
-  sheet: { maxHeight: '100%', alignSelf: 'center', borderRadius: space.xl, overflow: 'hidden' },
+  // On iOS `maxHeight` reaches only the inner of Paper's two views, so the outer one must shrink.
+  sheet: {
+    flexShrink: 1,
+    maxHeight: '100%',
+    alignSelf: 'center',
+    borderRadius: space.xl,
+    overflow: 'hidden',
+  },
 });

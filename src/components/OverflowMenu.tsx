@@ -9,13 +9,16 @@ import { radius } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { useBackOverride } from './screen/useHardwareBack';
+import { usePending } from './usePending';
 import { useToggle, type Toggle } from './useToggle';
 import { Writable, type Availability } from './writable';
 
 export interface MenuAction extends Availability {
   label: string;
   icon: IconName;
-  onPress: () => void;
+  onPress: () => unknown;
+  /** The menu's button spins until the promise from `onPress` ends, as for Refresh. */
+  showsProgress?: boolean;
   destructive?: boolean;
 }
 
@@ -33,13 +36,16 @@ export function OverflowMenu({ name, actions, button, toggle }: Props) {
   const t = useText();
   const palette = usePalette();
   const isWritable = useContext(Writable);
+  const { isPending, track } = usePending();
   const ownToggle = useToggle();
   const { isOn, turnOn, turnOff } = toggle ?? ownToggle;
   useBackOverride(isOn ? turnOff : null);
   // Paper's menu knows nothing of a keyboard that was up before it, and would reach under it.
   useEffect(() => void (isOn && KeyboardController.dismiss()), [isOn]);
   const label = name === undefined ? t('common.moreActions') : t('common.actionsFor', { name });
-  const anchor = <IconButton icon="dots-vertical" label={label} {...button} onPress={turnOn} />;
+  const anchor = (
+    <IconButton icon="dots-vertical" label={label} {...button} loading={isPending} onPress={turnOn} />
+  );
 
   // Mounted only while open: rows stay light, and Paper's menu jams if it is reopened as it fades.
   if (!isOn) return anchor;
@@ -70,7 +76,8 @@ export function OverflowMenu({ name, actions, button, toggle }: Props) {
               disabled={disabled}
               onPress={() => {
                 turnOff();
-                action.onPress();
+                const work = action.onPress();
+                if (action.showsProgress) track(work);
               }}
             />
           );

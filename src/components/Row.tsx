@@ -5,6 +5,7 @@ import { layout } from '../styles/layout';
 import { usePalette } from '../styles/theme';
 import { space } from '../styles/tokens';
 import { Icon, type IconName, type IconTone } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useDisabled, type Availability } from './writable';
@@ -25,6 +26,8 @@ export interface RowProps extends Availability {
   onLongPress?: () => void;
   destructive?: boolean;
   selected?: boolean;
+  /** A change to what it shows is running. */
+  busy?: boolean;
   /** Lets a title that is a sentence wrap; a name is cut in the middle. */
   wraps?: boolean;
 }
@@ -40,7 +43,7 @@ export function Row(props: RowProps) {
 
   const content = (
     <>
-      {icon && <Icon name={icon} tone={tone ?? iconTone} />}
+      {props.busy ? <Spinner /> : icon && <Icon name={icon} tone={tone ?? iconTone} />}
       <View style={layout.fill}>
         <View style={layout.row}>
           <Text variant="title" tone={tone} oneLine={!props.wraps} style={layout.fill}>
@@ -64,11 +67,17 @@ export function Row(props: RowProps) {
   return (
     <View style={[styles.row, selected && { backgroundColor: palette.tint.accent }]}>
       {onPress ? (
-        <Touchable disabled={disabled} onPress={() => onPress()} onLongPress={onLongPress} style={mainStyle}>
+        <Touchable
+          aria-busy={props.busy}
+          disabled={disabled}
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          style={mainStyle}
+        >
           {content}
         </Touchable>
       ) : (
-        <View accessible style={mainStyle}>
+        <View accessible aria-busy={props.busy} style={mainStyle}>
           {content}
         </View>
       )}

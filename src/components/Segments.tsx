@@ -9,12 +9,14 @@ import { Touchable } from './Touchable';
 export interface Choice<Value> {
   value: Value;
   label: string;
+  /** A fuller name for screen readers. */
+  spokenLabel?: string;
 }
 
 interface Props<Value> {
   label: string;
   choices: Choice<Value>[];
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
   /** Breaks a long set into rows of this many. */
   perRow?: number;
@@ -38,6 +40,7 @@ export function Segments<Value extends string | number>({
           <Touchable
             key={choice.value}
             role="radio"
+            aria-label={choice.spokenLabel}
             aria-checked={isChosen}
             onPress={() => onChange(choice.value)}
             style={[

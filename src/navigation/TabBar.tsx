@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Icon } from '../components/Icon';
 import { useIsLow } from '../components/screen/useIsLow';
@@ -9,13 +10,16 @@ import { useFetchAhead } from '../hooks/panel/useFetchAhead';
 import { useText } from '../locales/useText';
 import { usePalette } from '../styles/theme';
 import { radius, space } from '../styles/tokens';
-import { tabs } from './tabs';
+import { frontScreenOfTabs } from './navigationState';
+import { tabs, withoutTabs } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useText();
   const palette = usePalette();
   const fetchAhead = useFetchAhead();
   const isLow = useIsLow();
+  const isKeyboardOpen = useKeyboardState(({ isVisible }) => isVisible);
+  if (isKeyboardOpen || withoutTabs.includes(frontScreenOfTabs(state))) return null;
   const safeArea = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
 
   return (

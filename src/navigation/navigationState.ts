@@ -11,6 +11,8 @@ export function isPushed(state: AnyState): boolean {
   return state?.type === 'stack' && state.routes.length > 1 && route?.name !== 'Dashboard';
 }
 
+export const frontScreenOfTabs = (state: AnyState) => frontRoute(frontRoute(state)?.state)?.name ?? '';
+
 export function openServerId(fleetState: AnyState) {
   const params = fleetState?.routes.find(({ name }) => name === 'Dashboard')?.params;
   return params && 'serverId' in params ? params.serverId : undefined;

@@ -7,3 +7,6 @@ export const tabs = [
   { name: 'TerminalTab', label: 'navigation.terminal', icon: 'console' },
   { name: 'MoreTab', label: 'navigation.more', icon: 'dots-horizontal' },
 ] as const;
+
+/** The screens that need the tab bar's room. */
+export const withoutTabs = ['Editor'];

@@ -74,14 +74,15 @@ test('a draft outlasts a dropped link and a restart, and goes on Save', async ({
   expect(standIn.machine.disk.readText(ENV)).toMatch(/=0\nX$/);
 });
 
-test('edits outlast a visit to another tab, and leaving with them asks first', async ({
+test('the editor takes the tab bar’s room, and leaving with edits asks first', async ({
   page,
   openServer,
 }) => {
   const standIn = await openServer();
   await openInEditor(page, '.env');
   await typeAtEnd(page, 'TYPED');
-  await goTo(page, 'More', 'Files', 'Back', 'Keep editing');
+  await expect(page.getByRole('tablist')).toBeHidden();
+  await goTo(page, 'Back', 'Keep editing');
   await expect(editorText(page)).toContainText('TYPED');
 
   await goTo(page, 'Back', 'Discard');

@@ -12,3 +12,9 @@ test('a menu opens at its button beside the fixed drawer', async ({ page, openSe
     expect(Math.abs(menu.x + menu.width - button.x - button.width)).toBeLessThan(button.width);
   }).toPass({ timeout: 5000 });
 });
+
+test('a dialog covers the fixed drawer too', async ({ page, openServer }) => {
+  await openServer();
+  await goTo(page, 'More', 'FTP', 'shop_ftp');
+  expect(await control(page, 'Leave this dialog').boundingBox()).toMatchObject({ x: 0, width: 1180 });
+});

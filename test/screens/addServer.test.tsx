@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { DEMO_KEY } from '../../dev/demoKey';
 import { TransportError } from '../../src/panel/client/transport';
@@ -38,6 +39,12 @@ test.each([
 ])('%s has a message of its own', async (failure, message) => {
   await testConnection('panel.example.test', failure);
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('only an iPhone is pointed to its Local Network setting', async () => {
+  await testConnection('panel.example.test', 'timeout');
+  await screen.findByText('The server did not answer in time');
+  expect(screen.queryByText(/Local Network/) !== null).toBe(Platform.OS === 'ios');
 });
 
 test('Expo Go says that pinning needs a development build', async () => {

@@ -1,21 +1,21 @@
 import { StyleSheet } from 'react-native';
+import { HelperText } from 'react-native-paper';
 
 import { space } from '../../styles/tokens';
-import { Text } from '../Text';
 
 /** The line under a field: its error if it has one, else its hint. */
 export function FieldNote({ hint, error }: { hint?: string; error?: string }) {
   if (!error && !hint) return null;
   return (
-    <Text
+    <HelperText
       role={error ? 'alert' : undefined}
-      variant="caption"
-      tone={error ? 'bad' : 'muted'}
+      type={error ? 'error' : 'info'}
+      maxFontSizeMultiplier={2}
       style={styles.note}
     >
       {error ?? hint}
-    </Text>
+    </HelperText>
   );
 }
 
-const styles = StyleSheet.create({ note: { paddingHorizontal: space.lg, paddingTop: space.xs } });
+const styles = StyleSheet.create({ note: { lineHeight: 17, paddingHorizontal: space.lg, paddingBottom: 0 } });

@@ -1,5 +1,5 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useText } from '../../locales/useText';
 import { space } from '../../styles/tokens';
@@ -28,8 +28,8 @@ export function PasswordField<Values extends FieldValues, Output>({
       <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: GENERATED_WIDTH * fontScale }}>
         <FormField
           mono
-          // Keeps Android's keyboard from learning it.
-          keyboardType="visible-password"
+          // The first keeps Android's keyboard from learning it.
+          keyboardType={Platform.OS === 'android' ? 'visible-password' : 'ascii-capable'}
           {...field}
           label={label ?? t('common.password')}
         />

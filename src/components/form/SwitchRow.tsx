@@ -1,8 +1,8 @@
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Switch } from 'react-native-paper';
 
-import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
-import { palettes, radius, space, TOUCH_TARGET } from '../../styles/tokens';
+import { space, TOUCH_TARGET } from '../../styles/tokens';
 import { Text } from '../Text';
 import { useDisabled, type Availability } from '../writable';
 
@@ -14,45 +14,42 @@ interface Props extends Availability {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The whole row is the switch. It moves only when `value` does, so it never shows a change that failed. */
+/** A tap on the label flips the switch too. */
 export function SwitchRow({ label, hint, value, onChange, style, ...availability }: Props) {
-  const palette = usePalette();
+  const color = usePalette().fill;
   const disabled = useDisabled(availability);
   return (
-    <Pressable
-      role="switch"
-      aria-label={label}
-      accessibilityHint={hint}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={({ pressed }) => [styles.row, (pressed || disabled) && styles.dimmed, style]}
-    >
-      <View style={layout.fill}>
+    <View style={[styles.row, style]}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={({ pressed }) => [styles.words, (pressed || disabled) && styles.dimmed]}
+      >
         <Text variant="title">{label}</Text>
         {hint !== undefined && (
           <Text variant="caption" tone="muted">
             {hint}
           </Text>
         )}
-      </View>
-      <View
-        style={[
-          styles.track,
-          value && styles.on,
-          { backgroundColor: value ? palette.fill : palette.outline },
-        ]}
-      >
-        <View style={styles.thumb} />
-      </View>
-    </Pressable>
+      </Pressable>
+      <Switch
+        aria-label={label}
+        color={color}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+        style={styles.switch}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.lg, minHeight: TOUCH_TARGET + space.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, justifyContent: 'center', minHeight: TOUCH_TARGET + space.xs, paddingRight: space.lg },
   dimmed: { opacity: 0.55 },
-  track: { width: 52, padding: space.xs, borderRadius: radius.pill },
-  on: { alignItems: 'flex-end' },
-  thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: palettes.light.card },
+  // iOS puts a switch at the top of its row.
+  switch: { alignSelf: 'center' },
 });

@@ -6,6 +6,7 @@ import { useText } from '../../locales/useText';
 import { monoText, radius } from '../../styles/tokens';
 import type { IconName } from '../Icon';
 import { useToggle } from '../useToggle';
+import { asTyped } from './asTyped';
 import { FieldNote } from './FieldNote';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'ref' | 'right'> {
@@ -42,6 +43,7 @@ export function TextField({ label, hint, error, mono, secret, button, ref, ...in
         autoComplete="off"
         spellCheck={false}
         secureTextEntry={secret && !revealed.isOn}
+        keyboardType={secret ? 'ascii-capable' : undefined}
         outlineStyle={styles.outline}
         contentStyle={mono && styles.mono}
         right={
@@ -55,6 +57,7 @@ export function TextField({ label, hint, error, mono, secret, button, ref, ...in
           )
         }
         {...input}
+        onChangeText={mono || secret ? asTyped(input) : input.onChangeText}
       />
       <FieldNote hint={hint} error={error} />
     </View>

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, type ScrollViewProps } from 'react-native';
 
 import { useText } from '../../locales/useText';
 import { Button } from '../Button';
@@ -21,7 +21,7 @@ export interface Listing<Item> extends Loadable<Item[]> {
   nextPage?: NextPage;
 }
 
-interface Props<Item> {
+interface Props<Item> extends Pick<ScrollViewProps, 'onScroll'> {
   query: Listing<Item>;
   keyOf: (item: Item) => string | number;
   renderRow: (item: Item) => ReactElement;
@@ -34,7 +34,7 @@ interface Props<Item> {
 }
 
 /** A virtualised list with every state designed. Rows are recycled, so state inside one needs a key. */
-export function List<Item>({ query, keyOf, renderRow, empty, search, header, ref }: Props<Item>) {
+export function List<Item>({ query, keyOf, renderRow, empty, search, header, ref, onScroll }: Props<Item>) {
   const t = useText();
   const pull = usePullToRefresh(query.refetch);
   const { data, nextPage } = query;
@@ -72,6 +72,7 @@ export function List<Item>({ query, keyOf, renderRow, empty, search, header, ref
             />
           )
         }
+        onScroll={onScroll}
         onEndReached={nextPage?.load}
         refreshControl={<RefreshControl {...pull} />}
       />

@@ -7,6 +7,7 @@ import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { usePending } from '../usePending';
 import { useStateFor } from '../useStateFor';
 import { useFrame } from './frame';
 import { HeaderSearch, type Search } from './HeaderSearch';
@@ -24,8 +25,8 @@ export interface HeaderProps {
   /** In place of the menu or Back button, as when leaving a selection. */
   leading?: ReactNode;
   search?: Search;
-  /** The button that stands in for a pull to refresh. */
-  onRefresh?: () => void;
+  /** The button that stands in for a pull to refresh. It spins until the promise ends. */
+  onRefresh?: () => Promise<unknown>;
   actions?: ReactNode;
 }
 
@@ -58,40 +59,49 @@ export function Header({ title, subtitle, badge, isForm, leading, search, onRefr
   const [isSearching, setSearching] = useStateFor(search?.subject, false);
   const secondLine = [serverName !== title && serverName, subtitle].filter(Boolean).join(' · ');
   const barStyle = [styles.header, useIsLow() && styles.low];
+  const refresh = usePending();
 
-  if (search && isSearching) {
-    return (
-      <View style={barStyle}>
-        <HeaderSearch {...search} onClose={() => setSearching(false)} />
-      </View>
-    );
-  }
   return (
     <View style={barStyle}>
-      {leading ?? <LeadingButton isForm={isForm} />}
-      <View style={styles.titles}>
-        <View style={layout.row}>
-          <Text
-            role="heading"
-            variant="headline"
-            strong
-            oneLine
-            maxFontSizeMultiplier={1.3}
-            style={layout.fill}
-          >
-            {title}
-          </Text>
-          {subtitle ? badge : null}
-        </View>
-        {secondLine !== '' && (
-          <Text variant="caption" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {secondLine}
-          </Text>
-        )}
-      </View>
-      {subtitle ? null : badge}
-      {search && <IconButton icon="magnify" label={t('common.search')} onPress={() => setSearching(true)} />}
-      {onRefresh && <IconButton icon="refresh" label={t('common.refresh')} onPress={onRefresh} />}
+      {search && isSearching ? (
+        <HeaderSearch {...search} onClose={() => setSearching(false)} />
+      ) : (
+        <>
+          {leading ?? <LeadingButton isForm={isForm} />}
+          <View style={styles.titles}>
+            <View style={layout.row}>
+              <Text
+                role="heading"
+                variant="headline"
+                strong
+                oneLine
+                maxFontSizeMultiplier={1.3}
+                style={layout.fill}
+              >
+                {title}
+              </Text>
+              {subtitle ? badge : null}
+            </View>
+            {secondLine !== '' && (
+              <Text variant="caption" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+                {secondLine}
+              </Text>
+            )}
+          </View>
+          {subtitle ? null : badge}
+          {search && (
+            <IconButton icon="magnify" label={t('common.search')} onPress={() => setSearching(true)} />
+          )}
+        </>
+      )}
+      {onRefresh && (
+        <IconButton
+          icon="refresh"
+          label={t('common.refresh')}
+          loading={refresh.isPending}
+          onPress={() => refresh.track(onRefresh())}
+        />
+      )}
       {actions}
     </View>
   );

@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Searchbar } from 'react-native-paper';
 
 import { useText } from '../../locales/useText';
 import { usePalette } from '../../styles/theme';
-import { radius, space, TOUCH_TARGET } from '../../styles/tokens';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
+import { space, TOUCH_TARGET } from '../../styles/tokens';
 import { Text } from '../Text';
 import { useFrame } from './frame';
 import { useHardwareBack } from './useHardwareBack';
@@ -38,48 +37,37 @@ export function HeaderSearch({ label, onSearch, onClose }: Search & { onClose: (
   useHardwareBack(close);
 
   return (
-    <View style={[styles.box, { backgroundColor: palette.card }]}>
-      <Icon name="magnify" />
-      <TextInput
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={palette.muted}
-        selectionColor={palette.fill}
-        value={text}
-        onChangeText={setText}
-        autoFocus
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        style={[styles.input, { color: palette.text }]}
-      />
-      {serverName !== undefined && (
-        <Text variant="caption" tone="muted" oneLine style={styles.server}>
-          {serverName}
-        </Text>
-      )}
-      <IconButton icon="close" label={t('common.closeSearch')} onPress={close} />
-    </View>
+    <Searchbar
+      aria-label={label}
+      placeholder={label}
+      placeholderTextColor={palette.muted}
+      value={text}
+      onChangeText={setText}
+      autoFocus
+      autoCapitalize="none"
+      autoCorrect={false}
+      // Paper's "search" is a landmark's role in a browser, not a field's.
+      accessibilityRole={undefined}
+      icon="arrow-left"
+      iconColor={palette.icon}
+      searchAccessibilityLabel={t('common.closeSearch')}
+      onIconPress={close}
+      right={() =>
+        serverName !== undefined && (
+          <Text variant="caption" tone="muted" oneLine maxFontSizeMultiplier={1.3} style={styles.server}>
+            {serverName}
+          </Text>
+        )
+      }
+      maxFontSizeMultiplier={1.3}
+      style={styles.bar}
+      inputStyle={[styles.input, { color: palette.text }]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  box: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: 10,
-    paddingLeft: space.md,
-    borderRadius: radius.pill,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.sm,
-    fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-  server: { maxWidth: '30%' },
+  bar: { flex: 1, marginHorizontal: space.xs },
+  input: { minHeight: TOUCH_TARGET },
+  server: { maxWidth: '25%', marginLeft: space.xs, marginRight: space.md },
 });

@@ -90,6 +90,7 @@ export const problems = {
     title: 'The connection dropped',
     advice: 'The link broke before the answer came. Try again.',
   },
+  localNetwork: 'In this phone’s Settings, also check that Pilotlight may use Local Network and mobile data.',
   deviceTime: 'Check device time. This phone’s clock and the server’s disagree.',
   address: 'This phone’s address',
   certificate: {

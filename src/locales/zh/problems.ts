@@ -84,6 +84,7 @@ export const problems: Translation<typeof english> = {
     title: '连接已中断',
     advice: '收到响应之前连接就已断开，请重试。',
   },
+  localNetwork: '另请在此手机的“设置”中确认 Pilotlight 可以使用“本地网络”和“无线数据”。',
   deviceTime: '请检查设备时间。本机时间与服务器时间不一致。',
   address: '本机地址',
   certificate: {

@@ -1,11 +1,9 @@
+import { smartPunctuation } from '../../utils/straighten';
+
 export const LONGEST_INPUT = 32_000;
 
 const plainForms: Record<string, string> = {
-  '‘': "'",
-  '’': "'",
-  '“': '"',
-  '”': '"',
-  '—': '--',
+  ...smartPunctuation,
   '–': '-',
   '…': '...',
   '\u00a0': ' ',

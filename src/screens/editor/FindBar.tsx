@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { asTyped } from '../../components/form/asTyped';
 import { IconButton } from '../../components/IconButton';
 import { useHardwareBack } from '../../components/screen/useHardwareBack';
 import { Text } from '../../components/Text';
@@ -38,6 +39,7 @@ function Field({ label, children, ...input }: TextInputProps & { label: string }
         maxFontSizeMultiplier={1.5}
         style={[styles.input, { color: palette.text }]}
         {...input}
+        onChangeText={asTyped(input)}
       />
       {children}
     </View>

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform, RefreshControl } from 'react-native';
+import { Platform, RefreshControl } from 'react-native';
 
+import { mockHardwareBack } from '../../../test/support/hardwareBack';
 import { goTo, renderServer } from '../../../test/support/renderApp';
 
 const press = async (title: string) => fireEvent.press(await screen.findByText(title));
@@ -20,12 +21,7 @@ test('a pull lists the folder again, and a shared download leaves the cache', as
 
 if (Platform.OS === 'android') {
   test('Back ends a selection, and then goes up a folder', async () => {
-    const listeners = new Set<() => boolean>();
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    });
-    const pressBack = () => [...listeners].reverse().some((listener) => listener());
+    const { listeners, pressBack } = mockHardwareBack();
 
     await renderServer();
     await goTo('Files');

@@ -21,7 +21,7 @@ export function FolderMenu({ path, onRefresh, onGoTo, onSelect }: Props) {
   return (
     <OverflowMenu
       actions={[
-        { label: t('common.refresh'), icon: 'refresh', onPress: onRefresh },
+        { label: t('common.refresh'), icon: 'refresh', showsProgress: true, onPress: onRefresh },
         { label: t('files.goTo.title'), icon: 'folder-search-outline', onPress: onGoTo },
         { label: t('files.select.action'), icon: 'checkbox-multiple-marked-outline', onPress: onSelect },
         { label: t('files.openTerminal'), icon: 'console', onPress: () => openTerminal(path) },

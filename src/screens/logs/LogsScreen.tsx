@@ -76,6 +76,7 @@ export function LogsScreen({ route }: ServerScreenProps<'Logs'>) {
               {
                 label: t('common.refresh'),
                 icon: 'refresh',
+                showsProgress: true,
                 onPress: (awaitedSubject?.list ?? listing).refetch,
               },
               { label: t('logs.copyAll'), icon: 'content-copy', disabled, onPress: copy },

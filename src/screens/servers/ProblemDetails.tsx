@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { CopyField } from '../../components/CopyField';
 import { Fact } from '../../components/Fact';
 import { Notice } from '../../components/Notice';
@@ -9,6 +11,9 @@ import { formatDate } from '../../utils/times';
 /** As openssl prints it, in four lines that are easy to compare. */
 const readable = (fingerprint: string) =>
   (fingerprint.toUpperCase().match(/.{16}/g) ?? []).map((line) => line.replace(/..(?!$)/g, '$&:')).join('\n');
+
+/** How a connection fails when iOS has not let the app use the network. */
+const blockedByPhone: Problem['cause'][] = ['unreachable', 'timeout', 'name-not-found'];
 
 interface Props {
   problem: Problem;
@@ -22,6 +27,9 @@ export function ProblemDetails({ problem: { cause, address, certificate, clockIs
   return (
     <>
       <Text tone="muted">{t(`problems.${cause}.advice`)}</Text>
+      {Platform.OS === 'ios' && blockedByPhone.includes(cause) && (
+        <Text tone="muted">{t('problems.localNetwork')}</Text>
+      )}
       {clockIsOff && <Notice tone="warning" icon="clock-alert-outline" text={t('problems.deviceTime')} />}
       {address !== undefined && <CopyField label={t('problems.address')} value={address} />}
       {oldPin !== null && (

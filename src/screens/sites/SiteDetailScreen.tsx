@@ -32,7 +32,7 @@ export function SiteDetailScreen({ route }: ServerScreenProps<'SiteDetail'>) {
       actions={[
         actions.browser(site),
         actions.terminal(site),
-        { label: t('common.refresh'), icon: 'refresh', onPress: refresh },
+        { label: t('common.refresh'), icon: 'refresh', showsProgress: true, onPress: refresh },
       ]}
     />
   );

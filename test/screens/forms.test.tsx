@@ -1,0 +1,63 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { mockHardwareBack } from '../support/hardwareBack';
+import { goTo, renderApp, renderServer } from '../support/renderApp';
+
+const password = () => screen.getByLabelText('New password');
+
+async function typePassword(text: string) {
+  await renderServer();
+  await goTo('More', 'FTP', 'Actions for shop_ftp', 'Change password');
+  fireEvent.changeText(password(), text);
+}
+
+if (Platform.OS === 'android') {
+  test('Back asks before it discards a dialog’s input', async () => {
+    const { pressBack } = mockHardwareBack();
+    await typePassword('typed');
+    pressBack();
+    await goTo('Keep editing');
+    expect(password()).toHaveDisplayValue('typed');
+    pressBack();
+    await goTo('Discard');
+    expect(screen.queryByLabelText('New password')).toBeNull();
+    expect(screen.getByText('shop_ftp')).toBeOnTheScreen();
+  });
+}
+
+if (Platform.OS === 'ios') {
+  test('a password gets the quote that was typed, on a keyboard without accents', async () => {
+    await typePassword('‘');
+    expect(password()).toHaveDisplayValue("'");
+    expect(password()).toHaveProp('keyboardType', 'ascii-capable');
+  });
+
+  test('the outer of a dialog’s two views shrinks to a low screen', async () => {
+    await typePassword('');
+    expect(screen.getByTestId('modal-surface-outer-layer')).toHaveStyle({ flexShrink: 1 });
+  });
+}
+
+test('Test Connection works while the phone claims to have no network', async () => {
+  await renderApp();
+  await goTo('Add Server');
+  act(() => onlineManager.setOnline(false));
+  expect(await screen.findByRole('button', { name: 'Test Connection' })).toBeEnabled();
+  act(() => onlineManager.setOnline(true));
+});
+
+test('the tab bar gives its room to the keyboard', async () => {
+  await renderServer();
+  await screen.findByRole('tab', { name: 'More' });
+  await jest.mocked(useKeyboardState).withImplementation(
+    (select) => select({ isVisible: true }),
+    async () => {
+      await goTo('More');
+      await screen.findByText('Databases');
+      expect(screen.queryByRole('tab')).toBeNull();
+    },
+  );
+});
