@@ -1,11 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { Checkbox as PaperCheckbox } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 
-import { usePalette } from '../styles/theme';
-import { TOUCH_TARGET } from '../styles/tokens';
-
-/** What Paper's box lacks of a thumb's width, on each side. */
-const MARGIN = (TOUCH_TARGET - 36) / 2;
+import { radius, TOUCH_TARGET } from '../styles/tokens';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 interface Props {
   /** Spoken, not shown: the box stands in a row or a table that names it. */
@@ -14,20 +11,19 @@ interface Props {
   onChange: (value: boolean) => void;
 }
 
+/** Paper's is fixed at 36 points, too small for a thumb, and has an image with no name in it. */
 export function Checkbox({ label, value, onChange }: Props) {
   return (
-    <View style={styles.target}>
-      {/* The iOS variant draws nothing while it is unchecked. */}
-      <PaperCheckbox.Android
-        aria-label={label}
-        aria-checked={value}
-        status={value ? 'checked' : 'unchecked'}
-        color={usePalette().icon}
-        hitSlop={MARGIN}
-        onPress={() => onChange(!value)}
-      />
-    </View>
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.box}
+    >
+      <Icon name={value ? 'checkbox-marked' : 'checkbox-blank-outline'} tone={value ? 'icon' : 'muted'} />
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ target: { padding: MARGIN } });
+const styles = StyleSheet.create({ box: { padding: (TOUCH_TARGET - 24) / 2, borderRadius: radius.pill } });

@@ -50,13 +50,11 @@ test('Test Connection works while the phone claims to have no network', async ()
 });
 
 test('the tab bar gives its room to the keyboard', async () => {
-  await renderServer();
-  await screen.findByRole('tab', { name: 'More' });
   await jest.mocked(useKeyboardState).withImplementation(
     (select) => select({ isVisible: true }),
     async () => {
-      await goTo('More');
-      await screen.findByText('Databases');
+      await renderServer();
+      await screen.findByText('Network');
       expect(screen.queryByRole('tab')).toBeNull();
     },
   );

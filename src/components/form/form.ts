@@ -32,5 +32,5 @@ export const submitButtonOf = ({ form, action, destructive, disabled }: FormProp
   loading: form.isSubmitting,
   writes: form.writes,
   destructive,
-  disabled,
+  disabled: disabled || form.opening !== undefined,
 });
