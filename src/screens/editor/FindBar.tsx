@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { asTyped } from '../../components/form/asTyped';
@@ -9,7 +9,6 @@ import { Text } from '../../components/Text';
 import type { PostToEditor } from '../../hooks/editor/useEditorPage';
 import { useText } from '../../locales/useText';
 import type { Command, Matches, Query } from '../../pages/editor/messages';
-import { straighten } from '../../panel/terminal/typedText';
 import { usePalette } from '../../styles/theme';
 import { monoText, radius, space, TOUCH_TARGET } from '../../styles/tokens';
 
@@ -19,9 +18,6 @@ interface Props {
   canReplace: boolean;
   onClose: () => void;
 }
-
-/** iOS turns quotes and dashes into typographic ones, and a text field cannot switch that off. */
-const asTyped = (text: string) => (Platform.OS === 'ios' ? straighten(text) : text);
 
 function Field({ label, children, ...input }: TextInputProps & { label: string }) {
   const palette = usePalette();
@@ -68,7 +64,7 @@ export function FindBar({ post, matches, canReplace, onClose }: Props) {
           autoFocus
           returnKeyType="search"
           value={query.search}
-          onChangeText={(text) => update({ search: asTyped(text) })}
+          onChangeText={(text) => update({ search: text })}
           onSubmitEditing={run('findNext')}
         >
           {counted && (
@@ -97,7 +93,7 @@ export function FindBar({ post, matches, canReplace, onClose }: Props) {
           <Field
             label={t('editor.find.replaceWith')}
             value={query.replace}
-            onChangeText={(text) => update({ replace: asTyped(text) })}
+            onChangeText={(text) => update({ replace: text })}
           />
           <View style={styles.replacers}>
             <Button variant="text" label={t('editor.find.replace')} {...onMatch('replaceNext')} />
