@@ -9,6 +9,9 @@ from pilotlight.core.job import Job
 from pilotlight.core.paths import Folder
 from pilotlight.files.tree import measure, walk
 
+# A smaller job ends sooner without a count of all that it has to do.
+MEASURED_FROM_BYTES = 64 * 1024 * 1024
+
 
 def pack(job: Job, folder: Folder, names: List[str], output: BinaryIO, kind: str, prefix: str = '') -> None:
     """Writes to a new file, which should be a staged one. `prefix` goes before each name, as in 'site/'."""
@@ -26,14 +29,16 @@ def pack(job: Job, folder: Folder, names: List[str], output: BinaryIO, kind: str
 def read_members(
     job: Job, folder: Folder, names: List[str], output: BinaryIO, prefix: str = ''
 ) -> Iterator[Member]:
-    total, done = measure(job, folder, names).bytes, 0
+    total = done = 0
     space = SpaceGuard(f'/proc/self/fd/{output.fileno()}')
 
     def on_read(size: int) -> None:
-        nonlocal done
+        nonlocal done, total
         done += size
         space.take(size)
-        job.progress('packing', min(done, total), total)
+        if done > MEASURED_FROM_BYTES and not total:
+            total = measure(job, folder, names).bytes
+        job.progress('packing', done, max(done, total) if total else None)
 
     for holder, name, path, found in walk(folder, names, prefix):
         try:

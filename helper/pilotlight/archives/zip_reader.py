@@ -1,12 +1,14 @@
 """Reads a zip archive."""
+import io
 import os
 import stat
+import struct
 import time
 import zipfile
 import zlib
-from typing import BinaryIO, List, Optional
+from typing import IO, BinaryIO, List, Optional
 
-from pilotlight.archives.destination import Attributes, Destination
+from pilotlight.archives.destination import CHUNK_BYTES, Attributes, Destination
 from pilotlight.core.disks import require_space
 from pilotlight.core.errors import JobError
 
@@ -14,6 +16,9 @@ ENCRYPTED = 0x1
 UTF8_NAME = 0x800
 MADE_ON_UNIX = 3
 LONGEST_LINK_BYTES = 4096
+PLAIN = zipfile.ZIP_STORED, zipfile.ZIP_DEFLATED
+# Of the header before each entry, only the lengths of its two last fields are needed.
+HEADER = struct.Struct('<26xHH')
 
 
 def open_zip(file: BinaryIO) -> zipfile.ZipFile:
@@ -25,7 +30,7 @@ def open_zip(file: BinaryIO) -> zipfile.ZipFile:
 
 def undecoded_names(archive: zipfile.ZipFile) -> List[bytes]:
     """The names that are not UTF-8. A zip does not say which encoding they have."""
-    names = [_name_bytes(entry) for entry in archive.infolist()]
+    names = [entry.orig_filename.encode('cp437') for entry in archive.infolist() if _is_unmarked(entry)]
     return [name for name in names if name.decode('utf-8', 'ignore').encode() != name]
 
 
@@ -39,24 +44,25 @@ def read_zip(file: BinaryIO, destination: Destination, password: str, encoding: 
         archive.setpassword(password.encode(encoding, 'replace'))
         for entry in entries:
             try:
-                _read_entry(archive, entry, destination, encoding)
+                _read_entry(archive, file, entry, destination, encoding)
             except NotImplementedError:
                 raise JobError('zipMethod')
-            except (zipfile.BadZipFile, zlib.error, RuntimeError):
+            except (zipfile.BadZipFile, zlib.error, struct.error, RuntimeError):
                 # One wrong password in 256 passes the first check, and then looks like damage.
                 raise JobError('wrongPassword' if entry.flag_bits & ENCRYPTED else 'damagedArchive')
 
 
-def _name_bytes(entry: zipfile.ZipInfo) -> bytes:
-    return entry.orig_filename.encode('utf-8' if entry.flag_bits & UTF8_NAME else 'cp437')
+def _is_unmarked(entry: zipfile.ZipInfo) -> bool:
+    """Beyond ASCII, and not marked as UTF-8. zipfile reads such a name as cp437, which loses no byte."""
+    return not entry.flag_bits & UTF8_NAME and len(entry.orig_filename.encode()) > len(entry.orig_filename)
 
 
 def _read_entry(
-    archive: zipfile.ZipFile, entry: zipfile.ZipInfo, destination: Destination, encoding: str
+    archive: zipfile.ZipFile, file: BinaryIO, entry: zipfile.ZipInfo, destination: Destination, encoding: str
 ) -> None:
     name = entry.orig_filename
-    if not entry.flag_bits & UTF8_NAME:
-        name = _name_bytes(entry).decode(encoding, 'surrogateescape')
+    if _is_unmarked(entry):
+        name = name.encode('cp437').decode(encoding, 'surrogateescape')
     mode = entry.external_attr >> 16
     if entry.create_system != MADE_ON_UNIX:
         name, mode = name.replace('\\', '/'), 0
@@ -67,11 +73,27 @@ def _read_entry(
     if is_folder:
         destination.add_folder(name, attributes)
         return
-    # Checked here, since zipfile would first call the password of an AES entry wrong.
-    if entry.compress_type > zipfile.ZIP_LZMA:
-        raise NotImplementedError
-    with archive.open(entry) as content:
+    with _open_entry(archive, file, entry) as content:
         if stat.S_ISLNK(mode):
             destination.add_link(name, attributes, os.fsdecode(content.read(LONGEST_LINK_BYTES)))
         else:
             destination.add_file(name, attributes, content.read)
+
+
+def _open_entry(archive: zipfile.ZipFile, file: BinaryIO, entry: zipfile.ZipInfo) -> IO[bytes]:
+    """Reads a small, plain entry in one piece: zipfile's stream would double the time of a whole site."""
+    method, size = entry.compress_type, entry.file_size
+    # Checked here, since zipfile would first call the password of an AES entry wrong.
+    if method > zipfile.ZIP_LZMA:
+        raise NotImplementedError
+    if entry.flag_bits & ENCRYPTED or method not in PLAIN or size + entry.compress_size > CHUNK_BYTES:
+        return archive.open(entry)
+
+    name_size, extra_size = HEADER.unpack(os.pread(file.fileno(), HEADER.size, entry.header_offset))
+    start = entry.header_offset + HEADER.size + name_size + extra_size
+    data = os.pread(file.fileno(), entry.compress_size, start)
+    if method == zipfile.ZIP_DEFLATED:
+        data = zlib.decompressobj(-zlib.MAX_WBITS).decompress(data, size + 1)
+    if len(data) != size or zlib.crc32(data) != entry.CRC:
+        raise zipfile.BadZipFile
+    return io.BytesIO(data)

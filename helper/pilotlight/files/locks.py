@@ -2,6 +2,7 @@
 import os
 import stat
 from contextlib import suppress
+from functools import partial
 from typing import Iterator, Tuple
 
 from pilotlight.core.attributes import is_immutable, set_immutable
@@ -16,8 +17,9 @@ USER_INI = '.user.ini'
 
 def rename(source: Folder, name: str, target: Folder, new_name: str) -> None:
     """Replaces a file of the new name. The panel's lock goes along with the name .user.ini."""
+    attempt = partial(os.rename, name, new_name, src_dir_fd=source.fd, dst_dir_fd=target.fd)
     try:
-        os.rename(source.at(name), target.at(new_name))
+        attempt()
     except PermissionError:
         if name != USER_INI:
             raise
@@ -25,7 +27,7 @@ def rename(source: Folder, name: str, target: Folder, new_name: str) -> None:
             was_locked = is_immutable(file.fileno())
             set_immutable(file.fileno(), False)
             try:
-                os.rename(source.at(name), target.at(new_name))
+                attempt()
                 was_locked = was_locked and new_name == USER_INI
             finally:
                 set_immutable(file.fileno(), was_locked)

@@ -81,10 +81,7 @@ class _Merge:
                     rename(self._aside, old, place, name)
 
     def _set_aside(self, folder: Folder, name: str) -> str:
-        """By a second name where the disk has those, so that the site never finds the file missing."""
-        old, aside = str(len(self._steps)), self._aside
-        try:
-            os.link(name, old, src_dir_fd=folder.fd, dst_dir_fd=aside.fd, follow_symlinks=False)
-        except OSError:
-            rename(folder, name, aside, old)
+        """A rename onto the old file would make ext4 write each new one out, at six times the cost."""
+        old = str(len(self._steps))
+        rename(folder, name, self._aside, old)
         return old
