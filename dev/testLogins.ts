@@ -9,5 +9,6 @@ export const testPasswords = {
   recorded: 'Passw0rd1234',
   /** Searched for in everything that is stored or shown. */
   secret: 'NeverSavedPassw0rd',
+  zip: 'open sesame 7',
   javaKeyStore: 'changeit',
 };

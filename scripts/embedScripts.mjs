@@ -2,7 +2,7 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-for (const name of ['databases/db-job.sh', 'files/file-job.sh']) {
+for (const name of ['databases/db-job.sh']) {
   const path = join(import.meta.dirname, '../src/panel', name);
   // A checkout on Windows can have CRLF line ends, which bash does not take.
   const script = (await readFile(path, 'utf8')).replaceAll('\r\n', '\n');

@@ -32,6 +32,8 @@ const kept: DeviceFiles['kept'] = {
 };
 
 export function createBrowserFiles(cache: FileCache): DeviceFiles {
+  const imageUrls = new Map<string, string>();
+
   function keep(file: File) {
     const uri = reserve(file.name);
     cache.set(uri, file);
@@ -42,7 +44,18 @@ export function createBrowserFiles(cache: FileCache): DeviceFiles {
     kept,
     reserve,
     stage: (name, text) => keep(new File([text], name)),
-    discard: (uri) => cache.delete(uri),
+
+    imageUri(uri) {
+      const url = URL.createObjectURL(cache.get(uri) ?? new Blob());
+      imageUrls.set(uri, url);
+      return url;
+    },
+
+    discard(uri) {
+      URL.revokeObjectURL(imageUrls.get(uri) ?? '');
+      imageUrls.delete(uri);
+      cache.delete(uri);
+    },
 
     async pick() {
       const file = await chooseFile();

@@ -49,6 +49,7 @@ export function createPhoneFiles(): DeviceFiles {
       file.write(text);
       return { uri, name, sizeBytes: file.size };
     },
+    imageUri: (uri) => uri,
     async share(uri) {
       await shareAsync(uri);
       if (Platform.OS === 'android') awaitingReceiver.add(uri);

@@ -38,6 +38,8 @@ export interface DeviceFiles {
   reserve(name: string): string;
   /** A new file in the cache with this text, to upload. */
   stage(name: string, text: string): PickedFile;
+  /** The URI from which an `Image` draws a downloaded picture. */
+  imageUri(uri: string): string;
   share(uri: string): Promise<void>;
   /** Removes a picked, reserved or staged file from the cache. */
   discard(uri: string): void;

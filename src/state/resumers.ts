@@ -2,7 +2,7 @@ import type { Resumer } from '../runtime/change';
 import { restartResumer } from './servers/restarts';
 import { databaseResumers } from './databases/jobs';
 import { saveResumer } from './editor/changes';
-import { archiverResumer } from './files/archiving';
+import { fileResumers } from './files/resumers';
 import { siteBackupResumer } from './sites/backupChanges';
 
 export const allResumers = (): Resumer[] => [
@@ -10,5 +10,5 @@ export const allResumers = (): Resumer[] => [
   restartResumer,
   siteBackupResumer,
   ...databaseResumers,
-  archiverResumer,
+  ...fileResumers,
 ];

@@ -4,9 +4,10 @@ import { readHistory } from '../../src/panel/editor/history';
 import { openFile, openText } from '../../src/panel/editor/open';
 import { saveFile } from '../../src/panel/editor/save';
 import { Conflict } from '../../src/panel/editor/saveErrors';
-import { sendCreate, sendDelete } from '../../src/panel/files/calls';
+import { createEntry } from '../../src/panel/files/create';
 import { statPath } from '../../src/panel/files/listing';
 import { testWebServerConfig } from '../../src/panel/webServer/config';
+import { deletion } from '../../src/state/files/deletions';
 import { contract } from '../support/contract';
 import { watchedJob } from '../support/panel';
 
@@ -31,7 +32,7 @@ contract('editor', ({ reads, writes }) => {
     'saves every byte with the mode and owner, and notices a change made meanwhile',
     async (panel, name) => {
       const path = `/root/${name}.php`;
-      await sendCreate(panel, path, 'File');
+      await createEntry(panel, path, false, watchedJob());
       try {
         const { perms, owner } = (await statPath(panel, path))!;
         const empty = await openText(panel, path);
@@ -50,7 +51,7 @@ contract('editor', ({ reads, writes }) => {
         ).rejects.toBeInstanceOf(Conflict);
         expect((await readHistory(panel, path)).versions).toHaveLength(2);
       } finally {
-        await sendDelete(panel, path, 'File');
+        await deletion([{ path, isDir: false }], false).run(panel, watchedJob());
       }
     },
   );

@@ -3,11 +3,12 @@ import { expect } from 'vitest';
 import { addFtpAccount, ftpAccountsOf } from '../../dev/panel/ftp/accounts';
 import { testPasswords } from '../../dev/testLogins';
 import type { Panel } from '../../src/panel/client/panel';
-import { sendDelete } from '../../src/panel/files/calls';
+import { deletion } from '../../src/state/files/deletions';
 import { listAllFtpAccounts, listFtpAccounts, readFtpLogin } from '../../src/panel/ftp/accounts';
 import { editFtpAccount } from '../../src/panel/ftp/edit';
 import { createFtpAccount, deleteFtpAccount, setFtpEnabled } from '../../src/panel/ftp/manage';
 import { contract } from '../support/contract';
+import { watchedJob } from '../support/panel';
 
 const named = async (panel: Panel, name: string) =>
   (await listAllFtpAccounts(panel)).find(({ username }) => username === name)!;
@@ -43,7 +44,7 @@ contract('ftp', ({ reads, writes, onStandIn }) => {
       expect(await readFtpLogin(panel, account.id)).toEqual({ password, port: expect.any(Number) });
     } finally {
       expect(await deleteFtpAccount(panel, account)).toEqual({ verified: true });
-      await sendDelete(panel, path, 'Dir');
+      await deletion([{ path, isDir: true }], false).run(panel, watchedJob());
     }
   });
 

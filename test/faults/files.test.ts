@@ -1,85 +1,68 @@
-import { RECYCLE_BIN } from '../../dev/panel/files/recycleBin';
-import { packing, unpacking, unpackingInPlace } from '../../src/state/files/archiving';
-import { copyOrMove, entryCreation, entryRenaming, fileUpload } from '../../src/state/files/changes';
-import { deletion, purging, restorationFromBin } from '../../src/state/files/deletions';
-import { fileDownload } from '../../src/state/files/download';
-import { findFolder, statPath, totalSize } from '../../src/panel/files/listing';
-import { untilOutOfQueue } from '../../src/panel/files/queue';
+import { binItems } from '../../dev/panel/files/recycleBin';
+import { inspectZip } from '../../src/panel/files/archives';
+import { findFolder, statPath } from '../../src/panel/files/listing';
+import { readPermissions } from '../../src/panel/files/permissions';
 import { readBin } from '../../src/panel/files/recycleBin';
-import { permissionsEdit } from '../../src/state/files/edits';
+import { searchFiles } from '../../src/panel/files/search';
+import { packing, unpacking } from '../../src/state/files/archiving';
+import { entryCreation, fileUpload } from '../../src/state/files/changes';
+import { deletion } from '../../src/state/files/deletions';
+import { fileDownload } from '../../src/state/files/download';
+import { permissionsEdit, settingPermissions } from '../../src/state/files/permissions';
+import { binEmptying, purging, restorationFromBin } from '../../src/state/files/recycleBin';
+import { copyOrMove, entryRenaming } from '../../src/state/files/transfers';
 import { editsSurviveFaults, readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
 import { createMemoryServices } from '../support/memoryServices';
 import { watchedJob } from '../support/panel';
+import { SHOP } from '../support/shopFolder';
 
-const SHOP = '/www/wwwroot/shop.example.test';
+const logo = { path: `${SHOP}/logo.png`, isDir: false };
 
-const on =
-  (name: string, change) =>
-  async ({ panel }) =>
-    change(await statPath(panel, `${SHOP}/${name}`));
 const onBinned =
   (change) =>
   async ({ panel }) =>
     change((await readBin(panel)).items[0]);
+const transfer =
+  (way, name: string, to: string) =>
+  async ({ panel }) =>
+    copyOrMove(way, await findFolder(panel, SHOP), [name], to);
 const holds =
   (name: string) =>
   ({ machine }) =>
     machine.disk.exists(`${SHOP}/${name}`);
-const lacks = (name: string) => (standIn) => !holds(name)(standIn);
-
-const startsJob = ({ params }) => Boolean(params.shell?.includes('file-job.sh'));
+const isBinEmpty = ({ machine }) => binItems(machine).length === 0;
+const isLogoPrivate = ({ machine }) => machine.disk.stat(logo.path).mode === 0o600;
 
 const writes = [
-  ['create a file', 'CreateFile', () => entryCreation(SHOP, 'new.txt', 'File'), holds('new.txt')],
-  ['create a folder', 'CreateDir', () => entryCreation(SHOP, 'new', 'Dir'), holds('new')],
-  ['rename', 'MvFile', on('logo.png', (entry) => entryRenaming(entry, 'mark.png')), holds('mark.png')],
+  ['create', 'files.create', () => entryCreation(SHOP, 'My Photos', true), holds('My Photos')],
+  ['rename', 'files.transfer', () => entryRenaming(logo.path, 'mark.png'), holds('mark.png')],
+  ['move', 'files.transfer', transfer('move', 'logo.png', `${SHOP}/assets`), holds('assets/logo.png')],
+  ['copy', 'files.transfer', transfer('copy', 'assets', SHOP), holds('assets-2/app.js')],
+  ['delete', 'files.delete', () => deletion([logo], true), (standIn) => !holds('logo.png')(standIn)],
+  ['restore', 'files.restore', onBinned(restorationFromBin), holds('sale.html')],
+  ['delete permanently', 'files.purge', onBinned(purging.change), isBinEmpty],
+  ['empty the recycle bin', 'files.purge', binEmptying, isBinEmpty],
   [
-    'move',
-    'MvFile',
-    on('logo.png', (entry) => copyOrMove('move', [entry], `${SHOP}/assets`)),
-    holds('assets/logo.png'),
+    'set permissions',
+    'files.set_permissions',
+    () => settingPermissions.change({ path: logo.path, fileMode: '600' }),
+    isLogoPrivate,
   ],
   [
-    'move to another disk',
-    startsJob,
-    (scene) => {
-      scene.standIn.machine.profile.disks.push({ path: `${SHOP}/assets`, sizeGB: 80, usedPct: 9 });
-      return on('logo.png', (entry) => copyOrMove('move', [entry], `${SHOP}/assets`))(scene);
-    },
-    holds('assets/logo.png'),
+    'pack',
+    'files.pack',
+    () => packing.change({ path: `${SHOP}/assets.zip`, names: ['assets'], format: 'zip' }),
+    holds('assets.zip'),
   ],
-  [
-    'copy a file',
-    'CopyFile',
-    on('logo.png', (entry) => copyOrMove('copy', [entry], SHOP)),
-    holds('logo-2.png'),
-  ],
-  [
-    'copy a folder',
-    startsJob,
-    on('assets', (entry) => copyOrMove('copy', [entry], SHOP)),
-    holds('assets-2/app.js'),
-  ],
-  ['delete a file', 'DeleteFile', on('logo.png', (entry) => deletion([entry], true)), lacks('logo.png')],
-  ['delete a folder', 'DeleteDir', on('assets', (entry) => deletion([entry], true)), lacks('assets')],
-  ['restore', 'Re_Recycle_bin', onBinned(restorationFromBin), holds('sale.html')],
-  [
-    'delete for good',
-    'Del_Recycle_bin',
-    onBinned(purging),
-    ({ machine }) => machine.disk.list(RECYCLE_BIN).length === 0,
-  ],
-  ['pack', 'Zip', on('assets', (entry) => packing([entry], 'assets', 'zip')), holds('assets.zip')],
   [
     'unpack',
-    startsJob,
-    on('release-41.zip', (entry) => unpacking(entry, 'next', '')),
-    holds('next/index.php'),
+    'files.unpack',
+    () => unpacking.change({ archive: `${SHOP}/release-41.zip`, folder: SHOP, overwrite: true }),
+    holds('src/Router.php'),
   ],
-  ['unpack in place', startsJob, on('release-41.zip', (entry) => unpackingInPlace(entry, '')), holds('src')],
   [
     'upload',
-    'upload',
+    'files.place_upload',
     ({ services }) => fileUpload(services.files.stage('ads.txt', 'x'), SHOP),
     holds('ads.txt'),
   ],
@@ -90,20 +73,23 @@ writesSurviveFaults(writes.map(([name, call, change, tookEffect]) => ({ name, ca
 editsSurviveFaults([
   {
     name: 'set permissions',
-    call: 'SetFileAccess',
-    edit: on('logo.png', permissionsEdit),
-    input: { perms: '600' },
-    meanwhile: { perms: '640' },
-    tookEffect: ({ machine }) => machine.disk.stat(`${SHOP}/logo.png`).mode === 0o600,
+    call: 'files.set_permissions',
+    edit: () => permissionsEdit(logo),
+    input: { fileMode: '600' },
+    meanwhile: { fileMode: '640' },
+    tookEffect: isLogoPrivate,
   },
 ]);
 
 readsSurviveFaults({
   'a folder': (panel) => findFolder(panel, SHOP),
+  'a folder that the panel would misread': (panel) => findFolder(panel, `${SHOP}/a->b`),
   'an entry': (panel) => statPath(panel, SHOP),
-  'a size': (panel) => totalSize(panel, SHOP),
-  'the recycle bin': readBin,
-  'the queue': (panel) => untilOutOfQueue(panel, SHOP, watchedJob()),
+  permissions: (panel) => readPermissions(panel, SHOP),
+  'the recycle bin': (panel) => readBin(panel),
+  'a search': (panel) =>
+    searchFiles(panel, { folder: SHOP, text: 'a', inSubfolders: true, inContents: false }),
+  'a zip': (panel) => inspectZip(panel, `${SHOP}/release-41.zip`),
   'a download that is no file': (panel) =>
     fileDownload(createMemoryServices().files, SHOP).run(panel, watchedJob()),
 });

@@ -1,8 +1,11 @@
 import { readFileSync } from 'node:fs';
 
 import { fullEditionNames } from '../../dev/panel/editions';
-import { filesOf } from '../../dev/panel/files/state';
+import { BIN_SWITCH, zipPasswordsOf } from '../../dev/panel/files/state';
+import { testPasswords } from '../../dev/testLogins';
+import { editorText } from '../support/editorPage';
 import { control, expect, goTo, test } from '../support/flow';
+import { windowsZip, zipOf } from '../support/zips';
 
 const SHOP = '/www/wwwroot/shop.example.test';
 const field = (page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -69,13 +72,13 @@ test('a delete says whether it can be undone, and Undo asks before it displaces 
 
   machine.disk.write(`${SHOP}/.env`, 'newer');
   await goTo(page, 'Undo');
-  await expect(page.getByText('now holds another .env')).toBeVisible();
+  await expect(page.getByText('has taken the place of .env')).toBeVisible();
   expect(machine.disk.readText(`${SHOP}/.env`)).toBe('newer');
   await goTo(page, 'Replace');
   await expect(page.getByText('Restored .env')).toBeVisible();
   expect(machine.disk.readText(`${SHOP}/.env`)).toBe(original);
 
-  filesOf(machine).hasRecycleBin = false;
+  machine.disk.remove(BIN_SWITCH);
   await goTo(page, 'assets', 'Actions for app.js', 'Delete');
   await expect(page.getByText('This cannot be undone')).toBeVisible();
 });
@@ -145,4 +148,101 @@ test('a folder opens at its top, and going up returns to its row', async ({ page
     await goTo(page, 'Parent folder');
     await expect(control(page, 'week-50')).toBeInViewport();
   }
+});
+
+test('makes a folder of any name, shows its owner, and undoes a rename', async ({ page, openServer }) => {
+  await openServer('baota-11.8');
+  await goTo(page, 'Files', 'shop.example.test', 'New or upload', 'New folder');
+  await field(page, 'Name').fill("My Photos -> John's");
+  await goTo(page, 'Create');
+  await expect(control(page, "My Photos -> John's")).toContainText('755 www');
+  await goTo(page, "My Photos -> John's", 'New or upload', 'New file');
+  await field(page, 'Name').fill('Q&A.txt');
+  await goTo(page, 'Create', 'Actions for Q&A.txt', 'Rename');
+  await field(page, 'Name').fill('a;b.txt');
+  await goTo(page, 'Rename');
+  await expect(control(page, 'Actions for a;b.txt')).toBeVisible();
+  await goTo(page, 'Undo');
+  await expect(control(page, 'Actions for Q&A.txt')).toBeVisible();
+});
+
+test('unpacks a release over a chosen site, without its top folder, and deletes the archive', async ({
+  page,
+  openServer,
+}) => {
+  const { disk } = (await openServer()).machine;
+  disk.write('/www/wwwroot/SITE.ZIP', zipOf({ 'site-2/index.php': 'new' }));
+  await goTo(page, 'Files', 'More actions', 'Refresh', 'Actions for SITE.ZIP', 'Unpack');
+  await page.getByRole('radio', { name: 'Other' }).click();
+  await field(page, 'Folder').fill(SHOP);
+  for (const name of ['Skip the top folder', 'Delete the archive'])
+    await page.getByRole('switch', { name }).click();
+  await goTo(page, 'Unpack', 'Unpack and overwrite');
+  await expect(control(page, 'Actions for SITE.ZIP')).toBeHidden();
+  await expect(page.getByText('Unpacked into shop.example.test')).toBeVisible();
+  expect(disk.readText(`${SHOP}/index.php`)).toBe('new');
+});
+
+test('asks for a zip’s encoding and its password', async ({ page, openServer }) => {
+  const { machine } = await openServer();
+  machine.disk.write(`${SHOP}/a.zip`, windowsZip());
+  zipPasswordsOf(machine).set(`${SHOP}/a.zip`, testPasswords.zip);
+  await goTo(page, 'Files', 'shop.example.test', 'Actions for a.zip', 'Unpack');
+  await page.getByText('中文.txt').click();
+  await page.getByLabel('Password', { exact: true }).fill('wrong');
+  await goTo(page, 'Unpack');
+  await expect(page.getByRole('dialog').getByText('password is wrong')).toBeVisible();
+  await page.getByLabel('Password', { exact: true }).fill(testPasswords.zip);
+  await goTo(page, 'Unpack');
+  await expect.poll(() => machine.disk.readText(`${SHOP}/a/中文.txt`)).toBe('text');
+});
+
+test('a new owner for a whole site, and then the website defaults, keep .env private', async ({
+  page,
+  openServer,
+}) => {
+  const { disk } = (await openServer()).machine;
+  await goTo(page, 'Files', 'Actions for shop.example.test', 'Permissions');
+  await field(page, 'Owner').fill('deploy');
+  await page.getByRole('switch', { name: 'Apply to everything inside' }).click();
+  await expect(field(page, 'Folder mode')).toHaveValue('');
+  await goTo(page, 'Save', 'Change all');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(disk.stat(`${SHOP}/.env`)).toMatchObject({ mode: 0o600, owner: 'deploy' });
+
+  await goTo(page, 'Actions for shop.example.test', 'Permissions', 'Website defaults', 'Change all');
+  await expect(page.getByText('Kept private: .env')).toBeVisible();
+  expect([disk.stat(`${SHOP}/.env`).mode, disk.stat(`${SHOP}/index.php`).owner]).toEqual([0o600, 'www']);
+});
+
+test('searches the contents of subfolders, and opens a hit at its line', async ({ page, openServer }) => {
+  const { disk } = (await openServer()).machine;
+  disk.write(
+    `${SHOP}/src/Long.php`,
+    `${'// nothing\n'.repeat(400)}$needle = 1;\n${'// nothing\n'.repeat(400)}`,
+  );
+  await goTo(page, 'Files', 'Search');
+  await page.getByLabel('Search this folder').fill('NEEDLE');
+  for (const name of ['Subfolders', 'File contents']) await page.getByRole('checkbox', { name }).click();
+  await page.getByRole('button', { name: /^401/ }).click();
+  await expect(editorText(page).getByText('$needle')).toBeInViewport();
+});
+
+test('a picture’s details show it, or say that they cannot', async ({ page, openServer }) => {
+  await openServer();
+  await goTo(page, 'Files', 'shop.example.test', 'logo.png');
+  await expect(page.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', 240);
+  await goTo(page, 'Close', 'uploads', 'banner.jpg');
+  await expect(page.getByText('This picture cannot be shown here')).toBeVisible();
+});
+
+test('restores from the recycle bin, and empties it', async ({ page, openServer }) => {
+  const { disk } = (await openServer()).machine;
+  await goTo(page, 'Files', 'shop.example.test', 'Actions for logo.png', 'Delete', 'Delete');
+  await expect(control(page, 'Undo')).toBeVisible();
+  await goTo(page, 'More actions', 'Recycle bin', 'Restore sale.html', 'Restore');
+  await expect(page.getByText('Restored sale.html')).toBeVisible();
+  await goTo(page, 'Empty the recycle bin', 'Delete permanently');
+  await expect(page.getByText('The recycle bin is empty')).toBeVisible();
+  expect([disk.exists(`${SHOP}/sale.html`), disk.exists(`${SHOP}/logo.png`)]).toEqual([true, false]);
 });

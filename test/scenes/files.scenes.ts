@@ -1,12 +1,12 @@
-import { filesOf } from '../../dev/panel/files/state';
 import { control, expect, goTo, scenes } from '../support/scenes';
+import { windowsZip } from '../support/zips';
 
 const SHOP = '/www/wwwroot/shop.example.test';
 
 scenes('files', async ({ page, openServer, capture }) => {
-  const { machine } = await openServer();
+  const { machine, helper } = await openServer();
   machine.disk.write(`${SHOP}/uploads/catalogue.mp4`, '', { claimedSize: 300 * 1024 * 1024 });
-  filesOf(machine).queueMs = Infinity;
+  helper.holdAt('files.pack', 'packing');
 
   await goTo(page, 'Files', 'shop.example.test');
   await expect(control(page, '.env')).toBeVisible();
@@ -28,7 +28,7 @@ scenes('files', async ({ page, openServer, capture }) => {
   await goTo(page, 'Cancel', 'assets', 'Pack');
   await capture('pack');
   await goTo(page, 'Pack as zip');
-  await expect(page.getByText(/Packing uploads.zip · Working/)).toBeVisible();
+  await expect(page.getByText(/of 300/)).toBeVisible();
   await capture('packing');
 });
 
@@ -75,4 +75,27 @@ scenes('files-states', async ({ page, openServer, capture }) => {
   await goTo(page, 'Go to the folder above', 'releases');
   await expect(control(page, 'Retry')).toBeVisible();
   await capture('failed');
+});
+
+scenes('files-more', async ({ page, openServer, capture }) => {
+  const { machine } = await openServer();
+  machine.disk.write(`${SHOP}/from-windows.zip`, windowsZip());
+  await goTo(page, 'Files', 'shop.example.test', 'Actions for assets', 'Permissions');
+  await page.getByRole('switch', { name: 'Apply to everything inside' }).click();
+  await page.getByLabel('Folder mode', { exact: true }).fill('2775');
+  await capture('permissions-inside');
+  await goTo(page, 'Website defaults');
+  await capture('website-defaults');
+  await goTo(page, 'Cancel', 'Actions for from-windows.zip', 'Unpack');
+  await expect(page.getByText('中文.txt')).toBeVisible();
+  await capture('encoding');
+  await goTo(page, 'Close', 'logo.png');
+  await expect(page.getByRole('dialog').locator('img')).toBeAttached();
+  await capture('picture');
+
+  await goTo(page, 'Close', 'Go to /www/wwwroot', 'Search');
+  await page.getByLabel('Search this folder').fill('settings');
+  for (const name of ['Subfolders', 'File contents']) await page.getByRole('checkbox', { name }).click();
+  await expect(page.getByText('index.php').first()).toBeVisible();
+  await capture('search');
 });

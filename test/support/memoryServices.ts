@@ -70,6 +70,7 @@ function testFiles() {
       const chosen = toPick.shift();
       return chosen ? stage(chosen.name, chosen.content) : null;
     },
+    imageUri: (uri: string) => uri,
     async share(uri: string) {
       const path = fileURLToPath(uri);
       shared.push({ name: basename(path), content: readFileSync(path) });

@@ -1,3 +1,4 @@
+import { posix } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { unzipSync, zipSync } from 'fflate';
@@ -17,8 +18,9 @@ export function packMembers(members: Members, format: string): Buffer {
 /** A damaged archive has none. */
 export function membersOf(path: string, bytes: Buffer): Members {
   try {
-    if (path.endsWith('.zip')) return unzipSync(bytes);
-    const items = parseTar(new Uint8Array(gunzipSync(bytes)));
+    if (bytes.toString('latin1', 0, 2) === 'PK') return unzipSync(bytes);
+    if (/(?<!\.tar)\.gz$/i.test(path)) return { [posix.parse(path).name]: gunzipSync(bytes) };
+    const items = parseTar(new Uint8Array(/\.tar$/i.test(path) ? bytes : gunzipSync(bytes)));
     return Object.fromEntries(items.map(({ name, data }) => [name, data ?? new Uint8Array()]));
   } catch {
     return {};

@@ -1,20 +1,16 @@
 import { posix } from 'node:path';
 
-import type { Handler } from '../area';
 import type { Call } from '../core/call';
-import { failure } from '../core/replies';
 import { perEdition } from '../editions';
 import { type Listed, sizeOf } from '../machine/entries';
 import type { Machine } from '../machine/machine';
 import { paged } from '../tables/paging';
+import { octal } from './jobs/entries';
 import { decodeEntities, withPath } from './rewriting';
-import { unquoted } from './shell';
-import { filesOf } from './state';
+import { hasRecycleBin } from './state';
 
-const octal = (mode: number) => mode.toString(8).padStart(3, '0');
-
-/** How the older listing and the recycle bin write a name. */
-export const garbled = (name: string) =>
+/** How the older listing writes a name. */
+const garbled = (name: string) =>
   name.replace(/[<>]/g, '').replaceAll('"', '&quot;').replaceAll("'", '&#x27;');
 
 function describe({ disk }: Machine, { name, path, entry }: Listed) {
@@ -25,7 +21,7 @@ function describe({ disk }: Machine, { name, path, entry }: Listed) {
     isBroken: !target,
     size: target ? sizeOf(target) : 0,
     mtime: target?.mtime ?? 0,
-    mode: target ? octal(target.mode) : '0o0',
+    mode: target ? octal(target.mode & 0o777) : '0o0',
     owner: target?.owner ?? 'root',
     link: entry.kind === 'link' ? entry.target : '',
   };
@@ -72,7 +68,7 @@ export const getDirNew = withPath((sent, call, machine) => {
     top: 0,
     sn: name,
   });
-  const file_recycle = filesOf(machine).hasRecycleBin;
+  const file_recycle = hasRecycleBin(machine);
   return { file_recycle, page, path, dir: folders.map(present), files: files.map(present) };
 });
 
@@ -85,7 +81,7 @@ export const getDir = withPath((sent, call, machine) => {
         const shown = garbled(name).replaceAll(';', '');
         return `${shown};${size};${mtime};${Number(mode)};${owner};${link && ` -> ${link}`};0;0;0;0;;0`;
       });
-  const FILE_RECYCLE = filesOf(machine).hasRecycleBin;
+  const FILE_RECYCLE = hasRecycleBin(machine);
   return { PAGE: page, FILE_RECYCLE, DIR: lines(folders), FILES: lines(files), PATH: path };
 });
 
@@ -94,36 +90,3 @@ export function listingMs(call: Call, { disk, edition }: Machine): number {
   const rows = call.get('search') ? 1 : disk.list(call.need('path')).length;
   return perEdition(25, 70, 18)[edition] + rows * perEdition(0.038, 0.047, 0.118)[edition];
 }
-
-const absent = (machine: Machine) => failure(machine.say('File does not exist!', '指定文件不存在!'));
-
-export const fileExists: Handler = (call, machine) => {
-  const path = decodeEntities(call.need('filename')).trim();
-  const entry = machine.disk.stat(machine.isBaota ? Buffer.from(path).toString('latin1') : path);
-  if (!entry) return absent(machine);
-  return { status: true, msg: { size: sizeOf(entry), mtime: entry.mtime, isfile: entry.kind === 'file' } };
-};
-
-const inodes = new WeakMap<object, number>();
-let lastInode = 0;
-
-export const fileAttributes: Handler = (call, machine) => {
-  const path = decodeEntities(call.need('filename')).trim();
-  const entry = machine.disk.stat(path);
-  if (!entry) return absent(machine);
-  unquoted(machine, path);
-  const { hardLinked, unlistedMounts } = filesOf(machine);
-  if (!inodes.has(entry)) inodes.set(entry, (lastInode += 1));
-  return {
-    st_mtime: entry.mtime,
-    st_size: sizeOf(entry),
-    st_ino: inodes.get(entry),
-    st_nlink: hardLinked.has(path) ? 2 : 1,
-    st_dev: 65025 + unlistedMounts.findIndex((mount) => path.startsWith(`${mount}/`)),
-    user: entry.owner,
-    group: entry.group,
-    mode: octal(entry.mode),
-  };
-};
-
-export const pathSize = withPath((path, _call, { disk }) => ({ path, size: disk.size(path) }));

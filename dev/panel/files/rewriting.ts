@@ -11,8 +11,8 @@ export const decodeEntities = (text: string) =>
 
 const withPlainSlashes = (sent: string) => sent.replaceAll('//', '/').replaceAll('\\', '/');
 
-/** What every edition makes of `sfile` and `dfile`. */
-export const rewrittenFile = (sent: string) => decodeEntities(withPlainSlashes(sent));
+export const noSuchFile = (machine: Machine) =>
+  failure(machine.say('Configuration file not exist', '指定文件不存在!'));
 
 /** A handler that gets the `path` parameter as every edition rewrites it. */
 export const withPath =

@@ -1,7 +1,8 @@
 import type { Machine } from '../machine/machine';
 import { packMembers } from './archiveFormats';
-import { discard } from './recycleBin';
-import { setThroughout } from './shell';
+import { drawPicture } from './picture';
+import { moveToBin } from './recycleBin';
+import { BIN_SWITCH } from './state';
 
 const KB = 1024;
 const SITES = '/www/wwwroot';
@@ -27,7 +28,7 @@ const composer = { require: { php: '^8.2' }, autoload: { 'psr-4': { 'App\\': 'sr
 const page = (title: string) => `<!doctype html>\n<title>${title}</title>\n<h1>${title}</h1>\n`;
 
 /** A number stands for that many bytes that are not text. */
-const contents: [path: string, content: string | number, hoursOld: number][] = [
+const contents: [path: string, content: string | Buffer | number, hoursOld: number][] = [
   ['shop.example.test/assets/app.css', 'body {\n  margin: 0;\n  font-family: system-ui;\n}\n', 73],
   ['shop.example.test/assets/app.js', "document.documentElement.classList.add('ready');\n", 73],
   ['shop.example.test/uploads/banner.jpg', 212 * KB, 50],
@@ -36,7 +37,7 @@ const contents: [path: string, content: string | number, hoursOld: number][] = [
   ['shop.example.test/.env', 'APP_ENV=production\nDB_NAME=shop_db\nDB_HOST=localhost\nMAINTENANCE=0\n', 129],
   ['shop.example.test/composer.json', `${JSON.stringify(composer, null, 4)}\n`, 129],
   ['shop.example.test/index.php', frontController, 3],
-  ['shop.example.test/logo.png', 38 * KB, 630],
+  ['shop.example.test/logo.png', drawPicture(), 630],
   ['shop.example.test/sale.html', page('Winter sale'), 400],
   ['blog.example.test/index.php', frontController, 210],
   ['blog.example.test/robots.txt', 'User-agent: *\nDisallow: /admin/\n', 900],
@@ -62,12 +63,13 @@ export function seedFiles(machine: Machine): void {
   });
   disk.link(`${SITES}/api.example.test/current`, 'releases/18');
 
-  for (const { path } of disk.list(SITES)) setThroughout(machine, path, { owner: 'www', group: 'www' });
   for (const { entry } of disk.walk(SITES).reverse()) {
+    Object.assign(entry, { owner: 'www', group: 'www' });
     if (entry.kind === 'folder' && entry.children.size > 0)
       entry.mtime = Math.max(...[...entry.children.values()].map(({ mtime }) => mtime));
   }
-  discard(machine, `${SITES}/shop.example.test/sale.html`, now.minus({ days: 2 }));
+  disk.write(BIN_SWITCH, 'True');
+  moveToBin(machine, `${SITES}/shop.example.test/sale.html`, now.minus({ days: 2 }));
 
   disk.makeFolder('/root', { mode: 0o700 });
   disk.makeFolder('/tmp', { mode: 0o777 });

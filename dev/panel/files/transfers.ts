@@ -5,7 +5,6 @@ import { failure, RawReply, success } from '../core/replies';
 import type { FolderEntry } from '../machine/entries';
 import type { Machine } from '../machine/machine';
 import { decodeEntities } from './rewriting';
-import { unquoted } from './shell';
 
 /** A folder that an upload makes takes after its parent. */
 function folderAt({ disk }: Machine, path: string): FolderEntry {
@@ -36,7 +35,6 @@ export const upload: Handler = (call, machine) => {
 
   Object.assign(file, { owner, group, mode: machine.isBaota ? mode : 0o644 });
   disk.move(partial, path);
-  if (path.includes('.user.ini')) unquoted(machine, path);
   return success(machine.say('Successfully uploaded!', '上传成功!'));
 };
 

@@ -2,15 +2,13 @@ import type { Handler } from '../area';
 import { orCrash } from '../core/call';
 import { success } from '../core/replies';
 import { packMembers } from '../files/archiveFormats';
-import { asWrittenByTar } from '../files/shell';
 import type { Machine } from '../machine/machine';
 import { type Site, sitesOf } from './state';
 
 export function backUpSite(machine: Machine, site: Site, time = machine.now(), claimedSize?: number) {
   const format = machine.isBaota ? 'tar.gz' : 'zip';
   const name = `${site.name}_${time.toFormat('yyyyMMdd_HHmmss')}.${format}`;
-  const whole = packMembers({ 'index.html': Buffer.from(`<h1>${site.name}</h1>\n`) }, format);
-  const bytes = machine.isBaota ? asWrittenByTar(machine, whole) : whole;
+  const bytes = packMembers({ 'index.html': Buffer.from(`<h1>${site.name}</h1>\n`) }, format);
   const filename = `/www/backup/site/${machine.isBaota ? `${site.name}/` : ''}${name}`;
   // Without a root there is no archive, yet the row is added and the call succeeds.
   if (machine.disk.exists(site.path)) machine.disk.write(filename, bytes, { claimedSize });

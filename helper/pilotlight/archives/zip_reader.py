@@ -17,15 +17,23 @@ UTF8_NAME = 0x800
 MADE_ON_UNIX = 3
 LONGEST_LINK_BYTES = 4096
 PLAIN = zipfile.ZIP_STORED, zipfile.ZIP_DEFLATED
+METHODS = (*PLAIN, zipfile.ZIP_BZIP2, zipfile.ZIP_LZMA)
 # Of the header before each entry, only the lengths of its two last fields are needed.
 HEADER = struct.Struct('<26xHH')
 
 
 def open_zip(file: BinaryIO) -> zipfile.ZipFile:
     try:
-        return zipfile.ZipFile(file)
+        archive = zipfile.ZipFile(file)
     except (zipfile.BadZipFile, ValueError, NotImplementedError):
         raise JobError('damagedArchive')
+    if any(entry.compress_type not in METHODS for entry in archive.infolist()):
+        raise JobError('zipMethod')
+    return archive
+
+
+def set_password(archive: zipfile.ZipFile, password: str, encoding: Optional[str]) -> None:
+    archive.setpassword(password.encode(encoding or 'utf-8', 'replace'))
 
 
 def undecoded_names(archive: zipfile.ZipFile) -> List[bytes]:
@@ -39,14 +47,11 @@ def read_zip(file: BinaryIO, destination: Destination, password: str, encoding: 
         entries = archive.infolist()
         if encoding is None and undecoded_names(archive):
             raise JobError('zipEncoding')
-        encoding = encoding or 'utf-8'
         require_space(destination.folder.path, sum(entry.file_size for entry in entries), len(entries))
-        archive.setpassword(password.encode(encoding, 'replace'))
+        set_password(archive, password, encoding)
         for entry in entries:
             try:
-                _read_entry(archive, file, entry, destination, encoding)
-            except NotImplementedError:
-                raise JobError('zipMethod')
+                _read_entry(archive, file, entry, destination, encoding or 'utf-8')
             except (zipfile.BadZipFile, zlib.error, struct.error, RuntimeError):
                 # One wrong password in 256 passes the first check, and then looks like damage.
                 raise JobError('wrongPassword' if entry.flag_bits & ENCRYPTED else 'damagedArchive')
@@ -83,9 +88,6 @@ def _read_entry(
 def _open_entry(archive: zipfile.ZipFile, file: BinaryIO, entry: zipfile.ZipInfo) -> IO[bytes]:
     """Reads a small, plain entry in one piece: zipfile's stream would double the time of a whole site."""
     method, size = entry.compress_type, entry.file_size
-    # Checked here, since zipfile would first call the password of an AES entry wrong.
-    if method > zipfile.ZIP_LZMA:
-        raise NotImplementedError
     if entry.flag_bits & ENCRYPTED or method not in PLAIN or size + entry.compress_size > CHUNK_BYTES:
         return archive.open(entry)
 

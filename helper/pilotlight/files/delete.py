@@ -1,5 +1,4 @@
 """Job: deletes entries of one folder, into the recycle bin or permanently."""
-import os
 from typing import Optional
 
 from pilotlight.core.errors import JobError, Json
@@ -7,7 +6,7 @@ from pilotlight.core.job import Job
 from pilotlight.core.paths import open_folder
 from pilotlight.core.removal import remove
 from pilotlight.files.batch import in_turn
-from pilotlight.files.entries import require
+from pilotlight.files.entries import is_folder, require
 from pilotlight.files.locks import require_removable
 from pilotlight.files.recycle_bin import RecycleBin
 
@@ -25,7 +24,7 @@ def run(job: Job, params: Json) -> Json:
             if not folder.lstat(name):
                 return None
             require(folder, name)
-            if os.path.isdir(folder.at(name)) != item['isDir']:
+            if is_folder(folder, name) != item['isDir']:
                 raise JobError('fileChanged', name=name)
             if recycle_bin:
                 return recycle_bin.add(folder, name).name

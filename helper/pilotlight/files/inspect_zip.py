@@ -2,8 +2,8 @@
 import zipfile
 from typing import List, Optional
 
-from pilotlight.archives.zip_reader import ENCRYPTED, open_zip, undecoded_names
-from pilotlight.core.errors import Json
+from pilotlight.archives.zip_reader import ENCRYPTED, open_zip, set_password, undecoded_names
+from pilotlight.core.errors import JobError, Json
 from pilotlight.core.job import Job
 from pilotlight.core.paths import open_target
 
@@ -17,9 +17,19 @@ def run(job: Job, params: Json) -> Json:
             return {'hasPassword': False, 'samples': []}
         with open_zip(file) as archive:
             names = undecoded_names(archive)
-            has_password = any(entry.flag_bits & ENCRYPTED for entry in archive.infolist())
+            locked = [entry for entry in archive.infolist() if entry.flag_bits & ENCRYPTED]
+            if locked and 'password' in params:
+                _try_password(archive, locked[0], params)
     samples = [{'encoding': encoding, 'names': _sample(names, encoding)} for encoding in params['encodings']]
-    return {'hasPassword': has_password, 'samples': [sample for sample in samples if sample['names']]}
+    return {'hasPassword': bool(locked), 'samples': [sample for sample in samples if sample['names']]}
+
+
+def _try_password(archive: zipfile.ZipFile, entry: zipfile.ZipInfo, params: Json) -> None:
+    set_password(archive, params['password'], params.get('encoding'))
+    try:
+        archive.open(entry).close()
+    except RuntimeError:
+        raise JobError('wrongPassword')
 
 
 def _sample(names: List[bytes], encoding: str) -> Optional[List[str]]:

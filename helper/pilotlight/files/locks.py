@@ -2,7 +2,6 @@
 import os
 import stat
 from contextlib import suppress
-from functools import partial
 from typing import Iterator, Tuple
 
 from pilotlight.core.attributes import is_immutable, set_immutable
@@ -17,7 +16,12 @@ USER_INI = '.user.ini'
 
 def rename(source: Folder, name: str, target: Folder, new_name: str) -> None:
     """Replaces a file of the new name. The panel's lock goes along with the name .user.ini."""
-    attempt = partial(os.rename, name, new_name, src_dir_fd=source.fd, dst_dir_fd=target.fd)
+    def attempt() -> None:
+        try:
+            os.rename(name, new_name, src_dir_fd=source.fd, dst_dir_fd=target.fd)
+        except OSError as error:
+            raise OSError(error.errno, error.strerror, source.path_of(name))
+
     try:
         attempt()
     except PermissionError:

@@ -1,4 +1,4 @@
-"""Job: sets the modes, owner or group of an entry, or of all inside it too. What is null stays."""
+"""Job: sets the modes, owner or group of an entry, or of all inside it too. What is left out stays."""
 import os
 import stat
 from contextlib import contextmanager, suppress
@@ -44,7 +44,7 @@ class _Change:
     def __init__(self, job: Job, params: Json, folder: Folder, name: str) -> None:
         self.skipped: List[str] = []
         self._job, self._params, self._folder, self._name = job, params, folder, name
-        self._uid, self._gid = _user_id(params['owner']), _group_id(params['group'])
+        self._uid, self._gid = _user_id(params.get('owner')), _group_id(params.get('group'))
         self._before: Dict[Inode, Permissions] = {}
         self._names_inside: Counter[Inode] = Counter()
 
@@ -62,19 +62,19 @@ class _Change:
             raise
 
     def _nodes(self) -> Iterator[Node]:
-        return islice(walk(self._folder, [self._name]), None if self._params['isRecursive'] else 1)
+        return islice(walk(self._folder, [self._name]), None if self._params.get('isRecursive') else 1)
 
     def _change(self, node: Node, path: str, found: os.stat_result) -> None:
         old, is_inside = _of(found), node.folder is not self._folder
         if is_inside and is_panels_user_ini(node.folder, node.name):
             return
-        typed_mode = self._params['folderMode' if stat.S_ISDIR(found.st_mode) else 'fileMode']
+        typed_mode = self._params.get('folderMode' if stat.S_ISDIR(found.st_mode) else 'fileMode')
         mode = old.mode if typed_mode is None or stat.S_ISLNK(found.st_mode) else int(typed_mode, 8)
         uid, gid = old.uid if self._uid is None else self._uid, old.gid if self._gid is None else self._gid
         new = allowed = Permissions(mode, uid, gid)
         if is_inside and self._has_name_outside(found):
             allowed = old
-        elif self._params['keepPrivate'] and _is_private(found):
+        elif self._params.get('keepPrivate') and _is_private(found):
             allowed = old._replace(mode=old.mode & (mode | 0o7000))
         if allowed != new:
             self.skipped.append(node.relative_path.partition('/')[2] or node.name)

@@ -31,7 +31,8 @@ def run(job: Job, params: Json) -> Json:
                 receiver.copy(source, name, new_name, sizes[name], new_name in replace)
             else:
                 receiver.move(source, name, new_name, new_name in replace)
-            return {'name': name, 'isLeft': bool(source.lstat(name)), 'entry': row(target, new_name)}
+            outcome = {'isLeft': bool(source.lstat(name)), 'replaced': new_name in replace}
+            return {'name': name, 'entry': row(target, new_name), **outcome}
 
         return {'taken': [], **in_turn(job, present, transfer, source, target), 'kept': receiver.kept}
 

@@ -78,7 +78,7 @@ def _delete(job: Job, params: Json, archive: BinaryIO) -> Optional[Json]:
             # One of its own entries may have replaced it.
             if not os.path.samestat(os.stat(folder.at(name)), os.fstat(archive.fileno())):
                 raise JobError('fileChanged', name=name)
-            if params['toBin']:
+            if params['deleteArchive'] == 'toBin':
                 RecycleBin(job).add(folder, name)
             else:
                 remove(folder, name)

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useStateFor } from '../../components/useStateFor';
-import { MOST_ENTRIES } from '../../panel/files/listing';
+import { MOST_ENTRIES } from '../../panel/files/entries';
 import { sortEntries, type Order } from '../../panel/files/sorting';
 import { usePanelQuery } from '../panel/usePanelQuery';
 import { folderQuery } from '../../state/files/queries';

@@ -1,4 +1,5 @@
 import type { Message } from '../../locales';
+import { PanelError } from './errors';
 
 export interface Confirmation {
   title: string;
@@ -31,4 +32,8 @@ export interface Job {
    * app, how the work ended. Await it before sending the write. It is kept as plain JSON: no secrets.
    */
   saveCheckpoint(kind: string, data: unknown): Promise<void>;
+}
+
+export async function agreeOrCancel(job: Job, confirmation: Confirmation) {
+  if (!(await job.confirm(confirmation))) throw new PanelError('cancelled');
 }

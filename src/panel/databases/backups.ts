@@ -2,7 +2,9 @@ import { listBackupRows, type BackupRow } from '../backups/backupRows';
 import type { Panel } from '../client/panel';
 import { sendNote } from '../client/table';
 import { writeAndVerify } from '../client/writeAndVerify';
-import { sendDelete } from '../files/calls';
+import { deleteEntries } from '../files/deletion';
+import { unwatchedJob } from '../files/jobs';
+import { nameOf, parentOf } from '../files/paths';
 import { findFolder, statPath } from '../files/listing';
 import { findDatabase, type DatabaseRef } from './list';
 
@@ -56,7 +58,12 @@ export const markBackup = (panel: Panel, { id }: BackupRow, mark: keyof typeof b
 export function deleteBackup(panel: Panel, database: DatabaseRef, { id, path }: Backup) {
   if (id === null) {
     return writeAndVerify({
-      send: () => sendDelete(panel, path, 'File'),
+      send: () =>
+        deleteEntries(
+          panel,
+          { folder: parentOf(path), items: [{ name: nameOf(path), isDir: false }], toBin: true },
+          unwatchedJob(),
+        ),
       readBack: async () => (await statPath(panel, path)) === null,
     });
   }

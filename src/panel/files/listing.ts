@@ -1,121 +1,50 @@
 import { z } from 'zod';
 
 import { msg } from '../../locales';
-import { isOlderThan, type Edition } from '../client/edition';
-import { PanelError } from '../client/errors';
-import { flag, numeric, optionalText, text } from '../client/fields';
+import { hasCode, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
-import { totalInPager } from '../client/table';
-import { joinPath, nameOf, parentOf, sentPath } from './paths';
+import { failedWith, helperRead } from '../helper';
+import { entryIn, MOST_ENTRIES, rowSchema, type FileEntry, type Folder } from './entries';
+import { defineFileJob } from './jobs';
+import { shown } from './names';
+import { listByPanel } from './panelListing';
+import { isAlteredByPanel, nameOf, parentOf } from './paths';
 
-/** The panels' own pages repeat entries or scatter the folders, so a folder comes whole, up to this. */
-export const MOST_ENTRIES = 20_000;
+export type { FileEntry, Folder };
 
-/** For a link, all but the name and the path describe what it leads to. */
-export interface FileEntry {
-  name: string;
-  path: string;
-  isDir: boolean;
-  sizeBytes: number;
-  /** Milliseconds since 1970, in whole seconds; 0 for a broken link. */
-  modifiedAt: number;
-  perms: string;
-  owner: string;
-  linkTarget: string | null;
-  /** An older panel lists several entries under this name, so `path` may be another's. */
-  isAmbiguous: boolean;
-}
-
-export interface Folder {
-  path: string;
-  entries: FileEntry[];
-  /** Counts also those past the limit, and those whose names an older panel cannot list. */
-  total: number;
-  hasRecycleBin: boolean;
-}
-
-export const listsExactNames = (edition: Edition) =>
-  !isOlderThan(edition, edition.family === 'baota' ? '11.1' : '7.39');
-
-const row = z.object({
-  sn: text,
-  sz: numeric,
-  mt: numeric,
-  acc: text,
-  user: optionalText,
-  lnk: optionalText,
+const listJob = defineFileJob({
+  name: 'files.list',
+  result: z.object({
+    folder: z
+      .object({ entries: z.array(rowSchema), total: z.number(), hasRecycleBin: z.boolean() })
+      .nullable(),
+  }),
 });
 
-const olderRow = z
-  .string()
-  .transform((line): z.input<typeof row> => {
-    const [name = '', sz = '', mt = '', acc = '', user = '', lnk = ''] = line.split(';');
-    return { sn: name.replaceAll('&#x27', "'").replaceAll('&quot', '"'), sz, mt, acc, user, lnk };
-  })
-  .pipe(row);
-
-const listing = z.object({
-  path: z.string(),
-  page: optionalText,
-  file_recycle: flag.catch(false),
-  dir: z.array(row),
-  files: z.array(row),
-});
-
-const olderListing = z
-  .object({
-    PATH: z.string(),
-    PAGE: optionalText,
-    FILE_RECYCLE: flag.catch(false),
-    DIR: z.array(olderRow),
-    FILES: z.array(olderRow),
-  })
-  .transform(({ PATH, PAGE, FILE_RECYCLE, DIR, FILES }) => ({
-    path: PATH,
-    page: PAGE,
-    file_recycle: FILE_RECYCLE,
-    dir: DIR,
-    files: FILES,
-  }));
-
-function toFolder({ path, page, file_recycle, dir, files }: z.infer<typeof listing>): Folder {
-  const rows = [...dir, ...files];
-  const uses = new Map<string, number>();
-  for (const { sn } of rows) uses.set(sn, (uses.get(sn) ?? 0) + 1);
-
-  const entries = rows.map(({ sn, sz, mt, acc, user, lnk }, index) => ({
-    name: sn,
-    path: joinPath(path, sn),
-    isDir: index < dir.length,
-    sizeBytes: sz,
-    modifiedAt: mt * 1000,
-    perms: acc.replace('o', '0').padStart(3, '0'),
-    owner: user,
-    linkTarget: lnk.replace(/^( -> |->)/, '') || null,
-    // Without its angle brackets, a name such as `<..>` would lead to a folder above.
-    isAmbiguous: uses.get(sn) !== 1 || /^\.{0,2}$/.test(sn),
-  }));
-  return { path, entries, total: totalInPager(page) ?? entries.length, hasRecycleBin: file_recycle };
+async function listByHelper(panel: Panel, path: string, search: string): Promise<Folder | null> {
+  const { folder } = await helperRead(panel, listJob, { path, search, most: MOST_ENTRIES });
+  return folder && { ...folder, path, entries: folder.entries.map((row) => entryIn(path, row)) };
 }
 
-/** Null if there is no such folder. `search` keeps the names that hold it, in any case. */
+/**
+ * Null if there is no such folder. `search` keeps the names that contain it, in any letter case. The panel
+ * is quicker, so the helper is asked only where the panel would alter the path or a name.
+ */
 export async function findFolder(panel: Panel, path: string, search = '') {
-  const params = {
-    path: sentPath(panel.edition, path, 'twice'),
-    p: 1,
-    showRow: MOST_ENTRIES,
-    ...(search && { search }),
-  };
-  const reply = listsExactNames(panel.edition)
-    ? await panel.read('/files?action=GetDirNew', params, listing)
-    : await panel.read('/files?action=GetDir', params, olderListing);
-  // A missing folder is answered with the listing of /www/wwwroot, and a file with its parent's.
-  return reply.path === path ? toFolder(reply) : null;
+  if (!path.startsWith('/')) throw new PanelError('invalid', msg('rules.pathAbsolute'));
+  if (isAlteredByPanel(path) || isAlteredByPanel(search)) return listByHelper(panel, path, search);
+  const { folder, isExact } = await listByPanel(panel, path, search);
+  if (isExact) return folder;
+  return listByHelper(panel, path, search).catch((error: unknown) => {
+    // Where the helper cannot list, it changes nothing either, so a wrong name does no harm.
+    if (failedWith(error, 'unsafeLink') || hasCode(error, 'unsupported')) return folder;
+    throw error;
+  });
 }
 
 export async function listFolder(panel: Panel, path: string, search?: string) {
   const folder = await findFolder(panel, path, search);
-  if (!folder) throw new PanelError('rejected', msg('files.refused.noFolder', { path }));
+  if (!folder) throw new PanelError('rejected', msg('files.refused.noFolder', { path: shown(path) }));
   return folder;
 }
 
@@ -127,15 +56,3 @@ export const statPath = async (panel: Panel, path: string) =>
   entryNamed(await findFolder(panel, parentOf(path), nameOf(path)), nameOf(path));
 
 export const namesIn = ({ entries }: Folder) => new Set(entries.map(({ name }) => name));
-
-/** Then a listing cannot tell whether the one has replaced the other. */
-export const looksAlike = (one: FileEntry | null, other: FileEntry | null) =>
-  one?.sizeBytes === other?.sizeBytes && one?.modifiedAt === other?.modifiedAt;
-
-const measured = z.object({ size: numeric }).transform(({ size }) => size);
-
-/** The bytes of a file, or of all the files below a folder; 0 if nothing is there. */
-export const totalSize = async (panel: Panel, path: string) =>
-  panel.read('/files?action=get_path_size', { path: sentPath(panel.edition, path) }, measured, {
-    pace: 'long',
-  });

@@ -1,84 +1,88 @@
-import { decodeHTML } from 'entities';
 import { z } from 'zod';
 
-import { flag, numeric } from '../client/fields';
+import { msg, t } from '../../locales';
+import { PanelError } from '../client/errors';
+import type { Confirmation } from '../client/job';
 import type { Panel } from '../client/panel';
-import { parseOrThrow } from '../client/rules';
-import { writeAndVerify } from '../client/writeAndVerify';
-import { MOST_ENTRIES } from './listing';
+import { failureSchema, HelperError, helperRead } from '../helper';
+import { placedRowSchema } from './entries';
+import { batchResult, batchShape, defineFileJob, runFileJob, type FileJob } from './jobs';
+import { nameOrCount, someNames } from './names';
 import { nameOf } from './paths';
-import { fitsInName, unquotedRule } from './rules';
 
-export interface BinItem {
-  /** Its name in the bin, as listed: the path with `_bt_` for each slash, then `_t_` and the time. */
-  id: string;
-  name: string;
-  /** Where it came from. */
-  path: string;
-  isDir: boolean;
-  sizeBytes: number;
-  deletedAt: number;
+/** The newest are listed. A search covers all. */
+export const MOST_BIN_ITEMS = 2000;
+
+/** `id` is its name in the bin, and `path` where it came from. */
+export const binnedSchema = z.object({ id: z.string(), path: z.string() });
+export type Binned = z.infer<typeof binnedSchema>;
+
+const itemSchema = binnedSchema
+  .extend({ isDir: z.boolean(), sizeBytes: z.number(), deletedAt: z.number() })
+  .transform((item) => ({ ...item, name: nameOf(item.path) }));
+export type BinItem = z.infer<typeof itemSchema>;
+
+const listJob = defineFileJob({
+  name: 'files.list_bin',
+  result: z.object({ isOn: z.boolean(), total: z.number(), items: z.array(itemSchema) }),
+});
+
+const restoreJob = defineFileJob({
+  name: 'files.restore',
+  result: z.object({ ...batchShape(placedRowSchema), taken: z.array(binnedSchema) }),
+});
+
+const purgeJob = defineFileJob({
+  name: 'files.purge',
+  result: z.object({ count: z.number(), total: z.number(), stop: failureSchema.nullable() }),
+});
+
+/** Newest first, and without deleted databases. The panel's own list leaves out many names. */
+export const readBin = (panel: Panel, search = '') =>
+  helperRead(panel, listJob, { search, most: MOST_BIN_ITEMS });
+export type Bin = Awaited<ReturnType<typeof readBin>>;
+
+const namesOf = (items: Binned[]) => items.map(({ path }) => nameOf(path));
+
+const displacing = (taken: Binned[]): Confirmation => ({
+  title: t('files.replace.question', { name: nameOrCount(namesOf(taken)) }),
+  message: t('files.bin.nameTaken', { names: someNames(namesOf(taken)) }),
+  action: t('files.replace.action'),
+  destructive: true,
+});
+
+/** Restores all that it can, and then asks about those whose names have been taken since. */
+export async function restoreItems(panel: Panel, items: Binned[], job: FileJob) {
+  const send = (some: Binned[], replace: boolean) =>
+    runFileJob(panel, restoreJob, { ids: some.map(({ id }) => id), replace }, job);
+
+  const first = await send(items, false);
+  let last: typeof first = { ...first, done: [] };
+  if (first.taken.length > 0 && !first.stop && (await job.confirm(displacing(first.taken)))) {
+    last = await send(first.taken, true).catch((error: unknown) => {
+      if (first.done.length === 0 || !(error instanceof HelperError) || error.code === 'unknown') throw error;
+      return { done: [], taken: [], stop: error.failure };
+    });
+  }
+
+  const entries = [...first.done, ...last.done];
+  const { stop, taken } = last;
+  const gone = stop ? 0 : items.length - entries.length - taken.length;
+  if (entries.length === 0) {
+    throw taken.length > 0
+      ? new PanelError('cancelled')
+      : new PanelError('failed', msg('files.bin.gone', { count: gone }));
+  }
+  const result = batchResult(stop, entries.length, items.length);
+  if (gone > 0) result.warnings.push(msg('files.bin.gone', { count: gone }));
+  if (taken.length > 0)
+    result.warnings.push(msg('files.bin.stillBinned', { names: someNames(namesOf(taken)) }));
+  return { ...result, entries };
 }
 
-/** Where the panel puts it back. A path with `_t_` or `_bt_` of its own does not survive this. */
-const restoredPath = (stored: string) => stored.replaceAll('_bt_', '/').split('_t_')[0];
-
-const storedName = (path: string) => `${path.replaceAll('/', '_bt_')}_t_0000000000.0000000`;
-
-/**
- * The panel deletes for good what has too long a name for the bin. It cannot find a stored name that its
- * own list or decoding alters, and takes one with `BTDB_` for a database.
- */
-export const canComeBack = (path: string) =>
-  fitsInName(storedName(path)) &&
-  restoredPath(storedName(path)) === path &&
-  !/[<>;\\]|BTDB_/.test(path) &&
-  decodeHTML(path) === path;
-
-const row = z.object({ rname: z.string(), time: numeric, size: numeric.catch(0), is_dir: flag.catch(false) });
-const isOn = flag.catch(true);
-
-const bin = z
-  .union([
-    z.object({ list: z.array(row), status: isOn }),
-    z
-      .object({ dirs: z.array(row), files: z.array(row), status: isOn })
-      .transform(({ dirs, files, status }) => ({
-        list: [...dirs.map((folder) => ({ ...folder, is_dir: true })), ...files],
-        status,
-      })),
-  ])
-  .transform(({ list, status }) => ({
-    isOn: status,
-    items: list
-      // The rest are deleted databases.
-      .filter(({ rname }) => rname.startsWith('_bt_'))
-      .map(({ rname, time, size, is_dir }): BinItem => {
-        const path = rname
-          .replace(/_t_[\d.]+$/, '')
-          .replaceAll('_bt_', '/')
-          .replaceAll('&#x27;', "'")
-          .replaceAll('&quot;', '"');
-        return {
-          id: rname,
-          name: nameOf(path),
-          path,
-          isDir: is_dir,
-          sizeBytes: size,
-          deletedAt: time * 1000,
-        };
-      })
-      .sort((a, b) => b.deletedAt - a.deletedAt),
-  }));
-
-/** Newest first. BaoTa sends only 10 unless it is given a limit. */
-export const readBin = (panel: Panel) =>
-  panel.read('/files?action=Get_Recycle_bin', { p: 1, limit: MOST_ENTRIES }, bin);
-
-export async function purge(panel: Panel, { id, path }: BinItem) {
-  parseOrThrow(unquotedRule, path);
-  return writeAndVerify({
-    send: () => panel.write('/files?action=Del_Recycle_bin', { path: id }, { pace: 'long' }),
-    readBack: async () => !(await readBin(panel)).items.some((item) => item.id === id),
-  });
+/** Without `items`, it empties the bin. */
+export async function purge(panel: Panel, items: Binned[] | null, job: FileJob) {
+  const ids = items && items.map(({ id }) => id);
+  const { count, total, stop } = await runFileJob(panel, purgeJob, { ids }, job);
+  return batchResult(stop, count, total);
 }

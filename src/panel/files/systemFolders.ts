@@ -1,3 +1,6 @@
+import { msg } from '../../locales';
+import { PanelError } from '../client/errors';
+
 // Each pattern is a path without its first slash.
 
 /** Folders whose whole contents belong to the system or the panel. */
@@ -28,3 +31,10 @@ export const isNeededByServer = (path: string) =>
     /var\/(lock|mail)|www\/(wwwroot|backup|server\/(data|panel))/,
     /(usr\/(local\/)?)?(s?bin|lib(x?32|64|exec)?)/,
   );
+
+type Refusal = 'files.refused.system' | 'files.permissions.system';
+
+export function refuseSystemFolders(paths: string[], refusal: Refusal = 'files.refused.system') {
+  const path = paths.find(isNeededByServer);
+  if (path) throw new PanelError('invalid', msg(refusal, { path }));
+}

@@ -1,93 +1,84 @@
-import { msg, verbatim } from '../../locales';
-import { formatBytes } from '../../utils/sizes';
+import { z } from 'zod';
+
+import { msg } from '../../locales';
 import { hasCode, PanelError } from '../client/errors';
-import type { Job } from '../client/job';
+import { agreeOrCancel, type Job } from '../client/job';
 import type { Panel } from '../client/panel';
-import { parseOrThrow } from '../client/rules';
-import { writeAndVerify } from '../client/writeAndVerify';
-import { sendDelete } from './calls';
-import { replacing } from './clashes';
-import { runFileJob } from './fileJob';
-import { entryNamed, findFolder, statPath } from './listing';
-import { joinPath, nameOf, parentOf, uniqueWord } from './paths';
-import { unquotedRule, uploadedNameRule } from './rules';
-import { agreeOrCancel } from './selection';
+import { failedWith, helperWrite, valuesOf, type ErrorWording } from '../helper';
+import { entryIn, rowSchema } from './entries';
+import { defineFileJob, runFileJob, unwatchedJob, type FileJob, type FilesResult } from './jobs';
+import { entryNamed, listFolder } from './listing';
+import { shown } from './names';
+import { joinPath, nameOf, parentOf } from './paths';
+import { replacing } from './transfer';
+import { sendParts, type LocalFile } from './uploadParts';
 
-/** BaoTa turns away a request of 16 MB. */
-const PART_BYTES = 4 * 1024 * 1024;
+export type { LocalFile };
 
-export interface LocalFile {
-  uri: string;
-  sizeBytes: number;
+const errors: ErrorWording = { notFound: (data) => msg('files.refused.noFolder', valuesOf(data)) };
+
+const beginJob = defineFileJob({
+  name: 'files.begin_upload',
+  result: z.object({ partsFolder: z.string() }),
+  errors,
+});
+const placeJob = defineFileJob({ name: 'files.place_upload', result: rowSchema, errors });
+const discardJob = defineFileJob({ name: 'files.discard_upload', result: z.unknown() });
+
+/** Never fails: what cannot be removed now, the helper clears away after a day. */
+export async function discardUpload(panel: Panel, stagedPath: string) {
+  await helperWrite(panel, discardJob, { partsFolder: parentOf(stagedPath) }, unwatchedJob()).catch(
+    () => undefined,
+  );
 }
 
-export const reportTransfer = (job: Job, doneBytes: number, totalBytes: number | null) =>
-  totalBytes
-    ? job.step(
-        msg('files.progress.bytes', { done: formatBytes(doneBytes), total: formatBytes(totalBytes) }),
-        doneBytes / totalBytes,
-      )
-    : job.step(verbatim(formatBytes(doneBytes)));
-
-async function sendParts(panel: Panel, { uri, sizeBytes }: LocalFile, path: string, job: Job) {
-  let offset = 0;
-  do {
-    const length = Math.min(PART_BYTES, sizeBytes - offset);
-    const reply = await panel.upload(
-      '/files?action=upload',
-      { f_path: parentOf(path), f_name: nameOf(path), f_size: sizeBytes, f_start: offset },
-      { field: 'blob', fileUri: uri, offset, length },
-      {
-        signal: job.signal,
-        onProgress: (sent) => reportTransfer(job, offset + Math.min(sent, length), sizeBytes),
-      },
-    );
-    offset += length;
-    // Until the file is whole, the panel answers with how much of it has arrived.
-    const isInStep = offset < sizeBytes ? reply === offset : typeof reply !== 'number';
-    if (!isInStep) throw new PanelError('failed', msg('files.upload.outOfStep'));
-  } while (offset < sizeBytes);
-}
-
-const partialOf = (path: string, { sizeBytes }: LocalFile) => `${path}.${sizeBytes}.upload.tmp`;
-
-const discard = (panel: Panel, path: string) => sendDelete(panel, path, 'File').catch(() => undefined);
-
-const uploadNew = (panel: Panel, file: LocalFile, path: string, job: Job) =>
-  writeAndVerify({
-    send: () =>
-      sendParts(panel, file, path, job).catch(async (error: unknown) => {
-        if (hasCode(error, 'cancelled')) await discard(panel, partialOf(path, file));
-        throw error;
-      }),
-    readBack: async () => (await statPath(panel, path))?.sizeBytes === file.sizeBytes,
-  });
-
-/** The panel would give the file its folder's owner and group and an open mode, and has no call for a group. */
-async function uploadOver(panel: Panel, file: LocalFile, path: string, job: Job) {
-  const staged = joinPath(parentOf(path), `.pilotlight-${uniqueWord()}`);
-  await uploadNew(panel, file, staged, job);
-  return runFileJob(panel, ['replace', staged, path]).catch(async (error: unknown) => {
-    await discard(panel, staged);
-    throw error;
-  });
-}
-
-/** Makes missing folders, and asks before it replaces a file. */
-export async function uploadFile(panel: Panel, file: LocalFile, path: string, job: Job) {
-  const name = parseOrThrow(uploadedNameRule, nameOf(path));
-  if (path.includes('.user.ini')) parseOrThrow(unquotedRule, path);
-  const folder = await findFolder(panel, parentOf(path), name);
-  const old = entryNamed(folder, name);
-  if (old) {
-    if (old.isDir || old.linkTarget !== null)
-      throw new PanelError('invalid', msg('files.refused.otherKind', { name, folder: parentOf(path) }));
-    await agreeOrCancel(job, replacing([old]));
-    return uploadOver(panel, file, path, job);
+/** Uploads into a root-only folder on the disk of `folder`, and gives the file's path there. */
+export async function stageUpload(panel: Panel, file: LocalFile, folder: string, job: Job) {
+  const key = `${Date.now()}-${Math.random().toString(16).slice(2)}`;
+  const { partsFolder } = await helperWrite(panel, beginJob, { folder, key, sizeBytes: file.sizeBytes }, job);
+  const stagedPath = joinPath(partsFolder, 'file');
+  try {
+    await sendParts(panel, file, stagedPath, job);
+  } catch (error) {
+    await discardUpload(panel, stagedPath);
+    // Whatever became of the last part, nothing has been put in place.
+    throw hasCode(error, 'unknown') ? new PanelError('failed', msg('files.upload.interrupted')) : error;
   }
+  return stagedPath;
+}
 
-  // The panel would add to what is left of an earlier upload of this name and size, whatever that held.
-  const partial = partialOf(path, file);
-  if (entryNamed(folder, nameOf(partial))) await sendDelete(panel, partial, 'File');
-  return uploadNew(panel, file, path, job);
+/** Whether there is a file to replace. Throws if the user declines, or if the folder is gone. */
+async function agreeToReplace(panel: Panel, path: string, job: Job) {
+  const old = entryNamed(await listFolder(panel, parentOf(path), nameOf(path)), nameOf(path));
+  if (!old) return false;
+  if (old.isDir || old.linkTarget !== null) {
+    throw new PanelError('invalid', msg('files.errors.otherKind', { path: shown(path) }));
+  }
+  await agreeOrCancel(job, replacing(parentOf(path), [old]));
+  return true;
+}
+
+export async function uploadFile(
+  panel: Panel,
+  file: LocalFile,
+  path: string,
+  job: FileJob,
+): Promise<FilesResult> {
+  async function place(params: object) {
+    const row = await runFileJob(panel, placeJob, { path, sizeBytes: file.sizeBytes, ...params }, job);
+    return { verified: true, entries: [entryIn(parentOf(path), row)] };
+  }
+  if (job.ticket) return place({});
+
+  const replace = await agreeToReplace(panel, path, job);
+  const stagedPath = await stageUpload(panel, file, parentOf(path), job);
+  try {
+    return await place({ stagedPath, replace }).catch(async (error: unknown) => {
+      if (!failedWith(error, 'exists')) throw error;
+      return place({ stagedPath, replace: await agreeToReplace(panel, path, job) });
+    });
+  } catch (error) {
+    if (!hasCode(error, 'unknown')) await discardUpload(panel, stagedPath);
+    throw error;
+  }
 }

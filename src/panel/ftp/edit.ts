@@ -4,7 +4,6 @@ import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
 import { sendNote } from '../client/table';
 import { writeAndVerify, type Changed } from '../client/writeAndVerify';
-import { sendCreate } from '../files/calls';
 import { readFtpPassword, type FtpAccount } from './accounts';
 import { inspectFolder, readFtpAccount, setFtpPassword, whileHashing } from './manage';
 import { alteredInPassword, ftpEditRule, type FtpAccountInput } from './rules';
@@ -13,7 +12,7 @@ import { alteredInPassword, ftpEditRule, type FtpAccountInput } from './rules';
 async function sendPathToBaota(panel: Panel, { id, username }: FtpAccount, path: string, exists: boolean) {
   const password = await readFtpPassword(panel, id);
   if (alteredInPassword.test(password)) throw new PanelError('invalid', msg('ftp.rules.passwordFirst'));
-  if (!exists) await sendCreate(panel, path, 'Dir');
+  if (!exists) await panel.write('/files?action=CreateDir', { path });
   return panel.write(
     '/ftp?action=SetUser',
     { id, ftp_username: username, new_password: password, path },

@@ -6,7 +6,6 @@ import { PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { writeAndVerify } from '../client/writeAndVerify';
-import { checkWhole } from '../files/fileJob';
 import { writeSite, type Site } from './sites';
 
 export const listSiteBackups = (panel: Panel, { id }: Pick<Site, 'id'>) => listBackupRows(panel, 'site', id);
@@ -31,14 +30,14 @@ export async function backUpSite(panel: Panel, { id, label }: Pick<Site, 'id' | 
     readBack: async () => (backup = await findNewBackup(panel, checkpoint)) !== undefined,
     noEffect: msg('sites.backups.notMade'),
   });
-  return backup ? checkWhole(panel, backup.path) : { verified: false };
+  return { verified: backup !== undefined };
 }
 
 /** With no row yet, the panel may still be packing. */
 export async function findBackupOutcome(panel: Panel, checkpoint: Checkpoint) {
   const backup = await findNewBackup(panel, checkpoint);
   if (!backup) throw new PanelError('unknown', msg('sites.backups.notListedYet', { name: checkpoint.label }));
-  return checkWhole(panel, backup.path);
+  return { verified: true };
 }
 
 export const deleteSiteBackup = (panel: Panel, site: Site, backup: BackupRow) =>

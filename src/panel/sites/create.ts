@@ -8,7 +8,7 @@ import { createDatabase } from '../databases/manage';
 import { LOCALHOST } from '../databases/rules';
 import { findFolder, statPath } from '../files/listing';
 import { realPath } from '../files/realPath';
-import { agreeOrCancel } from '../files/selection';
+import { agreeOrCancel } from '../client/job';
 import { isBarredToSites } from '../files/systemFolders';
 import { createFtpAccount } from '../ftp/manage';
 import { formatDomain, isSameDomain, readableName, type Domain } from './domainNames';

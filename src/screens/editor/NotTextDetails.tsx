@@ -26,7 +26,6 @@ export function NotTextDetails({ kind, file }: Extract<Opened, { kind: 'large' |
     modifiedAt: file.mtime * 1000,
     isDir: false,
     linkTarget: null,
-    isAmbiguous: false,
   };
   return (
     <ScrollBody contentStyle={[layout.readable, styles.content]}>

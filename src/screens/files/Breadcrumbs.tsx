@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useText } from '../../locales/useText';
+import { shown } from '../../panel/files/names';
 import { nameOf, parentOf } from '../../panel/files/paths';
 import { usePalette } from '../../styles/theme';
 import { radius, space, TOUCH_TARGET } from '../../styles/tokens';
@@ -37,12 +38,12 @@ export function Breadcrumbs({ path, onOpen }: Props) {
               </Text>
             )}
             <Touchable
-              aria-label={t('files.goTo.named', { path: step })}
+              aria-label={t('files.goTo.named', { path: shown(step) })}
               onPress={() => onOpen(step)}
               style={styles.crumb}
             >
               <Text mono strong={step === path} tone={step === path ? 'text' : 'muted'} style={styles.name}>
-                {nameOf(step) || '/'}
+                {shown(nameOf(step)) || '/'}
               </Text>
             </Touchable>
           </Fragment>

@@ -4,6 +4,8 @@ import { CopyField } from '../../components/CopyField';
 import { Fact } from '../../components/Fact';
 import { useText } from '../../locales/useText';
 import type { FileEntry } from '../../panel/files/listing';
+import { shown } from '../../panel/files/names';
+import { printable } from '../../panel/helper';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { formatBytes } from '../../utils/sizes';
@@ -14,8 +16,10 @@ export function EntryFacts({ entry }: { entry: FileEntry }) {
   const t = useText();
   return (
     <View style={layout.stack}>
-      <CopyField label={t('files.details.path')} value={entry.path} />
-      {entry.linkTarget !== null && <Fact mono label={t('files.details.target')} value={entry.linkTarget} />}
+      <CopyField label={t('files.details.path')} value={printable(entry.path)} />
+      {entry.linkTarget !== null && (
+        <Fact mono label={t('files.details.target')} value={shown(entry.linkTarget)} />
+      )}
       {!isBrokenLink(entry) && (
         <View style={styles.facts}>
           {!entry.isDir && <Fact label={t('files.details.size')} value={formatBytes(entry.sizeBytes)} />}

@@ -5,18 +5,19 @@ import { Text } from '../../components/Text';
 import { Warning } from '../../components/Warning';
 import { useText } from '../../locales/useText';
 import type { FileEntry } from '../../panel/files/listing';
+import { shown } from '../../panel/files/names';
 import { formatBytes } from '../../utils/sizes';
 import { formatWhen } from '../../utils/times';
 import { iconOf, isBrokenLink } from './kinds';
 
-const factsOf = ({ isDir, sizeBytes, modifiedAt, perms }: FileEntry) =>
-  [!isDir && formatBytes(sizeBytes), formatWhen(modifiedAt), perms].filter(Boolean).join(' · ');
+const factsOf = ({ isDir, sizeBytes, modifiedAt, perms, owner }: FileEntry) =>
+  [!isDir && formatBytes(sizeBytes), formatWhen(modifiedAt), `${perms} ${owner}`].filter(Boolean).join(' · ');
 
 function LinkDetail({ entry }: { entry: FileEntry }) {
   const t = useText();
   return (
     <>
-      <Text mono variant="caption" tone="muted" oneLine>{`→ ${entry.linkTarget}`}</Text>
+      <Text mono variant="caption" tone="muted" oneLine>{`→ ${shown(entry.linkTarget ?? '')}`}</Text>
       {isBrokenLink(entry) ? (
         <Warning text={t('files.brokenLink')} />
       ) : (
@@ -38,7 +39,8 @@ interface Props {
 }
 
 export function EntryRow({ entry, isSelected, menu, onOpen, onSelect }: Props) {
-  const { name, isDir, linkTarget } = entry;
+  const { isDir, linkTarget } = entry;
+  const name = shown(entry.name);
   const linkIcon = isDir ? 'folder-arrow-right-outline' : 'file-link-outline';
   const isSelecting = isSelected !== undefined;
   return (

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useHardwareBack } from '../../components/screen/useHardwareBack';
 import { firstFileReads } from '../../state/files/queries';
 import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
-import { absolutePathRule } from '../../panel/client/rules';
 import { parentOf, SITES_FOLDER } from '../../panel/files/paths';
+import { pathRule } from '../../panel/files/rules';
 import { byName } from '../../panel/files/sorting';
 import type { ServerScreenProps } from '../routes';
 import { FolderScreen } from './FolderScreen';
@@ -32,6 +32,6 @@ function Browser({ start }: { start: string }) {
 
 export function FilesScreen({ route }: ServerScreenProps<'Files'>) {
   const given = route.params?.path ?? SITES_FOLDER;
-  const start = absolutePathRule.safeParse(given).data ?? given;
+  const start = pathRule.safeParse(given).data ?? given;
   return <Browser key={start} start={start} />;
 }

@@ -3,8 +3,8 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useDialog } from '../../components/DialogHost';
 import { FormField, type FormFieldProps } from '../../components/form/FormField';
 import { useText } from '../../locales/useText';
-import { absolutePathRule } from '../../panel/client/rules';
 import { SITES_FOLDER } from '../../panel/files/paths';
+import { typedPathRule } from '../../panel/files/rules';
 import { FolderPicker } from './FolderPicker';
 
 /** A folder on the server, typed or picked. `onChangeText` hears of both. */
@@ -18,7 +18,7 @@ export function FolderField<Values extends FieldValues, Output>(props: FormField
       <FolderPicker
         title={t('files.picker.title')}
         action={t('files.picker.action')}
-        start={absolutePathRule.safeParse(field.value).data ?? SITES_FOLDER}
+        start={typedPathRule.safeParse(field.value).data ?? SITES_FOLDER}
         onPick={(path) => {
           field.onChange(path);
           props.onChangeText?.(path);

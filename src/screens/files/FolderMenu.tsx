@@ -16,7 +16,7 @@ export function FolderMenu({ path, onRefresh, onGoTo, onSelect }: Props) {
   const navigation = useServerNavigation();
   const openTerminal = useOpenTerminal();
   const fetchAhead = useFetchAhead();
-  const openBin = () => fetchAhead.thenOpen([binQuery], () => navigation.navigate('RecycleBin'));
+  const openBin = () => fetchAhead.thenOpen([binQuery()], () => navigation.navigate('RecycleBin'));
 
   return (
     <OverflowMenu

@@ -11,6 +11,7 @@ import { folderQuery } from '../../state/files/queries';
 import { useLocalPages } from '../../hooks/panel/useLocalPages';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useText } from '../../locales/useText';
+import { shown } from '../../panel/files/names';
 import { parentOf } from '../../panel/files/paths';
 import { byName, sortEntries } from '../../panel/files/sorting';
 import { space } from '../../styles/tokens';
@@ -35,8 +36,8 @@ export function FolderPicker({ title, action, start, accepts, onPick }: Props) {
   if (folder === null && path !== '/') setPath(parentOf(path));
 
   const subfolders = useMemo(() => {
-    const reachable = folder?.entries.filter(({ isDir, isAmbiguous }) => isDir && !isAmbiguous);
-    return reachable && sortEntries(reachable, byName);
+    const folders = folder?.entries.filter(({ isDir }) => isDir);
+    return folders && sortEntries(folders, byName);
   }, [folder]);
   const { nextPage, ...listing } = useLocalPages(query, subfolders);
   // Fixed, so that the buttons stay under the thumb from one folder to the next.
@@ -63,7 +64,7 @@ export function FolderPicker({ title, action, start, accepts, onPick }: Props) {
           <Loaded query={listing}>
             {(rows) =>
               rows.map((row) => (
-                <Row key={row.name} icon="folder" title={row.name} onPress={() => setPath(row.path)} />
+                <Row key={row.name} icon="folder" title={shown(row.name)} onPress={() => setPath(row.path)} />
               ))
             }
           </Loaded>

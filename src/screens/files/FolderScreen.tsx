@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useDialog } from '../../components/DialogHost';
 import { EmptyState } from '../../components/list/EmptyState';
 import { List } from '../../components/list/List';
@@ -6,9 +8,10 @@ import { SpeedDial, SpeedDialScrim } from '../../components/SpeedDial';
 import { useToggle } from '../../components/useToggle';
 import { useFolder } from '../../hooks/files/useFolder';
 import { useUpload } from '../../hooks/files/useUpload';
+import { useWarmHelper } from '../../hooks/panel/useHelperSocket';
 import { useLocalPages } from '../../hooks/panel/useLocalPages';
 import { useText } from '../../locales/useText';
-import type { FileEntry } from '../../panel/files/listing';
+import { shown } from '../../panel/files/names';
 import { parentOf } from '../../panel/files/paths';
 import type { Order } from '../../panel/files/sorting';
 import { Breadcrumbs } from './Breadcrumbs';
@@ -17,6 +20,8 @@ import { EntryRow } from './EntryRow';
 import { FolderMenu } from './FolderMenu';
 import { ListingNotice } from './ListingNotice';
 import { ParentRow } from './ParentRow';
+import { SearchResults } from './SearchResults';
+import { SearchScope } from './SearchScope';
 import { SelectionBar } from './SelectionBar';
 import { SortMenu } from './SortMenu';
 import { useEntryActions } from './useEntryActions';
@@ -36,12 +41,15 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
   const { query, entries, search, setSearch } = useFolder(path, order);
   const { data: folder } = query;
   const listing = useLocalPages(query, entries);
-  const selection = useSelection(path, entries);
+  const [scope, setScope] = useState({ inSubfolders: false, inContents: false });
+  const isDeepSearch = search !== '' && (scope.inSubfolders || scope.inContents);
+  const selection = useSelection(path, isDeepSearch ? [] : entries);
   const list = useScrollOnArrival(path, order, listing.data);
   const actions = useEntryActions({ path, folder, openFolder, onActed: selection.end });
   const dial = useToggle();
   const goTo = () => dialog.open(<GoToDialog path={path} openFolder={openFolder} openEntry={actions.open} />);
   const uploadInto = useUpload();
+  useWarmHelper(folder !== undefined);
 
   const upload = {
     label: t('files.upload.action'),
@@ -53,13 +61,12 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
     label: t(`files.create.${type}`),
     onPress: () => actions.create(type),
   });
-  const keyOf = (entry: FileEntry) => (entry.isAmbiguous ? `/${folder?.entries.indexOf(entry)}` : entry.name);
 
   return (
     <Screen
       title={t('navigation.files')}
       subtitle={folder ? t('files.items', { count: folder.total }) : undefined}
-      search={{ label: t('files.search'), onSearch: setSearch, subject: path }}
+      search={{ label: t('files.search.label'), onSearch: setSearch, subject: path }}
       actions={
         <>
           <SortMenu order={order} onChange={onSort} />
@@ -68,6 +75,7 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
       }
       fab={
         folder !== null &&
+        !isDeepSearch &&
         !selection.isOn && (
           <SpeedDial
             label={t('files.create.add')}
@@ -93,12 +101,19 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
       }
     >
       <Breadcrumbs path={path} onOpen={(step) => (step === path ? goTo() : openFolder(step))} />
-      {folder === null ? (
+      {search !== '' && <SearchScope scope={scope} onChange={setScope} />}
+      {isDeepSearch ? (
+        <SearchResults
+          search={{ folder: path, text: search, ...scope }}
+          openEntry={actions.open}
+          openFolder={openFolder}
+        />
+      ) : folder === null ? (
         <EmptyState
           icon="folder-alert-outline"
           tone="bad"
           title={t('files.missing.title')}
-          message={t('files.refused.noFolder', { path })}
+          message={t('files.refused.noFolder', { path: shown(path) })}
           action={{
             label: t('files.missing.action'),
             variant: 'outlined',
@@ -110,7 +125,7 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
           ref={list}
           query={listing}
           search={search}
-          keyOf={keyOf}
+          keyOf={({ name }) => name}
           header={
             <>
               {folder && <ListingNotice folder={folder} />}

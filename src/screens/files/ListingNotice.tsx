@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Notice } from '../../components/Notice';
 import { useText } from '../../locales/useText';
-import { MOST_ENTRIES, type Folder } from '../../panel/files/listing';
+import { MOST_ENTRIES, type Folder } from '../../panel/files/entries';
 import { space } from '../../styles/tokens';
 
 /** Says so when a folder holds more than its rows show. */

@@ -1,78 +1,29 @@
 import { useMemo, useState } from 'react';
 
-import { OverflowMenu } from '../../components/OverflowMenu';
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/list/List';
 import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/screen/Screen';
-import { Text } from '../../components/Text';
-import { purging, restorationFromBin } from '../../state/files/deletions';
-import { binQuery } from '../../state/files/queries';
 import { useStartChange } from '../../hooks/panel/useChanges';
 import { useLocalPages } from '../../hooks/panel/useLocalPages';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useText } from '../../locales/useText';
 import { matcherFor } from '../../panel/client/search';
-import { parentOf } from '../../panel/files/paths';
-import type { BinItem } from '../../panel/files/recycleBin';
+import { MOST_BIN_ITEMS } from '../../panel/files/recycleBin';
+import { binQuery } from '../../state/files/queries';
+import { binEmptying } from '../../state/files/recycleBin';
 import { layout } from '../../styles/layout';
-import { formatBytes } from '../../utils/sizes';
-import { formatAgo } from '../../utils/times';
-import { iconOf } from './kinds';
-
-function BinRow({ item }: { item: BinItem }) {
-  const t = useText();
-  const start = useStartChange();
-  const { name, path, isDir, sizeBytes, deletedAt } = item;
-  const deleted = t('files.bin.deleted', { ago: formatAgo(deletedAt) });
-
-  return (
-    <Row
-      icon={iconOf(item)}
-      title={name}
-      detail={
-        <>
-          <Text mono oneLine variant="caption" tone="muted">
-            {parentOf(path)}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {isDir ? deleted : `${formatBytes(sizeBytes)} · ${deleted}`}
-          </Text>
-        </>
-      }
-      controls={
-        <>
-          <Button
-            variant="text"
-            writes
-            label={t('files.bin.restore')}
-            spokenLabel={t('files.bin.restoreTitle', { name })}
-            onPress={() => start(restorationFromBin(item))}
-          />
-          <OverflowMenu
-            key={item.id}
-            name={name}
-            actions={[
-              {
-                label: t('files.bin.purge'),
-                icon: 'delete-forever-outline',
-                destructive: true,
-                writes: true,
-                onPress: () => start(purging(item)),
-              },
-            ]}
-          />
-        </>
-      }
-    />
-  );
-}
+import { BinRow } from './BinRow';
 
 export function RecycleBinScreen() {
   const t = useText();
   const [search, setSearch] = useState('');
-  const query = usePanelQuery(binQuery);
+  const start = useStartChange();
+  const whole = usePanelQuery(binQuery());
+  const total = whole.data?.total ?? 0;
+  const asksServer = search !== '' && total > MOST_BIN_ITEMS;
+  const matches = usePanelQuery(binQuery(search), { enabled: asksServer });
+  const query = asksServer ? matches : whole;
   const { data: bin } = query;
   const items = useMemo(() => {
     const isSought = matcherFor(search);
@@ -83,11 +34,24 @@ export function RecycleBinScreen() {
   return (
     <Screen
       title={t('files.bin.title')}
-      subtitle={bin && t('files.items', { count: bin.items.length })}
+      subtitle={bin && t('files.items', { count: total })}
       search={{ label: t('files.bin.search'), onSearch: setSearch }}
+      actions={
+        total > 0 && (
+          <IconButton
+            writes
+            icon="delete-sweep-outline"
+            label={t('files.bin.emptyTitle')}
+            onPress={() => start(binEmptying())}
+          />
+        )
+      }
       onRefresh={query.refetch}
     >
       {bin?.isOn === false && <Notice tone="warning" text={t('files.bin.off')} style={layout.aboveContent} />}
+      {bin && bin.total > bin.items.length && (
+        <Notice text={t('files.bin.tooMany', { shown: bin.items.length })} style={layout.aboveContent} />
+      )}
       <List
         query={listing}
         search={search}

@@ -57,7 +57,7 @@ export function whyNotEditable({ name, isDir, sizeBytes }: FileEntry) {
 export const isBrokenLink = ({ linkTarget, modifiedAt }: FileEntry) =>
   linkTarget !== null && modifiedAt === 0;
 
-export const canOpen = (entry: FileEntry) => isReachable(entry) && !whyNotEditable(entry);
+export const canOpen = (entry: FileEntry) => !isBrokenLink(entry) && !whyNotEditable(entry);
 
-/** Whether its path is sure to lead to it. */
-export const isReachable = (entry: FileEntry) => !entry.isAmbiguous && !isBrokenLink(entry);
+export const isPicture = (entry: FileEntry) =>
+  !entry.isDir && !isBrokenLink(entry) && /\.(png|jpe?g|gif|webp|avif|bmp|ico|heic)$/i.test(entry.name);

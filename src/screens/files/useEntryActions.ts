@@ -6,10 +6,9 @@ import { useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import { isArchive } from '../../panel/files/archives';
 import type { FileEntry, Folder } from '../../panel/files/listing';
-import { isSelection } from '../../panel/files/selection';
 import { useServerNavigation } from '../routes';
 import { useEntryDialogs } from './dialogs/useEntryDialogs';
-import { canOpen, isReachable } from './kinds';
+import { canOpen, isBrokenLink } from './kinds';
 
 interface Parts {
   path: string;
@@ -42,20 +41,20 @@ export function useEntryActions({ path, folder, openFolder, onActed }: Parts) {
     delete: { label: t('common.delete'), icon: 'trash-can-outline', writes: true, destructive: true },
   } satisfies Record<string, Omit<MenuAction, 'onPress'>>;
 
-  function open(entry: FileEntry) {
+  function open(entry: FileEntry, line?: number) {
     if (!canOpen(entry)) dialogs.details(entry);
     else if (entry.isDir) openFolder(entry.path);
-    else navigation.navigate('Editor', { path: entry.path });
+    else navigation.navigate('Editor', { path: entry.path, line });
   }
 
-  async function remove(entries: FileEntry[]) {
-    if (isSelection(entries) && (await start(deletion(entries, hasRecycleBin))).kind === 'done') onActed();
+  async function remove([first, ...others]: FileEntry[]) {
+    if (first && (await start(deletion([first, ...others], hasRecycleBin))).kind === 'done') onActed();
   }
 
   const forSeveral = (entries: FileEntry[]): MenuAction[] => [
     ...(['copy', 'move', 'pack'] as const).map((kind) => ({
       ...looks[kind],
-      onPress: () => isSelection(entries) && dialogs[kind](entries),
+      onPress: () => dialogs[kind](entries.map(({ name }) => name)),
     })),
     { ...looks.delete, onPress: () => remove(entries) },
   ];
@@ -65,13 +64,12 @@ export function useEntryActions({ path, folder, openFolder, onActed }: Parts) {
       ...looks[kind],
       onPress: () => dialogs[kind](entry),
     });
-    if (entry.isAmbiguous) return [asking('details')];
     return [
       canOpen(entry) && { ...looks.open, onPress: () => open(entry) },
       asking('details'),
       isArchive(entry) && asking('unpack'),
       !entry.isDir &&
-        isReachable(entry) && { ...looks.download, onPress: () => start(fileDownload(files, entry.path)) },
+        !isBrokenLink(entry) && { ...looks.download, onPress: () => start(fileDownload(files, entry.path)) },
       asking('rename'),
       entry.linkTarget === null && asking('permissions'),
       ...forSeveral([entry]),

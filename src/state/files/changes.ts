@@ -1,77 +1,49 @@
+import { z } from 'zod';
+
 import type { PickedFile } from '../../device/services';
-import { msg, t } from '../../locales';
+import { msg } from '../../locales';
 import { parseOrThrow } from '../../panel/client/rules';
-import { copyEntries } from '../../panel/files/copy';
-import type { FileEntry } from '../../panel/files/listing';
-import { moveEntries } from '../../panel/files/move';
-import { createEntry, renameEntry } from '../../panel/files/naming';
-import { joinPath } from '../../panel/files/paths';
-import { setPermissions } from '../../panel/files/permissions';
-import { uploadedNameRule, type Permissions } from '../../panel/files/rules';
-import { nameOrCount, type Selection } from '../../panel/files/selection';
+import { createEntry } from '../../panel/files/create';
+import { shown } from '../../panel/files/names';
+import { nameRule } from '../../panel/files/rules';
+import { joinPath, nameOf } from '../../panel/files/paths';
 import { uploadFile } from '../../panel/files/upload';
-import type { Change } from '../../runtime/change';
-import { queryKeys } from '../queryKeys';
-import { pathTarget } from '../targets';
+import { defineFileChange } from './fileChange';
 
-export const changeAt = (...paths: string[]) => ({
-  touches: paths.map(pathTarget),
-  refresh: [queryKeys.files],
+const creationSchema = z.object({ path: z.string(), isDir: z.boolean() });
+
+export const creating = defineFileChange(
+  'files.create',
+  creationSchema,
+  ({ path, isDir }: z.infer<typeof creationSchema>) => ({
+    paths: [path],
+    title: msg('files.create.title', { name: shown(nameOf(path)) }),
+    run: (panel, job) => createEntry(panel, path, isDir, job),
+    done: () => msg('files.create.done', { name: shown(nameOf(path)) }),
+  }),
+);
+
+export const entryCreation = (folder: string, name: string, isDir: boolean) =>
+  creating.change({ path: joinPath(folder, name), isDir });
+
+const uploadSchema = z.object({
+  folder: z.string(),
+  file: z.object({ uri: z.string(), name: z.string(), sizeBytes: z.number() }),
 });
 
-export const entryCreation = (folder: string, name: string, kind: 'File' | 'Dir'): Change => ({
-  ...changeAt(joinPath(folder, name)),
-  title: msg('files.create.title', { name }),
-  run: (panel) => createEntry(panel, folder, name, kind),
-  done: () => msg('files.create.done', { name }),
-});
-
-export const entryRenaming = (entry: FileEntry, newName: string): Change => ({
-  ...changeAt(entry.path),
-  title: msg('files.rename.title', { name: entry.name, newName }),
-  run: (panel) => renameEntry(panel, entry, newName),
-  done: () => msg('files.rename.done', { name: entry.name, newName }),
-});
-
-export function copyOrMove(way: 'copy' | 'move', selection: Selection, folder: string): Change {
-  const name = nameOrCount(selection);
-  return {
-    ...changeAt(...selection.flatMap((entry) => [entry.path, joinPath(folder, entry.name)])),
-    title: msg(`files.${way}.title`, { name }),
-    run: (panel, job) => (way === 'copy' ? copyEntries : moveEntries)(panel, selection, folder, job),
-    done: () => msg(`files.${way}.done`, { name, folder }),
+export const uploading = defineFileChange(
+  'files.upload',
+  uploadSchema,
+  ({ file, folder }: z.infer<typeof uploadSchema>) => ({
+    paths: [joinPath(folder, file.name)],
+    title: msg('files.upload.title', { name: shown(file.name) }),
+    // A document provider chooses the name, and a slash in it would lead to another folder.
+    run: async (panel, job) =>
+      uploadFile(panel, file, joinPath(folder, parseOrThrow(nameRule, file.name)), job),
+    done: () => msg('files.upload.done', { name: shown(file.name) }),
     long: true,
-    cancellable: selection.length > 1,
-  };
-}
+    cancellable: true,
+  }),
+);
 
-export function permissionsChange(entry: FileEntry, permissions: Permissions): Change {
-  const { perms, owner, isRecursive } = permissions;
-  const words = { name: entry.name, path: entry.path, perms, owner };
-  return {
-    ...changeAt(entry.path),
-    title: msg('files.permissions.title', words),
-    ...(isRecursive && {
-      long: true,
-      confirm: {
-        title: t('files.permissions.question', words),
-        message: t('files.permissions.message', words),
-        action: t('files.permissions.confirm'),
-        destructive: true,
-      },
-    }),
-    run: (panel) => setPermissions(panel, entry, permissions),
-    done: () => msg('files.permissions.done', words),
-  };
-}
-
-export const fileUpload = (file: PickedFile, folder: string): Change => ({
-  ...changeAt(joinPath(folder, file.name)),
-  title: msg('files.upload.title', { name: file.name }),
-  // A document provider chooses the name, and a slash in it would lead to another folder.
-  run: async (panel, job) =>
-    uploadFile(panel, file, joinPath(folder, parseOrThrow(uploadedNameRule, file.name)), job),
-  done: () => msg('files.upload.done', { name: file.name }),
-  long: true,
-  cancellable: true,
-});
+export const fileUpload = (file: PickedFile, folder: string) => uploading.change({ file, folder });

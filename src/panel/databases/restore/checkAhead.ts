@@ -2,7 +2,7 @@ import { t, verbatim } from '../../../locales';
 import { PanelError } from '../../client/errors';
 import type { Job } from '../../client/job';
 import type { Panel } from '../../client/panel';
-import { agreeOrCancel } from '../../files/selection';
+import { agreeOrCancel } from '../../client/job';
 import { safetyFolder } from '../backups';
 import type { JobReport } from '../jobReport';
 import { checkFile, type JobTools } from '../serverJob';

@@ -7,9 +7,11 @@ import { fileDownload } from '../../../state/files/download';
 import { useText } from '../../../locales/useText';
 import { isArchive } from '../../../panel/files/archives';
 import type { FileEntry } from '../../../panel/files/listing';
+import { shown } from '../../../panel/files/names';
 import type { Change } from '../../../runtime/change';
 import { EntryFacts } from '../EntryFacts';
-import { isBrokenLink, isReachable, whyNotEditable } from '../kinds';
+import { isBrokenLink, isPicture, whyNotEditable } from '../kinds';
+import { PicturePreview } from '../PicturePreview';
 
 interface Props {
   entry: FileEntry;
@@ -21,11 +23,11 @@ export function DetailsDialog({ entry, onUnpack, onStart }: Props) {
   const t = useText();
   const dialog = useDialog();
   const { files } = useServices();
-  const isReachableFile = !entry.isDir && isReachable(entry);
+  const isReachableFile = !entry.isDir && !isBrokenLink(entry);
 
   return (
     <Dialog
-      title={entry.name}
+      title={shown(entry.name)}
       buttons={
         <>
           <Button variant="text" label={t('common.close')} onPress={dialog.close} />
@@ -41,8 +43,8 @@ export function DetailsDialog({ entry, onUnpack, onStart }: Props) {
         </>
       }
     >
+      {isPicture(entry) && <PicturePreview entry={entry} />}
       <EntryFacts entry={entry} />
-      {entry.isAmbiguous && <Notice tone="warning" text={t('files.refused.inexact', { name: entry.name })} />}
       {isBrokenLink(entry) && <Notice tone="warning" text={t('files.brokenLink')} />}
       {whyNotEditable(entry) === 'tooLarge' && <Notice text={t('files.details.tooLarge')} />}
     </Dialog>

@@ -7,10 +7,10 @@ import { usePanelGetter } from '../../../hooks/panel/useServer';
 import { msg } from '../../../locales';
 import { useText } from '../../../locales/useText';
 import { FieldError } from '../../../panel/client/errors';
-import { absolutePathRule } from '../../../panel/client/rules';
 import { statPath, type FileEntry } from '../../../panel/files/listing';
+import { typedPathRule } from '../../../panel/files/rules';
 
-const rule = z.object({ path: absolutePathRule });
+const rule = z.object({ path: typedPathRule });
 
 interface Props {
   path: string;

@@ -4,6 +4,8 @@ import { FormDialog } from '../../../components/form/FormDialog';
 import { FormField } from '../../../components/form/FormField';
 import { useChangeForm } from '../../../hooks/forms/useChangeForm';
 import { useText } from '../../../locales/useText';
+import { shown } from '../../../panel/files/names';
+import { typedNameRule } from '../../../panel/files/rules';
 import type { Change } from '../../../runtime/change';
 
 interface Props {
@@ -11,14 +13,13 @@ interface Props {
   action: string;
   folder: string;
   current?: string;
-  rule: z.ZodType<string, string>;
   change: (name: string) => Change;
 }
 
-export function NameDialog({ title, action, folder, current = '', rule, change }: Props) {
+export function NameDialog({ title, action, folder, current = '', change }: Props) {
   const t = useText();
   const form = useChangeForm({
-    rule: z.object({ name: rule.refine((name) => name !== current, t('files.rename.same')) }),
+    rule: z.object({ name: typedNameRule.refine((name) => name !== current, t('files.rename.same')) }),
     defaults: { name: current },
     change: ({ name }) => change(name),
   });
@@ -29,7 +30,7 @@ export function NameDialog({ title, action, folder, current = '', rule, change }
         control={form.control}
         name="name"
         label={t('files.name')}
-        hint={t('files.create.inFolder', { folder })}
+        hint={t('files.create.inFolder', { folder: shown(folder) })}
         mono
         autoFocus
         returnKeyType="done"

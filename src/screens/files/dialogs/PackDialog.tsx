@@ -8,32 +8,32 @@ import { useRuleForm } from '../../../hooks/forms/useRuleForm';
 import { packing } from '../../../state/files/archiving';
 import { useText } from '../../../locales/useText';
 import { archiveFormats, archiveName, type ArchiveFormat } from '../../../panel/files/archives';
-import type { Folder } from '../../../panel/files/listing';
-import { suggestName, unusedIn } from '../../../panel/files/naming';
-import { nameOf } from '../../../panel/files/paths';
-import { newNameRule } from '../../../panel/files/rules';
-import { nameOrCount, type Selection } from '../../../panel/files/selection';
+import type { Folder } from '../../../panel/files/entries';
+import { namesIn } from '../../../panel/files/listing';
+import { freeName, nameOrCount, shown } from '../../../panel/files/names';
+import { joinPath, nameOf } from '../../../panel/files/paths';
+import { typedNameRule, unusedIn } from '../../../panel/files/rules';
 import type { Change } from '../../../runtime/change';
 
 interface Props {
-  selection: Selection;
+  names: string[];
   folder: Folder;
   onStart: (change: Change) => void;
 }
 
-export function PackDialog({ selection, folder, onStart }: Props) {
+export function PackDialog({ names, folder, onStart }: Props) {
   const t = useText();
   const [format, setFormat] = useState<ArchiveFormat>('zip');
-  const subject = selection.length > 1 ? nameOf(folder.path) : selection[0].name;
+  const subject = shown(names.length > 1 ? nameOf(folder.path) : names.join());
   const form = useRuleForm({
     rule: z.object({
-      name: newNameRule.overwrite((name) => archiveName(name, format)).check(unusedIn(folder)),
+      name: typedNameRule.overwrite((name) => archiveName(name, format)).check(unusedIn(folder)),
     }),
-    defaults: { name: suggestName(archiveName(subject, format), folder) },
+    defaults: { name: freeName(archiveName(subject, format), namesIn(folder)) },
     writes: true,
     onSubmit({ name }) {
       form.close();
-      onStart(packing(selection, name, format));
+      onStart(packing.change({ path: joinPath(folder.path, name), names, format }));
     },
   });
   const { control, getValues, setValue } = form;
@@ -45,7 +45,7 @@ export function PackDialog({ selection, folder, onStart }: Props) {
 
   return (
     <FormDialog
-      title={t('files.pack.dialog', { name: nameOrCount(selection) })}
+      title={t('files.pack.dialog', { name: nameOrCount(names) })}
       form={form}
       action={t('files.pack.as', { format })}
     >

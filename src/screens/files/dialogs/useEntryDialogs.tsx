@@ -2,11 +2,11 @@ import { useDialog } from '../../../components/DialogHost';
 import { useStartChange } from '../../../hooks/panel/useChanges';
 import { useText } from '../../../locales/useText';
 import type { FileEntry, Folder } from '../../../panel/files/listing';
-import { isWithin } from '../../../panel/files/paths';
-import { nameRule, newNameRule } from '../../../panel/files/rules';
-import { nameOrCount, type Selection } from '../../../panel/files/selection';
+import { nameOrCount, shown } from '../../../panel/files/names';
+import { isWithin, joinPath } from '../../../panel/files/paths';
 import type { Change } from '../../../runtime/change';
-import { copyOrMove, entryCreation, entryRenaming } from '../../../state/files/changes';
+import { entryCreation } from '../../../state/files/changes';
+import { copyOrMove, entryRenaming } from '../../../state/files/transfers';
 import { FolderPicker } from '../FolderPicker';
 import { DetailsDialog } from './DetailsDialog';
 import { NameDialog } from './NameDialog';
@@ -29,16 +29,17 @@ export function useEntryDialogs(path: string, folder: Folder | null | undefined,
   const unpack = (entry: FileEntry) =>
     folder && open(<UnpackDialog archive={entry} folder={folder} onStart={onStart} />);
 
-  const transfer = (way: 'copy' | 'move') => (selection: Selection) =>
+  const transfer = (way: 'copy' | 'move') => (names: string[]) =>
+    folder &&
     open(
       <FolderPicker
-        title={t(`files.${way}.title`, { name: nameOrCount(selection) })}
+        title={t(`files.${way}.title`, { name: nameOrCount(names) })}
         action={t(`files.${way}.here`)}
         start={path}
         accepts={(to) =>
-          (way === 'copy' || to !== path) && !selection.some((entry) => isWithin(to, entry.path))
+          (way === 'copy' || to !== path) && !names.some((name) => isWithin(to, joinPath(path, name)))
         }
-        onPick={(to) => onStart(copyOrMove(way, selection, to))}
+        onPick={(to) => onStart(copyOrMove(way, folder, names, to))}
       />,
     );
 
@@ -49,26 +50,23 @@ export function useEntryDialogs(path: string, folder: Folder | null | undefined,
           title={t(`files.create.${type}`)}
           action={t('common.create')}
           folder={path}
-          rule={newNameRule}
-          change={(name) => entryCreation(path, name, type)}
+          change={(name) => entryCreation(path, name, type === 'Dir')}
         />,
       ),
     rename: (entry: FileEntry) =>
       open(
         <NameDialog
-          title={t('files.rename.dialog', { name: entry.name })}
+          title={t('files.rename.dialog', { name: shown(entry.name) })}
           action={t('files.rename.action')}
           folder={path}
-          current={entry.name}
-          rule={nameRule}
-          change={(name) => entryRenaming(entry, name)}
+          current={shown(entry.name)}
+          change={(name) => entryRenaming(entry.path, name)}
         />,
       ),
     details: (entry: FileEntry) =>
       open(<DetailsDialog entry={entry} onUnpack={() => unpack(entry)} onStart={onStart} />),
-    permissions: (entry: FileEntry) => open(<PermissionsDialog entry={entry} />),
-    pack: (selection: Selection) =>
-      folder && open(<PackDialog selection={selection} folder={folder} onStart={onStart} />),
+    permissions: (entry: FileEntry) => open(<PermissionsDialog entry={entry} onStart={onStart} />),
+    pack: (names: string[]) => folder && open(<PackDialog names={names} folder={folder} onStart={onStart} />),
     unpack,
     copy: transfer('copy'),
     move: transfer('move'),

@@ -1,0 +1,57 @@
+import { posix } from 'node:path';
+
+import { JobError, requireSpace, type ActedJob } from '../../helper/job';
+import { clone } from '../../machine/entries';
+import type { Machine } from '../../machine/machine';
+import { inTurn, requireEntry, requireFolder, requireFree, rowOf } from './entries';
+import { place, refuseOtherKinds } from './placing';
+
+interface Params {
+  way: 'copy' | 'move';
+  from: string;
+  to: string;
+  items: { name: string; newName: string }[];
+  replace: string[];
+  skipMissing: boolean;
+}
+
+const isWithin = (path: string, folder: string) => `${path}/`.startsWith(`${folder}/`);
+
+export async function transfer(params: Params, machine: Machine, job: ActedJob) {
+  const { disk } = machine;
+  const [from, to] = [disk.realPath(params.from), disk.realPath(params.to)];
+  for (const folder of [from, to]) requireFolder(machine, folder);
+  const items = params.items
+    .map((item) => ({ ...item, source: posix.join(from, item.name), target: posix.join(to, item.newName) }))
+    .filter(({ source }) => !params.skipMissing || disk.lstat(source));
+
+  for (const { name, source, target } of items) {
+    const entry = requireEntry(machine, source);
+    if (from === to) requireFree(machine, target);
+    if (isWithin(to, source)) throw new JobError('intoItself', { name });
+    if (isWithin(from, target)) throw new JobError('ontoOwnParent', { name });
+    refuseOtherKinds(machine, entry, target);
+  }
+  const clashes = items.filter(({ target }) => disk.lstat(target));
+  if (!clashes.every(({ newName }) => params.replace.includes(newName))) {
+    return { taken: clashes.map(({ target }) => rowOf(machine, target)), done: [], stop: null, kept: [] };
+  }
+  if (params.way === 'copy') {
+    requireSpace(
+      machine,
+      to,
+      items.reduce((sum, { source }) => sum + disk.size(source), 0),
+    );
+  }
+
+  const kept: string[] = [];
+  const batch = await inTurn(job, items, ({ name, newName, source, target }) => {
+    const entry = requireEntry(machine, source);
+    const keptHere = place(machine, params.way === 'copy' ? clone(entry) : entry, target);
+    if (params.way === 'move' && keptHere.length === 0) disk.remove(source);
+    kept.push(...keptHere);
+    const replaced = params.replace.includes(newName);
+    return { name, isLeft: Boolean(disk.lstat(source)), replaced, entry: rowOf(machine, target) };
+  });
+  return { taken: [], ...batch, kept };
+}

@@ -1,0 +1,120 @@
+import { z } from 'zod';
+
+import { msg } from '../../locales';
+import { formatBytes } from '../../utils/sizes';
+import { FieldError } from '../client/errors';
+import type { Job } from '../client/job';
+import type { Panel } from '../client/panel';
+import type { Changed } from '../client/writeAndVerify';
+import {
+  defineJob,
+  describeFailure,
+  failureSchema,
+  helperWrite,
+  reattach,
+  valuesOf,
+  type ErrorWording,
+  type Failure,
+  type JobDefinition,
+  type Progress,
+  type Ticket,
+} from '../helper';
+import type { FileEntry } from './entries';
+import { shown, someNames } from './names';
+import { nameOf, parentOf } from './paths';
+
+export interface FileJob extends Job {
+  checkpoint?: { kind: string; data: unknown };
+  /** Set when the work was sent before a lost link or a restart. It is then only followed. */
+  ticket?: Ticket;
+}
+
+/** What a change did to the rows of the Files list. */
+export interface FilesResult extends Changed {
+  /** New or changed. */
+  entries?: FileEntry[];
+  removedPaths?: string[];
+  /** How far a stopped job got. */
+  progress?: { done: number; total: number };
+}
+
+const ownCodes = [
+  'damagedArchive',
+  'emptyArchive',
+  'fileChanged',
+  'fileLocked',
+  'intoItself',
+  'noDecompressor',
+  'ontoOwnParent',
+  'otherKind',
+  'permissionsOfLink',
+  'unsafeArchive',
+  'uploadIncomplete',
+  'wrongPassword',
+  'zipEncoding',
+  'zipMethod',
+] as const;
+
+export const fileErrors: ErrorWording = Object.fromEntries(
+  ownCodes.map((code) => [code, (data: Failure['data']) => msg(`files.errors.${code}`, valuesOf(data))]),
+);
+
+export const nameTaken = (path: string) =>
+  msg('files.refused.taken', { name: shown(nameOf(path)), folder: shown(parentOf(path)) });
+
+/** For a job whose form has a `name` field. */
+export const nameErrors: ErrorWording = {
+  exists: ({ path }) => new FieldError('name', nameTaken(String(path))),
+};
+
+export const bytesDone = (done: number, total: number | null) =>
+  total
+    ? msg('files.progress.partOf', { done: formatBytes(done), total: formatBytes(total) })
+    : msg('files.progress.soFar', { done: formatBytes(done) });
+
+const bytesStep = ({ done, total }: Progress) => bytesDone(done ?? 0, total);
+
+export const fileSteps: JobDefinition<unknown>['steps'] = {
+  copying: bytesStep,
+  packing: bytesStep,
+  unpacking: bytesStep,
+  items: ({ done, total }) => msg('files.progress.partOf', { done: (done ?? 0) + 1, total: total ?? 1 }),
+  entries: ({ done }) => msg('files.items', { count: done ?? 0 }),
+};
+
+export const defineFileJob = <Result>(definition: JobDefinition<Result>) =>
+  defineJob({ steps: fileSteps, ...definition, errors: { ...fileErrors, ...definition.errors } });
+
+export const runFileJob = <Result>(
+  panel: Panel,
+  definition: JobDefinition<Result>,
+  params: object,
+  job: FileJob,
+) =>
+  job.ticket
+    ? reattach(panel, definition, job.ticket, job)
+    : helperWrite(panel, definition, params, job, { checkpoint: job.checkpoint });
+
+/** For housekeeping on the server, which no one watches and Cancel must not stop. */
+export const unwatchedJob = (): Job => ({
+  signal: new AbortController().signal,
+  step() {},
+  refresh() {},
+  commit() {},
+  confirm: async () => false,
+  async saveCheckpoint() {},
+});
+
+/** The fields of a job that works through a selection. */
+export const batchShape = <Item>(item: z.ZodType<Item>) => ({
+  done: z.array(item),
+  stop: failureSchema.nullable(),
+});
+
+export function batchResult(stop: Failure | null, done: number, total: number) {
+  const warnings = stop && stop.code !== 'cancelled' ? [describeFailure(stop, fileErrors)] : [];
+  return { verified: true, warnings, ...(stop && { stopped: true, progress: { done, total } }) };
+}
+
+export const keptUserIni = (paths: string[]) =>
+  paths.length > 0 ? [msg('files.keptUserIni', { folders: someNames(paths.map(parentOf)) })] : [];

@@ -1,0 +1,62 @@
+import { Button } from '../../components/Button';
+import { OverflowMenu } from '../../components/OverflowMenu';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useStartChange } from '../../hooks/panel/useChanges';
+import { useText } from '../../locales/useText';
+import { shown } from '../../panel/files/names';
+import { parentOf } from '../../panel/files/paths';
+import type { BinItem } from '../../panel/files/recycleBin';
+import { purging, restorationFromBin } from '../../state/files/recycleBin';
+import { formatBytes } from '../../utils/sizes';
+import { formatAgo } from '../../utils/times';
+import { iconOf } from './kinds';
+
+export function BinRow({ item }: { item: BinItem }) {
+  const t = useText();
+  const start = useStartChange();
+  const name = shown(item.name);
+  const { path, isDir, sizeBytes, deletedAt } = item;
+  const deleted = t('files.bin.deleted', { ago: formatAgo(deletedAt) });
+
+  return (
+    <Row
+      icon={iconOf(item)}
+      title={name}
+      detail={
+        <>
+          <Text mono variant="caption" tone="muted">
+            {shown(parentOf(path))}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {isDir ? deleted : `${formatBytes(sizeBytes)} · ${deleted}`}
+          </Text>
+        </>
+      }
+      controls={
+        <>
+          <Button
+            variant="text"
+            writes
+            label={t('files.bin.restore')}
+            spokenLabel={t('files.bin.restoreTitle', { name })}
+            onPress={() => start(restorationFromBin(item))}
+          />
+          <OverflowMenu
+            key={item.id}
+            name={name}
+            actions={[
+              {
+                label: t('files.bin.purge'),
+                icon: 'delete-forever-outline',
+                destructive: true,
+                writes: true,
+                onPress: () => start(purging.change(item)),
+              },
+            ]}
+          />
+        </>
+      }
+    />
+  );
+}
