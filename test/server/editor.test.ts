@@ -2,9 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { linkSync, mkdirSync, readdirSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 
+import { readHistory } from '../../src/panel/editor/history';
 import { openText } from '../../src/panel/editor/open';
 import { saveFile } from '../../src/panel/editor/save';
-import { watchedJob } from '../support/panel';
+import { clientFor, watchedJob } from '../support/panel';
 import { onBothHelpers, realServer } from '../support/realServer';
 import { mountSmallDisk } from '../support/smallDisk';
 import { startApache, startNginx, takenPort } from '../support/webStack';
@@ -85,17 +86,37 @@ describe('a config that passes the test and cannot be loaded is rolled back', ()
   });
 });
 
-test('a save that is killed before its test has ended is rolled back', async () => {
-  const server = await realServer();
-  const { panel, disk } = server;
-  mkdirSync(server.path('/www/server/nginx'));
-  disk.write('/www/server/nginx/sbin/nginx', '#!/bin/sh\nexec sleep 600\n', { mode: 0o755 });
-  disk.write(RULES, 'old');
-  const saving = save(panel, await openText(panel, RULES), 'untested');
-  await expect.poll(() => disk.readText(RULES)).toBe('untested');
-  server.killJobs();
-  await expect(saving).rejects.toMatchObject({ failure: { code: 'rolledBack' } });
-  expect(disk.readText(RULES)).toBe('old');
+describe('a save that dies before its test has ended', () => {
+  async function startSave() {
+    const server = await realServer();
+    const { panel, disk } = server;
+    mkdirSync(server.path('/www/server/nginx'));
+    disk.write('/www/server/nginx/sbin/nginx', '#!/bin/sh\nexec sleep 600\n', { mode: 0o755 });
+    disk.write(RULES, 'old');
+    const ended = save(panel, await openText(panel, RULES), 'untested').catch((error) => error);
+    await expect.poll(() => disk.readText(RULES)).toBe('untested');
+    return { ...server, ended };
+  }
+
+  test('is rolled back', async () => {
+    const { disk, killJobs, ended } = await startSave();
+    killJobs();
+    expect(await ended).toMatchObject({ failure: { code: 'rolledBack' } });
+    expect(disk.readText(RULES)).toBe('old');
+  });
+
+  test('leaves later work alone, and keeps the old text as an earlier version', async () => {
+    const { disk, standIn, reboot, ended } = await startSave();
+    await standIn.stop();
+    await ended;
+    await reboot();
+    disk.write(RULES, 'fixed by hand', { mtime: Date.now() / 1000 + 600 });
+    const panel = clientFor(standIn);
+    const kept = async () =>
+      (await readHistory(panel, RULES)).versions.map(({ path }) => disk.readText(path));
+    await expect.poll(kept).toEqual(['old']);
+    expect(disk.readText(RULES)).toBe('fixed by hand');
+  });
 });
 
 test.each([1, 2])(

@@ -50,7 +50,8 @@ def _recover_and_clear(claim: Claim, notify: Notify) -> None:
 
 def _sweep_claim(claim: Claim, now: float) -> None:
     expiry = claim.expiry()
-    if expiry is None and claim.read():
+    state = None if expiry else claim.read()
+    if state and not is_final(state):
         _recover_if_dead(claim)
     elif now > (expiry or os.stat(claim.path).st_mtime + KEEP_UPLOAD_SECONDS):
         claim.remove()

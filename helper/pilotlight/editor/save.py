@@ -49,6 +49,8 @@ def run(job: Job, params: Json) -> Json:
 def recover(job: Job, journal: Json) -> None:
     if not is_overtaken(journal):
         put_back(journal)
+    elif journal['copy'] and os.path.exists(journal['copy']):
+        history.keep(job, journal['path'], snapshot.content_of(journal['copy']))
 
 
 def _require_expected(old: Optional[Snapshot], expected: Optional[Json]) -> None:

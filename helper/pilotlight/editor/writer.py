@@ -15,7 +15,7 @@ from pilotlight.core.staging import stage
 from pilotlight.editor.snapshot import Snapshot, content_of, stamp_of
 
 # A file that was changed later than this after its journal is someone else's newer work.
-OWN_WRITE_SECONDS = 5
+OWN_WRITE_SECONDS = 30
 
 
 class Writer:

@@ -114,7 +114,7 @@ export const editor = {
   },
   notText: {
     large: 'This file is over 2 MB, which is too large to edit here.',
-    binary: 'This file is not text.',
+    binary: 'This file is not text. It contains NUL bytes.',
   },
   refused: {
     missing: '{{path}} does not exist on the server.',

@@ -114,7 +114,7 @@ export const editor: Translation<typeof english> = {
   },
   notText: {
     large: '此文件超过 2 MB，无法在此编辑。',
-    binary: '此文件不是文本。',
+    binary: '此文件不是文本：其中含有 NUL 字节。',
   },
   refused: {
     missing: '服务器上不存在 {{path}}。',
