@@ -5,7 +5,7 @@ import type { ActivityEntry } from '../storage/activity';
 import type { Change, ChangeResult } from './change';
 import type { Toast } from './toasts';
 
-type Report = Pick<ActivityEntry, 'outcome' | 'summary' | 'warnings' | 'details'>;
+type Report = Pick<ActivityEntry, 'outcome' | 'summary' | 'warnings' | 'details' | 'keptFile'>;
 
 /** How a change ended, in the words that both its toast and Activity use. */
 export function reportOf<Result extends Changed>(
@@ -18,16 +18,12 @@ export function reportOf<Result extends Changed>(
     const details = error instanceof PanelError ? error.details : undefined;
     return { outcome: hasCode(error, 'unknown') ? 'unknown' : 'failed', summary: reasonOf(error), details };
   }
-  const { verified, stopped, warnings, details } = outcome.result;
+  const { verified, stopped, warnings, details, keptFile } = outcome.result;
+  const facts = { warnings, details, keptFile };
   if (!verified && !stopped) {
-    return {
-      outcome: 'accepted',
-      summary: msg('changes.accepted', { title: change.title }),
-      warnings,
-      details,
-    };
+    return { outcome: 'accepted', summary: msg('changes.accepted', { title: change.title }), ...facts };
   }
-  return { outcome: stopped ? 'stopped' : 'done', summary: change.done(outcome.result), warnings, details };
+  return { outcome: stopped ? 'stopped' : 'done', summary: change.done(outcome.result), ...facts };
 }
 
 export function toastOf({

@@ -28,6 +28,7 @@ const entrySchema = z.object({
   summary: messageSchema.optional(),
   warnings: z.array(messageSchema).optional(),
   details: z.array(messageSchema).optional(),
+  keptFile: z.string().optional(),
   /** Present while the server may still be asked how the job ended. */
   checkpoint: storedChange.optional(),
   undo: storedChange.extend({ expiresAt: z.number().optional() }).optional(),

@@ -13,6 +13,8 @@ export interface Changed {
   warnings?: Message[];
   /** Further facts, which only Activity shows. */
   details?: Message[];
+  /** A file on the server that Activity leads to, such as a deleted database's last backup. */
+  keptFile?: string;
 }
 
 interface Steps {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { useDialog } from '../../components/DialogHost';
 import { Fact } from '../../components/Fact';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -16,30 +17,24 @@ import { iconOf } from './outcomeIcons';
 interface Props {
   entry: PastChange;
   onUndo?: () => void;
-  onDismiss: () => void;
 }
 
-export function ActivityDialog({ entry, onUndo, onDismiss }: Props) {
+export function ActivityDialog({ entry, onUndo }: Props) {
   const t = useText();
+  const dialog = useDialog();
   const { serverName, startedAt, endedAt, undoneAt, warnings = [], details = [] } = entry;
   const [title, headline, cause] = [translate(entry.title), headlineOf(entry), causeOf(entry)];
   const { tone } = iconOf(entry);
   const undoEndsAt = onUndo && entry.undo?.expiresAt;
 
-  function undo() {
-    onDismiss();
-    onUndo?.();
-  }
-
   return (
     <Dialog
       title={title}
       serverName={serverName}
-      onDismiss={onDismiss}
       buttons={
         <>
-          <Button variant="text" label={t('common.close')} onPress={onDismiss} />
-          {onUndo && <Button writes label={t('common.undo')} onPress={undo} />}
+          <Button variant="text" label={t('common.close')} onPress={dialog.close} />
+          {onUndo && <Button writes label={t('common.undo')} onPress={dialog.closing(onUndo)} />}
         </>
       }
     >

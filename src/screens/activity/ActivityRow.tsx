@@ -1,13 +1,16 @@
 import { Button } from '../../components/Button';
+import { useDialog } from '../../components/DialogHost';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useUndo } from '../../hooks/app/useActivity';
 import { useText } from '../../locales/useText';
 import { factsOf, headlineOf, type PastChange } from '../../state/activity/history';
+import { ActivityDialog } from './ActivityDialog';
 import { iconOf } from './outcomeIcons';
 
-export function ActivityRow({ entry, onPress }: { entry: PastChange; onPress: (undo?: () => void) => void }) {
+export function ActivityRow({ entry }: { entry: PastChange }) {
   const t = useText();
+  const dialog = useDialog();
   const undo = useUndo(entry);
   const title = headlineOf(entry);
   const { icon, tone } = iconOf(entry);
@@ -34,7 +37,7 @@ export function ActivityRow({ entry, onPress }: { entry: PastChange; onPress: (u
           />
         )
       }
-      onPress={() => onPress(undo)}
+      onPress={() => dialog.open(<ActivityDialog entry={entry} onUndo={undo} />)}
     />
   );
 }

@@ -6,8 +6,7 @@ import { Screen } from '../../components/screen/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useActivity } from '../../hooks/app/useActivity';
 import { useText } from '../../locales/useText';
-import { byDay, type PastChange } from '../../state/activity/history';
-import { ActivityDialog } from './ActivityDialog';
+import { byDay } from '../../state/activity/history';
 import { ActivityRow } from './ActivityRow';
 import { RunningJobCard } from './RunningJobCard';
 
@@ -15,7 +14,6 @@ export function ActivityScreen() {
   const t = useText();
   const { running, past } = useActivity();
   const [search, setSearch] = useState('');
-  const [opened, open] = useState<{ entry: PastChange; onUndo?: () => void }>();
   const isEmpty = running.length === 0 && past.length === 0;
 
   return (
@@ -32,11 +30,7 @@ export function ActivityScreen() {
           keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
           getItemType={(item) => typeof item}
           renderItem={({ item }) =>
-            typeof item === 'string' ? (
-              <SectionTitle>{item}</SectionTitle>
-            ) : (
-              <ActivityRow entry={item} onPress={(onUndo) => open({ entry: item, onUndo })} />
-            )
+            typeof item === 'string' ? <SectionTitle>{item}</SectionTitle> : <ActivityRow entry={item} />
           }
           ListHeaderComponent={
             <>
@@ -57,7 +51,6 @@ export function ActivityScreen() {
           }
         />
       )}
-      {opened && <ActivityDialog {...opened} onDismiss={() => open(undefined)} />}
     </Screen>
   );
 }
