@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Modal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useText } from '../locales/useText';
 import { layout } from '../styles/layout';
@@ -9,6 +10,9 @@ import { usePalette } from '../styles/theme';
 import { space } from '../styles/tokens';
 import { Portal } from './Portal';
 import { ToastSlot } from './screen/ToastSlot';
+
+/** Paper's own backdrop would end above a toast. */
+const clearBackdrop = { colors: { backdrop: 'transparent' } };
 
 interface Props {
   label: string;
@@ -24,16 +28,22 @@ interface Props {
 /** A card over a backdrop, clear of the keyboard. Unlike a native modal, it stays under the app lock. */
 export function ModalSheet({ label, onDismiss, children, widest, margin, height }: Props) {
   const t = useText();
-  const backgroundColor = usePalette().card;
+  const { card: backgroundColor, backdrop } = usePalette();
+  const { bottom } = useSafeAreaInsets();
   // On iOS Paper splits a style over two views, where a share of the width and a maximum do not combine.
   const width = Math.min(widest, useWindowDimensions().width - 2 * margin);
 
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
+      >
         <View role="dialog" aria-label={label} style={layout.fill}>
           <Modal
             visible
+            theme={clearBackdrop}
             onDismiss={onDismiss}
             overlayAccessibilityLabel={t('common.closeDialog')}
             style={styles.room}
@@ -46,14 +56,16 @@ export function ModalSheet({ label, onDismiss, children, widest, margin, height 
             {children}
           </Modal>
         </View>
-        <ToastSlot inDialog />
+        <View style={{ paddingBottom: bottom }}>
+          <ToastSlot inDialog />
+        </View>
       </KeyboardAvoidingView>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  room: { paddingVertical: space.sm },
+  room: { marginBottom: 0, paddingVertical: space.sm },
   // On iOS `maxHeight` reaches only the inner of Paper's two views, so the outer one must shrink.
   sheet: {
     flexShrink: 1,

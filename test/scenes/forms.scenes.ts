@@ -30,7 +30,7 @@ scenes('forms', async ({ page, openServer, capture }) => {
   await capture('goes-on');
   await writing.release();
 
-  await goTo(page, 'Files', 'Search');
+  await goTo(page, 'Back', 'Files', 'Search');
   await page.keyboard.type('shop');
   await capture('search');
 });
