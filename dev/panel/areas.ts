@@ -1,4 +1,5 @@
 import type { Area } from './area';
+import { backups } from './backups';
 import { databases } from './databases';
 import { editor } from './editor';
 import { files } from './files';
@@ -28,6 +29,7 @@ export const areas: Area[] = [
   ftp,
   files,
   editor,
+  backups,
   tasks,
   monitoring,
   logs,

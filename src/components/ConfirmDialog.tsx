@@ -1,10 +1,11 @@
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useText } from '../locales/useText';
+import { isTypedName } from '../utils/typedName';
 import { Button } from './Button';
 import { CodeBlock } from './CodeBlock';
 import { Dialog } from './Dialog';
-import { FormField } from './form/FormField';
+import { TypedNameField } from './form/TypedNameField';
 import { Text } from './Text';
 
 interface Props {
@@ -19,9 +20,6 @@ interface Props {
   answer: (agreed: boolean) => void;
 }
 
-/** A keyboard may add a capital or a space, or type full-width letters. */
-const folded = (name: string) => name.normalize('NFKC').trim().toLowerCase();
-
 export function ConfirmDialog({
   message,
   code,
@@ -35,7 +33,7 @@ export function ConfirmDialog({
   const t = useText();
   const { control } = useForm({ defaultValues: { typed: '' } });
   const typed = useWatch({ control, name: 'typed' });
-  const isReady = typedName === undefined || folded(typed) === folded(typedName);
+  const isReady = typedName === undefined || isTypedName(typed, typedName);
 
   return (
     <Dialog
@@ -50,15 +48,7 @@ export function ConfirmDialog({
     >
       <Text>{message}</Text>
       {code !== undefined && <CodeBlock>{code}</CodeBlock>}
-      {typedName !== undefined && (
-        <FormField
-          control={control}
-          name="typed"
-          label={t('common.typeToConfirm', { name: typedName })}
-          mono
-          autoFocus
-        />
-      )}
+      {typedName !== undefined && <TypedNameField control={control} name={typedName} autoFocus />}
     </Dialog>
   );
 }

@@ -1,6 +1,7 @@
 /** How the keys of a server's reads begin. A change names these to have the reads fetched again. */
 export const queryKeys = {
   applications: ['applications'],
+  backups: ['backups'],
   bootTime: ['boot-time'],
   clock: ['clock'],
   databases: ['databases'],
@@ -8,6 +9,7 @@ export const queryKeys = {
   editor: ['editor'],
   files: ['files'],
   ftp: ['ftp'],
+  importPlan: ['import-plan'],
   logs: ['logs'],
   monitoring: ['monitoring'],
   processes: ['processes'],

@@ -1,14 +1,18 @@
 import type { Resumer } from '../runtime/change';
 import { restartResumer } from './servers/restarts';
-import { databaseResumers } from './databases/jobs';
+import { siteBackupResumer } from './backups/siteBackup';
+import { siteRestoreResumer } from './backups/siteRestore';
+import { databaseBackupResumer } from './databases/backup';
+import { databaseRestoreResumer } from './databases/restore';
 import { saveResumer } from './editor/changes';
 import { fileResumers } from './files/resumers';
-import { siteBackupResumer } from './sites/backupChanges';
 
 export const allResumers = (): Resumer[] => [
   saveResumer,
   restartResumer,
   siteBackupResumer,
-  ...databaseResumers,
+  siteRestoreResumer,
+  databaseBackupResumer,
+  databaseRestoreResumer,
   ...fileResumers,
 ];

@@ -1,7 +1,14 @@
 import type { Undoer } from '../runtime/undo';
-import { restoreUndo } from './databases/jobs';
+import { siteRestoreUndo } from './backups/siteRestore';
+import { databaseRestoreUndo } from './databases/restore';
 import { saveUndo } from './editor/reverting';
 import { deletionUndo } from './files/recycleBin';
 import { moveUndo } from './files/transfers';
 
-export const allUndoers = (): Undoer[] => [restoreUndo, deletionUndo, moveUndo, saveUndo];
+export const allUndoers = (): Undoer[] => [
+  siteRestoreUndo,
+  databaseRestoreUndo,
+  deletionUndo,
+  moveUndo,
+  saveUndo,
+];

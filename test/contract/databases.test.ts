@@ -2,19 +2,27 @@ import { expect, onTestFinished } from 'vitest';
 
 import { addDatabase, databaseNamed } from '../../dev/panel/databases/state';
 import { testPasswords } from '../../dev/testLogins';
+import { deleteBackupRow, setBackupNote } from '../../src/panel/backups/backup';
+import { listBackupRows } from '../../src/panel/backups/backupRows';
+import { databaseOwner } from '../../src/panel/backups/owner';
+import { backupStatus, readBackupFacts } from '../../src/panel/backups/status';
 import { readAccess, setAccess } from '../../src/panel/databases/access';
-import { deleteBackup, listBackups } from '../../src/panel/databases/backups';
+import { readDependants, removeDatabase } from '../../src/panel/databases/deletion';
+import { backUpDatabase } from '../../src/panel/databases/jobs/backup';
+import { readContents, readSizes } from '../../src/panel/databases/jobs/contents';
+import { planImport } from '../../src/panel/databases/jobs/plan';
+import { restoreDatabase } from '../../src/panel/databases/jobs/restore';
+import { listSafetyCopies } from '../../src/panel/databases/jobs/safetyCopies';
 import { findDatabase, listAllDatabases, listDatabases } from '../../src/panel/databases/list';
 import { createDatabase, deleteDatabase, setDatabaseNote } from '../../src/panel/databases/manage';
 import { changePassword, passwordObstacle, readPassword } from '../../src/panel/databases/password';
-import { phoneSource, safestRestore } from '../../src/panel/databases/restore/request';
-import { restore } from '../../src/panel/databases/restore/restore';
-import { backUp } from '../../src/panel/databases/takeBackup';
+import { discardUpload } from '../../src/panel/files/upload';
+import { databaseImport, importUpload } from '../../src/state/databases/import';
 import { contract } from '../support/contract';
 import { createMemoryServices } from '../support/memoryServices';
 import { watchedJob } from '../support/panel';
 
-const tools = createMemoryServices();
+const { files } = createMemoryServices();
 const typed = (name: string) => ({
   name,
   username: name,
@@ -23,15 +31,23 @@ const typed = (name: string) => ({
   charset: 'utf8mb4',
 });
 const named = async (panel, name: string) => (await listDatabases(panel, 1, name)).rows[0];
+const listBackups = (panel, { id }) => listBackupRows(panel, 'database', id);
 
 async function temporaryDatabase(panel, name: string) {
   expect(await createDatabase(panel, typed(name))).toEqual({ verified: true });
   const database = await named(panel, name);
   expect(database.name).toBe(name);
   onTestFinished(async () => {
-    for (const backup of await listBackups(panel, database)) await deleteBackup(panel, database, backup);
+    for (const backup of await listBackups(panel, database)) await deleteBackupRow(panel, backup);
     expect(await listBackups(panel, database)).toEqual([]);
-    expect(await deleteDatabase(panel, database)).toEqual({ verified: true });
+    const removed = await removeDatabase(
+      panel,
+      watchedJob(),
+      database,
+      await readDependants(panel, database),
+      false,
+    );
+    expect(removed).toMatchObject({ verified: true, warnings: [] });
   });
   return database;
 }
@@ -44,7 +60,7 @@ contract('databases', ({ reads, writes, onStandIn }) => {
 
   writes('keeps a login, its hosts and its note', async (panel, name) => {
     const database = await temporaryDatabase(panel, name);
-    expect(database).toMatchObject({ username: name, note: '', backupCount: 0, siteId: null });
+    expect(database).toMatchObject({ username: name, note: '', siteId: null });
     expect(await readPassword(panel, database)).toBe(testPasswords.database);
     expect((await readAccess(panel, database)).hosts).toEqual(['localhost']);
 
@@ -56,16 +72,35 @@ contract('databases', ({ reads, writes, onStandIn }) => {
 
   writes('imports, backs up, restores and undoes', async (panel, name) => {
     const database = await temporaryDatabase(panel, name);
-    const restoreFrom = (source) => restore(panel, tools, watchedJob(), safestRestore(database, source));
-    await restoreFrom(
-      phoneSource(tools.files.stage('t.sql', 'CREATE TABLE t (id int);\n-- Dump completed\n')),
-    );
+    const job = watchedJob();
+    const tables = async () => (await readContents(panel, database)).tables.map((table) => table.name).sort();
+    const restore = (path: string) => restoreDatabase(panel, job, { database, path, way: 'swap' });
+    async function importTable(table: string) {
+      const file = files.stage('t.sql', `CREATE TABLE ${table} (id int);\n`);
+      const { path } = await importUpload(file, job.signal).run(panel, job);
+      await databaseImport(database, { ...file, path }, await planImport(panel, database, path), true).run(
+        panel,
+        job,
+      );
+      await discardUpload(panel, path);
+    }
 
-    const backedUp = await backUp(panel, tools, watchedJob(), database);
-    expect(backedUp).toMatchObject({ verified: true, tables: 1, isCompared: true });
-    const { undo } = await restoreFrom({ label: '', path: backedUp.row.path });
-    expect(await restoreFrom(undo)).toMatchObject({ verified: true });
-    expect((await listBackups(panel, database)).filter(({ id }) => id === null)).toHaveLength(3);
+    await importTable('older');
+    expect(await backUpDatabase(panel, job, database)).toMatchObject({ tables: 1 });
+    await panel.write('/database?action=ToBackup', { id: database.id }, { pace: 'long' });
+    const { usable } = backupStatus(await readBackupFacts(panel), databaseOwner(database));
+    expect(usable).toMatchObject([{ note: '' }, { note: '' }]);
+    expect(await setBackupNote(panel, usable[0], 'R&D')).toEqual({ verified: true });
+
+    await importTable('newer');
+    for (const { path } of usable) {
+      const { safetyCopy } = await restore(path);
+      expect(await tables()).toEqual(['older']);
+      await restore(safetyCopy.path);
+      expect(await tables()).toEqual(['newer', 'older']);
+    }
+    expect(await listSafetyCopies(panel, database)).toHaveLength(6);
+    expect((await readSizes(panel))[database.id]).toBeGreaterThan(0);
   });
 
   onStandIn('changes the password in MySQL, or sends nothing', async (panel, { machine, calls, edition }) => {
@@ -122,18 +157,12 @@ contract('databases', ({ reads, writes, onStandIn }) => {
     const local = await named(panel, 'shop_db');
     const remote = { ...addDatabase(machine, { name: 'shop_db', username: 'far', sid: 1 }), isRemote: true };
     const sameUser = addDatabase(machine, { name: 'far_blog', username: 'blog_db', sid: 1 });
-    const request = safestRestore(remote, { label: '', path: (await listBackups(panel, local))[0].path });
 
-    await expect(restore(panel, tools, watchedJob(), request)).rejects.toThrow('are named shop_db');
     await expect(setAccess(panel, remote, '%')).rejects.toThrow('are named shop_db');
     await expect(setAccess(panel, sameUser, '%')).rejects.toThrow('have the user blog_db');
     await expect(readAccess(panel, sameUser)).rejects.toThrow('have the user blog_db');
     if (!machine.isBaota) await expect(deleteDatabase(panel, local)).rejects.toThrow('are named shop_db');
-    expect(calls.map(({ action }) => action).join()).not.toMatch(/InputSql|SetDatabaseAccess|DeleteDatabase/);
-
-    machine.disk.write('/www/backup/pilotlight/shop_db/copy.sql.gz', 'dump');
-    expect(await listBackups(panel, local)).toHaveLength(5);
-    expect(await listBackups(panel, remote)).toEqual([]);
+    expect(calls.map(({ action }) => action).join()).not.toMatch(/SetDatabaseAccess|DeleteDatabase/);
   });
 
   onStandIn('refuses a taken or reserved name, even when the reply is lost', async (panel, { faults }) => {

@@ -2,7 +2,6 @@ import { expect } from 'vitest';
 
 import { addDatabase } from '../../dev/panel/databases/state';
 import { addSite } from '../../dev/panel/sites/state';
-import { backUpSite, deleteSiteBackup, listSiteBackups } from '../../src/panel/sites/backups';
 import { findConfigFile, findRewriteFiles } from '../../src/panel/sites/configFiles';
 import { addLogin, createSite, readNewSite } from '../../src/panel/sites/create';
 import { addDomains, addressOf, listDomains, removeDomain } from '../../src/panel/sites/domains';
@@ -61,8 +60,6 @@ contract('sites', ({ reads, writes, onStandIn }) => {
         () => setExpiry(panel, site, '2090-12-31'),
         () => setExpiry(panel, site, null),
         () => setSiteNote(panel, site, `R&D <b> "it's" 笔记`),
-        () => backUpSite(panel, site, watchedJob()),
-        async () => deleteSiteBackup(panel, site, (await listSiteBackups(panel, site))[0]),
         () => setStatus(panel, site, 'stopped'),
         () => setStatus(panel, site, 'running'),
       ]) {

@@ -1,27 +1,24 @@
 import { databaseNamed } from '../../dev/panel/databases/state';
 import { testPasswords } from '../../dev/testLogins';
-import { tasksOf } from '../../dev/panel/tasks/state';
-import {
-  backupDeletion,
-  databaseCreation,
-  databaseDeletion,
-  passwordChange,
-} from '../../src/state/databases/changes';
-import { accessEdit, backupScheduleEdit, databaseNoteEdit } from '../../src/state/databases/edits';
-import { databaseBackup, databaseRestore } from '../../src/state/databases/jobs';
+import { verbatim } from '../../src/locales';
 import { readAccess } from '../../src/panel/databases/access';
-import { listBackups } from '../../src/panel/databases/backups';
+import { planImport } from '../../src/panel/databases/jobs/plan';
 import { findDatabase, listAllDatabases, listDatabases } from '../../src/panel/databases/list';
 import { readPassword } from '../../src/panel/databases/password';
-import { phoneSource } from '../../src/panel/databases/restore/request';
-import { newestBackup, shopBackups, shopOn, startsRestore } from '../support/databaseJobs';
+import { databaseBackupDeletion } from '../../src/state/backups/changes';
+import { databaseBackupsQuery, databaseCopiesQuery } from '../../src/state/backups/queries';
+import { databaseBackup } from '../../src/state/databases/backup';
+import { databaseCreation, passwordChange } from '../../src/state/databases/changes';
+import { databaseDeletion } from '../../src/state/databases/deletion';
+import { accessEdit, databaseNoteEdit } from '../../src/state/databases/edits';
+import { databaseImport } from '../../src/state/databases/import';
+import { newestRestore, shopBackups, shopDatabase as shop, shopOn } from '../support/databaseJobs';
 import { editsSurviveFaults, readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
 
-const shop = { id: 1, name: 'shop_db', username: 'shop_db', isRemote: false };
 const password = testPasswords.changed;
 const safetyCopy = '/www/backup/pilotlight/shop_db/copy.sql.gz';
-const deleteNewest = async ({ panel }) =>
-  backupDeletion(shop, (await listBackups(panel, shop))[0], 'the backup');
+const deleteNewest = async (panel, query) =>
+  databaseBackupDeletion(shop, (await query(shop).read(panel))[0], verbatim('the backup'));
 const holds = (rows: string) => (standIn) => shopOn(standIn).contents.rows === rows;
 
 writesSurviveFaults([
@@ -47,59 +44,47 @@ writesSurviveFaults([
   {
     name: 'delete a database',
     call: 'DeleteDatabase',
-    change: () => databaseDeletion(shop),
+    change: () => databaseDeletion(shop, { tasks: [], copies: 0 }),
     tookEffect: (standIn) => !shopOn(standIn),
   },
   {
     name: 'back up',
-    call: 'ToBackup',
-    change: ({ services }) => databaseBackup(services, shop),
+    call: 'databases.backup',
+    change: () => databaseBackup(shop),
     tookEffect: (standIn) => shopBackups(standIn).length === 5,
   },
   {
     name: 'delete a backup',
     call: 'DelBackup',
-    change: deleteNewest,
+    change: ({ panel }) => deleteNewest(panel, databaseBackupsQuery),
     tookEffect: (standIn) => shopBackups(standIn).length === 3,
   },
   {
     name: 'delete a safety copy',
-    call: 'DeleteFile',
+    call: 'databases.remove_copies',
     change(scene) {
       scene.standIn.machine.disk.write(safetyCopy, 'dump');
-      return deleteNewest(scene);
+      return deleteNewest(scene.panel, databaseCopiesQuery);
     },
     tookEffect: ({ machine }) => !machine.disk.exists(safetyCopy),
   },
   {
     name: 'restore',
-    call: startsRestore,
-    change: ({ services, standIn }) => databaseRestore(services, shop, newestBackup(standIn)),
+    call: 'databases.restore',
+    change: ({ standIn }) => newestRestore(standIn),
     tookEffect: holds('as backed up'),
   },
   {
     name: 'import a file',
-    call: startsRestore,
-    change: ({ services }) =>
-      databaseRestore(services, shop, phoneSource(services.files.stage('rows.sql', '-- Dump completed'))),
+    call: 'databases.restore',
+    async change({ standIn, panel }) {
+      const source = { name: 'rows.sql', path: '/root/rows.sql' };
+      standIn.machine.disk.write(source.path, 'CREATE TABLE drafts (id int);');
+      return databaseImport(shop, source, await planImport(panel, shop, source.path), true);
+    },
     tookEffect: holds('imported'),
   },
-  {
-    name: 'restore a remote database through the panel',
-    call: 'InputSql',
-    change: ({ services, standIn }) =>
-      databaseRestore(services, { ...shop, isRemote: true }, newestBackup(standIn)),
-    tookEffect: holds('as backed up'),
-  },
 ]);
-
-const schedule = (name: string) => ({
-  edit: () => backupScheduleEdit({ id: 0, name }),
-  input: { copies: '21' },
-  meanwhile: { time: { hour: 5, minute: 5 } },
-  tookEffect: ({ machine }) =>
-    tasksOf(machine).all.some(({ sName, save }) => sName === name && Number(save) === 21),
-});
 
 editsSurviveFaults([
   {
@@ -118,15 +103,13 @@ editsSurviveFaults([
     meanwhile: { note: 'Theirs' },
     tookEffect: (standIn) => shopOn(standIn).ps === 'Moved',
   },
-  { name: 'change a backup schedule', call: 'modify_crond', ...schedule('shop_db') },
-  { name: 'add a backup schedule', call: 'AddCrontab', ...schedule('wiki_db') },
 ]);
 
 readsSurviveFaults({
   listDatabases: (panel) => listDatabases(panel, 1),
   listAllDatabases,
   findDatabase: (panel) => findDatabase(panel, shop),
-  listBackups: (panel) => listBackups(panel, shop),
-  readAccess: (panel) => readAccess(panel, shop.username),
+  listBackups: databaseBackupsQuery(shop).read,
+  readAccess: (panel) => readAccess(panel, shop),
   readPassword: (panel) => readPassword(panel, shop),
 });

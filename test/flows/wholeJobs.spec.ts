@@ -40,6 +40,8 @@ test('a site is launched with a database and FTP, its files unpacked and its bac
   await expect(control(page, 'release')).toBeVisible();
   expect(String(machine.disk.read('/www/wwwroot/launch.example.test/release/app.php'))).toBe('<?php echo 1;');
 
-  await goTo(page, 'Back', 'Site backups', 'Schedule backups', 'Add', 'More', 'Scheduled Tasks');
+  await goTo(page, 'Back', 'Backups');
+  await page.getByRole('switch', { name: 'Back up daily' }).click();
+  await goTo(page, 'Save', 'More', 'Scheduled Tasks');
   await expect(page.getByRole('button', { name: /launch\.example\.test.*Daily/ })).toBeVisible();
 });

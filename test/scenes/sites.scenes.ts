@@ -12,7 +12,7 @@ scenes('sites', async ({ page, startPanel, openServer, capture }) => {
   await capture('list');
 
   await goTo(page, 'shop.example.test');
-  await expect(control(page, 'Site backups')).toContainText('newest');
+  await expect(control(page, 'Backups')).toContainText('Files only');
   await capture('detail');
   for (const [row, picture, close] of [
     ['PHP version', 'php', 'Cancel'],
@@ -45,11 +45,7 @@ scenes('sites-parts', async ({ page, openServer, capture }) => {
   await expect(page.getByRole('dialog')).toContainText('port 3000');
   await capture('add-domains');
 
-  await goTo(page, 'Cancel', 'Back', 'Site backups');
-  await expect(control(page, 'Backup now')).toBeVisible();
-  await capture('backups');
-
-  await goTo(page, 'Back', 'Reverse proxies');
+  await goTo(page, 'Cancel', 'Back', 'Reverse proxies');
   await expect(page.getByText('No reverse proxies')).toBeVisible();
   await capture('no-proxies');
   await goTo(page, 'Add proxy');

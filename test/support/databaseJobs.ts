@@ -1,44 +1,58 @@
-import { jobsOf } from '../../dev/panel/databases/jobs';
+import { expect } from 'vitest';
+
 import { databaseNamed } from '../../dev/panel/databases/state';
 import type { EditionName } from '../../dev/panel/editions';
-import { databaseBackup, databaseRestore } from '../../src/state/databases/jobs';
+import { verbatim } from '../../src/locales';
+import type { Change } from '../../src/runtime/change';
+import { databaseRestore } from '../../src/state/databases/restore';
+import { clientFor } from './panel';
 import { runtimeForTest } from './runtimeForTest';
 import { standInForTest } from './standInForTest';
 
+export const shopDatabase = {
+  id: 1,
+  name: 'shop_db',
+  username: 'shop_db',
+  note: '',
+  siteId: 1,
+  isRemote: false,
+};
 export const shopOn = ({ machine }) => databaseNamed(machine, 'shop_db')!;
 export const shopBackups = ({ machine }) =>
   machine.backups.all.filter(({ type, pid }) => type === 1 && pid === 1);
-export const newestBackup = (standIn) => ({
-  label: 'the backup',
-  path: shopBackups(standIn).at(-1).filename,
-});
-export const startsRestore = ({ params }) => params.shell?.includes('db-job.sh restore') === true;
 
-/** The app, without its screens, about to work on the demo's shop_db. */
+export const newestRestore = (standIn, order = {}) =>
+  databaseRestore({
+    database: shopDatabase,
+    path: shopBackups(standIn).at(-1).filename,
+    way: 'swap',
+    sourceName: verbatim('the backup'),
+    ...order,
+  });
+
+/** The app, without its screens, about to work on the demo's shop. */
 export async function appWithShop(edition?: EditionName) {
   const standIn = await standInForTest(edition);
-  const shop = shopOn(standIn);
-  const database = () => ({ id: shop.id, name: shop.name, isRemote: shop.sid !== 0 });
   const scene = {
     standIn,
-    shop,
-    jobs: jobsOf(standIn.machine),
+    machine: standIn.machine,
+    panel: clientFor(standIn),
+    shop: shopOn(standIn),
     app: await runtimeForTest([standIn]),
-    backUp: () => scene.app.changes.start('server-1', databaseBackup(scene.app.services, database())),
-    restore: (source = newestBackup(standIn)) =>
-      scene.app.changes.start('server-1', databaseRestore(scene.app.services, database(), source)),
+    start: (change: Change) => scene.app.changes.start('server-1', change),
     toast: () => scene.app.toasts.queue.getState().at(-1),
-    outcome: () => scene.app.activity()[0].outcome,
-    restoresSent: () => standIn.calls.filter(startsRestore).length,
-    jobFolders: () => standIn.machine.disk.list('/root/.pilotlight'),
+    entry: () => scene.app.activity()[0],
+    running: () => Object.values(scene.app.changes.running.state.getState())[0],
+    undo: (id = scene.entry().id) => scene.app.changes.undo(id),
+    sent: (name: string) => standIn.calls.filter(({ action }) => action === name).length,
     reconnect: () => scene.app.status.refreshAll('prompted'),
 
-    /** The old run is frozen at its next call, and the new one gets what had been stored. */
+    /** The old run loses its connection, and the new one gets what had been stored. */
     async restart() {
-      const { services } = scene.app;
-      const never = () => new Promise(() => undefined);
-      Object.assign(scene.app.connections.panelOf('server-1'), { read: never, write: never, upload: never });
-      scene.app = await runtimeForTest([], { services });
+      await standIn.stop();
+      await expect.poll(scene.running).toBeUndefined();
+      await standIn.start();
+      scene.app = await runtimeForTest([], { services: scene.app.services });
       await scene.reconnect();
     },
   };

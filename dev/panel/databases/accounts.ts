@@ -34,6 +34,7 @@ export const create: Handler = (call, machine) => {
     username,
     password: call.need('password'),
     accept: call.need('address'),
+    charset: call.need('codeing'),
     pid: Number(call.get('pid') ?? 0),
     ...(ps && { ps }),
   });

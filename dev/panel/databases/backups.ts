@@ -7,8 +7,8 @@ import { orCrash } from '../core/call';
 import { failure, success } from '../core/replies';
 import type { Machine } from '../machine/machine';
 import { logDatabaseWork } from './accounts';
-import { afterImport, readDump, writeDump } from './dumps';
-import { databaseNamed, databasesOf, type StoredDatabase } from './state';
+import { writeDump } from './dumps';
+import { databasesOf, type StoredDatabase } from './state';
 
 function pathOfBackup(machine: Machine, name: string, time: DateTime, isScheduled: boolean) {
   const stamp = time.toFormat(machine.isBaota ? 'yyyy-MM-dd_HH-mm-ss' : 'yyyyMMdd_HHmmss');
@@ -29,8 +29,7 @@ export function addDatabaseBackup(
   { taskId, time = machine.now() }: { taskId?: number; time?: DateTime } = {},
 ) {
   const filename = `/www/backup/database/${pathOfBackup(machine, name, time, taskId !== undefined)}`;
-  const readable = oddity === 'unreadable-table' ? contents.tables.slice(1) : contents.tables;
-  const tables = oddity === 'missing-in-mysql' ? [] : readable;
+  const tables = oddity === 'unreadable-table' ? contents.tables.slice(1) : contents.tables;
   writeDump(machine, filename, { tables, triggers: [], rows: contents.rows }, time.toUnixInteger());
   return machine.backups.add({
     type: 1,
@@ -48,12 +47,8 @@ export function addDatabaseBackup(
 
 export const backUp: Handler = (call, machine) => {
   const database = orCrash(databasesOf(machine).get(call.need('id')));
-  const row = addDatabaseBackup(machine, database);
-  const { name, oddity, contents } = database;
-  if (machine.isBaota && (oddity === 'has-view' || oddity === 'unreadable-table')) {
-    row.ps = `备份文件中缺少表:${oddity === 'has-view' ? 'v' : contents.tables[0]}`;
-    return failure(`数据库备份失败，原因：${row.ps}`);
-  }
+  const { name } = database;
+  addDatabaseBackup(machine, database);
   logDatabaseWork(machine, `Backup database [${name}] succeed!`, `备份数据库[${name}]成功!`);
   return success(machine.say('Backup Succeeded!', '备份成功!'));
 };
@@ -64,16 +59,4 @@ export const deleteBackup: Handler = (call, machine) => {
   machine.disk.remove(orCrash(row).filename);
   machine.backups.remove(call.need('id'));
   return success(machine.say('Successfully deleted', '删除成功'));
-};
-
-export const importSql: Handler = (call, machine) => {
-  const database = orCrash(databaseNamed(machine, call.need('name')));
-  const { name } = database;
-  const file = call.need('file');
-  if (!machine.disk.exists(file)) return failure(machine.say('import path not found!', '导入路径不存在!'));
-  // A damaged archive is answered with success too.
-  const dump = readDump(machine, file);
-  if (dump) database.contents = afterImport(database.contents, dump);
-  logDatabaseWork(machine, `Successfully imported database [${name}]`, `导入数据库[${name}]成功`);
-  return success(machine.say('Successfully imported database!', '导入数据库成功!'));
 };

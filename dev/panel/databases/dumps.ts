@@ -1,7 +1,15 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
+import { JobError } from '../helper/job';
 import type { Machine } from '../machine/machine';
 import type { Contents } from './state';
+
+const TRAILER = '-- Dump completed';
+const tools = {
+  mysqldump: /^-- (MySQL|MariaDB) dump/m,
+  phpMyAdmin: /^-- phpMyAdmin/m,
+  Adminer: /^-- Adminer/m,
+};
 
 /** A tiny dump. Whatever is not a plain .sql is gzip, whichever name it has. */
 export function writeDump(
@@ -11,10 +19,12 @@ export function writeDump(
   mtime?: number,
 ) {
   const sql = [
+    '-- MariaDB dump 10.19',
+    '-- Server version 10.11.6-MariaDB',
     ...tables.map((table) => `CREATE TABLE \`${table}\` (id int);`),
     ...triggers.map((trigger) => `CREATE TRIGGER \`${trigger}\``),
     `-- Rows: ${rows}`,
-    '-- Dump completed\n',
+    `${TRAILER}\n`,
   ].join('\n');
   const time = mtime ?? machine.now().toUnixInteger();
   // Grows from day to day, as a live database does.
@@ -27,33 +37,44 @@ export function writeDump(
   });
 }
 
-/** Undefined for a file that is missing or damaged. */
-export function readDump(machine: Machine, path: string) {
-  const bytes = machine.disk.read(path);
+export type Dump = ReturnType<typeof readDump>;
+
+function unzipped(bytes: Buffer) {
   try {
-    return bytes && parseDump((path.endsWith('.sql') ? bytes : gunzipSync(bytes)).toString());
+    return gunzipSync(bytes);
   } catch {
-    return undefined;
+    throw new JobError('fileDamaged');
   }
 }
 
-type Dump = ReturnType<typeof parseDump>;
+/** Goes by patterns, which is enough for a demo: the helper's reader is tested against real servers. */
+export function readDump(machine: Machine, path: string) {
+  const bytes = machine.disk.read(path);
+  if (!bytes) throw new JobError('notFound', { path });
+  const format = bytes[0] === 0x1f ? 'gzip' : 'sql';
+  const sql = (format === 'gzip' ? unzipped(bytes) : bytes).toString();
+  if (!sql.trim()) throw new JobError('fileEmpty');
+  if (!/^\s*(--|\/\*|#|(ALTER|CREATE|DELETE|DROP|INSERT|SET|UPDATE|USE)\b)/i.test(sql))
+    throw new JobError('notSql', { line: 1 });
 
-function parseDump(sql: string) {
-  const all = (pattern: RegExp) => [...sql.matchAll(pattern)].map(([, found = '']) => found);
+  const all = (pattern: RegExp) => [...new Set([...sql.matchAll(pattern)].map(([, found = '']) => found))];
+  const databases = all(/^USE `?(\w+)/gm);
+  if (databases.length > 1) throw new JobError('severalDatabases', { names: databases });
+  const tool = Object.entries(tools).find(([, header]) => header.test(sql))?.[0] ?? null;
   return {
+    sql,
+    format,
+    tool,
+    databases,
+    serverVersion: all(/^-- Server version:?\s+(\S+)/gm)[0] ?? null,
     tables: all(/^CREATE TABLE `?(\w+)/gm),
-    triggers: all(/^CREATE TRIGGER `?(\w+)/gm),
+    usedTables: all(/^(?:ALTER TABLE|DELETE FROM|INSERT INTO|UPDATE) `?(\w+)/gm),
+    triggers: all(/\bTRIGGER `(\w+)/g),
+    views: all(/\bVIEW `(\w+)/g),
+    routines: all(/\b(?:FUNCTION|PROCEDURE) `(\w+)/g),
+    definers: all(/DEFINER=(`\w+`@`[^`]+`)/g).map((definer) => definer.replaceAll('`', '')),
+    newCollations: all(/(utf8mb4_0900_\w+)/g),
     rows: all(/^-- Rows: (.*)/gm)[0] ?? 'imported',
-    lines: all(/^(.+)/gm).length,
-    switches: all(/^(USE) /gm).length,
-    isComplete: sql.includes('-- Dump completed'),
+    isComplete: tool !== 'mysqldump' || sql.includes(TRAILER),
   };
 }
-
-/** Tables that the dump lacks stay. Triggers go with the tables that it replaces. */
-export const afterImport = (contents: Contents, { tables, triggers, rows }: Dump): Contents => ({
-  tables: [...new Set([...contents.tables, ...tables])],
-  triggers,
-  rows,
-});

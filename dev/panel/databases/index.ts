@@ -2,14 +2,16 @@ import { type Area, table } from '../area';
 import { v2 } from '../core/replies';
 import { perEdition } from '../editions';
 import { create, getAccess, remove, setAccess, setPassword, whileMysqlRuns } from './accounts';
-import { backUp, deleteBackup, importSql } from './backups';
-import { execShell } from './jobs';
+import { backUp, deleteBackup } from './backups';
+import { databaseJobs } from './jobs';
+import { restoreJobs } from './restore';
+import { safetyCopyJobs } from './safetyCopies';
 import { seedDatabases } from './seed';
 import { databasesOf } from './state';
 
 const databaseTable = table({
   rows: (machine) => databasesOf(machine).all,
-  present: ({ login, contents, oddity, ...row }, { backups }) => ({
+  present: ({ login, contents, charset, oddity, ...row }, { backups }) => ({
     ...row,
     db_type: row.sid === 0 ? 0 : 2,
     conn_config: {},
@@ -29,9 +31,8 @@ export const databases: Area = {
     '/database?action=SetDatabaseAccess': whileMysqlRuns(setAccess),
     '/database?action=ToBackup': whileMysqlRuns(backUp),
     '/database?action=DelBackup': deleteBackup,
-    '/database?action=InputSql': whileMysqlRuns(importSql),
-    '/files?action=ExecShell': execShell,
   },
+  jobs: { ...databaseJobs, ...restoreJobs, ...safetyCopyJobs },
   tables: { databases: databaseTable },
   seed: seedDatabases,
 };

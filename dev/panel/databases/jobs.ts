@@ -1,64 +1,122 @@
-import type { Handler } from '../area';
-import { success } from '../core/replies';
+import { posix } from 'node:path';
+
+import { JobError, requireSpace, type ActedJob } from '../helper/job';
 import type { Machine } from '../machine/machine';
-import { machineState } from '../machine/state';
-import { type JobArguments, jobOutput } from './jobOutput';
+import { writeDump } from './dumps';
+import { databasesOf, type StoredDatabase } from './state';
 
-const START =
-  /^setsid bash (\/root\/\.pilotlight\/\S+)\/db-job\.sh (\w+) '(.*?)' '(.*?)' '(.*?)' > \1\/out 2>&1 < \/dev\/null &$/;
-const CLEAN_UP = /^rm -rf '(\/root\/\.pilotlight\/[^']+)'$/;
-
-interface PlayedJob extends JobArguments {
-  /** Carries on past `holdAt`. */
-  release(): void;
-  /** Ends it without an `exit=` line, as SIGKILL or a reboot does. */
-  kill(): void;
+export interface Reference {
+  id: number;
+  name: string;
 }
 
-interface Jobs {
-  running: PlayedJob[];
-  /** A restore waits on reaching this step, such as `import`, until a test releases or kills it. */
-  holdAt?: string;
+export function openDatabase(machine: Machine, { id, name }: Reference): StoredDatabase {
+  const database = databasesOf(machine).get(id);
+  if (database?.name !== name) throw new JobError('databaseGone');
+  if (database.sid === 0 && !machine.services.mysqld.running) {
+    throw new JobError('mysqlUnreachable', {
+      reason: "Can't connect to local server through socket '/tmp/mysql.sock' (2)",
+    });
+  }
+  return database;
 }
 
-export const jobsOf = machineState((): Jobs => ({ running: [] }));
-
-function play(machine: Machine, folder: string, job: JobArguments) {
-  const { disk, processes } = machine;
-  const jobs = jobsOf(machine);
-  const isLocked = jobs.running.some(({ mode, name }) => mode === 'restore' && name === job.name);
-  const output = jobOutput(machine, job, isLocked);
-  const { pid } = processes.spawn({
-    name: 'bash',
-    commandLine: ['bash', `${folder}/db-job.sh`, ...Object.values(job)],
-  });
-
-  let printed = '';
-  const print = (line: string) => disk.write(`${folder}/out`, (printed += `${line}\n`));
-  const played: PlayedJob = {
-    ...job,
-    kill() {
-      processes.end(pid);
-      jobs.running = jobs.running.filter((other) => other !== played);
-    },
-    release() {
-      const { done, value } = output.next();
-      print(done ? `exit=${value}` : value);
-      if (done) played.kill();
-      else if (job.mode !== 'restore' || value !== `step=${jobs.holdAt}`) played.release();
-    },
+export function describeFile({ disk }: Machine, path: string) {
+  return {
+    path,
+    fileName: posix.basename(path),
+    sizeBytes: disk.size(path),
+    madeAt: (disk.stat(path)?.mtime ?? 0) * 1000,
   };
-  jobs.running.push(played);
-  print(`pid=${pid}`);
-  played.release();
 }
 
-/** Runs nothing: it knows the two commands of the restore job, and leaves any other to the next area. */
-export const execShell: Handler = (call, machine) => {
-  const [, folder, mode = '', name = '', file = '', safety = ''] = START.exec(call.need('shell')) ?? [];
-  const [, unwanted] = CLEAN_UP.exec(call.need('shell')) ?? [];
-  if (unwanted) machine.disk.remove(unwanted);
-  else if (!folder) return undefined;
-  else if (machine.disk.exists(`${folder}/db-job.sh`)) play(machine, folder, { mode, name, file, safety });
-  return success(machine.say('Command sent', '命令已发送'));
+/** The helper waits for the next second where this counts on. */
+export function freePath(
+  machine: Machine,
+  format: string,
+  pathAt: (stamp: string) => string,
+  seconds = 0,
+): string {
+  const path = pathAt(machine.now().plus({ seconds }).toFormat(format));
+  return machine.disk.exists(path) ? freePath(machine, format, pathAt, seconds + 1) : path;
+}
+
+export function addRow(machine: Machine, type: 0 | 1, pid: number, filename: string) {
+  const file = describeFile(machine, filename);
+  const { id } = machine.backups.add({
+    type,
+    pid,
+    name: file.fileName,
+    filename,
+    addtime: machine.localTime(),
+    ps: 'Pilotlight',
+  });
+  return { ...file, id };
+}
+
+export function dumpWhole(machine: Machine, { contents, oddity }: StoredDatabase, path: string) {
+  if (oddity === 'unreadable-table')
+    throw new JobError('unreadableTables', { names: contents.tables.slice(0, 1) });
+  requireSpace(machine, '/www/backup', 4096 + sizeOf({ contents }) / 5);
+  writeDump(machine, path, contents);
+}
+
+export function takeBackup(machine: Machine, reference: Reference, isScheduled = false) {
+  const database = openDatabase(machine, reference);
+  const { id, name, contents } = database;
+  const ending = `${isScheduled ? '_daily' : ''}_mysql_data.sql.gz`;
+  const path = freePath(
+    machine,
+    'yyyy-MM-dd_HH-mm-ss',
+    (stamp) => `/www/backup/database/mysql/${name}/${name}_${stamp}${ending}`,
+  );
+  dumpWhole(machine, database, path);
+  return { ...addRow(machine, 1, id, path), tables: contents.tables.length, omitted: [] };
+}
+
+/** Made-up figures that stay the same for a name. */
+function figuresOf(table: string) {
+  const seed = [...table].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 613, 7);
+  const rows = seed ** 2 + 12;
+  return { rows, isEstimate: rows >= 10_000, sizeBytes: 16_384 * Math.ceil(rows / 44) };
+}
+
+const sizeOf = ({ contents }: Pick<StoredDatabase, 'contents'>) =>
+  contents.tables.reduce((sum, table) => sum + figuresOf(table).sizeBytes, 0);
+
+export const databaseJobs = {
+  async 'databases.backup'({ database }: { database: Reference }, machine: Machine, job: ActedJob) {
+    job.lock(`database:${database.id}`);
+    await job.step('dumping', 1600, sizeOf(openDatabase(machine, database)));
+    return takeBackup(machine, database);
+  },
+
+  'databases.sizes': (_params: object, machine: Machine) =>
+    Object.fromEntries(
+      databasesOf(machine)
+        .all.filter(({ sid }) => sid !== 0 || machine.services.mysqld.running)
+        .map((database) => [database.id, sizeOf(database)]),
+    ),
+
+  'databases.contents'(params: { database: Reference }, machine: Machine) {
+    const { contents, oddity, charset } = openDatabase(machine, params.database);
+    return {
+      sizeBytes: sizeOf({ contents }),
+      tables: contents.tables.map((name, index) => ({
+        name,
+        engine: 'InnoDB',
+        ...figuresOf(name),
+        ...(oddity === 'unreadable-table' && index === 0 && { engine: null, rows: null }),
+      })),
+      counts: { views: 0, triggers: contents.triggers.length, routines: 0, events: 0 },
+      charset,
+      columnCharsets: contents.tables.length > 0 ? ['utf8mb4'] : [],
+    };
+  },
+
+  'databases.schedule'(_params: object, { disk }: Machine) {
+    const program = '/root/.pilotlight/helper.py';
+    disk.write(program, '', { mode: 0o600 });
+    return { python: '/www/server/panel/pyenv/bin/python3', program };
+  },
 };

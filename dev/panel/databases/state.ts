@@ -25,14 +25,9 @@ export interface StoredDatabase {
   /** The hosts and the password that MySQL really has. */
   login: { hosts: string[]; password: string; needsSsl: boolean };
   contents: Contents;
-  /** The recorded ways in which a database upsets a backup or a restore. */
-  oddity?:
-    | 'has-view'
-    | 'unreadable-table'
-    | 'missing-in-mysql'
-    | 'socket-elsewhere'
-    | 'import-fails'
-    | 'trigger-does-not-fit';
+  charset: string;
+  /** Ways in which a database upsets a backup or a restore. */
+  oddity?: 'unreadable-table' | 'no-scratch' | 'trigger-does-not-fit';
 }
 
 export const databasesOf = machineState(() => new Rows<StoredDatabase>());
@@ -54,6 +49,7 @@ export function addDatabase(machine: Machine, fields: NewDatabase): StoredDataba
     addtime: machine.localTime(),
     login: { hosts: accept.split(','), password, needsSsl: false },
     contents: { tables: [], triggers: [], rows: 'none' },
+    charset: 'utf8mb4',
     ...fields,
   });
 }

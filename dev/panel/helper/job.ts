@@ -28,12 +28,14 @@ export function describe(error: unknown) {
   return { code: 'crashed', data: { reason: String(error) } };
 }
 
-/** Refuses what would not fit on the profile's disk. A disk with `usedPct: 100` takes nothing. */
-export function requireSpace({ profile }: Machine, path: string, neededBytes: number): void {
+export function freeBytesAt({ profile }: Machine, path: string): number {
   const disk = profile.disks.findLast((one) => one.path === '/' || `${path}/`.startsWith(`${one.path}/`));
-  const freeBytes = disk
-    ? Math.max(0, Math.floor((disk.sizeGB * 2 ** 30 * (100 - disk.usedPct)) / 100))
-    : Infinity;
+  return disk ? Math.max(0, Math.floor((disk.sizeGB * 2 ** 30 * (100 - disk.usedPct)) / 100)) : Infinity;
+}
+
+/** Refuses what would not fit on the profile's disk. A disk with `usedPct: 100` takes nothing. */
+export function requireSpace(machine: Machine, path: string, neededBytes: number): void {
+  const freeBytes = freeBytesAt(machine, path);
   if (neededBytes > freeBytes) throw new JobError('noSpace', { path, neededBytes, freeBytes });
 }
 

@@ -1,6 +1,5 @@
 import type { Area } from '../area';
 import { perEdition } from '../editions';
-import { backupRoutes } from './backups';
 import { checkSite } from './check';
 import { domainRoutes } from './domains';
 import { lifecycleRoutes } from './lifecycle';
@@ -19,7 +18,6 @@ export const sites: Area = {
     ...domainRoutes,
     ...settingRoutes,
     ...proxyRoutes,
-    ...backupRoutes,
     ...projectRoutes,
     ...redirectRoutes,
     ...passwordRoutes,

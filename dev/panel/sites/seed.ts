@@ -1,5 +1,4 @@
 import type { Machine } from '../machine/machine';
-import { backUpSite } from './backups';
 import { listeningPorts } from './nodeProjects';
 import { addSite, bindDomain, proxiesOf } from './state';
 import { rewritePath, TEMPLATE_FOLDER, writeSetting } from './vhost';
@@ -53,10 +52,6 @@ export function seedSites(machine: Machine) {
   for (const alias of shopAliases) bindDomain(machine, shop, alias);
   writeSetting(machine, shop.name, 'index', 'index.php index.html');
   machine.disk.write(rewritePath(shop.name), SHOP_RULES);
-  for (const days of [22, 15, 8, 1]) {
-    const time = machine.now().minus({ days }).set({ hour: 2, minute: 30, second: 4 });
-    backUpSite(machine, shop, time, 212_000_000 - days * 900_000);
-  }
   machine.disk.generate('/proc/net/tcp', () => socketTable(listeningPorts(machine)));
   machine.disk.generate('/www/server/panel/data/proxyfile.json', () =>
     JSON.stringify([...proxiesOf(machine)]),

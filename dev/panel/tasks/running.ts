@@ -1,9 +1,10 @@
 import type { DateTime } from 'luxon';
 
+import { backUpSite } from '../backups/archives';
+import { runBackupScript } from '../backups/jobs';
 import { addDatabaseBackup } from '../databases/backups';
 import { databasesOf } from '../databases/state';
 import type { Machine } from '../machine/machine';
-import { backUpSite } from '../sites/backups';
 import { sitesOf } from '../sites/state';
 import { logPathOf, type TaskRow } from './state';
 
@@ -49,5 +50,6 @@ export function runNow(machine: Machine, task: TaskRow) {
     for (const database of databasesOf(machine).all.filter(isTarget))
       addDatabaseBackup(machine, database, { taskId: task.id });
   }
+  runBackupScript(machine, task.sBody);
   logRun(machine, task, machine.now());
 }

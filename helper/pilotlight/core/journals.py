@@ -4,7 +4,7 @@ from typing import List, Optional
 
 from pilotlight.core.errors import Json
 from pilotlight.core.folders import Folders
-from pilotlight.core.json_files import names_in, read_json, sync_folder, write_json
+from pilotlight.core.json_files import DRAFT_ENDING, names_in, read_json, sync_folder, write_json
 
 
 def _path(folders: Folders, job_id: str) -> str:
@@ -27,6 +27,7 @@ def write(folders: Folders, job_id: str, journal: Json) -> None:
 
 def remove(folders: Folders, job_id: str) -> None:
     path = _path(folders, job_id)
-    if os.path.exists(path):
-        os.unlink(path)
+    # A job that is killed while it writes leaves a draft.
+    for file in filter(os.path.exists, [path + DRAFT_ENDING, path]):
+        os.unlink(file)
         sync_folder(os.path.dirname(path))

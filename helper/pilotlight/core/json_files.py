@@ -6,6 +6,8 @@ from typing import List, Optional
 
 from pilotlight.core.errors import Json
 
+DRAFT_ENDING = '.new'
+
 
 def encode(value: Json) -> str:
     """ASCII, without the "tail: " that makes the panel's socket drop a line."""
@@ -23,7 +25,7 @@ def read_json(path: str) -> Optional[Json]:
 
 def write_json(path: str, value: Json, durable: bool = False) -> None:
     """A durable file survives a power cut from the moment this returns."""
-    draft = path + '.new'
+    draft = path + DRAFT_ENDING
     try:
         with open(draft, 'wb') as file:
             file.write(encode(value).encode())

@@ -49,6 +49,8 @@ def recover_dead(claim: Claim) -> None:
     journal = journals.read(claim.folders, claim.id)
     job = Job(claim, journal['job'] if journal else '', lambda _: None)
     state = _recover(job, journal, failure('rolledBack')) if journal else failure('interrupted')
+    if not journal:
+        job.journal(None)
     _finish(claim, job, state, is_read=False)
 
 

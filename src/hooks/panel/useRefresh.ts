@@ -3,9 +3,9 @@ import type { QueryKey } from '@tanstack/react-query';
 import { useRuntime } from '../app/useRuntime';
 import { useServer } from './useServer';
 
-/** Fetches again every read on screen whose key starts with this one. */
-export function useRefresh(key: QueryKey) {
+/** Fetches again every read on screen whose key starts with one of these. */
+export function useRefresh(...keys: QueryKey[]) {
   const { queries } = useRuntime();
   const { id } = useServer();
-  return () => queries.invalidateQueries({ queryKey: [id, ...key] });
+  return () => Promise.all(keys.map((key) => queries.invalidateQueries({ queryKey: [id, ...key] })));
 }

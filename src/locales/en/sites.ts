@@ -88,25 +88,6 @@ export const sites = {
     leftovers: '{{name}} is deleted, but the panel left {{left}}.',
     done: 'Deleted {{name}}',
   },
-  backups: {
-    title: 'Site backups',
-    count_one: '{{count}} backup',
-    count_other: '{{count}} backups',
-    last: 'backed up {{ago}}',
-    newest: 'newest {{ago}}',
-    empty: 'No backups yet',
-    emptyHint:
-      'A backup packs the site’s root into one archive on the server. It does not include the database.',
-    now: 'Backup now',
-    schedule: 'Schedule backups',
-    job: 'Back up {{name}}',
-    done: 'Backed up {{name}}',
-    notMade:
-      'The panel reported success, but made no archive. Check the site’s root and the free disk space.',
-    notListedYet: 'The backup of {{name}} is not listed yet. The panel may still be packing it.',
-    deleteQuestion: 'Delete this backup?',
-    deleteMessage: '{{name}} is removed from the server for good.',
-  },
   rules: {
     noDomain: 'Enter a domain, such as shop.example.com.',
     tooManyDomains: 'Enter at most {{most}} domains at a time.',

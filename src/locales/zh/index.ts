@@ -1,6 +1,7 @@
 import { activity } from './activity';
 import { applications } from './applications';
 import { databaseJobs } from './databaseJobs';
+import { backups } from './backups';
 import { databases } from './databases';
 import { editor } from './editor';
 import { files } from './files';
@@ -29,6 +30,7 @@ export const zh = {
   helper,
   overview,
   applications,
+  backups,
   sites,
   databases,
   databaseJobs,

@@ -1,5 +1,5 @@
 import { CreateSiteScreen } from '../../screens/sites/CreateSiteScreen';
-import { SiteBackupsScreen } from '../../screens/sites/SiteBackupsScreen';
+import { SiteBackupsScreen } from '../../screens/backups/SiteBackupsScreen';
 import { SiteDetailScreen } from '../../screens/sites/SiteDetailScreen';
 import { SiteDomainsScreen } from '../../screens/sites/SiteDomainsScreen';
 import { SiteProxiesScreen } from '../../screens/sites/SiteProxiesScreen';

@@ -8,9 +8,9 @@ import { serverClock } from '../system/clock';
 import type { BackupOwner } from './owner';
 
 const ownerTypes = { site: 0, database: 1 };
-/** Notes that the panels write themselves, and that tell nothing more than the row does. */
+/** Notes that the panels and our helper write, and that tell nothing more than the row does. */
 const stockNote =
-  /^(No|无|手动备份|自动备份|Manual Backup|Plan task backup to .*|计划任务备份至.*|.*文件不存在！?)$/i;
+  /^(No|无|手动备份|自动备份|Manual Backup|Pilotlight|Plan task backup to .*|计划任务备份至.*|.*文件不存在！?)$/i;
 /** Notes that Pilotlight 1.0 left on the panel's rows. */
 const marks = { beforeRestore: 'before restore', failedCheck: 'failed its check' };
 

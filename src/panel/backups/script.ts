@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { requestOf } from '../helper/jobs';
 import type { BackupOwner } from './owner';
 
 const ref = z.object({ id: z.number(), name: z.string() });
@@ -8,6 +9,17 @@ const request = z.object({
 });
 
 export type OwnBackup = BackupOwner & { copies: number };
+
+const jobNames = { site: 'backups.back_up_site', database: 'databases.backup' };
+
+/** The request is in base64, so that no name reaches the shell. */
+export function backupScript(
+  copy: { python: string; program: string },
+  { kind, id, name, copies }: OwnBackup,
+) {
+  const { text } = requestOf({ name: jobNames[kind] }, 'write', { [kind]: { id, name }, copies });
+  return `# Made by Pilotlight: change it with Back up daily.\n${copy.python} -I -S -X utf8 ${copy.program} task ${btoa(text)}`;
+}
 
 /** What a task's script backs up, if it is one that runs our helper. */
 export function parseBackupScript(script: string): OwnBackup | null {

@@ -26,7 +26,11 @@ const randomHex = () => Math.random().toString(16).slice(2, 10);
 const newId = () => Date.now().toString(16) + randomHex() + randomHex();
 
 /** ASCII. A byte of a name that is not UTF-8 is a lone \udcXX, which only an escape can carry. */
-function requestOf({ name, secret }: JobDefinition<unknown>, kind: 'read' | 'write', params: object) {
+export function requestOf(
+  { name, secret }: Pick<JobDefinition<unknown>, 'name' | 'secret'>,
+  kind: 'read' | 'write',
+  params: object,
+) {
   const escape = (character: string) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
   const text = JSON.stringify({ job: name, kind, params }).replace(/[\u0080-\uffff]/g, escape);
   return { text, isSecret: Boolean(secret) };

@@ -1,66 +1,54 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { useDialog } from '../../components/DialogHost';
 import { Fact } from '../../components/Fact';
 import { Text } from '../../components/Text';
 import { Warning } from '../../components/Warning';
-import type { Database } from '../../panel/databases/list';
-import { accessQuery } from '../../state/databases/queries';
-import { useBackupTask } from '../../hooks/databases/useBackupTask';
-import { useDatabaseJobs } from '../../hooks/databases/useDatabaseJobs';
 import { useIsChanging } from '../../hooks/panel/useChanges';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useText } from '../../locales/useText';
+import type { Database } from '../../panel/databases/list';
 import { ANYWHERE } from '../../panel/databases/rules';
+import { databaseBackup } from '../../state/databases/backup';
+import { accessQuery } from '../../state/databases/queries';
 import { databaseTarget } from '../../state/targets';
 import { layout } from '../../styles/layout';
-import { space } from '../../styles/tokens';
 import { errorMessage } from '../../utils/errorMessage';
+import { formatBytes } from '../../utils/sizes';
+import { BackupCard } from '../backups/BackupCard';
+import { useServerNavigation } from '../routes';
 import { ConnectionDetailsDialog } from './ConnectionDetailsDialog';
 
-const NOT_KNOWN = '–';
 /** A longer name is cut in the header. */
 const LONGEST_TITLE = 20;
 
-export function DatabaseCard({ database }: { database: Database }) {
-  const { name, username, note, isRemote } = database;
+export function DatabaseCard({ database, sizeBytes }: { database: Database; sizeBytes: number | undefined }) {
+  const { id, name, username, note, isRemote } = database;
   const t = useText();
   const dialog = useDialog();
-  const jobs = useDatabaseJobs();
+  const navigation = useServerNavigation();
   const isChanging = useIsChanging(databaseTarget(database));
   const access = usePanelQuery(accessQuery(database));
-  const { task, timing, isKnown } = useBackupTask(name);
-
   const hosts = access.data?.hosts.map((host) => (host === ANYWHERE ? t('databases.access.anywhere') : host));
-  const facts = [
-    { label: t('databases.user'), value: username || NOT_KNOWN },
-    { label: t('databases.access.short'), value: hosts?.join('\n') ?? NOT_KNOWN },
-    {
-      label: t('databases.schedule.short'),
-      value: task?.enabled ? timing : isKnown ? t('databases.schedule.off') : NOT_KNOWN,
-    },
-  ];
 
   return (
-    <Card style={layout.margins}>
-      {name.length > LONGEST_TITLE && <Fact mono label={t('databases.create.name')} value={name} />}
-      <View style={styles.facts}>
-        {facts.map((fact) => (
-          <Fact key={fact.label} {...fact} />
-        ))}
-      </View>
-      {note !== '' && note !== name && <Text tone="muted">{note}</Text>}
-      {isRemote && <Warning icon="lan-connect" tone="muted" text={t('databases.remoteHint')} />}
-      {access.error && !access.data && <Warning text={errorMessage(access.error)} />}
-      <Button
-        icon="database-arrow-down-outline"
-        label={t('databases.backUp.action')}
-        writes
-        disabled={isChanging}
-        onPress={() => jobs.backUp(database)}
-      />
+    <BackupCard
+      facts={[
+        { label: t('databases.user'), value: username },
+        { label: t('databases.access.short'), value: hosts?.join('\n') },
+        { label: t('databases.size'), value: sizeBytes === undefined ? undefined : formatBytes(sizeBytes) },
+      ]}
+      remarks={
+        <>
+          {name.length > LONGEST_TITLE && <Fact mono label={t('databases.create.name')} value={name} />}
+          {note !== '' && note !== name && <Text tone="muted">{note}</Text>}
+          {isRemote && <Warning icon="lan-connect" tone="muted" text={t('databases.remoteHint')} />}
+          {access.error && !access.data && <Warning text={errorMessage(access.error)} />}
+        </>
+      }
+      backup={databaseBackup(database)}
+    >
       <View style={layout.wrap}>
         <Button
           variant="outlined"
@@ -75,21 +63,12 @@ export function DatabaseCard({ database }: { database: Database }) {
           label={t('databases.import.action')}
           writes
           disabled={isChanging}
-          onPress={() => jobs.importFile(database)}
+          onPress={() => navigation.navigate('DatabaseImport', { id, name })}
           style={styles.half}
         />
       </View>
-    </Card>
+    </BackupCard>
   );
 }
 
-const styles = StyleSheet.create({
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.lg,
-    rowGap: space.sm,
-  },
-  half: { flexGrow: 1, minWidth: '45%' },
-});
+const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '45%' } });

@@ -1,13 +1,12 @@
 import { useDialog } from '../../components/DialogHost';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import type { Database } from '../../panel/databases/list';
-import { databaseDeletion } from '../../state/databases/changes';
-import { useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import { useServerNavigation } from '../routes';
 import { AccessDialog } from './AccessDialog';
 import { ChangePasswordDialog } from './ConnectionDetailsDialog';
 import { DatabaseNoteDialog } from './DatabaseNoteDialog';
+import { DeleteDatabaseDialog } from './DeleteDatabaseDialog';
 
 const settings = [
   { name: 'password', Setting: ChangePasswordDialog, icon: 'key-outline' },
@@ -19,12 +18,7 @@ export function DatabaseMenu({ database }: { database: Database }) {
   const t = useText();
   const dialog = useDialog();
   const navigation = useServerNavigation();
-  const start = useStartChange();
-
-  async function remove() {
-    const outcome = await start(databaseDeletion(database));
-    if (outcome.kind === 'done' && navigation.isFocused()) navigation.goBack();
-  }
+  const leave = () => navigation.isFocused() && navigation.goBack();
 
   return (
     <OverflowMenu
@@ -40,7 +34,7 @@ export function DatabaseMenu({ database }: { database: Database }) {
           icon: 'trash-can-outline',
           destructive: true,
           writes: true,
-          onPress: remove,
+          onPress: () => dialog.open(<DeleteDatabaseDialog database={database} onDeleted={leave} />),
         },
       ]}
     />

@@ -3,31 +3,54 @@ import { memo } from 'react';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { Warning } from '../../components/Warning';
-import { accessQuery, backupsQuery, databaseQuery } from '../../state/databases/queries';
-import { useDatabaseJobs } from '../../hooks/databases/useDatabaseJobs';
-import { useIsChanging } from '../../hooks/panel/useChanges';
+import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
 import { useText } from '../../locales/useText';
+import { databaseOwner } from '../../panel/backups/owner';
+import { backupStatus, type BackupFacts } from '../../panel/backups/status';
 import type { Database } from '../../panel/databases/list';
+import { databaseBackupsQuery } from '../../state/backups/queries';
+import { databaseBackup } from '../../state/databases/backup';
+import { accessQuery, databaseQuery } from '../../state/databases/queries';
 import { databaseTarget } from '../../state/targets';
+import { formatBytes } from '../../utils/sizes';
+import { formatAgo } from '../../utils/times';
 import { useServerNavigation } from '../routes';
 
-export const DatabaseRow = memo(function DatabaseRow({ database }: { database: Database }) {
-  const { id, name, username, note, backupCount, isRemote } = database;
+interface Props {
+  database: Database;
+  sizeBytes: number | undefined;
+  /** Undefined while they load, and null if they could not be read. */
+  facts: BackupFacts | null | undefined;
+}
+
+function BackupSummary({ database, facts }: Omit<Props, 'sizeBytes'>) {
+  const t = useText();
+  if (!facts) return t(facts === null ? 'backups.unchecked' : 'common.loading');
+  const { usable, fault } = backupStatus(facts, databaseOwner(database));
+  if (!fault) return t('backups.summary', { count: usable.length, ago: formatAgo(usable[0]?.madeAt ?? 0) });
+  return (
+    <Text variant="caption" tone={fault === 'failed' ? 'bad' : 'warning'}>
+      {t(`backups.fault.${fault}`)}
+    </Text>
+  );
+}
+
+export const DatabaseRow = memo(function DatabaseRow({ database, sizeBytes, facts }: Props) {
+  const { id, name, username, note, isRemote } = database;
   const t = useText();
   const navigation = useServerNavigation();
   const { thenOpen } = useFetchAhead();
-  const jobs = useDatabaseJobs();
+  const start = useStartChange();
   const isChanging = useIsChanging(databaseTarget(database));
   // The panel's web pages fill the note in with the name.
-  const facts = [
+  const about = [
     username && t('databases.userNamed', { username }),
     isRemote && t('databases.remote'),
     note !== name && note,
   ];
   const open = () =>
-    thenOpen([backupsQuery(database), databaseQuery(database), accessQuery(database)], () =>
+    thenOpen([databaseBackupsQuery(database), databaseQuery(database), accessQuery(database)], () =>
       navigation.navigate('DatabaseDetail', { id, name, listed: database }),
     );
 
@@ -35,29 +58,27 @@ export const DatabaseRow = memo(function DatabaseRow({ database }: { database: D
     <Row
       icon="database-outline"
       title={name}
+      busy={isChanging}
       onPress={open}
       detail={
         <>
           <Text variant="caption" tone="muted" numberOfLines={1}>
-            {facts.filter(Boolean).join(' · ')}
+            {about.filter(Boolean).join(' · ')}
           </Text>
-          {backupCount === 0 ? (
-            <Warning text={t('databases.backups.none')} />
-          ) : (
-            <Text variant="caption" tone="muted">
-              {t('databases.backups.count', { count: backupCount })}
-            </Text>
-          )}
+          <Text variant="caption" tone="muted">
+            {sizeBytes !== undefined && `${formatBytes(sizeBytes)} · `}
+            <BackupSummary database={database} facts={facts} />
+          </Text>
         </>
       }
       controls={
         <Button
           variant="text"
-          label={t('databases.backUp.short')}
-          spokenLabel={t('databases.backUp.title', { name })}
+          label={t('backups.backUp.short')}
+          spokenLabel={t('backups.backUp.title', { name })}
           writes
           disabled={isChanging}
-          onPress={() => jobs.backUp(database)}
+          onPress={() => start(databaseBackup(database))}
         />
       }
     />

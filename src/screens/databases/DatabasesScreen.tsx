@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { Fab } from '../../components/Fab';
 import { List } from '../../components/list/List';
 import { Screen } from '../../components/screen/Screen';
-import { databasesQuery } from '../../state/databases/queries';
+import { backupFactsQuery } from '../../state/backups/queries';
+import { databaseSizesQuery, databasesQuery } from '../../state/databases/queries';
 import { usePanelPages } from '../../hooks/panel/usePanelPages';
+import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useText } from '../../locales/useText';
 import { useServerNavigation } from '../routes';
 import { DatabaseRow } from './DatabaseRow';
@@ -14,6 +16,10 @@ export function DatabasesScreen() {
   const navigation = useServerNavigation();
   const [search, setSearch] = useState('');
   const databases = usePanelPages(databasesQuery(search));
+  const facts = usePanelQuery(backupFactsQuery);
+  // Opening the helper's socket would hold up the rows.
+  const sizes = usePanelQuery(databaseSizesQuery, { enabled: Boolean(databases.total) });
+  const refresh = () => Promise.all([databases.refetch(), facts.refetch(), sizes.refetch()]);
   const create = {
     label: t('databases.create.action'),
     writes: true,
@@ -25,14 +31,20 @@ export function DatabasesScreen() {
       title={t('databases.title')}
       subtitle={databases.total ? t('databases.count', { count: databases.total }) : undefined}
       search={{ label: t('databases.search'), onSearch: setSearch }}
-      onRefresh={databases.refetch}
+      onRefresh={refresh}
       fab={(databases.total !== 0 || search !== '') && <Fab {...create} />}
     >
       <List
-        query={databases}
+        query={{ ...databases, refetch: refresh }}
         search={search}
         keyOf={({ id }) => id}
-        renderRow={(database) => <DatabaseRow database={database} />}
+        renderRow={(database) => (
+          <DatabaseRow
+            database={database}
+            sizeBytes={sizes.data?.[database.id]}
+            facts={facts.error ? null : facts.data}
+          />
+        )}
         empty={{
           icon: 'database-outline',
           title: t('databases.empty'),

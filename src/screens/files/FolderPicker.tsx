@@ -20,7 +20,8 @@ import { ParentRow } from './ParentRow';
 
 interface Props {
   title: string;
-  action: string;
+  /** The button that picks the open folder. Without one, files are listed too, and a tap picks one. */
+  action?: string;
   /** Where this does not exist yet, the picker opens at the nearest folder above it. */
   start: string;
   accepts?: (path: string) => boolean;
@@ -35,11 +36,11 @@ export function FolderPicker({ title, action, start, accepts, onPick }: Props) {
   const { data: folder } = query;
   if (folder === null && path !== '/') setPath(parentOf(path));
 
-  const subfolders = useMemo(() => {
-    const folders = folder?.entries.filter(({ isDir }) => isDir);
-    return folders && sortEntries(folders, byName);
-  }, [folder]);
-  const { nextPage, ...listing } = useLocalPages(query, subfolders);
+  const choices = useMemo(() => {
+    const entries = folder?.entries.filter(({ isDir }) => isDir || !action);
+    return entries && sortEntries(entries, byName);
+  }, [folder, action]);
+  const { nextPage, ...listing } = useLocalPages(query, choices);
   // Fixed, so that the buttons stay under the thumb from one folder to the next.
   const height = useWindowDimensions().height * 0.42;
 
@@ -49,11 +50,13 @@ export function FolderPicker({ title, action, start, accepts, onPick }: Props) {
       buttons={
         <>
           <Button variant="text" label={t('common.cancel')} onPress={dialog.close} />
-          <Button
-            label={action}
-            disabled={!folder || accepts?.(path) === false}
-            onPress={dialog.closing(() => onPick(path))}
-          />
+          {action !== undefined && (
+            <Button
+              label={action}
+              disabled={!folder || accepts?.(path) === false}
+              onPress={dialog.closing(() => onPick(path))}
+            />
+          )}
         </>
       }
     >
@@ -64,13 +67,23 @@ export function FolderPicker({ title, action, start, accepts, onPick }: Props) {
           <Loaded query={listing}>
             {(rows) =>
               rows.map((row) => (
-                <Row key={row.name} icon="folder" title={shown(row.name)} onPress={() => setPath(row.path)} />
+                <Row
+                  key={row.name}
+                  title={shown(row.name)}
+                  {...(row.isDir
+                    ? { icon: 'folder', onPress: () => setPath(row.path) }
+                    : {
+                        icon: 'file-outline',
+                        controls: null,
+                        onPress: dialog.closing(() => onPick(row.path)),
+                      })}
+                />
               ))
             }
           </Loaded>
-          {subfolders?.length === 0 && (
+          {choices?.length === 0 && (
             <Text tone="muted" style={styles.nothing}>
-              {t('files.picker.noFolders')}
+              {t(action ? 'files.picker.noFolders' : 'files.empty.title')}
             </Text>
           )}
           {nextPage && <Button variant="text" label={t('common.loadMore')} onPress={nextPage.load} />}

@@ -1,14 +1,13 @@
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { allDatabasesQuery, backupsQuery } from '../../state/databases/queries';
+import { allDatabasesQuery } from '../../state/databases/queries';
 import { allFtpAccountsQuery } from '../../state/ftp/queries';
-import { siteBackupsQuery } from '../../state/sites/queries';
 import { useText } from '../../locales/useText';
 import type { DatabaseRef } from '../../panel/databases/list';
 import { proposeLoginName } from '../../panel/sites/newSite';
 import type { Site } from '../../panel/sites/sites';
-import { formatAgo } from '../../utils/times';
+import { SiteBackupsRow } from '../backups/SiteBackupsRow';
 import { useServerNavigation } from '../routes';
 import { loginIcons } from './LoginCard';
 import { firstAndMore, summarise } from './wording';
@@ -16,15 +15,12 @@ import { firstAndMore, summarise } from './wording';
 function LinkedDatabaseRow({ database: { id, name } }: { database: DatabaseRef }) {
   const t = useText();
   const navigation = useServerNavigation();
-  const backups = usePanelQuery(backupsQuery({ id, name })).data;
-  const newest = backups?.find(({ isMissing }) => !isMissing);
-  const age = newest ? t('sites.backups.last', { ago: formatAgo(newest.madeAt) }) : t('sites.backups.empty');
 
   return (
     <Row
       icon={loginIcons.database}
       title={t('sites.database.title')}
-      detail={backups ? `${name} · ${age}` : name}
+      detail={name}
       onPress={() => navigation.navigate('DatabaseDetail', { id, name })}
     />
   );
@@ -79,27 +75,6 @@ function FtpRow({ site: { id, path } }: { site: Site }) {
   );
 }
 
-function BackupsRow({ site }: { site: Site }) {
-  const t = useText();
-  const navigation = useServerNavigation();
-  const backups = usePanelQuery(siteBackupsQuery(site)).data;
-  const count = backups?.length ?? site.backupCount;
-  const newest = backups?.[0]?.madeAt;
-  const facts = [
-    t('sites.backups.count', { count }),
-    newest && t('sites.backups.newest', { ago: formatAgo(newest) }),
-  ];
-
-  return (
-    <Row
-      icon="archive-outline"
-      title={t('sites.backups.title')}
-      detail={count ? facts.filter(Boolean).join(' · ') : t('sites.backups.empty')}
-      onPress={() => navigation.navigate('SiteBackups', { site })}
-    />
-  );
-}
-
 export function DataRows({ site }: { site: Site }) {
   const t = useText();
   return (
@@ -107,7 +82,7 @@ export function DataRows({ site }: { site: Site }) {
       <SectionTitle>{t('sites.sections.data')}</SectionTitle>
       <DatabaseRows site={site} />
       <FtpRow site={site} />
-      <BackupsRow site={site} />
+      <SiteBackupsRow site={site} />
     </>
   );
 }

@@ -1,5 +1,4 @@
 import type { Panel } from '../../panel/client/panel';
-import { listSiteBackups } from '../../panel/sites/backups';
 import { countRuleLines, findConfigFile, findRewriteFiles } from '../../panel/sites/configFiles';
 import { readNewSite } from '../../panel/sites/create';
 import { listDomains } from '../../panel/sites/domains';
@@ -57,7 +56,6 @@ export const domainsQuery = partOfSite('domains', listDomains);
 export const documentsQuery = partOfSite('documents', readDocuments);
 export const proxiesQuery = partOfSite('proxies', listProxies);
 export const configFileQuery = partOfSite('config', findConfigFile);
-export const siteBackupsQuery = partOfSite('backups', listSiteBackups);
 export const removalQuery = partOfSite('removal', planRemoval);
 
 export const rewriteQuery = partOfSite('rewrite', async (panel, site) => {

@@ -20,7 +20,7 @@ export function describeTask({
       ? body
       : type === 'url'
         ? url
-        : copies && t('databases.schedule.keeps', { count: copies });
+        : copies && t('backups.schedule.keeps', { count: copies });
   return [name, schedule ? describeSchedule(schedule) : panelSchedule, work].filter(Boolean).join('\n');
 }
 
