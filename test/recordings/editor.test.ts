@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { readBody } from '../../src/panel/editor/body';
 import { replaying } from '../support/panel';
-import { expectRecordedShape, recordedRequest, recordings } from '../support/recordings';
+import { expectRecordedShape, recordings } from '../support/recordings';
 import { standInForTest } from '../support/standInForTest';
 
 const each = (pattern: RegExp) => test.each(recordings('editor', pattern));

@@ -21,3 +21,10 @@ jest.mock('react-native-webview', () => ({ WebView: require('react-native').View
 // FlashList's set-up gives lists a size, but also swaps the list for an export that this release lacks.
 require('@shopify/flash-list/jestSetup');
 jest.dontMock('@shopify/flash-list');
+
+// Phones have no Buffer. Where it finds one, this library takes Expo's UTF-8-only TextDecoder for Node's.
+const { Buffer: nodeBuffer } = globalThis;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/utf16.js');
+require('@exodus/bytes/base64.js');
+globalThis.Buffer = nodeBuffer;

@@ -1,8 +1,7 @@
 import { unescape } from 'node:querystring';
 
 import { failure } from '../core/replies';
-import { noSuchFile } from '../files/rewriting';
-import { decodeEntities, withPath } from '../files/rewriting';
+import { decodeEntities, noSuchFile, withPath } from '../files/rewriting';
 import { sizeOf } from '../machine/entries';
 import type { Machine } from '../machine/machine';
 import { decode } from './encodings';
