@@ -25,6 +25,7 @@ for (const edition of fullEditionNames) {
 
     await segment(page, '7 days').click();
     await expect(drawnCharts(page)).toHaveCount(5);
+    await expect(page.getByText(/^Sampled every [34] minutes/)).toBeVisible();
     const line = await drawnCharts(page).first().locator('path[fill=none]').getAttribute('d');
     expect(line!.match(/M/g), 'the line breaks at the gap').toHaveLength(2);
   });
@@ -107,7 +108,8 @@ test('with no data, monitoring can be turned on', async ({ page, openServer }) =
   await goTo(page, 'Monitoring');
   await expect(page.getByText('No monitoring data; enable monitoring on the panel.')).toBeVisible();
   await goTo(page, 'Turn on monitoring', 'Turn on');
-  await expect(page.getByText('Monitoring is on.')).toBeVisible();
+  await expect(page.getByText('No readings in this range')).toBeVisible();
+  await expect(page.getByText('enable monitoring')).toBeHidden();
   await expect(control(page, 'Turn on monitoring')).toBeHidden();
   expect(isCollecting(machine)).toBe(true);
 });

@@ -19,10 +19,10 @@ export const monitoring = {
   noReading: 'not recorded',
   noneInRange: 'Not recorded in this range.',
   empty: 'No monitoring data; enable monitoring on the panel.',
-  alreadyOn_one:
-    'It is on now, and recorded nothing in this range. It takes a reading each minute and keeps {{count}} day.',
-  alreadyOn_other:
-    'It is on now, and recorded nothing in this range. It takes a reading each minute and keeps {{count}} days.',
+  nothingYet: 'No readings in this range',
+  alreadyOn_one: 'Monitoring is on. It takes a reading each minute and keeps {{count}} day.',
+  alreadyOn_other: 'Monitoring is on. It takes a reading each minute and keeps {{count}} days.',
+  sampled: 'Sampled every {{minutes}} minutes. A shorter range can show higher peaks.',
   isOff: 'Monitoring is off, so nothing new is recorded.',
   turnOn: {
     title: 'Turn on monitoring',

@@ -22,7 +22,9 @@ export const monitoring: Translation<typeof english> = {
   noReading: '无记录',
   noneInRange: '此时间范围内没有记录。',
   empty: '暂无监控数据，请在面板中开启监控。',
-  alreadyOn_other: '监控现已开启，但此时间范围内没有记录。面板每分钟记录一次，保存 {{count}} 天。',
+  nothingYet: '此时间范围内没有数据',
+  alreadyOn_other: '监控已开启，每分钟记录一次，保留 {{count}} 天。',
+  sampled: '每 {{minutes}} 分钟取样一次。缩短时间范围可能看到更高的峰值。',
   isOff: '监控已关闭，不会记录新数据。',
   turnOn: {
     title: '开启监控',

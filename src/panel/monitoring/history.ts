@@ -74,12 +74,11 @@ const seriesCalls = {
 export type Series = keyof typeof seriesCalls;
 export const allSeries = Object.keys(seriesCalls) as Series[];
 
-const longReads = new WeakMap<Panel, PQueue>();
+const createQueue = () => new PQueue({ concurrency: 1 });
 
 /** A call already sent keeps its turn though nobody waits for it, as the panel stays busy with it. */
 function inTurn<Rows>(panel: Panel, read: () => Promise<Rows>, signal?: AbortSignal) {
-  const queue = longReads.get(panel) ?? new PQueue({ concurrency: 1 });
-  longReads.set(panel, queue);
+  const queue = panel.shared(createQueue);
   return queue.add(() => (signal?.aborted ? Promise.reject(new PanelError('cancelled')) : read()));
 }
 
@@ -92,7 +91,7 @@ export async function readHistory(
 ): Promise<History> {
   const clock = await serverClock(panel);
   const { zone } = clock;
-  const range = parseOrThrow(rangeRule(zone), rangeOf(period, zone));
+  const range = parseOrThrow(rangeRule(zone), rangeOf(period, zone, Date.now() + clock.aheadMs));
 
   const { action, row } = seriesCalls[series];
   const seconds = { start: Math.floor(range.start / 1000), end: Math.floor(range.end / 1000) };

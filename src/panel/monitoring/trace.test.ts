@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { MINUTE_MS } from '../../utils/durations';
-import { pointAt, snapToPeak, summarise, thinnedStretches } from './trace';
+import { minutesPerRow, pointAt, snapToPeak, summarise, thinnedStretches } from './trace';
 
 const historyOf = (minutes: number, loads: number[][]) => ({
   range: { start: 0, end: minutes * MINUTE_MS },
@@ -44,6 +44,20 @@ test.each([
 test('the extra rows of busy minutes do not raise the average', () => {
   const history = historyOf(10_080, [...every(4, 0, 1600, 9), ...every(16, 1600, 3200, 1)]);
   expect(summarise(history, 'load')).toEqual({ average: 5, peak: 9, peakTime: 0 });
+});
+
+test('the same rows have one average, whatever range they were asked for with', () => {
+  const rows = [...every(1, 0, 30, 1), [30, 32]];
+  expect([600, 10_080].map((minutes) => summarise(historyOf(minutes, rows), 'load').average)).toEqual([2, 2]);
+});
+
+test.each([
+  [1, [...every(1, 0, 30), ...every(1, 45, 60)]],
+  [3, every(3, 0, 3000)],
+  [15, every(15, 0, 3000)],
+  [16, [...every(3, 0, 300), ...every(16, 300, 1900)]],
+])('rows that stand for %i minutes are seen as that', (minutes, rows) => {
+  expect(minutesPerRow(historyOf(44_640, rows).points)).toBe(minutes);
 });
 
 test('a touch reads the spike under the finger, and nothing in a gap', () => {

@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '../../utils/durations';
 import type { History, Measure, MonitorPoint } from './history';
-import { type Range } from './range';
 
 /** A phone's chart is about three times as many points wide. */
 const SLICES = 96;
@@ -9,14 +8,25 @@ type Recorded = Pick<History, 'points' | 'range'>;
 
 export const valueOf = (point: MonitorPoint, measure: Measure) => point[measure] ?? 0;
 
-/** Panels record each minute, and send as few as every 4th of over 1,000 rows and every 16th of over 10,000. */
-function usualStepMs({ start, end }: Range) {
-  const minutes = (end - start) / MINUTE_MS;
-  return (minutes >= 10_000 ? 16 : minutes >= 1000 ? 4 : 1) * MINUTE_MS;
+/** Panels record each minute, and send only every 3rd, 4th, 15th or 16th row of a long range. */
+const THINNINGS = [16, 15, 4, 3];
+
+/**
+ * The minutes that one row stands for. It is read from the rows, since aaPanel thins by their number and
+ * not by the range. The collector's minute is a little long, and busy minutes get extra rows.
+ */
+export function minutesPerRow(points: MonitorPoint[]) {
+  const gaps = points.slice(1).map(({ time }, index) => (time - (points[index]?.time ?? time)) / MINUTE_MS);
+  function isUsual(step: number) {
+    const recorded = gaps.filter((gap) => gap <= 1.25 * step);
+    const whole = recorded.filter((gap) => gap >= step).length;
+    return whole >= 2 && whole * step >= recorded.reduce((sum, gap) => sum + gap, 0) / 4;
+  }
+  return THINNINGS.find(isUsual) ?? 1;
 }
 
-/** The collector's minute is a little long, so it skips one now and then. */
-const widestStepMs = (range: Range) => 2 * usualStepMs(range) + MINUTE_MS;
+/** The collector skips a minute now and then. */
+const widestStepMs = (points: MonitorPoint[]) => (2 * minutesPerRow(points) + 1) * MINUTE_MS;
 
 function splitWhere(points: MonitorPoint[], isApart: (earlier: number, later: number) => boolean) {
   const groups: MonitorPoint[][] = [];
@@ -33,7 +43,7 @@ const highest = (points: MonitorPoint[], score: (point: MonitorPoint) => number)
 
 /** The stretches between gaps, each thinned to its ends and the highest and lowest of every slice of time. */
 export function thinnedStretches({ points, range }: Recorded, measures: Measure[]) {
-  const widest = widestStepMs(range);
+  const widest = widestStepMs(points);
   const sliceOf = (time: number) => Math.floor((SLICES * (time - range.start)) / (range.end - range.start));
   const extremesOf = (slice: MonitorPoint[]) =>
     measures.flatMap((measure) => [1, -1].map((sign) => highest(slice, (at) => sign * valueOf(at, measure))));
@@ -46,9 +56,9 @@ export function thinnedStretches({ points, range }: Recorded, measures: Measure[
 }
 
 /** Panels add extra rows for busy minutes, so each point counts for the time that it stands for. */
-export function summarise({ points, range }: Recorded, measure: Measure) {
+export function summarise({ points }: Recorded, measure: Measure) {
   if (points.length === 0) return null;
-  const step = usualStepMs(range);
+  const step = minutesPerRow(points) * MINUTE_MS;
   let [sum, duration] = [0, 0];
   points.forEach((point, index) => {
     const weight = Math.min(step, (points[index + 1]?.time ?? Infinity) - point.time);
@@ -71,6 +81,6 @@ export function snapToPeak({ points, range }: Recorded, measures: Measure[], tim
 
 /** The nearest point, or null in a gap. */
 export function pointAt({ points, range }: Recorded, time: number) {
-  const near = within(points, time, widestStepMs(range) / 2);
+  const near = within(points, time, widestStepMs(points) / 2);
   return near.length > 0 ? highest(near, (point) => -Math.abs(point.time - time)) : null;
 }

@@ -9,13 +9,15 @@ import { readSystemFile } from './systemFile';
 /** Turns the panel's server-local texts into milliseconds since 1970, or null where there is no time. */
 export interface ServerClock {
   zone: Zone;
+  /** How far it is ahead of the phone's. Cron goes by the server's time, however wrong that is. */
+  aheadMs: number;
   /** `2027-01-07 19:16:02`, also with slashes in the date. */
   parse(text: string): number | null;
   /** `01/07 19:16`, which has no year: takes the year that puts it nearest to `near`. */
   parseYearless(text: string, near: number): number | null;
 }
 
-export function createClock(zone: Zone): ServerClock {
+export function createClock(zone: Zone, aheadMs = 0): ServerClock {
   // Looking a named zone up is slow, and a month's chart asks thousands of times.
   const offsetByHour = new Map<number, number>();
 
@@ -33,6 +35,7 @@ export function createClock(zone: Zone): ServerClock {
 
   return {
     zone,
+    aheadMs,
     parse(text) {
       const parts = numbersIn(/^\s*([1-9]\d{3})[-/](\d\d)[-/](\d\d)[ T](\d\d):(\d\d):(\d\d)/, text);
       return parts ? fromWallTime(wallTime(parts)) : null;
@@ -50,7 +53,7 @@ export function createClock(zone: Zone): ServerClock {
 }
 
 async function readClock(panel: Panel) {
-  const [{ systemDate }, zoneName] = await Promise.all([
+  const [{ systemDate, readAt }, zoneName] = await Promise.all([
     knownSetup(panel),
     readSystemFile(panel, '/etc/timezone').catch(nullIfAbsent),
   ]);
@@ -61,7 +64,9 @@ async function readClock(panel: Panel) {
   // A name knows about summer time, but the file can be left over from an earlier setting.
   const named = IANAZone.create(zoneName?.trim() ?? '');
   const nameHolds = named.isValid && named.offset(now.toMillis()) === now.offset;
-  return createClock(nameHolds ? named : FixedOffsetZone.instance(now.offset));
+  // In whole minutes, so that a slow reply is not taken for a slow clock.
+  const aheadMs = Math.round((now.toMillis() - readAt) / MINUTE_MS) * MINUTE_MS;
+  return createClock(nameHolds ? named : FixedOffsetZone.instance(now.offset), aheadMs);
 }
 
 export const serverClock = (panel: Panel) => panel.remember(readClock, { acceptsOld: true });

@@ -26,6 +26,7 @@ const setupReply = z
     sitesPath: reply.sites_path,
     backupPath: reply.backup_path,
     systemDate: reply.systemdate,
+    readAt: Date.now(),
     web: reply.web,
     mysql: reply.mysql,
     ftp: reply['pure-ftpd'],

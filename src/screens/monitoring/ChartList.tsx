@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { createStore } from 'zustand';
 
@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/list/EmptyState';
 import { Loaded } from '../../components/list/Loaded';
 import { Notice } from '../../components/Notice';
 import { ScrollBody } from '../../components/screen/ScrollBody';
+import { Text } from '../../components/Text';
 import { translate } from '../../locales';
 import { monitoringStart } from '../../state/monitoring/changes';
 import { recordingQuery } from '../../state/monitoring/queries';
@@ -15,6 +16,7 @@ import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useText } from '../../locales/useText';
 import type { Period } from '../../panel/monitoring/range';
+import { minutesPerRow } from '../../panel/monitoring/trace';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { ChartCard } from './ChartCard';
@@ -33,7 +35,11 @@ export function ChartList({ period, cardWidth, onRefresh }: Props) {
   const reads = Object.values(histories);
   const answered = reads.filter(({ data }) => data);
   // Asked last, so that it holds no chart up.
-  const recording = usePanelQuery(recordingQuery, { enabled: answered.length === reads.length }).data;
+  const { data: recording, isLoading } = usePanelQuery(recordingQuery, {
+    enabled: answered.length === reads.length,
+  });
+  const points = answered.at(-1)?.data?.points;
+  const step = useMemo(() => minutesPerRow(points ?? []), [points]);
 
   const start = useStartChange();
   const change = monitoringStart();
@@ -49,38 +55,44 @@ export function ChartList({ period, cardWidth, onRefresh }: Props) {
     refetch: onRefresh,
   };
 
-  const content = reads.every(({ data }) => data?.points.length === 0) ? (
-    <EmptyState
-      icon="chart-line"
-      title={t('monitoring.empty')}
-      message={recording?.isOn ? t('monitoring.alreadyOn', { count: recording.daysKept }) : undefined}
-      action={recording?.isOn === false ? turnOn : undefined}
-    />
-  ) : (
-    // The key keeps the cards and their scroll position when the first reply ends the loading state.
-    <ScrollBody key="cards" onRefresh={onRefresh} contentStyle={styles.cards}>
-      {recording?.isOn === false && (
-        <Notice tone="warning" text={t('monitoring.isOff')}>
-          <Button variant="text" {...turnOn} label={t('monitoring.turnOn.action')} />
-        </Notice>
-      )}
-      {cardWidth > 0 &&
-        charts.map((chart) => {
-          const { data, error, refetch } = histories[chart.series];
-          return (
-            <ChartCard
-              key={chart.name}
-              chart={chart}
-              history={data}
-              error={error}
-              onRetry={refetch}
-              width={cardWidth}
-              touched={touched}
-            />
-          );
-        })}
-    </ScrollBody>
-  );
+  const content =
+    reads.every(({ data }) => data?.points.length === 0) && !isLoading ? (
+      <EmptyState
+        icon="chart-line"
+        title={t(recording?.isOn ? 'monitoring.nothingYet' : 'monitoring.empty')}
+        message={recording?.isOn ? t('monitoring.alreadyOn', { count: recording.daysKept }) : undefined}
+        action={recording?.isOn === false ? turnOn : undefined}
+      />
+    ) : (
+      // The key keeps the cards and their scroll position when the first reply ends the loading state.
+      <ScrollBody key="cards" onRefresh={onRefresh} contentStyle={styles.cards}>
+        {recording?.isOn === false && (
+          <Notice tone="warning" text={t('monitoring.isOff')}>
+            <Button variant="text" {...turnOn} label={t('monitoring.turnOn.action')} />
+          </Notice>
+        )}
+        {step > 1 && (
+          <Text variant="caption" tone="muted">
+            {t('monitoring.sampled', { minutes: step })}
+          </Text>
+        )}
+        {cardWidth > 0 &&
+          charts.map((chart) => {
+            const { data, error, refetch } = histories[chart.series];
+            return (
+              <ChartCard
+                key={chart.name}
+                chart={chart}
+                history={data}
+                error={error}
+                onRetry={refetch}
+                width={cardWidth}
+                touched={touched}
+              />
+            );
+          })}
+      </ScrollBody>
+    );
 
   return (
     <Loaded query={whole} skeleton={content}>

@@ -14,5 +14,6 @@ export const monitoringStart = (): Change => ({
   },
   run: startRecording,
   done: () => msg('monitoring.turnOn.done'),
+  quiet: true,
   refresh: [recordingQuery.key],
 });
