@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../styles/theme';
 import { space, TOUCH_TARGET } from '../styles/tokens';
@@ -42,26 +42,36 @@ function KeyCap({ label, onPress, icon, accent, isHeld, disabled }: Key) {
   );
 }
 
+interface Props {
+  keys: Key[];
+  /** These come first, and stay while the others scroll. */
+  pinned?: Key[];
+}
+
 /** The keys that a phone's keyboard lacks or hides, for a screen's footer. A tap leaves the keyboard open. */
-export function KeyRow({ keys }: { keys: Key[] }) {
+export function KeyRow({ keys, pinned }: Props) {
+  const caps = (some: Key[]) => some.map((key) => <KeyCap key={key.label} {...key} />);
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.keys}
-    >
-      {keys.map((key) => (
-        <KeyCap key={key.label} {...key} />
-      ))}
-    </ScrollView>
+    <View style={styles.row}>
+      {pinned && <View style={[styles.keys, styles.pinned]}>{caps(pinned)}</View>}
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[styles.keys, styles.scrolling, pinned && styles.afterPinned]}
+      >
+        {caps(keys)}
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
-  keys: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.sm, paddingVertical: 6 },
+  row: { flexDirection: 'row' },
+  keys: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.sm, paddingVertical: 6 },
+  pinned: { paddingRight: space.xs },
+  scrolling: { flexGrow: 1 },
+  afterPinned: { paddingLeft: 0 },
   key: {
     flexGrow: 1,
     minWidth: TOUCH_TARGET,

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Services } from '../device/services';
 import { onMoved } from '../panel/files/moves';
 import { createDrafts } from '../storage/drafts';
+import { createCommandStore } from '../storage/commands';
 import { serverRecords, statusRecords } from '../storage/servers';
 import { SETTINGS_ID, settingsRecords } from '../storage/settings';
 import { createStorage } from '../storage/storage';
@@ -60,6 +61,7 @@ export function createRuntime(device: Services, storedChanges: StoredChanges) {
     sheets,
     storage,
     drafts,
+    commands: createCommandStore(services, storage),
     queries,
     connections,
     toasts,

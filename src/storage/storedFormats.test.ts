@@ -4,13 +4,14 @@ import release100 from '../../test/stored/1.0.0.json';
 import release110 from '../../test/stored/1.1.0.json';
 import { memoryTextStore } from '../../test/support/memoryServices';
 import { activityRecords } from './activity';
+import { plainHistoryRecords, plainSavedRecords } from './commands';
 import { dismissalRecords } from './dismissals';
 import { editorSettingsRecords } from './editorSettings';
 import { installationRecords } from './installation';
 import { serverRecords, statusRecords } from './servers';
 import { settingsRecords } from './settings';
 import { createStorage } from './storage';
-import { historyRecords, keyLoginConsents, savedCommandRecords, textSizeRecords } from './terminal';
+import { keyLoginConsents, textSizeRecords } from './terminal';
 
 const kinds = [
   serverRecords,
@@ -20,8 +21,8 @@ const kinds = [
   dismissalRecords,
   installationRecords,
   editorSettingsRecords,
-  historyRecords,
-  savedCommandRecords,
+  plainHistoryRecords,
+  plainSavedRecords,
   keyLoginConsents,
   textSizeRecords,
 ];

@@ -62,9 +62,12 @@ test('history and saved commands outlast a restart, without any secret', async (
   await card(page, 'Shop').click();
   await goTo(page, 'Terminal', 'Previous command');
   await expect(commandField(page)).toHaveValue('sudo ls');
-  expect(await page.evaluate(() => JSON.stringify([sessionStorage, localStorage]))).not.toContain('hunter2');
+  expect(await page.evaluate(() => JSON.stringify([sessionStorage, localStorage]))).not.toMatch(
+    /hunter2|sudo/,
+  );
 
-  await goTo(page, 'Next command', 'More actions', 'Commands');
+  await commandField(page).fill('ls /www');
+  await goTo(page, 'Saved commands');
   await page.getByRole('radio', { name: 'History' }).click();
   await goTo(page, 'Save sudo ls', 'Clear history', 'Clear');
   await expect(page.getByText('The last 100 commands')).toBeVisible();
@@ -84,6 +87,42 @@ test('asks for an SSH login where the key gives no shell', async ({ page, openSe
   await expect(page.getByRole('dialog').getByText('SSH refused this login')).toBeVisible();
   await logIn(page);
   await expect(output(page)).toContainText('deploy@web-01:~$');
+});
+
+test("one tap leads back to the API key's shell", async ({ page, openServer }) => {
+  await openShell(page, await openServer('baota-11.7'));
+  await goTo(page, 'More actions', 'SSH login');
+  await logIn(page, 'wrong');
+  await expect(page.getByRole('dialog').getByText('SSH refused')).toBeVisible();
+  await goTo(page, 'Cancel', 'Use the API key instead');
+  await expect(page.getByText('connected', { exact: true })).toBeVisible();
+
+  await goTo(page, 'More actions', 'SSH login');
+  await page.getByLabel('SSH user').fill('deploy');
+  await logIn(page);
+  await expect(output(page)).toContainText('deploy@');
+  await goTo(page, 'More actions', 'Forget SSH login', 'Use the API key instead');
+  await expect(output(page)).toContainText(/deploy@.*root@/);
+});
+
+test('bt restart leads to Restart panel, and Ctrl-C stays while the keys scroll', async ({
+  page,
+  openServer,
+}) => {
+  const standIn = await openServer('aapanel-8.29');
+  const shell = await openShell(page, standIn);
+  await control(page, 'PgDn').scrollIntoViewIfNeeded();
+  await expect(control(page, 'Ctrl-C')).toBeInViewport();
+
+  await run(page, 'bt restart');
+  await goTo(page, 'Restart panel');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Restart/ })
+    .click();
+  await expect.poll(() => standIn.calls.some(({ action }) => action === 'ReWeb')).toBe(true);
+  await expect(commandField(page)).toHaveValue('');
+  expect(shell.typed).toBe('');
 });
 
 test('one server gets nothing typed for another', async ({ page, startPanel, openApp }) => {
@@ -147,7 +186,7 @@ test('output reaches neither the clipboard nor a link, and types only numbers', 
   const touched = await output(page).evaluate(
     () => document.elementFromPoint(30, 16)?.parentElement?.className,
   );
-  expect([touched, await clipboard(page)]).toEqual(['glass', 'mine']);
+  expect([touched, await clipboard(page)]).toEqual(['overlay', 'mine']);
 });
 
 test('Open terminal here enters the folder, but not over a running program', async ({ page, openServer }) => {

@@ -21,13 +21,15 @@ scenes('terminal', async ({ page, openServer, capture }) => {
   await goTo(page, 'Save');
   await capture('saved');
   await page.getByRole('radio', { name: 'History' }).click();
-  await goTo(page, 'Save uptime');
+  await goTo(page, 'Save ls /www');
   await capture('history');
   await goTo(page, 'Close');
 
   await run(page, 'cd /www/wwwroot/shop.example.test\ngit pull --ff-only\nphp artisan migrate');
   await capture('paste');
   await goTo(page, 'Cancel');
+  await run(page, 'bt restart');
+  await capture('restart');
   await run(page, 'sudo ls');
   await expect(control(page, 'Show input')).toBeVisible();
   await commandField(page).fill('a password');

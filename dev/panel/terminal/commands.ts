@@ -5,7 +5,7 @@ import { readingsAt } from '../machine/readings';
 import type { Shell } from './shell';
 
 const HELP = `This shell is a stand-in, and runs nothing. It knows:
-  cd clear echo exit ls pwd stty uptime whoami
+  cd clear df echo exit free ls pwd ss stty uptime whoami
   ping, top    run until Ctrl-C
   sudo         asks for a password
   flood [N]    prints N lines, or never stops
@@ -39,6 +39,46 @@ function changeFolder(shell: Shell, [path = shell.home]: string[]) {
   return '';
 }
 
+const columns = (rows: (string | number)[][]) =>
+  rows
+    .map(
+      (cells) =>
+        `${cells
+          .map((cell) => String(cell).padEnd(10))
+          .join('')
+          .trimEnd()}\n`,
+    )
+    .join('');
+
+const diskUse = ({ machine }: Shell) =>
+  columns([
+    ['Size', 'Used', 'Use%', 'Mounted on'],
+    ...machine.profile.disks.map(({ path, sizeGB, usedPct }) => [
+      `${sizeGB}G`,
+      `${Math.round((sizeGB * usedPct) / 100)}G`,
+      `${usedPct}%`,
+      path,
+    ]),
+  ]);
+
+function memoryUse({ machine: { profile } }: Shell) {
+  const share = (percent: number) => `${((profile.memoryMB * percent) / 102_400).toFixed(1)}Gi`;
+  return columns([
+    ['', 'total', 'used', 'available'],
+    ['Mem:', share(100), share(profile.memoryPct), share(100 - profile.memoryPct)],
+  ]);
+}
+
+const listeningPorts = () =>
+  columns([
+    ['State', 'Local', 'Process'],
+    ...Object.entries({ 22: 'sshd', 80: 'nginx', 443: 'nginx', 3306: 'mysqld' }).map(([port, name]) => [
+      'LISTEN',
+      `*:${port}`,
+      name,
+    ]),
+  ]);
+
 function leave(shell: Shell, how: 'onExit' | 'dropLink') {
   if (how === 'onExit') shell.print(shell.machine.say('logout\n', '登出\n'));
   shell.close();
@@ -50,12 +90,15 @@ function leave(shell: Shell, how: 'onExit' | 'dropLink') {
 export const commands = new Map<string, (shell: Shell, words: string[]) => string>([
   ['cd', changeFolder],
   ['clear', () => '\x1b[H\x1b[2J\x1b[3J'],
+  ['df', diskUse],
   ['echo', (_shell, words) => `${words.join(' ')}\n`],
   ['exit', (shell) => leave(shell, 'onExit')],
+  ['free', memoryUse],
   ['help', () => HELP],
   ['ls', list],
   ['pwd', ({ folder }) => `${folder}\n`],
   ['reboot', (shell) => leave(shell, 'dropLink')],
+  ['ss', listeningPorts],
   ['stty', ({ size }) => `${size.rows} ${size.cols}\n`],
   ['uptime', ({ machine }) => ` ${uptimeLine(machine)}\n`],
   ['whoami', ({ user }) => `${user}\n`],

@@ -10,7 +10,7 @@ import type { Runtime } from '../../runtime/runtime';
 import { monoFont } from '../../styles/tokens';
 
 /** True once fonts and saved data are in. The servers are asked for their status without waiting for that. */
-export function useStartup({ loaded, connections, status, toasts }: Runtime) {
+export function useStartup({ loaded, commands, connections, status, toasts }: Runtime) {
   const [isReady, setReady] = useState(false);
 
   useEffect(() => {
@@ -23,11 +23,13 @@ export function useStartup({ loaded, connections, status, toasts }: Runtime) {
       () => {
         connections.doubtAll();
         void status.refreshAll('automatic');
+        // After a failure the plain copies stay, and the next launch tries again.
+        commands.encryptPlainCopies().catch(() => undefined);
       },
       () => toasts.show({ text: t('errors.storage'), isError: true }),
     );
     void Promise.allSettled([fonts, data]).then(() => setReady(true));
-  }, [loaded, connections, status, toasts]);
+  }, [loaded, commands, connections, status, toasts]);
 
   useEffect(() => {
     if (isReady) hide();

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import type { Toast } from '../../runtime/toasts';
 import { errorMessage } from '../../utils/errorMessage';
 import { useRuntime } from './useRuntime';
 
@@ -8,7 +9,7 @@ export function useToast() {
   const { toasts } = useRuntime();
   return useMemo(
     () => ({
-      show: (text: string) => toasts.show({ text }),
+      show: (text: string, action?: Toast['action']) => toasts.show({ text, action }),
       failure: (error: unknown) => toasts.show({ text: errorMessage(error), isError: true }),
     }),
     [toasts],

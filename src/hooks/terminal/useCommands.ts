@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { useStore } from 'zustand';
 
 import { t } from '../../locales';
 import { straighten, withoutHiddenKeys } from '../../panel/terminal/typedText';
-import { historyRecords, LONGEST_KEPT_COMMAND, savedCommandRecords } from '../../storage/terminal';
-import { useRecords, useStored } from '../app/useRecords';
+import { LONGEST_KEPT_COMMAND, noCommands, type Commands } from '../../storage/commands';
+import { useRuntime } from '../app/useRuntime';
 import { useToast } from '../app/useToast';
 import { useServer } from '../panel/useServer';
 
@@ -19,16 +20,17 @@ export const savedCommandRule = z.object({
 export function useCommands() {
   const { id } = useServer();
   const toast = useToast();
-  const savedLists = useRecords(savedCommandRecords);
-  const histories = useRecords(historyRecords);
-  const changeSaved = (change: (saved: string[]) => string[]) =>
-    void savedLists.update(id, (saved = []) => change(saved)).catch(toast.failure);
+  const { commands } = useRuntime();
+  const { saved, history } = useStore(commands.state, (all) => all[id] ?? noCommands);
+  const update = (change: (current: Commands) => Partial<Commands>) =>
+    void commands.update(id, change).catch(toast.failure);
 
   return {
-    saved: useStored(savedCommandRecords, (lists) => lists[id]) ?? [],
-    recent: useStored(historyRecords, (lists) => lists[id])?.map(({ command }) => command) ?? [],
-    save: (command: string) => changeSaved((saved) => [...new Set([...saved, command])]),
-    unsave: (command: string) => changeSaved((saved) => saved.filter((one) => one !== command)),
-    clearHistory: () => void histories.remove(id).catch(toast.failure),
+    saved,
+    recent: history.map(({ command }) => command),
+    save: (command: string) => update((current) => ({ saved: [...new Set([...current.saved, command])] })),
+    unsave: (command: string) =>
+      update((current) => ({ saved: current.saved.filter((one) => one !== command) })),
+    clearHistory: () => update(() => ({ history: [] })),
   };
 }

@@ -20,7 +20,10 @@ export const terminal = {
   tooLong: 'That is over 32,000 characters. Upload it under Files instead.',
   noPanelSession: 'The panel gave no session for its terminal. Try again.',
   joined:
-    'This panel keeps one shell, and it was already open. It may be another user’s, or be running a program.',
+    'Your login was not used or saved. This panel keeps one shell, and it was already open, perhaps as another user. To log in, send exit first.',
+  useApiKey: 'Use the API key instead',
+  stopsPanel: 'This command stops the panel, and this shell ends with it. The panel may not start again.',
+  sendAnyway: 'Send anyway',
   phases: { connecting: 'connecting', connected: 'connected', disconnected: 'closed' },
   keys: { up: 'Up', down: 'Down', left: 'Left', right: 'Right', home: 'Home', end: 'End', enter: 'Enter' },
   direct: { on: 'Direct mode', off: 'Line mode', up: 'Cursor up', down: 'Cursor down' },
@@ -34,6 +37,7 @@ export const terminal = {
     clearAction: 'Clear',
   },
   commands: {
+    open: 'Saved commands',
     title: 'Commands',
     saved: { name: 'Saved', empty: 'Nothing saved yet. Add a command here, or star one in History.' },
     recent: { name: 'History', empty: 'The last 100 commands that you send to this server appear here.' },
@@ -42,7 +46,7 @@ export const terminal = {
     save: 'Save {{command}}',
     unsave: 'Remove {{command}} from saved',
     emptyRule: 'Enter a command.',
-    lengthRule: 'A saved command holds at most 2,000 characters.',
+    lengthRule: 'A saved command can have at most 2,000 characters.',
   },
   paste: {
     title_one: 'Send this line?',
@@ -94,9 +98,9 @@ export const terminal = {
     'needs-update':
       'This panel needs an update: its release does not open the terminal for an API key. Use 6.8.27 or later.',
     'no-socket':
-      'The terminal’s connection was turned down. A proxy in front of the panel has to pass WebSocket upgrades.',
+      'The terminal’s connection was refused. A proxy in front of the panel has to pass WebSocket upgrades.',
     timeout: 'No shell opened within 40 seconds.',
-    dropped: 'The link to the server broke.',
+    dropped: 'The connection was lost.',
     exited: 'The shell has ended.',
     closed: 'You closed the connection.',
     background: 'The app went to the background.',

@@ -21,7 +21,11 @@ export const terminal: Translation<typeof english> = {
   copied_other: '已复制 {{count}} 行',
   tooLong: '内容超过 32,000 个字符，请改在“文件”中上传。',
   noPanelSession: '面板未能为终端建立会话，请重试。',
-  joined: '此面板只保留一个终端会话，且该会话此前已打开。它可能属于其他用户，或正在运行程序。',
+  joined:
+    '你的登录信息未被使用，也未保存。此面板只保留一个终端会话，且它此前已打开，可能属于其他用户。如需登录，请先发送 exit。',
+  useApiKey: '改用 API 密钥',
+  stopsPanel: '此命令会停止面板，当前终端会话也会随之结束，面板可能无法再启动。',
+  sendAnyway: '仍然发送',
   phases: { connecting: '连接中', connected: '已连接', disconnected: '已断开' },
   keys: { up: '上', down: '下', left: '左', right: '右', home: 'Home', end: 'End', enter: '回车' },
   direct: { on: '直接输入模式', off: '整行输入模式', up: '光标上移', down: '光标下移' },
@@ -34,6 +38,7 @@ export const terminal: Translation<typeof english> = {
     clearAction: '清空',
   },
   commands: {
+    open: '常用命令',
     title: '命令列表',
     saved: { name: '常用命令', empty: '还没有常用命令。可在此添加，或在历史命令中点按星标。' },
     recent: { name: '历史命令', empty: '这里会显示最近发送到此服务器的 100 条命令。' },

@@ -1,5 +1,5 @@
 const secretWord =
-  /pass ?(word|phrase|code|wort)|passwd|mot de passe|verification code|\bPIN\b|密码|密碼|口令/i;
+  /pass ?(word|phrase|code|wort)|passwd|mot de passe|verification code|\b(PIN|token|secret|(api|access) key)\b|令牌|密钥|密码|密碼|口令/i;
 const question = /[:：?？>]$|^(please )?(re-?)?(enter|type)\b|^请?输入/i;
 /** `root@shop:~#` or `[root@shop ~]#`, perhaps after a virtual environment's name, with nothing typed. */
 const emptyShellPrompt = /^(?:\(\S+\) )?\[?([\w.-]+@[\w.-]+)(?::[~/][^#$]*| [^#$]+\])[#$]$/;

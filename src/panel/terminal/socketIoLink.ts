@@ -1,3 +1,4 @@
+import stripAnsi from 'strip-ansi';
 import { z } from 'zod';
 
 import { msg } from '../../locales';
@@ -8,11 +9,18 @@ import { closeReason, closeReasonOfEarlyClose, failedWith } from './closeReasons
 import { CTRL_C, ENTER } from './keys';
 import type { TerminalLink, TerminalListener } from './link';
 import { loginMessage, type SshLogin } from './login';
+import { promptOwner } from './prompts';
 import { createChunkMender } from './pythonBytes';
 import { connectSocketIo } from './socketIoClient';
 
 /** Joining a shell that is still open shows nothing, and a refusal can take over 4 s. */
 const JOINED_AFTER_MS = 6000;
+
+/** Only a new shell shows the last login, or this user's prompt, unasked. A running program prints other things. */
+const showsNewShell = (output: string, { user }: SshLogin) =>
+  stripAnsi(output)
+    .split(/[\r\n]/)
+    .some((line) => line.startsWith('Last login:') || promptOwner(line)?.startsWith(`${user}@`));
 
 /** These come as ordinary output, on a socket that stays open. */
 const notices = new Map<string, Parameters<typeof closeReason>[0]>([
@@ -42,12 +50,14 @@ export async function openSocketIoLink(
   const send = (message: string | object) => void client.emit('webssh', message);
   const mend = createChunkMender();
   let shell: 'started' | 'joined' | null = null;
+  let firstOutput = '';
   let joining: ReturnType<typeof setTimeout> | undefined;
 
   function open(how: typeof shell) {
     if (shell) return;
     shell = how;
     listener.onOpen(how === 'joined');
+    if (firstOutput) listener.onOutput(firstOutput);
   }
 
   function onBroken({ description: cause }: { description?: TransportError | PanelError }) {
@@ -67,8 +77,9 @@ export async function openSocketIoLink(
       shell = null;
       return listener.onEnd(closeReason(reason));
     }
-    open('started');
-    listener.onOutput(mend(chunk));
+    if (shell) return listener.onOutput(mend(chunk));
+    firstOutput += mend(chunk);
+    if (showsNewShell(firstOutput.slice(-2000), login)) open('started');
   });
   client.on('connect_error', onBroken).on('error', onBroken);
   client.on('disconnect', () => onBroken({}));

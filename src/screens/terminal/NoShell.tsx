@@ -11,10 +11,12 @@ import { layout } from '../../styles/layout';
 import { terminalColors } from '../../styles/terminalColors';
 import { usePalette } from '../../styles/theme';
 import { space } from '../../styles/tokens';
+import { ApiKeyButton } from './ApiKeyButton';
 import type { LeadsToLogin } from './props';
 
 /** Covers the empty output until there is a shell, and says what stands in the way of one. */
-export function NoShell({ terminal: { session, access }, onLogIn }: LeadsToLogin) {
+export function NoShell({ terminal, onLogIn }: LeadsToLogin) {
+  const { session, access } = terminal;
   const t = useText();
   const cover = [StyleSheet.absoluteFill, { backgroundColor: usePalette().background }];
   const disabled = !useIsConnected();
@@ -74,6 +76,7 @@ export function NoShell({ terminal: { session, access }, onLogIn }: LeadsToLogin
           action={{ label: t('common.retry'), onPress: access.connect, disabled }}
         />
       )}
+      <ApiKeyButton terminal={terminal} variant="outlined" style={styles.otherWay} />
     </View>
   );
 }
@@ -81,6 +84,7 @@ export function NoShell({ terminal: { session, access }, onLogIn }: LeadsToLogin
 const styles = StyleSheet.create({
   choices: { paddingHorizontal: space.lg, paddingBottom: space.md },
   choice: { flexGrow: 1, flexBasis: 240 },
+  otherWay: { alignSelf: 'center', marginBottom: space.lg },
   waiting: { alignItems: 'center', justifyContent: 'center', gap: space.md },
   waitingText: { color: terminalColors.white },
 });

@@ -1,9 +1,11 @@
 import { useStore } from 'zustand';
 
+import { useDialog } from '../../components/DialogHost';
 import { KeyRow, type Key } from '../../components/KeyRow';
 import { useCanType } from '../../hooks/terminal/useCanType';
 import { useText } from '../../locales/useText';
 import { CTRL_C, cursorKey, ESCAPE, TAB, type CursorKey } from '../../panel/terminal/keys';
+import { CommandsDialog } from './CommandsDialog';
 import type { TerminalProps } from './props';
 
 const commonSymbols = [...'|/-'];
@@ -12,6 +14,7 @@ const arrows = ['left', 'right', 'up', 'down'] as const;
 
 export function TerminalKeys({ terminal: { session, typing } }: TerminalProps) {
   const t = useText();
+  const dialog = useDialog();
   const disabled = !useCanType(session);
   const isDirect = useStore(typing.state, (state) => state.isDirect);
   const isCtrlHeld = useStore(typing.state, (state) => state.isCtrlHeld);
@@ -26,8 +29,15 @@ export function TerminalKeys({ terminal: { session, typing } }: TerminalProps) {
 
   return (
     <KeyRow
-      keys={[
+      pinned={[
         { ...key('Ctrl-C', CTRL_C), accent: true },
+        {
+          label: t('terminal.commands.open'),
+          icon: 'star-outline',
+          onPress: () => dialog.open(<CommandsDialog onChoose={typing.replace} />),
+        },
+      ]}
+      keys={[
         key('Esc', ESCAPE),
         key('Tab', TAB),
         { label: 'Ctrl', isHeld: isCtrlHeld, disabled, onPress: typing.toggleCtrl },

@@ -5,15 +5,18 @@ import { useStore } from 'zustand';
 import { useDialog } from '../../components/DialogHost';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { useToast } from '../../hooks/app/useToast';
+import { useApiKeyShell } from '../../hooks/terminal/useApiKeyShell';
 import { useTextSize } from '../../hooks/terminal/useTextSize';
 import { useText } from '../../locales/useText';
 import { CommandsDialog } from './CommandsDialog';
 import type { LeadsToLogin } from './props';
 
-export function TerminalMenu({ terminal: { session, access, typing, post }, onLogIn }: LeadsToLogin) {
+export function TerminalMenu({ terminal, onLogIn }: LeadsToLogin) {
+  const { session, access, typing, post } = terminal;
   const t = useText();
   const toast = useToast();
   const dialog = useDialog();
+  const apiKeyShell = useApiKeyShell(terminal);
   const { larger, smaller } = useTextSize();
   const isConnected = useStore(session.state, (state) => state.phase === 'connected');
   const hasOutput = useStore(session.state, (state) => state.hasHadShell);
@@ -21,18 +24,13 @@ export function TerminalMenu({ terminal: { session, access, typing, post }, onLo
   const user = useStore(access.state, (state) => state.login?.user);
   const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
 
-  function fillIn(command: string) {
-    typing.setDirect(false);
-    typing.insert(command);
-  }
-
   return (
     <OverflowMenu
       actions={[
         hasOutput && {
           label: t('terminal.commands.title'),
           icon: 'star-outline',
-          onPress: () => dialog.open(<CommandsDialog onChoose={fillIn} />),
+          onPress: () => dialog.open(<CommandsDialog onChoose={typing.replace} />),
         },
         isConnected && {
           label: t(isDirect ? 'terminal.direct.off' : 'terminal.direct.on'),
@@ -52,13 +50,14 @@ export function TerminalMenu({ terminal: { session, access, typing, post }, onLo
         hasOutput && { label: t('terminal.largerText'), icon: 'format-font-size-increase', ...larger },
         hasOutput && { label: t('terminal.smallerText'), icon: 'format-font-size-decrease', ...smaller },
         { label: t('terminal.login.title'), icon: 'key-outline', onPress: onLogIn },
+        apiKeyShell && { ...apiKeyShell, icon: 'api' },
         user !== undefined && {
           label: t('terminal.login.forget'),
           icon: 'key-remove',
           onPress: () =>
             void access
               .forget()
-              .then(() => toast.show(t('terminal.login.forgotten', { user })), toast.failure),
+              .then(() => toast.show(t('terminal.login.forgotten', { user }), apiKeyShell), toast.failure),
         },
         isConnected && {
           label: t('terminal.disconnect'),

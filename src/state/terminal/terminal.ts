@@ -1,7 +1,7 @@
 import { t } from '../../locales';
 import type { ToTerminalPage } from '../../pages/terminal/messages';
 import type { Runtime } from '../../runtime/runtime';
-import { historyRecords, LONGEST_KEPT_COMMAND, withCommand } from '../../storage/terminal';
+import { LONGEST_KEPT_COMMAND } from '../../storage/commands';
 import { errorMessage } from '../../utils/errorMessage';
 import { createAccess } from './access';
 import { createSession } from './session';
@@ -11,19 +11,18 @@ export type Terminal = ReturnType<typeof createTerminal>;
 
 /** One server's terminal, without its screen. */
 export function createTerminal(runtime: Runtime, serverId: string, post: (message: ToTerminalPage) => void) {
-  const { connections, storage, questions, toasts } = runtime;
+  const { commands, connections, questions, toasts } = runtime;
   const complain = (text: string) => toasts.show({ text, isError: true });
   const onFailure = (error: unknown) => complain(errorMessage(error));
-  const histories = storage.open(historyRecords);
+  commands.load(serverId).catch(onFailure);
   const session = createSession(() => connections.panelOf(serverId), post);
 
   const typing = createTyping({
     session,
     history: {
-      list: () => histories.state.getState()[serverId]?.map(({ command }) => command) ?? [],
+      list: () => commands.state.getState()[serverId]?.history.map(({ command }) => command) ?? [],
       add(command) {
-        if (command.length > LONGEST_KEPT_COMMAND) return;
-        histories.update(serverId, (history) => withCommand(command, history)).catch(onFailure);
+        if (command.length <= LONGEST_KEPT_COMMAND) commands.addToHistory(serverId, command).catch(onFailure);
       },
     },
     confirmLines: (lines) =>

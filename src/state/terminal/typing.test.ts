@@ -1,6 +1,7 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 
+import { CLEAR_LINE } from '../../panel/terminal/keys';
 import { createTyping, isMasked } from './typing';
 
 function setUp({ agrees = true, history = [] as string[] } = {}) {
@@ -66,6 +67,47 @@ describe('a line', () => {
     toggleCtrl();
     ['a|bd', 'a|bc'].forEach(change);
     expect([sent, text()]).toEqual([['\x04'], 'a|bc']);
+  });
+
+  test('is sent once for a double tap, and a later bare Enter still goes', async () => {
+    vi.useFakeTimers();
+    onTestFinished(() => void vi.useRealTimers());
+    const { change, submit, sent } = setUp();
+    change('apt upgrade');
+    await submit();
+    vi.advanceTimersByTime(300);
+    await submit();
+    expect(sent).toEqual(['apt upgrade\r']);
+    vi.advanceTimersByTime(1000);
+    await submit();
+    expect(sent).toEqual(['apt upgrade\r', '\r']);
+  });
+
+  test('is replaced by a saved command, along with the part that Tab handed over', async () => {
+    const { change, press, replace, submit, sent } = setUp();
+    change('ls /www/ww');
+    press('\t');
+    change('shop');
+    replace('uptime');
+    await submit();
+    expect(sent).toEqual(['ls /www/ww\t', CLEAR_LINE, 'uptime\r']);
+  });
+
+  test.each([
+    ['bt restart', true],
+    ['sudo bt 1', true],
+    ['cd /tmp && /etc/init.d/bt restart 2>&1', true],
+    ['service bt stop', true],
+    ['bt 14', false],
+    ['echo bt restart', false],
+    ['debt stop', false],
+  ])('“%s” is held back as stopping the panel: %s', async (line, isHeld) => {
+    const { change, submit, sendAnyway, sent, state } = setUp();
+    change(line);
+    await submit();
+    expect([state.getState().wouldStopPanel, sent.length]).toEqual([isHeld, isHeld ? 0 : 1]);
+    if (isHeld) await sendAnyway();
+    expect([state.getState().wouldStopPanel, sent]).toEqual([false, [`${line}\r`]]);
   });
 
   test('past the limit is refused, and the field keeps what it had', () => {

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { BACKSPACE, CTRL_C, ENTER, TAB, textAsKeys, withCtrl } from '../../panel/terminal/keys';
+import { BACKSPACE, CLEAR_LINE, CTRL_C, ENTER, TAB, textAsKeys, withCtrl } from '../../panel/terminal/keys';
+import { stopsPanel } from '../../panel/terminal/panelCommands';
 import { editBetween, LONGEST_INPUT, straighten, withoutHiddenKeys } from '../../panel/terminal/typedText';
 import type { Session } from './session';
 
@@ -12,8 +13,11 @@ interface Parts {
   onTooLong: () => void;
 }
 
+/** A second tap on Send finds the field empty, and its bare Enter would answer the command's first question. */
+const DOUBLE_TAP_MS = 600;
+
 /** `isSecret` stays with text that was typed under a mask, even once its prompt has gone. */
-const emptyDraft = { text: '', isSecret: false, isRevealed: false };
+const emptyDraft = { text: '', isSecret: false, isRevealed: false, wouldStopPanel: false };
 const initial = { ...emptyDraft, isDirect: false, isCtrlHeld: false, isHidden: false };
 
 export const isMasked = ({ isHidden, isSecret, isRevealed }: typeof initial, wantsSecret: boolean) =>
@@ -28,8 +32,14 @@ export function createTyping({ session, history, confirmLines, onTooLong }: Part
   let cursor: number | null = null;
   /** Tab gave the shell the start of this line, so the field holds only a part of the command. */
   let isContinuation = false;
+  let sentAt = 0;
 
-  const draft = ({ text, isSecret, isRevealed } = state.getState()) => ({ text, isSecret, isRevealed });
+  const draft = ({ text, isSecret, isRevealed } = state.getState()) => ({
+    ...emptyDraft,
+    text,
+    isSecret,
+    isRevealed,
+  });
   const asKeys = (text: string) => textAsKeys(text, session.state.getState().screen.bracketsPastes);
 
   function holdsSecret() {
@@ -38,7 +48,7 @@ export function createTyping({ session, history, confirmLines, onTooLong }: Part
   }
 
   function write(text: string) {
-    state.setState(text === '' ? emptyDraft : { text, isSecret: holdsSecret() });
+    state.setState(text === '' ? emptyDraft : { text, isSecret: holdsSecret(), wouldStopPanel: false });
     if (text === '') stepsBack = 0;
   }
 
@@ -54,8 +64,15 @@ export function createTyping({ session, history, confirmLines, onTooLong }: Part
 
   async function submit() {
     const { text, isDirect } = state.getState();
+    if (!session.canType() || (!isDirect && text === '' && Date.now() - sentAt < DOUBLE_TAP_MS)) return;
+    const isCommand = !holdsSecret() && !session.state.getState().screen.isFullScreen;
+    if (isCommand && stopsPanel(straighten(text))) state.setState({ wouldStopPanel: true });
+    else await send();
+  }
+
+  async function send() {
+    const { text, isDirect } = state.getState();
     if (isDirect) return press(ENTER);
-    if (!session.canType()) return;
     const isSecret = holdsSecret();
     const line = (isSecret ? text : straighten(text)).replace(/\n+$/, '');
     if (
@@ -63,7 +80,9 @@ export function createTyping({ session, history, confirmLines, onTooLong }: Part
       !(await confirmLines((isSecret ? line.replace(/.+/g, '•••') : line).split('\n')))
     )
       return;
-    if (!session.type(asKeys(line) + ENTER)) return;
+    // A second tap asks its question too, and by then the lines have been sent.
+    if (state.getState().text !== text || !session.type(asKeys(line) + ENTER)) return;
+    sentAt = Date.now();
     if (!isSecret && !isContinuation && /^\S/.test(line)) history.add(line);
     isContinuation = false;
     write('');
@@ -115,10 +134,20 @@ export function createTyping({ session, history, confirmLines, onTooLong }: Part
     state,
     change,
     submit,
+    /** Sends a line that `submit` held back. */
+    sendAnyway: send,
     press,
     setDirect,
     toggleCtrl: () => state.setState(({ isCtrlHeld }) => ({ isCtrlHeld: !isCtrlHeld })),
     onCursorMove: (place: number) => void (cursor = place),
+
+    /** Puts a whole command in place of the line, and of any part that Tab has handed to the shell. */
+    replace(text: string) {
+      setDirect(false);
+      if (isContinuation && session.type(CLEAR_LINE)) isContinuation = false;
+      [stepsBack, cursor] = [0, null];
+      state.setState({ ...emptyDraft, text });
+    },
 
     insert(addition: string) {
       const { text, isDirect } = state.getState();
