@@ -3,6 +3,7 @@ import { backups } from './backups';
 import { databases } from './databases';
 import { editor } from './editor';
 import { files } from './files';
+import { firewall } from './firewall';
 import { ftp } from './ftp';
 import { helper } from './helper';
 import { logs } from './logs';
@@ -33,5 +34,6 @@ export const areas: Area[] = [
   tasks,
   monitoring,
   logs,
+  firewall,
   terminal,
 ];

@@ -20,6 +20,7 @@ import type { TerminalRoutes } from './terminal/routes';
 type SystemRoutes = {
   Overview: undefined;
   More: undefined;
+  Firewall: undefined;
   Applications: undefined;
   Processes: { sortBy: 'cpuPct' | 'memoryPct' } | undefined;
 };

@@ -1,6 +1,7 @@
 import { applicationsQuery } from './applications/queries';
 import { firstDatabaseReads } from './databases/queries';
 import { firstFileReads } from './files/queries';
+import { firstFirewallReads } from './firewall/queries';
 import { firstFtpReads } from './ftp/queries';
 import { firstLogReads } from './logs/queries';
 import { firstMonitoringReads } from './monitoring/queries';
@@ -18,6 +19,7 @@ export const firstReads = {
   Applications: () => [applicationsQuery],
   Monitoring: () => firstMonitoringReads(),
   Logs: () => firstLogReads(),
+  Firewall: () => firstFirewallReads(),
   Tasks: () => firstTaskReads(),
   Processes: () => [processesQuery],
 } satisfies Record<string, () => AnyQuery[]>;

@@ -8,6 +8,7 @@ export const queryKeys = {
   edit: ['edit'],
   editor: ['editor'],
   files: ['files'],
+  firewall: ['firewall'],
   ftp: ['ftp'],
   importPlan: ['import-plan'],
   logs: ['logs'],

@@ -1,5 +1,7 @@
 /** What changes touch. Two changes conflict when a target of one is, or is inside, a target of the other. */
 
+export const addressTarget = ({ address }: { address: string }) => `address:${address}`;
+
 export const applicationTarget = ({ id }: { id: string }) => `application:${id}`;
 
 export const databaseTarget = ({ name }: { name: string }) => `database:${name}`;
@@ -7,6 +9,8 @@ export const databaseTarget = ({ name }: { name: string }) => `database:${name}`
 export const ftpTarget = ({ username }: { username: string }) => `ftp:${username}`;
 
 export const pathTarget = (path: string) => `file:${path}`;
+
+export const portTarget = ({ ports }: { ports: string }) => `port:${ports}`;
 
 export const siteTarget = ({ id }: { id: number }) => `site:${id}`;
 

@@ -4,6 +4,7 @@ import { databaseRestoreUndo } from './databases/restore';
 import { saveUndo } from './editor/reverting';
 import { deletionUndo } from './files/recycleBin';
 import { moveUndo } from './files/transfers';
+import { firewallUndoers } from './firewall/changes';
 
 export const allUndoers = (): Undoer[] => [
   siteRestoreUndo,
@@ -11,4 +12,5 @@ export const allUndoers = (): Undoer[] => [
   deletionUndo,
   moveUndo,
   saveUndo,
+  ...firewallUndoers,
 ];

@@ -30,11 +30,23 @@ interface Props<Item> extends Pick<ScrollViewProps, 'onScroll'> {
   search?: string;
   /** Scrolls with the rows. */
   header?: ReactElement;
+  /** Follows the last page. */
+  footer?: ReactElement;
   ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A virtualised list with every state designed. Rows are recycled, so state inside one needs a key. */
-export function List<Item>({ query, keyOf, renderRow, empty, search, header, ref, onScroll }: Props<Item>) {
+export function List<Item>({
+  query,
+  keyOf,
+  renderRow,
+  empty,
+  search,
+  header,
+  footer,
+  ref,
+  onScroll,
+}: Props<Item>) {
   const t = useText();
   const pull = usePullToRefresh(query.refetch);
   const { data, nextPage } = query;
@@ -63,13 +75,15 @@ export function List<Item>({ query, keyOf, renderRow, empty, search, header, ref
         ListHeaderComponent={header}
         ListEmptyComponent={withoutRows}
         ListFooterComponent={
-          nextPage && (
+          nextPage ? (
             <Button
               variant="text"
               label={t('common.loadMore')}
               loading={nextPage.isLoading}
               onPress={nextPage.load}
             />
+          ) : (
+            footer
           )
         }
         onScroll={onScroll}

@@ -88,6 +88,7 @@ export const shared = {
       title: 'Monitoring',
       about: 'History of load, CPU, memory, disk, network',
     },
+    Firewall: { title: 'Firewall', about: 'Open ports and blocked addresses' },
     Logs: {
       title: 'Logs',
       about: 'Of the panel, its tasks and each site',

@@ -5,6 +5,7 @@ import { backups } from './backups';
 import { databases } from './databases';
 import { editor } from './editor';
 import { files } from './files';
+import { firewall } from './firewall';
 import { ftp } from './ftp';
 import { help } from './help';
 import { helper } from './helper';
@@ -39,6 +40,7 @@ export const zh = {
   terminal,
   monitoring,
   logs,
+  firewall,
   tasks,
   ftp,
   settings,

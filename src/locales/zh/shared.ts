@@ -91,6 +91,7 @@ export const shared: Translation<typeof english> = {
       title: '监控',
       about: '负载、CPU、内存、磁盘与网络的历史',
     },
+    Firewall: { title: '防火墙', about: '放行的端口与封禁的 IP' },
     Logs: {
       title: '日志',
       about: '面板、任务与各网站的日志',

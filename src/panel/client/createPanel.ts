@@ -95,6 +95,7 @@ export function createPanel(settings: PanelSettings): Panel {
   }
 
   const view = (lane?: 'background', beginWrite?: () => void): Panel => ({
+    baseUrl,
     get edition() {
       return settings.edition();
     },

@@ -27,6 +27,7 @@ export interface TransferOptions {
 
 /** One server's panel. A route is written as recorded, such as `/site?action=SiteStop`. */
 export interface Panel {
+  readonly baseUrl: string;
   readonly edition: Edition;
   /** The same panel, for reads that no one is waiting for. */
   readonly background: Panel;

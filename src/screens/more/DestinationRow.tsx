@@ -12,6 +12,7 @@ const icons = {
   Processes: 'chip',
   Monitoring: 'chart-line',
   Logs: 'text-box-outline',
+  Firewall: 'shield-outline',
 } as const;
 
 export function DestinationRow({ to }: { to: keyof typeof icons }) {

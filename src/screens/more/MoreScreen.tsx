@@ -18,6 +18,7 @@ export function MoreScreen() {
         <DestinationRow to="Processes" />
         <DestinationRow to="Monitoring" />
         <DestinationRow to="Logs" />
+        <DestinationRow to="Firewall" />
       </ScrollBody>
     </Screen>
   );
