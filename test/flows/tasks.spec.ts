@@ -80,6 +80,33 @@ test('a backup is named after its target, and a change of type clears both', asy
   expect(tasksOf(machine).all.at(-1)).toMatchObject({ sType: 'database', sName: 'ALL', save: 7 });
 });
 
+test("a failed backup says so, with its log's reason", async ({ page, openServer }) => {
+  const { machine } = await openServer();
+  logRun(machine, addTask(machine, { name: 'Back up crm', sType: 'database', sName: 'crm' }), machine.now());
+  await goTo(page, 'More', 'Scheduled Tasks');
+  await expect(control(page, 'Back up crm')).toContainText(
+    "Failed: The specified database 'crm' has no data!",
+  );
+  await expect(control(page, 'Back up shop_db')).toContainText('Succeeded');
+  await goTo(page, 'Clear old sessions');
+  await expect(page.getByText('does not record how this run ended')).toBeVisible();
+});
+
+test("the next run is by the server's clock, though that is 40 minutes fast", async ({
+  page,
+  startPanel,
+  openServer,
+}) => {
+  const standIn = await startPanel();
+  const { machine } = standIn;
+  machine.gate.clockSkewMs = 40 * 60_000;
+  const passed = machine.now().minus({ minutes: 20 });
+  addTask(machine, { name: 'Hourly', type: 'hour', where_minute: passed.minute });
+  await openServer(standIn);
+  await goTo(page, 'More', 'Scheduled Tasks');
+  await expect(control(page, 'Hourly')).toContainText(passed.plus({ hours: 1 }).toFormat('HH:mm'));
+});
+
 test.describe('with the phone in New York and the server in Shanghai', () => {
   test.use({ timezoneId: 'America/New_York' });
 

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import apacheLogs from '../../dev/recordings/aapanel-7.65/logs.json';
 import { readLogPage } from '../../src/panel/logs/logs';
 import { replaying } from '../support/panel';
 import { expectRecordedShape, recordedRequest, recordings } from '../support/recordings';
@@ -71,6 +72,27 @@ test.each([
   const { rows } = await replayed(pattern, 'siteError');
   expect(rows).toHaveLength(count);
   expect(rows[0]).toMatchObject({ severity: 'error', summary: expect.stringMatching(summary) });
+});
+
+test("Apache's escaped bytes and line ends are readable", async () => {
+  const { rows } = await replayed({ ...apacheLogs[0], edition: 'aapanel-8.10' }, 'siteError');
+  expect(rows[1]).toMatchObject({
+    summary: expect.stringMatching(/^订单 "failed" <b>; .*\nStack trace:\n[^]*on line 1$/),
+    source: { path: '/www/wwwroot/ap.example.test/bad.php', line: 1 },
+  });
+});
+
+test.each([
+  ['log.site', 'succeeded', undefined],
+  ['backup-of-empty-database', 'failed', /db_keep/],
+  ['log.unknown-site', 'failed', /^IndexError/],
+  ['backup-to-empty', 'failed', /can't open file/],
+  ['failing-script', 'failed', /^ls: cannot access/],
+])('the run in %s has %s', async (pattern, kind, reason) => {
+  for (const recorded of recordings('logs', pattern)) {
+    const [{ outcome }] = (await replayed(recorded, 'task')).rows;
+    expect(outcome).toEqual({ kind, reason: reason && { text: expect.stringMatching(reason) } });
+  }
 });
 
 test("the panel's crashes show their error, without colour codes", async () => {

@@ -2,9 +2,10 @@ import { describe, expect, test } from 'vitest';
 
 import { fullEditionNames, type EditionName } from '../../dev/panel/editions';
 import { tasksOf } from '../../dev/panel/tasks/state';
+import edits765 from '../../dev/recordings/aapanel-7.65/tasks.json';
 import { listTasks } from '../../src/panel/tasks/list';
 import { cronPattern } from '../../src/panel/tasks/nextRuns';
-import { addTask } from '../../src/panel/tasks/save';
+import { addTask, editTask } from '../../src/panel/tasks/save';
 import { parseSchedule } from '../../src/panel/tasks/schedule';
 import { readTask } from '../../src/panel/tasks/stored';
 import { clientFor, replaying } from '../support/panel';
@@ -58,6 +59,36 @@ test.each([
   const task = await readTask(replaying([recording('tasks', edition, name)]).panel, 1);
   expect(task).toMatchObject(expected);
   expect(task.options).toEqual({});
+});
+
+test('an edit sends what 7.65 needs to store it, and 8.29 to rename it, and keeps the notices', async () => {
+  const standIn = await standInForTest('aapanel-8.29');
+  const panel = clientFor(standIn);
+  const task = tasksOf(standIn.machine).all.find(({ name }) => name === 'Clear old sessions');
+  const lastEdit = () => standIn.calls.findLast(({ action }) => action === 'modify_crond').params;
+
+  for (const { request } of [
+    edits765.find(({ name }) => name.endsWith('with-save-local')),
+    recording('tasks', 'aapanel-8.29', 'cron.edit.v2-with-rname'),
+  ]) {
+    const { name, type, week, hour, minute, sBody } = request.form;
+    const schedule = parseSchedule({ type, where1: week, where_hour: hour, where_minute: minute });
+    expect(await editTask(panel, task.id, { name, type: 'script', script: sBody, schedule })).toEqual({
+      verified: true,
+    });
+    expect(lastEdit()).toMatchObject(
+      Object.fromEntries(new URLSearchParams({ ...request.form, id: task.id })),
+    );
+  }
+
+  task.options = { notice: 1, notice_channel: 'mail' };
+  await editTask(panel, task.id, {
+    name: 'Job',
+    type: 'script',
+    script: 'true',
+    schedule: { kind: 'minutes', every: 5 },
+  });
+  expect(lastEdit()).toMatchObject({ notice: '1', notice_channel: 'mail' });
 });
 
 describe.each(fullEditionNames)('%s', (edition) => {

@@ -14,7 +14,17 @@ scenes('logs', async ({ page, openServer, capture }) => {
   await show('Panel running', 'database is locked', 'panel-running');
   await show('Scheduled task', 'database: shop_db', 'task');
   await show('Website operation', 'PHP Version', 'site-operation');
-  await show('Website running', 'GET /', 'site-access');
+  await show('Website running', 'Top addresses', 'site-access');
+  await page.getByText('POST /login').first().click();
+  await capture('request');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Block/ })
+    .click();
+  await capture('block');
+  await goTo(page, 'Cancel', 'Its requests');
+  await capture('filtered');
+  await goTo(page, 'Remove the filter 203.0.113.99');
   await goTo(page, 'Follow new lines');
   await show('5xx', '502', 'following-5xx');
   await goTo(page, 'Stop following');
@@ -24,7 +34,9 @@ scenes('logs', async ({ page, openServer, capture }) => {
   await capture('entry');
   await goTo(page, 'Close');
 
-  await page.getByRole('combobox', { name: 'Site' }).selectOption('old.example.test');
+  await goTo(page, 'Site: shop.example.test');
+  await capture('sites');
+  await goTo(page, 'old.example.test');
   await expect(page.getByText('This log is empty')).toBeVisible();
   await capture('empty');
 });

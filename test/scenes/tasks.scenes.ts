@@ -1,8 +1,14 @@
+import { logRun } from '../../dev/panel/tasks/running';
 import { addTask, tasksOf } from '../../dev/panel/tasks/state';
 import { control, expect, goTo, scenes } from '../support/scenes';
 
 scenes('tasks', async ({ page, openServer, capture }) => {
-  await openServer();
+  const { machine } = await openServer();
+  logRun(
+    machine,
+    addTask(machine, { name: 'Back up crm_db', sType: 'database', sName: 'crm_db', save: 7 }),
+    machine.now(),
+  );
   await goTo(page, 'More', 'Scheduled Tasks');
   await expect(page.getByText('Blog cron')).toBeVisible();
   await capture('list');

@@ -10,7 +10,23 @@ export const RUNNING_LOG_PATH = '/www/server/panel/logs/error.log';
 
 const SHOP = 'shop.example.test';
 
-/** The crawl that the charts show, and a fault in the checkout that is still there. */
+/** The file that the shop's error log points to. */
+const CART = `<?php
+
+final class Cart
+{
+    private array $coupons = [];
+
+    public function applyCoupon(string $code): void
+    {
+        $this->coupons[] = strtoupper($code);
+    }
+}
+`;
+
+export const PASSWORD_GUESSER = '203.0.113.99';
+
+/** The crawl that the charts show, a fault in the checkout that is still there, and someone guessing passwords. */
 function troubleAtTheShop(machine: Machine): Visit[] {
   const crawlStart = storyOf(machine).crawl.toUnixInteger() - 300;
   const crawl = [200, 200, 200, 504, 200, 504, 504, 502, 502, 502].map((status, index) => ({
@@ -25,7 +41,13 @@ function troubleAtTheShop(machine: Machine): Visit[] {
     request: 'POST /checkout',
     status: 500,
   }));
-  return [...crawl, ...checkouts];
+  const guesses = Array.from({ length: 140 }, (_, index) => ({
+    time: machine.now().toUnixInteger() - 2 - 4 * index,
+    address: PASSWORD_GUESSER,
+    request: 'POST /login',
+    status: 401,
+  }));
+  return [...crawl, ...checkouts, ...guesses];
 }
 
 function seedSiteLogs(machine: Machine): void {
@@ -36,6 +58,7 @@ function seedSiteLogs(machine: Machine): void {
     const usual = site.status === '1' ? visitsBetween(site, now - 600, now, visitsPerMinute) : [];
     const visits = isShop ? [...usual, ...troubleAtTheShop(machine)].sort((a, b) => a.time - b.time) : usual;
     logVisits(machine, site, visits);
+    if (isShop) machine.disk.write(`${site.path}/src/Cart.php`, CART, { owner: 'www', group: 'www' });
     trafficOf(machine).set(site.id, { visitsPerMinute, loggedUntil: now });
   }
 }

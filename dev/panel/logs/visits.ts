@@ -53,9 +53,9 @@ function complaintAbout({ status, request }: Visit, { path: root }: Site, socket
     404: `open() "${root}${request.replace(/^\w+ /, '')}" failed (2: No such file or directory)`,
     500:
       `FastCGI sent in stderr: "PHP message: PHP Fatal error:  Uncaught TypeError: Cart::applyCoupon(): ` +
-      `Argument #1 ($code) must be of type string, null given in ${root}/src/Cart.php:88\nStack trace:\n` +
+      `Argument #1 ($code) must be of type string, null given in ${root}/src/Cart.php:7\nStack trace:\n` +
       `#0 ${root}/src/Checkout.php(41): Cart->applyCoupon()\n#1 ${root}/index.php(17): Checkout->submit()\n` +
-      `#2 {main}\n  thrown in ${root}/src/Cart.php on line 88" while reading response header from upstream`,
+      `#2 {main}\n  thrown in ${root}/src/Cart.php on line 7" while reading response header from upstream`,
     502: `connect() to unix:${socket} failed (111: Connection refused) while connecting to upstream`,
     504: 'upstream timed out (110: Connection timed out) while reading response header from upstream',
   };

@@ -13,10 +13,22 @@ const THICK_RULE = '='.repeat(90);
 
 function backupReport({ sType, sName, save }: TaskRow, machine: Machine, stamp: string) {
   const framed = (line: string) => [THICK_RULE, `${line}[${stamp}]`, THICK_RULE];
+  const start = framed(
+    machine.edition === 'aapanel-8.10' ? '★start backup' : machine.say('|-Start backup', '★开始备份'),
+  );
+  if (
+    sType === 'database' &&
+    sName !== 'ALL' &&
+    !databasesOf(machine).all.some(({ name }) => name === sName)
+  ) {
+    const error = machine.say(
+      `Error：The specified database '${sName}' has no data!`,
+      `错误：指定数据库 \`${sName}\` 没有任何数据!`,
+    );
+    return [...start, THICK_RULE, `|-${error}`];
+  }
   return [
-    ...framed(
-      machine.edition === 'aapanel-8.10' ? '★start backup' : machine.say('|-Start backup', '★开始备份'),
-    ),
+    ...start,
     sType === 'site'
       ? machine.say(`|-Backup site: ${sName}`, `|-备份网站：${sName}`)
       : machine.say(`|-Backup MySQL database: ${sName}`, `|-备份MySQL数据库：${sName}`),

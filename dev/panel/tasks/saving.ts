@@ -47,7 +47,8 @@ export const edit: Handler = (call, machine) => {
 
   const sent = Object.entries(call.params).filter(([name]) => name in defaultOptions);
   const options = { ...Object.fromEntries(sent), flock: Number(call.get('flock') ?? 0) };
-  Object.assign(task, editableFields(call), { rname: call.need('name'), options });
+  const rname = machine.release === 'aapanel-8.29' ? (call.get('rname') ?? task.rname) : call.need('name');
+  Object.assign(task, editableFields(call), { rname, options });
   const user = call.isV2 && task.sType === 'toShell' && (call.get('user') ?? 'root');
   if (user) task.sBody = `sudo -u ${user} bash <<'EOF'\n${task.sBody}\nEOF`;
   return success(machine.say('Modified successfully', '修改成功'));

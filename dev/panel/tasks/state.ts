@@ -7,6 +7,9 @@ import { machineState } from '../machine/state';
 /** The columns that BaoTa and aaPanel's `/v2` add, at their defaults. An edit resets those it is not sent. */
 export const defaultOptions = {
   flock: 0,
+  save_local: 0,
+  notice: 0,
+  notice_channel: '',
   db_type: '',
   db_backup_path: '',
   table_list: '',

@@ -37,6 +37,8 @@ function useSubject(
   return { name, list, choices, chosen, choose };
 }
 
+export type LogChoice = ReturnType<typeof useLogChoice>;
+
 export function useLogChoice(first: LogSource) {
   const [kind, setKind] = useState<LogKind>(first.kind);
   const sites = usePanelQuery(allSitesQuery, { enabled: kind.startsWith('site'), staleTime: LIST_FRESH_MS });

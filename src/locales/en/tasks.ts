@@ -13,6 +13,18 @@ export const tasks = {
   last: 'Last: {{when}}',
   next: 'Next: {{when}}',
   breaksCron: 'Its time is not valid, which can stop every task. Disable or delete it.',
+  outcome: {
+    succeeded: 'Succeeded',
+    failed: 'Failed',
+    unfinished: 'Not finished',
+    unchecked: 'The result could not be checked',
+    withReason: 'Failed: {{reason}}',
+    unknown: 'The panel does not record how this run ended. See its log.',
+    backedUp: 'The backup was made.',
+    emptyFile: 'The backup file is empty. The disk may be full.',
+    noBackup: 'It left no usable backup.',
+  },
+  ownBackup: 'Pilotlight set this task up. It runs on the server, without this phone.',
   runsAs: 'Runs as',
   storedIn: 'Stored in',
   type: {
@@ -48,8 +60,18 @@ export const tasks = {
     friday: 'Friday',
     saturday: 'Saturday',
   },
-  site: { label: 'Site', all: 'All sites', backupOfAll: 'Back up all sites' },
-  database: { label: 'Database', all: 'All databases', backupOfAll: 'Back up all databases' },
+  site: {
+    label: 'Site',
+    all: 'All sites',
+    backupOfAll: 'Back up all sites',
+    copiesElsewhere: 'Change this number under the site’s Backups.',
+  },
+  database: {
+    label: 'Database',
+    all: 'All databases',
+    backupOfAll: 'Back up all databases',
+    copiesElsewhere: 'Change this number on the database’s own screen.',
+  },
   form: {
     name: 'Name',
     backupName: 'Back up {{target}}',
@@ -108,7 +130,7 @@ export const tasks = {
     action: 'Delete task',
     title: 'Delete task “{{name}}”',
     question: 'Delete “{{name}}”?',
-    message: 'The task and its log are removed for good. To pause it, disable it instead.',
+    message: 'The task and its log are removed permanently. To pause it, disable it instead.',
     done: 'Deleted “{{name}}”',
   },
   run: {

@@ -1,16 +1,24 @@
+import type { Message } from '../../locales';
+
 export interface AccessRequest {
   status: number;
   /** Empty where the request line is not HTTP, as a scanner's often is not. */
   method: string;
   path: string;
+  /** Who connected to the web server. Empty where the log has only the forwarded header. */
   address: string;
+  /** The visitor that a proxy says it acts for. Anyone can forge it. */
+  forwardedFor?: string;
 }
 
+export type RunOutcome = { kind: 'succeeded' } | { kind: 'unfinished' } | { kind: 'failed'; reason: Message };
+
 export interface LogEntry {
+  /** Higher for a newer entry. */
   id: number;
   /** Null where the text names no time. */
   time: number | null;
-  /** The whole entry, as it was written. */
+  /** The whole entry. */
   text: string;
   /** The part that a row shows. */
   summary: string;
@@ -18,12 +26,10 @@ export interface LogEntry {
   label?: string;
   severity?: 'error' | 'warning';
   request?: AccessRequest;
+  /** Where a PHP error arose. */
+  source?: { path: string; line: number };
+  /** How a task's run ended, where its output tells. */
+  outcome?: RunOutcome;
 }
 
 export type ParsedEntry = Omit<LogEntry, 'id'>;
-
-export const statusClasses = ['all', '4xx', '5xx'] as const;
-export type StatusClass = (typeof statusClasses)[number];
-
-export const hasStatusClass = ({ request }: LogEntry, wanted: StatusClass) =>
-  wanted === 'all' || (request !== undefined && `${Math.floor(request.status / 100)}xx` === wanted);

@@ -1,16 +1,21 @@
 import type { ServerClock } from '../system/clock';
 import type { ParsedEntry } from './entry';
-import { linesOf, monthNumber } from './lines';
+import { linesOf, monthNumber, withoutByteEscapes } from './lines';
 
 /** nginx's `2027/01/07 19:31:31 [error] 42#42: *7 `, and the panel's `[2027-01-07 19:36:35][DEBUG] - `. */
 const HEADING =
-  /^\[?(\d{4}[-/]\d\d[-/]\d\d [\d:]{8})[.\d]*[\] ]*(?:\[(\w+)\])?(?: \d+#\d+:(?: \*\d+)?|\[\S+\]| -)? */;
+  /^\[?(\d{4}[-/]\d\d[-/]\d\d [\d:]{8})[.,\d]*[\] ]*(?:\[(\w+)\])?(?: \d+#\d+:(?: \*\d+)?|\[\S+\]| -)? */;
 /** `[Thu Jan 07 19:31:31.123456 2027] [php:error] [pid 42] ` */
 const APACHE_HEADING =
   /^\[\w{3} (\w{3}) (\d\d) ([\d:]{8})[.\d]* (\d{4})\] \[(?:\w*:)?(\w+)\](?: \[pid [^\]]*\])? */;
 
 /** What nginx puts around the cause of an error. */
 const NGINX_WRAPPING = /^FastCGI sent in stderr: "(?:PHP message: )?|(?:" while [^,]+)?, client: .*$/g;
+
+const APACHE_WRAPPING = /^\[client \S+\] AH01071: Got error '(?:PHP message: )?([^]*?)'?(?:, referer: \S*)?$/;
+
+const PHP_ERROR =
+  /PHP (?:Fatal error|Parse error|Warning|Notice|Deprecated):[^]*? in (\/[^\n:]+?)(?::| on line )(\d+)/g;
 
 const TRACEBACK = 'Traceback (most recent call last):';
 const CHAINED_ERROR = /^(During handling of the above exception|The above exception was)/;
@@ -32,8 +37,18 @@ function severityOf(level = ''): ParsedEntry['severity'] {
   return level.startsWith('warn') ? 'warning' : undefined;
 }
 
+/** One request's warnings and its fatal error share an entry, and the fatal one comes last. */
+function sourceOf(text: string) {
+  const [, path, line] = [...text.matchAll(PHP_ERROR)].at(-1) ?? [];
+  return path ? { path, line: Number(line) } : undefined;
+}
+
 function entryOf(lines: string[], clock: ServerClock): ParsedEntry {
-  const text = lines.join('\n');
+  const written = withoutByteEscapes(lines.join('\n'));
+  // Apache keeps an entry on one line by escaping its line ends, and so its backslashes.
+  const text = APACHE_HEADING.test(written)
+    ? written.replace(/\\([n\\])/g, (_, letter) => (letter === 'n' ? '\n' : '\\'))
+    : written;
   const heading = headingOf(text);
   const message = text.slice(heading?.length);
   // Python ends a traceback with the error itself, and the panel logs some of them as DEBUG.
@@ -45,8 +60,8 @@ function entryOf(lines: string[], clock: ServerClock): ParsedEntry {
     : undefined;
   const label = raised ? 'error' : heading?.level?.toLowerCase();
   const time = clock.parse(heading?.localTime ?? '');
-  const summary = raised ?? (message.replace(NGINX_WRAPPING, '') || text);
-  return { time, text, summary, label, severity: severityOf(label) };
+  const summary = raised ?? (message.replace(NGINX_WRAPPING, '').replace(APACHE_WRAPPING, '$1') || text);
+  return { time, text, summary, label, severity: severityOf(label), source: sourceOf(text) };
 }
 
 function parseEntries(

@@ -1,5 +1,7 @@
+import { t, translate } from '../../locales';
 import type { ServerClock } from '../system/clock';
-import type { ParsedEntry } from './entry';
+import type { ParsedEntry, RunOutcome } from './entry';
+import { helperReportIn, outcomeOf } from './runOutcome';
 
 /** The panel ends each run with this, whether or not the script failed, so only its time is kept. */
 const RUN_END = /★\[([\d-]{10} [\d:]{8})\] Successful$/m;
@@ -12,6 +14,12 @@ const RULES = /^(?:={76,}|\|?-{76,})$\n?|-{76}$/gm;
 const withoutRules = (output: string) => output.replace(RULES, '').replace(/^\n+/, '').trimEnd();
 const lastBannerTime = (output: string) => [...output.matchAll(BANNER_TIME)].at(-1)?.[1];
 
+function summaryOf(output: string, outcome?: RunOutcome) {
+  if (outcome && helperReportIn(output))
+    return outcome.kind === 'failed' ? translate(outcome.reason) : t('tasks.outcome.backedUp');
+  return output.replace(BANNER_TIME, '').replace(/^\|-/gm, '').trim() || output;
+}
+
 /** One entry for each run, at the time when it ended. */
 export function parseTaskLog(log: string, clock: ServerClock): ParsedEntry[] {
   const outputsAndEndTimes = log.split(RUN_END);
@@ -22,8 +30,8 @@ export function parseTaskLog(log: string, clock: ServerClock): ParsedEntry[] {
     if (endTime && runs.length === 0) runs.push('');
     return runs.map((text, place) => {
       const localTime = (place === runs.length - 1 ? endTime : undefined) ?? lastBannerTime(text);
-      const summary = text.replace(BANNER_TIME, '').replace(/^\|-/gm, '').trim() || text;
-      return { time: clock.parse(localTime ?? ''), text, summary };
+      const outcome = outcomeOf(text);
+      return { time: clock.parse(localTime ?? ''), text, summary: summaryOf(text, outcome), outcome };
     });
   });
 }

@@ -4,20 +4,24 @@ import { z } from 'zod';
 import { t } from '../../locales';
 import type { Params } from '../client/http';
 import type { Panel } from '../client/panel';
+import { rejection } from '../client/rejection';
 import { parseOrThrow } from '../client/rules';
 import { unescapeText } from '../client/text';
 
+const logReply = z.object({ status: z.boolean(), msg: z.string() });
+
 /** A log that is missing or empty comes as a refusal, or as the header of the panel's translation file. */
-const logReply = z.union([
-  z.object({ status: z.literal(false) }).transform(() => ''),
-  z.object({ msg: z.string() }).transform(({ msg }) => (msg.startsWith('Project-Id-Version:') ? '' : msg)),
-]);
+const EMPTY_REFUSAL = /^(log is empty|logs emptied|(当前)?日志为空|没有找到运行日志)/i;
+const EMPTY_TRANSLATION = 'Project-Id-Version:';
 
 /** A crash report or a proxy's access line can quote a signature, which is as good as the key. */
 const withoutSignatures = (log: string) => log.replace(/(request_token.{1,24}?)[0-9a-f]{32}/g, '$1•••');
 
-const readText = async (panel: Panel, route: string, params: Params = {}) =>
-  withoutSignatures(stripAnsi(await panel.read(route, params, logReply, { falseIsData: true })));
+async function readText(panel: Panel, route: string, params: Params = {}) {
+  const { status, msg: text } = await panel.read(route, params, logReply, { falseIsData: true });
+  if (!status && !EMPTY_REFUSAL.test(text)) throw rejection(text, params);
+  return status && !text.startsWith(EMPTY_TRANSLATION) ? withoutSignatures(stripAnsi(text)) : '';
+}
 
 /** `&` is not escaped along with these, so any other entity is the log's own text. */
 const unescapeAngles = (log: string) => log.replace(/&[lg]t;/g, unescapeText);

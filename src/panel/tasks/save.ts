@@ -75,6 +75,8 @@ export async function editTask(panel: Panel, id: number, input: TaskInput) {
 
   const params = {
     id,
+    // aaPanel 8.29 reads the name only from `rname`. Without the other three, 7.65 changes what runs but not its row.
+    ...(panel.edition.hasV2 && { rname: task.name, save_local: 0, notice: 0, notice_channel: '' }),
     ...stored.options,
     ...taskParams(task),
     ...(stored.backupTo && { backupTo: stored.backupTo }),

@@ -3,7 +3,6 @@ import type { Zone } from 'luxon';
 import { Button } from '../../components/Button';
 import { CodeBlock } from '../../components/CodeBlock';
 import { CopyButton } from '../../components/CopyButton';
-import { CopyField } from '../../components/CopyField';
 import { Dialog } from '../../components/Dialog';
 import { useDialog } from '../../components/DialogHost';
 import { Fact } from '../../components/Fact';
@@ -12,7 +11,10 @@ import { exportedText } from '../../hooks/logs/useLogExport';
 import { useText } from '../../locales/useText';
 import type { LogEntry } from '../../panel/logs/entry';
 import type { LogKind } from '../../panel/logs/logs';
+import type { RequestFilter } from '../../panel/logs/traffic';
 import { describeServerZone, formatExact } from '../../utils/times';
+import { useServerNavigation } from '../routes';
+import { RequestFacts } from './RequestFacts';
 
 const SHOWN_LENGTH = 20_000;
 
@@ -20,12 +22,16 @@ interface Props {
   entry: LogEntry;
   kind: LogKind;
   zone: Zone | undefined;
+  siteName: string;
+  onFilter: (part: Partial<RequestFilter>) => void;
 }
 
-export function EntryDialog({ entry, kind, zone }: Props) {
+export function EntryDialog({ entry, kind, zone, siteName, onFilter }: Props) {
   const t = useText();
   const dialog = useDialog();
-  const { time, text, request } = entry;
+  const navigation = useServerNavigation();
+  const { time, text, request, source } = entry;
+  const visitor = request?.forwardedFor ?? request?.address;
   const clockName = zone && describeServerZone(zone);
 
   return (
@@ -44,7 +50,21 @@ export function EntryDialog({ entry, kind, zone }: Props) {
           value={formatExact(time, zone)}
         />
       )}
-      {request && <CopyField label={t('logs.address')} value={request.address} />}
+      {request && !!visitor && (
+        <RequestFacts
+          request={request}
+          siteName={siteName}
+          onShowAll={dialog.closing(() => onFilter({ address: visitor }))}
+        />
+      )}
+      {source && (
+        <Button
+          variant="outlined"
+          icon="file-edit-outline"
+          label={t('logs.openSource', { name: source.path.replace(/.*\//, ''), line: source.line })}
+          onPress={dialog.closing(() => navigation.navigate('Editor', source))}
+        />
+      )}
       {text.length > SHOWN_LENGTH && <Notice text={t('logs.cutShort')} />}
       <CodeBlock>{text.slice(-SHOWN_LENGTH) || t('logs.noOutput')}</CodeBlock>
     </Dialog>

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { t } from '../../locales';
 import { useText } from '../../locales/useText';
-import type { LogEntry } from '../../panel/logs/entry';
+import type { AccessRequest, LogEntry } from '../../panel/logs/entry';
 import { isOperationLog, type LogKind } from '../../panel/logs/logs';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
@@ -15,12 +16,21 @@ import { formatWhen } from '../../utils/times';
 /** One line of a task's output can be a whole web page, too much to lay out for a row. */
 const PREVIEW_LENGTH = 800;
 
-const severityTones = { error: 'bad', warning: 'warning' } as const;
+const tones = {
+  error: 'bad',
+  warning: 'warning',
+  failed: 'bad',
+  unfinished: 'warning',
+  succeeded: 'good',
+} as const;
 const statusTone = (status: number): Tone =>
   status >= 500 ? 'bad' : status >= 400 ? 'warning' : status >= 300 ? 'second' : 'good';
 
 const formatToSecond = (time: number, zone?: Zone) =>
   `${formatWhen(time, zone)}:${String(new Date(time).getUTCSeconds()).padStart(2, '0')}`;
+
+const describeClient = ({ address, forwardedFor }: AccessRequest) =>
+  address && forwardedFor ? t('logs.via', { visitor: forwardedFor, address }) : (forwardedFor ?? address);
 
 interface Props {
   entry: LogEntry;
@@ -32,9 +42,10 @@ interface Props {
 export const LogRow = memo(function LogRow({ entry, kind, zone, onOpen }: Props) {
   const t = useText();
   const palette = usePalette();
-  const { time, label, severity, request } = entry;
+  const { time, label, severity, request, outcome } = entry;
   const preview = entry.summary.slice(0, PREVIEW_LENGTH);
-  const source = request?.address ?? label;
+  const source = request ? describeClient(request) : outcome ? t(`tasks.outcome.${outcome.kind}`) : label;
+  const verdict = outcome?.kind ?? severity;
   const isProse = isOperationLog(kind) || preview === '';
 
   return (
@@ -65,8 +76,8 @@ export const LogRow = memo(function LogRow({ entry, kind, zone, onOpen }: Props)
             <Text
               variant="caption"
               mono={!!request}
-              strong={!!severity}
-              tone={severity ? severityTones[severity] : 'muted'}
+              strong={!!verdict}
+              tone={verdict ? tones[verdict] : 'muted'}
             >
               {source}
             </Text>

@@ -2,9 +2,8 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { useNow } from '../../components/useNow';
 import { Warning } from '../../components/Warning';
-import { useServerClock } from '../../hooks/panel/useServerClock';
+import { useServerClock, useServerNow } from '../../hooks/panel/useServerClock';
 import { useText } from '../../locales/useText';
 import { nextRuns, unevenKind } from '../../panel/tasks/nextRuns';
 import type { Schedule } from '../../panel/tasks/schedule';
@@ -15,7 +14,7 @@ import { describeServerZone, formatSpan, formatWhen } from '../../utils/times';
 export function NextRuns({ schedule }: { schedule: Schedule | null }) {
   const t = useText();
   const zone = useServerClock()?.zone;
-  const now = useNow(10_000);
+  const now = useServerNow(10_000);
   if (!zone) return null;
   const uneven = schedule && unevenKind(schedule);
 

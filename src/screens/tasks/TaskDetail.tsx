@@ -13,6 +13,7 @@ import type { Task } from '../../panel/tasks/list';
 import { layout } from '../../styles/layout';
 import { formatExact } from '../../utils/times';
 import { useServerNavigation } from '../routes';
+import { LastOutcome } from './LastOutcome';
 import { NextRuns } from './NextRuns';
 import { taskAppearance } from './taskAppearance';
 import { TaskWork } from './TaskWork';
@@ -37,10 +38,13 @@ export function TaskDetail({ task, zone }: { task: Task; zone: Zone }) {
             <EnabledBadge isEnabled={enabled} isChanging={isChanging} />
           </View>
           <Fact label={t('tasks.form.schedule')} value={taskAppearance(task).schedule} />
-          <Fact
-            label={t('tasks.lastRun')}
-            value={lastRunAt === null ? t('common.never') : formatExact(lastRunAt, zone)}
-          />
+          <View>
+            <Fact
+              label={t('tasks.lastRun')}
+              value={lastRunAt === null ? t('common.never') : formatExact(lastRunAt, zone)}
+            />
+            <LastOutcome task={task} explains />
+          </View>
           <View style={layout.wrap}>
             <Button {...run} style={styles.button} />
             <Button {...toggle} variant="outlined" style={styles.button} />

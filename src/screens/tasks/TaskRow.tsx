@@ -13,6 +13,7 @@ import { nextRun } from '../../panel/tasks/nextRuns';
 import { space } from '../../styles/tokens';
 import { formatWhen } from '../../utils/times';
 import { useServerNavigation } from '../routes';
+import { LastOutcome } from './LastOutcome';
 import { taskAppearance } from './taskAppearance';
 import { useTaskActions } from './useTaskActions';
 
@@ -50,6 +51,7 @@ export function TaskRow({ task, zone, now }: { task: Task; zone: Zone; now: numb
               </Text>
             )}
           </View>
+          <LastOutcome task={task} />
           {enabled && task.breaksCron && <Warning tone="bad" text={t('tasks.breaksCron')} />}
         </>
       }

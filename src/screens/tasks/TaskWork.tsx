@@ -11,7 +11,10 @@ import type { StoredTask } from '../../panel/tasks/stored';
 import { errorMessage } from '../../utils/errorMessage';
 import { targetLabel } from './taskAppearance';
 
-function factsOf({ type, target, copies, body, url, sudoUser, backupTo }: StoredTask) {
+function factsOf(task: StoredTask) {
+  const { ownBackup: own, body, url, sudoUser, backupTo } = task;
+  // Our own backup is a script to the panel, but not one that anybody wants to read.
+  const { type, target, copies } = own ? { type: own.kind, target: own.name, copies: own.copies } : task;
   const isBackup = type === 'site' || type === 'database';
   return [
     isBackup
@@ -32,7 +35,18 @@ export function TaskWork({ taskId }: { taskId: number }) {
 
   if (task) {
     const facts = factsOf(task).map((fact) => <Fact key={fact.label} {...fact} />);
-    return facts.length > 0 && <Card>{facts}</Card>;
+    return (
+      facts.length > 0 && (
+        <Card>
+          {facts}
+          {task.ownBackup && (
+            <Text variant="caption" tone="muted">
+              {t('tasks.ownBackup')}
+            </Text>
+          )}
+        </Card>
+      )
+    );
   }
   return error ? (
     <Notice tone="warning" text={errorMessage(error)}>

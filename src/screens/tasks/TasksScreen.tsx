@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 import { Fab } from '../../components/Fab';
 import { List } from '../../components/list/List';
 import { Screen } from '../../components/screen/Screen';
-import { useNow } from '../../components/useNow';
 import { useLocalPages } from '../../hooks/panel/useLocalPages';
+import { useServerNow } from '../../hooks/panel/useServerClock';
 import { useTasks } from '../../hooks/tasks/useTasks';
 import { useText } from '../../locales/useText';
 import { matcherFor } from '../../panel/client/search';
@@ -19,7 +19,7 @@ export function TasksScreen() {
   const t = useText();
   const navigation = useServerNavigation();
   const [search, setSearch] = useState('');
-  const now = useNow(30_000);
+  const now = useServerNow(30_000);
   const query = useTasks();
   const { tasks, zone } = query.data ?? {};
   const rows = useMemo(() => {

@@ -6,6 +6,7 @@ import { Fact } from '../../components/Fact';
 import { FormField } from '../../components/form/FormField';
 import { Notice } from '../../components/Notice';
 import { Segments } from '../../components/Segments';
+import { Text } from '../../components/Text';
 import { useText } from '../../locales/useText';
 import { taskTypes } from '../../panel/tasks/list';
 import type { StoredTask } from '../../panel/tasks/stored';
@@ -21,6 +22,18 @@ export function WorkFields({ form, task }: { form: TaskFormState; task?: StoredT
   const targetError = useFormState({ control, name: 'target' }).errors.target?.message;
   const isBackup = type === 'site' || type === 'database';
 
+  if (task?.ownBackup) {
+    const { kind, name, copies } = task.ownBackup;
+    return (
+      <Card>
+        <Fact label={t(`tasks.type.${kind}`)} value={name} />
+        <Fact label={t('tasks.form.copies')} value={String(copies)} />
+        <Text variant="caption" tone="muted">
+          {t(`tasks.${kind}.copiesElsewhere`)}
+        </Text>
+      </Card>
+    );
+  }
   return (
     <>
       {task ? (

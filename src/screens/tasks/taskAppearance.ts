@@ -18,8 +18,8 @@ const icons = {
 
 const namedPanelTypes = ['path', 'logs', 'rememory', 'sync_time', 'webshell'] as const;
 
-export function taskAppearance({ type, panelType, schedule, panelSchedule }: Task) {
-  const kind = namedPanelTypes.find((named) => named === panelType) ?? type;
+export function taskAppearance({ type, ownBackup, panelType, schedule, panelSchedule }: Task) {
+  const kind = namedPanelTypes.find((named) => named === panelType) ?? ownBackup?.kind ?? type;
   return {
     icon: icons[kind],
     type: t(`tasks.type.${kind}`),

@@ -1,5 +1,6 @@
 import { msg, t } from '../../locales';
 import { deleteTask, runTask, setTaskEnabled } from '../../panel/tasks/control';
+import { isBackupTask } from '../../panel/tasks/lastRun';
 import type { Task } from '../../panel/tasks/list';
 import type { TaskInput } from '../../panel/tasks/rules';
 import { addTask, editTask } from '../../panel/tasks/save';
@@ -51,8 +52,8 @@ export const taskRun = (task: Task): Change => ({
   confirm: {
     title: t('tasks.run.question', { name: task.name }),
     message:
-      task.copies && (task.type === 'site' || task.type === 'database')
-        ? t('tasks.run.backupMessage', { count: task.copies })
+      isBackupTask(task) && (task.ownBackup ?? task).copies
+        ? t('tasks.run.backupMessage', { count: Number((task.ownBackup ?? task).copies) })
         : t('tasks.run.message'),
     action: t('tasks.run.action'),
   },
