@@ -47,8 +47,9 @@ async function execute(
 ) {
   const { program } = shellOf(machine);
   if (!program || !machine.disk.lstat(PYTHON)) return 127;
-  const { name, delayMs, reply } = faultOf(command, machine);
+  const { name, delayMs, heldUntil, reply } = faultOf(command, machine);
   await pause(delayMs);
+  await heldUntil;
   if (name === 'hang') return 'hang';
   if (name === 'drop-before') return 'drop';
   if (name === 'refuse') print(JSON.stringify({ id: command.id, error: { code: 'denied', data: {} } }));

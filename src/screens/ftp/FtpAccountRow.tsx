@@ -54,6 +54,7 @@ export function FtpAccountRow({ account }: { account: FtpAccount }) {
       icon="folder-account-outline"
       iconTone={enabled ? 'icon' : 'muted'}
       title={username}
+      busy={isChanging}
       detail={
         <>
           <Text mono oneLine variant="caption" tone="muted">
