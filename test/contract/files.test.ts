@@ -4,7 +4,7 @@ import { archiveFormats, pack, unpack } from '../../src/panel/files/archives';
 import { createEntry } from '../../src/panel/files/create';
 import { findFolder, listFolder, statPath } from '../../src/panel/files/listing';
 import { setPermissions, websiteDefaults } from '../../src/panel/files/permissions';
-import { purge, readBin, restoreItems } from '../../src/panel/files/recycleBin';
+import { purge, readBin, restoreItems, selectionOf } from '../../src/panel/files/recycleBin';
 import { searchFiles } from '../../src/panel/files/search';
 import { uploadFile } from '../../src/panel/files/upload';
 import { deletion } from '../../src/state/files/deletions';
@@ -80,8 +80,8 @@ contract('files', ({ reads, writes, onStandIn }) => {
       const { binned } = await deletion(entries, true).run(panel, job);
       expect(await namesAt(panel, folder)).toEqual([]);
 
-      await purge(panel, [binned[0]], job);
-      await restoreItems(panel, [binned[1]], job);
+      await purge(panel, selectionOf((await readBin(panel, `${folder} backup`)).items[0]), job);
+      await restoreItems(panel, binned, job);
       expect([await namesAt(panel, folder), (await readBin(panel, folder)).items]).toEqual([
         ['logo@2x.png'],
         [],

@@ -2,7 +2,7 @@ import { binItems } from '../../dev/panel/files/recycleBin';
 import { inspectZip } from '../../src/panel/files/archives';
 import { findFolder, statPath } from '../../src/panel/files/listing';
 import { readPermissions } from '../../src/panel/files/permissions';
-import { readBin } from '../../src/panel/files/recycleBin';
+import { readBin, selectionOf } from '../../src/panel/files/recycleBin';
 import { searchFiles } from '../../src/panel/files/search';
 import { packing, unpacking } from '../../src/state/files/archiving';
 import { entryCreation, fileUpload } from '../../src/state/files/changes';
@@ -21,7 +21,7 @@ const logo = { path: `${SHOP}/logo.png`, isDir: false };
 const onBinned =
   (change) =>
   async ({ panel }) =>
-    change((await readBin(panel)).items[0]);
+    change(selectionOf((await readBin(panel)).items[0]));
 const transfer =
   (way, name: string, to: string) =>
   async ({ panel }) =>

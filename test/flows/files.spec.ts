@@ -240,7 +240,8 @@ test('restores from the recycle bin, and empties it', async ({ page, openServer 
   const { disk } = (await openServer()).machine;
   await goTo(page, 'Files', 'shop.example.test', 'Actions for logo.png', 'Delete', 'Delete');
   await expect(control(page, 'Undo')).toBeVisible();
-  await goTo(page, 'More actions', 'Recycle bin', 'Restore sale.html', 'Restore');
+  await goTo(page, 'More actions', 'Recycle bin', 'Restore sale.html');
+  await page.getByRole('dialog').getByRole('button', { name: 'Restore' }).click();
   await expect(page.getByText('Restored sale.html')).toBeVisible();
   await goTo(page, 'Empty the recycle bin', 'Delete permanently');
   await expect(page.getByText('The recycle bin is empty')).toBeVisible();

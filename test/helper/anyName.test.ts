@@ -75,9 +75,9 @@ async function takeThroughEveryAction(server, name: string) {
   expectTree({ [file]: 'text', [`other/${name}`]: 'text' });
 
   await actions.remove([`other/${name}`]);
-  await actions.restore(await actions.binned());
+  await actions.restore((await actions.binned())[0]);
   const { binned } = await actions.remove([`other/${name}`]);
-  await run(purging.change(binned[0]));
+  await run(purging.change(binned));
   expect(disk.list('/.Recycle_bin')).toEqual([]);
 
   for (const format of ['zip', 'tar.gz']) {

@@ -1,6 +1,7 @@
 import { execSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { packMembers } from '../../dev/panel/files/archiveFormats';
@@ -174,3 +175,19 @@ test.each(['zip', 'tar.gz'])(
     expect(server.disk.exists(`${SITE}/ours/a/empty`)).toBe(true);
   },
 );
+
+test('a zip past the limits of the classic format is written as zip64', async () => {
+  const { runPython } = await realSite({ 'a/large': 'x'.repeat(2_000_000), 'a/small': 'small' });
+  const printed = runPython(`
+import sys, zipfile
+from unittest.mock import Mock
+sys.dont_write_bytecode = True
+sys.path.insert(0, ${JSON.stringify(join(__dirname, '../../helper'))})
+from pilotlight.archives import packing, zip_writer
+from pilotlight.core.paths import open_folder
+zip_writer.ZIP64_FROM = 0
+with open('a.zip', 'wb') as output: packing.pack(Mock(), open_folder('/proc/self/cwd'), ['a'], output, 'zip')
+archive = zipfile.ZipFile('a.zip')
+print([(entry.extract_version, len(archive.read(entry))) for entry in archive.infolist()])`);
+  expect(printed.trim()).toBe('[(45, 0), (45, 2000000), (45, 5)]');
+});

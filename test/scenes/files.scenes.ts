@@ -14,7 +14,7 @@ scenes('files', async ({ page, openServer, capture }) => {
   await goTo(page, 'New or upload');
   await capture('speed-dial');
   await goTo(page, 'New folder');
-  await page.getByLabel('Name', { exact: true }).fill('old pages');
+  await page.getByLabel('Name', { exact: true }).fill('assets');
   await goTo(page, 'Create');
   await capture('new-folder');
   await goTo(page, 'Cancel', 'Sort');

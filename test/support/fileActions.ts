@@ -2,7 +2,7 @@ import { vi } from 'vitest';
 
 import { BIN_SWITCH } from '../../dev/panel/files/state';
 import { listFolder, statPath } from '../../src/panel/files/listing';
-import { readBin } from '../../src/panel/files/recycleBin';
+import { readBin, selectionOf } from '../../src/panel/files/recycleBin';
 import { packing, unpacking } from '../../src/state/files/archiving';
 import { fileUpload } from '../../src/state/files/changes';
 import { settingPermissions } from '../../src/state/files/permissions';
@@ -39,7 +39,7 @@ export function filesIn({ panel, disk }: Pick<AnyServer, 'panel' | 'disk'>, cont
     remove: async (names: string[], toBin = true) =>
       run(deletion(await Promise.all(names.map(entry)), toBin)),
     restore: (binned) => run(restoring.change(binned)),
-    binned: async () => (await readBin(panel)).items,
+    binned: async () => (await readBin(panel)).items.map((item) => ({ ...item, ...selectionOf(item) })),
     pack: (names: string[], name: string, format = 'zip') =>
       run(packing.change({ path: at(name), names, format })),
     unpack: (name: string, into: string, options = {}) =>

@@ -62,6 +62,8 @@ def _read(
     with import_module(MODULES_BY_SIGNATURE[signature]).open(file) as stream:
         if is_tar(stream):
             return read_tar(stream, destination)
+        if not name.lower().endswith('.gz') or name.lower().endswith('.tar.gz'):
+            raise JobError('damagedArchive')
         found = os.fstat(file.fileno())
         attributes = Attributes(found.st_mode & 0o666, found.st_mtime)
         destination.add_file(os.path.splitext(name)[0], attributes, stream.read)

@@ -54,13 +54,19 @@ def _write_entry(member: Member, output: BinaryIO) -> bytes:
         output.seek(0, os.SEEK_END)
     else:
         data = content.read(CHUNK_BYTES) if content else os.fsencode(link_target or '')
-        # Without zlib's own header and checksum.
-        packed = zlib.compress(data)[2:-4] if content else data
+        packed = _deflate(data) if content else data
         fields, extra = header(zlib.crc32(data), len(packed), len(data))
         output.write(b''.join((b'PK\3\4', fields, name, extra, packed)))
 
     place = struct.pack('<HHHII', 0, 0, 0, found.st_mode << 16, ZIP64_MARK if is_large else offset)
     return b''.join((b'PK\1\2', bytes((45, MADE_ON_UNIX)), fields, place, name, extra))
+
+
+def _deflate(data: bytes) -> bytes:
+    """With tables no larger than the data needs: setting up the full ones takes longer than a small file."""
+    bits = min(zlib.MAX_WBITS, (len(data) + 512).bit_length())
+    compressor = zlib.compressobj(wbits=-bits, memLevel=bits - 7)
+    return compressor.compress(data) + compressor.flush()
 
 
 def _stream(content: Content, output: BinaryIO) -> Tuple[int, int, int]:

@@ -1,5 +1,5 @@
 """One action on each item of a selection."""
-from typing import Callable, List, Sequence, TypeVar
+from typing import Callable, Sequence, TypeVar
 
 from pilotlight.core.errors import Cancelled, Json, describe
 from pilotlight.core.job import Job
@@ -10,16 +10,15 @@ Item = TypeVar('Item')
 
 def in_turn(job: Job, items: Sequence[Item], act: Callable[[Item], object], *folders: Folder) -> Json:
     """Ends at Cancel or the first failure. If some items were done by then, `stop` says why it ended."""
-    done: List[object] = []
-    for item in items:
+    for done, item in enumerate(items):
         try:
-            job.progress('items', len(done), len(items))
-            done.append(act(item))
+            job.progress('items', done, len(items))
+            act(item)
         except (Exception, Cancelled) as error:
             if not done:
                 raise
             if isinstance(error, OSError):
                 for folder in folders:
                     folder.name_paths(error)
-            return {'done': done, 'stop': describe(error)}
-    return {'done': done, 'stop': None}
+            return {'done': done, 'total': len(items), 'stop': describe(error)}
+    return {'done': len(items), 'total': len(items), 'stop': None}

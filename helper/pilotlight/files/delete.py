@@ -1,35 +1,43 @@
 """Job: deletes entries of one folder, into the recycle bin or permanently."""
-from typing import Optional
+import os
+import stat
+from typing import List
 
 from pilotlight.core.errors import JobError, Json
 from pilotlight.core.job import Job
 from pilotlight.core.paths import open_folder
 from pilotlight.core.removal import remove
 from pilotlight.files.batch import in_turn
-from pilotlight.files.entries import is_folder, require
+from pilotlight.files.entries import require
 from pilotlight.files.locks import require_removable
-from pilotlight.files.recycle_bin import RecycleBin
+from pilotlight.files.recycle_bin import BinItem, RecycleBin
 
 
 def run(job: Job, params: Json) -> Json:
-    """Each item's result is its name in the bin. One that has gone already counts as deleted."""
+    """An item that has gone already counts as deleted."""
     items = params['items']
+    binned: List[BinItem] = []
     with open_folder(params['folder']) as folder:
         recycle_bin = RecycleBin(job) if params['toBin'] else None
         if not any(folder.lstat(item['name']) for item in items):
             require(folder, items[0]['name'])
 
-        def delete(item: Json) -> Optional[str]:
+        def delete(item: Json) -> None:
             name = item['name']
             if not folder.lstat(name):
-                return None
-            require(folder, name)
-            if is_folder(folder, name) != item['isDir']:
+                return
+            if stat.S_ISDIR(require(folder, name).st_mode) != item['isDir']:
                 raise JobError('fileChanged', name=name)
             if recycle_bin:
-                return recycle_bin.add(folder, name).name
-            require_removable(job, folder, name)
-            remove(folder, name)
-            return None
+                binned.append(recycle_bin.add(folder, name))
+            else:
+                require_removable(job, folder, name)
+                remove(folder, name)
 
-        return in_turn(job, items, delete, folder)
+        return {**in_turn(job, items, delete, folder), 'binned': _selection(binned) if binned else None}
+
+
+def _selection(items: List[BinItem]) -> Json:
+    first, last = items[0], items[-1]
+    path = first.path if first is last else os.path.dirname(first.path)
+    return {'path': path, 'count': len(items), 'from': first.deleted_at(), 'to': last.deleted_at()}

@@ -6,6 +6,8 @@ from pilotlight.core.errors import JobError, Json
 from pilotlight.core.paths import Folder
 from pilotlight.files.owners import user_name
 
+# Of a change's result. The listing that follows it brings the rest.
+MOST_ROWS = 200
 BROKEN = {'isDir': False, 'sizeBytes': 0, 'modifiedAt': 0, 'perms': '000', 'owner': ''}
 
 

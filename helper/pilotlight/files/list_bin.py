@@ -8,8 +8,9 @@ from pilotlight.files.recycle_bin import BinItem, RecycleBin, is_bin_on
 
 def run(job: Job, params: Json) -> Json:
     words = params['search'].lower().split()
-    items = [item for item in RecycleBin(job).items() if all(word in item.path.lower() for word in words)]
-    items.sort(key=lambda item: float(item.stamp), reverse=True)
+    selected = RecycleBin(job).items(params['selection'])
+    items = [item for item in selected if all(word in item.path.lower() for word in words)]
+    items.sort(key=BinItem.deleted_at, reverse=True)
     rows = [_row(item) for item in items[:params['most']]]
     return {'isOn': is_bin_on(job), 'total': len(items), 'items': rows}
 
@@ -17,9 +18,8 @@ def run(job: Job, params: Json) -> Json:
 def _row(item: BinItem) -> Json:
     found = item.folder.lstat(item.name)
     return {
-        'id': item.name,
         'path': item.path,
         'isDir': found is not None and stat.S_ISDIR(found.st_mode),
         'sizeBytes': found.st_size if found else 0,
-        'deletedAt': float(item.stamp) * 1000,
+        'deletedAt': item.deleted_at(),
     }

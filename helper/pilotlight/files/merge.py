@@ -15,7 +15,7 @@ def merge(source: Folder, target: Folder, aside: Folder) -> List[str]:
 
     `aside` is an empty staged folder, where the replaced files wait until the job ends.
     """
-    _refuse_other_kinds(source, target)
+    _check(source, target, os.fstat(target.fd).st_dev)
     work = _Merge(aside)
     try:
         work.move(source, target, ())
@@ -39,14 +39,17 @@ def _kinds(folder: Folder) -> Dict[str, bool]:
     return {entry.name: entry.is_dir(follow_symlinks=False) for entry in os.scandir(folder.at())}
 
 
-def _refuse_other_kinds(source: Folder, target: Folder) -> None:
+def _check(source: Folder, target: Folder, disk: int) -> None:
+    if os.fstat(target.fd).st_dev != disk:
+        raise JobError('mountPoint', path=target.path)
     existing = _kinds(target)
     for name, is_folder in _kinds(source).items():
         if existing.get(name, is_folder) != is_folder:
             raise JobError('otherKind', path=target.path_of(name))
         if is_folder and name in existing:
             with source.child(name) as inner, target.child(name) as inner_target:
-                _refuse_other_kinds(inner, inner_target)
+                if inner.names():
+                    _check(inner, inner_target, disk)
 
 
 class _Merge:

@@ -5,7 +5,7 @@ from contextlib import suppress
 from typing import Dict, List, NamedTuple, Optional
 
 from pilotlight.core.disks import mount_types
-from pilotlight.core.errors import JobError
+from pilotlight.core.errors import JobError, Json
 from pilotlight.core.job import Job
 from pilotlight.core.paths import Folder, is_within, open_parent
 from pilotlight.core.removal import remove
@@ -26,6 +26,14 @@ class BinItem(NamedTuple):
     path: str
     stamp: str
 
+    def deleted_at(self) -> float:
+        return float(self.stamp) * 1000
+
+    def is_in(self, selection: Json) -> bool:
+        """A selection is one item, or those of one folder that were deleted between two times."""
+        path = self.path if selection['count'] == 1 else os.path.dirname(self.path)
+        return bool(path == selection['path'] and selection['from'] <= self.deleted_at() <= selection['to'])
+
 
 def is_bin_on(job: Job) -> bool:
     return os.path.exists(os.path.join(job.folders.panel, 'data', 'recycle_bin.pl'))
@@ -45,9 +53,9 @@ class RecycleBin:
         by_inode = {os.fstat(folder.fd)[1:3]: folder for folder in map(self._open, paths) if folder}
         return list(by_inode.values())
 
-    def items(self) -> List[BinItem]:
+    def items(self, selection: Optional[Json] = None) -> List[BinItem]:
         items = (_read_item(folder, name) for folder in self.folders() for name in folder.names())
-        return [item for item in items if item]
+        return [item for item in items if item and (selection is None or item.is_in(selection))]
 
     def add(self, source: Folder, name: str) -> BinItem:
         """Fails, with the entry in its place, where the panel would delete it permanently."""

@@ -7,34 +7,43 @@ from pilotlight.core.errors import JobError, Json
 from pilotlight.core.job import Job
 from pilotlight.core.paths import Folder, is_within, open_folder
 from pilotlight.files.batch import in_turn
-from pilotlight.files.entries import require, require_free, row
+from pilotlight.files.entries import MOST_ROWS, is_folder, require, require_free, row
 from pilotlight.files.receiver import Receiver
 from pilotlight.files.tree import Size, measure
 
 
 def run(job: Job, params: Json) -> Json:
-    """Changes nothing while a name is `taken` that `replace` does not list."""
-    items, replace = params['items'], set(params['replace'])
+    """Changes nothing while an item's name is `taken` and `replace` lacks that item's index."""
+    items, agreed = params['items'], set(params['replace'])
+    entries: List[Json] = []
+    gone: List[int] = []
     with open_folder(params['from']) as source, open_folder(params['to']) as target:
         receiver = Receiver(job, target)
-        present = [item for item in items if not params['skipMissing'] or source.lstat(item['name'])]
+        present: List[Json] = [
+            {**item, 'index': index} for index, item in enumerate(items)
+            if not params['skipMissing'] or source.lstat(item['name'])
+        ]
         for item in present:
             _check(source, item['name'], receiver, item['newName'])
-        clashes = [item['newName'] for item in present if target.lstat(item['newName'])]
-        if not replace.issuperset(clashes):
-            return {'taken': [row(target, name) for name in clashes], 'done': [], 'stop': None, 'kept': []}
-        sizes = _measure_all(job, source, target, present) if params['way'] == 'copy' else None
+        taken = [item for item in present if target.lstat(item['newName'])]
+        if any(item['index'] not in agreed for item in taken):
+            present = []
+        sizes = _measure_all(job, source, target, present) if present and params['way'] == 'copy' else None
 
-        def transfer(item: Json) -> Json:
-            name, new_name = item['name'], item['newName']
+        def transfer(item: Json) -> None:
+            name, new_name, index = item['name'], item['newName'], item['index']
             if sizes:
-                receiver.copy(source, name, new_name, sizes[name], new_name in replace)
+                receiver.copy(source, name, new_name, sizes[name], index in agreed)
             else:
-                receiver.move(source, name, new_name, new_name in replace)
-            outcome = {'isLeft': bool(source.lstat(name)), 'replaced': new_name in replace}
-            return {'name': name, 'entry': row(target, new_name), **outcome}
+                receiver.move(source, name, new_name, index in agreed)
+            if not source.lstat(name):
+                gone.append(index)
+            if len(entries) < MOST_ROWS:
+                entries.append(row(target, new_name))
 
-        return {'taken': [], **in_turn(job, present, transfer, source, target), 'kept': receiver.kept}
+        clashes = [{'index': item['index'], 'isDir': is_folder(target, item['newName'])} for item in taken]
+        batch = in_turn(job, present, transfer, source, target)
+        return {**batch, 'taken': clashes, 'gone': gone, 'entries': entries, 'kept': receiver.kept}
 
 
 def _check(source: Folder, name: str, receiver: Receiver, new_name: str) -> None:

@@ -9,14 +9,13 @@ from pilotlight.core.paths import Folder, open_folder, open_parent, open_target
 from pilotlight.core.removal import remove
 from pilotlight.core.staging import stage
 from pilotlight.files.create import open_or_make_folder
-from pilotlight.files.entries import is_folder, require_free, row
+from pilotlight.files.entries import MOST_ROWS, is_folder, require_free, row
 from pilotlight.files.merge import merge
 from pilotlight.files.owners import Owner, find_user, owner_of
 from pilotlight.files.recycle_bin import RecycleBin
 
 # What macOS adds beside the folder that it packs.
 MAC_EXTRAS = '__MACOSX'
-MOST_ROWS = 200
 
 
 def run(job: Job, params: Json) -> Json:

@@ -34,8 +34,6 @@ export interface FilesResult extends Changed {
   /** New or changed. */
   entries?: FileEntry[];
   removedPaths?: string[];
-  /** How far a stopped job got. */
-  progress?: { done: number; total: number };
 }
 
 const ownCodes = [
@@ -105,16 +103,15 @@ export const unwatchedJob = (): Job => ({
   async saveCheckpoint() {},
 });
 
-/** The fields of a job that works through a selection. */
-export const batchShape = <Item>(item: z.ZodType<Item>) => ({
-  done: z.array(item),
-  stop: failureSchema.nullable(),
-});
+/** The result of a job that works through several items. */
+export const batchSchema = z.object({ done: z.number(), total: z.number(), stop: failureSchema.nullable() });
 
-export function batchResult(stop: Failure | null, done: number, total: number) {
+export function batchResult({ done, total, stop }: z.infer<typeof batchSchema>) {
   const warnings = stop && stop.code !== 'cancelled' ? [describeFailure(stop, fileErrors)] : [];
-  return { verified: true, warnings, ...(stop && { stopped: true, progress: { done, total } }) };
+  return { verified: true, warnings, stopped: stop !== null, progress: { done, total } };
 }
+
+export type BatchResult = ReturnType<typeof batchResult>;
 
 export const keptUserIni = (paths: string[]) =>
   paths.length > 0 ? [msg('files.keptUserIni', { folders: someNames(paths.map(parentOf)) })] : [];

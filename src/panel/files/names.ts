@@ -12,8 +12,8 @@ export const shown = (name: string) =>
   );
 
 /** The one name, or how many there are. */
-export const nameOrCount = (names: string[]) =>
-  names.length === 1 ? verbatim(shown(names.join())) : msg('files.items', { count: names.length });
+export const nameOrCount = (names: string[], count = names.length) =>
+  count === 1 ? verbatim(shown(names.join())) : msg('files.items', { count });
 
 export function someNames(names: string[], total = names.length) {
   const named = names.slice(0, MOST_NAMED);

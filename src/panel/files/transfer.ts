@@ -6,7 +6,7 @@ import type { Panel } from '../client/panel';
 import { entryIn, rowSchema } from './entries';
 import {
   batchResult,
-  batchShape,
+  batchSchema,
   defineFileJob,
   keptUserIni,
   nameErrors,
@@ -29,13 +29,16 @@ export const transferSchema = z.object({
 });
 export type Transfer = z.infer<typeof transferSchema>;
 
+/** Undo stores each name on the phone, where Android allows an app's records 6 MB in all. */
+const MOST_MOVED_BACK = 2000;
+
+/** Items are given by their index, so that the answer stays small. */
 const transferJob = defineFileJob({
   name: 'files.transfer',
-  result: z.object({
-    ...batchShape(
-      z.object({ name: z.string(), isLeft: z.boolean(), replaced: z.boolean(), entry: rowSchema }),
-    ),
-    taken: z.array(rowSchema),
+  result: batchSchema.extend({
+    taken: z.array(z.object({ index: z.number(), isDir: z.boolean() })),
+    gone: z.array(z.number()),
+    entries: z.array(rowSchema),
     kept: z.array(z.string()),
   }),
   errors: nameErrors,
@@ -58,31 +61,31 @@ export function replacing(folder: string, existing: { name: string; isDir: boole
 export async function transferEntries(panel: Panel, transfer: Transfer, job: FileJob) {
   const { way, from, to, items } = transfer;
   if (way === 'move') refuseSystemFolders(items.map(({ name }) => joinPath(from, name)));
-  const send = (replace: string[]) =>
-    runFileJob(panel, transferJob, { skipMissing: false, ...transfer, replace }, job);
+  const send = (replace: Set<number>) =>
+    runFileJob(panel, transferJob, { skipMissing: false, ...transfer, replace: [...replace] }, job);
 
-  let reply = await send([]);
-  while (reply.taken.length > 0) {
-    await agreeOrCancel(job, replacing(to, reply.taken));
-    reply = await send(reply.taken.map(({ name }) => name));
+  const agreed = new Set<number>();
+  let reply = await send(agreed);
+  while (reply.taken.length > 0 && reply.done === 0) {
+    const existing = reply.taken.map(({ index, isDir }) => ({ name: items[index]?.newName ?? '', isDir }));
+    await agreeOrCancel(job, replacing(to, existing));
+    for (const { index } of reply.taken) agreed.add(index);
+    reply = await send(agreed);
   }
 
-  const { done, stop, kept } = reply;
-  const moved = done.filter(({ isLeft }) => !isLeft);
-  for (const { name, entry } of moved) announceMove(panel, joinPath(from, name), joinPath(to, entry.name));
-  const result = batchResult(stop, done.length, items.length);
-  const missing = stop ? 0 : items.length - done.length;
-  const back = done.map(({ name, entry }) => ({ name: entry.name, newName: name }));
-  const reversal: Transfer = { way, from: to, to: from, items: back, skipMissing: true };
+  const moved = reply.gone.flatMap((index) => items[index] ?? []);
+  for (const { name, newName } of moved) announceMove(panel, joinPath(from, name), joinPath(to, newName));
+  const back = moved.map(({ name, newName }) => ({ name: newName, newName: name }));
+  const canMoveBack = reply.taken.length === 0 && back.length > 0 && back.length <= MOST_MOVED_BACK;
+
+  const result = batchResult(reply);
+  const missing = items.length - reply.total;
+  result.warnings.push(...keptUserIni(reply.kept));
+  if (missing > 0) result.warnings.push(msg('files.move.missing', { count: missing, folder: shown(from) }));
   return {
     ...result,
-    warnings: [
-      ...result.warnings,
-      ...keptUserIni(kept),
-      ...(missing > 0 ? [msg('files.move.missing', { count: missing, folder: shown(from) })] : []),
-    ],
-    entries: done.map(({ entry }) => entryIn(to, entry)),
+    entries: reply.entries.map((row) => entryIn(to, row)),
     removedPaths: moved.map(({ name }) => joinPath(from, name)),
-    reversal: way === 'move' && !done.some(({ replaced }) => replaced) ? reversal : undefined,
+    reversal: canMoveBack ? { way, from: to, to: from, items: back, skipMissing: true } : undefined,
   };
 }

@@ -2,12 +2,13 @@ import { Button } from '../../components/Button';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { useStartChange } from '../../hooks/panel/useChanges';
+import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import { shown } from '../../panel/files/names';
 import { parentOf } from '../../panel/files/paths';
-import type { BinItem } from '../../panel/files/recycleBin';
-import { purging, restorationFromBin } from '../../state/files/recycleBin';
+import { selectionOf, type BinItem } from '../../panel/files/recycleBin';
+import { placeInBin, purging, restorationFromBin } from '../../state/files/recycleBin';
+import { pathTarget } from '../../state/targets';
 import { formatBytes } from '../../utils/sizes';
 import { formatAgo } from '../../utils/times';
 import { iconOf } from './kinds';
@@ -15,6 +16,8 @@ import { iconOf } from './kinds';
 export function BinRow({ item }: { item: BinItem }) {
   const t = useText();
   const start = useStartChange();
+  const selection = selectionOf(item);
+  const isChanging = useIsChanging(pathTarget(placeInBin(selection)));
   const name = shown(item.name);
   const { path, isDir, sizeBytes, deletedAt } = item;
   const deleted = t('files.bin.deleted', { ago: formatAgo(deletedAt) });
@@ -23,6 +26,7 @@ export function BinRow({ item }: { item: BinItem }) {
     <Row
       icon={iconOf(item)}
       title={name}
+      busy={isChanging}
       detail={
         <>
           <Text mono variant="caption" tone="muted">
@@ -40,10 +44,10 @@ export function BinRow({ item }: { item: BinItem }) {
             writes
             label={t('files.bin.restore')}
             spokenLabel={t('files.bin.restoreTitle', { name })}
-            onPress={() => start(restorationFromBin(item))}
+            onPress={() => start(restorationFromBin(selection))}
           />
           <OverflowMenu
-            key={item.id}
+            key={placeInBin(selection)}
             name={name}
             actions={[
               {
@@ -51,7 +55,7 @@ export function BinRow({ item }: { item: BinItem }) {
                 icon: 'delete-forever-outline',
                 destructive: true,
                 writes: true,
-                onPress: () => start(purging.change(item)),
+                onPress: () => start(purging.change(selection)),
               },
             ]}
           />

@@ -3,9 +3,11 @@ import { Checkbox } from '../../components/Checkbox';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Warning } from '../../components/Warning';
+import { useIsChanging } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import type { FileEntry } from '../../panel/files/listing';
 import { shown } from '../../panel/files/names';
+import { pathTarget } from '../../state/targets';
 import { formatBytes } from '../../utils/sizes';
 import { formatWhen } from '../../utils/times';
 import { iconOf, isBrokenLink } from './kinds';
@@ -42,12 +44,14 @@ export function EntryRow({ entry, isSelected, menu, onOpen, onSelect }: Props) {
   const { isDir, linkTarget } = entry;
   const name = shown(entry.name);
   const linkIcon = isDir ? 'folder-arrow-right-outline' : 'file-link-outline';
+  const isChanging = useIsChanging(pathTarget(entry.path));
   const isSelecting = isSelected !== undefined;
   return (
     <Row
       icon={linkTarget === null ? iconOf(entry) : linkIcon}
       title={name}
       detail={linkTarget === null ? factsOf(entry) : <LinkDetail entry={entry} />}
+      busy={isChanging}
       selected={isSelected}
       onPress={isSelecting ? onSelect : onOpen}
       onLongPress={onSelect}

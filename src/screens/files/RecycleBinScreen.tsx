@@ -55,7 +55,7 @@ export function RecycleBinScreen() {
       <List
         query={listing}
         search={search}
-        keyOf={({ id }) => id}
+        keyOf={({ deletedAt, path }) => deletedAt + path}
         renderRow={(item) => <BinRow item={item} />}
         empty={{
           icon: 'delete-empty-outline',

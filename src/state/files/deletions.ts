@@ -30,9 +30,7 @@ export const deleting = defineFileChange('files.delete', deletionSchema, (reques
     long: true,
     cancellable: items.length > 1,
     undo: (outcome) =>
-      outcome.kind === 'done' && outcome.result.binned.length > 0
-        ? deletionUndo.with(outcome.result.binned)
-        : undefined,
+      outcome.kind === 'done' && outcome.result.binned ? deletionUndo.with(outcome.result.binned) : undefined,
     offer: (outcome) =>
       toBin && outcome.kind === 'failed' && failedWith(outcome.error, 'diskFull', 'noSpace', 'noInodes')
         ? { label: t('files.bin.purge'), change: withoutBin(request) }

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { msg, type Message } from '../../locales';
 import type { Panel } from '../../panel/client/panel';
 import type { Folder } from '../../panel/files/entries';
-import type { FileJob, FilesResult } from '../../panel/files/jobs';
+import type { BatchResult, FileJob, FilesResult } from '../../panel/files/jobs';
 import { parentOf } from '../../panel/files/paths';
 import type { Ticket } from '../../panel/helper';
 import type { Change } from '../../runtime/change';
@@ -62,5 +62,5 @@ export function defineFileChange<Request, Result extends FilesResult>(
   return { change: (request: Request) => change(request), resumer: helperResumer(kind, schema, change) };
 }
 
-export const stoppedOr = ({ progress }: FilesResult, done: Message) =>
-  progress ? msg('files.stopped', progress) : done;
+export const stoppedOr = ({ stopped, progress }: BatchResult, done: Message) =>
+  stopped ? msg('files.stopped', progress) : done;

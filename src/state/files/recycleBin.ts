@@ -4,12 +4,12 @@ import { msg, t } from '../../locales';
 import { nameOrCount, shown } from '../../panel/files/names';
 import { nameOf, parentOf } from '../../panel/files/paths';
 import {
-  binnedSchema,
+  binSelectionSchema,
+  isAnyInBin,
   purge,
-  readBin,
   restoreItems,
   type Bin,
-  type Binned,
+  type BinSelection,
 } from '../../panel/files/recycleBin';
 import type { Change } from '../../runtime/change';
 import { defineUndo } from '../../runtime/undo';
@@ -18,33 +18,29 @@ import { binKey } from './queries';
 
 /** Stands for the bin of every disk, so that emptying it and restoring from it exclude each other. */
 const BIN = '/.Recycle_bin';
-const placeInBin = ({ id }: Binned) => `${BIN}/${id}`;
+export const placeInBin = ({ path, from }: BinSelection) => `${BIN}/${from}${path}`;
 
-function without(bin: Bin, gone: Binned[]): Bin {
-  const ids = new Set(gone.map(({ id }) => id));
-  const items = bin.items.filter(({ id }) => !ids.has(id));
+function without(bin: Bin, { path, from }: BinSelection): Bin {
+  const items = bin.items.filter((item) => item.path !== path || item.deletedAt !== from);
   return { ...bin, items, total: bin.total - bin.items.length + items.length };
 }
 
-export const restoring = defineFileChange('files.restore', z.array(binnedSchema), (items: Binned[]) => ({
-  paths: items.flatMap((item) => [item.path, placeInBin(item)]),
-  title: msg('files.bin.restoreTitle', { name: nameOrCount(items.map(({ path }) => nameOf(path))) }),
-  run: (panel, job) => restoreItems(panel, items, job),
-  done: (result) =>
-    stoppedOr(
-      result,
-      msg('files.bin.restored', { name: nameOrCount(result.entries.map(({ name }) => name)) }),
-    ),
-  update({ entries }, patch) {
-    if (entries.length === items.length) patch<Bin>(binKey, (bin) => without(bin, items));
+export const restoring = defineFileChange('files.restore', binSelectionSchema, (selection: BinSelection) => ({
+  paths: [selection.path, placeInBin(selection)],
+  title: msg('files.bin.restoreTitle', { name: nameOrCount([nameOf(selection.path)], selection.count) }),
+  run: (panel, job) => restoreItems(panel, selection, job),
+  done(result) {
+    const names = result.entries.map(({ name }) => name);
+    return stoppedOr(result, msg('files.bin.restored', { name: nameOrCount(names, result.progress.done) }));
   },
+  update: (_result, patch) => patch<Bin>(binKey, (bin) => without(bin, selection)),
   long: true,
-  cancellable: items.length > 1,
+  cancellable: selection.count > 1,
 }));
 
 /** Unlike Undo, this asks first: the file may have been gone for months, and goes live at once. */
-export const restorationFromBin = (item: Binned): Change => ({
-  ...restoring.change([item]),
+export const restorationFromBin = (item: BinSelection): Change => ({
+  ...restoring.change(item),
   confirm: {
     title: t('files.bin.restoreQuestion', { name: shown(nameOf(item.path)) }),
     message: t('files.bin.restoreMessage', { path: shown(item.path) }),
@@ -54,16 +50,12 @@ export const restorationFromBin = (item: Binned): Change => ({
 
 export const deletionUndo = defineUndo({
   kind: 'files.delete',
-  schema: z.array(binnedSchema),
+  schema: binSelectionSchema,
   change: restoring.change,
-  async isPossible(panel, binned) {
-    const { items, total } = await readBin(panel);
-    const ids = new Set(items.map(({ id }) => id));
-    return total > items.length || binned.some(({ id }) => ids.has(id));
-  },
+  isPossible: isAnyInBin,
 });
 
-export const purging = defineFileChange('files.purge', binnedSchema, (item: Binned) => {
+export const purging = defineFileChange('files.purge', binSelectionSchema, (item: BinSelection) => {
   const words = { name: shown(nameOf(item.path)), folder: shown(parentOf(item.path)) };
   return {
     paths: [placeInBin(item)],
@@ -74,9 +66,9 @@ export const purging = defineFileChange('files.purge', binnedSchema, (item: Binn
       action: t('files.bin.purge'),
       destructive: true,
     },
-    run: (panel, job) => purge(panel, [item], job),
+    run: (panel, job) => purge(panel, item, job),
     done: () => msg('files.bin.purged', words),
-    update: (_result, patch) => patch<Bin>(binKey, (bin) => without(bin, [item])),
+    update: (_result, patch) => patch<Bin>(binKey, (bin) => without(bin, item)),
     long: true,
   };
 });

@@ -21,7 +21,13 @@ export const transferring = defineFileChange('files.transfer', transferSchema, (
     title: msg(`files.${action}.title`, words),
     run: (panel, job) => transferEntries(panel, transfer, job),
     done(result) {
-      const name = action === 'move' ? nameOrCount(result.entries.map((entry) => entry.name)) : words.name;
+      const name =
+        action === 'move'
+          ? nameOrCount(
+              result.entries.map((entry) => entry.name),
+              result.progress.done,
+            )
+          : words.name;
       return stoppedOr(result, msg(`files.${action}.done`, { ...words, name }));
     },
     long: action !== 'rename',

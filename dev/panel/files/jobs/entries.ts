@@ -54,16 +54,16 @@ export function makeFolders(machine: Machine, path: string) {
 }
 
 /** A test can hold the job at the step `items`, or after the first item at `next`. */
-export async function inTurn<Item, Result>(job: ActedJob, items: Item[], act: (item: Item) => Result) {
-  const done: Result[] = [];
-  for (const item of items) {
+export async function inTurn<Item>(job: ActedJob, items: Item[], act: (item: Item) => unknown) {
+  const total = items.length;
+  for (const [done, item] of items.entries()) {
     try {
-      if (done.length < 2) await job.step(done.length === 0 ? 'items' : 'next', 0, items.length);
-      done.push(act(item));
+      if (done < 2) await job.step(done === 0 ? 'items' : 'next', 0, total);
+      act(item);
     } catch (error) {
-      if (done.length === 0) throw error;
-      return { done, stop: describe(error) };
+      if (done === 0) throw error;
+      return { done, total, stop: describe(error) };
     }
   }
-  return { done, stop: null };
+  return { done: total, total, stop: null };
 }

@@ -11,7 +11,7 @@ interface Params {
   from: string;
   to: string;
   items: { name: string; newName: string }[];
-  replace: string[];
+  replace: number[];
   skipMissing: boolean;
 }
 
@@ -22,7 +22,12 @@ export async function transfer(params: Params, machine: Machine, job: ActedJob) 
   const [from, to] = [disk.realPath(params.from), disk.realPath(params.to)];
   for (const folder of [from, to]) requireFolder(machine, folder);
   const items = params.items
-    .map((item) => ({ ...item, source: posix.join(from, item.name), target: posix.join(to, item.newName) }))
+    .map((item, index) => ({
+      ...item,
+      index,
+      source: posix.join(from, item.name),
+      target: posix.join(to, item.newName),
+    }))
     .filter(({ source }) => !params.skipMissing || disk.lstat(source));
 
   for (const { name, source, target } of items) {
@@ -32,10 +37,10 @@ export async function transfer(params: Params, machine: Machine, job: ActedJob) 
     if (isWithin(from, target)) throw new JobError('ontoOwnParent', { name });
     refuseOtherKinds(machine, entry, target);
   }
-  const clashes = items.filter(({ target }) => disk.lstat(target));
-  if (!clashes.every(({ newName }) => params.replace.includes(newName))) {
-    return { taken: clashes.map(({ target }) => rowOf(machine, target)), done: [], stop: null, kept: [] };
-  }
+  const taken = items
+    .filter(({ target }) => disk.lstat(target))
+    .map(({ index, target }) => ({ index, isDir: disk.lstat(target)?.kind === 'folder' }));
+  const agreed = taken.every(({ index }) => params.replace.includes(index)) ? items : [];
   if (params.way === 'copy') {
     requireSpace(
       machine,
@@ -45,13 +50,13 @@ export async function transfer(params: Params, machine: Machine, job: ActedJob) 
   }
 
   const kept: string[] = [];
-  const batch = await inTurn(job, items, ({ name, newName, source, target }) => {
+  const batch = await inTurn(job, agreed, ({ source, target }) => {
     const entry = requireEntry(machine, source);
     const keptHere = place(machine, params.way === 'copy' ? clone(entry) : entry, target);
     if (params.way === 'move' && keptHere.length === 0) disk.remove(source);
     kept.push(...keptHere);
-    const replaced = params.replace.includes(newName);
-    return { name, isLeft: Boolean(disk.lstat(source)), replaced, entry: rowOf(machine, target) };
   });
-  return { taken: [], ...batch, kept };
+  const done = agreed.slice(0, batch.done);
+  const gone = done.filter(({ source }) => !disk.lstat(source)).map(({ index }) => index);
+  return { ...batch, taken, gone, kept, entries: done.map(({ target }) => rowOf(machine, target)) };
 }

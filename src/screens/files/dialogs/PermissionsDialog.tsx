@@ -11,6 +11,7 @@ import { useText } from '../../../locales/useText';
 import type { FileEntry } from '../../../panel/files/entries';
 import { shown } from '../../../panel/files/names';
 import { permissionParts, websiteDefaults } from '../../../panel/files/permissions';
+import { isBarredToSites } from '../../../panel/files/systemFolders';
 import type { Change } from '../../../runtime/change';
 import { permissionsEdit, settingPermissions } from '../../../state/files/permissions';
 import { layout } from '../../../styles/layout';
@@ -80,7 +81,7 @@ export function PermissionsDialog({
         {isRecursive ? [field('folderMode'), field('fileMode')] : field(ownMode, t('files.permissions.mode'))}
       </View>
       <View style={styles.fields}>{[field('owner'), field('group')]}</View>
-      {entry.isDir && (
+      {entry.isDir && !isBarredToSites(entry.path) && (
         <Button
           variant="outlined"
           icon="web"
