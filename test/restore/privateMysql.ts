@@ -50,7 +50,7 @@ export async function startMysql(
   // Nothing inherited, such as MYSQL_HOST, can send a client elsewhere.
   const env = { PATH: process.env.PATH, HOME: home, TMPDIR: home, MYSQL_PWD: '' };
   const program = (name: string) => join(engine.home, 'bin', name);
-  const login = ['--no-defaults', '-S', socket, '-uroot', '--default-character-set=utf8mb4'];
+  const login = ['--no-defaults', '-S', socket, '-uroot', '--loose-default-character-set=utf8mb4'];
 
   const files = ['--no-defaults', `--datadir=${home}/data`, `--user=${userInfo().username}`, ...settings];
   await (engine.isMariadb

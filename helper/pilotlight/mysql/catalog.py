@@ -7,6 +7,11 @@ from pilotlight.mysql.server import Server
 from pilotlight.sql.dialect import quote_name, quote_text
 
 SNAPSHOT_ENGINES = ('innodb', 'rocksdb', 'tokudb')
+# For a table that it cannot open, MySQL 8 gives no size, and the error as its comment. Others give no engine.
+READABLE_ENGINE = (
+    "IF(engine IN ('InnoDB', 'MyISAM') AND data_length + index_length = 0 AND table_comment <> '',"
+    " '', IFNULL(engine, ''))"
+)
 
 # Each table's columns, with their types.
 Layouts = Dict[str, List[List[str]]]
@@ -48,7 +53,7 @@ def collation_change(database: str, collation: str) -> str:
 
 def read_tables(server: Server, database: str) -> Dict[str, Table]:
     rows = server.query(
-        "SELECT table_name, table_type, IFNULL(engine, ''), IFNULL(table_rows, 0), IFNULL(data_length, 0),"
+        f'SELECT table_name, table_type, {READABLE_ENGINE}, IFNULL(table_rows, 0), IFNULL(data_length, 0),'
         ' IFNULL(index_length, 0) FROM information_schema.tables'
         f" WHERE table_schema = {quote_text(database)} AND table_type <> 'VIEW'"
     )

@@ -16,7 +16,6 @@ from pilotlight.mysql.login import start_client
 from pilotlight.mysql.objects import StoredObject, in_creation_order, read_objects
 from pilotlight.mysql.space import Need, SpaceWatch
 from pilotlight.sql.contents import OWN_HEADER, TRAILER
-from pilotlight.sql.dialect import quote_name
 
 # Twice as fast as gzip's default, for a file that is a few percent larger.
 COMPRESSION_LEVEL = 4
@@ -102,7 +101,10 @@ def _tables_sql(
     job: Job, database: Database, schema: str, tables: List[Table], option: str
 ) -> Iterator[bytes]:
     names = [table.name for table in tables]
-    process = start_client(job, database.server.login, 'mysqldump', *OPTIONS, option, '--', schema, *names)
+    # MariaDB cannot fill a locked table whose default uses a sequence.
+    locks = '--skip-add-locks' if any(table.is_sequence for table in tables) else '--add-locks'
+    arguments = [*OPTIONS, option, locks, '--', schema, *names]
+    process = start_client(job, database.server.login, 'mysqldump', *arguments)
     found, end = 0, b''
     while process.stdout:
         chunk = os.read(process.stdout.fileno(), CHUNK_BYTES)
@@ -119,10 +121,6 @@ def _tables_sql(
 
 
 def _object_sql(one: StoredObject) -> str:
-    if one.kind == 'VIEW':
-        # A view that has lost its table cannot be made again, so the one that is there is not dropped first.
-        return f'\n{one.context};\n{one.sql.replace("CREATE", "CREATE OR REPLACE", 1)};\nSET NAMES utf8mb4;\n'
-    return (
-        f'\nDROP {one.kind} IF EXISTS {quote_name(one.name)};\n{one.context};\n'
-        f'DELIMITER ;;\n{one.sql}\n;;\nDELIMITER ;\nSET NAMES utf8mb4;\n'
-    )
+    removal = '' if one.kind == 'VIEW' else f'{one.removal};\n'
+    creation = f'DELIMITER ;;\n{one.replacing().sql}\n;;\nDELIMITER ;'
+    return f'\n{removal}{one.context};\n{creation}\nSET NAMES utf8mb4;\n'

@@ -143,13 +143,11 @@ class Loader:
 
     def _require_single_statement(self, one: StoredObject) -> None:
         """A second statement would run as the panel's login. PREPARE runs nothing, and takes only one."""
+        parse = [f"SET @text = x'{os.fsencode(one.sql).hex()}'", 'PREPARE alone FROM @text']
         try:
-            text = os.fsencode(one.sql).hex()
-            self._server.query(
-                one.context, f"SET @text = x'{text}'", 'PREPARE alone FROM @text', PLAIN_CONTEXT
-            )
+            self._server.query(use(self._into), one.context, *parse, PLAIN_CONTEXT)
         except MysqlError as error:
-            if error.number != NOT_PREPARABLE:
+            if error.number not in (NOT_PREPARABLE, *MISSING_SOURCE_ERRORS):
                 raise
 
     def _create(self, one: StoredObject) -> None:

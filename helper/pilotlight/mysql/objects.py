@@ -51,6 +51,16 @@ class StoredObject(NamedTuple):
             f" sql_mode = '{self.sql_mode}', time_zone = '{self.time_zone}'"
         )
 
+    @property
+    def removal(self) -> str:
+        return f'DROP {self.kind} IF EXISTS {quote_name(self.name)}'
+
+    def replacing(self) -> 'StoredObject':
+        """A view is never dropped to be made again: one that has lost its table could not be."""
+        if self.kind != 'VIEW':
+            return self
+        return self._replace(sql=self.sql.replace('CREATE', 'CREATE OR REPLACE', 1))
+
     def parse(self) -> Definition:
         definition = parse_definition(Tokens(os.fsencode(self.sql), dialect_of(self.charset, self.sql_mode)))
         if not definition:
@@ -142,29 +152,37 @@ def creation(server: Server, one: StoredObject) -> List[str]:
     return [*statements, PLAIN_CONTEXT]
 
 
-def plan_changes(server: Server, current: List[StoredObject], wanted: List[StoredObject]) -> List[Change]:
+def plan_changes(
+    server: Server, database: str, current: List[StoredObject], wanted: List[StoredObject]
+) -> List[Change]:
     """Leaves alone what is already right, with the rights granted on it."""
-
-    def triggers_on(table: str, objects: List[StoredObject]) -> List[StoredObject]:
-        return [one for one in objects if one.table == table]
-
-    right = {
-        one
-        for one in {*current} & {*wanted}
-        if not one.table or triggers_on(one.table, current) == triggers_on(one.table, wanted)
-    }
-    drops = [Change(one, True, [f'DROP {one.kind} IF EXISTS {quote_name(one.name)}']) for one in current]
-    missing = in_creation_order([one for one in wanted if one not in right])
+    found, asked = _identities(database, current), _identities(database, wanted)
+    right = {key for key in found if found[key] == asked.get(key)}
+    drops = [one for one in current if one.key not in (asked if one.kind == 'VIEW' else right)]
+    missing = in_creation_order([one for one in wanted if one.key not in right])
     return [
-        *(drop for drop in drops if drop.target not in right),
-        *(Change(one, False, creation(server, one)) for one in missing),
+        *(Change(one, True, [one.removal]) for one in drops),
+        *(Change(one, False, creation(server, one.replacing())) for one in missing),
     ]
+
+
+def _identities(database: str, objects: List[StoredObject]) -> Dict[Key, object]:
+    def identity(one: StoredObject) -> object:
+        if one.table:
+            # The order of a table's triggers counts.
+            return [other for other in objects if other.table == one.table]
+        # A view is shown with its database's name once it has lost its table.
+        return (
+            one._replace(sql=one.sql.replace(quote_name(database) + '.', '')) if one.kind == 'VIEW' else one
+        )
+
+    return {one.key: identity(one) for one in objects}
 
 
 def reconcile(job: Job, server: Server, database: str, wanted: List[StoredObject]) -> List[StoredObject]:
     """Safe to repeat. Returns the objects that MySQL refused."""
     return [
         change.target
-        for change in plan_changes(server, read_objects(server, database), wanted)
+        for change in plan_changes(server, database, read_objects(server, database), wanted)
         if not patiently(job, lambda: server.allows(use(database), *change.statements))
     ]

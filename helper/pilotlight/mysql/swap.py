@@ -1,12 +1,12 @@
 """Exchanges the live tables for the scratch ones, and finishes or undoes an exchange that was cut short."""
 
-from typing import Iterable, List, NamedTuple, Tuple
+from typing import Iterable, List, NamedTuple
 
 from pilotlight.core.errors import JobError, Json
 from pilotlight.core.job import Job
 from pilotlight.mysql import catalog
 from pilotlight.mysql.foreign_keys import ForeignKey, read_foreign_keys
-from pilotlight.mysql.objects import StoredObject, plan_changes, reconcile, use
+from pilotlight.mysql.objects import Change, StoredObject, plan_changes, reconcile, use
 from pilotlight.mysql.server import SETUP, Server, worker_setup
 from pilotlight.mysql.session import MysqlError, Session, patiently
 from pilotlight.sql.dialect import quote_name, quote_text
@@ -47,7 +47,6 @@ class Swap:
         self._server = server
         self._plan = plan
         self._token = token
-        self._renames_under_lock = server.version >= 80013 and not server.is_mariadb and not plan.damaged
 
     def run(self) -> None:
         """Returns once tables have moved. `finish` then sees to whatever the batch did not get to."""
@@ -81,59 +80,85 @@ class Swap:
             raise JobError('lacksRights', names=[one.name for one in refused])
 
     def _attempt(self) -> None:
-        before, batch = self._statements()
         setup = [*SETUP, worker_setup(self._token), use(self._plan.live)]
+        changes = self._object_changes()
         try:
             with Session(self._job, self._server.login, setup) as session:
-                session.query(*before)
+                session.query(*self._preparations(changes))
                 # No trigger is dropped until the lock shows that nothing else holds the tables.
-                session.query(*self._lock(), timeout=LOCK_SECONDS)
-                session.query(*batch)
+                renames_under_lock = self._lock(session)
+                session.query(*self._batch(changes, renames_under_lock))
         except (MysqlError, TimeoutError):
             self._server.end_worker(self._token)
             if not self.has_begun():
                 self.put_back()
                 raise
 
-    def _lock(self) -> List[str]:
+    def _object_changes(self) -> List[Change]:
         plan = self._plan
-        related = {table for key in plan.keys for table in (key.table, key.parent)} & {*plan.kept}
-        scratch = _qualified(plan.scratch, plan.incoming) if self._renames_under_lock else []
-        return _lock([*_qualified(plan.live, [*plan.outgoing, *related]), *scratch])
-
-    def _statements(self) -> Tuple[List[str], List[str]]:
-        """Those that cannot run under the lock but must precede it, and the batch that follows it."""
-        plan = self._plan
-        before: List[str] = []
-        if plan.new_collation != plan.old_collation:
-            before.append(catalog.collation_change(plan.live, plan.new_collation))
-        old_triggers: List[str] = []
-        new_triggers: List[str] = []
-        others: List[str] = []
-        for target, is_drop, statements in plan_changes(
-            self._server, self._staying_objects(), plan.new_objects
-        ):
-            is_in_the_way = target.table or target.kind == 'VIEW' and target.name in plan.incoming
-            (before if is_drop and is_in_the_way else new_triggers if target.table else others).extend(
-                statements
-            )
-        for trigger in plan.old_objects:
-            if trigger.table in plan.outgoing:
-                old_triggers.append(f'DROP TRIGGER {quote_name(trigger.name)}')
-
-        rename = _rename(self._moves(plan.outgoing, plan.incoming))
-        if not self._renames_under_lock:
-            drops = [f'DROP TABLE IF EXISTS {quote_name(table)}' for table in plan.damaged]
-            triggered = {one.table for one in plan.new_objects if one.table}
-            rename = ['UNLOCK TABLES', *drops, *rename, *_lock(map(quote_name, triggered))]
-        keys = [
-            statement for key in plan.keys for statement in (key.removal(plan.live), key.addition(plan.live))
+        # A table cannot take its triggers to another database.
+        leaving = [one for one in plan.old_objects if one.table and one.table not in plan.kept]
+        staying = [one for one in plan.old_objects if one not in leaving]
+        return [
+            *plan_changes(
+                self._server, plan.live, [one for one in leaving if one.table in plan.outgoing], []
+            ),
+            *plan_changes(self._server, plan.live, staying, plan.new_objects),
         ]
-        return before, [*old_triggers, *rename, *new_triggers, 'UNLOCK TABLES', *keys, *others]
 
-    def _staying_objects(self) -> List[StoredObject]:
-        """A table cannot take its triggers to another database."""
-        return [one for one in self._plan.old_objects if not one.table or one.table in self._plan.kept]
+    def _is_in_the_way(self, change: Change) -> bool:
+        one = change.target
+        takes_a_table_name = one.kind == 'VIEW' and one.name in self._plan.incoming
+        return change.is_drop and (takes_a_table_name or one.table in self._plan.kept)
+
+    def _preparations(self, changes: List[Change]) -> List[str]:
+        """What must precede the rename, and cannot run under the lock."""
+        plan = self._plan
+        statements = _statements(filter(self._is_in_the_way, changes))
+        if plan.new_collation != plan.old_collation:
+            statements.append(catalog.collation_change(plan.live, plan.new_collation))
+        return statements
+
+    def _lock(self, session: Session) -> bool:
+        """True if the lock can be held across the rename, so that no write finds a table without triggers."""
+        plan, server = self._plan, self._server
+        related = {table for key in plan.keys for table in (key.table, key.parent)} & {*plan.kept}
+        names = {plan.live: {*plan.outgoing, *related}}
+        if server.version >= 80013 and not server.is_mariadb and not plan.damaged:
+            names[plan.scratch] = {*plan.incoming}
+        # With GTID on, MySQL refuses to lock InnoDB and MyISAM tables together.
+        lockable = [
+            quote_name(database, table.name)
+            for database in names
+            for table in catalog.read_tables(server, database).values()
+            if table.name in names[database] and table.has_snapshots
+        ]
+        try:
+            session.query(*_lock(lockable), timeout=LOCK_SECONDS)
+        except MysqlError as error:
+            # The lock takes in the tables that triggers use, and one may be MyISAM or damaged.
+            if error.is_refusal:
+                return False
+            raise
+        return plan.scratch in names and len(lockable) == sum(map(len, names.values()))
+
+    def _batch(self, changes: List[Change], renames_under_lock: bool) -> List[str]:
+        plan = self._plan
+        left = [change for change in changes if not self._is_in_the_way(change)]
+        new_triggers = [change for change in left if change.target.table and not change.is_drop]
+        rename = _rename(self._moves(plan.outgoing, plan.incoming))
+        if not renames_under_lock:
+            drops = [f'DROP TABLE IF EXISTS {quote_name(table)}' for table in plan.damaged]
+            lock = _lock({quote_name(change.target.table) for change in new_triggers})
+            rename = ['UNLOCK TABLES', *drops, *rename, *lock]
+        return [
+            *_statements(change for change in left if change.target.table and change.is_drop),
+            *rename,
+            *_statements(new_triggers),
+            'UNLOCK TABLES',
+            *(edit(plan.live) for key in plan.keys for edit in (key.removal, key.addition)),
+            *_statements(change for change in left if not change.target.table),
+        ]
 
     def _moves(self, outgoing: Iterable[str], incoming: Iterable[str]) -> List[str]:
         live, scratch, aside = self._plan[:3]
@@ -178,8 +203,8 @@ class Swap:
             )
 
 
-def _qualified(database: str, tables: Iterable[str]) -> List[str]:
-    return [quote_name(database, table) for table in tables]
+def _statements(changes: Iterable[Change]) -> List[str]:
+    return [statement for change in changes for statement in change.statements]
 
 
 def _lock(tables: Iterable[str]) -> List[str]:

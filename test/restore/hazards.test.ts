@@ -1,0 +1,157 @@
+import { truncateSync } from 'node:fs';
+import { describe, expect, onTestFinished, test } from 'vitest';
+
+import { planRestore, planWarnings } from '../../src/panel/databases/jobs/plan';
+import { failure, onEachEngine, SHOP, type ShopServer } from './shopServer';
+import { startWriter, VISITS } from './writer';
+
+const NOTES = `create table notes (id int, constraint about foreign key (id) references customers (id) on delete cascade);
+  create trigger noted before insert on notes for each row set @noted = 1; insert into notes values (2);`;
+const NEW_CUSTOMERS = 'create table customers (id int primary key, name text); insert into customers (id) values (1), (2);';
+
+/** Imports a file that stops at its end, and gives the scratch database's name and a way to let it go on. */
+async function pausedImport(shop: ShopServer, text: string) {
+  const pause = await shop.holdOpen("do get_lock('pause', 0)");
+  const ended = shop.import(`${text}; do get_lock('pause', 600)`);
+  const waiting = () => shop.sql("select db from information_schema.processlist where info like 'do get_lock(%'");
+  await expect.poll(waiting).toMatch('pilotlight');
+  return { scratch: waiting(), finish: () => (pause.end(), ended) };
+}
+
+onEachEngine((open, engine) => {
+  test("loses none of the site's writes: each is in the safety copy or after the swap", async () => {
+    const shop = await open({ contents: SHOP + VISITS });
+    const backup = await shop.backUp();
+    const count = () => Number(shop.sql('select count(*) from visits'));
+
+    const stopWriter = await startWriter(shop);
+    const { safetyCopy } = await shop.restore(backup.path);
+    const { inserts, errors } = await stopWriter();
+    const afterSwap = count();
+    await shop.restore(safetyCopy.path);
+
+    expect([errors, afterSwap > 0, count() > 0]).toEqual(['', true, true]);
+    expect(count() + afterSwap).toBe(inserts);
+  });
+
+  test('gives up on tables that a transaction holds, with the site writing and its triggers firing', async () => {
+    const shop = await open({
+      contents: `${SHOP} ${VISITS} create trigger counted after insert on visits for each row insert into audit (what) values ('visit');`,
+    });
+    const backup = await shop.backUp();
+    const transaction = await shop.holdOpen('begin; select count(*) into @n from orders');
+
+    const stopWriter = await startWriter(shop);
+    await expect(shop.restore(backup.path)).rejects.toMatchObject(failure('tablesBusy'));
+    const { inserts, errors } = await stopWriter();
+    expect([errors, shop.sql("select count(*) from audit where what = 'visit'")]).toEqual(['', `${inserts}`]);
+    shop.expectNoLeftovers();
+
+    const retried = shop.restore(backup.path);
+    await expect.poll(() => shop.sql('show processlist')).toContain('LOCK TABLES `shop`');
+    await expect.poll(() => shop.sql('show processlist')).not.toContain('LOCK TABLES `shop`');
+    transaction.end();
+    await retried;
+    expect(shop.sql('select count(*) from visits')).toBe('0');
+  });
+
+  describe('foreign keys', () => {
+    test('of a kept table lead to the new one, and its triggers stay', async () => {
+      const shop = await open({ contents: SHOP + NOTES });
+      const before = shop.state();
+      const definition = shop.sql('show create table notes');
+      const imported = await shop.import(NEW_CUSTOMERS);
+
+      expect(imported).toMatchObject({ keptTables: ['audit', 'notes', 'orders'], warnings: [] });
+      expect(shop.sql('show create table notes')).toBe(definition);
+      expect(shop.sql("insert into notes values (1); select @noted; select count(*) from big_orders")).toBe('1\n1');
+      await shop.restore(imported.safetyCopy.path);
+      expect(shop.state()).toBe(before);
+    });
+
+    test('and views of the file lead to the kept tables', async () => {
+      const shop = await open();
+      await shop.import(`create table refunds (id int, foreign key (id) references orders (id));
+        create view refunded as select twice(id) from big_orders join refunds using (id)`);
+      expect(shop.sql('insert into refunds values (1); select * from refunded')).toBe('2');
+      expect(() => shop.sql('insert into refunds values (9)')).toThrow('foreign key constraint fails');
+    });
+
+    test('that would not fit, or that come from another database, are refused beforehand', async () => {
+      const shop = await open();
+      const [before, backup] = [shop.state(), await shop.backUp()];
+      await expect(shop.import(NEW_CUSTOMERS.replace('id int', 'id bigint'))).rejects.toMatchObject(
+        failure('keptTableKey', { table: 'orders' }),
+      );
+
+      shop.sql('create database crm; create table crm.calls (id int, foreign key (id) references shop.customers (id))');
+      const refusal = failure('referencedElsewhere', { names: ['crm.calls'] });
+      await expect(shop.restore(backup.path)).rejects.toMatchObject(refusal);
+      await expect(shop.import(NEW_CUSTOMERS)).rejects.toMatchObject(refusal);
+      expect(shop.state()).toBe(before);
+      shop.expectNoLeftovers();
+    });
+  });
+
+  test('the scratch database has the live collation, fires no event, and is granted by its exact name', async () => {
+    const shop = await open({ contents: '', name: 'my_shop', charset: 'gbk collate gbk_bin' });
+    const { scratch, finish } = await pausedImport(
+      shop,
+      "create table ticks (a text); create event tick on schedule every 1 hour starts '2030-01-01' do delete from ticks",
+    );
+    const events = () => shop.sql('select event_schema, status from information_schema.events');
+    expect(events()).toBe(`${scratch}\tDISABLED`);
+    expect(shop.mysql.sql("select db from mysql.db where user like 'pl_load%'", '--raw')).toBe(scratch.replaceAll('_', '\\_'));
+
+    await finish();
+    expect(events()).toBe('my_shop\tENABLED');
+    expect(shop.sql('show create table ticks')).toContain('COLLATE=gbk_bin');
+  });
+
+  test("a backup keeps its definers, also release 1.0's, and a definer that has gone is replaced", async () => {
+    const shop = await open({
+      contents: `create table t (id int); create user pilot_0a1b2c3d4e@localhost, gone@localhost;
+        grant all on shop.* to pilot_0a1b2c3d4e@localhost, gone@localhost;
+        create definer = pilot_0a1b2c3d4e@localhost view a as select current_user() from (select 1) one;
+        create definer = gone@localhost view b as select current_user() from (select 1) one`,
+    });
+    const backup = await shop.backUp();
+    shop.sql('drop view a, b; drop user gone@localhost');
+    await shop.restore(backup.path);
+    await shop.import('create table t (id int)');
+    expect(shop.sql('select * from a; select * from b')).toBe('pilot_0a1b2c3d4e@localhost\nshop@localhost');
+  });
+
+  test('refuses at once a file whose tables and binary log would not fit', async () => {
+    const shop = await open({ contents: '' });
+    const path = shop.upload('');
+    truncateSync(shop.path(path), 2 ** 42);
+    const { failure: refusal } = await shop.restore(path).catch((error) => error);
+    expect([refusal.code, Math.round(refusal.data.neededBytes / 2 ** 42)]).toEqual(['noSpace', 2]);
+  });
+
+  describe('replication', () => {
+    test('a replica is refused', async () => {
+      const shop = await open();
+      const backup = await shop.backUp();
+      // It is never started, so nothing is contacted.
+      shop.sql("change master to master_host = 'source.invalid'");
+      onTestFinished(() => void shop.sql('reset slave all'));
+      await expect(planRestore(shop.panel, shop.database)).rejects.toMatchObject(failure('replica'));
+      await expect(shop.restore(backup.path, { way: 'swap' })).rejects.toMatchObject(failure('replica'));
+    });
+
+    test('connected replicas are named, and are sent the load although the file turns the log off', async () => {
+      const shop = await open({ contents: '' });
+      const [log] = shop.sql('flush logs; show master status').split('\t');
+      const replica = shop.mysql.spawn('mysqlbinlog', '--read-from-remote-server', '--stop-never', log);
+      onTestFinished(() => void replica.kill());
+      await expect.poll(() => shop.sql('show processlist')).toContain('Binlog Dump');
+
+      const [warning] = planWarnings(await planRestore(shop.panel, shop.database));
+      expect(warning.text).toContain('replicas are connected: localhost');
+      await shop.import('set @@session.sql_log_bin = 0; create table logged (id int)');
+      expect(shop.sql(`show binlog events in '${log}'`)).toMatch(/create table logged.*RENAME TABLE/s);
+    });
+  });
+});

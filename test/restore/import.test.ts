@@ -1,0 +1,220 @@
+import { execFileSync } from 'node:child_process';
+import { appendFileSync, existsSync, readdirSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+import { zipSync } from 'fflate';
+import { createTar } from 'nanotar';
+import { describe, expect, onTestFinished, test } from 'vitest';
+
+import { describeAdaptation, planWarnings } from '../../src/panel/databases/jobs/plan';
+import { restoreDatabase } from '../../src/panel/databases/jobs/restore';
+import { watchedJob } from '../support/panel';
+import { python } from '../support/realServer';
+import { DUMPS, failure, onEachEngine, sample, SHOP, type ShopServer } from './shopServer';
+
+const dumps = readdirSync(DUMPS).filter((name) => !/^migration-\D/.test(name));
+const OLD_BLOG = 'create table wp_posts (old int); create table wp_options (old int);';
+
+const compressed = (module: string, input: string) =>
+  execFileSync(python, ['-c', `import sys, ${module}; sys.stdout.buffer.write(${module}.compress(sys.stdin.buffer.read()))`], { input });
+
+const definersOf = (shop: ShopServer) =>
+  shop.sql(
+    ['views', 'triggers', 'routines', 'events']
+      .map((kind) => [kind, kind === 'views' ? 'table' : kind.slice(0, -1)])
+      .map(([kind, owner]) => `select definer from information_schema.${kind} where ${owner}_schema = 'shop'`)
+      .join(' union '),
+  );
+
+function expectWorkingShop(shop: ShopServer) {
+  expect(shop.sql('select name, hex(avatar), hex(flags), json_unquote(json_extract(prefs, "$.a")) from customers')).toBe(
+    "Zoë 😀 订单\t00FF1A0D0A5C27228081BF5CE0\t81\t😀\nit's; use other;\tNULL\tNULL\tNULL",
+  );
+  const answers = shop.sql(`insert into orders (customer_id, total) values (1, 20);
+    select group_concat(what) from audit; select sum(twice(total)) from big_orders; call count_orders();
+    select sum(gross) from orders; select status from information_schema.events where event_schema = 'shop'`);
+  expect(answers.split('\n')).toEqual(['order 1,order 2,order 3', '60', '3', '39.60', 'ENABLED']);
+  expect(definersOf(shop)).toBe('shop@localhost');
+}
+
+onEachEngine((open, engine) => {
+  test.each(dumps)('imports %s over existing tables, and changes nothing else', async (name) => {
+    const shop = await open({ contents: `${SHOP} ${OLD_BLOG} update customers set name = 'old';` });
+    const serverState = () => shop.sql("show databases; show global variables like 'gtid_purged'");
+    const before = serverState();
+
+    const imported = await shop.import(sample(name));
+    expect(imported).toMatchObject({ way: 'swap', warnings: [], removedTables: [] });
+    if (imported.keptTables.includes('wp_posts')) expectWorkingShop(shop);
+    else expect(shop.sql('select * from wp_posts')).toBe('1\t0000-00-00 00:00:00\tHello 😀 你好');
+    if (name.includes('function')) expect(shop.sql('select f(1)')).toBe('2');
+    expect(serverState()).toBe(before);
+    shop.expectNoLeftovers();
+  });
+
+  test('shows what a file holds and what will be adapted, and changes nothing', async () => {
+    const shop = await open({ contents: 'create table orders (id int); create table notes (id int)' });
+    const before = shop.state();
+    const plan = await shop.inspect(gzipSync(sample('mysqldump80-rich-old-definer.sql')));
+
+    expect(plan).toMatchObject({
+      way: 'swap',
+      file: {
+        format: 'gzip',
+        tool: 'mysqldump',
+        serverVersion: '8.0.33',
+        sourceName: 'old_shop',
+        sqlBytes: 9590,
+        tables: ['audit', 'customers', 'orders'],
+        counts: { views: 1, triggers: 1, routines: 2, events: 1 },
+        replacedTables: ['orders'],
+        otherTables: ['notes'],
+      },
+    });
+    expect(plan.file.adaptations.map((adaptation) => describeAdaptation(adaptation).text)).toEqual([
+      'Database name old_shop becomes shop',
+      ...(engine.name.includes('MySQL 8') ? [] : ['Collation utf8mb4_0900_ai_ci becomes utf8mb4_unicode_520_ci']),
+      'Definer old_shop@localhost becomes shop@localhost',
+    ]);
+    expect([planWarnings(plan), shop.state()]).toEqual([[], before]);
+  });
+
+  test('adapts names in statements, and never the same words in a value', async () => {
+    const shop = await open({ contents: '' });
+    const value = 'a;\nuse Exception;\nDEFINER=`x`@`y` COLLATE utf8mb4_uca1400_ai_ci `old`.`old`\r\nDELIMITER //\n';
+    await shop.import(`create database old; use old
+      set global max_connections = 7, sql_log_bin = 0, @@session.sql_mode = 'NO_AUTO_CREATE_USER,TIME_TRUNCATE_FRACTIONAL';
+      grant all on *.* to shop@localhost; flush privileges;
+      create table old.old (id int, body text collate utf8mb4_uca1400_ai_ci) charset utf8mb4;
+      insert into \`old\`.\`old\` values (1, '${value}');
+      create view a_first as select * from old.b_second;
+      create view b_second as select old.id, old.same(old.body) as body from old.old;
+      DELIMITER $$
+      drop function if exists same; create function same(x text) returns text begin return concat(x, ''); end$$`);
+
+    expect(shop.sql('select lower(hex(body)) from a_first')).toBe(Buffer.from(value).toString('hex'));
+    expect(shop.sql("select @@max_connections > 7, super_priv from mysql.user where user = 'shop'")).toBe('1\tN');
+  });
+
+  test.runIf(engine.isMariadb)('reads a file as what it is, whatever its name', async () => {
+    const shop = await open({ contents: '' });
+    const text = "create table t (a text);\r\ninsert into t values ('订单')";
+    const bytes = Buffer.from(text);
+    for (const content of [
+      `\ufeff${text}`,
+      `mysqldump: [Warning] Using a password on the command line interface can be insecure.\n${text}`,
+      Buffer.from(`\ufeff${text}`, 'utf16le').swap16(),
+      gzipSync(gzipSync(text)),
+      compressed('bz2', text),
+      compressed('lzma', text),
+      zipSync({ 'SHOP.SQL': bytes, '__MACOSX/._SHOP.SQL': bytes.subarray(9), 'notes.txt': bytes.subarray(9) }),
+      gzipSync(createTar([{ name: 'shop/database.sql.gz', data: gzipSync(text) }])),
+    ]) {
+      await shop.import(content);
+      expect(shop.sql('select a from t; drop table t')).toBe('订单');
+    }
+  });
+
+  test.runIf(engine.isMariadb)('names what is wrong with a file that cannot be imported', async () => {
+    const shop = await open({ contents: `${SHOP} create database blog; create table blog.posts (id int);` });
+    const table = Buffer.from('create table t (id int);');
+    for (const [content, expected] of [
+      [shop.mysql.dump('--databases', 'blog', 'shop'), 'several databases: blog, shop.'],
+      ['delete from orders;\n\tuse`blog`;\ndelete from posts', 'several databases: shop, blog.'],
+      ['rename table blog.posts to taken', 'several databases: blog, shop.'],
+      [zipSync({ 'new.sql': table, 'old.sql': table }), 'several SQL files: new.sql, old.sql.'],
+      [zipSync({ 'orders.csv': table }), 'contains no SQL'],
+      ['-- Nothing yet\n', 'contains no SQL'],
+      ["\n<html>It's an error page</html>", 'not an SQL file: line 2'],
+      [zipSync({ 'shop.sql': table }).subarray(0, -30), 'damaged'],
+    ] as const) {
+      await expect(shop.inspect(content)).rejects.toThrow(expected);
+    }
+
+    const request = await shop.importRequest('delete from orders where id = 1');
+    appendFileSync(shop.path(request.path), ' or true');
+    await expect(restoreDatabase(shop.panel, watchedJob(), request)).rejects.toMatchObject(failure('fileChanged'));
+  });
+
+  test('refuses text in an unstated encoding, and a statement that the server would not take', async () => {
+    const shop = await open({ contents: '' });
+    const insert = (value: string) => `create table t (a longtext);\ninsert into t values ('${value}');`;
+    await expect(shop.import(Buffer.from(insert('Müller'), 'latin1'))).rejects.toMatchObject(
+      failure('statementFailed', { line: 2 }),
+    );
+
+    shop.sql('set global max_allowed_packet = 3 * 1024 * 1024');
+    onTestFinished(() => void shop.sql('set global max_allowed_packet = default'));
+    await expect(shop.import(insert('x'.repeat(4e6)))).rejects.toThrow('Raise max_allowed_packet');
+    await shop.import(insert('x'.repeat(3e6)));
+    expect(shop.sql('select length(a) from t')).toBe('3000000');
+  });
+
+  test('removes the tables that the file lacks when asked to', async () => {
+    const shop = await open();
+    const imported = await shop.import(sample('phpmyadmin.sql'), { keepsOtherTables: false });
+    expect(imported.removedTables).toEqual(['audit', 'customers', 'orders']);
+    expect([shop.tables(), definersOf(shop)]).toEqual([['wp_options', 'wp_posts'], '']);
+  });
+
+  test('runs a file with rights to its own database only', async () => {
+    const shop = await open({ contents: 'create database prod; create table prod.orders (id int); insert into prod.orders values (1)' });
+    const marker = shop.path('/www/wwwroot/written');
+    for (const reach of [
+      "prepare it from 'delete from prod.orders'; execute it",
+      'create procedure p() delete from prod.orders; call p()',
+      'create definer = root@localhost trigger g after insert on t for each row delete from prod.orders; insert into t values (1)',
+      '\nDELIMITER //\ncreate view v as select 1; delete from prod.orders//',
+      '\nDELIMITER //\ncreate trigger g after insert on t for each row begin do 1; end; delete from prod.orders//',
+      `select 1 into outfile '${marker}'`,
+      `\nsystem touch ${marker}\n`,
+    ]) {
+      const request = await shop.importRequest(`create table t (id int); ${reach}`);
+      await expect(restoreDatabase(shop.panel, watchedJob(), request)).rejects.toThrow(/denied|syntax/);
+    }
+    expect([shop.sql('select id from prod.orders'), existsSync(marker), shop.tables()]).toEqual(['1', false, []]);
+    shop.expectNoLeftovers();
+  });
+
+  describe('a patch', () => {
+    test('runs on the live database, and Undo takes it back', async () => {
+      const shop = await open();
+      const before = shop.state();
+      const patched = await shop.import(`${sample('migration-new-fk-on-new-column.sql')}
+        alter database character set latin1; drop trigger orders_audit; drop procedure count_orders;
+        create trigger named before insert on audit for each row set new.what = 'named';
+        prepare it from 'create view dynamic as select count(*) from sessions'; execute it;
+        set autocommit = 0; insert into audit () values ();`);
+
+      expect(patched).toMatchObject({ way: 'patch', stopped: false });
+      expect(shop.sql('select min(what) from audit; select * from dynamic')).toBe('named\n0');
+      shop.expectNoLeftovers();
+      await shop.restore(patched.safetyCopy.path);
+      expect(shop.state()).toBe(before);
+    });
+
+    test('that fails names its statement, and is rolled back only by Undo', async () => {
+      const shop = await open();
+      const before = shop.state();
+      const patched = await shop.import([7, 7, 8].map((id) => `insert into audit (id) values (${id});\n`).join(''));
+
+      expect(patched.stopped).toBe(true);
+      expect(patched.warnings[0].text).toMatch(/line 2 failed: Duplicate.*\ninsert into audit \(id\) values \(7\)$/);
+      expect(shop.sql('select max(id) from audit')).toBe('7');
+      shop.expectNoLeftovers();
+      await shop.restore(patched.safetyCopy.path);
+      expect(shop.state()).toBe(before);
+    });
+
+    test('is any file that needs the live tables', async () => {
+      const shop = await open();
+      for (const text of [
+        'create table if not exists orders (id int)',
+        'create table archive like orders',
+        'create table totals (n int); insert into totals select count(*) from orders',
+        'drop table audit; create table log (id int)',
+      ]) {
+        expect(await shop.inspect(text), text).toMatchObject({ way: 'patch' });
+      }
+    });
+  });
+});
