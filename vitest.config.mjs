@@ -15,6 +15,7 @@ export default defineConfig({
       // These need a JDK, MariaDB, or root and a web server, so `npm test` leaves them out.
       project('native', ['test/native/**/*.test.ts'], 600_000),
       project('restore', ['test/restore/**/*.test.ts'], 300_000),
+      project('restore-bench', ['test/restore/*.bench.ts'], 3_600_000),
       project('server', ['test/server/**/*.test.ts'], 120_000),
     ],
   },

@@ -24,7 +24,8 @@ const LOOKS_LIKE_CODE = [
 ];
 
 const doubled = (part: string, quote: string) => part.replaceAll(quote, quote + quote);
-const escaped = (part: string, quote: string) => part.replaceAll('\\', '\\\\').replaceAll(quote, `\\${quote}`);
+const escaped = (part: string, quote: string) =>
+  part.replaceAll('\\', '\\\\').replaceAll(quote, `\\${quote}`);
 const anyByte = fc.integer({ min: 0, max: 255 }).map((code) => String.fromCharCode(code));
 
 const dialects = [
@@ -39,7 +40,10 @@ const dialects = [
 
 const literal = ({ escape, character }: (typeof dialects)[number]) =>
   fc
-    .tuple(fc.constantFrom("'", '"'), fc.array(fc.oneof(fc.constantFrom(...LOOKS_LIKE_CODE), character), { size: 'medium' }))
+    .tuple(
+      fc.constantFrom("'", '"'),
+      fc.array(fc.oneof(fc.constantFrom(...LOOKS_LIKE_CODE), character), { size: 'medium' }),
+    )
     .map(([quote, parts]) => quote + parts.map((part) => escape(part, quote)).join('') + quote);
 
 const gap = fc.constantFrom(' ', '\r\n', " /* it's; */ ", " -- it's;\n", ' # "\n', ' /***/ ');
@@ -55,7 +59,10 @@ const insert = fc.constantFrom(...dialects).chain((dialect) =>
   }),
 );
 
-const file = fc.record({ inserts: fc.array(insert, { minLength: 1, maxLength: 5 }), chunkBytes: fc.integer({ min: 1, max: 700 }) });
+const file = fc.record({
+  inserts: fc.array(insert, { minLength: 1, maxLength: 5 }),
+  chunkBytes: fc.integer({ min: 1, max: 700 }),
+});
 
 test('every value arrives byte for byte, wherever the chunks end', async () => {
   const cases = fc.sample(file, { seed: 14, numRuns: 150 }).map(({ inserts, chunkBytes }) => {
@@ -82,7 +89,7 @@ test('every value arrives byte for byte, wherever the chunks end', async () => {
 
 test('a statement of 64 MB passes through in under 24 MB', async () => {
   const { panel, path } = await realServer();
-  const statement = `INSERT INTO t VALUES ('${`${'x'.repeat(61)}\\';`.repeat(2 ** 20)}')`;
+  const statement = `UPDATE t SET a = '${"COLLATE utf8mb4_0900_ai_ci shop.t \\';".padEnd(64).repeat(2 ** 20)}'`;
   writeFileSync(path('/root/large.sql'), `${statement};\n`);
 
   const { sha256, grownBytes } = await helperRead(panel, readSql, { path: '/root/large.sql' });

@@ -13,25 +13,32 @@ import { failure, onEachEngine, SHOP } from './shopServer';
 const DAY_SECONDS = 24 * 3600;
 
 onEachEngine((open, engine) => {
-  test.each(['gbk', 'utf8'])('a backup of a %s database holds everything, for plain mysql too', async (charset) => {
-    const shop = await open({ charset, contents: `${SHOP} create table old (a text) engine = MyISAM;` });
-    shop.records(`update config set backup_path = '${shop.path('/mnt/backups/')}'`);
-    const before = shop.state();
-    const backup = await shop.backUp();
-    const file = shop.path(backup.path);
+  test.each(['gbk', 'utf8'])(
+    'a backup of a %s database holds everything, for plain mysql too',
+    async (charset) => {
+      const shop = await open({ charset, contents: `${SHOP} create table old (a text) engine = MyISAM;` });
+      shop.records(`update config set backup_path = '${shop.path('/mnt/backups/')}'`);
+      const before = shop.state();
+      const backup = await shop.backUp();
+      const file = shop.path(backup.path);
 
-    expect(backup.path).toMatch(/^\/mnt\/backups\/database\/mysql\/shop\/shop_[\d_-]{19}_mysql_data\.sql\.gz$/);
-    expect([backup.tables, statSync(file).mode & 0o777]).toEqual([4, 0o600]);
-    expect(shop.records('select * from backup')).toMatchObject([
-      { id: backup.id, type: 1, pid: 1, name: backup.fileName, filename: file, size: statSync(file).size },
-    ]);
-    shop.sql(`drop database shop; create database shop character set ${charset}`);
-    shop.sql(gunzipSync(readFileSync(file)));
-    expect(shop.state()).toBe(before);
-  });
+      expect(backup.path).toMatch(
+        /^\/mnt\/backups\/database\/mysql\/shop\/shop_[\d_-]{19}_mysql_data\.sql\.gz$/,
+      );
+      expect([backup.tables, statSync(file).mode & 0o777]).toEqual([4, 0o600]);
+      expect(shop.records('select * from backup')).toMatchObject([
+        { id: backup.id, type: 1, pid: 1, name: backup.fileName, filename: file, size: statSync(file).size },
+      ]);
+      shop.sql(`drop database shop; create database shop character set ${charset}`);
+      shop.sql(gunzipSync(readFileSync(file)));
+      expect(shop.state()).toBe(before);
+    },
+  );
 
   test('a backup is of one moment, and neither waits for a writer nor holds one up', async () => {
-    const shop = await open({ contents: 'create table a (id int); create table m (id int); create table z (id int)' });
+    const shop = await open({
+      contents: 'create table a (id int); create table m (id int); create table z (id int)',
+    });
     const before = shop.state();
     const unfinished = await shop.holdOpen('begin; insert into a values (1)');
     const gate = await shop.holdOpen('lock tables m write');
@@ -79,7 +86,12 @@ onEachEngine((open, engine) => {
       charset: 'gbk',
       columnCharsets: ['gbk', 'utf8mb4'],
       counts: { views: 1, triggers: 1, routines: 2, events: 1 },
-      tables: ['audit', 'customers', 'orders'].map((name) => ({ name, rows: 2, isEstimate: false, engine: 'InnoDB' })),
+      tables: ['audit', 'customers', 'orders'].map((name) => ({
+        name,
+        rows: 2,
+        isEstimate: false,
+        engine: 'InnoDB',
+      })),
     });
     expect(contents.sizeBytes).toBeGreaterThan(0);
     expect(await readSizes(shop.panel)).toEqual({ 1: contents.sizeBytes });
@@ -93,9 +105,17 @@ onEachEngine((open, engine) => {
       const { python, program } = await helperWrite(shop.panel, schedule, {}, watchedJob());
       await shop.reboot();
 
-      const request = { job: 'databases.backup', kind: 'write', params: { database: shop.database, copies: 2 } };
+      const request = {
+        job: 'databases.backup',
+        kind: 'write',
+        params: { database: shop.database, copies: 2 },
+      };
       const runTask = () =>
-        spawnSync(shop.path(python), ['-I', '-S', shop.path(program), 'task', btoa(JSON.stringify(request))], { env: {} }).status;
+        spawnSync(
+          shop.path(python),
+          ['-I', '-S', shop.path(program), 'task', btoa(JSON.stringify(request))],
+          { env: {} },
+        ).status;
       const kept = () => shop.records('select id from backup').map(({ id }) => id);
       expect([runTask(), runTask(), runTask()]).toEqual([0, 0, 0]);
       expect(kept()).toEqual([manual.id, 3, 4]);

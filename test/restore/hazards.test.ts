@@ -7,13 +7,15 @@ import { startWriter, VISITS } from './writer';
 
 const NOTES = `create table notes (id int, constraint about foreign key (id) references customers (id) on delete cascade);
   create trigger noted before insert on notes for each row set @noted = 1; insert into notes values (2);`;
-const NEW_CUSTOMERS = 'create table customers (id int primary key, name text); insert into customers (id) values (1), (2);';
+const NEW_CUSTOMERS =
+  'create table customers (id int primary key, name text); insert into customers (id) values (1), (2);';
 
 /** Imports a file that stops at its end, and gives the scratch database's name and a way to let it go on. */
 async function pausedImport(shop: ShopServer, text: string) {
   const pause = await shop.holdOpen("do get_lock('pause', 0)");
   const ended = shop.import(`${text}; do get_lock('pause', 600)`);
-  const waiting = () => shop.sql("select db from information_schema.processlist where info like 'do get_lock(%'");
+  const waiting = () =>
+    shop.sql("select db from information_schema.processlist where info like 'do get_lock(%'");
   await expect.poll(waiting).toMatch('pilotlight');
   return { scratch: waiting(), finish: () => (pause.end(), ended) };
 }
@@ -64,7 +66,9 @@ onEachEngine((open, engine) => {
 
       expect(imported).toMatchObject({ keptTables: ['audit', 'notes', 'orders'], warnings: [] });
       expect(shop.sql('show create table notes')).toBe(definition);
-      expect(shop.sql("insert into notes values (1); select @noted; select count(*) from big_orders")).toBe('1\n1');
+      expect(shop.sql('insert into notes values (1); select @noted; select count(*) from big_orders')).toBe(
+        '1\n1',
+      );
       await shop.restore(imported.safetyCopy.path);
       expect(shop.state()).toBe(before);
     });
@@ -84,7 +88,9 @@ onEachEngine((open, engine) => {
         failure('keptTableKey', { table: 'orders' }),
       );
 
-      shop.sql('create database crm; create table crm.calls (id int, foreign key (id) references shop.customers (id))');
+      shop.sql(
+        'create database crm; create table crm.calls (id int, foreign key (id) references shop.customers (id))',
+      );
       const refusal = failure('referencedElsewhere', { names: ['crm.calls'] });
       await expect(shop.restore(backup.path)).rejects.toMatchObject(refusal);
       await expect(shop.import(NEW_CUSTOMERS)).rejects.toMatchObject(refusal);
@@ -101,7 +107,9 @@ onEachEngine((open, engine) => {
     );
     const events = () => shop.sql('select event_schema, status from information_schema.events');
     expect(events()).toBe(`${scratch}\tDISABLED`);
-    expect(shop.mysql.sql("select db from mysql.db where user like 'pl_load%'", '--raw')).toBe(scratch.replaceAll('_', '\\_'));
+    expect(shop.mysql.sql("select db from mysql.db where user like 'pl_load%'", '--raw')).toBe(
+      scratch.replaceAll('_', '\\_'),
+    );
 
     await finish();
     expect(events()).toBe('my_shop\tENABLED');

@@ -15,7 +15,11 @@ const dumps = readdirSync(DUMPS).filter((name) => !/^migration-\D/.test(name));
 const OLD_BLOG = 'create table wp_posts (old int); create table wp_options (old int);';
 
 const compressed = (module: string, input: string) =>
-  execFileSync(python, ['-c', `import sys, ${module}; sys.stdout.buffer.write(${module}.compress(sys.stdin.buffer.read()))`], { input });
+  execFileSync(
+    python,
+    ['-c', `import sys, ${module}; sys.stdout.buffer.write(${module}.compress(sys.stdin.buffer.read()))`],
+    { input },
+  );
 
 const definersOf = (shop: ShopServer) =>
   shop.sql(
@@ -26,9 +30,9 @@ const definersOf = (shop: ShopServer) =>
   );
 
 function expectWorkingShop(shop: ShopServer) {
-  expect(shop.sql('select name, hex(avatar), hex(flags), json_unquote(json_extract(prefs, "$.a")) from customers')).toBe(
-    "Zoë 😀 订单\t00FF1A0D0A5C27228081BF5CE0\t81\t😀\nit's; use other;\tNULL\tNULL\tNULL",
-  );
+  expect(
+    shop.sql('select name, hex(avatar), hex(flags), json_unquote(json_extract(prefs, "$.a")) from customers'),
+  ).toBe("Zoë 😀 订单\t00FF1A0D0A5C27228081BF5CE0\t81\t😀\nit's; use other;\tNULL\tNULL\tNULL");
   const answers = shop.sql(`insert into orders (customer_id, total) values (1, 20);
     select group_concat(what) from audit; select sum(twice(total)) from big_orders; call count_orders();
     select sum(gross) from orders; select status from information_schema.events where event_schema = 'shop'`);
@@ -72,7 +76,9 @@ onEachEngine((open, engine) => {
     });
     expect(plan.file.adaptations.map((adaptation) => describeAdaptation(adaptation).text)).toEqual([
       'Database name old_shop becomes shop',
-      ...(engine.name.includes('MySQL 8') ? [] : ['Collation utf8mb4_0900_ai_ci becomes utf8mb4_unicode_520_ci']),
+      ...(engine.name.includes('MySQL 8')
+        ? []
+        : ['Collation utf8mb4_0900_ai_ci becomes utf8mb4_unicode_520_ci']),
       'Definer old_shop@localhost becomes shop@localhost',
     ]);
     expect([planWarnings(plan), shop.state()]).toEqual([[], before]);
@@ -80,7 +86,8 @@ onEachEngine((open, engine) => {
 
   test('adapts names in statements, and never the same words in a value', async () => {
     const shop = await open({ contents: '' });
-    const value = 'a;\nuse Exception;\nDEFINER=`x`@`y` COLLATE utf8mb4_uca1400_ai_ci `old`.`old`\r\nDELIMITER //\n';
+    const value =
+      'a;\nuse Exception;\nDEFINER=`x`@`y` COLLATE utf8mb4_uca1400_ai_ci `old`.`old`\r\nDELIMITER //\n';
     await shop.import(`create database old; use old
       set global max_connections = 7, sql_log_bin = 0, @@session.sql_mode = 'NO_AUTO_CREATE_USER,TIME_TRUNCATE_FRACTIONAL';
       grant all on *.* to shop@localhost; flush privileges;
@@ -92,7 +99,9 @@ onEachEngine((open, engine) => {
       drop function if exists same; create function same(x text) returns text begin return concat(x, ''); end$$`);
 
     expect(shop.sql('select lower(hex(body)) from a_first')).toBe(Buffer.from(value).toString('hex'));
-    expect(shop.sql("select @@max_connections > 7, super_priv from mysql.user where user = 'shop'")).toBe('1\tN');
+    expect(shop.sql("select @@max_connections > 7, super_priv from mysql.user where user = 'shop'")).toBe(
+      '1\tN',
+    );
   });
 
   test.runIf(engine.isMariadb)('reads a file as what it is, whatever its name', async () => {
@@ -106,7 +115,11 @@ onEachEngine((open, engine) => {
       gzipSync(gzipSync(text)),
       compressed('bz2', text),
       compressed('lzma', text),
-      zipSync({ 'SHOP.SQL': bytes, '__MACOSX/._SHOP.SQL': bytes.subarray(9), 'notes.txt': bytes.subarray(9) }),
+      zipSync({
+        'SHOP.SQL': bytes,
+        '__MACOSX/._SHOP.SQL': bytes.subarray(9),
+        'notes.txt': bytes.subarray(9),
+      }),
       gzipSync(createTar([{ name: 'shop/database.sql.gz', data: gzipSync(text) }])),
     ]) {
       await shop.import(content);
@@ -132,7 +145,9 @@ onEachEngine((open, engine) => {
 
     const request = await shop.importRequest('delete from orders where id = 1');
     appendFileSync(shop.path(request.path), ' or true');
-    await expect(restoreDatabase(shop.panel, watchedJob(), request)).rejects.toMatchObject(failure('fileChanged'));
+    await expect(restoreDatabase(shop.panel, watchedJob(), request)).rejects.toMatchObject(
+      failure('fileChanged'),
+    );
   });
 
   test('refuses text in an unstated encoding, and a statement that the server would not take', async () => {
@@ -157,7 +172,9 @@ onEachEngine((open, engine) => {
   });
 
   test('runs a file with rights to its own database only', async () => {
-    const shop = await open({ contents: 'create database prod; create table prod.orders (id int); insert into prod.orders values (1)' });
+    const shop = await open({
+      contents: 'create database prod; create table prod.orders (id int); insert into prod.orders values (1)',
+    });
     const marker = shop.path('/www/wwwroot/written');
     for (const reach of [
       "prepare it from 'delete from prod.orders'; execute it",
@@ -171,7 +188,11 @@ onEachEngine((open, engine) => {
       const request = await shop.importRequest(`create table t (id int); ${reach}`);
       await expect(restoreDatabase(shop.panel, watchedJob(), request)).rejects.toThrow(/denied|syntax/);
     }
-    expect([shop.sql('select id from prod.orders'), existsSync(marker), shop.tables()]).toEqual(['1', false, []]);
+    expect([shop.sql('select id from prod.orders'), existsSync(marker), shop.tables()]).toEqual([
+      '1',
+      false,
+      [],
+    ]);
     shop.expectNoLeftovers();
   });
 
@@ -195,10 +216,14 @@ onEachEngine((open, engine) => {
     test('that fails names its statement, and is rolled back only by Undo', async () => {
       const shop = await open();
       const before = shop.state();
-      const patched = await shop.import([7, 7, 8].map((id) => `insert into audit (id) values (${id});\n`).join(''));
+      const patched = await shop.import(
+        [7, 7, 8].map((id) => `insert into audit (id) values (${id});\n`).join(''),
+      );
 
       expect(patched.stopped).toBe(true);
-      expect(patched.warnings[0].text).toMatch(/line 2 failed: Duplicate.*\ninsert into audit \(id\) values \(7\)$/);
+      expect(patched.warnings[0].text).toMatch(
+        /line 2 failed: Duplicate.*\ninsert into audit \(id\) values \(7\)$/,
+      );
       expect(shop.sql('select max(id) from audit')).toBe('7');
       shop.expectNoLeftovers();
       await shop.restore(patched.safetyCopy.path);

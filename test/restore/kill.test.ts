@@ -4,7 +4,8 @@ import { listSafetyCopies } from '../../src/panel/databases/jobs/safetyCopies';
 import { killRestore } from './killed';
 import { failure, onEachEngine } from './shopServer';
 
-const KEPT_TABLE = 'create table notes (id int, constraint about foreign key (id) references customers (id) on delete cascade);';
+const KEPT_TABLE =
+  'create table notes (id int, constraint about foreign key (id) references customers (id) on delete cascade);';
 const MIGRATION = `${KEPT_TABLE} insert into orders (customer_id, total) values (2, 9); drop view big_orders;
   create trigger newer before insert on audit for each row set @x = 1`;
 

@@ -22,7 +22,18 @@ export async function killRestore(shop: ShopServer, request: RestoreRequest, die
   const helper = shop.path(shop.write('/run/pilotlight/helper.py', program));
 
   const command = 'RELAY_PID=$$ exec "$@"';
-  const { signal } = spawnSync('sh', ['-c', command, 'sh', python, '-I', '-S', helper, 'run', ticket.id, encoded]);
+  const { signal } = spawnSync('sh', [
+    '-c',
+    command,
+    'sh',
+    python,
+    '-I',
+    '-S',
+    helper,
+    'run',
+    ticket.id,
+    encoded,
+  ]);
   expect(signal, `The job never reached ${diesAt}`).toBe('SIGKILL');
   await shop.reboot();
   return () => reattach(shop.panel, restoreJob, ticket, watchedJob());

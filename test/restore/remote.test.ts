@@ -8,15 +8,28 @@ import { failure, onEachEngine, sample, SHOP, type ShopServer } from './shopServ
 const PASSWORD = `${testPasswords.database} "#;\\`;
 
 function addLogin(shop: ShopServer, grant: string) {
-  shop.sql(`create user far@'%' identified by ${JSON.stringify(PASSWORD)}; grant ${grant.replace('TO', "to far@'%'")}`);
+  shop.sql(`create user far@'%' identified by ${JSON.stringify(PASSWORD)}; grant ${grant}`);
   shop.records("update config set mysql_root = 'not this one'");
 }
 
 onEachEngine(
   (open) => {
+    async function openRemote(contents = '', grant = 'all on shop.* to far') {
+      const shop = await open({ contents });
+      addLogin(shop, grant);
+      const login = { db_host: '127.0.0.1', db_port: shop.mysql.port, db_user: 'far', db_password: PASSWORD };
+      shop.records(
+        `update databases set db_type = 1, username = 'far', conn_config = '${JSON.stringify(login)}'`,
+      );
+      // As on a hosted server, where no customer has SUPER.
+      shop.sql('set global log_bin_trust_function_creators = 1');
+      onTestFinished(() => void shop.sql('set global log_bin_trust_function_creators = 0'));
+      return shop;
+    }
+
     test("swaps through a remote server's login", async () => {
       const shop = await open();
-      addLogin(shop, 'all on *.* TO with grant option');
+      addLogin(shop, 'all on *.* to far with grant option');
       shop.records(
         `insert into database_servers values (4, '127.0.0.1', ${shop.mysql.port}.0, 'far', '${PASSWORD}')`,
         'update databases set db_type = 2, sid = 4',
@@ -29,24 +42,24 @@ onEachEngine(
       shop.expectNoLeftovers();
     });
 
-    describe('with a login for that database alone', () => {
-      async function openRemote(contents = '') {
-        const shop = await open({ contents });
-        addLogin(shop, 'all on shop.* TO');
-        const login = { db_host: '127.0.0.1', db_port: shop.mysql.port, db_user: 'far', db_password: PASSWORD };
-        shop.records(`update databases set db_type = 1, username = 'far', conn_config = '${JSON.stringify(login)}'`);
-        // As on a hosted server, where no customer has SUPER.
-        shop.sql('set global log_bin_trust_function_creators = 1');
-        onTestFinished(() => void shop.sql('set global log_bin_trust_function_creators = 0'));
-        return shop;
-      }
+    test('swaps with a login that may make databases but no accounts', async () => {
+      const shop = await openRemote('create table notes (id int)', 'all on `shop%`.* to far');
+      expect(await shop.import(sample('mysqldump57-rich.sql'))).toMatchObject({ way: 'swap', warnings: [] });
+      expect(shop.sql('select twice(count(*)) from big_orders')).toBe('2');
+      shop.expectNoLeftovers();
+    });
 
+    describe('with a login for that database alone', () => {
       test('says that the site will be down, and restores and undoes exactly', async () => {
         const shop = await openRemote();
-        expect(planWarnings(await planRestore(shop.panel, shop.database))[0].text).toContain('site will be down');
+        expect(planWarnings(await planRestore(shop.panel, shop.database))[0].text).toContain(
+          'site will be down',
+        );
         await shop.import(SHOP);
         const [backedUp, backup] = [shop.state(), await shop.backUp()];
-        shop.sql(`${sample('migration-new-fk-on-widened-key.sql')} ${sample('migration-dropped-table-under-view.sql')}`);
+        shop.sql(
+          `${sample('migration-new-fk-on-widened-key.sql')} ${sample('migration-dropped-table-under-view.sql')}`,
+        );
         const migrated = shop.state();
 
         const restored = await shop.restore(backup.path);
@@ -61,12 +74,15 @@ onEachEngine(
         await shop.import(sample('mysqldump80-rich-old-definer.sql'));
         const imported = await shop.import(shop.mysql.dump('--skip-triggers', 'shop', 'orders'));
 
-        expect(imported).toMatchObject({ keptTables: ['audit', 'customers', 'notes'], keptTriggers: ['orders_audit'] });
+        expect(imported).toMatchObject({
+          keptTables: ['audit', 'customers', 'notes'],
+          keptTriggers: ['orders_audit'],
+        });
         const answers = 'select count(*) from audit; select twice(count(*)) from big_orders';
         expect(shop.sql(`insert into orders (customer_id, total) values (1, 8); ${answers}`)).toBe('3\n4');
       });
 
-      test("rolls back when the file fails, although root defined the views and triggers", async () => {
+      test('rolls back when the file fails, although root defined the views and triggers', async () => {
         const shop = await openRemote(`${SHOP} drop function twice; drop procedure count_orders;`);
         const before = shop.state();
         const failing = shop.import('create table audit (id int); not sql', { keepsOtherTables: false });
@@ -87,7 +103,9 @@ onEachEngine(
         const shop = await openRemote(SHOP);
         shop.sql('set global log_bin_trust_function_creators = 0');
         const [before, backup] = [shop.state(), await shop.backUp()];
-        await expect(shop.restore(backup.path)).rejects.toMatchObject(failure('lacksRights', { names: ['orders_audit'] }));
+        await expect(shop.restore(backup.path)).rejects.toMatchObject(
+          failure('lacksRights', { names: ['orders_audit'] }),
+        );
         expect(shop.state()).toBe(before);
       });
     });

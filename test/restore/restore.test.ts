@@ -83,6 +83,14 @@ onEachEngine((open, engine) => {
     );
   });
 
+  test.runIf(engine.isMariadb)("keeps a versioned table's history", async () => {
+    const { shop } = await expectExactRoundTrip(
+      'create table prices (amount int) with system versioning; insert into prices values (1)',
+      'update prices set amount = 2',
+    );
+    expect(shop.sql('select sum(amount) from prices for system_time all')).toBe('3');
+  });
+
   test('restores a database that was dropped in MySQL', async () => {
     const shop = await open();
     const [before, backup] = [shop.state(), await shop.backUp()];

@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, readdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
@@ -9,7 +8,8 @@ import { backUpDatabase } from '../../src/panel/databases/jobs/backup';
 import { planImport, planRestore } from '../../src/panel/databases/jobs/plan';
 import { restoreDatabase, type RestoreRequest } from '../../src/panel/databases/jobs/restore';
 import { watchedJob } from '../support/panel';
-import { python, realServer } from '../support/realServer';
+import { panelRecords } from '../support/panelRecords';
+import { realServer } from '../support/realServer';
 import { engines, startMysql, type Engine, type Mysql } from './privateMysql';
 
 export const DUMPS = join(__dirname, 'dumps');
@@ -18,22 +18,6 @@ export const sample = (name: string) => readFileSync(join(DUMPS, name));
 export const SHOP = sample('migration-0-base.sql').toString();
 
 const SYSTEM_DATABASES = ['information_schema', 'mysql', 'performance_schema', 'sys'];
-
-const RUN_SQLITE = `
-import json, sqlite3, sys
-records = sqlite3.connect(sys.argv[1], isolation_level=None)
-records.row_factory = sqlite3.Row
-print(json.dumps([dict(row) for statement in sys.argv[2:] for row in records.execute(statement)]))`;
-
-const PANEL_TABLES = [
-  'create table config (id integer primary key, backup_path text, mysql_root text)',
-  `create table databases (id integer primary key autoincrement, pid integer default 0, name text, username text,
-    password text, db_type integer default 0, conn_config text default '{}', sid integer default 0,
-    type text default 'MySQL')`,
-  'create table database_servers (id integer primary key, db_host text, db_port real, db_user text, db_password text)',
-  `create table backup (id integer primary key autoincrement, type integer, name text, pid integer, filename text,
-    size integer, addtime text, ps text)`,
-];
 
 const lines = (text: string) => text.split('\n').filter(Boolean);
 const databasesOf = (mysql: Mysql) =>
@@ -75,14 +59,8 @@ export async function shopServer(mysql: Mysql, { contents = SHOP, name = 'shop',
   let files = 0;
   const upload = (content: string | Uint8Array) => write(`/www/wwwroot/file-${(files += 1)}.sql`, content);
 
-  /** Runs statements on the panel's own SQLite file. */
-  const records = (...statements: string[]) => {
-    const file = server.path('/www/server/panel/data/default.db');
-    return JSON.parse(execFileSync(python, ['-S', '-c', RUN_SQLITE, file, ...statements]).toString());
-  };
+  const records = panelRecords(server);
   records(
-    ...PANEL_TABLES,
-    `insert into config values (1, '${server.path('/www/backup')}', '${testPasswords.mysqlRoot}')`,
     `insert into databases (name, username, password) values ('${name}', 'shop', '${testPasswords.database}')`,
   );
   write('/etc/my.cnf', `[client]\nsocket = ${mysql.socket}\n`);

@@ -23,7 +23,10 @@ test('on a full backup disk, a backup fails and a restore asks before it goes wi
   mountSmallDisk(shop, '/www/backup').fill();
 
   await expect(shop.backUp()).rejects.toThrow('The disk is full');
-  expect([shop.records('select * from backup'), readdirSync(shop.path('/www/backup'))]).toEqual([[], ['filler']]);
+  expect([shop.records('select * from backup'), readdirSync(shop.path('/www/backup'))]).toEqual([
+    [],
+    ['filler'],
+  ]);
 
   shop.sql('delete from audit');
   const remedy = remedyFor(await shop.restore(backup).catch((error) => error));
@@ -40,7 +43,10 @@ test('old tables whose safety copy does not fit are kept, and copied once there 
   mountSmallDisk(shop, '/www/backup', { sizeKB: 16_000 }).fill(1_000_000);
 
   const restored = await shop.restore(backup);
-  expect([restored.safetyCopy, restored.warnings[0].text]).toEqual([null, expect.stringContaining(restored.setAside)]);
+  expect([restored.safetyCopy, restored.warnings[0].text]).toEqual([
+    null,
+    expect.stringContaining(restored.setAside),
+  ]);
   expect(shop.sql(`select count(*) from ${restored.setAside}.noise`)).toBe('3000');
 
   rmSync(shop.path('/www/backup/filler'));

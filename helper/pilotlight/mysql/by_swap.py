@@ -51,7 +51,7 @@ class BySwap(Restoration):
         live = self.database.name
         file = self.open_file()
         holdings, watch = self.check_ahead(file.source.estimate_sql_bytes())
-        self.require_rights(holdings.objects, [])
+        self.require_rights(holdings.objects, set())
         if not self.keeps_others:
             refuse_outside_references(self.server, live, [table.name for table in holdings.tables[live]])
 
@@ -148,7 +148,6 @@ class BySwap(Restoration):
             report={
                 **outcome.report,
                 'tables': len(incoming),
-                'keptTables': plan.kept,
                 'removedTables': sorted(others - kept),
                 'adaptations': file.contents.adaptations,
             },

@@ -58,6 +58,7 @@ def carry_over(before: Before, loaded: Loaded, kept_tables: Iterable[str], keeps
         one.name for one in carried if _is_same_view(one, loaded.broken_views)
     }
     report = {
+        'keptTables': sorted(kept),
         'keptTriggers': kept_triggers,
         'droppedTriggers': dropped_triggers,
         'skippedObjects': sorted(skipped),

@@ -30,8 +30,9 @@ OPTIONS = (
     '--no-tablespaces',
     '--loose-set-gtid-purged=OFF',
     '--loose-column-statistics=0',
+    '--loose-dump-history',
 )
-WARNING = re.compile(r'^.*(unknown (variable|option) .loose-|\[Warning\]).*\n?', re.M)
+WARNING = re.compile(r'^.*(unknown (variable|option) \W+loose-|\[Warning\]).*\n?', re.M)
 
 
 class Holdings(NamedTuple):

@@ -8,13 +8,13 @@ from pilotlight.core.errors import JobError
 from pilotlight.core.job import Job
 from pilotlight.mysql import objects
 from pilotlight.mysql.accounts import LoadAccount
-from pilotlight.mysql.objects import Key, StoredObject, use
+from pilotlight.mysql.objects import StoredObject, use
 from pilotlight.mysql.server import NO_TIME_LIMITS, PLAIN_CONTEXT, worker_setup
 from pilotlight.mysql.session import MysqlError, Session, charset_switch
 from pilotlight.mysql.space import SpaceWatch
 from pilotlight.mysql.sql_file import SqlFile
 from pilotlight.sql.adapter import Adapted
-from pilotlight.sql.definition import Definition
+from pilotlight.sql.definition import Definition, Key, Removal, key_of
 from pilotlight.sql.dialect import Dialect, quote_name
 from pilotlight.sql.qualifiers import as_qualifier
 from pilotlight.sql.reader import Statement
@@ -34,6 +34,9 @@ class Loader:
     def __init__(self, job: Job, file: SqlFile, into: str, token: str) -> None:
         # Views whose sources have not appeared yet.
         self.waiting_views: Dict[str, StoredObject] = {}
+        # MySQL 8 lets only an administrator drop what runs as one. The file's versions of those are withheld.
+        self.protected: Set[Key] = set()
+        self.withheld: Dict[Key, StoredObject] = {}
         self._job = job
         self._file = file
         self._live, _, self._server = file.database
@@ -112,25 +115,32 @@ class Loader:
         context = session.query(READ_CONTEXT)[0]
         try:
             if adapted.removal:
-                self._server.change(use(self._into), adapted.removal)
+                self._remove(adapted.removal)
             elif adapted.definition:
                 self._define(adapted.definition, context, is_patch)
         except MysqlError as error:
             raise _statement_failed(error, adapted.statement.line, adapted.statement.text[:EXCERPT_BYTES])
+
+    def _remove(self, removal: Removal) -> None:
+        names = [name for name in removal.names if key_of(removal.kind, name) not in self.protected]
+        if names:
+            self._server.change(use(self._into), removal._replace(names=names).sql)
 
     def _define(self, definition: Definition, context: List[str], is_patch: bool) -> None:
         self._set_owner(definition)
         one = StoredObject(definition.kind, definition.name, '', '', *context).edited(definition)
         if self._file.is_import and ';' in one.sql:
             self._require_single_statement(one)
-        if one.kind == 'VIEW' and not is_patch:
+        if one.key in self.protected:
+            self.withheld[one.key] = one
+        elif one.kind == 'VIEW' and not is_patch:
             self._create_view(one)
         else:
             self._create(one)
 
     def _set_owner(self, definition: Definition) -> None:
         """In the scratch database, objects run with the file's own rights and events do not fire."""
-        key = objects.key_of(definition.kind, definition.name)
+        key = key_of(definition.kind, definition.name)
         definer = self._final_definers[key] = self._file.definers.choose(definition.definer())
         if self._into != self._live:
             # A backup's view may read another database, and a view on top of it needs that to work.

@@ -1,13 +1,13 @@
 """Views, triggers, routines and events: reading them, and making a database hold exactly a given set."""
 
 import os
-from typing import Dict, Iterable, List, NamedTuple, Set, Tuple
+from typing import Dict, Iterable, List, NamedTuple, Set
 
 from pilotlight.core.errors import JobError
 from pilotlight.core.job import Job
 from pilotlight.mysql.server import PLAIN_CONTEXT, Server
 from pilotlight.mysql.session import charset_switch, patiently
-from pilotlight.sql.definition import Definition, parse_definition
+from pilotlight.sql.definition import Definition, Key, key_of, parse_definition
 from pilotlight.sql.dialect import dialect_of, quote_name, quote_text
 from pilotlight.sql.tokens import Tokens
 
@@ -18,8 +18,6 @@ SHOWN_COLUMNS = {
     'EVENT': ('sql_mode', 'time_zone', 'sql', 'charset', 'collation'),
 }
 USUAL_COLUMNS = ('sql_mode', 'sql', 'charset', 'collation')
-
-Key = Tuple[str, str]
 
 
 class StoredObject(NamedTuple):
@@ -80,10 +78,6 @@ class Change(NamedTuple):
     target: StoredObject
     is_drop: bool
     statements: List[str]
-
-
-def key_of(kind: str, name: str) -> Key:
-    return kind, name if kind in ('VIEW', 'TRIGGER') else name.lower()
 
 
 def list_objects(server: Server, database: str) -> List[List[str]]:
@@ -180,9 +174,9 @@ def _identities(database: str, objects: List[StoredObject]) -> Dict[Key, object]
 
 
 def reconcile(job: Job, server: Server, database: str, wanted: List[StoredObject]) -> List[StoredObject]:
-    """Safe to repeat. Returns the objects that MySQL refused."""
-    return [
-        change.target
-        for change in plan_changes(server, database, read_objects(server, database), wanted)
-        if not patiently(job, lambda: server.allows(use(database), *change.statements))
-    ]
+    """Safe to repeat. Returns the objects that MySQL refused to drop or to make."""
+    refused = {}
+    for change in plan_changes(server, database, read_objects(server, database), wanted):
+        if not patiently(job, lambda: server.allows(use(database), *change.statements)):
+            refused[change.target.key] = change.target
+    return list(refused.values())

@@ -3,7 +3,7 @@
 import os
 from abc import ABC, abstractmethod
 from contextlib import contextmanager
-from typing import Any, Callable, Iterable, Iterator, List, Optional, Tuple
+from typing import Any, Callable, Iterator, List, Optional, Set, Tuple
 
 from pilotlight.core.errors import JobError, Json, describe
 from pilotlight.core.job import Job
@@ -12,9 +12,10 @@ from pilotlight.mysql.accounts import LoadAccount
 from pilotlight.mysql.backup_rows import describe_file
 from pilotlight.mysql.database import Database
 from pilotlight.mysql.dump import Holdings, read_holdings
-from pilotlight.mysql.objects import StoredObject, key_of
+from pilotlight.mysql.objects import StoredObject
 from pilotlight.mysql.space import SpaceWatch, load_needs
 from pilotlight.mysql.sql_file import SqlFile
+from pilotlight.sql.definition import Key
 from pilotlight.sql.dialect import quote_name
 
 # Puts the state into the job's journal.
@@ -91,9 +92,8 @@ class Restoration(ABC):
                 SpaceWatch([*needs, holdings.need(self.copy_path)])
         return holdings, watch
 
-    def require_rights(self, live: List[StoredObject], in_file: Iterable[Tuple[str, str]]) -> None:
+    def require_rights(self, live: List[StoredObject], defined: Set[Key]) -> None:
         """Refuses to take away what this login could not put back."""
-        defined = {key_of(*one) for one in in_file}
         names = {one.name for one in live if one.is_hidden and one.key in defined}
         if not self.server.can_create_triggers:
             keys = defined | {one.key for one in live if not one.is_hidden}

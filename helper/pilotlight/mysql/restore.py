@@ -8,7 +8,8 @@ from pilotlight.core.job import Job
 from pilotlight.mysql import safety_copies
 from pilotlight.mysql.by_swap import BySwap
 from pilotlight.mysql.database import connect, lock_database, open_database
-from pilotlight.mysql.on_live import InPlace, Patch
+from pilotlight.mysql.in_place import InPlace
+from pilotlight.mysql.on_live import Patch
 from pilotlight.mysql.restoration import Restoration, Save
 
 WAYS: Dict[str, Type[Restoration]] = {'swap': BySwap, 'inPlace': InPlace, 'patch': Patch}

@@ -57,7 +57,8 @@ def retry_set_aside(job: Job, database: Database, step: str) -> None:
     """Makes the copies that failed earlier."""
     folder = os.path.join(job.folders.home, FOLDER)
     for name in names_in(folder):
-        note = read_json(os.path.join(folder, name)) if name.startswith(f'{database.row["id"]}-') else None
+        is_own = name.startswith(f'{database.row["id"]}-') and name.endswith('.json')
+        note = read_json(os.path.join(folder, name)) if is_own else None
         # Reading a damaged table again can crash the server.
         if note and note['cause']['code'] not in ('dumpFailed', 'unreadableTables'):
             aside = SetAside(*note['aside'])

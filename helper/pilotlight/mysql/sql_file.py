@@ -48,9 +48,11 @@ class SqlFile:
         contents = self.contents = adapter.contents
         self.source.on_read = lambda position: self._job.progress(step, position, self.source.size)
         for adapted in adapter.adapt(self.source):
-            stated = adapted.definition.definer() if adapted.definition else None
-            if stated and self.definers.choose(stated) != stated:
-                contents.note_adaptation('definer', _plain(stated), _plain(self.definers.choose(stated)))
+            if adapted.definition:
+                stated = adapted.definition.definer()
+                chosen = self.definers.choose(stated)
+                if stated and chosen != stated:
+                    contents.note_adaptation('definer', _plain(stated), _plain(chosen))
             yield adapted
         if self._must_be_complete and not contents.is_complete:
             raise JobError('fileIncomplete')

@@ -6,7 +6,7 @@ from typing import Dict, Iterator, NamedTuple, Optional, Set
 from pilotlight.core.errors import JobError
 from pilotlight.sql import generated
 from pilotlight.sql.contents import Contents
-from pilotlight.sql.definition import KINDS, Definition, parse_definition
+from pilotlight.sql.definition import KINDS, Definition, Removal, key_of, parse_definition
 from pilotlight.sql.dialect import Dialect, quote_name
 from pilotlight.sql.engine import Engine
 from pilotlight.sql.qualifiers import find_qualifiers, set_qualifier
@@ -28,8 +28,7 @@ class Adapted(NamedTuple):
     statement: Statement
     dialect: Dialect
     definition: Optional[Definition] = None
-    # The DROP of a view, trigger, routine or event, written anew from its names alone.
-    removal: Optional[str] = None
+    removal: Optional[Removal] = None
 
 
 class InsertHead(NamedTuple):
@@ -139,15 +138,16 @@ class Adapter:
             tokens.replace(at, quote_name(self._into))
         return tokens.word(0) == 'ALTER' and self._is_patch
 
-    def _read_removal(self, tokens: Tokens) -> str:
-        start = tokens.skip(2 + (tokens.words[1:3] == ['PACKAGE', 'BODY']), 'IF', 'EXISTS')
+    def _read_removal(self, tokens: Tokens) -> Removal:
+        kind = 'PACKAGE BODY' if tokens.words[1:3] == ['PACKAGE', 'BODY'] else tokens.word(1)
+        start = tokens.skip(1 + len(kind.split()), 'IF', 'EXISTS')
         names = []
         for item in tokens.items(start):
             folded = self._place(tokens, item.start)
             if tokens.word(1) == 'VIEW':
                 self.contents.note_dropped(folded)
-            names.append(quote_name(tokens.value(tokens.last_part(item.start))))
-        return ' '.join([*tokens.words[:start], ', '.join(names)])
+            names.append(tokens.value(tokens.last_part(item.start)))
+        return Removal(kind, names, 'IF' in tokens.words[:start])
 
     def _read_definition(self, definition: Definition) -> Set[int]:
         for at in definition.placed_names():
@@ -155,7 +155,7 @@ class Adapter:
             if at == definition.table_at:
                 self.contents.note_used(name)
         name = self._fold(definition.name) if definition.kind == 'VIEW' else definition.name
-        self.contents.objects.add((definition.kind, name))
+        self.contents.objects.add(key_of(definition.kind, name))
         if (
             definition.kind == 'FUNCTION'
             and self._engine.restricts_functions

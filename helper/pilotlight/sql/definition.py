@@ -1,8 +1,8 @@
-"""The statement that makes or alters a view, trigger, routine or event."""
+"""The statements that make, alter or drop a view, trigger, routine or event."""
 
-from typing import List, Optional, Set
+from typing import List, NamedTuple, Optional, Set, Tuple
 
-from pilotlight.sql.dialect import quote_account
+from pilotlight.sql.dialect import quote_account, quote_name
 from pilotlight.sql.tokens import Tokens
 
 KINDS = ('VIEW', 'TRIGGER', 'PROCEDURE', 'FUNCTION', 'EVENT', 'PACKAGE')
@@ -33,6 +33,27 @@ CHARACTERISTICS = {
     'CONTAINS': 2,
     'MODIFIES': 3,
 }
+
+Key = Tuple[str, str]
+
+
+def key_of(kind: str, name: str) -> Key:
+    """Letter case counts only in the names of views and triggers."""
+    return kind, name if kind in ('VIEW', 'TRIGGER') else name.lower()
+
+
+class Removal(NamedTuple):
+    """A DROP of such objects."""
+
+    kind: str
+    names: List[str]
+    if_exists: bool
+
+    @property
+    def sql(self) -> str:
+        """Written anew, so that nothing else can come along with it."""
+        names = ', '.join(map(quote_name, self.names))
+        return f'DROP {self.kind} IF EXISTS {names}' if self.if_exists else f'DROP {self.kind} {names}'
 
 
 class Definition:

@@ -38,6 +38,9 @@ def scan(text: bytes, dialect: Dialect, runs: RunsComment, start: int = 0) -> It
             is_skipping = not runs(bool(match.group('mariadb')), int(match.group('version') or 0))
         elif match.group() == b'*/':
             is_skipping = False
+        elif match.group() in QUOTES:
+            # The start of a long statement can end inside a value.
+            return
         elif not is_skipping and match.lastgroup != 'comment':
             word = match.group()[: 1 if match.lastgroup == 'quoted' else 64]
             yield Token(word.upper().decode('latin1'), match.start(), match.end())
@@ -54,7 +57,8 @@ class Tokens:
         for token in scan(text, dialect, runs):
             self._tokens.append(token)
             if token.word == 'VALUES' and self._tokens[0].word in ('INSERT', 'REPLACE'):
-                self.has_rows = True
+                # After UPDATE it is the function of that name.
+                self.has_rows = all(earlier.word != 'UPDATE' for earlier in self._tokens)
                 break
         self.words = [token.word for token in self._tokens]
 

@@ -32,7 +32,8 @@ export const databaseJobs = {
     keptTriggers: 'The file has no triggers, so these were kept: {{names}}',
     droppedTriggers:
       'These triggers were removed, because the file lacks them and replaces their tables: {{names}}',
-    skippedObjects: 'Left out, because something that they use does not exist: {{names}}',
+    skippedObjects:
+      'MySQL refused to create or replace these, because a table or a privilege is missing: {{names}}',
   },
   result: {
     ranInPart: 'The file ran only in part.',

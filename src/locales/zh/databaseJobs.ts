@@ -31,7 +31,7 @@ export const databaseJobs: Translation<typeof english> = {
     keptTables: '已保留的表：{{names}}',
     keptTriggers: '文件中没有触发器，因此保留了：{{names}}',
     droppedTriggers: '以下触发器不在文件中，且其所用的表已被替换，因此已移除：{{names}}',
-    skippedObjects: '所依赖的对象不存在，因此未创建：{{names}}',
+    skippedObjects: '因缺少所需的表或权限，MySQL 拒绝创建或替换：{{names}}',
   },
   result: {
     ranInPart: '文件只执行了一部分。',

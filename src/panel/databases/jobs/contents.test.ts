@@ -16,6 +16,11 @@ test.each([
   ['BaoTa', 0, 'latin1', ['utf8mb4'], ['characters']],
   ['BaoTa', 0, 'utf8', ['gbk', 'utf8'], []],
   ['BaoTa', 0, 'gbk', ['ascii', 'gbk'], []],
-])("%s's task, with %i triggers in a %s database of %j columns, loses %j", (edition, triggers, charset, columnCharsets, losses) => {
-  expect(panelTaskLosses(editions[edition], { counts: { triggers }, charset, columnCharsets })).toEqual(losses);
-});
+])(
+  "%s's task, with %i triggers in a %s database of %j columns, loses %j",
+  (edition, triggers, charset, columnCharsets, losses) => {
+    expect(panelTaskLosses(editions[edition], { counts: { triggers }, charset, columnCharsets })).toEqual(
+      losses,
+    );
+  },
+);
