@@ -20,6 +20,8 @@ interface Props<Value> {
   onChange: (value: Value) => void;
   /** Breaks a long set into rows of this many. */
   perRow?: number;
+  /** Gives all the same width, so that two sets line up. */
+  evenly?: boolean;
 }
 
 /** A choice among a few. Paper's segmented buttons cut their labels short on a narrow screen. */
@@ -29,6 +31,7 @@ export function Segments<Value extends string | number>({
   value,
   onChange,
   perRow = choices.length,
+  evenly,
 }: Props<Value>) {
   const { outline: borderColor, tint } = usePalette();
   const isGrid = perRow < choices.length;
@@ -46,7 +49,7 @@ export function Segments<Value extends string | number>({
             style={[
               styles.segment,
               { borderColor },
-              isGrid ? { flexBasis: `${Math.floor(100 / perRow)}%` } : layout.shrink,
+              isGrid || evenly ? { flexBasis: `${Math.floor(100 / perRow)}%` } : layout.shrink,
               index % perRow > 0 && styles.afterAnother,
               index >= perRow && styles.belowAnother,
               isChosen && { backgroundColor: tint.accent },

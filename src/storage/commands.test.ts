@@ -65,3 +65,13 @@ test('the file as 1.1.0 stored it opens whole, and without its key the lists sta
   await phone.keyStore.set('draft-key.s1', sealed110.key);
   expect(await launch(phone).load('s1')).toMatchObject(stored);
 });
+
+test('a key store that fails once costs no saved command', async () => {
+  const phone = phoneFromRelease100();
+  await launch(phone).encryptPlainCopies();
+  const commands = launch(phone);
+  vi.spyOn(phone.keyStore, 'get').mockRejectedValueOnce(new Error('Busy'));
+  await commands.load('s1');
+  await commands.addToHistory('s1', 'uptime');
+  expect((await launch(phone).load('s1')).saved).toEqual(stored.saved);
+});

@@ -64,12 +64,12 @@ export function createCommandStore(device: SealingDevice, storage: Storage) {
     return commands;
   }
 
-  const current = async (serverId: string) => state.getState()[serverId] ?? read(serverId);
-  const load = (serverId: string) => inTurn.add(() => current(serverId));
+  const load = (serverId: string) => inTurn.add(() => read(serverId));
 
   const update = (serverId: string, change: (commands: Commands) => Partial<Commands>) =>
     inTurn.add(async () => {
-      const before = await current(serverId);
+      // Read again, in case the key store did not answer when the terminal opened.
+      const before = await read(serverId);
       const commands = { ...before, ...change(before) };
       state.setState({ [serverId]: commands });
       await write(serverId, commands);

@@ -1,8 +1,9 @@
 import { DateTime } from 'luxon';
 
 import { fullEditionNames } from '../../dev/panel/editions';
-import { logRun } from '../../dev/panel/tasks/running';
+import { logRun, runNow } from '../../dev/panel/tasks/running';
 import { addTask, tasksOf } from '../../dev/panel/tasks/state';
+import { backupScript } from '../../src/panel/backups/script';
 import { control, expect, goTo, test } from '../support/flow';
 
 for (const edition of fullEditionNames) {
@@ -90,6 +91,27 @@ test("a failed backup says so, with its log's reason", async ({ page, openServer
   await expect(control(page, 'Back up shop_db')).toContainText('Succeeded');
   await goTo(page, 'Clear old sessions');
   await expect(page.getByText('does not record how this run ended')).toBeVisible();
+});
+
+test('our own daily backup shows as a backup, and keeps its script through an edit', async ({
+  page,
+  openServer,
+}) => {
+  const { machine } = await openServer('aapanel-8.29');
+  const { id, name } = machine.rows('databases')[0];
+  const helper = { python: 'python3', program: '/root/.pilotlight/helper.py' };
+  const sBody = backupScript(helper, { kind: 'database', id, name, copies: 5 });
+  const task = addTask(machine, { name: 'Ours', sBody });
+  runNow(machine, task);
+  await goTo(page, 'More', 'Scheduled Tasks');
+  await expect(control(page, 'Ours')).toContainText(/Database backup.*Succeeded/);
+
+  await goTo(page, 'Ours', 'Edit');
+  await page.getByLabel('Name').fill('Renamed');
+  await expect(page.getByText('helper.py')).toHaveCount(0);
+  await goTo(page, 'Save');
+  await expect(page.getByText('Saved “Renamed”')).toBeVisible();
+  expect(task).toMatchObject({ rname: 'Renamed', sBody });
 });
 
 test("the next run is by the server's clock, though that is 40 minutes fast", async ({

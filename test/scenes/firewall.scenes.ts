@@ -22,6 +22,6 @@ scenes('firewall', async ({ page, openServer, capture }) => {
 
   firewall.isOn = false;
   await goTo(page, 'Cancel', 'Refresh');
-  await segment(page, 'Ports 0').click();
+  await segment(page, 'Ports').click();
   await capture('off');
 });

@@ -47,13 +47,16 @@ function takeSiteBackup(machine: Machine, reference: Reference, isScheduled = fa
 /** Makes the backup of a task whose script runs the helper. Like the stand-in's other tasks, it prunes nothing. */
 export function runBackupScript(machine: Machine, script: string) {
   const encoded = /helper\.py task (\S+)/.exec(script)?.[1];
-  if (!encoded) return;
+  if (!encoded) return [];
   const { site, database } = JSON.parse(atob(encoded)).params;
+  const printed = (ending: object) => [JSON.stringify({ id: 'task', ...ending })];
   try {
-    if (site) takeSiteBackup(machine, site, true);
-    else takeBackup(machine, database, true);
+    return printed({
+      result: site ? takeSiteBackup(machine, site, true) : takeBackup(machine, database, true),
+    });
   } catch (error) {
     if (!(error instanceof JobError)) throw error;
+    return printed({ error: { code: error.code, data: error.data } });
   }
 }
 

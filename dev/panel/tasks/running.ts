@@ -44,11 +44,11 @@ const echoesOf = ({ sBody }: TaskRow) =>
   );
 
 /** The panel takes a task's last run from its log. */
-export function logRun(machine: Machine, task: TaskRow, time: DateTime) {
+export function logRun(machine: Machine, task: TaskRow, time: DateTime, output: string[] = []) {
   const stamp = machine.localTime(time);
   const lines = ['site', 'database'].includes(task.sType)
     ? backupReport(task, machine, stamp)
-    : [...echoesOf(task), THIN_RULE, `★[${stamp}] Successful`, THIN_RULE];
+    : [...echoesOf(task), ...output, THIN_RULE, `★[${stamp}] Successful`, THIN_RULE];
   const earlier = machine.disk.read(logPathOf(task))?.toString() ?? '';
   machine.disk.write(logPathOf(task), `${earlier}${lines.join('\n')}\n`, { mtime: time.toUnixInteger() });
 }
@@ -62,6 +62,5 @@ export function runNow(machine: Machine, task: TaskRow) {
     for (const database of databasesOf(machine).all.filter(isTarget))
       addDatabaseBackup(machine, database, { taskId: task.id });
   }
-  runBackupScript(machine, task.sBody);
-  logRun(machine, task, machine.now());
+  logRun(machine, task, machine.now(), runBackupScript(machine, task.sBody));
 }

@@ -14,8 +14,8 @@ const NGINX_WRAPPING = /^FastCGI sent in stderr: "(?:PHP message: )?|(?:" while 
 
 const APACHE_WRAPPING = /^\[client \S+\] AH01071: Got error '(?:PHP message: )?([^]*?)'?(?:, referer: \S*)?$/;
 
-const PHP_ERROR =
-  /PHP (?:Fatal error|Parse error|Warning|Notice|Deprecated):[^]*? in (\/[^\n:]+?)(?::| on line )(\d+)/g;
+const PHP_ERROR = /PHP (?:Fatal error|Parse error|Warning|Notice|Deprecated):/;
+const PHP_PLACE = / in (\/[^\n:]{1,300}?)(?::| on line )(\d+)/;
 
 const TRACEBACK = 'Traceback (most recent call last):';
 const CHAINED_ERROR = /^(During handling of the above exception|The above exception was)/;
@@ -39,7 +39,11 @@ function severityOf(level = ''): ParsedEntry['severity'] {
 
 /** One request's warnings and its fatal error share an entry, and the fatal one comes last. */
 function sourceOf(text: string) {
-  const [, path, line] = [...text.matchAll(PHP_ERROR)].at(-1) ?? [];
+  const places = text
+    .split(PHP_ERROR)
+    .slice(1)
+    .map((error) => PHP_PLACE.exec(error));
+  const [, path, line] = places.filter(Boolean).at(-1) ?? [];
   return path ? { path, line: Number(line) } : undefined;
 }
 

@@ -128,6 +128,18 @@ test.each([
   ['curl: (7) Failed to connect to shop.example.test', /^curl/],
   ['PHP Fatal error:  Uncaught Error: x in /a.php:1\n#0 {main}\n  thrown in /a.php on line 1', /^PHP Fatal/],
   ['{"id":"ab","error":{"code":"diskFull","data":{}}}', /disk is full/],
+  [
+    JSON.stringify({
+      id: 'ab',
+      result: {
+        path: '/a',
+        sizeBytes: 1,
+        dumps: [],
+        failures: [{ name: 'db', cause: { code: 'diskFull', data: {} } }],
+      },
+    }),
+    /disk is full/,
+  ],
 ])('a script that printed %j', (output, reason) => {
   const [{ outcome }] = parseTaskLog(`${output}\n${RULE}\n★[2027-01-10 03:00:00] Successful\n${RULE}`, clock);
   expect(outcome).toEqual(

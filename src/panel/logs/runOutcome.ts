@@ -1,5 +1,5 @@
 import { verbatim } from '../../locales';
-import { databaseErrors } from '../databases/jobs/wording';
+import { siteBackupJob } from '../backups/siteJobs';
 import { describeFailure } from '../helper';
 import { parseState } from '../helper/states';
 import type { RunOutcome } from './entry';
@@ -27,7 +27,10 @@ export const helperReportIn = (output: string) => {
 /** Undefined where the output does not tell. The panel records no exit status, and calls every run successful. */
 export function outcomeOf(output: string): RunOutcome | undefined {
   const report = helperReportIn(output);
-  if (report?.error) return { kind: 'failed', reason: describeFailure(report.error, databaseErrors) };
+  // A site's backup can pack its files and yet fail on a database. Its wording covers a database's own job too.
+  const failure =
+    report && (report.error ?? siteBackupJob.result.safeParse(report.result).data?.failures[0]?.cause);
+  if (failure) return { kind: 'failed', reason: describeFailure(failure, siteBackupJob.errors) };
   if (report?.result !== undefined || report?.inFile) return { kind: 'succeeded' };
 
   const lines = linesOf(output);

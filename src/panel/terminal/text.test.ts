@@ -81,6 +81,7 @@ test.each([
   ['root@shop:~/passwords#', false],
   ['passwd: password updated successfully', false],
   ['Do you want to continue? [Y/n]', false],
+  ['Token: ', true],
 ])('%s asks for a secret: %s', (line, asks) => expect(asksForSecret(line)).toBe(asks));
 
 test.each([

@@ -47,7 +47,7 @@ export function FirewallScreen() {
 
   const isOn = state.data?.isOn;
   const counts = {
-    ports: ports.data?.length,
+    ports: isOn === false ? undefined : ports.data?.length,
     blocked: addresses.data?.filter(({ allows }) => !allows).length,
   };
   const isSearchable = search !== '' || (counts[view] ?? 0) > MOST_WITHOUT_SEARCH;

@@ -30,7 +30,8 @@ interface Props {
 export function LogPickers({ kind, onKind, subject, filter, onFilter }: Props) {
   const t = useText();
   const dialog = useDialog();
-  const width = GROUP_NAME_WIDTH * Math.min(LARGEST_TEXT, useWindowDimensions().fontScale);
+  const { fontScale } = useWindowDimensions();
+  const width = GROUP_NAME_WIDTH * Math.min(LARGEST_TEXT, fontScale);
 
   return (
     <View style={[layout.margins, styles.pickers]}>
@@ -48,6 +49,7 @@ export function LogPickers({ kind, onKind, subject, filter, onFilter }: Props) {
             </Text>
             <View style={layout.fill}>
               <Segments<LogKind>
+                evenly={fontScale <= 1}
                 label={t(`logs.groups.${name}`)}
                 choices={kinds.map((value) => ({
                   value,
@@ -102,7 +104,7 @@ export function LogPickers({ kind, onKind, subject, filter, onFilter }: Props) {
 }
 
 const styles = StyleSheet.create({
-  pickers: { marginBottom: space.xs },
+  pickers: { marginVertical: space.xs },
   groups: { columnGap: space.lg, rowGap: 6, marginBottom: space.xs },
   group: { ...layout.row, flexGrow: 1, flexBasis: 280 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },

@@ -36,7 +36,14 @@ export function LogsScreen({ route }: ServerScreenProps<'Logs'>) {
   const [chosenFilter, setFilter] = useState(allRequests);
   const [isScrolledAway, setScrolledAway] = useState(false);
   const { isOn: isFollowing, turnOn, turnOff } = useToggle();
-  const narrow = useCallback((part: Partial<RequestFilter>) => setFilter((now) => ({ ...now, ...part })), []);
+  const toTop = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
+  const narrow = useCallback(
+    (part: Partial<RequestFilter>) => {
+      setFilter((now) => ({ ...now, ...part }));
+      toTop();
+    },
+    [toTop],
+  );
 
   const filter = choice.kind === 'siteAccess' ? chosenFilter : allRequests;
   const isHeld = isFollowing && isScrolledAway;
@@ -44,12 +51,10 @@ export function LogsScreen({ route }: ServerScreenProps<'Logs'>) {
   const { listing, count } = log;
   useSubjectsAhead(listing.data !== undefined);
 
-  const toTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
   const following = listing.error || listing.isPaused ? 'stalled' : isHeld ? 'held' : 'live';
   const facts = [
     t(`logs.kinds.${choice.kind}.name`),
-    count && t('logs.count', { count }),
-    zone && describeServerZone(zone),
+    (zone && describeServerZone(zone)) ?? (count && t('logs.count', { count })),
   ];
 
   return (

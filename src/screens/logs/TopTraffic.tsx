@@ -31,10 +31,10 @@ interface LineProps {
 
 function Line({ icon, name, count, detail, warning, onPress, children }: LineProps) {
   const t = useText();
-  const spoken = [name, t('logs.top.requests', { count }), detail, warning].filter(Boolean).join(', ');
+  const hint = [t('logs.top.requests', { count }), warning].filter(Boolean).join(', ');
   return (
     <View style={styles.line}>
-      <Touchable aria-label={spoken} onPress={onPress} style={styles.filter}>
+      <Touchable accessibilityHint={hint} onPress={onPress} style={styles.filter}>
         <Icon name={warning ? 'alert-outline' : icon} size={20} tone={warning ? 'warning' : 'muted'} />
         <View style={styles.words}>
           <Text mono oneLine style={styles.name}>

@@ -31,6 +31,7 @@ export function TaskRow({ task, zone, now }: { task: Task; zone: Zone; now: numb
   return (
     <Row
       wraps
+      busy={isChanging}
       icon={appearance.icon}
       iconTone={enabled ? 'icon' : 'muted'}
       title={name}

@@ -46,15 +46,17 @@ export const taskDeletion = (task: Named): Change => ({
   run: (panel) => deleteTask(panel, task.id),
 });
 
+function runMessage(task: Task) {
+  const { copies: count } = task.ownBackup ?? task;
+  return count && isBackupTask(task) ? t('tasks.run.backupMessage', { count }) : t('tasks.run.message');
+}
+
 export const taskRun = (task: Task): Change => ({
   touches: [taskTarget(task)],
   title: msg('tasks.run.title', { name: task.name }),
   confirm: {
     title: t('tasks.run.question', { name: task.name }),
-    message:
-      isBackupTask(task) && (task.ownBackup ?? task).copies
-        ? t('tasks.run.backupMessage', { count: Number((task.ownBackup ?? task).copies) })
-        : t('tasks.run.message'),
+    message: runMessage(task),
     action: t('tasks.run.action'),
   },
   run: (panel) => runTask(panel, task.id),

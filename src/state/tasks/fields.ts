@@ -18,7 +18,7 @@ export const taskFormRule = z.preprocess((fields: TaskFields) => fields, taskRul
 export const backupName = (type: BackupType, target: string) =>
   target === ALL_TARGETS ? t(`tasks.${type}.backupOfAll`) : t('tasks.form.backupName', { target });
 
-const blank: TaskFields = {
+export const newTaskFields: TaskFields = {
   name: '',
   type: 'script',
   script: '',
@@ -27,9 +27,6 @@ const blank: TaskFields = {
   copies: '7',
   schedule: { kind: 'daily', hour: '3', minute: '0', every: '6', weekday: '1', monthday: '1' },
 };
-
-export const newTaskFields = (backup?: { type: BackupType; target: string }): TaskFields =>
-  backup ? { ...blank, ...backup, name: backupName(backup.type, backup.target) } : blank;
 
 export function storedTaskFields({
   name,
@@ -49,6 +46,6 @@ export function storedTaskFields({
     url: url.includes('://') ? url : `http://${url}`,
     target,
     copies: String(copies ?? ''),
-    schedule: { ...blank.schedule, ...Object.fromEntries(typed) },
+    schedule: { ...newTaskFields.schedule, ...Object.fromEntries(typed) },
   };
 }
