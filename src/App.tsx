@@ -12,10 +12,12 @@ import { useChosenLanguage, useChosenTheme } from './hooks/app/useAppearance';
 import { useLinkWatcher } from './hooks/app/useLinkWatcher';
 import { RuntimeContext } from './hooks/app/useRuntime';
 import { useStartup } from './hooks/app/useStartup';
+import { FleetAlertsContext } from './hooks/servers/useAlerts';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createRuntime } from './runtime/runtime';
 import { AppLock } from './screens/shell/AppLock';
 import { AppShell } from './screens/shell/AppShell';
+import { createFleetAlerts } from './state/alerts/fleetAlerts';
 import { allResumers } from './state/resumers';
 import { allUndoers } from './state/undoers';
 
@@ -38,6 +40,7 @@ function ThemedApp() {
 export function createApp(services: Services) {
   void preventAutoHideAsync();
   const runtime = createRuntime(services, { resumers: allResumers, undoers: allUndoers });
+  const alerts = createFleetAlerts(runtime);
 
   return function App() {
     const isReady = useStartup(runtime);
@@ -46,7 +49,9 @@ export function createApp(services: Services) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <RuntimeContext value={runtime}>
-              <QueryClientProvider client={runtime.queries}>{isReady && <ThemedApp />}</QueryClientProvider>
+              <QueryClientProvider client={runtime.queries}>
+                <FleetAlertsContext value={alerts}>{isReady && <ThemedApp />}</FleetAlertsContext>
+              </QueryClientProvider>
             </RuntimeContext>
           </KeyboardProvider>
         </SafeAreaProvider>

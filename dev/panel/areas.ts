@@ -1,6 +1,7 @@
 import type { Area } from './area';
 import { backups } from './backups';
 import { databases } from './databases';
+import { disks } from './disks';
 import { editor } from './editor';
 import { files } from './files';
 import { firewall } from './firewall';
@@ -31,6 +32,7 @@ export const areas: Area[] = [
   files,
   editor,
   backups,
+  disks,
   tasks,
   monitoring,
   logs,

@@ -1,4 +1,5 @@
 import { demoFleet, demoUrl } from '../demo/fleet';
+import { stories } from '../demo/stories';
 import { DEMO_KEY } from '../demoKey';
 import { startStandIn } from '../panel/standIn';
 import { DEMO_SSH_PASSWORD } from '../panel/terminal/sshd';
@@ -8,7 +9,12 @@ import { pagePort } from './pagePort';
 export async function startDemoPanels(host: string) {
   const fleet = demoFleet(pagePort);
   await Promise.all(
-    fleet.filter(({ offline }) => !offline).map((server) => startStandIn({ ...server, host })),
+    fleet
+      .filter(({ offline }) => !offline)
+      .map(async (server) => {
+        const { machine } = await startStandIn({ ...server, host });
+        for (const befall of stories[server.name] ?? []) befall(machine);
+      }),
   );
 
   console.log('\nDemo panels');

@@ -7,6 +7,8 @@ import { PanelError } from '../panel/client/errors';
 import { withScheme } from '../panel/servers/address';
 import type { ServerForm } from '../panel/servers/rules';
 import { testConnection } from '../panel/servers/testConnection';
+import { dismissalRecords } from '../storage/dismissals';
+import { readingRecords } from '../storage/readings';
 import { readSecret, removeSecrets, secretRef } from '../storage/secrets';
 import { inSortOrder, serverRecords, unknownStatus, type Server } from '../storage/servers';
 import type { Storage } from '../storage/storage';
@@ -14,6 +16,12 @@ import { keyLoginConsents } from '../storage/terminal';
 import type { StartOptions } from './change';
 import type { Connections } from './connections';
 import type { RunningJobs } from './runningJobs';
+
+/** An empty one leaves what is stored. */
+interface Secrets {
+  apiKey: string;
+  entrance?: string;
+}
 
 /** Adds, edits, orders and removes the saved servers. */
 export function createFleet(
@@ -41,16 +49,19 @@ export function createFleet(
     if (job) throw new PanelError('invalid', msg('changes.busy', { title: job.title }));
   }
 
-  /** A new address may be another machine, which must get neither the old one's SSH login nor its consent. */
+  /** A new address may be another machine, which must get none of the old one's secrets, consent or alerts. */
   async function forgetMachine(serverId: string) {
     await keyStore.remove(secretRef(serverId, 'ssh-login'));
-    await storage.open(keyLoginConsents).remove(serverId);
+    await keyStore.remove(secretRef(serverId, 'entrance'));
+    for (const kind of [keyLoginConsents, dismissalRecords, ...Object.values(readingRecords)])
+      await storage.open<unknown>(kind).remove(serverId);
   }
 
-  async function store(server: Server, apiKey: string, existing?: Server) {
+  async function store(server: Server, { apiKey, entrance }: Secrets, existing?: Server) {
     if (existing && withScheme(existing.baseUrl, 'https') !== withScheme(server.baseUrl, 'https'))
       await forgetMachine(server.id);
     if (apiKey) await keyStore.set(server.apiKeyRef, apiKey);
+    if (entrance) await keyStore.set(secretRef(server.id, 'entrance'), entrance);
     try {
       await servers.put(server.id, server);
     } catch (error) {
@@ -62,7 +73,7 @@ export function createFleet(
   return {
     /** Saves nothing unless the panel lets the key in, nor once its form has been left. */
     async testAndSave(
-      { apiKey, ...form }: ServerForm,
+      { apiKey, entrance, ...form }: ServerForm & Secrets,
       pin: string | null,
       existing?: Server,
       { signal, onSent }: StartOptions = {},
@@ -87,7 +98,7 @@ export function createFleet(
         refuseWhileBusy(identity.id);
         onSent?.();
         const tested = { ...identity, ...latest, ...form, pin, edition };
-        await store(tested, apiKey, latest);
+        await store(tested, { apiKey, entrance }, latest);
         return tested;
       });
       const seen = { lastStatus: 'online', lastSnapshot: snapshot, lastCheckedAt: Date.now() } as const;

@@ -11,6 +11,7 @@ import { createStorage } from '../storage/storage';
 import { createChangeRunner, type StoredChanges } from './changeRunner';
 import { createConnections } from './connections';
 import { createFleet } from './fleet';
+import { createHealthChecker } from './healthChecker';
 import { createQuestions } from './questions';
 import { createStatusRefresher } from './statusRefresher';
 import { createSystemSheets } from './systemSheets';
@@ -34,6 +35,7 @@ export function createRuntime(device: Services, storedChanges: StoredChanges) {
   const connections = createConnections(services, storage, (serverId, panel) =>
     onMoved(panel, (from, to) => void drafts.move(serverId, from, to).catch(() => undefined)),
   );
+  const status = createStatusRefresher(storage, connections);
   const toasts = createToasts();
   const questions = createQuestions();
   const changes = createChangeRunner({
@@ -67,7 +69,8 @@ export function createRuntime(device: Services, storedChanges: StoredChanges) {
     toasts,
     questions,
     fleet: createFleet(services, storage, connections, queries, changes.running),
-    status: createStatusRefresher(storage, connections),
+    status,
+    health: createHealthChecker({ storage, connections, status, sleep: services.sleep }),
     changes,
     loaded: Promise.all([
       storage.open(serverRecords).loaded,

@@ -11,11 +11,14 @@ import type { Connections } from './connections';
  * Whether a server that has refused us is called: never for `automatic`, always for `insisted` (Try again),
  * and for `prompted` (a pull to refresh, a change of network) while a lock-out is still far off.
  */
-type RefreshTrigger = 'automatic' | 'prompted' | 'insisted';
+export type RefreshTrigger = 'automatic' | 'prompted' | 'insisted';
+
+type SnapshotListener = (serverId: string, trigger: RefreshTrigger) => void;
 
 export function createStatusRefresher(storage: Storage, connections: Connections) {
   const servers = storage.open(serverRecords);
   const underWay = new Map<string, Promise<Snapshot>>();
+  const listeners = new Set<SnapshotListener>();
 
   async function relearnEdition(serverId: string) {
     const { edition } = await identify(connections.panelOf(serverId));
@@ -37,6 +40,7 @@ export function createStatusRefresher(storage: Storage, connections: Connections
     }));
     if (snapshot.panelVersion !== connections.serverOf(serverId).edition.version)
       await relearnEdition(serverId);
+    for (const listener of listeners) listener(serverId, trigger);
     return snapshot;
   }
 
@@ -64,5 +68,8 @@ export function createStatusRefresher(storage: Storage, connections: Connections
     }
   }
 
-  return { refresh, refreshAll, refreshOnNewNetwork };
+  const onSnapshot = (listener: SnapshotListener) => void listeners.add(listener);
+  const allAnswered = () => Promise.allSettled(underWay.values());
+
+  return { refresh, refreshAll, refreshOnNewNetwork, onSnapshot, allAnswered };
 }

@@ -22,6 +22,12 @@ type SystemRoutes = {
   More: undefined;
   Firewall: undefined;
   Applications: undefined;
+  ApplicationDetail: { id: string; name: string };
+  ApplicationLog: { id: string; name: string };
+  DiskUsage: { disk: string } | undefined;
+  DiskReview: { disk: string; place: 'logs' | 'backups' };
+  /** Reads a site that is known only by name, and gives way to the `next` screen. */
+  SiteLookup: { id: number; name: string; next: 'SiteDetail' | 'SiteBackups' };
   Processes: { sortBy: 'cpuPct' | 'memoryPct' } | undefined;
 };
 
@@ -48,6 +54,11 @@ export type FleetRoutes = {
   ConnectionHelp: undefined;
   Dashboard: { serverId: string };
 };
+
+/** A screen of a server, with its parameters. */
+export type Destination = {
+  [Name in keyof ServerRoutes]: { screen: Name; params: ServerRoutes[Name] };
+}[keyof ServerRoutes];
 
 type ServerNavigation = CompositeNavigationProp<StackNavigationProp<ServerRoutes>, NavigationProp<TabRoutes>>;
 

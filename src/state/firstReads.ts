@@ -1,5 +1,6 @@
 import { applicationsQuery } from './applications/queries';
 import { firstDatabaseReads } from './databases/queries';
+import { diskSummaryQuery } from './disks/queries';
 import { firstFileReads } from './files/queries';
 import { firstFirewallReads } from './firewall/queries';
 import { firstFtpReads } from './ftp/queries';
@@ -21,5 +22,6 @@ export const firstReads = {
   Logs: () => firstLogReads(),
   Firewall: () => firstFirewallReads(),
   Tasks: () => firstTaskReads(),
+  DiskUsage: () => [diskSummaryQuery('/')],
   Processes: () => [processesQuery],
 } satisfies Record<string, () => AnyQuery[]>;

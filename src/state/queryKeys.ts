@@ -6,6 +6,9 @@ export const queryKeys = {
   clock: ['clock'],
   databases: ['databases'],
   edit: ['edit'],
+  /** Slow to read, so changes patch these instead of fetching them again. */
+  diskScans: ['disk-scans'],
+  diskSummaries: ['files', 'disk-summaries'],
   editor: ['editor'],
   files: ['files'],
   firewall: ['firewall'],

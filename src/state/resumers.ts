@@ -1,4 +1,5 @@
 import type { Resumer } from '../runtime/change';
+import { configApplyResumer } from './applications/configChanges';
 import { restartResumer } from './servers/restarts';
 import { siteBackupResumer } from './backups/siteBackup';
 import { siteRestoreResumer } from './backups/siteRestore';
@@ -8,6 +9,7 @@ import { saveResumer } from './editor/changes';
 import { fileResumers } from './files/resumers';
 
 export const allResumers = (): Resumer[] => [
+  configApplyResumer,
   saveResumer,
   restartResumer,
   siteBackupResumer,

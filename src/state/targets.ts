@@ -1,3 +1,5 @@
+import { WHOLE_SERVER } from '../runtime/overlap';
+
 /** What changes touch. Two changes conflict when a target of one is, or is inside, a target of the other. */
 
 export const addressTarget = ({ address }: { address: string }) => `address:${address}`;
@@ -18,3 +20,8 @@ export const siteTarget = ({ id }: { id: number }) => `site:${id}`;
 export const siteBackupTarget = ({ id }: { id: number }) => `site-backup:${id}`;
 
 export const taskTarget = ({ id }: { id: number }) => `task:${id}`;
+
+export const affectsServices = (target: string) =>
+  target === WHOLE_SERVER || /^(application|process):/.test(target);
+
+export const affectsInventory = (target: string) => /^(site|database|task|backup)/.test(target);

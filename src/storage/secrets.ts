@@ -5,7 +5,7 @@ export interface KeyStore {
   remove(ref: string): Promise<void>;
 }
 
-const secretNames = ['api-key', 'ssh-login', 'draft-key'] as const;
+const secretNames = ['api-key', 'ssh-login', 'entrance', 'draft-key'] as const;
 
 export const secretRef = (serverId: string, name: (typeof secretNames)[number]) => `${name}.${serverId}`;
 

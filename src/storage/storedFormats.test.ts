@@ -8,6 +8,7 @@ import { plainHistoryRecords, plainSavedRecords } from './commands';
 import { dismissalRecords } from './dismissals';
 import { editorSettingsRecords } from './editorSettings';
 import { installationRecords } from './installation';
+import { readingRecords } from './readings';
 import { serverRecords, statusRecords } from './servers';
 import { settingsRecords } from './settings';
 import { createStorage } from './storage';
@@ -16,6 +17,7 @@ import { keyLoginConsents, textSizeRecords } from './terminal';
 const kinds = [
   serverRecords,
   statusRecords,
+  ...Object.values(readingRecords),
   settingsRecords,
   activityRecords,
   dismissalRecords,

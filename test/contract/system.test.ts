@@ -2,8 +2,10 @@ import { expect } from 'vitest';
 
 import { editionNames } from '../../dev/panel/editions';
 import { endProcess, listProcesses } from '../../src/panel/processes/processes';
+import { readEntrance } from '../../src/panel/servers/entrance';
 import { serverClock } from '../../src/panel/system/clock';
 import { identify } from '../../src/panel/system/identify';
+import { readInventory } from '../../src/panel/system/inventory';
 import { restart } from '../../src/panel/system/restart';
 import { readSnapshot } from '../../src/panel/system/status';
 import { readBootTime } from '../../src/panel/system/uptime';
@@ -32,6 +34,19 @@ contract(
 
     writes('the panel restarts, proved by its new pid', async (panel) => {
       expect(await restart(panel, 'panel', watchedJob())).toEqual({ verified: true });
+    });
+
+    reads('the entrance is a bare path', async (panel) => {
+      expect(await readEntrance(panel)).toMatch(/^(\/[\w.-]+)?$/);
+    });
+
+    reads('the inventory has each site with its domains, and faults only of what it lists', async (panel) => {
+      const [sites, databases, faults] = await Promise.all(Object.values(readInventory(panel)));
+      expect(sites.flatMap(({ domains }) => domains).length).toBeGreaterThanOrEqual(
+        Math.min(1, sites.length),
+      );
+      for (const { kind, id, name } of faults)
+        expect(kind === 'site' ? sites : databases).toContainEqual(expect.objectContaining({ id, name }));
     });
 
     reads('processes are listed', async (panel) => {

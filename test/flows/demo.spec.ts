@@ -1,9 +1,13 @@
 import { card, control, expect, goTo, test } from '../support/flow';
 
-test('the demo fleet has four live servers, one nearly full, and one offline', async ({ page }) => {
+test('the demo fleet has four live servers, a crashed PHP, a full disk, and one offline', async ({
+  page,
+}) => {
   await page.goto('/');
   await expect(page.getByText('4 online · 1 offline')).toBeVisible();
-  await expect(page.getByText('93%')).toBeVisible();
+  await expect(control(page, 'Start PHP 8.2')).toBeVisible();
+  await expect(control(page, 'Disk / is 93% full')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Needs attention 3' })).toBeVisible();
   await expect(page.getByText('Last updated:')).toBeVisible();
 });
 

@@ -72,7 +72,7 @@ test('a dead server delays no other, and cards are searched, moved, renamed and 
   await expect(cards).toContainText([/Shop.*checking/, /Client sites.*online/]);
 
   await goTo(page, 'Search');
-  await page.getByLabel('Search servers').fill('CLIENT ');
+  await page.getByLabel('Server, domain or database').fill('CLIENT ');
   await expect(card(page, 'Shop')).toBeHidden();
   await goTo(page, 'Close search', 'Actions for Shop', 'Move down', 'Actions for Shop', 'Edit');
   await page.getByLabel('Display name').fill('Old shop');
@@ -135,7 +135,7 @@ test('a server that comes back is picked up on any screen', async ({ page, openS
   await expect(page.getByText('mysqld')).toBeVisible();
 });
 
-test('the drawer switches server, and a dismissed concern stays away until it changes', async ({
+test('the drawer switches server, and a dismissed alert stays away until it changes', async ({
   page,
   startPanel,
   openApp,
@@ -147,9 +147,60 @@ test('the drawer switches server, and a dismissed concern stays away until it ch
   await expect(page.getByText('BaoTa 11.7.0')).toBeVisible();
 
   await goTo(page, 'Dismiss “Disk / is 93% full”');
-  await expect(page.getByText('Disk / is 93% full')).toBeHidden();
+  await expect(control(page, 'Disk / is 93% full')).toBeHidden();
+  await goTo(page, '1 dismissed');
+  await expect(control(page, 'Show “Disk / is 93% full” again')).toBeVisible();
   disk.usedPct = 97;
-  await expect(page.getByText('Disk / is 97% full')).toBeVisible();
+  await expect(control(page, 'Dismiss “Disk / is 97% full”')).toBeVisible();
   await goTo(page, 'Open menu', 'All servers');
-  await expect(card(page, 'Client sites')).toContainText('Disk almost full');
+  await expect(page.getByTestId('alerts Client sites')).toContainText('Disk / is 97% full');
+});
+
+test('the output of bt default is pasted, the whitelist is fixed in the web panel, and a second copy is warned of', async ({
+  page,
+  startPanel,
+  openApp,
+}) => {
+  const standIn = await startPanel();
+  const { gate } = standIn.machine;
+  gate.seenAddress = '198.51.100.47';
+  await openApp();
+  await page.evaluate(() => {
+    window.opened = [];
+    window.open = (url) => void window.opened.push(url);
+  });
+  const opened = () => page.evaluate(() => window.opened);
+
+  await goTo(page, 'Add Server');
+  await expect(page.getByText('If the test passes, the server is saved')).toBeVisible();
+  const printed = `Internet Address: ${standIn.url}/a1b2c3d4\nusername: admin\npassword: ********`;
+  await testConnection(page, printed, standIn.key);
+  await goTo(page, 'Copy address and open panel');
+  await expect.poll(opened).toEqual([`${standIn.url}/a1b2c3d4`]);
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('198.51.100.47');
+
+  gate.whitelist.push('198.51.100.47');
+  await goTo(page, 'Test Connection', 'Actions for Shop', 'Open web panel');
+  await expect.poll(opened).toEqual(Array(2).fill(`${standIn.url}/a1b2c3d4`));
+  await expect(card(page, 'Shop')).toContainText(standIn.url.replace('http://', ''));
+
+  await goTo(page, 'Add Server');
+  await page.getByLabel('Panel URL').fill(standIn.url);
+  await expect(page.getByRole('alert')).toContainText('already saved as “Shop”');
+});
+
+test('the panel is restarted, and the server rebooted once its name is typed', async ({
+  page,
+  openServer,
+}) => {
+  await openServer();
+  await goTo(page, 'More actions', 'Restart panel', 'Restart panel');
+  await expect(page.getByRole('status')).toContainText('Restarted the panel');
+
+  await goTo(page, 'More actions', 'Reboot server');
+  await expect(control(page, 'Reboot')).toBeDisabled();
+  await page.getByLabel('Type Shop to confirm').fill('Shop');
+  await goTo(page, 'Reboot');
+  await expect(page.getByText('Rebooted the server')).toBeVisible();
+  await expect(page.getByText(/up \d+ s/)).toBeVisible();
 });

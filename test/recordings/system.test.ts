@@ -47,6 +47,7 @@ test.each([
     memTotalMB: 24101,
     disks: [{ path: '/', usedPct }],
   });
+  expect(snapshot.disks[0].inodesUsedPct).toBeGreaterThan(4);
   expect(snapshot.disks[0].totalBytes / GB).toBeCloseTo(252, 0);
 });
 

@@ -1,3 +1,4 @@
+import { crashPhp, makeHealthy } from '../../dev/demo/stories';
 import { card, control, expect, goTo, openDrawer, scenes } from '../support/scenes';
 
 scenes('servers', async ({ page, startPanel, openApp, capture }) => {
@@ -7,8 +8,18 @@ scenes('servers', async ({ page, startPanel, openApp, capture }) => {
     startPanel('aapanel-6.8'),
     startPanel('aapanel-6.3'),
   ]);
+  crashPhp(shop.machine);
+  for (const { machine } of [clients, mail, legacy]) makeHealthy(machine);
   await openApp([shop, clients, mail, legacy]);
   await expect(page.getByText('4 online')).toBeVisible();
+  await expect(page.getByText(/\+\d more/)).toBeVisible();
+  await capture('alerts');
+  await goTo(page, 'Search');
+  await page.getByLabel('Server, domain or database').fill('wiki');
+  await expect(control(page, 'wiki_db').first()).toBeVisible();
+  await capture('search');
+  await goTo(page, 'Close search');
+
   await mail.stop();
   await goTo(page, 'Refresh');
   await expect(page.getByText('3 online · 1 offline')).toBeVisible();

@@ -1,11 +1,18 @@
+import { crashPhp, fillDisk, makeHealthy } from '../../dev/demo/stories';
 import { control, expect, goTo, openDrawer, scenes } from '../support/scenes';
 
 scenes('system', async ({ page, startPanel, openServer, capture }) => {
   const standIn = await startPanel();
-  standIn.machine.services.redis.crash();
+  crashPhp(standIn.machine);
   await openServer(standIn);
-  await expect(control(page, 'Redis is stopped')).toBeVisible();
+  await goTo(page, 'Dismiss “wiki_db has no backup”', '1 dismissed');
   await capture('overview');
+  await goTo(page, 'PHP 8.2 is stopped');
+  await expect(control(page, 'Open the log')).toBeVisible();
+  await capture('application');
+  await goTo(page, 'Open the log');
+  await capture('application-log');
+  await goTo(page, 'Back', 'Back');
 
   await goTo(page, 'More');
   await capture('more');
@@ -13,7 +20,7 @@ scenes('system', async ({ page, startPanel, openServer, capture }) => {
   await expect(page.getByText('mysqld')).toBeVisible();
   await capture('processes');
   await goTo(page, 'Back', 'Applications');
-  await expect(control(page, 'PHP 8.2')).toContainText('running');
+  await expect(control(page, 'PHP 8.2')).toContainText('stopped');
   await goTo(page, 'Actions for nginx', 'Restart');
   await capture('confirm');
   await goTo(page, 'Restart');
@@ -27,4 +34,30 @@ scenes('system', async ({ page, startPanel, openServer, capture }) => {
   await openDrawer(page);
   await goTo(page, 'Activity');
   await capture('activity');
+});
+
+scenes('disks', async ({ page, startPanel, openServer, capture }) => {
+  const standIn = await startPanel('baota-11.8', {
+    profile: { disks: [{ path: '/', sizeGB: 80, usedPct: 88 }] },
+  });
+  makeHealthy(standIn.machine);
+  fillDisk(standIn.machine);
+  await openServer(standIn);
+  await expect(page.getByText('No problems found')).toBeVisible();
+  await capture('overview');
+
+  const hold = standIn.helper.holdAt('disks.scan', 'scanning');
+  await goTo(page, 'More', 'Disk usage');
+  await expect(control(page, 'Empty: Recycle bin')).toBeVisible();
+  await capture('scanning');
+  hold.release();
+  await expect(control(page, 'Review: Backups')).toBeVisible();
+  await capture('usage');
+  await goTo(page, 'Review: Backups');
+  await expect(page.getByText('oldest first')).toBeVisible();
+  await capture('backups');
+  await goTo(page, 'Back', 'Review: Site logs');
+  await capture('logs');
+  await goTo(page, 'Back', 'www', 'wwwlogs', 'access.log');
+  await capture('folder');
 });

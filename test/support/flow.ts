@@ -82,3 +82,7 @@ export async function goTo(page: Page, ...names: string[]) {
     await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   }
 }
+
+/** Taps a dialog's button, where the screen behind it has one of the same name. */
+export const confirm = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();

@@ -4,6 +4,7 @@ export interface Volume {
   path: string;
   sizeGB: number;
   usedPct: number;
+  inodesUsedPct?: number;
 }
 
 /** What kind of server it is. A test may change it at any time. */

@@ -1,7 +1,8 @@
 import type { Area } from '../area';
 import { v2 } from '../core/replies';
 import { perEdition } from '../editions';
-import { errorLogRoutes, writeLog } from './errorLogs';
+import { configJobs, seedConfigs, startService } from './configs';
+import { errorLogRoutes } from './errorLogs';
 import { serviceAdmin } from './serviceAdmin';
 import { softStatus } from './softStatus';
 
@@ -12,12 +13,13 @@ export const services: Area = {
     ...errorLogRoutes,
     '/v2/panel/public/get_soft_status': softStatus,
   },
+  jobs: configJobs,
   answerMs: { ServiceAdmin: perEdition(330, 337, 360), get_soft_status: 38 },
   seed(machine) {
+    seedConfigs(machine);
     for (const [name, service] of Object.entries(machine.services)) {
       service.installed = true;
-      service.running = true;
-      writeLog(machine, name);
+      startService(machine, name, service);
     }
   },
 };

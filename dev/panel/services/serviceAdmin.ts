@@ -2,7 +2,7 @@ import type { Handler } from '../area';
 import { failure, plainSuccess, success } from '../core/replies';
 import type { Machine } from '../machine/machine';
 import type { Service } from '../machine/services';
-import { writeLog } from './errorLogs';
+import { startService } from './configs';
 
 /** What aaPanel 8.29's watchdog starts again, unless `/v2` stopped it. The real one takes 6 s. */
 const WATCHED = ['nginx', 'mysqld'];
@@ -17,7 +17,6 @@ function nginxTestOutput(machine: Machine): string {
 }
 
 function failedStart(name: string, machine: Machine) {
-  writeLog(machine, name, 'failed to load the configuration file');
   if (!name.startsWith('php-fpm'))
     return failure(machine.say(`${name} service failed to start`, `${name}服务启动失败`));
   const time = machine.now().toFormat('dd-MMM-yyyy HH:mm:ss');
@@ -54,11 +53,7 @@ export const serviceAdmin: Handler = (call, machine) => {
   const starts = type === 'start' || type === 'restart';
   // The panel kills a running nginx before it starts one.
   if (type === 'stop' || type === 'restart' || (starts && name === 'nginx')) service.running = false;
-  if (starts && !service.running) {
-    if (service.brokenConfig) return failedStart(name, machine);
-    service.running = true;
-    writeLog(machine, name);
-  }
+  if (starts && !service.running && !startService(machine, name, service)) return failedStart(name, machine);
   if (type === 'stop' && machine.release === 'aapanel-8.29' && !call.isV2)
     service.running = WATCHED.includes(name);
   return plainSuccess(machine);

@@ -5,14 +5,18 @@ import { useToast } from '../app/useToast';
 import { mayCallAgain } from '../../state/servers/lockOutWarning';
 
 export function useFleetActions() {
-  const { fleet, status, questions, connections } = useRuntime();
+  const { fleet, status, health, questions, connections } = useRuntime();
   const toast = useToast();
 
   return {
     refreshAll: () => status.refreshAll('prompted'),
 
-    /** A failure shows on the server's card and banner. */
-    refresh: (serverId: string) => status.refresh(serverId, 'prompted').catch(() => undefined),
+    /** The gauges, then every check. A failure shows on the server's card and banner. */
+    refresh: (serverId: string) =>
+      status
+        .refresh(serverId, 'prompted')
+        .then(() => health.checkAll(serverId))
+        .catch(() => undefined),
 
     /** The call leaves first, so that the dashboard is built while it is on the wire. */
     refreshThenOpen(serverId: string, open: () => void) {

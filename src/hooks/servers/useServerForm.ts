@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { t } from '../../locales';
 import { hasCode, noAccess } from '../../panel/client/errors';
 import { isBlocking, isRefusal } from '../../panel/client/problem';
-import { hostOf, isExposed, parsePanelUrl, withScheme } from '../../panel/servers/address';
+import { entranceOf, hostOf, isExposed, parsePanelUrl, withScheme } from '../../panel/servers/address';
 import { serverFormRule, type ServerForm } from '../../panel/servers/rules';
 import type { Server } from '../../storage/servers';
 import { useRuleForm } from '../forms/useRuleForm';
@@ -11,6 +11,7 @@ import { useRuntime } from '../app/useRuntime';
 import { useToast } from '../app/useToast';
 import { mayCallAgain } from '../../state/servers/lockOutWarning';
 import type { Attempt } from '../forms/useSubmission';
+import type { WebPanel } from './useWebPanel';
 
 /** What the user has agreed to. Each holds for one address only. */
 interface Consent {
@@ -37,12 +38,14 @@ export function useServerForm(
     onSubmit: testAndSave,
   });
   const consent = useRef<Consent | undefined>(existing);
-  const [failure, setFailure] = useState<({ error: unknown } & Consent) | undefined>(() => {
-    const problem = existing && connections.statusOf(existing.id).problem;
-    return problem && isBlocking(problem)
-      ? { error: noAccess(problem), baseUrl, pin: existing.pin }
-      : undefined;
-  });
+  const [failure, setFailure] = useState<({ error: unknown; webPanel: WebPanel } & Consent) | undefined>(
+    () => {
+      const problem = existing && connections.statusOf(existing.id).problem;
+      return problem && isBlocking(problem)
+        ? { error: noAccess(problem), baseUrl, pin: existing.pin, webPanel: existing }
+        : undefined;
+    },
+  );
   const [refusals, setRefusals] = useState(existing ? connections.statusOf(existing.id).refusals : 0);
 
   function finish(savedName: string) {
@@ -63,14 +66,16 @@ export function useServerForm(
     }
     if (!(await mayCallAgain(questions, refusals, values.name, attempt.signal))) return;
 
+    const entrance = entranceOf(form.getValues('baseUrl'));
     const pin = (values.allowSelfSigned && agreed?.pin) || null;
     try {
-      await fleet.testAndSave(values, pin, existing, attempt);
+      await fleet.testAndSave({ ...values, entrance }, pin, existing, attempt);
       finish(values.name);
     } catch (error) {
       if (hasCode(error, 'no-access') && error.problem && isRefusal(error.problem))
         setRefusals((count) => count + 1);
-      if (!attempt.signal.aborted) setFailure({ error, baseUrl: values.baseUrl, pin });
+      const webPanel = !entrance && existing?.baseUrl === url ? existing : { url: url + entrance };
+      if (!attempt.signal.aborted) setFailure({ error, baseUrl: url, pin, webPanel });
     }
   }
 
@@ -80,9 +85,10 @@ export function useServerForm(
   }
 
   function retryWith(scheme: 'http' | 'https') {
-    const typed = parsePanelUrl(form.getValues('baseUrl'));
-    if ('baseUrl' in typed)
-      form.setValue('baseUrl', withScheme(typed.baseUrl, scheme), { shouldDirty: true });
+    const typed = form.getValues('baseUrl');
+    const parsed = parsePanelUrl(typed);
+    if ('baseUrl' in parsed)
+      form.setValue('baseUrl', withScheme(parsed.baseUrl, scheme) + entranceOf(typed), { shouldDirty: true });
     form.submit();
   }
 

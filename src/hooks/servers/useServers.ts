@@ -12,7 +12,7 @@ export const useServers = () => useStored(serverRecords, useShallow(inSortOrder)
 export const useSavedServer = (serverId: string | undefined) =>
   useStored(serverRecords, (servers) => (serverId === undefined ? undefined : servers[serverId]));
 
-const useStatuses = <Part>(select: (statuses: Record<string, ServerStatus>) => Part) =>
+export const useStatuses = <Part>(select: (statuses: Record<string, ServerStatus>) => Part) =>
   useStore(useRuntime().connections.shownStatuses, select);
 
 /** One field of a server's status, so that a poll redraws only what shows a field that changed. */

@@ -8,7 +8,6 @@ export const applications = {
     running: 'running',
     stopped: 'stopped',
     unknown: 'unknown',
-    checking: 'checking',
     working: 'working',
   },
   kind: {
@@ -49,6 +48,40 @@ export const applications = {
     message: 'It reads its configuration again without stopping.',
     done: 'Reload accepted; {{name}} is running',
     noEffect: '{{name}} is not running after the reload.',
+  },
+  gone: '{{name}} is no longer installed',
+  version: 'Version',
+  configuration: 'Configuration',
+  log: {
+    title: 'Error log',
+    open: 'Open the log',
+    lines_one: 'The last line',
+    lines_other: 'The last {{count}} lines',
+    search: 'Search this log',
+    empty: 'The log is empty',
+    none: 'It has no log file of its own.',
+  },
+  apply: {
+    row: 'Apply the saved configuration',
+    by: {
+      reload: 'Reloads it. If it exits, the old one comes back.',
+      restart: 'Restarts it. If it exits, the old one comes back.',
+    },
+    promise: 'If it exits, the old configuration is put back and it is started again.',
+    testing: 'Testing the configuration',
+    applying: 'Waiting for {{name}}',
+    reverting: 'Putting the old configuration back',
+    done: '{{name}} is running with the saved configuration',
+    stillStarting: '{{name}} is still starting, and was left to finish. Follow it in its error log.',
+    notRunning: '{{name}} is not running. It reads the saved configuration when you start it.',
+    notApplied: '{{name}} did not read the configuration, and is running as before.\n{{output}}',
+    exited: '{{name}} exited, and there is no earlier configuration to put back.\n{{output}}',
+    reverted:
+      '{{name}} exited with the new configuration. The old one is back, and it is running again.\n{{output}}',
+    revertedStarting:
+      '{{name}} exited with the new configuration. The old one is back, and it is still starting.\n{{output}}',
+    revertedDown:
+      '{{name}} is stopped. It exited with the new configuration, and does not start with the old one either.\n{{output}}',
   },
   withLog: '{{reason}}\nThe last lines of its log:\n{{lines}}',
 };

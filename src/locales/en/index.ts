@@ -1,8 +1,10 @@
 import { activity } from './activity';
+import { alerts } from './alerts';
 import { applications } from './applications';
 import { databaseJobs } from './databaseJobs';
 import { backups } from './backups';
 import { databases } from './databases';
+import { disks } from './disks';
 import { editor } from './editor';
 import { files } from './files';
 import { firewall } from './firewall';
@@ -30,6 +32,8 @@ export const en = {
   help,
   helper,
   overview,
+  alerts,
+  disks,
   applications,
   backups,
   sites,

@@ -11,13 +11,4 @@ export const overview = {
   usedOf: '{{used}} of {{total}}',
   loads: '5 min {{five}} · 15\u00A0min\u00A0{{fifteen}}',
   rates: 'Down {{down}}, up {{up}}',
-  attention: {
-    more: 'Show {{count}} more',
-    title: 'Needs attention',
-    dismiss: 'Dismiss “{{title}}”',
-    disk: 'Disk {{path}} is {{percent}} full',
-    stopped: '{{name}} is stopped',
-    noBackup: '{{name}} has no backup',
-    noBackups: '{{total}} databases have no backup',
-  },
 };

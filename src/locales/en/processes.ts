@@ -15,6 +15,8 @@ export const processes = {
     question: 'End {{name}} ({{pid}})?',
     message:
       'It is killed at once, with no chance to save its work. Stop a service under Applications instead.',
+    remoteLogin:
+      'This is the SSH server. Ending it can close open terminals and lock everyone out of SSH until it is started again.',
     done: 'Ended {{name}}',
   },
 };

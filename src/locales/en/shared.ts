@@ -72,6 +72,11 @@ export const shared = {
   more: {
     data: 'Data',
     system: 'System',
+    server: 'Server',
+    DiskUsage: {
+      title: 'Disk usage',
+      about: 'Find what fills a disk, and free space',
+    },
     Databases: {
       title: 'Databases',
       about: 'Create, back up and restore',

@@ -13,13 +13,4 @@ export const overview: Translation<typeof english> = {
   usedOf: '{{used}} / {{total}}',
   loads: '5 分钟 {{five}} · 15 分钟 {{fifteen}}',
   rates: '下行 {{down}}，上行 {{up}}',
-  attention: {
-    more: '显示其余 {{count}} 项',
-    title: '需要关注',
-    dismiss: '忽略“{{title}}”',
-    disk: '磁盘 {{path}} 已用 {{percent}}',
-    stopped: '{{name}} 已停止',
-    noBackup: '{{name}} 没有备份',
-    noBackups: '{{total}} 个数据库没有备份',
-  },
 };

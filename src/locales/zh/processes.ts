@@ -16,6 +16,7 @@ export const processes: Translation<typeof english> = {
     title: '结束 {{name}}（{{pid}}）',
     question: '结束 {{name}}（{{pid}}）？',
     message: '进程会被立即强制结束，来不及保存数据。如需停止服务，请前往“应用”。',
+    remoteLogin: '这是 SSH 服务。结束它可能会断开已打开的终端，并且在重新启动之前所有人都无法通过 SSH 登录。',
     done: '已结束 {{name}}',
   },
 };

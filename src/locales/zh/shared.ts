@@ -75,6 +75,11 @@ export const shared: Translation<typeof english> = {
   more: {
     data: '数据',
     system: '系统',
+    server: '服务器',
+    DiskUsage: {
+      title: '磁盘占用',
+      about: '查找占用空间的内容并清理',
+    },
     Databases: {
       title: '数据库',
       about: '创建、备份与恢复',

@@ -1,3 +1,5 @@
+import { applicationIdOfConfig } from '../applications/configFiles';
+
 /** How a save is tested: see helper/pilotlight/editor/save.py for what the module must have. */
 export interface ConfigCheck {
   module: string;
@@ -11,6 +13,10 @@ const webServerConfig =
 /** Each gives the check for its own program's files. The first that answers counts. */
 const configChecks: ((path: string) => ConfigCheck | undefined)[] = [
   (path) => (webServerConfig.test(path) ? { module: 'webserver.config' } : undefined),
+  (path) => {
+    const id = applicationIdOfConfig(path);
+    return id ? { module: 'applications.config', options: { id } } : undefined;
+  },
 ];
 
 export const configCheckOf = (path: string) => configChecks.map((checkOf) => checkOf(path)).find(Boolean);

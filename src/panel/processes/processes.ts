@@ -33,6 +33,8 @@ export const listProcesses = (panel: Panel) =>
 export const isVital = ({ pid, name }: Process) =>
   pid <= 1 || ['BT-Panel', 'BT-Task', 'webserver'].includes(name);
 
+export const isRemoteLogin = ({ name }: Process) => /^(sshd|dropbear)/.test(name);
+
 /** The kernel keeps a name's first 15 characters. */
 async function isRunning(panel: Panel, { pid, name }: Process) {
   const command = await readSystemFile(panel, `/proc/${pid}/comm`);

@@ -16,16 +16,40 @@ function isHost(host: string) {
   return octets.length === 4 && octets.every((octet) => /^(0|[1-9]\d*)$/.test(octet) && Number(octet) <= 255);
 }
 
+const privateHost = /^\w+:\/\/(10\.|127\.|192\.168\.|172\.(1[6-9]|2\d|3[01])\.|\[f[c-e])/i;
+const vendorHost = /^\w+:\/\/([\w-]+\.)*(aapanel\.com|bt\.cn)(\/|$)/i;
+/** Pages of the panel, which someone who is logged in may copy in place of the entrance. */
+const panelPage =
+  /^\/(apsess_.*|login|home|site|wp|ftp|database|docker|control|firewall|security|btwaf|waf|files|logs|xterm|crontab|soft|config|mail|ssl\w*|v2)$/;
+
+/** The panel's `bt default` prints several labelled addresses. The public one works from anywhere. */
+function addressIn(typed: string) {
+  const text = tidy(typed).replace(/。/g, '.');
+  const urls = text
+    .split(/\s+/)
+    .flatMap((word) => /^[^/?#]*?(https?:\/\/\S+?)[>"']?$/i.exec(word)?.[1] ?? []);
+  // A keyboard may have put spaces into one address.
+  if (urls.length === 1 && /^https?:/i.test(text) && !/\susername/i.test(text)) return text;
+  const rank = (url: string) => (privateHost.test(url) ? 2 : Number(url.includes('[')));
+  return urls.filter((url) => !vendorHost.test(url)).sort((one, other) => rank(one) - rank(other))[0] ?? text;
+}
+
+export const isEntrance = (path: string) => /^\/[\w.-]+$/.test(path) && !panelPage.test(path);
+
+/** The security entrance in an address as people paste it, such as `/a1b2c3d4`; empty if it has none. */
+export function entranceOf(typed: string) {
+  const path = /^(?:\w+:?\/\/+)?[^/?#]+(\/[^/?#\s]+)\/?(?:#.*)?$/.exec(addressIn(typed))?.[1] ?? '';
+  return isEntrance(path) ? path : '';
+}
+
 /**
  * Scheme, host and port of an address as people paste it. Any path goes, since the API is not behind the
  * security entrance. Hermes has no `URL` that converts international names.
  */
 export function parsePanelUrl(typed: string): { baseUrl: string } | { fault: AddressFault } {
-  const text = tidy(typed).replace(/。/g, '.');
-  if (!text) return { fault: 'empty' };
+  const address = addressIn(typed);
+  if (!address) return { fault: 'empty' };
 
-  // The panel's own `bt default` prints a label before the address.
-  const address = /^[^/?#]*?(https?:\/\/\S+?)[>"']?$/i.exec(text)?.[1] ?? text;
   const parts = addressParts.exec(
     address.replace(/\s*([:./])\s*/g, '$1').replace(/^(https?):\/(?!\/)/i, '$1://'),
   );
@@ -43,6 +67,9 @@ export function parsePanelUrl(typed: string): { baseUrl: string } | { fault: Add
 }
 
 export const hostOf = (baseUrl: string) => baseUrl.replace(/^https?:\/\/|:\d+$/g, '');
+
+/** Host and port, which tell two panels on one machine apart. */
+export const authorityOf = (baseUrl: string) => baseUrl.replace(/^https?:\/\//, '');
 
 /** Whether a signature sent to this address could be read on the way. */
 export const isExposed = (baseUrl: string) =>

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { DEMO_KEY } from '../../../dev/demoKey';
-import { isExposed, parsePanelUrl } from './address';
+import { entranceOf, isExposed, parsePanelUrl } from './address';
 import { serverFormRule } from './rules';
 
 test.each([
@@ -36,6 +36,37 @@ test.each([
   ['2001:db8::1', 'port'],
 ])('%j is refused for its %s', (typed, fault) => {
   expect(parsePanelUrl(typed)).toEqual({ fault });
+});
+
+const AAPANEL_DEFAULT = `==========
+aaPanel Internet IPv6 Address: https://[2001:db8::1]:7800/a1b2c3d4
+aaPanel Internet IPv4 Address: https://203.0.113.10:7800/a1b2c3d4
+aaPanel Internal Address: https://10.0.0.4:7800/a1b2c3d4
+username: admin
+password: ********`;
+
+test.each([
+  AAPANEL_DEFAULT,
+  AAPANEL_DEFAULT.replaceAll('\n', ' '),
+  '教程：https://www.bt.cn/bbs/thread-1.html\r\n内网面板地址：https://192.168.1.4:7800/a1b2c3d4\r\n外网面板地址：https://203.0.113.10:7800/a1b2c3d4',
+  'https://203.0.113.10:7800/a1b2c3d4\nusername: admin',
+  '203.0.113.10:7800/a1b2c3d4/',
+])('%j gives the public address and its entrance', (typed) => {
+  expect([parsePanelUrl(typed), entranceOf(typed)]).toEqual([
+    { baseUrl: 'https://203.0.113.10:7800' },
+    '/a1b2c3d4',
+  ]);
+});
+
+test.each([
+  '',
+  '/',
+  '/login',
+  '/site/php',
+  '/apsess_Zm9vYmFy/',
+  '/system?action=GetNetWork&request_token=1f',
+])('the path %j is no entrance', (path) => {
+  expect(entranceOf(`https://203.0.113.10:7800${path}`)).toBe('');
 });
 
 test('any web address gives the origin that a browser would call', () => {

@@ -21,7 +21,7 @@ import { searchSites, writeSite, type Site } from './sites';
 
 const domainRows = z.array(z.object({ id: numeric, pid: numeric, name: text, port: numeric }));
 
-const readBindings = (panel: Panel, siteId?: number) =>
+export const readBindings = (panel: Panel, siteId?: number) =>
   panel.read('/data?action=getData', { table: 'domain', list: 'True', search: siteId ?? '' }, domainRows);
 
 /** The one that the site is named after comes first, then the oldest. */

@@ -13,7 +13,13 @@ export const snapshotSchema = z.object({
   memUsedMB: z.number(),
   /** The root disk comes first. */
   disks: z.array(
-    z.object({ path: z.string(), totalBytes: z.number(), usedBytes: z.number(), usedPct: z.number() }),
+    z.object({
+      path: z.string(),
+      totalBytes: z.number(),
+      usedBytes: z.number(),
+      usedPct: z.number(),
+      inodesUsedPct: z.number().optional(),
+    }),
   ),
   load1: z.number(),
   load5: z.number(),
@@ -33,8 +39,21 @@ const diskSize = text.transform((size) => {
 const percent = text.transform((share) => parseFloat(share) || 0);
 
 const mountedDisk = z
-  .object({ path: z.string(), size: z.tuple([diskSize, diskSize, z.unknown(), percent], z.unknown()) })
-  .transform(({ path, size }): Disk => ({ path, totalBytes: size[0], usedBytes: size[1], usedPct: size[3] }));
+  .object({
+    path: z.string(),
+    size: z.tuple([diskSize, diskSize, z.unknown(), percent], z.unknown()),
+    inodes: z
+      .tuple([z.unknown(), z.unknown(), z.unknown(), percent], z.unknown())
+      .optional()
+      .catch(undefined),
+  })
+  .transform(({ path, size, inodes }): Disk => ({
+    path,
+    totalBytes: size[0],
+    usedBytes: size[1],
+    usedPct: size[3],
+    inodesUsedPct: inodes?.[3],
+  }));
 
 /** `Debian GNU/Linux 12 (bookworm) x86_64(Py3.12.15)` is `Debian 12`. */
 export const osName = optionalText.transform((system) =>

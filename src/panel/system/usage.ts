@@ -12,5 +12,7 @@ export const memoryPct = ({ memUsedMB, memTotalMB }: Snapshot) => (100 * memUsed
 /** Full at two waiting processes a core, which is the panel's own limit. */
 export const loadPct = ({ load1, cpuCores }: Snapshot) => (100 * load1) / (2 * (cpuCores || 1));
 
-export const fullDisks = ({ disks }: Pick<Snapshot, 'disks'>): Disk[] =>
-  disks.filter((disk) => usageLevelOf(disk.usedPct) === 'critical');
+export const isCritical = (usedPct = 0) => usageLevelOf(usedPct) === 'critical';
+
+/** A disk with no free inodes takes no new file, however much space it has. */
+export const diskPressurePct = ({ usedPct, inodesUsedPct = 0 }: Disk) => Math.max(usedPct, inodesUsedPct);

@@ -1,7 +1,6 @@
 import { List } from '../../components/list/List';
 import { Screen } from '../../components/screen/Screen';
-import { applicationsQuery } from '../../state/applications/queries';
-import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { useApplications } from '../../hooks/applications/useApplications';
 import { useRefresh } from '../../hooks/panel/useRefresh';
 import { useText } from '../../locales/useText';
 import { queryKeys } from '../../state/queryKeys';
@@ -9,7 +8,7 @@ import { ApplicationRow } from './ApplicationRow';
 
 export function ApplicationsScreen() {
   const t = useText();
-  const applications = usePanelQuery(applicationsQuery);
+  const applications = useApplications();
   const refresh = useRefresh(queryKeys.applications);
 
   return (

@@ -3,9 +3,9 @@ import { translate } from '../../locales';
 import { applicationCommand } from '../../state/applications/changes';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
-import type { Application } from '../../panel/applications/list';
+import type { ApplicationRef } from '../../panel/applications/control';
 
-export function StartButton({ application }: { application: Application }) {
+export function StartButton({ application }: { application: ApplicationRef }) {
   const t = useText();
   const start = useStartChange();
   const change = applicationCommand(application, 'start');

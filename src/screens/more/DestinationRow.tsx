@@ -10,6 +10,7 @@ const icons = {
   Tasks: 'calendar-clock-outline',
   Applications: 'apps',
   Processes: 'chip',
+  DiskUsage: 'harddisk',
   Monitoring: 'chart-line',
   Logs: 'text-box-outline',
   Firewall: 'shield-outline',

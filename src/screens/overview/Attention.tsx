@@ -1,73 +1,100 @@
+import { CommonActions } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useToggle } from '../../components/useToggle';
-import { useAlerts } from '../../hooks/overview/useAlerts';
+import { useServer } from '../../hooks/panel/useServer';
+import { useAlertActions, useAlerts, useRecheckAfterChanges } from '../../hooks/servers/useAlerts';
+import { useReach } from '../../hooks/servers/useServers';
+import { translate } from '../../locales';
 import { useText } from '../../locales/useText';
-import type { Alert } from '../../state/alerts/alert';
-import { StartButton } from '../applications/StartButton';
-import { useServerNavigation } from '../routes';
-
-const icons = {
-  disk: 'harddisk',
-  service: 'alert-circle-outline',
-  certificate: 'lock-clock',
-  backup: 'database-alert-outline',
-} as const;
+import { keyOf, type Alert } from '../../state/alerts/alert';
+import { space } from '../../styles/tokens';
+import { AlertRow } from '../alerts/AlertRow';
+import { useServerNavigation, type Destination } from '../routes';
 
 /** More would push the gauges off the screen. */
 const SHOWN_AT_FIRST = 3;
 
-export function Attention({ isDue }: { isDue: boolean }) {
+function NoAlerts({ isChecked, hasDismissed }: { isChecked: boolean; hasDismissed: boolean }) {
   const t = useText();
-  const showsAll = useToggle();
+  const detail = t('alerts.scope');
+  if (!isChecked)
+    return <Row wraps icon="progress-clock" iconTone="muted" title={t('alerts.checking')} detail={detail} />;
+  const title = t(hasDismissed ? 'alerts.noneNew' : 'alerts.none');
+  return (
+    <Row
+      wraps
+      icon="check-circle-outline"
+      iconTone={hasDismissed ? 'muted' : 'good'}
+      title={title}
+      detail={detail}
+    />
+  );
+}
+
+export function Attention() {
+  const t = useText();
+  const { id } = useServer();
   const navigation = useServerNavigation();
-  const alerts = useAlerts(isDue);
+  const reach = useReach(id);
+  const { active, dismissed, isChecked } = useAlerts(id);
+  const actions = useAlertActions(id);
+  const showsAll = useToggle();
+  const showsDismissed = useToggle();
+  useRecheckAfterChanges(id);
 
-  function open(alert: Alert) {
-    if (alert.kind === 'disk') navigation.navigate('Files', { path: alert.path });
-    else if (alert.kind === 'service') navigation.navigate('Applications');
-    else if (alert.kind === 'certificate') navigation.navigate('SiteDetail', { site: alert.site });
-    else if (alert.database) navigation.navigate('DatabaseDetail', alert.database);
-    else navigation.navigate('Databases');
-  }
+  if (active.length === 0 && (reach === 'offline' || reach === 'auth_error')) return null;
+  const shown = showsAll.isOn ? active : active.slice(0, SHOWN_AT_FIRST);
+  const open = ({ screen, params }: Destination) =>
+    navigation.dispatch(CommonActions.navigate(screen, params));
 
-  if (alerts.length === 0) return null;
-  const shown = showsAll.isOn ? alerts : alerts.slice(0, SHOWN_AT_FIRST);
+  const rowsWith = (action: 'dismiss' | 'restore', alerts: Alert[]) =>
+    alerts.map((alert) => (
+      <AlertRow key={keyOf(alert)} alert={alert} onOpen={open}>
+        <IconButton
+          icon={action === 'dismiss' ? 'close' : 'bell-outline'}
+          label={t(`alerts.${action}`, { title: translate(alert.title) })}
+          onPress={() => actions[action](alert)}
+        />
+      </AlertRow>
+    ));
 
   return (
-    <Card flush>
-      <SectionTitle>{t('overview.attention.title')}</SectionTitle>
-      {shown.map((alert) => (
-        <Row
-          key={`${alert.kind}:${alert.subject}`}
-          icon={icons[alert.kind]}
-          iconTone={alert.severity}
-          title={alert.title}
-          detail={alert.detail}
-          onPress={() => open(alert)}
-          wraps
-          controls={
-            <>
-              {alert.kind === 'service' && <StartButton application={alert.application} />}
-              <IconButton
-                icon="close"
-                label={t('overview.attention.dismiss', { title: alert.title })}
-                onPress={alert.dismiss}
-              />
-            </>
-          }
-        />
-      ))}
-      {shown.length < alerts.length && (
-        <Button
-          variant="text"
-          label={t('overview.attention.more', { count: alerts.length - shown.length })}
-          onPress={showsAll.turnOn}
-        />
+    <Card flush style={active.length > 0 && styles.withAlerts}>
+      {active.length > 0 ? (
+        <SectionTitle>{t('alerts.title')}</SectionTitle>
+      ) : (
+        <NoAlerts isChecked={isChecked && reach === 'online'} hasDismissed={dismissed.length > 0} />
       )}
+      {rowsWith('dismiss', shown)}
+      <View style={styles.toggles}>
+        {shown.length < active.length && (
+          <Button
+            variant="text"
+            label={t('alerts.showMore', { count: active.length - shown.length })}
+            onPress={showsAll.turnOn}
+          />
+        )}
+        {dismissed.length > 0 && (
+          <Button
+            variant="text"
+            icon={showsDismissed.isOn ? 'chevron-up' : 'chevron-down'}
+            label={t('alerts.dismissed', { count: dismissed.length })}
+            onPress={showsDismissed.isOn ? showsDismissed.turnOff : showsDismissed.turnOn}
+          />
+        )}
+      </View>
+      {showsDismissed.isOn && rowsWith('restore', dismissed)}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  withAlerts: { paddingBottom: space.xs },
+  toggles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+});

@@ -10,8 +10,7 @@ import type { Snapshot } from '../../panel/system/status';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { useServerNavigation } from '../routes';
-import { readingsOf, toneOf } from '../servers/readings';
-import { usedOf } from './usedOf';
+import { readingsOf, toneOf, usedOf } from '../servers/readings';
 
 const MB = 1024 * 1024;
 const ONE_ROW_WIDTH = 640;
@@ -33,7 +32,7 @@ export function GaugeGrid({ snapshot, isLive }: { snapshot: Snapshot; isLive: bo
     },
     disk: {
       caption: disk && usedOf(disk.usedBytes, disk.totalBytes),
-      open: () => navigation.navigate('Files', { path: '/' }),
+      open: () => navigation.navigate('DiskUsage', { disk: disk?.path ?? '/' }),
     },
     load: {
       caption: t('overview.loads', { five: load5.toFixed(2), fifteen: load15.toFixed(2) }),
@@ -43,14 +42,14 @@ export function GaugeGrid({ snapshot, isLive }: { snapshot: Snapshot; isLive: bo
 
   return (
     <View style={styles.grid}>
-      {readingsOf(snapshot).map(({ name, percent, figure }) => (
+      {readingsOf(snapshot).map(({ name, percent, pressure, figure }) => (
         <Card key={name} flush style={fitsOneRow ? layout.fill : styles.half}>
           <Touchable onPress={gauges[name].open} style={styles.content}>
             <Gauge
               percent={percent}
               figure={figure}
               label={t(`overview.${name}`)}
-              tone={toneOf(percent, isLive)}
+              tone={toneOf(pressure, isLive)}
             />
             <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4} style={styles.caption}>
               {gauges[name].caption}

@@ -12,11 +12,11 @@ export function LiveFigures() {
   const snapshot = useStatus(id, 'lastSnapshot');
   const reach = useReach(id);
   const isLive = reach === 'online';
-  if (!snapshot) return reach === 'unknown' ? <Skeleton /> : <SnapshotAge serverId={id} isLive={false} />;
+  if (!snapshot) return reach === 'unknown' ? <Skeleton /> : <SnapshotAge serverId={id} />;
 
   return (
     <>
-      {!isLive && <SnapshotAge serverId={id} isLive={false} />}
+      {!isLive && <SnapshotAge serverId={id} />}
       <GaugeGrid snapshot={snapshot} isLive={isLive} />
       <NetworkCard snapshot={snapshot} isLive={isLive} />
       {snapshot.disks.length > 1 && <DisksCard disks={snapshot.disks} isLive={isLive} />}

@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { OverflowMenu } from '../../components/OverflowMenu';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollBody } from '../../components/screen/ScrollBody';
 import { useNow } from '../../components/useNow';
 import { useBootTime } from '../../hooks/overview/useBootTime';
+import { useCheckOnOpening } from '../../hooks/overview/useCheckOnOpening';
 import { useServer } from '../../hooks/panel/useServer';
 import { useFleetActions } from '../../hooks/servers/useFleetActions';
 import { useFromSnapshot } from '../../hooks/servers/useServers';
@@ -15,6 +17,7 @@ import { space } from '../../styles/tokens';
 import { formatSpan } from '../../utils/times';
 import { DestinationRow } from '../more/DestinationRow';
 import { ReachBadge } from '../servers/ReachBadge';
+import { useServerActions } from '../servers/useServerActions';
 import { Attention } from './Attention';
 import { LiveFigures } from './LiveFigures';
 import { useTabsAhead } from './useTabsAhead';
@@ -29,7 +32,9 @@ export function OverviewScreen() {
   const os = useFromSnapshot(id, (snapshot) => snapshot.os);
   const bootTime = useBootTime(hasGauges);
   const now = useNow(30_000);
+  const serverActions = useServerActions();
   useTabsAhead(hasGauges);
+  useCheckOnOpening(id, hasGauges);
 
   const panel = `${t(`servers.family.${edition.family}`)} ${edition.version}`;
   const uptime = bootTime && t('overview.up', { span: formatSpan(now - bootTime) });
@@ -38,10 +43,18 @@ export function OverviewScreen() {
       title={name}
       subtitle={[os, panel, uptime].filter(Boolean).join(' · ')}
       badge={<ReachBadge serverId={id} />}
+      actions={
+        <OverflowMenu
+          actions={[
+            { label: t('common.refresh'), icon: 'refresh', showsProgress: true, onPress: () => refresh(id) },
+            ...serverActions,
+          ]}
+        />
+      }
     >
       <ScrollBody onRefresh={() => refresh(id)}>
         <View style={[layout.margins, layout.stack, styles.cards]}>
-          <Attention isDue={hasGauges} />
+          <Attention />
           <LiveFigures />
         </View>
         <DestinationRow to="Monitoring" />

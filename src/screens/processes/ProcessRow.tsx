@@ -4,6 +4,7 @@ import { OverflowMenu } from '../../components/OverflowMenu';
 import { Meter } from '../../components/Meter';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useToggle } from '../../components/useToggle';
 import { useStartChange } from '../../hooks/panel/useChanges';
 import { processKill } from '../../state/processes/changes';
 import { useText } from '../../locales/useText';
@@ -15,6 +16,7 @@ export function ProcessRow({ process, percent }: { process: Process; percent: nu
   const t = useText();
   const start = useStartChange();
   const { name, pid, user } = process;
+  const menu = useToggle();
   const isProtected = isVital(process);
 
   return (
@@ -28,9 +30,11 @@ export function ProcessRow({ process, percent }: { process: Process; percent: nu
           <Meter percent={percent} tone={toneOf(percent, true)} />
         </View>
       }
+      onPress={menu.turnOn}
       controls={
         <OverflowMenu
           name={name}
+          toggle={menu}
           actions={[
             {
               label: t('processes.end.action'),

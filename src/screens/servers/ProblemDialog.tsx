@@ -41,7 +41,7 @@ export function ProblemDialog({ server }: { server: Server }) {
         </>
       }
     >
-      <ProblemDetails problem={problem} trustedPin={server.pin} />
+      <ProblemDetails problem={problem} trustedPin={server.pin} webPanel={server} />
     </Dialog>
   );
 }

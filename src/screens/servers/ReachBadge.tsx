@@ -1,4 +1,5 @@
 import { Badge } from '../../components/Badge';
+import { useAlerts } from '../../hooks/servers/useAlerts';
 import { useReach } from '../../hooks/servers/useServers';
 import { useText } from '../../locales/useText';
 
@@ -7,5 +8,8 @@ const tones = { online: 'good', offline: 'muted', auth_error: 'bad', unknown: 'm
 export function ReachBadge({ serverId }: { serverId: string }) {
   const t = useText();
   const reach = useReach(serverId);
-  return <Badge label={t(`servers.status.${reach}`)} tone={tones[reach]} />;
+  const { isChecked, active } = useAlerts(serverId);
+  // Green is kept for a server whose checks have all been made.
+  const isUnchecked = reach === 'online' && (!isChecked || active.some(({ kind }) => kind === 'unchecked'));
+  return <Badge label={t(`servers.status.${reach}`)} tone={isUnchecked ? 'muted' : tones[reach]} />;
 }

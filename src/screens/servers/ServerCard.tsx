@@ -7,18 +7,23 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useToggle } from '../../components/useToggle';
 import { Warning } from '../../components/Warning';
+import { useAlerts } from '../../hooks/servers/useAlerts';
 import { useFleetActions } from '../../hooks/servers/useFleetActions';
 import { useReach } from '../../hooks/servers/useServers';
+import { useWebPanel } from '../../hooks/servers/useWebPanel';
 import { useText } from '../../locales/useText';
-import { hostOf, isExposed } from '../../panel/servers/address';
+import { authorityOf, isExposed } from '../../panel/servers/address';
 import type { Server } from '../../storage/servers';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { space, TOUCH_TARGET } from '../../styles/tokens';
 import { useFleetNavigation } from '../routes';
+import { CardAlerts } from './CardAlerts';
 import { CardFigures } from './CardFigures';
 import { CardProblem } from './CardProblem';
 import { ReachBadge } from './ReachBadge';
+import { SnapshotAge } from './SnapshotAge';
+import { useOpenServer } from './useOpenServer';
 
 interface Props {
   server: Server;
@@ -32,25 +37,26 @@ export const ServerCard = memo(function ServerCard({ server, canMoveUp, canMoveD
   const palette = usePalette();
   const navigation = useFleetNavigation();
   const fleet = useFleetActions();
+  const openServer = useOpenServer();
+  const webPanel = useWebPanel(server);
   const menu = useToggle();
   const reach = useReach(serverId);
   const isLive = reach === 'online';
+  const isReachable = isLive || reach === 'unknown';
+  // The problem of a server that is out of reach already says why nothing could be checked.
+  const alerts = useAlerts(serverId).active.filter(({ kind }) => isReachable || kind !== 'unchecked');
 
   return (
     <Card
       flush
       style={[
         styles.card,
-        !isLive &&
-          reach !== 'unknown' && [
-            styles.greyed,
-            { backgroundColor: palette.background, borderColor: palette.line },
-          ],
+        !isReachable && [styles.greyed, { backgroundColor: palette.background, borderColor: palette.line }],
       ]}
     >
       <Touchable
         testID={`card ${name}`}
-        onPress={() => fleet.refreshThenOpen(serverId, () => navigation.navigate('Dashboard', { serverId }))}
+        onPress={() => openServer(serverId)}
         onLongPress={menu.turnOn}
         style={styles.content}
       >
@@ -59,20 +65,25 @@ export const ServerCard = memo(function ServerCard({ server, canMoveUp, canMoveD
             <Text variant="title" strong oneLine tone={isLive ? 'text' : 'muted'}>
               {name}
             </Text>
-            <Text variant="caption" mono tone="muted" oneLine>
-              {hostOf(baseUrl)}
-            </Text>
+            <View style={styles.address}>
+              <Text variant="caption" mono tone="muted" oneLine style={layout.shrink}>
+                {authorityOf(baseUrl)}
+              </Text>
+              {isReachable && <SnapshotAge serverId={serverId} isBrief />}
+            </View>
             {isExposed(baseUrl) && <Warning icon="lock-open-variant-outline" text={t('servers.plainHttp')} />}
           </View>
           <ReachBadge serverId={serverId} />
         </View>
         <CardFigures serverId={serverId} isLive={isLive} />
+        {!isReachable && <SnapshotAge serverId={serverId} />}
       </Touchable>
       <View style={styles.menu}>
         <OverflowMenu
           name={name}
           toggle={menu}
           actions={[
+            { label: t('servers.webPanel.open'), icon: 'open-in-new', onPress: webPanel.open },
             {
               label: t('common.edit'),
               icon: 'pencil-outline',
@@ -98,6 +109,7 @@ export const ServerCard = memo(function ServerCard({ server, canMoveUp, canMoveD
         />
       </View>
       {!isLive && <CardProblem server={server} />}
+      {alerts.length > 0 && <CardAlerts server={server} alerts={alerts} isReachable={isReachable} />}
     </Card>
   );
 });
@@ -112,5 +124,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginRight: TOUCH_TARGET - space.lg,
   },
+  address: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   menu: { position: 'absolute', top: space.md, right: 0 },
 });

@@ -1,27 +1,33 @@
 import { memo } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../components/list/EmptyState';
 import { RecyclingList } from '../../components/list/RecyclingList';
 import { usePullToRefresh } from '../../components/list/usePullToRefresh';
 import { useScreenWidth } from '../../components/screen/useScreenWidth';
 import { useFleetActions } from '../../hooks/servers/useFleetActions';
-import { useServers } from '../../hooks/servers/useServers';
-import { useText } from '../../locales/useText';
 import { matcherFor } from '../../panel/client/search';
+import type { Server } from '../../storage/servers';
 import { layout } from '../../styles/layout';
+import { FleetMatches } from './FleetMatches';
+import { NothingTroubled } from './NothingTroubled';
 import { ServerCard } from './ServerCard';
 
 const NARROWEST_CARD = 330;
 
+interface Props {
+  servers: Server[];
+  search: string;
+  /** Only the servers that need attention are given. */
+  isFiltered: boolean;
+}
+
 /** Memoised, because the header's count changes with every server that answers. */
-export const ServerCards = memo(function ServerCards({ search }: { search: string }) {
-  const t = useText();
-  const servers = useServers();
+export const ServerCards = memo(function ServerCards({ servers, search, isFiltered }: Props) {
   const pull = usePullToRefresh(useFleetActions().refreshAll);
   const width = useScreenWidth();
   const isSought = matcherFor(search);
   const matches = servers.filter(({ name, baseUrl }) => isSought(`${name} ${baseUrl}`));
+  const showsAll = !search && !isFiltered;
 
   return (
     <RecyclingList
@@ -32,11 +38,12 @@ export const ServerCards = memo(function ServerCards({ search }: { search: strin
         <ServerCard
           key={item.id}
           server={item}
-          canMoveUp={!search && index > 0}
-          canMoveDown={!search && index < servers.length - 1}
+          canMoveUp={showsAll && index > 0}
+          canMoveDown={showsAll && index < servers.length - 1}
         />
       )}
-      ListEmptyComponent={<EmptyState icon="magnify" title={t('common.noMatches', { search })} />}
+      ListEmptyComponent={isFiltered ? <NothingTroubled /> : null}
+      ListFooterComponent={search ? <FleetMatches search={search} hasServers={matches.length > 0} /> : null}
       refreshControl={<RefreshControl {...pull} />}
       contentContainerStyle={styles.cards}
     />

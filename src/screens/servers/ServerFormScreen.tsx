@@ -1,6 +1,6 @@
 import type { RouteProp } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/Button';
@@ -9,11 +9,13 @@ import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SwitchRow } from '../../components/form/SwitchRow';
 import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
 import { useServerForm } from '../../hooks/servers/useServerForm';
 import { useSavedServer } from '../../hooks/servers/useServers';
 import { useText } from '../../locales/useText';
 import { space } from '../../styles/tokens';
 import { useFleetNavigation, type FleetRoutes } from '../routes';
+import { DuplicateNotice } from './DuplicateNotice';
 import { PlainHttpDialog } from './PlainHttpDialog';
 import { TestFailure } from './TestFailure';
 
@@ -28,6 +30,7 @@ export function ServerFormScreen({ route }: { route: RouteProp<FleetRoutes, 'Ser
   );
   const { control, setFocus, formState } = form;
   const selfSigned = useController({ control, name: 'allowSelfSigned' }).field;
+  const typedUrl = useWatch({ control, name: 'baseUrl' });
   const isOnlyRenamed = existing && Object.keys(formState.dirtyFields).join() === 'name';
 
   return (
@@ -57,6 +60,7 @@ export function ServerFormScreen({ route }: { route: RouteProp<FleetRoutes, 'Ser
         returnKeyType="next"
         onSubmitEditing={() => setFocus('apiKey')}
       />
+      <DuplicateNotice typed={typedUrl} ownId={existing?.id} />
       <FormField
         control={control}
         name="apiKey"
@@ -92,6 +96,9 @@ export function ServerFormScreen({ route }: { route: RouteProp<FleetRoutes, 'Ser
           onPress={() => navigation.navigate('ConnectionHelp')}
         />
       </Notice>
+      <Text variant="caption" tone="muted">
+        {t('servers.form.testSaves')}
+      </Text>
     </FormScreen>
   );
 }

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useServices } from '../../hooks/app/useRuntime';
+import type { WebPanel } from '../../hooks/servers/useWebPanel';
 import { useText } from '../../locales/useText';
 import { hasCode } from '../../panel/client/errors';
 import { layout } from '../../styles/layout';
@@ -16,11 +17,12 @@ import { ProblemDetails } from './ProblemDetails';
 interface Props extends Pick<ViewProps, 'onLayout'> {
   error: unknown;
   pin: string | null;
+  webPanel: WebPanel;
   onTrust: (fingerprint: string) => void;
   onRetryWith: (scheme: 'http' | 'https') => void;
 }
 
-export function TestFailure({ error, pin, onTrust, onRetryWith, onLayout }: Props) {
+export function TestFailure({ error, pin, webPanel, onTrust, onRetryWith, onLayout }: Props) {
   const t = useText();
   const palette = usePalette();
   const { canPin } = useServices().transport;
@@ -39,7 +41,7 @@ export function TestFailure({ error, pin, onTrust, onRetryWith, onLayout }: Prop
           {errorMessage(error)}
         </Text>
       </View>
-      {problem && <ProblemDetails problem={problem} trustedPin={pin} />}
+      {problem && <ProblemDetails problem={problem} trustedPin={pin} webPanel={webPanel} />}
       {mayNeedBuild && <Notice text={t('problems.certificate.needsBuild')} />}
       {certificate && canPin && (
         <Button

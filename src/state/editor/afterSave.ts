@@ -4,6 +4,7 @@ import type { Panel } from '../../panel/client/panel';
 import type { Saved } from '../../panel/editor/save';
 import type { Site } from '../../panel/sites/sites';
 import type { Change } from '../../runtime/change';
+import { offerToApplyConfig } from '../applications/configChanges';
 
 /** What the screen that opened the editor knows about the file. */
 export interface SaveContext {
@@ -24,7 +25,7 @@ type FollowUp = (
   job: Job,
 ) => Findings | undefined | Promise<Findings | undefined>;
 
-const followUps = (): FollowUp[] => [];
+const followUps = (): FollowUp[] => [offerToApplyConfig];
 
 /** Lets the area that a file belongs to look at the result of its save. */
 export async function afterSave(...save: Parameters<FollowUp>): Promise<Findings> {

@@ -1,5 +1,5 @@
 import { msg, t } from '../../locales';
-import { endProcess, type Process } from '../../panel/processes/processes';
+import { endProcess, isRemoteLogin, type Process } from '../../panel/processes/processes';
 import type { Change } from '../../runtime/change';
 import { queryKeys } from '../queryKeys';
 import { processesQuery } from './queries';
@@ -11,7 +11,7 @@ export function processKill(process: Process): Change {
     title: msg('processes.end.title', { name, pid }),
     confirm: {
       title: t('processes.end.question', { name, pid }),
-      message: t('processes.end.message'),
+      message: t(isRemoteLogin(process) ? 'processes.end.remoteLogin' : 'processes.end.message'),
       action: t('processes.end.action'),
       destructive: true,
     },

@@ -2,7 +2,7 @@ import { t } from '../../locales';
 import type { Certificate } from '../../panel/sites/sites';
 import { daysUntil } from '../../utils/calendarDays';
 
-const SOON_DAYS = 14;
+export const SOON_DAYS = 14;
 
 /** Undefined while the certificate has time left. */
 export function certificateWarning(certificate: Certificate | null) {

@@ -21,7 +21,7 @@ export const sitePagesQuery = (search: string) => ({
 
 export const allSitesQuery = { key: [...queryKeys.siteRows, 'all'], read: listAllSites };
 
-export const siteQuery = (site: Site) => ({
+export const siteQuery = (site: Pick<Site, 'id' | 'name'>) => ({
   key: [...queryKeys.siteRows, site.id],
   read: (panel: Panel) => readSite(panel, site),
 });
