@@ -56,7 +56,7 @@ export function ToastBar({ text, tone, actions, onDetails, onDismiss, progress }
           </Text>
         </View>
         <View style={styles.buttons}>
-          {actions.map(({ label, onPress }) => (
+          {buttons.map(({ label, onPress }) => (
             <Touchable key={label} onPress={onPress} style={styles.action}>
               <Text strong style={{ color: palette.toastAction }}>
                 {label}

@@ -1,6 +1,4 @@
 import type { DrawerContentComponentProps } from '@react-navigation/drawer';
-import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
-import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -9,6 +7,7 @@ import { SectionTitle } from '../components/SectionTitle';
 import { useServers } from '../hooks/servers/useServers';
 import { useText } from '../locales/useText';
 import { ReachBadge } from '../screens/servers/ReachBadge';
+import { useSwitchServer } from '../screens/servers/useSwitchServer';
 import { space } from '../styles/tokens';
 import { openServerId } from './navigationState';
 
@@ -20,7 +19,7 @@ const destinations = [
 export function DrawerItems({ state, navigation }: DrawerContentComponentProps) {
   const t = useText();
   const servers = useServers();
-  const root = useContext(NavigationContainerRefContext);
+  const switchServer = useSwitchServer();
   const inFront = state.routes[state.index]?.name;
   const openId = openServerId(state.routes[0]?.state);
 
@@ -29,14 +28,9 @@ export function DrawerItems({ state, navigation }: DrawerContentComponentProps) 
     navigation.closeDrawer();
   }
 
-  /** One action, so that a screen with unsaved input can hold the whole switch back. */
   function switchTo(serverId?: string) {
-    const fleet = root?.getRootState()?.routes[0]?.state;
     show('Fleet');
-    if (serverId !== undefined && serverId === openId) return;
-    const list = { name: 'ServerList', key: fleet?.routes[0]?.key };
-    const routes = serverId === undefined ? [list] : [list, { name: 'Dashboard', params: { serverId } }];
-    root?.dispatch({ ...CommonActions.reset({ index: routes.length - 1, routes }), target: fleet?.key });
+    if (serverId === undefined || serverId !== openId) switchServer(serverId);
   }
 
   return (

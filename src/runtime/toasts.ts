@@ -18,7 +18,7 @@ type Queued = Toast & { id: number };
 /** A failure or a warning keeps its place for this long before an unrelated result replaces it. */
 const READING_MS = 4_000;
 /** One that arrived just as its user left the screen has not been read. */
-const GLANCE_MS = 1_000;
+const GLANCE_MS = 2_500;
 
 function lifetimeOf({ isError, isWarning, action }: Toast) {
   if (action) return 30_000;
@@ -40,10 +40,12 @@ export function createToasts() {
     const [first, next] = toasts;
     if (first !== queue.getState()[0]) shownAt = Date.now();
     queue.setState(toasts, true);
+    if (first) endAfter(first, next ? READING_MS : lifetimeOf(first));
+  }
+
+  function endAfter(shown: Queued, ms: number) {
     clearTimeout(timer);
-    if (!first) return;
-    const endsAt = shownAt + (next ? READING_MS : lifetimeOf(first));
-    timer = setTimeout(() => dismiss(({ id }) => id === first.id), endsAt - Date.now());
+    timer = setTimeout(() => dismiss((toast) => toast === shown), Math.max(0, shownAt + ms - Date.now()));
   }
 
   function dismiss(isOutdated: (toast: Queued) => boolean) {
@@ -60,8 +62,7 @@ export function createToasts() {
   /** A failure belongs to the screen on which it was read. */
   function leaveScreen() {
     const [first] = queue.getState();
-    if (first?.isError && !first.action && Date.now() - shownAt > GLANCE_MS)
-      dismiss((toast) => toast === first);
+    if (first?.isError && !first.action) endAfter(first, GLANCE_MS);
   }
 
   return { queue, expanded, show, dismiss, leaveScreen };

@@ -13,6 +13,8 @@ export const activity = {
   timeLeft: '{{percent}} · {{span}} left',
   step: { done: 'Finished: {{label}}', current: 'Now: {{label}}', ahead: 'Not started: {{label}}' },
   couldNot: 'Could not {{title, lowerFirst}}',
+  keptFile: 'Kept on the server',
+  showInFiles: 'Show in Files',
   started: 'Started',
   took: 'Took',
   undone: 'Undone',

@@ -15,6 +15,8 @@ export const activity: Translation<typeof english> = {
   timeLeft: '{{percent}} · 还需 {{span}}',
   step: { done: '已完成：{{label}}', current: '进行中：{{label}}', ahead: '未开始：{{label}}' },
   couldNot: '未能{{title}}',
+  keptFile: '保留在服务器上',
+  showInFiles: '在文件中显示',
   started: '开始时间',
   took: '耗时',
   undone: '撤销时间',

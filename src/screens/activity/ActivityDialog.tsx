@@ -17,12 +17,13 @@ import { iconOf } from './outcomeIcons';
 interface Props {
   entry: PastChange;
   onUndo?: () => void;
+  onShowFile: (path: string) => void;
 }
 
-export function ActivityDialog({ entry, onUndo }: Props) {
+export function ActivityDialog({ entry, onUndo, onShowFile }: Props) {
   const t = useText();
   const dialog = useDialog();
-  const { serverName, startedAt, endedAt, undoneAt, warnings = [], details = [] } = entry;
+  const { serverName, startedAt, endedAt, undoneAt, keptFile, warnings = [], details = [] } = entry;
   const [title, headline, cause] = [translate(entry.title), headlineOf(entry), causeOf(entry)];
   const { tone } = iconOf(entry);
   const undoEndsAt = onUndo && entry.undo?.expiresAt;
@@ -49,6 +50,17 @@ export function ActivityDialog({ entry, onUndo }: Props) {
         <Text selectable tone="muted">
           {details.map(translate).join('\n')}
         </Text>
+      )}
+      {keptFile !== undefined && (
+        <>
+          <Fact mono label={t('activity.keptFile')} value={keptFile} />
+          <Button
+            variant="outlined"
+            icon="folder-outline"
+            label={t('activity.showInFiles')}
+            onPress={dialog.closing(() => onShowFile(keptFile))}
+          />
+        </>
       )}
       <Fact label={t('activity.started')} value={formatExact(startedAt)} />
       {endedAt !== undefined && endedAt - startedAt >= 1000 && (

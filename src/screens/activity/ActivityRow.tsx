@@ -4,7 +4,9 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useUndo } from '../../hooks/app/useActivity';
 import { useText } from '../../locales/useText';
+import { parentOf } from '../../panel/files/paths';
 import { factsOf, headlineOf, type PastChange } from '../../state/activity/history';
+import { useSwitchServer } from '../servers/useSwitchServer';
 import { ActivityDialog } from './ActivityDialog';
 import { iconOf } from './outcomeIcons';
 
@@ -12,6 +14,9 @@ export function ActivityRow({ entry }: { entry: PastChange }) {
   const t = useText();
   const dialog = useDialog();
   const undo = useUndo(entry);
+  const switchServer = useSwitchServer();
+  const showFile = (path: string) =>
+    switchServer(entry.serverId, { screen: 'Files', params: { path: parentOf(path) } });
   const title = headlineOf(entry);
   const { icon, tone } = iconOf(entry);
 
@@ -37,7 +42,7 @@ export function ActivityRow({ entry }: { entry: PastChange }) {
           />
         )
       }
-      onPress={() => dialog.open(<ActivityDialog entry={entry} onUndo={undo} />)}
+      onPress={() => dialog.open(<ActivityDialog entry={entry} onUndo={undo} onShowFile={showFile} />)}
     />
   );
 }

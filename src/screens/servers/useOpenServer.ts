@@ -8,15 +8,19 @@ function tabOf({ screen }: Destination) {
   return screen.startsWith('Database') ? 'MoreTab' : 'OverviewTab';
 }
 
+export const dashboardParams = (serverId: string, to?: Destination) => ({
+  serverId,
+  ...(to && { screen: tabOf(to), params: { ...to, initial: to.screen === 'Sites' } }),
+});
+
 /** Opens a server from the list: on Overview, or on a screen that has its tab's first screen behind it. */
 export function useOpenServer() {
   const navigation = useFleetNavigation();
   const { refreshThenOpen } = useFleetActions();
 
   return (serverId: string, to?: Destination) => {
-    const nested = to && { screen: tabOf(to), params: { ...to, initial: to.screen === 'Sites' } };
     refreshThenOpen(serverId, () =>
-      navigation.dispatch(CommonActions.navigate('Dashboard', { serverId, ...nested })),
+      navigation.dispatch(CommonActions.navigate('Dashboard', dashboardParams(serverId, to))),
     );
   };
 }

@@ -39,12 +39,12 @@ function JobToast({ job, title, others }: JobToastProps) {
 }
 
 /** The newest running job, and one result. One that is about another server than the current one names it. */
-export function Toasts({ currentServerId }: { currentServerId?: string }) {
+export function Toasts({ currentServerId, hidesJobs }: { currentServerId?: string; hidesJobs?: boolean }) {
   const { toasts, changes } = useRuntime();
   const servers = useServers();
   const toast = useStore(toasts.queue, ([first]) => first);
   const [job, ...others] = Object.values(useStore(changes.running.state))
-    .filter(({ showsToast }) => showsToast)
+    .filter(({ showsToast }) => showsToast && !hidesJobs)
     .reverse();
   if (!job && !toast) return null;
 
