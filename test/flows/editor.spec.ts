@@ -1,7 +1,7 @@
 import iconv from 'iconv-lite';
 
 import { fullEditionNames } from '../../dev/panel/editions';
-import { editorFrame, editorText, openInEditor, SHOP, typeAtEnd } from '../support/editorPage';
+import { editorFrame, editorText, openInEditor, SHOP, SHOWN_EDITOR, typeAtEnd } from '../support/editorPage';
 import { card, control, expect, goTo, test } from '../support/flow';
 
 const ENV = `${SHOP}/.env`;
@@ -86,7 +86,7 @@ test('the editor takes the tab bar’s room, and leaving with edits asks first',
   await expect(editorText(page)).toContainText('TYPED');
 
   await goTo(page, 'Back', 'Discard');
-  await expect(page.locator('iframe')).toHaveCount(0);
+  await expect(page.locator(SHOWN_EDITOR)).toHaveCount(0);
   await goTo(page, '.env');
   await expect(editorText(page)).toContainText(/MAINTENANCE=0$/);
   expect(standIn.calls.map(({ action }) => action)).not.toContain('editor.save');
@@ -175,4 +175,24 @@ test('a file that is gone can be created again, or saved under another name', as
   await expect(page.getByText('Saved my .env')).toBeVisible();
   await expect(control(page, 'Save')).toBeDisabled();
   expect([disk.readText(`${SHOP}/my .env`), disk.stat(`${SHOP}/my .env`).mode]).toEqual(['A=123', 0o600]);
+});
+
+test('Files keeps a page ready, which opens the next file and guards its edits', async ({
+  page,
+  openServer,
+}) => {
+  await openServer();
+  await goTo(page, 'Files', 'shop.example.test');
+  for (const [name, text] of [
+    ['.env', 'APP_ENV'],
+    ['index.php', 'strict_types'],
+  ]) {
+    await expect(page.locator(SHOWN_EDITOR)).toHaveCount(0);
+    await page.locator('iframe:not([data-was-ready])').evaluate((frame) => (frame.dataset.wasReady = 'yes'));
+    await goTo(page, name);
+    await expect(editorText(page)).toContainText(text);
+    await expect(page.locator(SHOWN_EDITOR)).toHaveAttribute('data-was-ready');
+    await typeAtEnd(page, 'X');
+    await goTo(page, 'Back', 'Discard');
+  }
 });

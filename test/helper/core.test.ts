@@ -34,7 +34,7 @@ test.each([
   [['read', '/www/wwwroot/absent'], 'This file or folder does not exist.\n/www/wwwroot/absent'],
   [['read', '/www/wwwroot/../x'], 'is not a valid name'],
   [['program', 'sh', '-c', 'echo why >&2; exit 3'], 'sh failed: why'],
-  [['program', 'no-such-program'], 'no-such-program is not installed'],
+  [['program', '/www/no-such-program'], 'no-such-program is not installed'],
   [['space', '/www/wwwroot', 2 ** 60], 'The disk is full: this needs 1 EB'],
 ])('%j fails in words', async (step, words) => {
   const error = await startSteps((await realServer()).panel, step).ended;

@@ -60,7 +60,7 @@ onBothHelpers('editor', {
     const known = await openText(panel, PATH);
     disk.remove(PATH);
     await expect(save(panel, known, 'new')).rejects.toMatchObject({ code: 'conflict', theirs: null });
-    await save(panel, { ...known, mtime: null }, 'new');
+    await save(panel, { ...known, mtime: null, owner: isRoot ? known.owner : null }, 'new');
     expect([disk.readText(PATH), disk.stat(PATH).mode]).toEqual(['new', 0o600]);
     await expect(save(panel, { ...known, mtime: null }, 'other')).rejects.toMatchObject({ code: 'conflict' });
   },

@@ -4,7 +4,10 @@ import { expect, goTo } from './flow';
 
 export const SHOP = '/www/wwwroot/shop.example.test';
 
-export const editorFrame = (page: Page) => page.frameLocator('iframe[title="Editor"]');
+/** Files keeps another one ready, out of sight. */
+export const SHOWN_EDITOR = 'iframe[title="Editor"]:not(#root [aria-hidden=true] *)';
+
+export const editorFrame = (page: Page) => page.frameLocator(SHOWN_EDITOR);
 export const editorText = (page: Page) => editorFrame(page).locator('.cm-content');
 
 /** From a server's Overview, opens a file in the shop's root. */

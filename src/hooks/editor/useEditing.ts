@@ -26,7 +26,7 @@ export function useEditing(path: string) {
       key: [...queryKeys.editor, useId()],
       read: (panel, { signal }) => loadFile(panel, path, editing, signal),
     },
-    { gcTime: 0 },
+    { gcTime: 0, enabled: path !== '' },
   );
 
   useEffect(() => {

@@ -22,6 +22,9 @@ import { strayBytes } from './strayBytes';
 import { lookOf } from './theme';
 import type { FromEditor, Opening, ToEditor } from './messages';
 
+/** Lets a file that is already waiting go first. */
+const WARM_UP_AFTER_MS = 50;
+
 const lookSlot = new Compartment();
 let look: Extension = [];
 /** There is nothing to type into until a file's text has come. */
@@ -39,6 +42,15 @@ const forEveryFile = [
   finding,
 ];
 const readOnly = [EditorState.readOnly.of(true), EditorView.editable.of(false)];
+
+/** A first editor is slow to build, so one is built and dropped while no file has come yet. */
+function warmUp() {
+  const doc = '<?php\n$a = b("c"); # 1\n';
+  const extensions = [forEveryFile, look, languageOf('.php', doc) ?? [], readOnly];
+  const spare = new EditorView({ doc, extensions, parent: document.body });
+  spare.coordsAtPos(1);
+  spare.destroy();
+}
 
 function open({ revision, path, text, edits, isReadOnly }: Opening) {
   const reporting = EditorView.updateListener.of((update) => {
@@ -92,3 +104,4 @@ window.addEventListener('resize', () => view?.hasFocus && view.dispatch({ scroll
 void document.fonts.load('1em "Space Mono"');
 
 const send = connectToApp<ToEditor, FromEditor>(receive);
+setTimeout(() => view ?? warmUp(), WARM_UP_AFTER_MS);

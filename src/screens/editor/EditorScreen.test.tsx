@@ -19,7 +19,9 @@ const lastOpening = () => posted.findLast(({ kind }) => kind === 'open');
 test('when the web view dies, nothing is sent, and its successor gets the text with the edits', async () => {
   const { standIn } = await renderServer('aapanel-8.10', createMemoryServices({ PageHost }));
   standIn.machine.disk.write(ENV, 'A=1\n');
-  await goTo('Files', 'shop.example.test', '.env');
+  await goTo('Files', 'shop.example.test');
+  await screen.findByTestId('page', { includeHiddenElements: true });
+  await goTo('.env');
   await screen.findByRole('button', { name: 'Save' });
   pageSays('ready');
   const edits = [{ from: 2, to: 3, insert: '2' }];

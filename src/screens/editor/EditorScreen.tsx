@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -145,5 +146,8 @@ function Editor({
 }
 
 export function EditorScreen({ route: { params } }: ServerScreenProps<'Editor'>) {
-  return <Editor key={params.path} {...params} />;
+  // The first file keeps the page that was preloaded. Any other gets an editor of its own.
+  const [firstPath, setFirstPath] = useState(params.path);
+  if (firstPath === '' && params.path !== '') setFirstPath(params.path);
+  return <Editor key={params.path === firstPath ? '' : params.path} {...params} />;
 }

@@ -2,6 +2,7 @@ import type { SaveContext } from '../../state/editor/afterSave';
 
 export type EditorRoutes = {
   Editor: SaveContext & {
+    /** Empty while the screen is only preloaded. */
     path: string;
     /** The line to show, counted from 1. */
     line?: number;

@@ -6,7 +6,7 @@ import { useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import { isArchive } from '../../panel/files/archives';
 import type { FileEntry, Folder } from '../../panel/files/listing';
-import { useServerNavigation } from '../routes';
+import { useEditorOpener } from '../editor/useEditorOpener';
 import { useEntryDialogs } from './dialogs/useEntryDialogs';
 import { canOpen, isBrokenLink } from './kinds';
 
@@ -21,7 +21,7 @@ interface Parts {
 /** What can be done with one entry or with several. */
 export function useEntryActions({ path, folder, openFolder, onActed }: Parts) {
   const t = useText();
-  const navigation = useServerNavigation();
+  const openInEditor = useEditorOpener();
   const start = useStartChange();
   const { files } = useServices();
   const dialogs = useEntryDialogs(path, folder, onActed);
@@ -44,7 +44,7 @@ export function useEntryActions({ path, folder, openFolder, onActed }: Parts) {
   function open(entry: FileEntry, line?: number) {
     if (!canOpen(entry)) dialogs.details(entry);
     else if (entry.isDir) openFolder(entry.path);
-    else navigation.navigate('Editor', { path: entry.path, line });
+    else openInEditor(entry.path, line);
   }
 
   async function remove([first, ...others]: FileEntry[]) {

@@ -4,6 +4,7 @@ import { locateFile } from '../../panel/editor/read';
 import type { FoundDraft } from '../../storage/drafts';
 import { encodingNames } from '../../utils/encodings';
 import type { Editing } from './editing';
+import { takeRead } from './readAhead';
 
 export interface Loaded {
   opened: Opened;
@@ -20,7 +21,7 @@ const realPathOf = (panel: Panel, path: string) =>
 async function loadFirst(panel: Panel, path: string, editing: Editing, signal: AbortSignal): Promise<Loaded> {
   const findDraft = (known: string) =>
     editing.findDraft(known, () => realPathOf(panel, known)).catch(() => null);
-  const [first, ofPath] = await Promise.all([openFile(panel, path, { signal }), findDraft(path)]);
+  const [first, ofPath] = await Promise.all([takeRead(panel, path, signal), findDraft(path)]);
   const draft = ofPath ?? (first.file.path === path ? null : await findDraft(first.file.path));
 
   const chosen = encodingNames.find((name) => name === draft?.encoding);
