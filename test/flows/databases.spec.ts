@@ -117,7 +117,7 @@ test('switches a daily backup on, edits it over a change made meanwhile, and swi
   await page.getByLabel('Copies to keep').fill('14');
   tasksOf(machine).all.at(-1).where_hour = 5;
   await goTo(page, 'Save', 'Overwrite');
-  await expect(daily).toContainText('Daily 03:00 · keeps 14 copies');
+  await expect(page.getByText('Daily 03:00 · keeps 14 copies')).toBeVisible();
   await daily.click();
   await expect(daily).not.toBeChecked();
   expect(calls.filter(({ action }) => action === 'AddCrontab')).toHaveLength(1);

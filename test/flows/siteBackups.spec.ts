@@ -72,7 +72,7 @@ test('replaces the panel’s task, which leaves the database out', async ({ page
   await goTo(page, 'Replace');
   await dialogButton(page, 'Replace').click();
   await expect(loss).toBeHidden();
-  await expect(page.getByRole('switch')).toContainText('keeps 4 copies');
+  await expect(page.getByText('keeps 4 copies')).toBeVisible();
 });
 
 test('downloads either part of a backup, and shows it in Files', async ({ page, openServer }) => {

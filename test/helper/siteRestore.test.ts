@@ -57,6 +57,35 @@ test('a site whose only entry is a folder is not taken for a wrapped one', async
   expect(site.files()).toEqual({ 'app/config.php': 'old' });
 });
 
+test('what a task was told to leave out stays, through Undo too', async () => {
+  const site = await openSite();
+  panelRecords(site)(`insert into crontab values ('site', 'ALL', 'uploads/\r\n*.log')`);
+  const excluded = { 'app/uploads/photo.jpg': 'live', 'app/error.log': 'live' };
+  site.write(excluded);
+  site.shell(BY_TASK.replace('tar', "tar --exclude=uploads --exclude='*.log'"));
+  const backedUp = site.files();
+  site.write({ 'app/config.php': 'new', 'app/uploads.php': 'new' });
+  const changed = site.files();
+
+  const restored = await site.restore(ARCHIVE);
+  expect(site.files()).toEqual(backedUp);
+  await restored.undo();
+  expect(site.files()).toEqual(changed);
+});
+
+test('a reboot while the site has no root is put right at the next contact', async () => {
+  const site = await openSite('tar -czf $BACKUPS/site.tar.gz .');
+  const backedUp = site.tree();
+  site.write({ 'index.php': 'new' });
+  const params = { source: { path: ARCHIVE }, files: true, database: null };
+  const frozen = site.runKilled('backups.restore_site', params, 4, 'SIGSTOP').catch(() => undefined);
+  await expect.poll(() => site.disk.exists(ROOT)).toBe(false);
+  await site.reboot();
+  await expect.poll(site.copies).toHaveLength(1);
+  expect(site.tree()).toEqual(backedUp);
+  await frozen;
+});
+
 test('Cancel while the files are unpacked changes nothing', async () => {
   const site = await openSite('truncate -s 200M large; tar -c . | gzip -1 > $BACKUPS/site.tar.gz; rm large');
   const canceller = new AbortController();

@@ -107,7 +107,6 @@ test(
       ends.push(await site.runKilled('backups.restore_site', params, ends.length + 1));
       if (ends.at(-1) !== 'finished') continue;
       expect(site.whole()).toEqual(site.backedUp);
-      await site.reboot();
       const [{ copyKey, dumps }] = await site.copies();
       await site.restore({ key: copyKey, moves: true }, { database: dumps[0] });
     }

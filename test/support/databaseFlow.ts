@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { goTo } from './flow';
+
 export const restoreButtons = (page: Page) => page.getByRole('button', { name: /^Restore the / });
 
 export const dialogButton = (page: Page, name: string) =>

@@ -11,6 +11,7 @@ print(json.dumps([dict(row) for statement in sys.argv[2:] for row in records.exe
 
 const TABLES = [
   'config (id integer primary key, backup_path text, mysql_root text)',
+  'crontab (sType text, sName text, sBody text)',
   'sites (id integer primary key autoincrement, name text, path text)',
   `databases (id integer primary key autoincrement, pid integer default 0, name text, username text,
     password text, db_type integer default 0, conn_config text default '{}', sid integer default 0,

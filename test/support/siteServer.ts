@@ -90,11 +90,11 @@ export function realSiteOn<Server extends RealServer>(server: Server) {
       ),
 
     /** Runs a job that dies at its n-th rename, and lets the helper recover it. */
-    runKilled: (job: string, params: object, at: number) =>
+    runKilled: (job: string, params: object, at: number, signal = 'SIGKILL') =>
       helperWrite(
         server.panel,
         killedJob,
-        { job, params: { site: shopSite, ...params }, at },
+        { job, params: { site: shopSite, ...params }, at, signal },
         watchedJob(),
       ).then(
         (result) => ('survived' in result ? 'survived' : 'finished'),

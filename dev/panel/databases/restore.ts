@@ -17,7 +17,7 @@ export interface RestoreRequest {
 const fingerprintOf = ({ disk }: Machine, path: string) => `${disk.size(path)}-${disk.stat(path)?.mtime}`;
 
 const lackedBy = (dump: Dump, { contents }: StoredDatabase) =>
-  contents.tables.filter((name) => !dump.tables.includes(name));
+  contents.tables.filter((name) => !dump.tables.includes(name)).sort();
 
 const adaptationsOf = (dump: Dump, { name, username }: StoredDatabase) =>
   [

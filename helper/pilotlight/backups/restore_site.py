@@ -106,6 +106,7 @@ def _conclude(job: Job, state: Json, restored: Optional[Json]) -> Json:
         'madeAt': int(time.time() * 1000),
         'filesPath': files['kept'] if files and os.path.isdir(files['kept']) else None,
         'sizeBytes': None,
+        'lacks': files.get('leftAlone', []),
         'dump': {**dump, 'database': state['database']} if dump else None,
     }
     is_kept = copy['filesPath'] or copy['dump']

@@ -17,6 +17,7 @@ class StagedFiles(NamedTuple):
     # Otherwise a link may have been stored as a copy of what it led to.
     has_links: bool = True
     has_acls: bool = False
+    is_by_task: bool = False
 
 
 class SiteArchive:
@@ -70,4 +71,4 @@ class SiteArchive:
         if len(names) != 1 or not stat.S_ISDIR(os.lstat(folder.at(names[0])).st_mode):
             raise JobError('notSiteArchive')
         wrapper = self._job.cleanup.enter_context(folder.child(names[0]))
-        return StagedFiles(wrapper, made_at, has_links=False)
+        return StagedFiles(wrapper, made_at, has_links=False, is_by_task=True)

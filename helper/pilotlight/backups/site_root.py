@@ -33,6 +33,11 @@ class SiteRoot:
     def exists(self) -> bool:
         return os.path.lexists(self.path)
 
+    def contains(self, inner: str) -> bool:
+        """Whether the entry exists, with no link on the way to it."""
+        path = os.path.join(self.path, inner)
+        return os.path.lexists(path) and os.path.realpath(os.path.dirname(path)) == os.path.dirname(path)
+
     def open_nearest(self) -> Folder:
         """A folder on the root's disk, also where the root itself has been deleted."""
         return open_folder(self.path if self.exists() else os.path.dirname(self.path))

@@ -4,6 +4,7 @@ from typing import Optional
 
 from pilotlight.backups import site_copies
 from pilotlight.backups.carry_over import carry_over
+from pilotlight.backups.exclusions import excluded_paths
 from pilotlight.backups.site_archive import SiteArchive, StagedFiles
 from pilotlight.backups.site_root import SiteRoot
 from pilotlight.backups.zip_owners import give_owners
@@ -22,6 +23,7 @@ def stage_site(job: Job, root: SiteRoot, near: Folder, archive: Optional[SiteArc
     used_up = None
     if archive:
         files = archive.files()
+        lacked = set(excluded_paths(job, root, files.folder.path) if files.is_by_task else [])
     else:
         job.lock(f'site-copy:{source["key"]}')
         copy = site_copies.find(job, root.id, source['key'])
@@ -29,6 +31,7 @@ def stage_site(job: Job, root: SiteRoot, near: Folder, archive: Optional[SiteArc
         used_up = copy if source['moves'] and mount_of(copy['filesPath']) == mount_of(near.path) else None
         folder = open_folder(copy['filesPath']) if used_up else _duplicate(job, copy['filesPath'], near)
         files = StagedFiles(job.cleanup.enter_context(folder), made_at=0, has_acls=True)
+        lacked = set(filter(root.contains, copy['lacks']))
 
     live = near if root.exists() else None
     if not files.has_owners:
@@ -40,7 +43,7 @@ def stage_site(job: Job, root: SiteRoot, near: Folder, archive: Optional[SiteArc
         'live': root.path,
         'staged': files.folder.path,
         'kept': site_copies.files_path(os.path.dirname(stage(job, near).path), job.id),
-        'leftAlone': sorted(root.pinned_paths()),
+        'leftAlone': sorted(root.pinned_paths() | lacked),
         'foreign': sorted(root.foreign_paths()),
         'flattenedLinks': flattened,
         'usedUp': used_up,

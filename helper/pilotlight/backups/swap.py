@@ -6,7 +6,7 @@ from typing import Set
 from pilotlight.core.attributes import copy_attributes, is_immutable
 from pilotlight.core.disks import mount_of
 from pilotlight.core.errors import JobError, Json
-from pilotlight.core.paths import is_within, open_folder, open_parent
+from pilotlight.core.paths import open_folder, open_parent
 from pilotlight.files.locks import USER_INI, rename
 
 
@@ -21,13 +21,17 @@ class Swap:
     def plan(self, pinned: Set[str]) -> Json:
         """The root moves whole, unless it is a mount point or contains something that must stay."""
         plan: Json = {'folders': [], 'entering': [], 'leaving': []}
+        staying = {''} if self._is_mount() else set()
+        for inner in pinned:
+            while inner:
+                inner = os.path.dirname(inner)
+                staying.add(inner)
 
         def add(path: str, is_staged: bool) -> None:
             if path in pinned:
                 return
-            stays = any(is_within(one, path) for one in pinned) if path else pinned or self._is_mount()
             self._require_unlocked(path)
-            if not stays:
+            if path not in staying:
                 plan['entering' if is_staged else 'leaving'].append(path)
                 return
             staged_names = _names(_at(self._staged, path)) if is_staged else set()

@@ -8,10 +8,11 @@ from pilotlight.core.attributes import copy_attributes
 from pilotlight.core.job import Job
 from pilotlight.core.paths import Folder
 from pilotlight.files.owners import Owner, find_user, owner_of
+from pilotlight.sites.access import WEB_USERS
 
 
 def web_user() -> Owner:
-    return find_user('www') or find_user('www-data') or (os.geteuid(), os.getegid())
+    return next(filter(None, map(find_user, WEB_USERS)), (os.geteuid(), os.getegid()))
 
 
 def give_owners(job: Job, live: Optional[Folder], staged: Folder) -> None:

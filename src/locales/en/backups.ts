@@ -122,7 +122,7 @@ export const backups = {
     andAnswers: '{{restored}} · {{answer, lowerFirst}}',
     filesRestored: 'The site’s files were replaced.',
     filesFailed: 'The files could not be swapped in, and are unchanged. {{cause}}',
-    leftAlone: 'Left as it was, because it is another site or disk: {{names}}',
+    leftAlone: 'Left alone, as another site, another disk or something that the backup excludes: {{names}}',
     flattened: 'These were links, and are now the backup’s copies: {{names}}',
     isDown: 'The site is not working: {{answer, lowerFirst}}',
     unchecked: 'The site could not be checked afterwards.',
@@ -167,7 +167,7 @@ export const backups = {
       database: 'A new task makes complete backups on the same schedule.',
       site: 'A new task backs up the database and all files, with no exclusions, on the same schedule.',
       message:
-        'The old task is deleted, unless it also serves others or uploads to cloud storage. Its backups stay.',
+        'The old task stops, unless it also serves others or uploads to cloud storage. Its backups stay.',
       title: 'Replace the backup task of {{name}}',
       done: 'Scheduled complete backups of {{name}}',
     },

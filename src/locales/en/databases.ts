@@ -116,7 +116,8 @@ export const databases = {
   },
   backedUp_one: 'Backed up {{name}}: {{count}} table, {{size}}',
   backedUp_other: 'Backed up {{name}}: {{count}} tables, {{size}}',
-  restoreEffect: '{{name}} goes back to {{source}}. Rows and tables added since then are removed.',
+  restoreEffect:
+    '{{name}} goes back to {{source}}. Everything written since then is removed, new tables too.',
   import: {
     action: 'Import',
     title: 'Import into {{name}}',

@@ -107,7 +107,7 @@ export const databases: Translation<typeof english> = {
     events_other: '{{count}} 个事件',
   },
   backedUp_other: '已备份 {{name}}：{{count}} 张表，{{size}}',
-  restoreEffect: '{{name}} 将恢复为 {{source}}。此后新增的数据和表会被移除。',
+  restoreEffect: '{{name}} 将恢复为 {{source}}。此后写入的所有内容都会被移除，包括新建的表。',
   import: {
     action: '导入',
     title: '导入到 {{name}}',

@@ -6,7 +6,7 @@ import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { panelTaskLosses, readContents } from '../databases/jobs/contents';
 import { defineJob, HelperError, helperWrite } from '../helper';
-import { deleteTask } from '../tasks/control';
+import { deleteTask, setTaskEnabled } from '../tasks/control';
 import type { Task } from '../tasks/list';
 import { copiesRule, type TaskInput } from '../tasks/rules';
 import { addTask, editTask } from '../tasks/save';
@@ -97,8 +97,11 @@ export async function replaceBackupTask(
   task: Task,
   timing: Timing,
 ) {
-  const { backupTo } = await readTask(panel, task.id);
+  const { backupTo, body: exclusions } = await readTask(panel, task.id);
   const added = await addTask(panel, await ownTask(panel, job, owner, timing));
   const keepsOld = !added.verified || !isTaskOf(task, owner) || backupTo !== 'localhost';
-  return { ...(keepsOld ? added : await deleteTask(panel, task.id)), keepsOld };
+  if (keepsOld) return { ...added, keepsOld };
+  // A restore of its backups reads from the task what they leave out.
+  const stopped = exclusions ? setTaskEnabled(panel, task.id, false) : deleteTask(panel, task.id);
+  return { ...(await stopped), keepsOld };
 }

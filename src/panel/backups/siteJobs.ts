@@ -7,7 +7,15 @@ import { backedUpSchema } from '../databases/jobs/backup';
 import { restoredSchema } from '../databases/jobs/restore';
 import { databaseErrors, databaseSteps } from '../databases/jobs/wording';
 import { fileErrors } from '../files/jobs';
-import { defineJob, failureSchema, helperRead, helperWrite, valuesOf, type ErrorWording } from '../helper';
+import {
+  defineJob,
+  describeFailure,
+  failureSchema,
+  helperRead,
+  helperWrite,
+  valuesOf,
+  type ErrorWording,
+} from '../helper';
 
 export interface SiteRef {
   id: number;
@@ -24,6 +32,11 @@ const ownCodes = [
 ] as const;
 
 const errors: ErrorWording = {
+  databaseLeftOut: ({ name, cause }) =>
+    msg('backups.site.databaseLeftOut', {
+      name: String(name),
+      cause: describeFailure(failureSchema.parse(cause), errors),
+    }),
   ...fileErrors,
   ...databaseErrors,
   ...Object.fromEntries(

@@ -4,6 +4,7 @@ import { msg, verbatim, type Message } from '../../locales';
 import { formatBytes } from '../../utils/sizes';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
+import { someNames } from '../files/names';
 import { describeFailure, printable } from '../helper';
 import { answerText, checkSite, isDown } from '../sites/check';
 import { siteBackupJob, siteRestoreJob, type SiteRef } from './siteJobs';
@@ -19,8 +20,8 @@ export function reportSiteBackup(made: z.infer<typeof siteBackupJob.result>) {
     hasDatabase: made.dumps.length > 0,
     size: formatBytes(files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0)),
     warnings: [
-      ...made.failures.map(({ name, cause }) =>
-        msg('backups.site.databaseLeftOut', { name, cause: describeFailure(cause, siteBackupJob.errors) }),
+      ...made.failures.map((data) =>
+        describeFailure({ code: 'databaseLeftOut', data }, siteBackupJob.errors),
       ),
       ...made.dumps.flatMap(({ warnings }) => warnings),
     ],
@@ -38,7 +39,7 @@ export async function concludeSiteRestore(
   const { filesFailure, leftAlone, flattenedLinks, isPhpUp, database, copy } = restored;
   job.step(msg('backups.steps.checking'));
   const check = await checkSite(panel, site).catch(() => null);
-  const named = (paths: string[]) => ({ names: printable(paths.join(', ')) });
+  const named = (paths: string[]) => ({ names: someNames(paths) });
 
   return {
     verified: true,

@@ -17,6 +17,8 @@ export interface BackupFacts {
   rows: BackupRow[];
   tasks: Task[];
   zone: Zone;
+  /** How far the server's clock is ahead of the phone's. */
+  aheadMs: number;
 }
 
 export interface BackupStatus {
@@ -29,12 +31,12 @@ export interface BackupStatus {
 }
 
 export async function readBackupFacts(panel: Panel): Promise<BackupFacts> {
-  const [rows, tasks, { zone }] = await Promise.all([
+  const [rows, tasks, { zone, aheadMs }] = await Promise.all([
     listAllBackupRows(panel),
     listTasks(panel),
     serverClock(panel),
   ]);
-  return { rows, tasks, zone };
+  return { rows, tasks, zone, aheadMs };
 }
 
 /** Whether the task exists for this site or database alone, and so is switched and deleted with it. */
@@ -56,9 +58,9 @@ function faultOf({ schedule, lastRunAt }: Task, newestAt: number, zone: Zone, no
 
 /** Which backups of a site or database are usable, and whether the last is missing, failed or overdue. */
 export function backupStatus(
-  { rows, tasks, zone }: BackupFacts,
+  { rows, tasks, zone, aheadMs }: BackupFacts,
   owner: BackupOwner,
-  now = Date.now(),
+  now = Date.now() + aheadMs,
 ): BackupStatus {
   const own = rows
     .filter(({ ownerKind, ownerId }) => ownerKind === owner.kind && ownerId === owner.id)

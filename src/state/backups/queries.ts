@@ -8,7 +8,10 @@ import { listSafetyCopies } from '../../panel/databases/jobs/safetyCopies';
 import type { PanelQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
-export const backupFactsQuery = { key: [...queryKeys.backups, 'facts'], read: readBackupFacts };
+export const backupFactsQuery = {
+  key: [...queryKeys.backups, 'facts'],
+  read: (panel: Panel) => readBackupFacts(panel.background),
+};
 
 const ofOne =
   <Data>(

@@ -20,6 +20,7 @@ import type { Change } from '../../runtime/change';
 import { defineEdit } from '../edit';
 import { queryKeys } from '../queryKeys';
 import { taskTarget } from '../targets';
+import { backupFactsQuery } from './queries';
 
 const USUAL_TIME = { kind: 'daily', hour: 3, minute: 0 } as const;
 
@@ -34,7 +35,7 @@ const reported = (verb: 'save' | 'off' | 'replace', { kind, id, name }: BackupOw
   touches: [`backup-schedule:${kind}-${id}`, ...tasks.map(taskTarget)],
   title: msg(`backups.schedule.${verb}.title`, { name }),
   done: () => msg(`backups.schedule.${verb}.done`, { name }),
-  refresh: [queryKeys.tasks],
+  refresh: [queryKeys.tasks, backupFactsQuery.key],
 });
 
 /** Edits the site's or database's own backup task, or adds one where there is none. */

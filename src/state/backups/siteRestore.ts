@@ -76,7 +76,8 @@ export function siteRestore(order: SiteRestoreOrder, ticket?: Ticket): Change<Re
     },
     undo(outcome) {
       const copy = outcome.kind === 'done' && outcome.result.copy;
-      if (!copy) return undefined;
+      // Half an Undo would pair the old files with the restored database.
+      if (!copy || (database && !copy.dump)) return undefined;
       return siteRestoreUndo.with(
         orderSchema.parse({
           site,

@@ -11,7 +11,7 @@ def run(job, params):
         if not target.startswith(job.folders.run):
             renames.append(target)
         if len(renames) == params['at']:
-            os.kill(os.getpid(), signal.SIGKILL)
+            os.kill(os.getpid(), getattr(signal, params['signal']))
         rename(source, target, **options)
 
     os.rename = counted
