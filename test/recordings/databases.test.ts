@@ -33,7 +33,6 @@ describe.each(fullEditionNames)('%s', (edition) => {
       name,
       username,
       note: name,
-      backupCount: 0,
       siteId: null,
       isRemote: false,
     });

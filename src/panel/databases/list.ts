@@ -13,7 +13,6 @@ const databaseRow = z
     name: text,
     username: optionalText,
     ps: noteText,
-    backup_count: numeric.catch(0),
     pid: numeric.catch(0),
     sid: numeric.catch(0),
     db_type: numeric.catch(0),
@@ -23,7 +22,6 @@ const databaseRow = z
     name: row.name,
     username: row.username,
     note: row.ps,
-    backupCount: row.backup_count,
     siteId: row.pid || null,
     /** Kept by another MySQL server, to which the panel only connects. */
     isRemote: row.sid !== 0 || row.db_type !== 0,

@@ -63,8 +63,7 @@ export function lastOutcome(
   if (outcome?.kind === 'succeeded') return outcome;
 
   const owner = ownerOf(task, rows);
-  const status =
-    owner && backupStatus({ rows, tasks: [task], zone: clock.zone }, owner, Date.now() + clock.aheadMs);
+  const status = owner && backupStatus({ rows, tasks: [task], ...clock }, owner);
   if (status?.fault === 'failed' && status.task)
     return { kind: 'failed', reason: msg('tasks.outcome.noBackup') };
   const endedWithBackup = status?.usable.some(
