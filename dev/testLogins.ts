@@ -2,8 +2,10 @@
 export const testPasswords = {
   database: 'Contract-Passw0rd',
   changed: 'Another-Passw0rd',
-  ftp: 'Example-Ftp-1',
-  site: 'Example-Pass-1',
+  ftp: 'ExampleFtp1',
+  site: 'ExamplePass1',
+  /** Short enough for a site's password on any panel. */
+  visitor: 'Visit0r8',
   mysqlRoot: 'Private-Root-51',
   /** As it appears in the recordings. */
   recorded: 'Passw0rd1234',

@@ -5,6 +5,7 @@ import { moveToBin } from '../panel/files/recycleBin';
 import type { Machine } from '../panel/machine/machine';
 import { writeLog } from '../panel/services/errorLogs';
 import { sitesOf } from '../panel/sites/state';
+import { breakWiki, runModernSites } from './siteStories';
 
 const GIB = 2 ** 30;
 
@@ -50,8 +51,8 @@ export function fillDisk(machine: Machine) {
 
 /** What has befallen each server of the demo. */
 export const stories: Record<string, ((machine: Machine) => void)[]> = {
-  Shop: [crashPhp],
-  'Client sites': [makeHealthy, fillDisk],
+  Shop: [crashPhp, runModernSites],
+  'Client sites': [makeHealthy, fillDisk, breakWiki],
   Mail: [makeHealthy],
   Legacy: [makeHealthy],
 };

@@ -18,6 +18,7 @@ export const queryKeys = {
   monitoring: ['monitoring'],
   processes: ['processes'],
   sites: ['sites'],
+  siteParts: (id: number) => ['sites', id],
   sitePart: (id: number, part: string) => ['sites', id, part],
   /** Every read that contains rows of the site list. */
   siteRows: ['sites', 'rows'],

@@ -7,9 +7,11 @@ import { databaseBackupResumer } from './databases/backup';
 import { databaseRestoreResumer } from './databases/restore';
 import { saveResumer } from './editor/changes';
 import { fileResumers } from './files/resumers';
+import { siteDeletionResumer } from './sites/changes';
 
 export const allResumers = (): Resumer[] => [
   configApplyResumer,
+  siteDeletionResumer,
   saveResumer,
   restartResumer,
   siteBackupResumer,

@@ -5,8 +5,10 @@ import { saveUndo } from './editor/reverting';
 import { deletionUndo } from './files/recycleBin';
 import { moveUndo } from './files/transfers';
 import { firewallUndoers } from './firewall/changes';
+import { siteUndoers } from './sites/undoers';
 
 export const allUndoers = (): Undoer[] => [
+  ...siteUndoers,
   siteRestoreUndo,
   databaseRestoreUndo,
   deletionUndo,

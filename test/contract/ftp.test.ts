@@ -61,7 +61,7 @@ contract('ftp', ({ reads, writes, onStandIn }) => {
       const create = (fields: object) => createFtpAccount(panel, { ...input, ...fields });
       await expect(create({ username: 'shop_ftp' })).rejects.toThrow('already');
       await expect(create({ path: '/www/wwwroot/notes.txt' })).rejects.toThrow('not a folder');
-      await expect(create({ path: '/www/wwwroot/settings' })).rejects.toThrow('system folder');
+      await expect(create({ path: '/www/wwwroot/settings' })).rejects.toThrow('the system');
       expect(calls.map(({ action }) => action)).not.toContain('AddUser');
     },
   );

@@ -60,7 +60,7 @@ writesSurviveFaults([
   },
 ]);
 
-const edit = ({ standIn }) => ftpAccountEdit(stored(standIn)!);
+const edit = ({ standIn, panel }) => ftpAccountEdit(stored(standIn)!, panel.edition);
 const move = {
   edit,
   input: { path },
@@ -84,8 +84,9 @@ editsSurviveFaults([
 test('after an edit that saved only its path, typing the old path back restores it', async () => {
   const standIn = await standInForTest();
   const { changes } = await runtimeForTest([standIn]);
+  const panel = clientFor(standIn);
   const oldPath = stored(standIn)!.path;
-  const form = await openEdit(edit({ standIn }), clientFor(standIn));
+  const form = await openEdit(edit({ standIn, panel }), panel);
 
   standIn.faults.on('setPs', 'refuse');
   expect(await changes.start('server-1', form.saving({ path, note: 'New' }))).toMatchObject({

@@ -1,14 +1,25 @@
 import { expect, test } from 'vitest';
 
-import { domainsOf, proxiesOfSite, siteNamed } from '../../dev/panel/sites/state';
-import { readSetting } from '../../dev/panel/sites/vhost';
-import { loginAddition, siteCreation, siteDeletion } from '../../src/state/sites/changes';
-import { documentsEdit, expiryEdit, phpEdit, siteNoteEdit } from '../../src/state/sites/edits';
+import { addNodeProject, programsOf } from '../../dev/panel/sites/nodeProjects';
+import { domainsOf, proxiesOfSite, redirectsOfSite, siteNamed } from '../../dev/panel/sites/state';
+import { configPath, readSetting, servedPath } from '../../dev/panel/sites/vhost';
+import { testPasswords } from '../../dev/testLogins';
+import { loginAddition, nodeCommand, siteCreation, siteDeletion } from '../../src/state/sites/changes';
 import {
-  domainRemoval,
+  documentsEdit,
+  expiryEdit,
+  phpEdit,
+  phpLimitsEdit,
+  servedFolderEdit,
+  siteNoteEdit,
+  wwwEdit,
+} from '../../src/state/sites/edits';
+import {
+  domainChange,
   domainsAddition,
   proxyAddition,
   proxyRemoval,
+  redirectChange,
 } from '../../src/state/sites/routingChanges';
 import * as settings from '../../src/state/sites/settingChanges';
 import { findConfigFile, findRewriteFiles } from '../../src/panel/sites/configFiles';
@@ -16,20 +27,28 @@ import { readNewSite } from '../../src/panel/sites/create';
 import { listDomains } from '../../src/panel/sites/domains';
 import { listPhpVersions, readPhpVersion } from '../../src/panel/sites/php';
 import { listHiddenProjects } from '../../src/panel/sites/projects';
-import { listProxies } from '../../src/panel/sites/proxies';
-import { planRemoval } from '../../src/panel/sites/remove';
+import { listProxiedSites, listProxies } from '../../src/panel/sites/proxies';
+import { controlNodeProject, listNodeProjects } from '../../src/panel/sites/nodeProjects';
+import { readPhpLimits } from '../../src/panel/sites/phpLimits';
+import { listRedirects } from '../../src/panel/sites/redirects';
+import { planRemoval } from '../../src/panel/sites/removalPlan';
+import { listSites } from '../../src/panel/sites/search';
+import { readVhost } from '../../src/panel/sites/vhost';
+import { wwwPairOf } from '../../src/panel/sites/www';
 import { readDocuments } from '../../src/panel/sites/settings';
-import { listAllSites, listSites, readSite } from '../../src/panel/sites/sites';
+import { listAllSites, readSite } from '../../src/panel/sites/sites';
 import { editsSurviveFaults, readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
-import { createMemoryServices } from '../support/memoryServices';
 import { clientFor, watchedJob } from '../support/panel';
-import { listedSite, login, SHOP, siteForm } from '../support/sites';
+import { listedSite, login, SHOP, siteForm, typedRedirect } from '../support/sites';
 import { standInForTest } from '../support/standInForTest';
 
 const API = 'api.example.test';
 const shop = (machine) => siteNamed(machine, SHOP);
 const isBound = (machine, domain) => domainsOf(machine).all.some(({ name }) => name === domain);
 const hasRow = (table) => (machine) => machine.rows(table).some(({ name }) => name === 'late');
+const isLocked = ({ disk }) => disk.readText(configPath(SHOP)).includes('auth_basic');
+const hasMemory = ({ disk }) => disk.readText('/www/server/php/83/etc/php.ini').includes('512M');
+const visitor = { username: 'client', password: testPasswords.site };
 
 const write = (call, changeOf, tookEffect, siteName = SHOP) => ({
   name: `${call} for a site`,
@@ -48,13 +67,17 @@ writesSurviveFaults([
   write('AddUser', (site) => loginAddition(site, 'ftp', login('late')), hasRow('ftps')),
   write(
     'DeleteSite',
-    (site) => siteDeletion(site, { files: site.path, database: 'shop_db', ftp: 'shop_ftp' }),
+    async (site, panel) => siteDeletion(site, (await planRemoval(panel, site)).dependants),
     (machine) => !shop(machine),
   ),
-  write('SiteStop', settings.siteStop, (machine) => shop(machine)?.status === '0'),
+  write(
+    'SiteStop',
+    (site) => settings.statusChange(site, 'stopped'),
+    (machine) => shop(machine)?.status === '0',
+  ),
   write(
     'SiteStart',
-    settings.siteStart,
+    (site) => settings.statusChange(site, 'running'),
     (machine) => siteNamed(machine, 'old.example.test')?.status === '1',
     'old.example.test',
   ),
@@ -65,7 +88,7 @@ writesSurviveFaults([
   ),
   write(
     'DelDomain',
-    (site) => domainRemoval(site, { name: `m.${SHOP}`, port: 80 }),
+    (site) => domainChange({ site, domain: { name: `m.${SHOP}`, port: 80 } }, false),
     (machine) => !isBound(machine, `m.${SHOP}`),
   ),
   write(
@@ -79,6 +102,52 @@ writesSurviveFaults([
     (machine) => proxiesOfSite(machine, API).length === 0,
     API,
   ),
+  write(
+    'sites.write_configs',
+    (site) => settings.servedFolderChange(site, '/assets'),
+    (machine) => servedPath(machine, SHOP).endsWith('/assets'),
+  ),
+  write(
+    'CreateRedirect',
+    async (site, panel) => redirectChange(await typedRedirect(panel, site, '/old', '/new'), true),
+    (machine) => redirectsOfSite(machine, SHOP).length === 1,
+  ),
+  write(
+    'DeleteRedirect',
+    async (site, panel) => {
+      const subject = await typedRedirect(panel, site, '/old', '/new');
+      await redirectChange(subject, true).run(panel, watchedJob());
+      return redirectChange(subject, false);
+    },
+    (machine) => redirectsOfSite(machine, SHOP).length === 0,
+  ),
+  write('SetHasPwd', (site) => settings.passwordChange(site, visitor), isLocked),
+  write(
+    'CloseHasPwd',
+    async (site, panel) => {
+      await settings.passwordChange(site, visitor).run(panel, watchedJob());
+      return settings.passwordRemoval(site);
+    },
+    (machine) => !isLocked(machine),
+  ),
+  write(
+    'SetPHPConf',
+    () => settings.phpLimitsChange('83', { uploadMB: 50, memoryMB: 512, seconds: 60 }),
+    hasMemory,
+  ),
+  ...(['start', 'restart', 'stop'] as const).map((command) => ({
+    name: `${command} a Node project`,
+    call: `${command}_project`,
+    async change({ standIn: { machine }, panel }) {
+      addNodeProject(machine, 'worker', 3100);
+      if (command === 'start') await controlNodeProject(panel, 'worker', 'stop');
+      return nodeCommand({ ...siteNamed(machine, 'worker'), label: 'worker' }, command);
+    },
+    tookEffect({ machine }) {
+      const { pid, log } = programsOf(machine).get('worker');
+      return command === 'stop' ? !pid : log.split('Listening').length > 2;
+    },
+  })),
 ]);
 
 const edit = (call, editOf, input, meanwhile, tookEffect) => {
@@ -99,6 +168,21 @@ editsSurviveFaults([
     hasColumn('edate', '2020-01-01'),
   ),
   edit('setPs', siteNoteEdit, { note: 'New' }, { note: 'Theirs' }, hasColumn('ps', 'New')),
+  edit('SetPHPConf', () => phpLimitsEdit('83'), { memoryMB: '512' }, { uploadMB: '20' }, hasMemory),
+  edit(
+    'sites.write_configs',
+    servedFolderEdit,
+    { folder: '/assets' },
+    { folder: '/uploads' },
+    hasSetting('root', `/www/wwwroot/${SHOP}/assets`),
+  ),
+  edit(
+    'CreateRedirect',
+    async (site, panel) => wwwEdit(site, wwwPairOf(site, await listDomains(panel, site))),
+    { choice: 'bare' },
+    { choice: 'www' },
+    (machine) => redirectsOfSite(machine, SHOP)[0]?.tourl === `https://${SHOP}`,
+  ),
 ]);
 
 const readsOfSite = {
@@ -109,6 +193,8 @@ const readsOfSite = {
   listProxies,
   findConfigFile,
   findRewriteFiles,
+  listRedirects,
+  readVhost,
   planRemoval,
 };
 
@@ -116,6 +202,9 @@ readsSurviveFaults({
   listAllSites,
   listHiddenProjects,
   listPhpVersions,
+  listNodeProjects,
+  listProxiedSites,
+  readPhpLimits: (panel) => readPhpLimits(panel, '83'),
   listSites: (panel) => listSites(panel, '', 1),
   readNewSite: (panel) => readNewSite(panel, SHOP),
   ...Object.fromEntries(
@@ -126,14 +215,15 @@ readsSurviveFaults({
   ),
 });
 
-test('whatever takes a site off the air, or shows its source, is asked about first', async () => {
+test('whatever takes a site offline, or shows its source, is asked about first', async () => {
   const site = await listedSite(clientFor(await standInForTest()));
   const proxyOn = (path) => proxyAddition(site, { target: '3000', path, sentHost: '' });
   const asking = [
-    settings.siteStop(site),
+    settings.statusChange(site, 'stopped'),
+    settings.passwordRemoval(site),
     settings.expiryChange(site, '2020-01-01'),
     settings.phpChange(site, '00'),
-    domainRemoval(site, { name: SHOP, port: 80 }),
+    domainChange({ site, domain: { name: SHOP, port: 80 } }, false),
     proxyOn('/'),
   ];
   const silent = [

@@ -17,7 +17,7 @@ for (const edition of fullEditionNames) {
     await goTo(page, 'Sites', 'Create Site');
     await expect(field(page, 'Domains')).toBeFocused();
     await page.keyboard.type('https://New.example.test/');
-    await expect(page.getByRole('combobox')).toHaveValue('83');
+    await expect(page.getByRole('combobox', { name: 'PHP version' })).toHaveValue('83');
     await flip(page, 'Create a database');
     await goTo(page, 'Create');
 
@@ -62,7 +62,7 @@ test('changes every setting, and the panel has each', async ({ page, openServer 
   await page.getByRole('dialog').getByRole('button', { name: 'Stop' }).click();
   await expect.poll(() => site.status).toBe('0');
   await goTo(page, 'Start');
-  await shown(page, `${SHOP} is running`);
+  await shown(page, `Started ${SHOP}`);
 
   await goTo(page, 'PHP version');
   await page.getByRole('combobox').selectOption('74');
@@ -79,8 +79,8 @@ test('changes every setting, and the panel has each', async ({ page, openServer 
   await goTo(page, 'Save');
   await expect(control(page, 'Note')).toContainText('R&D <b>"shop"</b>');
 
-  await goTo(page, 'Expiry');
-  await flip(page, 'Never expires');
+  await goTo(page, 'Site expiry');
+  await flip(page, 'Site never expires');
   await goTo(page, 'Save', 'Domains', 'Add domains');
   await field(page, 'Domains').fill('Bücher.example.test:8081');
   await goTo(page, 'Add', `Actions for m.${SHOP}`, 'Remove', 'Remove');
@@ -110,7 +110,11 @@ test('edits rewrite rules from a template, and keeps a config that nginx rejects
 }) => {
   const { machine } = await openServer();
   const text = editorText(page);
-  await goTo(page, 'Sites', 'blog.example.test', 'Rewrite rules', 'Templates', 'wordpress');
+  await goTo(page, 'Sites', 'blog.example.test', 'Rewrite rules', 'Templates');
+  await expect(page.getByRole('dialog').getByRole('button').first()).toContainText('WordPress');
+  await field(page, 'Search templates').fill('DRU');
+  await expect(control(page, 'WordPress')).toBeHidden();
+  await goTo(page, 'drupal');
   await expect(text).toContainText('try_files');
   await goTo(page, 'Save');
   await expect.poll(() => machine.disk.readText(rewritePath('blog.example.test'))).toContain('try_files');
@@ -159,7 +163,7 @@ test('loads 20 sites at a time, and finds one by a pasted URL', async ({ page, s
   await expect(control(page, 'n59.example.test')).toBeHidden();
 });
 
-test('deletes only what was chosen, and never a root that holds another site', async ({
+test('deletes only what was chosen, and never a root that contains another site', async ({
   page,
   openServer,
 }) => {
@@ -168,7 +172,7 @@ test('deletes only what was chosen, and never a root that holds another site', a
   await goTo(page, 'Sites', SHOP, 'Delete site');
   const dialog = page.getByRole('dialog');
   await expect(dialog).toContainText('shares files with inner.example.test');
-  await expect(page.getByRole('switch', { checked: true })).toHaveCount(0);
+  await expect(page.getByRole('switch', { checked: true })).toHaveAccessibleName(/scheduled task/);
   await expect(page.getByRole('switch', { name: 'Also delete its files' })).toBeDisabled();
 
   await flip(page, 'Also delete its database');
@@ -180,4 +184,17 @@ test('deletes only what was chosen, and never a root that holds another site', a
   expect(databaseNamed(machine, 'shop_db')).toBeUndefined();
   expect(machine.rows('ftps').map(({ name }) => name)).toContain('shop_ftp');
   expect(machine.disk.exists(`/www/wwwroot/${SHOP}/inner`)).toBe(true);
+});
+
+test('two long names that differ only at the end can be told apart', async ({
+  page,
+  startPanel,
+  openServer,
+}) => {
+  const standIn = await startPanel();
+  const { name } = addSite(standIn.machine, { name: `${'customer-portal.'.repeat(4)}staging-2.test` });
+  await openServer(standIn);
+  await goTo(page, 'Sites');
+  const isWhole = (text) => text.scrollWidth <= text.clientWidth && text.scrollHeight <= text.clientHeight;
+  expect(await page.getByText(name, { exact: true }).evaluate(isWhole)).toBe(true);
 });

@@ -7,12 +7,12 @@ import { addSite } from '../../dev/panel/sites/state';
 import { testPasswords } from '../../dev/testLogins';
 import { findRewriteFiles } from '../../src/panel/sites/configFiles';
 import { createSite, readNewSite } from '../../src/panel/sites/create';
-import { addDomains, listDomains } from '../../src/panel/sites/domains';
+import { domainSetting, listDomains } from '../../src/panel/sites/domains';
 import { listPhpVersions, readPhpVersion } from '../../src/panel/sites/php';
 import { listHiddenProjects } from '../../src/panel/sites/projects';
 import { listProxies } from '../../src/panel/sites/proxies';
 import { readDocuments } from '../../src/panel/sites/settings';
-import { listSites } from '../../src/panel/sites/sites';
+import { listSites } from '../../src/panel/sites/search';
 import { clientFor, replaying, watchedJob } from '../support/panel';
 import { expectRecordedShape, recordings } from '../support/recordings';
 import { login, SHOP } from '../support/sites';
@@ -82,9 +82,12 @@ test("under Apache, the rules are the running folder's .htaccess", async () => {
 
 test("a domain that BaoTa refuses inside a success is a failure, with BaoTa's reason", async () => {
   const panel = answering('baota.*domains.(list|add-duplicate)');
-  await expect(addDomains(panel, site, 'c.example.test')).rejects.toThrow(
-    /did not add c.example.test.\n.*绑定过了/,
+  const send = await domainSetting.prepare(
+    panel,
+    { site, domain: { name: 'c.example.test', port: 80 } },
+    true,
   );
+  await expect(send(watchedJob())).rejects.toThrow('绑定过了');
 });
 
 /** A server with what the recorded one had when this call was made. */
@@ -103,6 +106,7 @@ function formOf({ request: { form } }) {
   return {
     domains: [domain, ...domainlist].join(','),
     path: form.path,
+    preset: 'none',
     phpVersion: form.version,
     database: login(form.datauser, form.datapassword),
     ftp: login(form.ftp === 'true' ? form.ftp_username : undefined, form.ftp_password),
@@ -151,7 +155,7 @@ describe.each([
       expect(standIn.calls.map(({ action }) => action)).not.toContain('AddSite');
       return;
     }
-    expect(await createSite(panel, form, watchedJob())).toEqual({ verified: true });
+    expect(await createSite(panel, form, watchedJob())).toMatchObject({ verified: true });
     const made = await readNewSite(panel, form.domains);
     expect(made).toMatchObject({ site: { path: form.path }, dropped: [] });
     expect(made.links.database).toHaveLength(Number(form.database.isWanted && outcome === 'makes all of it'));

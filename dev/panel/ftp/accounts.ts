@@ -30,6 +30,16 @@ export const passwordFields = (password: string) => ({
 export const shortPassword = (machine: Machine) =>
   failure(machine.say('Password must be at least [6] characters', 'FTP密码长度不能少于6位!'));
 
+export const refusalOfPassword = ({ release }: Machine, password: string) =>
+  release === 'baota-11.8' && !/^[a-z\d]{6,20}$/i.test(password)
+    ? failure('FTP密码必须为6-20位的字母和数字组合！不能包含特殊字符！')
+    : undefined;
+
+export const refusalOfName = ({ release }: Machine, name: string) =>
+  release === 'baota-11.8' && name.length > 20
+    ? failure('FTP用户名必须为3-20位的字母、数字或下划线组合！不能包含特殊字符！')
+    : undefined;
+
 export const giveToWww = (machine: Machine, path: string) =>
   machine.disk.makeFolder(path, { owner: 'www', group: 'www' });
 
@@ -73,6 +83,8 @@ export function addFtpAccount(machine: Machine, account: NewAccount) {
   const { name, password, ps, pid = 0, status = '1' } = account;
   const path = machine.isBaota ? account.path : account.path.replaceAll(' ', '');
   if (machine.disk.stat(path)?.kind !== 'file') giveToWww(machine, path);
+  const lateRefusal = refusalOfPassword(machine, password);
+  if (lateRefusal) return lateRefusal;
   ftpAccountsOf(machine).add({
     pid,
     name,

@@ -9,6 +9,8 @@ import {
   ftpAccountsOf,
   giveToWww,
   passwordFields,
+  refusalOfName,
+  refusalOfPassword,
   removeFtpAccount,
   shortPassword,
   type FtpRow,
@@ -23,12 +25,15 @@ const onAccount =
   (call, machine) => {
     const account = ftpAccountsOf(machine).get(call.need('id'));
     if (account?.name !== call.need(nameField)) return failure(machine.say('Failed to delete', '删除失败'));
-    return handle(account, call, machine);
+    const refusal = nameField === 'username' ? refusalOfName(machine, account.name) : undefined;
+    return refusal ?? handle(account, call, machine);
   };
 
 function setPassword(account: FtpRow, call: Call, machine: Machine) {
   const password = call.need('new_password').trim();
   if (password.length < 6) return shortPassword(machine);
+  const refusal = refusalOfPassword(machine, password);
+  if (refusal) return refusal;
   Object.assign(account, passwordFields(password));
   return saved(machine);
 }
@@ -113,7 +118,7 @@ export const ftp: Area = {
     for (const { folder, ...account } of demoAccounts) {
       addFtpAccount(machine, {
         ...account,
-        password: `StandIn-${account.name}`,
+        password: `StandIn${account.name.replace('_', '')}`,
         path: `/www/wwwroot/${folder}`,
       });
     }

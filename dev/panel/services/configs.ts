@@ -81,6 +81,8 @@ export function seedConfigs({ disk }: Machine) {
 }
 
 export const configJobs: Area['jobs'] = {
+  'applications.test': (params: { id: string }, machine) => ({ fault: testConfig(machine, params) }),
+
   async 'applications.reload'({ id, paths }: { id: string; paths: string[] }, machine, job) {
     const services: Record<string, Service> = machine.services;
     const service = services[id];

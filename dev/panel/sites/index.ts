@@ -1,7 +1,7 @@
 import type { Area } from '../area';
 import { perEdition } from '../editions';
-import { checkSite } from './check';
 import { domainRoutes } from './domains';
+import { siteJobs } from './jobs';
 import { lifecycleRoutes } from './lifecycle';
 import { nodeRoutes } from './nodeProjects';
 import { passwordRoutes } from './password';
@@ -24,9 +24,10 @@ export const sites: Area = {
     ...phpLimitRoutes,
     ...nodeRoutes,
   },
-  jobs: { 'sites.check': checkSite },
+  jobs: siteJobs,
   answerMs: {
     AddSite: perEdition(528, 784, 348),
+    SetPHPVersion: perEdition(168, 243, 98),
     SiteStop: perEdition(214, 212, 119),
     SiteStart: perEdition(214, 212, 119),
   },

@@ -13,11 +13,13 @@ import {
   logSiteWork,
   proxiesOf,
   proxiesOfSite,
+  redirectsOf,
+  redirectsOfSite,
   type Site,
   siteNamed,
   sitesOf,
 } from './state';
-import { configPath, refusalIfBroken, rewritePath } from './vhost';
+import { configPath, refusalIfBroken, rewritePath, ruleFolder } from './vhost';
 
 function complaintOf(
   machine: Machine,
@@ -81,9 +83,14 @@ const create: Handler = (call, machine) => {
   const rname = siteNamed(machine, name) ? `${name}_${port}` : name;
   // BaoTa keeps a site's file from sorting before its own 0.websocket.conf.
   const storedName = machine.isBaota && rname < '0.websocket' ? `1${rname}` : rname;
+  const isNewRoot = !machine.disk.exists(fields.path);
   const site = addSite(machine, { ...fields, name: storedName, rname, ps: call.need('ps') });
   for (const item of machine.disk.walk(site.path))
     if (item.name === '.user.ini') machine.disk.remove(item.path);
+  machine.disk.write(`${site.path}/.user.ini`, `open_basedir=${site.path}/:/tmp/`);
+  // An FTP account, if one is asked for, then gives it to www.
+  if (isNewRoot && machine.release === 'baota-11.8')
+    machine.disk.makeFolder(site.path, { owner: 'root', group: 'root' });
   const welcome = `${site.path}/index.html`;
   if (!machine.disk.exists(welcome))
     machine.disk.write(welcome, `<h1>${name}</h1>\n`, { owner: 'www', group: 'www' });
@@ -106,8 +113,11 @@ const remove: Handler = (call, machine) => {
   sitesOf(machine).remove(site.id);
   for (const { id } of domainsOfSite(machine, site.id)) domainsOf(machine).remove(id);
   for (const proxy of proxiesOfSite(machine, name)) proxiesOf(machine).delete(proxy);
-  for (const path of [configPath(name), rewritePath(name)]) disk.remove(path);
-  for (const log of disk.list('/www/wwwlogs')) if (log.name.startsWith(name)) disk.remove(log.path);
+  for (const redirect of redirectsOfSite(machine, name)) redirectsOf(machine).delete(redirect);
+  const ruleFolders = [ruleFolder('proxy', name), ruleFolder('redirect', name)];
+  for (const path of [configPath(name), rewritePath(name), ...ruleFolders]) disk.remove(path);
+  const logPrefix = machine.release === 'baota-11.8' ? `${name}-` : name;
+  for (const log of disk.list('/www/wwwlogs')) if (log.name.startsWith(logPrefix)) disk.remove(log.path);
 
   const isRootShared = sitesOf(machine).all.some(({ path }) => path === site.path);
   if (call.get('path') === '1' && !isRootShared) disk.remove(site.path);

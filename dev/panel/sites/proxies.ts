@@ -1,7 +1,8 @@
 import type { Handler } from '../area';
+import { PanelCrash } from '../core/call';
 import { failure, success } from '../core/replies';
 import { proxiesOf, proxiesOfSite } from './state';
-import { configError, writeSetting } from './vhost';
+import { configError, ruleFolder, rulePath, writeSetting } from './vhost';
 
 /** Nothing resolves names here, so one that starts with "nosuch" stands for those that nginx cannot find. */
 function upstreamError(target: string) {
@@ -9,6 +10,9 @@ function upstreamError(target: string) {
   if (Number(port) > 65535) return `invalid port in upstream "${host}:${port}"`;
   return host.startsWith('nosuch') && `host not found in upstream "${host}"`;
 }
+
+export const proxyRule = ({ proxydir, proxysite }: { proxydir: string; proxysite: string }) =>
+  `location ^~ ${proxydir} {\n    proxy_pass ${proxysite};\n}\n`;
 
 export const proxyRoutes: Record<string, Handler> = {
   '/site?action=GetProxyList': (call, machine) => proxiesOfSite(machine, call.need('sitename')),
@@ -43,6 +47,9 @@ export const proxyRoutes: Record<string, Handler> = {
     if (error) return configError(machine.say('Configuration ERROR', 'None'), error);
 
     proxiesOf(machine).add(proxy);
+    if (machine.release === 'baota-11.8' && !machine.disk.exists(ruleFolder('proxy', proxy.sitename)))
+      throw new PanelCrash();
+    machine.disk.write(rulePath('proxy', proxy.sitename, proxy.proxyname), proxyRule(proxy));
     if (proxy.proxydir === '/') writeSetting(machine, proxy.sitename, 'php', '00');
     return success(machine.say('Setup successfully!', '添加成功'));
   },
@@ -53,6 +60,7 @@ export const proxyRoutes: Record<string, Handler> = {
     );
     if (!proxy) return null;
     proxiesOf(machine).delete(proxy);
+    machine.disk.remove(rulePath('proxy', proxy.sitename, proxy.proxyname));
     return success(machine.say('Successfully deleted', '删除成功'));
   },
 };

@@ -40,8 +40,7 @@ const redirectIn = (call: Call, machine: Machine): Redirect => ({
   holdpath: Number(call.need('holdpath')),
 });
 
-const create: Handler = (call, machine) => {
-  const rule = redirectIn(call, machine);
+export function addRedirect(machine: Machine, rule: Redirect) {
   const { sitename: name, redirectname } = rule;
   if (redirectsOfSite(machine, name).some((other) => other.redirectname === redirectname)) {
     return failure(machine.say('Specified redirect name already exists', '指定重定向名称已存在'));
@@ -55,12 +54,13 @@ const create: Handler = (call, machine) => {
   // Only the site's own file is put back, and the failure is not reported.
   if (testNginx(machine)) editVhost(machine, name, () => before);
   return success(machine.say('Successfully created file!', '创建成功'));
-};
+}
 
 export const redirectRoutes: Record<string, Handler> = {
   '/site?action=GetRedirectList': (call, machine) => redirectsOfSite(machine, call.need('sitename')),
 
-  '/site?action=CreateRedirect': (call, machine) => refusalIfBroken(machine) ?? create(call, machine),
+  '/site?action=CreateRedirect': (call, machine) =>
+    refusalIfBroken(machine) ?? addRedirect(machine, redirectIn(call, machine)),
 
   '/site?action=DeleteRedirect'(call, machine) {
     const name = call.need('sitename');

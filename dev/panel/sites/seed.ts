@@ -1,7 +1,8 @@
 import type { Machine } from '../machine/machine';
 import { listeningPorts } from './nodeProjects';
+import { proxyRule } from './proxies';
 import { addSite, bindDomain, proxiesOf } from './state';
-import { rewritePath, TEMPLATE_FOLDER, writeSetting } from './vhost';
+import { rewritePath, rulePath, TEMPLATE_FOLDER, writeSetting } from './vhost';
 
 const SHOP_RULES = `location / {
     try_files $uri $uri/ /index.php?$query_string;
@@ -56,7 +57,7 @@ export function seedSites(machine: Machine) {
   machine.disk.generate('/www/server/panel/data/proxyfile.json', () =>
     JSON.stringify([...proxiesOf(machine)]),
   );
-  proxiesOf(machine).add({
+  const proxy = {
     proxyname: 'events',
     sitename: api.name,
     proxydir: '/events/',
@@ -64,5 +65,7 @@ export function seedSites(machine: Machine) {
     todomain: '$host',
     type: 1,
     advanced: 1,
-  });
+  };
+  proxiesOf(machine).add(proxy);
+  machine.disk.write(rulePath('proxy', api.name, proxy.proxyname), proxyRule(proxy));
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { matcherFor } from '../../panel/client/search';
+import { siteMatcher } from '../../panel/sites/search';
 import { usePanelPages } from '../panel/usePanelPages';
 import { usePanelQuery } from '../panel/usePanelQuery';
 import { hiddenProjectsQuery, sitePagesQuery } from '../../state/sites/queries';
@@ -14,9 +14,9 @@ export function useSiteList(search: string) {
   const hidden = usePanelQuery(hiddenProjectsQuery, { enabled: isAtEnd, staleTime: PROJECTS_FRESH_MS });
 
   const projects = useMemo(() => {
-    const isSought = matcherFor(search);
+    const isSought = siteMatcher(search);
     const known = (isAtEnd && hidden.data) || [];
-    return known.filter(({ label, note }) => isSought(`${label} ${note}`));
+    return known.filter((project) => isSought(project));
   }, [isAtEnd, hidden.data, search]);
   const data = useMemo(() => pages.data && [...pages.data, ...projects], [pages.data, projects]);
 

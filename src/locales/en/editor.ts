@@ -46,6 +46,7 @@ export const editor = {
   },
   templates: {
     title: 'Templates',
+    search: 'Search templates',
     about: 'A template replaces the whole text. You can undo that, and nothing changes until you save.',
   },
   conflict: {

@@ -19,20 +19,25 @@ export const ftp = {
     usernameHint: '3 to 16 characters from a–z, 0–9 and _',
     newPassword: 'New password',
     passwordHint: '8 or more characters',
-    keepPassword: 'Leave it empty to keep the present one.',
+    plainPasswordHint: '8 to 20 letters and digits',
+    keepPassword: 'Leave it empty to keep the current one.',
     newOwner: 'A new account makes www the owner of its folder. A missing folder is created.',
     movedOwner: 'The panel may make www the owner of the new folder. Files are not moved.',
   },
   rules: {
     passwordLength: 'Use 8 to 64 characters.',
+    passwordPlain: 'Use 8 to 20 letters and digits. This panel accepts no other characters.',
+    longName:
+      'This release of BaoTa cannot disable or delete an account whose name is over 20 characters. Change its password to lock it.',
     passwordAscii:
       'Use only English letters, digits and symbols: FTP programs differ in how they send others.',
     passwordAltered: 'The panel would alter a password that contains {{part}}. Leave that out.',
-    systemFolder: 'This is a system folder, and giving it to www could break the server.',
+    systemFolder:
+      'This folder belongs to the system or to all sites. Choose one site’s folder, or a new one.',
     taken: 'There is already an account named {{name}}.',
     notAFolder: '{{path}} is a file, not a folder.',
     passwordFirst:
-      'BaoTa sets the password again when the path changes, and would alter this one. Enter a new password too.',
+      'BaoTa sets the password again when the path changes, and cannot use this one. Enter a new password too.',
   },
   create: { action: 'Create FTP Account', title: 'Create FTP account {{name}}', done: 'Created {{name}}' },
   edit: {
@@ -40,8 +45,8 @@ export const ftp = {
     title: 'Edit FTP account {{name}}',
     done: 'Saved {{name}}',
     saved: {
-      password: 'The new password was saved before that.',
-      path: 'The new path was saved before that.',
+      password: '{{reason}}\nThe new password was saved before that.',
+      path: '{{reason}}\nThe new path was saved before that.',
     },
   },
   password: {

@@ -1,9 +1,15 @@
+import { nodeProjects } from './nodeProjects';
 import { siteCheck } from './siteCheck';
+import { siteRedirects } from './siteRedirects';
+import { siteServing } from './siteServing';
 import { siteSettings } from './siteSettings';
 
 export const sites = {
   ...siteSettings,
+  ...siteServing,
+  ...siteRedirects,
   ...siteCheck,
+  node: nodeProjects,
   count_one: '{{count}} site',
   count_other: '{{count}} sites',
   search: 'Search sites',
@@ -19,13 +25,22 @@ export const sites = {
   added: 'Added {{name}}',
   andMore: '{{first}} and {{more}} more',
   filesOfSite: 'Files of this site',
+  open: 'Open',
+  needsRunning: 'Start the site first.',
+  inConfig: 'Set by hand in the web server config',
   openBrowser: 'Open in browser',
   onlyWildcards: 'This site has only wildcard domains, so it has no address to open.',
   status: {
     running: 'running',
     stopped: 'stopped',
+    down: 'down',
+  },
+  switched: {
+    running: 'Running',
+    stopped: 'Stopped',
   },
   sections: {
+    addresses: 'Addresses',
     serving: 'Serving',
     data: 'Data',
     about: 'About',
@@ -38,7 +53,11 @@ export const sites = {
     created: 'Created {{name}}',
     partly: 'Site created in part',
     open: 'Open site',
-    usedRootQuestion: 'Use a folder that holds files?',
+    unchecked: 'The new site could not be read back, so its database, FTP account and preset may be missing.',
+    ownerFailed: 'The root could not be given to www, so PHP cannot write in it. {{reason}}',
+    presetFailed:
+      'The preset was not applied. Set the rewrite rules and the served folder yourself. {{reason}}',
+    usedRootQuestion: 'Use a folder that contains files?',
     usedRootMessage:
       'The new site will serve what is in {{path}}. The panel may delete the .user.ini files in it and in its subfolders, and adds pages such as index.html and 404.html where they are missing.',
     usedRootAction: 'Use this folder',
@@ -71,21 +90,35 @@ export const sites = {
     action: 'Delete site',
     job: 'Delete {{name}}',
     question: 'Delete {{name}}?',
-    message: 'It goes off the air, and its settings and logs are removed. This cannot be undone.',
+    message: 'It goes offline, and its settings and logs are deleted. This cannot be undone.',
+    messageKeepingLogs:
+      'It goes offline, and its settings are deleted. This cannot be undone. Its logs stay in /www/wwwlogs.',
     files: 'Also delete its files',
     database: 'Also delete its database',
-    ftp: 'Also delete its FTP account',
+    ftp_one: 'Also delete its FTP account',
+    ftp_other: 'Also delete its FTP accounts',
+    tasks_one: 'Also delete its scheduled task',
+    tasks_other: 'Also delete its scheduled tasks',
     checking: 'Checking…',
     unchecked: 'Could not be checked',
-    databaseMessage: 'This database and all its data are deleted together with {{name}}.',
+    databaseMessage:
+      'This database is deleted together with {{name}}, with its backup tasks and safety copies. A last backup of it is kept.',
     rootShared: '{{path}} stays: it shares files with {{site}}.',
-    rootUnsafe: '{{path}} stays: the panel cannot be trusted to delete this folder. Use Files.',
+    rootUnsafe: '{{path}} stays: the panel cannot safely delete this folder. Use Files.',
     alsoLinked: 'Also linked to this site, and kept: {{names}}',
-    losingLogs: 'The panel also deletes the logs of {{names}}, whose name starts the same way.',
     backingUp: 'Wait for this site’s backup to finish.',
-    changed:
-      'The site’s root, database or FTP account has changed, so nothing was deleted. Open Delete again.',
-    leftovers: '{{name}} is deleted, but the panel left {{left}}.',
+    changed: 'What belongs to this site has changed, so nothing was deleted. Open Delete again.',
+    things: {
+      files: 'the folder {{name}}',
+      database: 'the database {{name}}',
+      ftp: 'the FTP account {{name}}',
+      tasks: 'the task {{name}}',
+    },
+    partDone: 'Deleted {{thing}}',
+    partLeft: 'Could not delete {{thing}}: {{reason}}',
+    logsNotBack: 'The panel also deleted the logs of {{names}}, and they could not be put back. {{reason}}',
+    notDeleted: '{{name}} was not deleted.',
+    extrasUnknown: 'The connection was lost, so its database, FTP accounts and tasks may still be there.',
     done: 'Deleted {{name}}',
   },
   rules: {
@@ -100,12 +133,14 @@ export const sites = {
     onePortEach: 'A site can have {{domain}} on one port only.',
     onlyWildcards: 'Add a domain without *, for the site to be named after.',
     systemFolder:
-      'A site cannot live in this system folder. Use a folder of its own, such as one in /www/wwwroot.',
+      'A site cannot be in this system folder. Use a folder of its own, such as one in /www/wwwroot.',
     choosePhp: 'Choose one of the installed versions.',
     noDocument: 'Keep at least one document, such as index.html.',
     tooManyDocuments: 'List at most {{most}} documents.',
     document: '“{{name}}” is not a plain file name like index.html.',
     date: 'Choose a date.',
+    servedFolder:
+      'Use only letters, digits and . _ - in the name. The panel cannot serve a folder with other characters.',
     proxyTarget: 'Enter an http or https address without a query, such as http://127.0.0.1:3000.',
     proxyPath: 'Use a path of letters, digits and . _ - such as /api.',
     proxyHost: 'Enter a domain, or $host for the one that the visitor asked for.',

@@ -49,6 +49,7 @@ export const editor: Translation<typeof english> = {
   },
   templates: {
     title: '模板',
+    search: '搜索模板',
     about: '模板会替换全部内容。此操作可以撤销，保存之前不会生效。',
   },
   conflict: {

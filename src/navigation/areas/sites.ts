@@ -1,8 +1,10 @@
 import { CreateSiteScreen } from '../../screens/sites/CreateSiteScreen';
 import { SiteBackupsScreen } from '../../screens/backups/SiteBackupsScreen';
+import { NodeProjectScreen } from '../../screens/sites/NodeProjectScreen';
 import { SiteDetailScreen } from '../../screens/sites/SiteDetailScreen';
 import { SiteDomainsScreen } from '../../screens/sites/SiteDomainsScreen';
 import { SiteProxiesScreen } from '../../screens/sites/SiteProxiesScreen';
+import { SiteRedirectsScreen } from '../../screens/sites/SiteRedirectsScreen';
 import { SitesScreen } from '../../screens/sites/SitesScreen';
 import type { Area } from '../area';
 
@@ -12,6 +14,8 @@ export const sites: Area = {
     CreateSite: () => CreateSiteScreen,
     SiteDetail: () => SiteDetailScreen,
     SiteDomains: () => SiteDomainsScreen,
+    SiteRedirects: () => SiteRedirectsScreen,
+    NodeProject: () => NodeProjectScreen,
     SiteProxies: () => SiteProxiesScreen,
     SiteBackups: () => SiteBackupsScreen,
   },

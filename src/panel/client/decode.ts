@@ -9,7 +9,7 @@ const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 function messageOf(value: unknown): string {
-  if (isRecord(value)) return messageOf(value.result ?? value.msg);
+  if (isRecord(value)) return messageOf(value.result ?? value.msg ?? value.error_msg);
   if (Array.isArray(value)) return messageOf(value[0]);
   return typeof value === 'string' ? value : '';
 }

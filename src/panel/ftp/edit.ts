@@ -1,17 +1,17 @@
-import { msg, t, verbatim } from '../../locales';
-import { PanelError } from '../client/errors';
+import { msg } from '../../locales';
+import { FieldError, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
 import { sendNote } from '../client/table';
 import { writeAndVerify, type Changed } from '../client/writeAndVerify';
 import { readFtpPassword, type FtpAccount } from './accounts';
 import { inspectFolder, readFtpAccount, setFtpPassword, whileHashing } from './manage';
-import { alteredInPassword, ftpEditRule, type FtpAccountInput } from './rules';
+import { canBeSentAgain, ftpEditRule, type FtpAccountInput } from './rules';
 
 /** BaoTa's call sets the password too, and needs the folder to be there already. */
 async function sendPathToBaota(panel: Panel, { id, username }: FtpAccount, path: string, exists: boolean) {
   const password = await readFtpPassword(panel, id);
-  if (alteredInPassword.test(password)) throw new PanelError('invalid', msg('ftp.rules.passwordFirst'));
+  if (!canBeSentAgain(password, panel.edition)) throw new FieldError('password', msg('ftp.rules.passwordFirst'));
   if (!exists) await panel.write('/files?action=CreateDir', { path });
   return panel.write(
     '/ftp?action=SetUser',
@@ -50,9 +50,9 @@ export async function editFtpAccount(
   account: FtpAccount,
   input: FtpAccountInput,
 ): Promise<Changed> {
-  const wanted = parseOrThrow(ftpEditRule(account), input);
+  const wanted = parseOrThrow(ftpEditRule(account, panel.edition), input);
   const before = { ...account, password: '' };
-  const saved: string[] = [];
+  const saved: ('password' | 'path')[] = [];
   let isVerified = true;
 
   for (const [field, set] of setters) {
@@ -60,10 +60,11 @@ export async function editFtpAccount(
     try {
       if (!(await set(panel, account, wanted[field])).verified) isVerified = false;
     } catch (error) {
-      if (!(error instanceof PanelError)) throw error;
-      throw new PanelError(error.code, verbatim([error.message, ...saved].join('\n')), error.problem);
+      if (!(error instanceof PanelError) || saved.length === 0) throw error;
+      const whole = saved.reduce((reason, part) => msg(`ftp.edit.saved.${part}`, { reason }), error.reason);
+      throw new PanelError(error.code, whole, error.problem);
     }
-    if (field !== 'note') saved.push(t(`ftp.edit.saved.${field}`));
+    if (field !== 'note') saved.push(field);
   }
   return { verified: isVerified };
 }

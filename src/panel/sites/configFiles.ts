@@ -30,10 +30,11 @@ export async function findRewriteFiles(panel: Panel, { name }: Site) {
   const templateFolder = `${PANEL_FOLDER}/rewrite/${sitePath ? 'apache' : 'nginx'}`;
   return {
     path: sitePath ? `${sitePath.replace(/\/+$/, '')}/.htaccess` : vhostPath({ name }, 'rewrite'),
-    // "0.Current", in the panel's language, stands for the site's own rules.
+    // "0.Current", in the panel's language, stands for the site's own rules. The others have our presets.
     templates: rewrite
-      .filter((template) => !template.startsWith('0.'))
+      .filter((template) => !/^(0\..*|wordpress|laravel5|thinkphp)$/.test(template))
       .map((template) => ({ name: template, path: `${templateFolder}/${template}.conf` })),
+    dialect: sitePath ? ('apache' as const) : ('nginx' as const),
   };
 }
 

@@ -1,20 +1,25 @@
-import { msg, t } from '../../locales';
-import { PanelError } from '../client/errors';
+import { msg, t, type Message } from '../../locales';
+import { isOlderThan } from '../client/edition';
+import { FieldError, PanelError, reasonOf } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
-import { writeAndVerify } from '../client/writeAndVerify';
+import type { Changed } from '../client/writeAndVerify';
 import { createDatabase } from '../databases/manage';
 import { LOCALHOST } from '../databases/rules';
 import { findFolder, statPath } from '../files/listing';
+import { setPermissions } from '../files/permissions';
 import { realPath } from '../files/realPath';
 import { agreeOrCancel } from '../client/job';
 import { isBarredToSites } from '../files/systemFolders';
 import { createFtpAccount } from '../ftp/manage';
-import { formatDomain, isSameDomain, readableName, type Domain } from './domainNames';
+import { formatDomain, isSameDomain, readableDomain, readableName, type Domain } from './domainNames';
 import { domainsMissing, listDomains, refuseTakenDomains } from './domains';
 import { listLogins, readLinks } from './links';
+import { testBeforeWriting, writeLive } from './live';
 import { loginKinds, newSiteRule, type Login, type LoginKind, type NewSite } from './newSite';
+import { applyPreset } from './presets';
+import { deleteSite } from './remove';
 import { domainsIn, mainDomainIn } from './rules';
 import { searchSites, writeSite, type Site } from './sites';
 
@@ -35,18 +40,18 @@ async function sitesNamedAfter(panel: Panel, { name, port }: Domain) {
 
 async function refuseTakenName(panel: Panel, kind: LoginKind, { isWanted, name }: NewSite[LoginKind]) {
   if (isWanted && (await listLogins(panel, kind)).some((login) => login.name === name)) {
-    throw new PanelError('invalid', msg(`sites.${kind}.taken`, { name }));
+    throw new FieldError(`${kind}.name`, msg(`sites.${kind}.taken`, { name }));
   }
 }
 
 /** The panel would also take a file for a root, and follows a link to wherever it leads. */
 async function inspectRoot(panel: Panel, path: string) {
   const [entry, destination] = await Promise.all([statPath(panel, path), realPath(panel, path)]);
-  if (isBarredToSites(destination)) throw new PanelError('invalid', msg('sites.rules.systemFolder'));
-  if (!entry) return { isEmpty: true };
+  if (isBarredToSites(destination)) throw new FieldError('path', msg('sites.rules.systemFolder'));
+  if (!entry) return { isNew: true, isEmpty: true };
   const folder = await findFolder(panel, path);
-  if (!folder) throw new PanelError('invalid', msg('ftp.rules.notAFolder', { path }));
-  return { isEmpty: folder.total === 0 };
+  if (!folder) throw new FieldError('path', msg('ftp.rules.notAFolder', { path }));
+  return { isNew: false, isEmpty: folder.total === 0 };
 }
 
 /** With any of these left out, some edition crashes after it has made part of the site. */
@@ -73,13 +78,42 @@ function requestFor(site: NewSite, main: Domain) {
   };
 }
 
-/** Verifies the site alone. `readNewSite` tells which of its parts came with it. */
-export async function createSite(panel: Panel, typed: NewSite, job: Job) {
-  const site = parseOrThrow(newSiteRule, typed);
+/** BaoTa 11.8 leaves a new root to root, unless an FTP account came with it, and PHP then cannot write there. */
+async function giveRootToWww(panel: Panel, path: string, job: Job) {
+  if (panel.edition.family !== 'baota' || isOlderThan(panel.edition, '11.8')) return;
+  await setPermissions(panel, { path, owner: 'www', group: 'www' }, job);
+}
+
+/** Gives a warning for each step that fails, since the site is there by now. */
+async function setUp(panel: Panel, site: Site, { preset }: NewSite, isNewRoot: boolean, job: Job) {
+  const warnings: Message[] = [];
+  const warnOf = (step: 'owner' | 'preset') => (error: unknown) =>
+    warnings.push(msg(`sites.create.${step}Failed`, { reason: reasonOf(error) }));
+  if (isNewRoot) await giveRootToWww(panel, site.path, job).catch(warnOf('owner'));
+  if (preset !== 'none') await applyPreset(panel, site, preset, job).catch(warnOf('preset'));
+  return warnings;
+}
+
+function warningsOfParts(asked: NewSite, made: MadeSite) {
+  const warnings = missingLogins(asked, made).map((kind) => msg(`sites.${kind}.missing`, { name: asked[kind].name }));
+  const domains = made.dropped.map(readableDomain).join(', ');
+  return domains ? [...warnings, msg('sites.domains.notAdded', { domains })] : warnings;
+}
+
+export interface SiteCreated extends Changed {
+  made?: MadeSite;
+  /** Those of its warnings that `made` does not show. */
+  setupWarnings?: Message[];
+}
+
+/** Each part that is missing is a warning, so that it is told even if the form has been left. */
+export async function createSite(panel: Panel, typed: NewSite, job: Job): Promise<SiteCreated> {
+  const site = parseOrThrow(newSiteRule(panel.edition), typed);
   const main = mainDomainOf(site);
-  const [namesakes, root] = await Promise.all([
+  const [namesakes, root, config] = await Promise.all([
     sitesNamedAfter(panel, main),
     inspectRoot(panel, site.path),
+    testBeforeWriting(panel),
     refuseTakenDomains(panel, domainsIn(site.domains)),
     ...loginKinds.map((kind) => refuseTakenName(panel, kind, site[kind])),
   ]);
@@ -91,10 +125,22 @@ export async function createSite(panel: Panel, typed: NewSite, job: Job) {
       destructive: true,
     });
   }
-  return writeAndVerify({
+  const created = await writeLive(panel, job, {
+    config,
     send: () => writeSite(panel, 'AddSite', requestFor(site, main)),
     readBack: async () => (await sitesNamedAfter(panel, main)).length > namesakes.length,
+    async takeBack() {
+      const { site: newest, links } = await readNewSite(panel, site.domains);
+      if (!namesakes.some(({ id }) => id === newest.id)) await deleteSite(panel, newest, links, job);
+    },
   });
+
+  const made = await readNewSite(panel, site.domains).catch(() => undefined);
+  if (!made || namesakes.some(({ id }) => id === made.site.id)) {
+    return { verified: false, warnings: [msg('sites.create.unchecked')] };
+  }
+  const setupWarnings = [...(created.warnings ?? []), ...(await setUp(panel, made.site, site, root.isNew, job))];
+  return { ...created, made, setupWarnings, warnings: [...warningsOfParts(site, made), ...setupWarnings] };
 }
 
 /** What the server has of a site that was asked for. The panel drops a part that fails and says no more. */

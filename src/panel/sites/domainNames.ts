@@ -18,7 +18,8 @@ const RESERVED_PORTS = [
 ];
 
 const addressParts = /^(?:(https?):?\/\/+)?([^/?#:]*)(?::([^/?#]*))?(?:[/?#].*)?$/;
-const label = /^[a-z\d]([a-z\d-]{0,61}[a-z\d])?$/;
+// DNS, the panels and nginx all take an underscore.
+const label = /^\w([\w-]{0,61}\w)?$/;
 
 function isHostName(name: string) {
   const labels = name.replace(/^\*\./, '').split('.');

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-import { msg, t, verbatim } from '../../locales';
-import { hasCode, nullIfAbsent, PanelError } from '../client/errors';
+import { msg, verbatim } from '../../locales';
+import { FieldError, hasCode, nullIfAbsent, PanelError } from '../client/errors';
 import { numeric, text } from '../client/fields';
+import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
 import { plainText } from '../client/text';
-import { writeAndVerify } from '../client/writeAndVerify';
+import type { Changed } from '../client/writeAndVerify';
 import {
   formatDomain,
   HTTP_PORT,
@@ -15,9 +16,11 @@ import {
   readableName,
   type Domain,
 } from './domainNames';
+import { testBeforeWriting, writeLive } from './live';
 import { refuseBusyPorts } from './ports';
 import { domainListRule, domainsIn } from './rules';
-import { searchSites, writeSite, type Site } from './sites';
+import type { Setting } from './setting';
+import { requireSite, searchSites, writeSite, type Site, type SiteRef } from './sites';
 
 const domainRows = z.array(z.object({ id: numeric, pid: numeric, name: text, port: numeric }));
 
@@ -25,7 +28,7 @@ export const readBindings = (panel: Panel, siteId?: number) =>
   panel.read('/data?action=getData', { table: 'domain', list: 'True', search: siteId ?? '' }, domainRows);
 
 /** The one that the site is named after comes first, then the oldest. */
-export async function listDomains(panel: Panel, site: Site): Promise<Domain[]> {
+export async function listDomains(panel: Panel, site: SiteRef): Promise<Domain[]> {
   const rank = ({ id, name }: { id: number; name: string }) => (readableName(name) === site.label ? 0 : id);
   const rows = await readBindings(panel, site.id);
   return rows.sort((a, b) => rank(a) - rank(b)).map(({ name, port }) => ({ name, port }));
@@ -34,20 +37,25 @@ export async function listDomains(panel: Panel, site: Site): Promise<Domain[]> {
 export const domainsMissing = (wanted: Domain[], bound: Domain[]) =>
   wanted.filter((domain) => !bound.some((other) => isSameDomain(domain, other)));
 
-/** The panel would drop such a domain without a word, or stop halfway through the list. */
-export async function refuseTakenDomains(panel: Panel, wanted: Domain[]) {
+/** Why each of these cannot be had, where it cannot. The panel would drop it without a word, or stop halfway. */
+async function findTaken(panel: Panel, wanted: Domain[]) {
   const bindings = (await readBindings(panel).catch(nullIfAbsent)) ?? [];
   const served = new Set([HTTP_PORT, ...bindings.map(({ port }) => port)]);
   const newPorts = wanted.map(({ port }) => port).filter((port) => !served.has(port));
   await refuseBusyPorts(panel, newPorts);
 
-  const taken = bindings.find((binding) => wanted.some((domain) => isSameDomain(domain, binding)));
-  const owner = taken && (await searchSites(panel, taken.name)).find(({ id }) => id === taken.pid);
-  if (!taken || !owner) return;
-  throw new PanelError(
-    'invalid',
-    msg('sites.domains.taken', { domain: readableDomain(taken), site: owner.label }),
-  );
+  const clashes = bindings.filter((binding) => wanted.some((domain) => isSameDomain(domain, binding)));
+  const taken = clashes.map(async (domain) => {
+    const owner = (await searchSites(panel, domain.name)).find(({ id }) => id === domain.pid);
+    const words = owner && { domain: readableDomain(domain), site: owner.label };
+    return words ? [{ ...domain, reason: msg('sites.domains.taken', words) }] : [];
+  });
+  return (await Promise.all(taken)).flat();
+}
+
+export async function refuseTakenDomains(panel: Panel, wanted: Domain[]) {
+  const [taken] = await findTaken(panel, wanted);
+  if (taken) throw new FieldError('domains', taken.reason);
 }
 
 /** BaoTa answers for each domain, under no status of its own. */
@@ -56,40 +64,74 @@ const refusalsInReply = z
   .transform(({ domains }) => domains.filter(({ status }) => !status).map(({ msg }) => plainText(msg)))
   .catch([]);
 
-export async function addDomains(panel: Panel, site: Site, typed: string) {
-  const wanted = domainsIn(parseOrThrow(domainListRule, typed));
-  const readMissing = async () => domainsMissing(wanted, await listDomains(panel, site));
-
-  // Leaving out those that it has lets the same list be sent again after a failure halfway.
-  let missing = await readMissing();
-  if (missing.length === 0) throw new PanelError('invalid', msg('sites.domains.alreadyThere'));
-  await refuseTakenDomains(panel, missing);
-
-  const params = { id: site.id, webname: site.name, domain: missing.map(formatDomain).join(',') };
-  let reasons: string[] = [];
-  try {
-    return await writeAndVerify({
-      send: async () => (reasons = refusalsInReply.parse(await writeSite(panel, 'AddDomain', params))),
-      readBack: async () => (missing = await readMissing()).length === 0,
-    });
-  } catch (error) {
-    if (!hasCode(error, 'no-effect')) throw error;
-    const notAdded = t('sites.domains.notAdded', { domains: missing.map(readableDomain).join(', ') });
-    throw new PanelError('no-effect', verbatim([notAdded, ...reasons].join('\n')));
-  }
+async function sendDomains(panel: Panel, site: SiteRef, domains: Domain[]) {
+  const params = { id: site.id, webname: site.name, domain: domains.map(formatDomain).join(',') };
+  const refusals = refusalsInReply.parse(await writeSite(panel, 'AddDomain', params));
+  if (refusals.length > 0) throw new PanelError('rejected', verbatim(refusals.join('\n')));
 }
 
-export const removeDomain = (panel: Panel, site: Site, domain: Domain) =>
-  writeAndVerify({
+const sendRemoval = (panel: Panel, site: SiteRef, { name, port }: Domain) =>
+  writeSite(panel, 'DelDomain', { id: site.id, webname: site.name, domain: name, port });
+
+export interface DomainsAdded extends Changed {
+  added: Domain[];
+}
+
+/** Adds those that can be added, and warns of each of the others. */
+export async function addDomains(
+  panel: Panel,
+  site: SiteRef,
+  typed: string,
+  job: Job,
+): Promise<DomainsAdded> {
+  const wanted = domainsIn(parseOrThrow(domainListRule, typed));
+  const [bound, clashes, config] = await Promise.all([
+    listDomains(panel, site),
+    findTaken(panel, wanted),
+    testBeforeWriting(panel),
+  ]);
+  const taken = clashes.filter(({ pid }) => pid !== site.id);
+  const warnings = taken.map(({ reason }) => reason);
+  const free = domainsMissing(wanted, [...bound, ...taken]);
+  if (free.length === 0) throw new FieldError('domains', warnings[0] ?? msg('sites.domains.alreadyThere'));
+
+  let missing: Domain[] = [];
+  const hasAddedSome = async () =>
+    (missing = domainsMissing(free, await listDomains(panel, site))).length < free.length;
+  const changed = await writeLive(panel, job, {
+    config,
+    // A refusal of one domain leaves those before it in place.
     send: () =>
-      writeSite(panel, 'DelDomain', {
-        id: site.id,
-        webname: site.name,
-        domain: domain.name,
-        port: domain.port,
+      sendDomains(panel, site, free).catch(async (error: unknown) => {
+        if (!hasCode(error, 'rejected') || !(await hasAddedSome())) throw error;
+        warnings.push(error.reason);
       }),
-    readBack: async () => !(await listDomains(panel, site)).some((other) => isSameDomain(domain, other)),
+    readBack: hasAddedSome,
+    async takeBack() {
+      for (const domain of domainsMissing(free, missing)) await sendRemoval(panel, site, domain);
+    },
   });
+  const left = [...taken, ...missing].map(readableDomain).join(', ');
+  if (left) warnings.unshift(msg('sites.domains.notAdded', { domains: left }));
+  return {
+    ...changed,
+    added: domainsMissing(free, missing),
+    warnings: [...warnings, ...(changed.warnings ?? [])],
+  };
+}
+
+/** Whether the site has this domain. */
+export const domainSetting: Setting<{ site: SiteRef; domain: Domain }, boolean> = {
+  rule: z.boolean(),
+  read: async (panel, { site, domain }) =>
+    (await listDomains(panel, site)).some((one) => isSameDomain(domain, one)),
+  async prepare(panel, { site, domain }, isWanted) {
+    if (!isWanted) return () => sendRemoval(panel, site, domain);
+    await Promise.all([requireSite(panel, site), refuseTakenDomains(panel, [domain])]);
+    return () => sendDomains(panel, site, [domain]);
+  },
+  isRemoval: (isWanted) => !isWanted,
+};
 
 export function isCovered({ certificate }: Site, { name }: Domain) {
   const wildcard = name.replace(/^[^.]+/, '*');

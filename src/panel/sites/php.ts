@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
-import { msg, t } from '../../locales';
+import { msg, verbatim } from '../../locales';
 import { PanelError } from '../client/errors';
 import { text } from '../client/fields';
 import type { Panel } from '../client/panel';
-import { parseOrThrow } from '../client/rules';
-import { writeAndVerify } from '../client/writeAndVerify';
 import { phpVersionRule } from './rules';
-import { STATIC, writeSite, type Site } from './sites';
+import type { Setting } from './setting';
+import { requireSite, STATIC, writeSite, type SiteRef } from './sites';
 
 const versionsReply = z.array(z.object({ version: text })).transform((rows) =>
   rows
@@ -19,24 +18,31 @@ const versionsReply = z.array(z.object({ version: text })).transform((rows) =>
 /** The installed versions, newest first, and then `STATIC`. */
 export const listPhpVersions = (panel: Panel) => panel.read('/site?action=GetPHPVersion', {}, versionsReply);
 
-export function phpName(version: string) {
-  if (version === STATIC) return t('sites.php.static');
-  return /^\d+$/.test(version) ? `PHP ${version[0]}.${version.slice(1)}` : t('sites.php.custom');
+/** Whether it is one of the panel's PHPs, rather than none or one of the user's own. */
+export const isPanelPhp = (version: string) => version !== STATIC && /^\d+$/.test(version);
+
+export function phpLabel(version: string) {
+  if (isPanelPhp(version)) return verbatim(`PHP ${version[0]}.${version.slice(1)}`);
+  return msg(version === STATIC ? 'sites.php.static' : 'sites.php.custom');
 }
+
+export const phpName = (version: string) => phpLabel(version).text;
 
 const siteVersionReply = z.object({ phpversion: text }).transform(({ phpversion }) => phpversion);
 
-export const readPhpVersion = (panel: Panel, site: Site) =>
+export const readPhpVersion = (panel: Panel, site: SiteRef) =>
   panel.read('/site?action=GetSitePHPVersion', { siteName: site.name }, siteVersionReply);
 
-export async function setPhpVersion(panel: Panel, site: Site, chosen: string) {
-  const version = parseOrThrow(phpVersionRule, chosen);
-  // The panel accepts a version that is not installed, and the site then answers 502.
-  if (!(await listPhpVersions(panel)).includes(version)) {
-    throw new PanelError('invalid', msg('sites.php.notInstalled', { php: phpName(version) }));
-  }
-  return writeAndVerify({
-    send: () => writeSite(panel, 'SetPHPVersion', { siteName: site.name, version }),
-    readBack: async () => (await readPhpVersion(panel, site)) === version,
-  });
-}
+export const phpSetting: Setting<SiteRef, string> = {
+  rule: phpVersionRule,
+  read: readPhpVersion,
+  async prepare(panel, site, version) {
+    // The call goes by name, which a newer site may have taken over.
+    const [installed] = await Promise.all([listPhpVersions(panel), requireSite(panel, site)]);
+    // The panel accepts a version that is not installed, and the site then answers 502.
+    if (!installed.includes(version)) {
+      throw new PanelError('invalid', msg('sites.php.notInstalled', { php: phpLabel(version) }));
+    }
+    return () => writeSite(panel, 'SetPHPVersion', { siteName: site.name, version });
+  },
+};

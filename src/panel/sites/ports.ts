@@ -1,5 +1,5 @@
 import { msg } from '../../locales';
-import { nullIfAbsent, PanelError } from '../client/errors';
+import { FieldError, nullIfAbsent } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { readSystemFile } from '../system/systemFile';
 
@@ -14,5 +14,5 @@ export async function refuseBusyPorts(panel: Panel, ports: number[]) {
   );
   const busy = [...tables.join('\n').matchAll(listeningPort)].map(([, hex = '']) => parseInt(hex, 16));
   const port = ports.find((wanted) => busy.includes(wanted));
-  if (port) throw new PanelError('invalid', msg('sites.domains.portBusy', { port }));
+  if (port) throw new FieldError('domains', msg('sites.domains.portBusy', { port }));
 }

@@ -1,14 +1,35 @@
 import { z } from 'zod';
 
 import { msg } from '../../locales';
-import { PanelError } from '../client/errors';
-import { flag, optionalText, text } from '../client/fields';
+import { isOlderThan } from '../client/edition';
+import { FieldError, PanelError } from '../client/errors';
+import { flag, numeric, optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
 import { writeAndVerify } from '../client/writeAndVerify';
-import { readPhpVersion, setPhpVersion } from './php';
-import { newProxyRule, type NewProxy } from './proxyRules';
-import { readSite, STATIC, writeSite, type Site } from './sites';
+import { findFolder } from '../files/listing';
+import type { Setup } from '../system/setup';
+import { readSystemFile } from '../system/systemFile';
+import { writeConfigs } from './configEdits';
+import { PANEL_FOLDER } from './configFiles';
+import { phpSetting, readPhpVersion } from './php';
+import type { NewProxy } from './proxyRules';
+import { phpVersionRule } from './rules';
+import type { Setting, Write } from './setting';
+import { requireRunning, STATIC, writeSite, type Site, type SiteRef } from './sites';
+
+/** Undo stores this. */
+export const proxySchema = z.object({
+  name: z.string(),
+  path: z.string(),
+  target: z.string(),
+  sentHost: z.string(),
+  isOn: z.boolean(),
+  /** What only the panel's own form sets, such as caching. */
+  options: z.object({ cache: z.number(), cachetime: z.number(), subfilter: z.string() }),
+});
+
+export type SiteProxy = z.infer<typeof proxySchema>;
 
 const proxyRow = z
   .object({
@@ -17,75 +38,116 @@ const proxyRow = z
     proxysite: text,
     todomain: optionalText,
     type: flag.catch(true),
+    cache: numeric.catch(0),
+    cachetime: numeric.catch(1),
+    subfilter: z.array(z.unknown()).catch([]),
   })
-  .transform((row) => ({
+  .transform(({ cache, cachetime, subfilter, ...row }): SiteProxy => ({
     name: row.proxyname,
     path: row.proxydir,
     target: row.proxysite,
     sentHost: row.todomain,
     isOn: row.type,
+    options: { cache, cachetime, subfilter: JSON.stringify(subfilter) },
   }));
-
-export type SiteProxy = z.infer<typeof proxyRow>;
 
 export const coversSite = ({ path }: Pick<SiteProxy, 'path'>) => path === '/';
 
-export const listProxies = (panel: Panel, site: Site) =>
+/** The panel writes no Host header into Apache's rule. */
+export const sendsHostHeader = (setup?: Setup) => setup !== undefined && setup.webServer !== 'apache';
+
+export const listProxies = (panel: Panel, site: SiteRef) =>
   panel.read('/site?action=GetProxyList', { sitename: site.name }, z.array(proxyRow));
 
-/** The panel forgets the PHP version that a proxy on `/` turns off, so the proxy's name keeps it. */
-function nameFor(proxy: NewProxy, site: Site, others: SiteProxy[]) {
-  if (coversSite(proxy)) return `site-was-php-${site.phpVersion}`;
-  let number = 1;
-  while (others.some(({ name }) => name === `path-${number}`)) number += 1;
-  return `path-${number}`;
+const proxyRecords = z.array(z.object({ sitename: text, proxydir: text, type: flag.catch(true) }));
+
+/** The names of the sites that are proxied whole, which the site list calls "Static". One read covers them all. */
+export async function listProxiedSites(panel: Panel) {
+  const file = await readSystemFile(panel, `${PANEL_FOLDER}/data/proxyfile.json`);
+  const records = proxyRecords.parse(JSON.parse(file || '[]'));
+  return records.filter(({ proxydir, type }) => proxydir === '/' && type).map(({ sitename }) => sitename);
 }
+
+/** The panel forgets the PHP version that a proxy on `/` turns off, so the proxy's name keeps it. */
+export const newProxy = (site: Site, typed: NewProxy): SiteProxy => ({
+  ...typed,
+  name: coversSite(typed) ? `site-was-php-${site.phpVersion}` : `path-${Date.now()}`,
+  isOn: true,
+  options: { cache: 0, cachetime: 1, subfilter: '[]' },
+});
 
 /** What the site ran before this proxy, or else the newest installed: never source served as text by default. */
 export function phpVersionBefore({ name }: SiteProxy, installed: string[]) {
   return installed.find((version) => name === `site-was-php-${version}`) ?? installed[0] ?? STATIC;
 }
 
-export async function addProxy(panel: Panel, known: Site, typed: NewProxy) {
-  const proxy = parseOrThrow(newProxyRule, typed);
-  const [site, others] = await Promise.all([readSite(panel, known), listProxies(panel, known)]);
-  // A stopped site's includes are commented out, so a bad target would pass the test and fail at its start.
-  if (site?.status !== 'running') throw new PanelError('invalid', msg('sites.proxies.needsRunning'));
-  if (others.some(({ path }) => path === proxy.path)) {
-    throw new PanelError('invalid', msg('sites.proxies.pathTaken', { path: proxy.path }));
-  }
+interface ProxySubject {
+  site: SiteRef;
+  proxy: SiteProxy;
+  /** What the site runs without the proxy. It matters for a proxy on `/` only. */
+  phpVersion: string;
+}
 
-  const name = nameFor(proxy, site, others);
+const ruleFolder = ({ name }: SiteRef) => `${PANEL_FOLDER}/vhost/nginx/proxy/${name}`;
+
+/** Without that folder, this release lists the proxy and then crashes before it writes the rule. */
+const needsRuleFolder = ({ edition }: Panel) => edition.family === 'baota' && !isOlderThan(edition, '11.8');
+
+async function prepareAddition(panel: Panel, { site, proxy, phpVersion }: ProxySubject): Promise<Write> {
+  const [others, current] = await Promise.all([listProxies(panel, site), requireRunning(panel, site)]);
+  if (others.some(({ path }) => path === proxy.path)) {
+    throw new FieldError('path', msg('sites.proxies.pathTaken', { path: proxy.path }));
+  }
+  if (coversSite(proxy) && current.phpVersion !== phpVersion) {
+    throw new PanelError('invalid', msg('sites.live.changedMeanwhile'));
+  }
   const params = {
+    ...proxy.options,
     sitename: site.name,
-    proxyname: name,
+    proxyname: proxy.name,
     proxydir: proxy.path,
     proxysite: proxy.target,
     todomain: proxy.sentHost,
-    type: 1,
-    cache: 0,
-    cachetime: 1,
+    type: Number(proxy.isOn),
     advanced: coversSite(proxy) ? 0 : 1,
-    subfilter: '[]',
   };
-  return writeAndVerify({
-    send: () => writeSite(panel, 'CreateProxy', params),
-    readBack: async () => (await listProxies(panel, site)).some((listed) => listed.name === name),
-  });
+  return async (job) => {
+    if (needsRuleFolder(panel)) await writeConfigs(panel, { folders: [ruleFolder(site)] }, job);
+    await writeSite(panel, 'CreateProxy', params);
+  };
 }
 
-/** Without PHP, the web server would hand out `.php` files as source from the moment the proxy is gone. */
-async function restorePhp(panel: Panel, site: Site, version: string) {
-  if (version === STATIC || (await readPhpVersion(panel, site)) !== STATIC) return;
-  const restored = await setPhpVersion(panel, site, version);
-  if (!restored.verified) throw new PanelError('failed', msg('sites.proxies.phpUnconfirmed'));
+async function prepareRemoval(panel: Panel, { site, proxy, phpVersion }: ProxySubject): Promise<Write> {
+  const remove = () => writeSite(panel, 'RemoveProxy', { sitename: site.name, proxyname: proxy.name });
+  if (!coversSite(proxy) || phpVersion === STATIC || (await readPhpVersion(panel, site)) !== STATIC)
+    return remove;
+
+  // Without PHP, the web server would hand out `.php` files as source from the moment the proxy is gone.
+  const restorePhp = await phpSetting.prepare(panel, site, parseOrThrow(phpVersionRule, phpVersion));
+  return async (job) => {
+    const restored = await writeAndVerify({
+      send: () => restorePhp(job),
+      readBack: async () => (await readPhpVersion(panel, site)) === phpVersion,
+    });
+    if (!restored.verified) throw new PanelError('failed', msg('sites.proxies.phpUnconfirmed'));
+    await remove();
+  };
 }
 
-/** A proxy on `/` needs the `phpVersion` that the site is to run afterwards. */
-export async function removeProxy(panel: Panel, site: Site, proxy: SiteProxy, phpVersion = '') {
-  if (coversSite(proxy)) await restorePhp(panel, site, phpVersion);
-  return writeAndVerify({
-    send: () => writeSite(panel, 'RemoveProxy', { sitename: site.name, proxyname: proxy.name }),
-    readBack: async () => !(await listProxies(panel, site)).some(({ name }) => name === proxy.name),
-  });
-}
+/** Whether the site has this proxy. */
+export const proxySetting: Setting<ProxySubject, boolean> = {
+  rule: z.boolean(),
+  read: async (panel, { site, proxy }) =>
+    (await listProxies(panel, site)).some(({ name }) => name === proxy.name),
+  prepare: (panel, subject, isWanted) => (isWanted ? prepareAddition : prepareRemoval)(panel, subject),
+  isRemoval: (isWanted) => !isWanted,
+  async findHarm(panel, { site }) {
+    if (!needsRuleFolder(panel)) return undefined;
+    const [proxies, rules] = await Promise.all([
+      listProxies(panel, site),
+      findFolder(panel, ruleFolder(site)),
+    ]);
+    const hasEveryRule = (rules?.total ?? 0) >= proxies.filter(({ isOn }) => isOn).length;
+    return hasEveryRule ? undefined : msg('sites.proxies.notApplied');
+  },
+};

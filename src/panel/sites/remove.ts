@@ -1,120 +1,117 @@
-import { msg, t, verbatim } from '../../locales';
-import { hasCode, PanelError } from '../client/errors';
+import { msg, type Message } from '../../locales';
+import { hasCode, PanelError, reasonOf } from '../client/errors';
+import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
-import { absolutePathRule, parseOrThrow } from '../client/rules';
-import { writeAndVerify } from '../client/writeAndVerify';
+import type { Changed } from '../client/writeAndVerify';
+import { readDependants, removeDatabase } from '../databases/deletion';
+import { findDatabase } from '../databases/list';
 import { statPath } from '../files/listing';
-import { isWithin } from '../files/paths';
-import { realPathFinder } from '../files/realPath';
-import { isBarredToSites } from '../files/systemFolders';
-import { readLinks } from './links';
-import { loginKinds } from './newSite';
-import { listHiddenProjects } from './projects';
-import { siteRootRule } from './rules';
-import { listAllSites, readSite, type Site } from './sites';
+import { deleteFtpAccount } from '../ftp/manage';
+import { deleteTask } from '../tasks/control';
+import { testBeforeWriting, writeLive } from './live';
+import { keepLogs, namesLosingLogs, returnLogs } from './neighbourLogs';
+import { planRemoval, readSiteAmongOthers, siteParts, type Dependants, type SitePart } from './removalPlan';
+import { readSite, refOf, type SiteRef } from './sites';
 
-export const siteParts = ['files', ...loginKinds] as const;
-export type SitePart = (typeof siteParts)[number];
+export const SITE_DELETION = 'site-deletion';
 
-/** What is to go with a site, each by the path or name that the user was shown. */
-export type Extras = Partial<Record<SitePart, string>>;
+export type Extras = Partial<Dependants>;
 
-function overlaps(root: string, other: string) {
-  const [one, two] = [root, other].map((path) => absolutePathRule.safeParse(path).data);
-  return one !== undefined && two !== undefined && (isWithin(one, two) || isWithin(two, one));
+/** Gives the other sites. */
+async function refuseIfChanged(panel: Panel, site: SiteRef, extras: Extras) {
+  if (!siteParts.some((part) => extras[part]?.length)) return (await readSiteAmongOthers(panel, site)).others;
+  const { dependants, rootStays, others } = await planRemoval(panel, site);
+  if (extras.files?.length && rootStays) throw new PanelError('invalid', rootStays);
+  const isAsShown = (part: SitePart) =>
+    (extras[part] ?? []).every(({ id, name }) =>
+      dependants[part].some((now) => now.id === id && now.name === name),
+    );
+  if (!siteParts.every(isAsShown)) throw new PanelError('invalid', msg('sites.remove.changed'));
+  return others;
 }
 
-type Root = Pick<Site, 'path' | 'label'>;
+type Deleter = (panel: Panel, item: { id: number; name: string }, job: Job) => Promise<Changed>;
 
-const neighbourOf = (root: string, others: Root[]) => others.find(({ path }) => overlaps(root, path));
+/** `DeleteSite` can take these too, but says nothing when one fails. Only the files go with that call. */
+const deleters: Record<SitePart, Deleter> = {
+  async files(panel, { name: path }) {
+    if (await statPath(panel, path)) throw new PanelError('no-effect');
+    return { verified: true };
+  },
+  async database(panel, named, job) {
+    const database = await findDatabase(panel, named);
+    if (!database) return { verified: true };
+    return removeDatabase(panel, job, database, await readDependants(panel, database));
+  },
+  ftp: (panel, { id, name }) => deleteFtpAccount(panel, { id, username: name }),
+  tasks: (panel, { id }) => deleteTask(panel, id),
+};
 
-/** Why the site's root must stay, if it must. The panel would delete another site's files with it. */
-export function reasonToKeepRoot({ path }: Pick<Site, 'path'>, others: Root[]) {
-  const neighbour = neighbourOf(path, others);
-  if (neighbour) return t('sites.remove.rootShared', { path, site: neighbour.label });
-  return siteRootRule.safeParse(path).success ? null : t('sites.remove.rootUnsafe', { path });
-}
-
-/** Links can make one folder of two roots that look unrelated. */
-async function reasonBehindLinks(panel: Panel, { path }: Root, others: Root[]) {
-  const realPath = realPathFinder(panel);
-  // A root that cannot be followed, such as a proxy's empty one, is compared as it is written.
-  async function follow(root: string) {
-    try {
-      return await realPath(parseOrThrow(absolutePathRule, root));
-    } catch (error) {
-      if (hasCode(error, 'invalid', 'failed')) return root;
-      throw error;
+async function deleteExtras(panel: Panel, extras: Extras, deleted: Changed, job: Job): Promise<Changed> {
+  let whole = deleted;
+  const warnings = [...(deleted.warnings ?? [])];
+  const details: Message[] = [];
+  for (const part of siteParts) {
+    for (const item of extras[part] ?? []) {
+      const thing = msg(`sites.remove.things.${part}`, { name: item.name });
+      try {
+        const result = await deleters[part](panel, item, job);
+        whole = { ...whole, ...result, verified: whole.verified && result.verified };
+        warnings.push(...(result.warnings ?? []));
+        if (result.verified) details.push(msg('sites.remove.partDone', { thing }), ...(result.details ?? []));
+      } catch (error) {
+        warnings.push(msg('sites.remove.partLeft', { thing, reason: reasonOf(error) }));
+      }
     }
   }
-  const [real, realOthers] = await Promise.all([
-    follow(path),
-    Promise.all(others.map(async (other) => ({ label: other.label, path: await follow(other.path) }))),
+  return { ...whole, warnings, details };
+}
+
+async function keepingLogs(
+  panel: Panel,
+  site: SiteRef,
+  names: string[],
+  remove: () => Promise<Changed>,
+  job: Job,
+) {
+  await job.saveCheckpoint(SITE_DELETION, refOf(site));
+  await keepLogs(panel, site, names, job);
+  const warnings: Message[] = [];
+  const deleted = await remove().finally(() =>
+    returnLogs(panel, site, job).catch((error: unknown) => {
+      // After a lost link, the checkpoint has them put back.
+      if (hasCode(error, 'no-access', 'unknown')) throw error;
+      warnings.push(msg('sites.remove.logsNotBack', { names: names.join(', '), reason: reasonOf(error) }));
+    }),
+  );
+  return { ...deleted, warnings: [...(deleted.warnings ?? []), ...warnings] };
+}
+
+export async function deleteSite(panel: Panel, site: SiteRef, extras: Extras, job: Job) {
+  const [others, config] = await Promise.all([
+    refuseIfChanged(panel, site, extras),
+    testBeforeWriting(panel, { isRemoval: true }),
   ]);
-  const neighbour = neighbourOf(real, [...others, ...realOthers]);
-  if (neighbour) return t('sites.remove.rootShared', { path, site: neighbour.label });
-  return isBarredToSites(real) ? t('sites.remove.rootUnsafe', { path }) : null;
+  const params = { id: site.id, webname: site.name, ...(extras.files?.length && { path: 1 }) };
+  const remove = () =>
+    writeLive(panel, job, {
+      config,
+      send: () => panel.write('/site?action=DeleteSite', params, { pace: 'long' }),
+      readBack: async () => (await readSite(panel, site)) === null,
+    });
+
+  const endangered = namesLosingLogs(panel, site, others);
+  const deleted = await (endangered.length > 0
+    ? keepingLogs(panel, site, endangered, remove, job)
+    : remove());
+  return deleteExtras(panel, extras, deleted, job);
 }
 
-/** What each option would take. Of several databases or FTP accounts, the panel deletes only the oldest. */
-export async function planRemoval(panel: Panel, { id }: Site) {
-  const [sites, projects, links] = await Promise.all([
-    listAllSites(panel),
-    listHiddenProjects(panel),
-    readLinks(panel, id),
-  ]);
-  const site = sites.find((listed) => listed.id === id);
-  if (!site) throw new PanelError('invalid', msg('sites.gone'));
-  const others = [...sites, ...projects].filter((other) => other.id !== id);
-  const named: Extras = { files: site.path, database: links.database[0]?.name, ftp: links.ftp[0]?.name };
-  return {
-    named,
-    rootStays: reasonToKeepRoot(site, others) ?? (await reasonBehindLinks(panel, site, others)),
-    alsoLinked: loginKinds.flatMap((kind) => links[kind].slice(1).map(({ name }) => name)),
-    /** The panel deletes every log whose name starts with the site's. */
-    losingLogs: others.filter(({ name }) => name.startsWith(site.name)).map(({ label }) => label),
-  };
-}
-
-async function refuseIfChanged(panel: Panel, site: Site, extras: Extras) {
-  const { named, rootStays } = await planRemoval(panel, site);
-  if (extras.files && rootStays) throw new PanelError('invalid', verbatim(rootStays));
-  if (siteParts.some((part) => extras[part] && extras[part] !== named[part])) {
-    throw new PanelError('invalid', msg('sites.remove.changed'));
-  }
-}
-
-async function readLeftovers(panel: Panel, site: Site, extras: Extras) {
-  const [root, links] = await Promise.all([
-    extras.files && statPath(panel, extras.files),
-    readLinks(panel, site.id),
-  ]);
-  const logins = loginKinds.flatMap((kind) => links[kind].filter(({ name }) => name === extras[kind]));
-  return [...(root ? [extras.files] : []), ...logins.map(({ name }) => name)];
-}
-
-export async function deleteSite(panel: Panel, site: Site, extras: Extras) {
-  const hasExtras = siteParts.some((part) => extras[part]);
-  if (hasExtras) await refuseIfChanged(panel, site, extras);
-
-  const params = {
-    id: site.id,
-    webname: site.name,
-    ...(extras.files && { path: 1 }),
-    ...(extras.database && { database: 1 }),
-    ...(extras.ftp && { ftp: 1 }),
-  };
-  const deleted = await writeAndVerify({
-    send: () => panel.write('/site?action=DeleteSite', params, { pace: 'long' }),
-    readBack: async () => (await readSite(panel, site)) === null,
-  });
-
-  const left = hasExtras ? await readLeftovers(panel, site, extras).catch(() => null) : [];
-  if (deleted.verified && left?.length) {
-    throw new PanelError(
-      'no-effect',
-      msg('sites.remove.leftovers', { name: site.label, left: left.join(', ') }),
-    );
-  }
-  return { verified: deleted.verified && left !== null };
+/** After a lost link: other sites' logs may still have to be put back. */
+export async function resumeDeletion(panel: Panel, site: SiteRef, job: Job): Promise<Changed> {
+  const isGone = async () => (await readSite(panel, site)) === null || undefined;
+  const wasDeleted = await panel.poll(isGone, { attempts: 3, intervalMs: 2000 });
+  await returnLogs(panel, site, job);
+  if (!wasDeleted) throw new PanelError('failed', msg('sites.remove.notDeleted', { name: site.label }));
+  return { verified: true, warnings: [msg('sites.remove.extrasUnknown')] };
 }

@@ -1,47 +1,51 @@
 import { z } from 'zod';
 
 import type { Panel } from '../client/panel';
-import { parseOrThrow, noteRule } from '../client/rules';
+import { noteRule } from '../client/rules';
 import { sendNote } from '../client/table';
-import { writeAndVerify } from '../client/writeAndVerify';
 import { documentsRule, expiryRule } from './rules';
-import { readSite, writeSite, type Site } from './sites';
+import { forgetServedFolder, servedFolderIn } from './servedFolder';
+import type { Setting } from './setting';
+import { requireSite, writeSite, type Site, type SiteRef } from './sites';
+import { readVhost } from './vhost';
 
 const NEVER = '0000-00-00';
 
-export const setStatus = (panel: Panel, site: Site, status: Site['status']) =>
-  writeAndVerify({
-    send: () =>
-      writeSite(panel, status === 'running' ? 'SiteStart' : 'SiteStop', { id: site.id, name: site.name }),
-    readBack: async () => (await readSite(panel, site))?.status === status,
-  });
+export const statusSetting: Setting<SiteRef, Site['status']> = {
+  rule: z.enum(['running', 'stopped']),
+  read: async (panel, site) => (await requireSite(panel, site)).status,
+  async prepare(panel, site, status) {
+    const params = { id: site.id, name: site.name };
+    if (status === 'running') return () => writeSite(panel, 'SiteStart', params);
+    const isBaota = panel.edition.family === 'baota';
+    const servesRoot = isBaota && servedFolderIn(await readVhost(panel, site), site) === '/';
+    return (job) =>
+      Promise.all([writeSite(panel, 'SiteStop', params), servesRoot && forgetServedFolder(panel, site, job)]);
+  },
+};
 
-export async function setExpiry(panel: Panel, site: Site, day: string | null) {
-  const expiry = parseOrThrow(expiryRule, day);
-  return writeAndVerify({
-    send: () => writeSite(panel, 'SetEdate', { id: site.id, edate: expiry ?? NEVER }),
-    readBack: async () => (await readSite(panel, site))?.expiry === expiry,
-  });
-}
+export const expirySetting: Setting<SiteRef, string | null> = {
+  rule: expiryRule,
+  isRecord: true,
+  read: async (panel, site) => (await requireSite(panel, site)).expiry,
+  prepare: (panel, site, day) => () => writeSite(panel, 'SetEdate', { id: site.id, edate: day ?? NEVER }),
+};
 
-export async function setSiteNote(panel: Panel, site: Site, typed: string) {
-  const note = parseOrThrow(noteRule, typed);
-  return writeAndVerify({
-    send: () => sendNote(panel, 'sites', site.id, note),
-    readBack: async () => (await readSite(panel, site))?.note === note,
-  });
-}
+export const noteSetting: Setting<SiteRef, string> = {
+  rule: noteRule,
+  isRecord: true,
+  read: async (panel, site) => (await requireSite(panel, site)).note,
+  prepare: (panel, site, note) => () => sendNote(panel, 'sites', site.id, note),
+};
 
 const documentsReply = z.string().transform((list) => [...new Set(list.match(/[^\s,]+/g))]);
 
 /** The files that the web server looks for in a folder, in the order in which it tries them. */
-export const readDocuments = (panel: Panel, { id }: Site) =>
+export const readDocuments = (panel: Panel, { id }: SiteRef) =>
   panel.read('/site?action=GetIndex', { id }, documentsReply);
 
-export async function setDocuments(panel: Panel, site: Site, names: string[]) {
-  const list = parseOrThrow(documentsRule, names).join(',');
-  return writeAndVerify({
-    send: () => writeSite(panel, 'SetIndex', { id: site.id, Index: list }),
-    readBack: async () => (await readDocuments(panel, site)).join(',') === list,
-  });
-}
+export const documentsSetting: Setting<SiteRef, string[]> = {
+  rule: documentsRule,
+  read: readDocuments,
+  prepare: (panel, site, names) => () => writeSite(panel, 'SetIndex', { id: site.id, Index: names.join(',') }),
+};

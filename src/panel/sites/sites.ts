@@ -6,9 +6,8 @@ import { PanelError } from '../client/errors';
 import { escapedText, numeric, optionalText, text } from '../client/fields';
 import type { Params } from '../client/http';
 import type { Panel } from '../client/panel';
-import { tidy } from '../client/rules';
-import { readTablePage, readWholeTable, type Page } from '../client/table';
-import { parseDomain, readableName } from './domainNames';
+import { readTablePage, readWholeTable } from '../client/table';
+import { readableName } from './domainNames';
 
 /** The panel's version code for a site without PHP. */
 export const STATIC = '00';
@@ -70,24 +69,22 @@ export const siteRow = z
   }));
 
 export type Site = z.infer<typeof siteRow>;
+
+/** As much of a site as a change needs. Undo and checkpoints store it. */
+export const siteRefSchema = z.object({ id: z.number(), name: z.string(), label: z.string(), path: z.string() });
+export type SiteRef = z.infer<typeof siteRefSchema>;
+export const refOf = (site: SiteRef) => siteRefSchema.parse(site);
+
 export type Certificate = NonNullable<Site['certificate']>;
 
 /** The panel matches only the first word of a search, and never finds a name by a word that holds `_`. */
-function searchWord(typed: string) {
-  const domain = parseDomain(typed);
-  const words = ('name' in domain ? domain.name : tidy(typed)).split(/[^\p{L}\p{N}.-]+/u);
-  return words.reduce((longest, word) => (word.length > longest.length ? word : longest));
-}
+const searchWord = (typed: string) =>
+  typed.split(/[^\p{L}\p{N}.-]+/u).reduce((longest, word) => (word.length > longest.length ? word : longest));
 
 const sitesTable = (search = '') => ({ table: 'sites', type: -1, search: searchWord(search) });
 
-export async function listSites(panel: Panel, search: string, page: number): Promise<Page<Site>> {
-  const params = sitesTable(search);
-  // Given no word, the panel would list every site.
-  return search && !params.search
-    ? { rows: [], total: 0, hasMore: false }
-    : readTablePage(panel, params, siteRow, page);
-}
+export const listSitePage = (panel: Panel, word: string, page: number) =>
+  readTablePage(panel, sitesTable(word), siteRow, page);
 
 export const listAllSites = (panel: Panel) => readWholeTable(panel, sitesTable(), siteRow);
 
@@ -104,6 +101,13 @@ export async function readSite(panel: Panel, { id, name }: Pick<Site, 'id' | 'na
 export async function requireSite(panel: Panel, site: Pick<Site, 'id' | 'name'>) {
   const found = await readSite(panel, site);
   if (!found) throw new PanelError('failed', msg('sites.gone'));
+  return found;
+}
+
+/** A stopped site's includes are commented out: a new rule would go untested, and a new root would serve PHP source. */
+export async function requireRunning(panel: Panel, site: SiteRef) {
+  const found = await requireSite(panel, site);
+  if (found.status !== 'running') throw new PanelError('invalid', msg('sites.needsRunning'));
   return found;
 }
 

@@ -1,21 +1,25 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Dialog } from '../../components/Dialog';
 import { useDialog } from '../../components/DialogHost';
+import { TextField } from '../../components/form/TextField';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Warning } from '../../components/Warning';
 import { usePanelGetter } from '../../hooks/panel/useServer';
 import { useText } from '../../locales/useText';
+import { matcherFor } from '../../panel/client/search';
 import { openText } from '../../panel/editor/open';
 import { usePalette } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 import { withoutBom } from '../../utils/edits';
 import { errorMessage } from '../../utils/errorMessage';
+import type { Template } from './routes';
 
 interface Props {
-  templates: { name: string; path: string }[];
+  templates: Template[];
   onChosen: (text: string) => void;
 }
 
@@ -24,14 +28,18 @@ export function TemplateDialog({ templates, onChosen }: Props) {
   const dialog = useDialog();
   const { icon: spinnerColor } = usePalette();
   const getPanel = usePanelGetter();
+  const [search, setSearch] = useState('');
+  const isSought = matcherFor(search);
+  const shown = templates.filter(({ name }) => isSought(name));
   const reading = useMutation({
-    mutationFn: (path: string) => openText(getPanel(), path),
+    mutationFn: async (template: Template) =>
+      'text' in template ? template : openText(getPanel(), template.path),
     networkMode: 'always',
   });
 
   // Only the last choice counts, and none once the dialog is closed.
-  const choose = (path: string) =>
-    reading.mutate(path, {
+  const choose = (template: Template) =>
+    reading.mutate(template, {
       onSuccess({ text }) {
         onChosen(withoutBom(text));
         dialog.close();
@@ -41,19 +49,21 @@ export function TemplateDialog({ templates, onChosen }: Props) {
   return (
     <Dialog title={t('editor.templates.title')}>
       <Text tone="muted">{t('editor.templates.about')}</Text>
+      <TextField label={t('editor.templates.search')} value={search} onChangeText={setSearch} />
+      {shown.length === 0 && <Text>{t('common.noMatches', { search })}</Text>}
       <View style={styles.rows}>
-        {templates.map(({ name, path }) => {
+        {shown.map((template) => {
           const { isPending, error } =
-            reading.variables === path ? reading : { isPending: false, error: null };
+            reading.variables === template ? reading : { isPending: false, error: null };
           return (
             <Row
-              key={path}
-              icon="file-code-outline"
-              title={name}
+              key={template.name}
+              icon={'text' in template ? 'star-outline' : 'file-code-outline'}
+              title={template.name}
               detail={error && <Warning tone="bad" text={errorMessage(error)} />}
               badge={isPending && <ActivityIndicator aria-label={t('common.loading')} color={spinnerColor} />}
               controls={null}
-              onPress={() => choose(path)}
+              onPress={() => choose(template)}
             />
           );
         })}

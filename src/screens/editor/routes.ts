@@ -1,5 +1,8 @@
 import type { SaveContext } from '../../state/editor/afterSave';
 
+/** A text that the user may start from, or a file on the server that has one. */
+export type Template = { name: string } & ({ text: string } | { path: string });
+
 export type EditorRoutes = {
   Editor: SaveContext & {
     /** Empty while the screen is only preloaded. */
@@ -8,7 +11,6 @@ export type EditorRoutes = {
     line?: number;
     /** In place of the file's name. */
     title?: string;
-    /** Files on the server whose text the user may start from. */
-    templates?: { name: string; path: string }[];
+    templates?: Template[];
   };
 };

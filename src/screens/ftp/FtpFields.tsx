@@ -3,8 +3,9 @@ import type { Control } from 'react-hook-form';
 import { FormField } from '../../components/form/FormField';
 import { PasswordField } from '../../components/form/PasswordField';
 import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
+import { useServer } from '../../hooks/panel/useServer';
 import { useText } from '../../locales/useText';
-import type { FtpAccountInput } from '../../panel/ftp/rules';
+import { ftpPasswordHint, type FtpAccountInput } from '../../panel/ftp/rules';
 import { FolderField } from '../files/FolderField';
 
 interface Props {
@@ -16,6 +17,7 @@ interface Props {
 /** What a new account and an edited one have in common. */
 export function FtpFields({ control, isNew, onChangePath }: Props) {
   const t = useText();
+  const { edition } = useServer();
   const generate = usePasswordGenerator();
   return (
     <>
@@ -23,7 +25,7 @@ export function FtpFields({ control, isNew, onChangePath }: Props) {
         control={control}
         name="password"
         label={isNew ? undefined : t('ftp.form.newPassword')}
-        hint={t(isNew ? 'ftp.form.passwordHint' : 'ftp.form.keepPassword')}
+        hint={isNew ? ftpPasswordHint(edition) : t('ftp.form.keepPassword')}
         generate={generate}
       />
       <FolderField

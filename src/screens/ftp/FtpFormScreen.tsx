@@ -9,6 +9,7 @@ import { useEditForm } from '../../hooks/forms/useEditForm';
 import type { FtpAccount } from '../../panel/ftp/accounts';
 import { ftpCreation } from '../../state/ftp/changes';
 import { useChangeForm } from '../../hooks/forms/useChangeForm';
+import { useServer } from '../../hooks/panel/useServer';
 import { useText } from '../../locales/useText';
 import { newUserNameRule } from '../../panel/client/rules';
 import { joinPath, SITES_FOLDER } from '../../panel/files/paths';
@@ -21,7 +22,7 @@ function NewAccountForm({ site }: { site?: { id: number; path?: string } }) {
   const t = useText();
   const [password] = useState(usePasswordGenerator());
   const form = useChangeForm({
-    rule: newFtpAccountRule,
+    rule: newFtpAccountRule(useServer().edition),
     defaults: { username: '', password, path: site?.path ?? '', note: '' },
     change: (input) => ftpCreation(input, site?.id),
   });
@@ -52,7 +53,7 @@ function NewAccountForm({ site }: { site?: { id: number; path?: string } }) {
 
 function EditAccountForm({ account }: { account: FtpAccount }) {
   const t = useText();
-  const form = useEditForm(ftpAccountEdit(account));
+  const form = useEditForm(ftpAccountEdit(account, useServer().edition));
   return (
     <FormScreen title={t('ftp.edit.action')} form={form} action={t('common.save')}>
       <Card>

@@ -4,17 +4,17 @@ import { Text } from '../../components/Text';
 import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
 import { ftpPasswordChange } from '../../state/ftp/changes';
 import { useChangeForm } from '../../hooks/forms/useChangeForm';
+import { useServer } from '../../hooks/panel/useServer';
 import { useText } from '../../locales/useText';
 import type { FtpAccount } from '../../panel/ftp/accounts';
-import { newFtpAccountRule } from '../../panel/ftp/rules';
-
-const rule = newFtpAccountRule.pick({ password: true });
+import { ftpPasswordHint, newFtpAccountRule } from '../../panel/ftp/rules';
 
 export function FtpPasswordDialog({ account }: { account: FtpAccount }) {
   const t = useText();
   const generate = usePasswordGenerator();
+  const { edition } = useServer();
   const form = useChangeForm({
-    rule,
+    rule: newFtpAccountRule(edition).pick({ password: true }),
     defaults: { password: '' },
     change: ({ password }) => ftpPasswordChange(account, password),
   });
@@ -31,7 +31,7 @@ export function FtpPasswordDialog({ account }: { account: FtpAccount }) {
         control={form.control}
         name="password"
         label={t('ftp.form.newPassword')}
-        hint={t('ftp.form.passwordHint')}
+        hint={ftpPasswordHint(edition)}
         generate={generate}
         onSubmitEditing={form.submit}
       />

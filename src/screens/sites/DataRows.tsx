@@ -7,7 +7,6 @@ import { useText } from '../../locales/useText';
 import type { DatabaseRef } from '../../panel/databases/list';
 import { proposeLoginName } from '../../panel/sites/newSite';
 import type { Site } from '../../panel/sites/sites';
-import { SiteBackupsRow } from '../backups/SiteBackupsRow';
 import { useServerNavigation } from '../routes';
 import { loginIcons } from './LoginCard';
 import { firstAndMore, summarise } from './wording';
@@ -82,7 +81,6 @@ export function DataRows({ site }: { site: Site }) {
       <SectionTitle>{t('sites.sections.data')}</SectionTitle>
       <DatabaseRows site={site} />
       <FtpRow site={site} />
-      <SiteBackupsRow site={site} />
     </>
   );
 }

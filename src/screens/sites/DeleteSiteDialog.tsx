@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
@@ -9,39 +9,44 @@ import { Text } from '../../components/Text';
 import { useChangeForm } from '../../hooks/forms/useChangeForm';
 import { useIsChanging } from '../../hooks/panel/useChanges';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { useServer } from '../../hooks/panel/useServer';
+import { translate } from '../../locales';
+import { useText } from '../../locales/useText';
+import { keepsOwnLogs } from '../../panel/sites/neighbourLogs';
+import { siteParts, type SitePart } from '../../panel/sites/removalPlan';
 import type { Site } from '../../panel/sites/sites';
 import { siteDeletion } from '../../state/sites/changes';
 import { removalQuery } from '../../state/sites/queries';
-import { useText } from '../../locales/useText';
-import { siteParts, type Extras, type SitePart } from '../../panel/sites/remove';
 import { siteBackupTarget } from '../../state/targets';
 import { errorMessage } from '../../utils/errorMessage';
 
-const rule = z.object({ extras: z.custom<Extras>() });
+const rule = z.record(z.enum(siteParts), z.boolean());
 
 export function DeleteSiteDialog({ site, onDeleted }: { site: Site; onDeleted?: () => void }) {
   const t = useText();
-  const { data: plan, error, refetch } = usePanelQuery(removalQuery(site), { gcTime: 0 });
+  const { edition } = useServer();
+  const { data: plan, error, isLoading, refetch } = usePanelQuery(removalQuery(site), { gcTime: 0 });
   const isBackingUp = useIsChanging(siteBackupTarget(site));
+
+  const canGo = (part: SitePart) => !!plan?.dependants[part].length && !(part === 'files' && plan.rootStays);
   const form = useChangeForm({
     rule,
-    defaults: { extras: {} },
-    change: (values) => siteDeletion(site, values.extras),
+    // Without its site, a task would only fail every night.
+    defaults: { files: false, database: false, ftp: false, tasks: true },
+    change(chosen) {
+      const parts = siteParts.filter((part) => chosen[part] && canGo(part));
+      return siteDeletion(site, Object.fromEntries(parts.map((part) => [part, plan?.dependants[part]])));
+    },
     onDone() {
       form.close();
       onDeleted?.();
     },
   });
-  const { value: extras, onChange: setExtras } = useController({
-    control: form.control,
-    name: 'extras',
-  }).field;
 
-  function option(part: SitePart) {
-    if (!plan) return { hint: t(error ? 'sites.remove.unchecked' : 'sites.remove.checking'), disabled: true };
-    if (part === 'files' && plan.rootStays) return { hint: plan.rootStays, disabled: !extras.files };
-    const name = extras[part] ?? plan.named[part];
-    return { hint: name ?? t('sites.noneLinked'), disabled: !name };
+  function hintOf(part: SitePart) {
+    if (!plan) return t(error ? 'sites.remove.unchecked' : 'sites.remove.checking');
+    if (part === 'files' && plan.rootStays) return translate(plan.rootStays);
+    return plan.dependants[part].map(({ name }) => name).join(', ') || t('sites.noneLinked');
   }
 
   return (
@@ -50,23 +55,27 @@ export function DeleteSiteDialog({ site, onDeleted }: { site: Site; onDeleted?: 
       form={form}
       action={t('sites.remove.action')}
       destructive
-      disabled={isBackingUp}
+      disabled={isBackingUp || isLoading}
     >
-      <Text>{t('sites.remove.message')}</Text>
+      <Text>{t(keepsOwnLogs(edition) ? 'sites.remove.messageKeepingLogs' : 'sites.remove.message')}</Text>
       {siteParts.map((part) => (
-        <SwitchRow
+        <Controller
           key={part}
-          label={t(`sites.remove.${part}`)}
-          {...option(part)}
-          value={extras[part] !== undefined}
-          onChange={(isOn) => setExtras({ ...extras, [part]: isOn ? plan?.named[part] : undefined })}
+          control={form.control}
+          name={part}
+          render={({ field: { value, onChange } }) => (
+            <SwitchRow
+              label={t(`sites.remove.${part}`, { count: plan?.dependants[part].length || 1 })}
+              hint={hintOf(part)}
+              disabled={!canGo(part)}
+              value={value && canGo(part)}
+              onChange={onChange}
+            />
+          )}
         />
       ))}
-      {!!plan?.alsoLinked.length && (
-        <Notice text={t('sites.remove.alsoLinked', { names: plan.alsoLinked.join(', ') })} />
-      )}
-      {!!plan?.losingLogs.length && (
-        <Notice tone="warning" text={t('sites.remove.losingLogs', { names: plan.losingLogs.join(', ') })} />
+      {!!plan?.keptDatabases.length && (
+        <Notice text={t('sites.remove.alsoLinked', { names: plan.keptDatabases.join(', ') })} />
       )}
       {isBackingUp && <Notice text={t('sites.remove.backingUp')} />}
       {error && (

@@ -11,7 +11,7 @@ function Chip({ text, isRefused }: { text: string; isRefused?: boolean }) {
   return (
     <View role="listitem" style={[styles.chip, { backgroundColor }]}>
       <Icon name={isRefused ? 'alert-circle-outline' : 'check'} size={14} tone={isRefused ? 'bad' : 'good'} />
-      <Text mono oneLine variant="caption" style={layout.shrink}>
+      <Text mono variant="caption" style={layout.shrink}>
         {text}
       </Text>
     </View>

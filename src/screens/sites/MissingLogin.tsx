@@ -6,6 +6,7 @@ import { PasswordField } from '../../components/form/PasswordField';
 import { Notice } from '../../components/Notice';
 import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
 import { useChangeForm } from '../../hooks/forms/useChangeForm';
+import { useServer } from '../../hooks/panel/useServer';
 import { loginAddition } from '../../state/sites/changes';
 import { useText } from '../../locales/useText';
 import { loginRules, type Login, type LoginKind } from '../../panel/sites/newSite';
@@ -22,7 +23,7 @@ function AddLoginDialog({ site, kind, login, onAdded }: Props) {
   const t = useText();
   const generate = usePasswordGenerator();
   const form = useChangeForm({
-    rule: loginRules[kind],
+    rule: loginRules(useServer().edition)[kind],
     defaults: login,
     change: (values) => loginAddition(site, kind, values),
     onDone(_result, values) {

@@ -10,8 +10,10 @@ import { Notice } from '../../components/Notice';
 import { ActionScreen } from '../../components/screen/ActionScreen';
 import { Text } from '../../components/Text';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { missingLogins, type MadeSite } from '../../panel/sites/create';
+import { missingLogins, type SiteCreated } from '../../panel/sites/create';
 import { newSiteQuery } from '../../state/sites/queries';
+import { useSiteStates } from '../../hooks/sites/useSiteStates';
+import { translate } from '../../locales';
 import { useText } from '../../locales/useText';
 import { readableDomain } from '../../panel/sites/domainNames';
 import { loginKinds, type NewSite } from '../../panel/sites/newSite';
@@ -26,7 +28,7 @@ import { statusBadge } from './wording';
 
 interface Props {
   asked: NewSite;
-  created?: MadeSite;
+  created: SiteCreated;
   /** A part was added afterwards, perhaps under another name or password. */
   onAmend: (asked: NewSite) => void;
 }
@@ -38,14 +40,17 @@ export function NewSiteResult({ asked, created, onAmend }: Props) {
   const query = usePanelQuery(newSiteQuery(asked.domains), {
     gcTime: 0,
     staleTime: Infinity,
-    initialData: created,
+    initialData: created.made,
   });
   const { data: made } = query;
+  const { setupWarnings = [] } = created;
+  const states = useSiteStates(made && [made.site]);
 
   const wanted = loginKinds.filter((kind) => asked[kind].isWanted);
   const missing = made ? missingLogins(asked, made) : [];
   const dropped = made?.dropped.map(readableDomain).join(', ');
-  const outcome = missing.length > 0 || dropped ? 'sites.create.partly' : 'sites.create.done';
+  const outcome =
+    missing.length > 0 || dropped || setupWarnings.length > 0 ? 'sites.create.partly' : 'sites.create.done';
 
   return (
     <ActionScreen
@@ -64,12 +69,18 @@ export function NewSiteResult({ asked, created, onAmend }: Props) {
                 <Text selectable variant="title" strong style={layout.shrink}>
                   {site.label}
                 </Text>
-                <Badge {...statusBadge(site)} />
+                <Badge {...statusBadge(states.stateOf(site).status ?? 'unchecked')} />
               </View>
               <DomainChips names={bound.map(readableDomain)} />
               <Fact mono label={t('sites.root')} value={site.path} />
               <Fact label={t('sites.php.title')} value={phpName(site.phpVersion)} />
+              {asked.preset !== 'none' && (
+                <Fact label={t('sites.presets.title')} value={t(`sites.presets.${asked.preset}.name`)} />
+              )}
             </Card>
+            {setupWarnings.map((warning) => (
+              <Notice key={warning.key} tone="warning" text={translate(warning)} />
+            ))}
             {!!dropped && (
               <Notice tone="warning" text={t('sites.domains.notAdded', { domains: dropped })}>
                 <Button

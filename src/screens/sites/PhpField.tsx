@@ -10,7 +10,6 @@ import { phpName } from '../../panel/sites/php';
 import { errorMessage } from '../../utils/errorMessage';
 
 interface Props {
-  /** Read by the caller, because a dialog's content is drawn outside its server's screens. */
   versions: Loadable<string[]>;
   hint?: string;
 }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { FormDialog } from '../../components/form/FormDialog';
 import { Text } from '../../components/Text';
 import { useChangeForm } from '../../hooks/forms/useChangeForm';
@@ -6,7 +8,6 @@ import { phpVersionsQuery } from '../../state/sites/queries';
 import { proxyRemoval } from '../../state/sites/routingChanges';
 import { useText } from '../../locales/useText';
 import { phpVersionBefore, type SiteProxy } from '../../panel/sites/proxies';
-import { phpChoiceRule } from '../../panel/sites/rules';
 import { STATIC, type Site } from '../../panel/sites/sites';
 import { PhpField } from './PhpField';
 
@@ -14,9 +15,9 @@ import { PhpField } from './PhpField';
 export function RemoveSiteProxyDialog({ site, proxy }: { site: Site; proxy: SiteProxy }) {
   const t = useText();
   const versions = usePanelQuery(phpVersionsQuery);
-  const before = phpVersionBefore(proxy, versions.data ?? []);
+  const before = site.phpVersion === STATIC ? phpVersionBefore(proxy, versions.data ?? []) : site.phpVersion;
   const form = useChangeForm({
-    rule: phpChoiceRule,
+    rule: z.object({ version: z.string() }),
     defaults: { version: before },
     change: ({ version }) => proxyRemoval(site, proxy, version),
   });

@@ -1,41 +1,41 @@
 import { useDialog } from '../../components/DialogHost';
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Warning } from '../../components/Warning';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { useWhenRead } from '../../hooks/sites/useWhenRead';
+import { useText } from '../../locales/useText';
+import { isPanelPhp, phpName } from '../../panel/sites/php';
+import { coversSite } from '../../panel/sites/proxies';
+import { STATIC, type Site } from '../../panel/sites/sites';
+import { describeLimits } from '../../state/sites/edits';
 import {
   configFileQuery,
   documentsQuery,
-  domainsQuery,
+  phpLimitsQuery,
   proxiesQuery,
   rewriteQuery,
+  vhostQuery,
 } from '../../state/sites/queries';
-import { useWhenRead } from '../../hooks/sites/useWhenRead';
-import { useText } from '../../locales/useText';
-import { readableDomain } from '../../panel/sites/domainNames';
-import { phpName } from '../../panel/sites/php';
-import type { Site } from '../../panel/sites/sites';
+import { MINUTE_MS } from '../../utils/durations';
 import { useServerNavigation } from '../routes';
-import { CertificateDialog } from './CertificateDialog';
 import { DocumentsDialog } from './DocumentsDialog';
 import { PhpDialog } from './PhpDialog';
-import { certificateWarning } from '../../state/sites/certificateWarning';
-import { firstAndMore, summarise } from './wording';
+import { PhpLimitsDialog } from './PhpLimitsDialog';
+import { ServedFolderDialog } from './ServedFolderDialog';
+import { SitePasswordDialog } from './SitePasswordDialog';
+import { firstAndMore, presetTemplates, summarise } from './wording';
 
-function CertificateRow({ site }: { site: Site }) {
+function PhpLimitsRow({ version }: { version: string }) {
   const t = useText();
   const dialog = useDialog();
-  const { certificate } = site;
-  const warning = certificateWarning(certificate);
-  const facts = certificate
-    ? `${certificate.issuer} · ${t('sites.ssl.daysLeft', { count: certificate.daysLeft })}`
-    : t('sites.ssl.none');
+  const limits = usePanelQuery(phpLimitsQuery(version), { staleTime: MINUTE_MS });
   return (
     <Row
-      icon={certificate ? 'lock-check-outline' : 'lock-open-variant-outline'}
-      title={t('sites.ssl.title')}
-      detail={warning ? <Warning {...warning} /> : facts}
-      onPress={() => dialog.open(<CertificateDialog site={site} />)}
+      writes
+      icon="speedometer"
+      title={t('sites.limits.title')}
+      detail={summarise(limits, describeLimits)}
+      onPress={() => dialog.open(<PhpLimitsDialog version={version} />)}
     />
   );
 }
@@ -45,26 +45,52 @@ export function ServingRows({ site }: { site: Site }) {
   const navigation = useServerNavigation();
   const whenRead = useWhenRead();
   const dialog = useDialog();
-  const domains = usePanelQuery(domainsQuery(site)).data?.map(readableDomain);
+  const vhost = usePanelQuery(vhostQuery(site));
   const documents = usePanelQuery(documentsQuery(site));
   const rewrite = usePanelQuery(rewriteQuery(site));
   const proxies = usePanelQuery(proxiesQuery(site));
+  const isStopped = site.status === 'stopped';
+  const isProxied =
+    site.phpVersion === STATIC && proxies.data?.some((proxy) => proxy.isOn && coversSite(proxy));
+
+  const editConfig = () =>
+    whenRead(configFileQuery(site), (path) =>
+      navigation.navigate('Editor', { site, path, title: t('sites.config.title') }),
+    );
+  const editRules = () =>
+    whenRead(rewriteQuery(site), ({ files: { path, dialect, templates } }) =>
+      navigation.navigate('Editor', {
+        site,
+        path,
+        title: t('sites.rewrite.title'),
+        templates: [...presetTemplates(dialect), ...templates],
+      }),
+    );
 
   return (
     <>
       <SectionTitle>{t('sites.sections.serving')}</SectionTitle>
       <Row
-        icon="earth"
-        title={t('sites.domains.title')}
-        detail={firstAndMore(domains?.[0] ?? site.label, domains?.length ?? site.domainCount)}
-        onPress={() => navigation.navigate('SiteDomains', { site })}
-      />
-      <Row
         writes
         icon="language-php"
         title={t('sites.php.title')}
-        detail={phpName(site.phpVersion)}
+        detail={isProxied ? t('sites.php.proxied') : phpName(site.phpVersion)}
         onPress={() => dialog.open(<PhpDialog site={site} />)}
+      />
+      {isPanelPhp(site.phpVersion) && <PhpLimitsRow version={site.phpVersion} />}
+      <Row
+        writes
+        disabled={isStopped}
+        icon="folder-star-outline"
+        title={t('sites.folder.title')}
+        detail={
+          isStopped
+            ? t('sites.needsRunning')
+            : summarise(vhost, ({ servedFolder }) => servedFolder ?? t('sites.inConfig'))
+        }
+        onPress={() =>
+          vhost.data?.servedFolder === null ? editConfig() : dialog.open(<ServedFolderDialog site={site} />)
+        }
       />
       <Row
         writes
@@ -79,13 +105,8 @@ export function ServingRows({ site }: { site: Site }) {
         detail={summarise(rewrite, ({ lines }) =>
           lines ? t('sites.rewrite.lines', { count: lines }) : t('sites.none'),
         )}
-        onPress={() =>
-          whenRead(rewriteQuery(site), ({ files }) =>
-            navigation.navigate('Editor', { ...files, title: t('sites.rewrite.title') }),
-          )
-        }
+        onPress={editRules}
       />
-      <CertificateRow site={site} />
       <Row
         icon="transit-connection-variant"
         title={t('sites.proxies.title')}
@@ -95,14 +116,21 @@ export function ServingRows({ site }: { site: Site }) {
         onPress={() => navigation.navigate('SiteProxies', { site })}
       />
       <Row
+        writes
+        icon="form-textbox-password"
+        title={t('sites.password.title')}
+        detail={summarise(vhost, ({ protection }) =>
+          t(protection === 'manual' ? 'sites.inConfig' : `sites.password.${protection}`),
+        )}
+        onPress={() =>
+          vhost.data?.protection === 'manual' ? editConfig() : dialog.open(<SitePasswordDialog site={site} />)
+        }
+      />
+      <Row
         icon="file-cog-outline"
         title={t('sites.config.title')}
         detail={t('sites.config.about')}
-        onPress={() =>
-          whenRead(configFileQuery(site), (path) =>
-            navigation.navigate('Editor', { path, title: t('sites.config.title') }),
-          )
-        }
+        onPress={editConfig}
       />
     </>
   );

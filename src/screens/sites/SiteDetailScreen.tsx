@@ -9,12 +9,15 @@ import { useRefresh } from '../../hooks/panel/useRefresh';
 import { useSite } from '../../hooks/sites/useSite';
 import { useText } from '../../locales/useText';
 import { queryKeys } from '../../state/queryKeys';
+import { SiteBackupsRow } from '../backups/SiteBackupsRow';
 import { useServerNavigation, type ServerScreenProps } from '../routes';
 import { AboutRows } from './AboutRows';
+import { AddressRows } from './AddressRows';
 import { DataRows } from './DataRows';
 import { DeleteSiteDialog } from './DeleteSiteDialog';
 import { ServingRows } from './ServingRows';
-import { SiteSummary } from './SiteSummary';
+import { SiteCheckCard } from './SiteCheckCard';
+import { StatusRow } from './StatusRow';
 import { useSiteActions } from './useSiteActions';
 
 export function SiteDetailScreen({ route }: ServerScreenProps<'SiteDetail'>) {
@@ -43,7 +46,10 @@ export function SiteDetailScreen({ route }: ServerScreenProps<'SiteDetail'>) {
         {(exists) =>
           exists ? (
             <ScrollBody onRefresh={refresh}>
-              <SiteSummary site={site} actions={actions} />
+              <SiteCheckCard site={site} />
+              <StatusRow site={site} />
+              <SiteBackupsRow site={site} />
+              <AddressRows site={site} />
               <ServingRows site={site} />
               <DataRows site={site} />
               <AboutRows site={site} />

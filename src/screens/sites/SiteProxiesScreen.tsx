@@ -1,21 +1,21 @@
 import { Badge } from '../../components/Badge';
 import { useDialog } from '../../components/DialogHost';
 import { Fab } from '../../components/Fab';
-import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/list/List';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import { useStartChange } from '../../hooks/panel/useChanges';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { phpVersionsQuery, proxiesQuery } from '../../state/sites/queries';
+import { phpVersionsQuery, proxiesQuery, setupQuery } from '../../state/sites/queries';
 import { proxyRemoval } from '../../state/sites/routingChanges';
 import { useSite } from '../../hooks/sites/useSite';
 import { useWhenRead } from '../../hooks/sites/useWhenRead';
 import { useText } from '../../locales/useText';
-import { coversSite, type SiteProxy } from '../../panel/sites/proxies';
+import { coversSite, sendsHostHeader, type SiteProxy } from '../../panel/sites/proxies';
 import type { ServerScreenProps } from '../routes';
 import { AddProxyDialog } from './AddProxyDialog';
+import { RemoveButton } from './RemoveButton';
 import { RemoveSiteProxyDialog } from './RemoveSiteProxyDialog';
 
 const ICON = 'transit-connection-variant';
@@ -27,6 +27,7 @@ export function SiteProxiesScreen({ route }: ServerScreenProps<'SiteProxies'>) {
   const whenRead = useWhenRead();
   const dialog = useDialog();
   const proxies = usePanelQuery(proxiesQuery(site));
+  const sendsHost = sendsHostHeader(usePanelQuery(setupQuery).data);
 
   const add = {
     label: t('sites.proxies.new'),
@@ -44,16 +45,15 @@ export function SiteProxiesScreen({ route }: ServerScreenProps<'SiteProxies'>) {
       title={coversSite(proxy) ? t('sites.proxies.wholeSite') : proxy.path}
       detail={
         <Text mono variant="caption" tone="muted">
-          {`${proxy.target}\nHost: ${proxy.sentHost}`}
+          {sendsHost ? `${proxy.target}\nHost: ${proxy.sentHost}` : proxy.target}
         </Text>
       }
       titleBadge={!proxy.isOn && <Badge label={t('sites.proxies.paused')} tone="muted" />}
       controls={
-        <IconButton
-          writes
-          icon="trash-can-outline"
+        <RemoveButton
+          key={proxy.name}
           label={t('sites.proxies.removeNamed', { path: proxy.path })}
-          onPress={() => remove(proxy)}
+          onRemove={() => remove(proxy)}
         />
       }
     />

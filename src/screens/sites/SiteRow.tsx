@@ -1,23 +1,28 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '../../components/Badge';
 import { useDialog } from '../../components/DialogHost';
 import { OverflowMenu } from '../../components/OverflowMenu';
-import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Warning } from '../../components/Warning';
+import { useIsChanging } from '../../hooks/panel/useChanges';
+import type { SiteState } from '../../hooks/sites/useSiteStates';
 import { useText } from '../../locales/useText';
+import { NODE } from '../../panel/sites/nodeProjects';
 import { phpName } from '../../panel/sites/php';
 import type { Site } from '../../panel/sites/sites';
+import { certificateWarning } from '../../state/sites/certificateWarning';
+import { siteTarget } from '../../state/targets';
 import { space } from '../../styles/tokens';
 import { useServerNavigation } from '../routes';
 import { DeleteSiteDialog } from './DeleteSiteDialog';
 import { useSiteActions } from './useSiteActions';
-import { certificateWarning } from '../../state/sites/certificateWarning';
 import { describeExpiry, statusBadge } from './wording';
 
-function Facts({ site, text }: { site: Site; text: string }) {
+function Facts({ site, text, stoppedService }: { site: Site; text: string; stoppedService?: string }) {
+  const t = useText();
   const warning = certificateWarning(site.certificate);
   return (
     <>
@@ -28,37 +33,59 @@ function Facts({ site, text }: { site: Site; text: string }) {
         <Text variant="caption" tone="muted">
           {text}
         </Text>
+        {stoppedService !== undefined && (
+          <Warning tone="bad" text={t('sites.causes.service', { name: stoppedService })} />
+        )}
         {warning && <Warning {...warning} />}
       </View>
     </>
   );
 }
 
-export const SiteRow = memo(function SiteRow({ site }: { site: Site }) {
+export const SiteRow = memo(function SiteRow({
+  site,
+  status,
+  stoppedService,
+  isProxied,
+}: SiteState & { site: Site }) {
   const t = useText();
-  const dialog = useDialog();
   const navigation = useServerNavigation();
+  const dialog = useDialog();
   const actions = useSiteActions();
+  const common = {
+    title: site.label,
+    wraps: true,
+    titleBadge: status && <Badge {...statusBadge(status)} />,
+    busy: useIsChanging(siteTarget(site)),
+  };
 
-  // A project's listed status is not its program's, so none is shown.
-  if (site.projectType !== null) {
-    const text = t('sites.project', { type: site.projectType });
+  if (site.projectType === NODE) {
+    const commands = status === 'running' || status === 'stopped' ? actions.ofNodeProject(site, status) : [];
     return (
       <Row
-        icon="cube-outline"
-        iconTone="muted"
-        title={site.label}
-        detail={<Facts site={site} text={text} />}
+        {...common}
+        icon="nodejs"
+        detail={<Facts site={site} text={t('sites.node.kind')} />}
+        onPress={() => navigation.navigate('NodeProject', { site })}
+        controls={
+          <OverflowMenu key={site.id} name={site.label} actions={[...commands, actions.files(site)]} />
+        }
       />
     );
   }
+  if (site.projectType !== null) {
+    const facts = <Facts site={site} text={t('sites.project', { type: site.projectType })} />;
+    return <Row {...common} icon="cube-outline" iconTone="muted" detail={facts} />;
+  }
 
+  const kind = isProxied ? t('sites.proxies.kind') : phpName(site.phpVersion);
   return (
     <Row
+      {...common}
       icon="web"
-      title={site.label}
-      detail={<Facts site={site} text={`${phpName(site.phpVersion)} · ${describeExpiry(site)}`} />}
-      titleBadge={<Badge {...statusBadge(site)} />}
+      detail={
+        <Facts site={site} text={`${kind} · ${describeExpiry(site)}`} stoppedService={stoppedService} />
+      }
       onPress={() => navigation.navigate('SiteDetail', { site })}
       controls={
         <OverflowMenu

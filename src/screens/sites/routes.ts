@@ -5,6 +5,8 @@ export type SiteRoutes = {
   CreateSite: undefined;
   SiteDetail: { site: Site };
   SiteDomains: { site: Site };
+  SiteRedirects: { site: Site };
+  NodeProject: { site: Site };
   SiteProxies: { site: Site };
   SiteBackups: { site: Site };
 };

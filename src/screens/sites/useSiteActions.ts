@@ -2,17 +2,19 @@ import { Linking } from 'react-native';
 
 import type { MenuAction } from '../../components/OverflowMenu';
 import { useStartChange } from '../../hooks/panel/useChanges';
+import { nodeCommand } from '../../state/sites/changes';
 import { domainsQuery } from '../../state/sites/queries';
-import { siteStart, siteStop } from '../../state/sites/settingChanges';
+import { statusChange } from '../../state/sites/settingChanges';
 import { useWhenRead } from '../../hooks/sites/useWhenRead';
 import { useText } from '../../locales/useText';
 import type { Domain } from '../../panel/sites/domainNames';
 import { addressOf } from '../../panel/sites/domains';
+import { nodeCommands } from '../../panel/sites/nodeProjects';
 import { isWildcard } from '../../panel/sites/rules';
 import type { Site } from '../../panel/sites/sites';
 import { useOpenTerminal, useServerNavigation } from '../routes';
 
-export type SiteActions = ReturnType<typeof useSiteActions>;
+const commandIcons = { start: 'play', restart: 'restart', stop: 'stop' } as const;
 
 /** What can be done with a site from its row, its own screen or one of its domains. */
 export function useSiteActions() {
@@ -29,15 +31,25 @@ export function useSiteActions() {
   }
 
   return {
-    startOrStop: (site: Site): MenuAction =>
-      site.status === 'running'
-        ? { label: t('sites.stop.action'), icon: 'stop', writes: true, onPress: () => start(siteStop(site)) }
-        : {
-            label: t('sites.start.action'),
-            icon: 'play',
-            writes: true,
-            onPress: () => start(siteStart(site)),
-          },
+    startOrStop(site: Site): MenuAction {
+      const isRunning = site.status === 'running';
+      const command = isRunning ? 'stop' : 'start';
+      return {
+        label: t(`sites.${command}.action`),
+        icon: commandIcons[command],
+        writes: true,
+        onPress: () => start(statusChange(site, isRunning ? 'stopped' : 'running')),
+      };
+    },
+    ofNodeProject: (project: Site, status: Site['status']): MenuAction[] =>
+      nodeCommands
+        .filter((command) => (command === 'start') === (status === 'stopped'))
+        .map((command) => ({
+          label: t(`sites.node.${command}.action`),
+          icon: commandIcons[command],
+          writes: true,
+          onPress: () => start(nodeCommand(project, command)),
+        })),
     files: ({ path }: Site): MenuAction => ({
       label: t('navigation.files'),
       icon: 'folder-outline',

@@ -5,6 +5,7 @@ import type { Saved } from '../../panel/editor/save';
 import type { Site } from '../../panel/sites/sites';
 import type { Change } from '../../runtime/change';
 import { offerToApplyConfig } from '../applications/configChanges';
+import { checkSiteAfterSave } from '../sites/afterSave';
 
 /** What the screen that opened the editor knows about the file. */
 export interface SaveContext {
@@ -25,7 +26,7 @@ type FollowUp = (
   job: Job,
 ) => Findings | undefined | Promise<Findings | undefined>;
 
-const followUps = (): FollowUp[] => [offerToApplyConfig];
+const followUps = (): FollowUp[] => [offerToApplyConfig, checkSiteAfterSave];
 
 /** Lets the area that a file belongs to look at the result of its save. */
 export async function afterSave(...save: Parameters<FollowUp>): Promise<Findings> {

@@ -5,7 +5,7 @@ import { createFtpAccount, deleteFtpAccount, setFtpEnabled, setFtpPassword } fro
 import type { FtpAccountInput } from '../../panel/ftp/rules';
 import type { Change } from '../../runtime/change';
 import { queryKeys } from '../queryKeys';
-import { ftpTarget } from '../targets';
+import { ftpTarget, pathTarget } from '../targets';
 
 type Named = Pick<FtpAccount, 'username'>;
 
@@ -13,8 +13,10 @@ const accountChange = (
   verb: 'create' | 'edit' | 'password' | 'enable' | 'disable' | 'delete',
   account: Named,
   run: Change['run'],
+  /** A folder that the panel makes or gives to www. */
+  folder?: string,
 ): Change => ({
-  touches: [ftpTarget(account)],
+  touches: [ftpTarget(account), ...(folder ? [pathTarget(folder)] : [])],
   title: msg(`ftp.${verb}.title`, { name: account.username }),
   run,
   done: () => msg(`ftp.${verb}.done`, { name: account.username }),
@@ -22,10 +24,10 @@ const accountChange = (
 });
 
 export const ftpCreation = (input: FtpAccountInput, siteId?: number) =>
-  accountChange('create', input, (panel) => createFtpAccount(panel, input, siteId));
+  accountChange('create', input, (panel) => createFtpAccount(panel, input, siteId), input.path);
 
 export const ftpAccountChange = (account: FtpAccount, input: FtpAccountInput) =>
-  accountChange('edit', account, (panel) => editFtpAccount(panel, account, input));
+  accountChange('edit', account, (panel) => editFtpAccount(panel, account, input), input.path === account.path ? undefined : input.path);
 
 export const ftpPasswordChange = (account: FtpAccount, password: string) =>
   accountChange('password', account, (panel) => setFtpPassword(panel, account, password));

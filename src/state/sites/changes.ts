@@ -1,48 +1,37 @@
 import { msg, t } from '../../locales';
-import type { Job } from '../../panel/client/job';
-import type { Panel } from '../../panel/client/panel';
-import type { Changed } from '../../panel/client/writeAndVerify';
-import {
-  addLogin,
-  createSite,
-  mainDomainOf,
-  missingLogins,
-  readNewSite,
-  type MadeSite,
-} from '../../panel/sites/create';
+import { addLogin, createSite, mainDomainOf, type SiteCreated } from '../../panel/sites/create';
 import { readableDomain } from '../../panel/sites/domainNames';
-import type { Login, LoginKind, NewSite } from '../../panel/sites/newSite';
-import { deleteSite, type Extras } from '../../panel/sites/remove';
-import type { Site } from '../../panel/sites/sites';
-import type { Change } from '../../runtime/change';
+import { loginKinds, type Login, type LoginKind, type NewSite } from '../../panel/sites/newSite';
+import { controlNodeProject, type NodeCommand } from '../../panel/sites/nodeProjects';
+import { deleteSite, resumeDeletion, SITE_DELETION, type Extras } from '../../panel/sites/remove';
+import { siteRefSchema, type Site, type SiteRef } from '../../panel/sites/sites';
+import type { Change, Resumer } from '../../runtime/change';
 import { queryKeys } from '../queryKeys';
-import { databaseTarget, ftpTarget, pathTarget, siteBackupTarget, siteTarget } from '../targets';
+import { databaseTarget, ftpTarget, pathTarget, siteBackupTarget, siteTarget, taskTarget } from '../targets';
+import { configTargets, reloadTargets } from './defineSettingChange';
+import { nodeProjectsQuery } from './queries';
 
-const listsOfParts = [queryKeys.siteRows, queryKeys.databases, queryKeys.ftp, queryKeys.files];
+const listsOfParts = [
+  queryKeys.siteRows,
+  queryKeys.databases,
+  queryKeys.ftp,
+  queryKeys.files,
+  queryKeys.tasks,
+  queryKeys.backups,
+];
 
-export interface SiteCreation extends Changed {
-  made?: MadeSite;
-}
+const loginTarget = (kind: LoginKind, { name }: { name: string }) =>
+  kind === 'database' ? databaseTarget({ name }) : ftpTarget({ username: name });
 
-/** A part that the panel dropped is a warning, so that it is told even if the form has been left. */
-async function createAndCheck(panel: Panel, site: NewSite, job: Job): Promise<SiteCreation> {
-  const created = await createSite(panel, site, job);
-  const made = await readNewSite(panel, site.domains).catch(() => undefined);
-  if (!made) return { verified: false };
-  const warnings = missingLogins(site, made).map((kind) =>
-    msg(`sites.${kind}.missing`, { name: site[kind].name }),
-  );
-  const domains = made.dropped.map(readableDomain).join(', ');
-  if (domains) warnings.push(msg('sites.domains.notAdded', { domains }));
-  return { ...created, made, warnings };
-}
-
-export function siteCreation(site: NewSite): Change<SiteCreation> {
+export function siteCreation(site: NewSite): Change<SiteCreated> {
   const name = readableDomain(mainDomainOf(site));
+  const logins = loginKinds
+    .filter((kind) => site[kind].isWanted)
+    .map((kind) => loginTarget(kind, site[kind]));
   return {
-    touches: [`new-site:${name}`],
+    touches: [...reloadTargets(name), pathTarget(site.path), ...logins],
     title: msg('sites.create.job', { name }),
-    run: (panel, job) => createAndCheck(panel, site, job),
+    run: (panel, job) => createSite(panel, site, job),
     done: () => msg('sites.create.created', { name }),
     quiet: true,
     refresh: listsOfParts,
@@ -50,7 +39,7 @@ export function siteCreation(site: NewSite): Change<SiteCreation> {
 }
 
 export const loginAddition = (site: Site, kind: LoginKind, login: Login): Change => ({
-  touches: [siteTarget(site)],
+  touches: [siteTarget(site), loginTarget(kind, login), ...(kind === 'ftp' ? [pathTarget(site.path)] : [])],
   title: msg(`sites.${kind}.job`, { login: login.name, name: site.label }),
   run: (panel) => addLogin(panel, site, kind, login),
   done: () => msg('sites.added', { name: login.name }),
@@ -58,26 +47,53 @@ export const loginAddition = (site: Site, kind: LoginKind, login: Login): Change
 });
 
 /** Its own dialog has asked already. A database, as everywhere, also needs its name typed. */
-export const siteDeletion = (site: Site, extras: Extras): Change => ({
-  touches: [
-    siteTarget(site),
-    siteBackupTarget(site),
-    ...(extras.files ? [pathTarget(extras.files)] : []),
-    ...(extras.database ? [databaseTarget({ name: extras.database })] : []),
-    ...(extras.ftp ? [ftpTarget({ username: extras.ftp })] : []),
-  ],
-  title: msg('sites.remove.job', { name: site.label }),
-  confirm: extras.database
-    ? {
-        title: t('sites.remove.question', { name: extras.database }),
-        message: t('sites.remove.databaseMessage', { name: site.label }),
-        action: t('common.delete'),
-        destructive: true,
-        typedName: extras.database,
-      }
-    : undefined,
-  run: (panel) => deleteSite(panel, site, extras),
-  done: () => msg('sites.remove.done', { name: site.label }),
-  refresh: listsOfParts,
-  long: true,
-});
+export function siteDeletion(site: SiteRef, extras: Extras): Change {
+  const { files = [], database = [], ftp = [], tasks = [] } = extras;
+  return {
+    touches: [
+      ...configTargets(site),
+      siteBackupTarget(site),
+      ...files.map(({ name }) => pathTarget(name)),
+      ...database.map(databaseTarget),
+      ...ftp.map((account) => loginTarget('ftp', account)),
+      ...tasks.map(taskTarget),
+    ],
+    title: msg('sites.remove.job', { name: site.label }),
+    confirm: database[0] && {
+      title: t('sites.remove.question', { name: database[0].name }),
+      message: t('sites.remove.databaseMessage', { name: site.label }),
+      action: t('common.delete'),
+      destructive: true,
+      typedName: database[0].name,
+    },
+    run: (panel, job) => deleteSite(panel, site, extras, job),
+    done: () => msg('sites.remove.done', { name: site.label }),
+    refresh: listsOfParts,
+    long: true,
+  };
+}
+
+export const siteDeletionResumer: Resumer = {
+  kind: SITE_DELETION,
+  resume(data) {
+    const site = siteRefSchema.parse(data);
+    return { ...siteDeletion(site, {}), run: (panel, job) => resumeDeletion(panel, site, job) };
+  },
+};
+
+export function nodeCommand(project: SiteRef, command: NodeCommand): Change {
+  const words = { name: project.label, path: project.path };
+  return {
+    touches: [siteTarget(project), ...(command === 'stop' ? [] : [pathTarget(project.path)])],
+    title: msg(`sites.node.${command}.job`, words),
+    confirm: {
+      title: t(`sites.node.${command}.question`, words),
+      message: t(`sites.node.${command}.message`, words),
+      action: t(`sites.node.${command}.action`),
+      destructive: command === 'stop',
+    },
+    run: (panel) => controlNodeProject(panel, project.name, command),
+    done: () => msg(`sites.node.${command}.done`, words),
+    refresh: [nodeProjectsQuery.key, queryKeys.siteParts(project.id)],
+  };
+}

@@ -1,54 +1,115 @@
-import { msg, t } from '../../locales';
-import { phpName, setPhpVersion } from '../../panel/sites/php';
-import { setDocuments, setExpiry, setSiteNote, setStatus } from '../../panel/sites/settings';
-import { STATIC, type Site } from '../../panel/sites/sites';
+import { msg, t, type Message } from '../../locales';
+import { removeSitePassword, setSitePassword, type SiteLogin } from '../../panel/sites/password';
+import { phpLabel, phpSetting } from '../../panel/sites/php';
+import { phpLimitsSetting } from '../../panel/sites/phpLimits';
+import { phpVersionRule } from '../../panel/sites/rules';
+import { servedFolderSetting, servedPath } from '../../panel/sites/servedFolder';
+import { documentsSetting, expirySetting, noteSetting, statusSetting } from '../../panel/sites/settings';
+import { siteRefSchema, STATIC, type SiteRef } from '../../panel/sites/sites';
 import type { Change } from '../../runtime/change';
 import { daysUntil, formatCalendarDay } from '../../utils/calendarDays';
 import { queryKeys } from '../queryKeys';
-import { siteTarget } from '../targets';
-import { documentsQuery } from './queries';
+import { applicationTarget, pathTarget, siteTarget } from '../targets';
+import { configTargets, defineSettingChange, reloadTargets } from './defineSettingChange';
+import { phpLimitsQuery } from './queries';
 
-type Setting = 'start' | 'stop' | 'php' | 'documents' | 'expiry' | 'note';
+type Name = 'start' | 'stop' | 'php' | 'documents' | 'folder' | 'expiry' | 'note' | 'password' | 'unlock';
 
-function settingChange(site: Site, setting: Setting, run: Change['run'], value = ''): Change {
+function described(site: SiteRef, name: Name, value: string | Message = '') {
   const words = { name: site.label, value };
+  const isRecord = name === 'expiry' || name === 'note';
   return {
-    touches: [siteTarget(site)],
-    title: msg(`sites.${setting}.job`, words),
-    run,
-    done: () => msg(`sites.${setting}.done`, words),
-    refresh: [setting === 'documents' ? documentsQuery(site).key : queryKeys.siteRows],
+    touches: isRecord ? [siteTarget(site)] : configTargets(site),
+    title: msg(`sites.${name}.job`, words),
+    done: () => msg(`sites.${name}.done`, words),
+    refresh: isRecord ? [queryKeys.siteRows] : [queryKeys.siteRows, queryKeys.siteParts(site.id)],
   };
 }
 
-const warningOf = (site: Site, setting: 'stop' | 'php' | 'expiry', value = '') => ({
-  title: t(`sites.${setting}.question`, { name: site.label }),
-  message: t(`sites.${setting}.message`, { value }),
-  action: t(`sites.${setting}.action`),
+const warningOf = (site: SiteRef, name: 'stop' | 'php' | 'expiry' | 'unlock', value = '') => ({
+  title: t(`sites.${name}.question`, { name: site.label }),
+  message: t(`sites.${name}.message`, { value }),
+  action: t(`sites.${name}.action`),
   destructive: true,
 });
 
-export const siteStart = (site: Site) =>
-  settingChange(site, 'start', (panel) => setStatus(panel, site, 'running'));
-
-export const siteStop = (site: Site): Change => ({
-  ...settingChange(site, 'stop', (panel) => setStatus(panel, site, 'stopped')),
-  confirm: warningOf(site, 'stop'),
+export const statusChange = defineSettingChange({
+  kind: 'site-status',
+  subject: siteRefSchema,
+  setting: statusSetting,
+  describe: (site, status) =>
+    status === 'running' ? described(site, 'start') : { ...described(site, 'stop'), confirm: warningOf(site, 'stop') },
 });
 
-export const phpChange = (site: Site, version: string): Change => ({
-  ...settingChange(site, 'php', (panel) => setPhpVersion(panel, site, version), phpName(version)),
-  confirm: version === STATIC && site.phpVersion !== STATIC ? warningOf(site, 'php') : undefined,
+export const phpChange = defineSettingChange({
+  kind: 'site-php',
+  subject: siteRefSchema,
+  setting: phpSetting,
+  describe: (site, version) => ({
+    ...described(site, 'php', phpLabel(version)),
+    confirm: version === STATIC ? warningOf(site, 'php') : undefined,
+  }),
 });
 
-export const documentsChange = (site: Site, names: string[]) =>
-  settingChange(site, 'documents', (panel) => setDocuments(panel, site, names));
-
-export const expiryChange = (site: Site, day: string | null): Change => ({
-  ...settingChange(site, 'expiry', (panel) => setExpiry(panel, site, day)),
-  // Today on the phone may be over on the server.
-  confirm: day && daysUntil(day) <= 0 ? warningOf(site, 'expiry', formatCalendarDay(day)) : undefined,
+export const documentsChange = defineSettingChange({
+  kind: 'site-documents',
+  subject: siteRefSchema,
+  setting: documentsSetting,
+  describe: (site) => described(site, 'documents'),
 });
 
-export const siteNoteChange = (site: Site, note: string) =>
-  settingChange(site, 'note', (panel) => setSiteNote(panel, site, note));
+export const servedFolderChange = defineSettingChange({
+  kind: 'site-served-folder',
+  subject: siteRefSchema,
+  setting: servedFolderSetting,
+  describe: (site, folder) => ({
+    ...described(site, 'folder', folder),
+    touches: [...configTargets(site), ...['/', folder].map((one) => pathTarget(`${servedPath(site, one)}/.user.ini`))],
+  }),
+});
+
+export const expiryChange = defineSettingChange({
+  kind: 'site-expiry',
+  subject: siteRefSchema,
+  setting: expirySetting,
+  describe: (site, day) => ({
+    ...described(site, 'expiry'),
+    // Today on the phone may be over on the server.
+    confirm: day && daysUntil(day) <= 0 ? warningOf(site, 'expiry', formatCalendarDay(day)) : undefined,
+  }),
+});
+
+export const siteNoteChange = defineSettingChange({
+  kind: 'site-note',
+  subject: siteRefSchema,
+  setting: noteSetting,
+  describe: (site) => described(site, 'note'),
+});
+
+export const phpLimitsChange = defineSettingChange({
+  kind: 'php-limits',
+  subject: phpVersionRule,
+  setting: phpLimitsSetting,
+  describe: (version) => ({
+    touches: [
+      applicationTarget({ id: `php-fpm-${version}` }),
+      ...[`/www/server/php/${version}/etc`, '/www/server/nginx/conf/nginx.conf'].map(pathTarget),
+      ...reloadTargets('limits'),
+    ],
+    title: msg('sites.limits.job', { php: phpLabel(version) }),
+    done: () => msg('sites.limits.done', { php: phpLabel(version) }),
+    refresh: [phpLimitsQuery(version).key],
+  }),
+});
+
+/** It has no Undo, which would have to store the earlier password. */
+export const passwordChange = (site: SiteRef, login: SiteLogin): Change => ({
+  ...described(site, 'password'),
+  run: (panel, job) => setSitePassword(panel, site, login, job),
+});
+
+export const passwordRemoval = (site: SiteRef): Change => ({
+  ...described(site, 'unlock'),
+  confirm: warningOf(site, 'unlock'),
+  run: (panel, job) => removeSitePassword(panel, site, job),
+});

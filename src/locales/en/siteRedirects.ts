@@ -1,0 +1,60 @@
+export const siteRedirects = {
+  redirects: {
+    title: 'Redirects',
+    others: 'Pages and domains',
+    empty: 'No redirects of pages or domains',
+    emptyHint: 'A redirect sends visitors from an old address to its new one.',
+    new: 'Add redirect',
+    from: 'From',
+    fromHint: 'One exact path, such as /old, or a domain of this site',
+    to: 'To',
+    toHint: 'A path on this site, or a whole address',
+    permanent: 'Permanent',
+    permanentHint: '301: browsers and search engines remember it',
+    temporaryHint: '302: browsers ask again each time',
+    keepsPath: 'Keeps the path',
+    stopped: 'The site is stopped. Start it to add redirects.',
+    taken: '{{from}} already has a redirect. Remove that one first.',
+    loop: 'This would send visitors round in a loop.',
+    loopsWithSite:
+      'The site itself redirects the other way, which made a loop. Change its address in its own settings first.',
+    notApplied:
+      'The redirects of this site are not in effect. One of them may be invalid: remove it, then add a redirect again.',
+    removeNamed: 'Remove the redirect of {{from}}',
+    add: {
+      job: 'Redirect {{from}} on {{name}}',
+      done: 'Redirected {{from}} to {{to}}',
+    },
+    remove: {
+      job: 'Remove the redirect of {{from}} on {{name}}',
+      question: 'Remove the redirect of {{from}}?',
+      message: 'Visitors are no longer sent to {{to}}.',
+      done: 'Removed the redirect of {{from}}',
+    },
+    rules: {
+      source: 'Enter a path that starts with /, or one of this site’s domains.',
+      query: 'Leave out the ? and what follows. A redirect goes by the path alone.',
+      target: 'Enter a path that starts with /, or an address such as https://example.com/new.',
+      domainTarget: 'Leave out the ? or # part. The visitor’s path is added to this address.',
+      length: 'Use at most {{most}} characters.',
+    },
+  },
+  www: {
+    title: 'With or without www',
+    labels: { both: 'Both', bare: 'Without', www: 'With www' },
+    choices: {
+      both: 'No redirect between {{bare}} and {{www}}',
+      bare: '{{www}} → {{bare}}',
+      www: '{{bare}} → {{www}}',
+    },
+    adds: '{{domain}} will be added to this site. It also needs a DNS record.',
+    losesHttps: '{{domain}} is not in the certificate, so visitors would be sent to plain http.',
+    unbound: 'Add {{domain}} under Domains first, and check that it opens.',
+    job: 'Set the www redirect of {{name}}',
+    done: {
+      both: 'Removed the www redirect of {{name}}',
+      bare: 'Redirected {{www}} to {{bare}}',
+      www: 'Redirected {{bare}} to {{www}}',
+    },
+  },
+};

@@ -1,0 +1,18 @@
+import { msg, t } from '../../locales';
+import type { Panel } from '../../panel/client/panel';
+import type { Saved } from '../../panel/editor/save';
+import { answerText, checkSite, isDown } from '../../panel/sites/check';
+import type { Site } from '../../panel/sites/sites';
+import { saveReverting } from '../editor/reverting';
+
+/** Rules can pass the config test and still break every page, and Apache's are not tested at all. */
+export async function checkSiteAfterSave(panel: Panel, saved: Saved, { site }: { site?: Site }) {
+  if (!site) return undefined;
+  const check = await checkSite(panel, site).catch(() => null);
+  if (!check) return { warning: msg('sites.rewrite.unchecked', { name: site.label }) };
+  if (!isDown(check)) return undefined;
+  return {
+    warning: msg('sites.rewrite.siteDown', { name: site.label, answer: answerText(check) }),
+    offer: { label: t('sites.rewrite.putBack'), change: saveReverting(saved) },
+  };
+}

@@ -1,0 +1,16 @@
+import { domainChange, proxyChange, redirectChange, wwwChange } from './routingChanges';
+import * as settings from './settingChanges';
+
+export const siteUndoers = [
+  settings.statusChange,
+  settings.phpChange,
+  settings.documentsChange,
+  settings.servedFolderChange,
+  settings.expiryChange,
+  settings.siteNoteChange,
+  settings.phpLimitsChange,
+  domainChange,
+  redirectChange,
+  wwwChange,
+  proxyChange,
+].map(({ undoer }) => undoer);
