@@ -18,6 +18,7 @@ const layouts = {
   'large-text': { textScale: 2 },
   landscape: { viewport: { width: 844, height: 390 } },
   tablet: { viewport: { width: 1180, height: 820 } },
+  'tablet-portrait': { viewport: { width: 820, height: 1180 } },
   chinese: { captureLanguage: 'zh-CN' },
 };
 
