@@ -48,6 +48,7 @@ export function BlockRow({ rule }: { rule: AddressRule }) {
 
   return (
     <Row
+      wraps
       icon="cancel"
       title={address}
       busy={isChanging}
