@@ -4,6 +4,7 @@ import { fullEditionNames } from '../../dev/panel/editions';
 import { trafficOf } from '../../dev/panel/logs/traffic';
 import { accessLogPath, logVisits } from '../../dev/panel/logs/visits';
 import { siteNamed, sitesOf } from '../../dev/panel/sites/state';
+import { editorFrame } from '../support/editorPage';
 import { segment } from '../support/pickers';
 import { control, expect, goTo, test } from '../support/flow';
 
@@ -126,7 +127,7 @@ test('a PHP error opens its file at its line', async ({ page, openServer }) => {
   await segment(page, 'Website error').click();
   await page.getByText('Cart->applyCoupon()').first().click();
   await goTo(page, 'Open Cart.php at line 7');
-  await expect(page.frameLocator('iframe').locator('.cm-activeLine')).toContainText('function applyCoupon');
+  await expect(editorFrame(page).locator('.cm-activeLine')).toContainText('function applyCoupon');
 });
 
 test('followed rows hold still once scrolled to, and a lost server is said', async ({ page, openServer }) => {
