@@ -3,9 +3,10 @@ import { delimiter, join } from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-import { pagePort } from './dev/server/pagePort';
+const { CI, CHROMIUM, PATH = '', PORT, SKIP_BUILD } = process.env;
 
-const { CI, CHROMIUM, PATH = '', SKIP_BUILD } = process.env;
+// Not 8081, where any React Native project's Metro may be running.
+const port = PORT || '18081';
 
 const chromiumOnPath = PATH.split(delimiter)
   .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)))
@@ -32,7 +33,7 @@ export default defineConfig({
   reporter: 'list',
   reportSlowTests: null,
   use: {
-    baseURL: `http://127.0.0.1:${pagePort}`,
+    baseURL: `http://127.0.0.1:${port}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',
@@ -54,8 +55,9 @@ export default defineConfig({
   ],
   webServer: {
     command: SKIP_BUILD ? 'npm run serve:web' : 'npm run preview',
-    port: pagePort,
-    reuseExistingServer: !CI,
+    env: { PORT: port },
+    port: Number(port),
+    reuseExistingServer: Boolean(PORT) && !CI,
     timeout: 900_000,
   },
 });

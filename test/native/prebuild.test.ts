@@ -64,7 +64,7 @@ describe('the Android project', async () => {
     const blocked = entries.filter(({ $ }) => $['tools:node'] === 'remove').map(nameOf);
     const held = entries.map(nameOf).filter((name) => !blocked.includes(name));
 
-    const rows = readFileSync('docs/building.md', 'utf8').matchAll(/^\| Android +\| `(\w+)`/gm);
+    const rows = readFileSync('docs/developers/building.md', 'utf8').matchAll(/^\| Android +\| `(\w+)`/gm);
     expect(held).toContain('INTERNET');
     expect(new Set(held)).toEqual(new Set([...rows].map(([, name]) => name)));
   });
@@ -87,6 +87,15 @@ describe('the iOS project', () => {
 
   test('allows http and pinned certificates, with no second key that would cancel that', () => {
     expect(info.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: true });
+  });
+
+  test('starts from a scene, without which iOS 27 ends it at launch', () => {
+    const { UISceneConfigurations: scenes } = info.UIApplicationSceneManifest;
+    expect(scenes.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+    expect(read('ios/Pilotlight/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+    expect(read('ios/Pilotlight/AppDelegate.swift')).not.toContain('UIWindow(frame:');
   });
 
   test('turns every way on phones and tablets', () => {

@@ -22,7 +22,7 @@ test('one call goes first, and then at most four at once', async () => {
     false,
     ...Array(11).fill(true),
   ]);
-  expect(standIn.calls[0].headers['user-agent']).toBe('Pilotlight/1.0');
+  expect(standIn.calls[0].headers['user-agent']).toBe('Pilotlight/1.1');
 });
 
 test('a key refusal on any call stops all others until the user asks', async () => {

@@ -6,7 +6,7 @@ import { multipartForm } from './forms';
 import type { DownloadRequest, Endpoint, Reply, SocketListener, Transport, UploadRequest } from './transport';
 
 /** Fixed, because panels turn away any agent that holds "bot", as some phone models do. */
-const USER_AGENT = 'Pilotlight/1.0';
+const USER_AGENT = 'Pilotlight/1.1';
 /** Three times the largest reply that a screen needs: 31 days of CPU rows. */
 export const LARGEST_REPLY_BYTES = 16 * 1024 * 1024;
 
