@@ -1,5 +1,4 @@
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
 import { useEffect, useState, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 
@@ -7,6 +6,7 @@ import { createApp } from '../src/App';
 import type { Services } from '../src/device/services';
 import { createBrowserServices } from './browser/browserServices';
 import { seedDemoFleet } from './demo/seedDemoFleet';
+import { metroAddress } from './metroAddress';
 import { createDevPhoneServices } from './phoneServices';
 
 /** `devAddress` is the host and port that the app was loaded from; the demo panels run beside it. */
@@ -21,7 +21,7 @@ function createDemoApp(services: Services, devAddress: string) {
 
 function createDevApp() {
   if (Platform.OS !== 'web') {
-    return createDemoApp(createDevPhoneServices(), Constants.expoConfig?.hostUri ?? 'localhost:8081');
+    return createDemoApp(createDevPhoneServices(), metroAddress());
   }
   return new URLSearchParams(location.search).has('fresh')
     ? createApp(createBrowserServices(sessionStorage))

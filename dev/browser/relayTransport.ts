@@ -11,6 +11,7 @@ import { createRelayLink } from './relayLink';
 interface ExchangeOptions {
   signal?: AbortSignal;
   payload?: Uint8Array;
+  onHeaders?: (headers: Reply['headers']) => void;
   onProgress?: ProgressListener;
   onBytes?: (bytes: Uint8Array<ArrayBuffer>) => void;
 }
@@ -18,10 +19,12 @@ interface ExchangeOptions {
 export function createRelayTransport(relayUrl: string, cache: FileCache): Transport {
   const startCall = createRelayLink(relayUrl);
 
-  async function exchange(opening: Opening, { signal, payload, onProgress, onBytes }: ExchangeOptions) {
+  async function exchange(opening: Opening, options: ExchangeOptions) {
+    const { signal, payload, onHeaders, onProgress, onBytes } = options;
     if (signal?.aborted) throw new TransportError('cancelled');
     return new Promise<Reply>((resolve, reject) => {
       const call = startCall((message) => {
+        if (message.type === 'headers') onHeaders?.(message.headers);
         if (message.type === 'progress') onProgress?.(message.doneBytes, message.totalBytes);
         if (message.type === 'bytes') onBytes?.(message.bytes);
         if (message.type === 'reply') settle(message.reply);
@@ -48,12 +51,14 @@ export function createRelayTransport(relayUrl: string, cache: FileCache): Transp
 
     request: ({ signal, ...request }) => exchange({ type: 'request', request }, { signal }),
 
-    async download({ signal, onProgress, fileUri, ...request }) {
-      const pieces: BlobPart[] = [];
+    async download({ signal, onHeaders, onProgress, fileUri, offset, ...request }) {
+      const kept = (cache.get(fileUri) ?? new Blob()).slice(0, offset);
+      if (kept.size < offset) throw new TransportError('local-file');
+      const pieces: BlobPart[] = [kept];
       const onBytes = (bytes: BlobPart) => pieces.push(bytes);
-      const reply = await exchange({ type: 'download', request }, { signal, onProgress, onBytes });
-      cache.set(fileUri, new Blob(pieces));
-      return reply;
+      return exchange({ type: 'download', request }, { signal, onHeaders, onProgress, onBytes }).finally(() =>
+        cache.set(fileUri, new Blob(pieces)),
+      );
     },
 
     async upload({ signal, onProgress, fields, part, ...request }) {

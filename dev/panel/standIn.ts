@@ -52,8 +52,14 @@ export class StandIn {
 
   private inFlight = 0;
   private downUntil = 0;
-  private readonly inbound = new Wire(() => this.link);
-  private readonly outbound = new Wire(() => this.link);
+  private readonly inbound = new Wire(
+    () => this.link,
+    () => this.dropConnections(),
+  );
+  private readonly outbound = new Wire(
+    () => this.link,
+    () => this.dropConnections(),
+  );
   private readonly sockets = new WebSocketServer({ noServer: true });
   private readonly listener: Listener;
 

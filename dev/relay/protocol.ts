@@ -19,6 +19,7 @@ export type Opening =
 export type PageMessage = Opening | { type: 'text'; text: string } | { type: 'cancel' };
 
 export type RelayMessage =
+  | { type: 'headers'; headers: Reply['headers'] }
   | { type: 'progress'; doneBytes: number; totalBytes: number | null }
   | { type: 'reply'; reply: Reply }
   | { type: 'failed'; failure: TransportFailure; certificate?: Certificate }

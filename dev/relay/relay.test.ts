@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 
+import { downloadsResume } from '../../test/support/downloadRules';
 import {
   describeUpload,
   endpoint,
@@ -62,12 +63,17 @@ it('carries files both ways', async () => {
   const target = await serve(describeUpload);
   const { transport, cache } = await openPage();
 
-  await transport.download(endpoint(source.url, { fileUri: 'cache:1/a' }));
+  await transport.download(endpoint(source.url, { fileUri: 'cache:1/a', offset: 0 }));
   expect(await cache.get('cache:1/a').text()).toBe(content);
 
   const part = { field: 'blob', fileUri: 'cache:1/a', offset: 10, length: 300_000 };
   const reply = await transport.upload(endpoint(target.url, { fields: { name: 'a' }, part }));
   expect(JSON.parse(reply.body)).toEqual({ name: 'a', blob: content.slice(10, 300_010) });
+});
+
+downloadsResume(async () => {
+  const { transport, cache } = await openPage();
+  return { transport, fileUri: 'cache:1/a', saved: () => cache.get('cache:1/a').text() };
 });
 
 it('carries a socket, but to no local file', async () => {

@@ -48,17 +48,16 @@ export function servePage(page: WebSocket) {
         return nodeTransport.request({ ...opening.request, signal });
       case 'download':
         return withScratchFile(async (file) => {
-          const reply = await nodeTransport.download({
-            ...opening.request,
-            fileUri: file.href,
-            signal,
-            onProgress,
-          });
-          // Piece by piece, so that other calls' answers pass in between.
-          for await (const piece of createReadStream(file, { signal })) {
-            await new Promise((resolve) => page.send(packBytes(id, piece), resolve));
+          const onHeaders = (headers: Reply['headers']) => tell(id, { type: 'headers', headers });
+          const target = { fileUri: file.href, offset: 0, signal, onHeaders, onProgress };
+          try {
+            return await nodeTransport.download({ ...opening.request, ...target });
+          } finally {
+            // Piece by piece, so that other calls' answers pass in between.
+            for await (const piece of createReadStream(file, { signal })) {
+              await new Promise((resolve) => page.send(packBytes(id, piece), resolve));
+            }
           }
-          return reply;
         });
       case 'upload':
         return withScratchFile(async (file) => {

@@ -20,6 +20,7 @@ interface Outgoing extends Exchange {
   payload?: Buffer;
   repeatable?: boolean;
   onSent?: ProgressListener;
+  onHeaders?: (headers: Reply['headers']) => void;
 }
 
 /** Takes the decompressed reply and gives the bytes that become its `body`. */
@@ -98,11 +99,13 @@ export async function exchange(outgoing: Outgoing, readBody: BodyReader): Promis
   try {
     watchdog.signal.throwIfAborted();
     const response = await send(outgoing, watchdog);
+    const { 'set-cookie': cookies = [], ...others } = response.headers;
+    const headers = others as Reply['headers'];
+    outgoing.onHeaders?.(headers);
     const body = await receive(response, readBody, watchdog);
-    const { 'set-cookie': cookies = [], ...headers } = response.headers;
     return {
       status: response.statusCode ?? 0,
-      headers: headers as Record<string, string>,
+      headers,
       cookies: cookies.map((cookie) => cookie.replace(/;.*/, '')),
       body: body.toString(),
     };

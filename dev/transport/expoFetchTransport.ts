@@ -1,7 +1,13 @@
 import { File, FileMode } from 'expo-file-system';
 import { fetch, type FetchRequestInit } from 'expo/fetch';
 
-import { TransportError, type Exchange, type Reply, type Transport } from '../../src/panel/client/transport';
+import {
+  TransportError,
+  type DownloadRequest,
+  type Exchange,
+  type Reply,
+  type Transport,
+} from '../../src/panel/client/transport';
 
 const PREVIEW_BYTES = 4096;
 
@@ -20,6 +26,17 @@ function withLocalFile<T>(access: () => T) {
   }
 }
 
+function readSlice(file: File, offset: number, length: number) {
+  if (file.size < offset + length) throw new TransportError('local-file');
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
 function readHeaders(received: Headers) {
   const { 'set-cookie': joined = '', ...headers } = Object.fromEntries(received.entries());
   // The platform joins cookies with commas; the comma in an Expires date has no `name=` after it.
@@ -27,7 +44,11 @@ function readHeaders(received: Headers) {
   return { headers, cookies };
 }
 
-async function exchange(call: Exchange, init: FetchRequestInit, receive: Receiver): Promise<Reply> {
+async function exchange(
+  call: Exchange & Pick<DownloadRequest, 'onHeaders'>,
+  init: FetchRequestInit,
+  receive: Receiver,
+): Promise<Reply> {
   // The system's trust must not stand in for a pin.
   if (call.pin) throw new TransportError('certificate-untrusted');
   if (call.signal?.aborted) throw new TransportError('cancelled');
@@ -44,6 +65,8 @@ async function exchange(call: Exchange, init: FetchRequestInit, receive: Receive
       credentials: 'omit',
       signal: controller.signal,
     });
+    const { headers, cookies } = readHeaders(response.headers);
+    call.onHeaders?.(headers);
     const total = Number(response.headers.get('content-length')) || null;
     const reader = response.body?.getReader();
     const decoder = new TextDecoder();
@@ -55,7 +78,7 @@ async function exchange(call: Exchange, init: FetchRequestInit, receive: Receive
       body += decoder.decode(receive(next.value, offset, total), { stream: true });
       offset += next.value.length;
     }
-    return { status: response.status, ...readHeaders(response.headers), body: body + decoder.decode() };
+    return { status: response.status, headers, cookies, body: body + decoder.decode() };
   } catch (error) {
     if (error instanceof TransportError) throw error;
     if (call.signal?.aborted) throw new TransportError('cancelled');
@@ -80,7 +103,13 @@ export const expoFetchTransport: Transport = {
 
   async download(call) {
     const file = new File(call.fileUri);
-    withLocalFile(() => file.create({ overwrite: true }));
+    withLocalFile(() => {
+      if (call.offset > 0 && file.size === call.offset) return;
+      // expo-file-system cannot shorten a file.
+      const kept = call.offset > 0 && readSlice(file, 0, call.offset);
+      file.create({ overwrite: true });
+      if (kept) file.write(kept);
+    });
     return exchange(call, { method: 'GET' }, (chunk, offset, total) => {
       withLocalFile(() => file.write(chunk, { append: true }));
       call.onProgress?.(offset + chunk.length, total);
@@ -91,15 +120,7 @@ export const expoFetchTransport: Transport = {
   async upload(call) {
     const { field, fileUri, offset, length } = call.part;
     const file = new File(fileUri);
-    const slice = withLocalFile(() => {
-      const handle = file.open(FileMode.ReadOnly);
-      try {
-        handle.offset = offset;
-        return handle.readBytes(length);
-      } finally {
-        handle.close();
-      }
-    });
+    const slice = withLocalFile(() => readSlice(file, offset, length));
     const body = new FormData();
     for (const [name, value] of Object.entries(call.fields)) body.append(name, value);
     // React Native's Blob cannot be made from bytes; expo/fetch reads a part through its `bytes`.

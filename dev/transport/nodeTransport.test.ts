@@ -7,6 +7,7 @@ import { gzipSync } from 'node:zlib';
 
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { downloadsResume } from '../../test/support/downloadRules';
 import {
   describeUpload,
   endpoint,
@@ -133,10 +134,17 @@ describe('a transfer', () => {
     const content = Buffer.concat([Buffer.alloc(5000, 'a'), randomBytes(300_000)]);
     const server = await serve((_request, response) => response.end(content));
     const [file, onProgress] = [await scratchFile(), vi.fn()];
-    const reply = await nodeTransport.download(endpoint(server.url, { fileUri: file.href, onProgress }));
+    const reply = await nodeTransport.download(
+      endpoint(server.url, { fileUri: file.href, offset: 0, onProgress }),
+    );
     expect(content.equals(await readFile(file))).toBe(true);
     expect(reply.body).toBe('a'.repeat(4096));
     expect(onProgress).toHaveBeenLastCalledWith(content.length, content.length);
+  });
+
+  downloadsResume(async () => {
+    const file = await scratchFile();
+    return { transport: nodeTransport, fileUri: file.href, saved: () => readFile(file, 'utf8') };
   });
 
   it('uploads one slice beside its fields, and sends nothing for a missing file', async () => {

@@ -1,5 +1,5 @@
 import { openAsBlob } from 'node:fs';
-import { open } from 'node:fs/promises';
+import { open, stat, truncate } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
@@ -20,7 +20,13 @@ async function readSlice({ fileUri, offset, length }: UploadRequest['part']) {
   return Buffer.from(await slice.arrayBuffer());
 }
 
-const createFile = async (fileUri: string) => open(fileURLToPath(fileUri), 'w');
+async function openAt(fileUri: string, offset: number) {
+  const path = fileURLToPath(fileUri);
+  if (offset === 0) return open(path, 'w');
+  if ((await stat(path)).size < offset) failLocalFile();
+  await truncate(path, offset);
+  return open(path, 'a');
+}
 
 /** Does in Node what our native module does on a phone, for the relay and the tests. */
 export const nodeTransport: Transport = {
@@ -40,8 +46,8 @@ export const nodeTransport: Transport = {
     });
   },
 
-  async download({ fileUri, onProgress, ...request }) {
-    const file = await createFile(fileUri).catch(failLocalFile);
+  async download({ fileUri, offset, onProgress, ...request }) {
+    const file = await openAt(fileUri, offset).catch(failLocalFile);
     return exchange({ ...request, method: 'GET' }, async (chunks, totalBytes) => {
       const head: Buffer[] = [];
       let size = 0;

@@ -97,6 +97,12 @@ describe('a socket', () => {
     expect(open().link.openSocket.mock.calls[0][1].url).toBe('wss://panel.example.test/');
   });
 
+  test('sends text in a record, where a NUL does not cut it', () => {
+    const { socket, link, started } = open();
+    socket.send('a\0b');
+    expect(link.sendText).toHaveBeenCalledExactlyOnceWith(started[0].id, { body: 'a\0b' });
+  });
+
   test('reports its end once and last', () => {
     const { listener, emit } = open();
     emit('socketOpen');

@@ -1,13 +1,15 @@
 import type { NativeFailure, Outcome, PanelLink } from './panelLink';
 import {
   TransportError,
-  type ProgressListener,
+  type DownloadRequest,
   type SocketListener,
   type Transport,
 } from '../panel/client/transport';
 
 const MAX_UPLOAD_REPLY_BYTES = 1024 * 1024;
 const SOCKET_IDLE_TIMEOUT_MS = 20_000;
+
+type Listeners = Pick<DownloadRequest, 'onHeaders' | 'onProgress'>;
 
 // Shared by every transport, since the module has one table of what is running.
 let lastId = 0;
@@ -19,7 +21,7 @@ const toError = ({ failure, certificate }: NativeFailure) =>
 const unexplained: NativeFailure = { failure: 'dropped' };
 
 export function createNativeTransport(link: PanelLink): Transport {
-  const transfers = new Map<number, ProgressListener | undefined>();
+  const transfers = new Map<number, Listeners>();
   const sockets = new Map<number, SocketListener>();
 
   function endSocket(id: number, error?: NativeFailure) {
@@ -28,7 +30,10 @@ export function createNativeTransport(link: PanelLink): Transport {
     listener?.onClose(error && toError(error));
   }
 
-  link.addListener('progress', ({ id, done, total }) => transfers.get(id)?.(done, total < 0 ? null : total));
+  link.addListener('replyHeaders', ({ id, headers }) => transfers.get(id)?.onHeaders?.(headers));
+  link.addListener('progress', ({ id, done, total }) =>
+    transfers.get(id)?.onProgress?.(done, total < 0 ? null : total),
+  );
   link.addListener('socketOpen', ({ id }) => sockets.get(id)?.onOpen());
   link.addListener('socketText', ({ id, text }) => sockets.get(id)?.onText(text));
   link.addListener('socketClose', ({ id, error }) => endSocket(id, error));
@@ -36,13 +41,13 @@ export function createNativeTransport(link: PanelLink): Transport {
   async function exchange(
     start: (id: number) => Promise<Outcome>,
     signal?: AbortSignal,
-    onProgress?: ProgressListener,
+    listeners: Listeners = {},
   ) {
     if (signal?.aborted) throw new TransportError('cancelled');
     const id = ++lastId;
     const cancel = () => void link.cancel(id);
     signal?.addEventListener('abort', cancel);
-    transfers.set(id, onProgress);
+    transfers.set(id, listeners);
 
     let outcome: Outcome;
     try {
@@ -61,13 +66,13 @@ export function createNativeTransport(link: PanelLink): Transport {
     canPin: true,
     request: ({ signal, body = '', ...call }) =>
       exchange((id) => link.request(id, { ...call, body }), signal),
-    download: ({ signal, onProgress, ...call }) =>
-      exchange((id) => link.download(id, call), signal, onProgress),
+    download: ({ signal, onHeaders, onProgress, ...call }) =>
+      exchange((id) => link.download(id, call), signal, { onHeaders, onProgress }),
     upload: ({ signal, onProgress, part: { field, ...slice }, ...call }) =>
       exchange(
         (id) => link.upload(id, { ...call, ...slice, fileField: field, maxBytes: MAX_UPLOAD_REPLY_BYTES }),
         signal,
-        onProgress,
+        { onProgress },
       ),
     openSocket({ url, headers, pin }, listener) {
       const id = ++lastId;
@@ -83,7 +88,7 @@ export function createNativeTransport(link: PanelLink): Transport {
         .catch(fail);
       return {
         send(text) {
-          if (sockets.has(id)) link.sendText(id, text).catch(fail);
+          if (sockets.has(id)) link.sendText(id, { body: text }).catch(fail);
         },
         close() {
           if (sockets.delete(id)) void link.closeSocket(id);

@@ -18,6 +18,7 @@ export interface NativeFailure {
 export type Outcome = { reply: Reply } | { error: NativeFailure };
 
 interface Events {
+  replyHeaders: { id: number; headers: Reply['headers'] };
   /** `total` is negative when the panel states no length. */
   progress: { id: number; done: number; total: number };
   socketOpen: { id: number };
@@ -25,7 +26,7 @@ interface Events {
   socketClose: { id: number; error?: NativeFailure };
 }
 
-type Call<Request> = Required<Omit<Request, 'signal' | 'onProgress' | 'part'>>;
+type Call<Request> = Required<Omit<Request, 'signal' | 'onHeaders' | 'onProgress' | 'part'>>;
 
 interface UploadCall extends Call<UploadRequest>, Omit<UploadRequest['part'], 'field'> {
   fileField: string;
@@ -43,7 +44,8 @@ export interface PanelLink {
   cancel(id: number): Promise<void>;
   /** `idleTimeoutMs` is the time between pings, and the wait for the upgrade and for each pong. */
   openSocket(id: number, call: Call<Exchange>): Promise<void>;
-  sendText(id: number, text: string): Promise<void>;
+  /** In a record, because Android cuts a plain string argument at its first NUL. */
+  sendText(id: number, call: { body: string }): Promise<void>;
   closeSocket(id: number): Promise<void>;
   addListener<Name extends keyof Events>(name: Name, listener: (event: Events[Name]) => void): unknown;
 }

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { beforeEach, expect, test, vi } from 'vitest';
 
@@ -28,6 +29,20 @@ vi.mock('expo-file-system', () => {
     get size() {
       return this.bytesSync().length;
     }
+    static pickDirectoryAsync = vi.fn();
+    get name() {
+      return this.uri.split('/').at(-1);
+    }
+    async copy({ uri }) {
+      const target = uri.startsWith('content:') ? `${uri}/${this.name}` : uri;
+      if (disk.files.has(target)) throw { code: 'ERR_DESTINATION_ALREADY_EXISTS' };
+      new Entry(target).write(this.bytesSync());
+    }
+    rename(name) {
+      const target = new Entry(this.uri.replace(/[^/]+$/, name));
+      this.moveSync(target);
+      this.uri = target.uri;
+    }
     create = () => undefined;
     bytesSync = () => disk.files.get(this.uri);
     delete = () => step(() => this.contents.forEach((uri) => disk.files.delete(uri)));
@@ -48,6 +63,8 @@ const [older, newer] = [Uint8Array.of(1, 1), Uint8Array.of(2, 2)];
 
 beforeEach(() => {
   disk.files.clear();
+  disk.stepsLeft = Infinity;
+  Platform.OS = 'android';
   vi.useFakeTimers();
 });
 
@@ -81,6 +98,7 @@ test.each([
 });
 
 test('a picked file has the size of its copy, which can be discarded', async () => {
+  Platform.OS = 'ios';
   const files = createPhoneFiles();
   const uri = 'cache/DocumentPicker/1.zip';
   disk.files.set(uri, older);
@@ -88,6 +106,48 @@ test('a picked file has the size of its copy, which can be discarded', async () 
   expect(await files.pick()).toEqual({ uri, name: 'site.zip', sizeBytes: 2 });
   files.discard(uri);
   expect(disk.files.size).toBe(0);
+});
+
+test('on Android the picker copies nothing, and a copy that fails leaves nothing', async () => {
+  const files = createPhoneFiles();
+  const uri = 'content://documents/1';
+  disk.files.set(uri, older);
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: 'site.zip' }] });
+  const picked = await files.pick();
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: false });
+  expect(picked).toEqual({ uri: expect.stringMatching(/^cache\//), name: 'site.zip', sizeBytes: 2 });
+  files.discard(picked.uri);
+  expect([...disk.files.keys()]).toEqual([uri]);
+
+  vi.spyOn(Directory.prototype, 'copy').mockImplementationOnce(async (target) => {
+    target.write(newer);
+    throw new Error('ENOSPC');
+  });
+  await expect(files.pick()).rejects.toThrow('free space');
+  expect([...disk.files.keys()]).toEqual([uri]);
+});
+
+test('Android saves a download in the chosen folder, and replaces nothing there', async () => {
+  const files = createPhoneFiles();
+  const uri = files.reserve('site.tar.gz');
+  const folder = 'content://backups';
+  disk.files.set(uri, newer).set(`${folder}/site.tar.gz`, older).set(`${folder}/site-2.tar.gz`, older);
+
+  Directory.pickDirectoryAsync.mockRejectedValueOnce({ code: 'ERR_PICKER_CANCELLED' });
+  expect(await files.save(uri)).toBe(false);
+  Directory.pickDirectoryAsync.mockResolvedValueOnce(new Directory(folder));
+  expect(await files.save(uri)).toBe(true);
+  files.discard(uri);
+  expect(Object.fromEntries(disk.files)).toEqual({
+    [`${folder}/site.tar.gz`]: older,
+    [`${folder}/site-2.tar.gz`]: older,
+    [`${folder}/site-3.tar.gz`]: newer,
+  });
+});
+
+test('text is written as bytes, so that a NUL does not cut it', () => {
+  const { uri } = createPhoneFiles().stage('error.log', 'a\0é');
+  expect(disk.files.get(uri)).toEqual(Uint8Array.of(0x61, 0, 0xc3, 0xa9));
 });
 
 test.each([0, 1, 2, 3, 4])('a kept file is whole when the app dies %i steps into a write', async (steps) => {

@@ -14,11 +14,13 @@ const FULL_BLUR = 1;
 export const phoneUnlock: DeviceUnlock = {
   isAvailable: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
   authenticate: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
-  hideFromTaskSwitcher(hidden) {
+  async hideFromTaskSwitcher(hidden) {
     if (Platform.OS === 'ios') {
       return hidden ? enableAppSwitcherProtectionAsync(FULL_BLUR) : disableAppSwitcherProtectionAsync();
     }
-    // Android has one window flag for the switcher and for screenshots.
-    return hidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+    // Android has one window flag for the switcher and for screenshots. A recreated activity has lost it,
+    // and the library skips a second "prevent" unless "allow" comes between.
+    await allowScreenCaptureAsync();
+    if (hidden) await preventScreenCaptureAsync();
   },
 };

@@ -36,11 +36,16 @@ export interface DeviceFiles {
   pick(): Promise<PickedFile | null>;
   /** The URI of a new, empty place in the cache for a download of this name. */
   reserve(name: string): string;
-  /** A new file in the cache with this text, to upload. */
+  /** A new file in the cache with this text. */
   stage(name: string, text: string): PickedFile;
   /** The URI from which an `Image` draws a downloaded picture. */
   imageUri(uri: string): string;
   share(uri: string): Promise<void>;
+  /**
+   * Copies a download into a folder that the user chooses; false if they choose none. Absent where the share
+   * sheet can save.
+   */
+  save?: (uri: string) => Promise<boolean>;
   /** Removes a picked, reserved or staged file from the cache. */
   discard(uri: string): void;
   /** Files that belong to one server and outlast a restart. */

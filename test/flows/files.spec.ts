@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { fullEditionNames } from '../../dev/panel/editions';
@@ -104,6 +105,24 @@ test('uploads a file, and downloads the same bytes', async ({ page, openServer }
   const sharing = page.waitForEvent('download');
   await goTo(page, '图 1.png', 'Download');
   expect(readFileSync(await (await sharing).path())).toEqual(buffer);
+});
+
+test('a download says that it is reconnecting, and resumes', async ({ page, openServer }) => {
+  const standIn = await openServer();
+  const content = randomBytes(3_000_000);
+  standIn.machine.disk.write(`${SHOP}/archive.bin`, content);
+  standIn.faults.on('download', { trickleMs: 60_000 });
+  await goTo(page, 'Files', 'shop.example.test', 'Actions for archive.bin', 'Download');
+  await expect(page.getByText(/Download archive.bin · [\d.]+ KB of/)).toBeVisible();
+
+  await standIn.stop();
+  await expect(page.getByText(/Reconnecting at/)).toBeVisible();
+  const sharing = page.waitForEvent('download');
+  await standIn.start();
+  expect(readFileSync(await (await sharing).path()).equals(content)).toBe(true);
+  expect(standIn.calls.filter(({ action, headers }) => action === 'download' && !headers.range)).toHaveLength(
+    1,
+  );
 });
 
 test('goes to a typed path, then sorts and searches past the first page', async ({ page, openServer }) => {

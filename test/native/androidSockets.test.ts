@@ -35,9 +35,9 @@ test('a pinned socket carries headers and text in order, until the panel closes 
   });
   const socket = open({ ...endpoint, headers: { Cookie: 'session=1' } });
   await socket.opened;
-  for (const text of ['你好', '', '\u0003', 'exit']) socket.send(text);
+  for (const text of ['你好', '', '\u0003', 'a\0b', 'exit']) socket.send(text);
   expect(await socket.closed).toBeUndefined();
-  expect(socket.texts).toEqual(['session=1', '你好', '', '\u0003']);
+  expect(socket.texts).toEqual(['session=1', '你好', '', '\u0003', 'a\0b']);
 });
 
 test('closing delivers what was sent before it', async () => {

@@ -41,10 +41,11 @@ export async function deliver(
   await wire.travel();
   response.writeHead(status, headers);
   const stepBytes = Math.ceil(Math.min(wire.bytesIn(STEP_MS), (body.length * STEP_MS) / trickleMs));
-  for (let sent = 0; sent < body.length && !response.destroyed; sent += stepBytes) {
-    const piece = body.subarray(sent, sent + stepBytes);
+  for (let sent = 0; sent < body.length && !response.destroyed;) {
+    const piece = body.subarray(sent, sent + Math.min(stepBytes, wire.bytesUntilDrop || 1));
+    sent += piece.length;
     await Promise.all([wire.transmit(piece.length), pause((trickleMs * piece.length) / body.length)]);
-    response.write(piece);
+    await new Promise((resolve) => response.write(piece, resolve));
   }
   response.end();
 }

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { posix } from 'node:path';
 
 import type { Handler } from '../area';
@@ -47,6 +48,16 @@ export const download: Handler = (call, machine) => {
   if (entry.kind === 'folder')
     return failure(machine.say('The catalog is not downloadable', '目录不可以下载！'));
   const disposition = `attachment; filename*=UTF-8''${encodeURIComponent(posix.basename(path))}`;
-  const headers = { 'content-type': 'application/octet-stream', 'content-disposition': disposition };
-  return new RawReply(200, headers, entry.bytes);
+  const { bytes, mtime } = entry;
+  // The panel's time has microseconds. Ours has seconds, so a hash of the start tells two quick writes apart.
+  const etag = `"${mtime}-${bytes.length}-${createHash('md5').update(bytes.subarray(0, 4096)).digest('hex')}"`;
+  const headers = { 'content-type': 'application/octet-stream', 'content-disposition': disposition, etag };
+
+  const { range = '', 'if-range': wanted = etag } = call.headers;
+  const [, from, to] = /^bytes=(\d+)-(\d*)$/.exec(range) ?? [];
+  if (!from || wanted !== etag || machine.edition === 'aapanel-6.3') return new RawReply(200, headers, bytes);
+  const [start, end] = [Number(from), Math.min(to ? Number(to) : Infinity, bytes.length - 1)];
+  if (start > end) return new RawReply(416, { 'content-range': `bytes */${bytes.length}` });
+  const sent = `bytes ${start}-${end}/${bytes.length}`;
+  return new RawReply(206, { ...headers, 'content-range': sent }, bytes.subarray(start, end + 1));
 };

@@ -17,7 +17,8 @@ export function usePicture(path: string, loadsAtOnce: boolean) {
     if (attempt === 0) return undefined;
     const leaving = new AbortController();
     const file = files.reserve(shown(nameOf(path)));
-    const loading = downloadFile(getPanel(), path, file, { signal: leaving.signal }).then(
+    const job = { signal: leaving.signal, step: () => undefined };
+    const loading = downloadFile(getPanel(), path, file, job).then(
       () => setOutcome({ attempt, uri: files.imageUri(file) }),
       (error: unknown) => leaving.signal.aborted || setOutcome({ attempt, error }),
     );

@@ -61,7 +61,12 @@ export const files = {
     noPicture: 'This picture cannot be shown here. Download it to open it in another app.',
     tooLarge: 'The editor opens text up to 2 MB. Download this file to read it.',
   },
-  progress: { partOf: '{{done}} of {{total}}', soFar: '{{done}} so far' },
+  progress: {
+    partOf: '{{done}} of {{total}}',
+    partOf_waiting: 'Reconnecting at {{done}} of {{total}}',
+    soFar: '{{done}} so far',
+    soFar_waiting: 'Reconnecting at {{done}}',
+  },
   stopped: 'Stopped after {{done}} of {{total}}',
   keptUserIni: 'The site’s own .user.ini was kept in {{folders}}.',
   create: {
@@ -219,9 +224,18 @@ export const files = {
     action: 'Upload a file',
     title: 'Upload {{name}}',
     done: 'Uploaded {{name}}',
-    interrupted: 'The upload was interrupted, so nothing was changed. Try again.',
   },
-  download: { title: 'Download {{name}}', done: 'Downloaded {{name}}' },
+  download: {
+    title: 'Download {{name}}',
+    done: 'Downloaded {{name}}',
+    keepsChanging:
+      'The download cannot resume, because the file keeps changing. Pack or copy it, and download that.',
+    cannotResume:
+      'The connection keeps dropping, and this panel cannot resume a download. Try on a better connection.',
+    where: 'Save it to a folder on this phone, or share it with another app.',
+    share: 'Share',
+    notSaved: 'The file could not be saved in that folder. Check the phone’s free space.',
+  },
   errors: {
     damagedArchive: 'The archive is damaged or incomplete.',
     emptyArchive: 'The archive is empty.',

@@ -60,7 +60,12 @@ export const files: Translation<typeof english> = {
     noPicture: '无法在此显示该图片，请下载后用其他应用打开。',
     tooLarge: '编辑器只能打开 2 MB 以内的文本，请下载后查看。',
   },
-  progress: { partOf: '{{done}} / {{total}}', soFar: '已处理 {{done}}' },
+  progress: {
+    partOf: '{{done}} / {{total}}',
+    partOf_waiting: '正在重新连接，已传输 {{done}} / {{total}}',
+    soFar: '已处理 {{done}}',
+    soFar_waiting: '正在重新连接，已传输 {{done}}',
+  },
   stopped: '已停止，完成了 {{done}} / {{total}} 项',
   keptUserIni: '已保留 {{folders}} 中网站自己的 .user.ini。',
   create: {
@@ -219,9 +224,16 @@ export const files: Translation<typeof english> = {
     action: '上传文件',
     title: '上传 {{name}}',
     done: '已上传 {{name}}',
-    interrupted: '上传已中断，未做任何改动。请重试。',
   },
-  download: { title: '下载 {{name}}', done: '已下载 {{name}}' },
+  download: {
+    title: '下载 {{name}}',
+    done: '已下载 {{name}}',
+    keepsChanging: '文件一直在变化，无法续传。请先压缩或复制该文件，再下载生成的文件。',
+    cannotResume: '连接反复中断，而此面板不支持断点续传。请在网络较好时重试。',
+    where: '可以保存到此手机的文件夹，或分享给其他应用。',
+    share: '分享',
+    notSaved: '无法保存到该文件夹。请检查此手机的剩余空间。',
+  },
   errors: {
     damagedArchive: '压缩包已损坏或不完整。',
     emptyArchive: '压缩包是空的。',

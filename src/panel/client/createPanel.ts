@@ -17,7 +17,7 @@ import { createSigner, type Md5 } from './signing';
 import type { Reply, SocketListener, Transport } from './transport';
 
 const STATUS_ROUTE = '/system?action=GetNetWork';
-const timeouts = { usual: 10_000, transfer: 60_000, stalling: 90_000, long: 30 * 60_000 };
+const timeouts = { usual: 10_000, transfer: 30_000, stalling: 90_000, long: 30 * 60_000 };
 
 export interface PanelSettings {
   baseUrl: string;
@@ -48,10 +48,11 @@ function parseReply<T>(schema: z.ZodType<T>, value: unknown) {
 }
 
 /** A file comes as an attachment. Anything else at that address is an ordinary reply, to be judged as one. */
-function attachmentAsAnswer(reply: Reply): Reply {
-  const { 'content-disposition': disposition, 'content-type': type } = reply.headers;
-  return disposition || type === 'application/octet-stream' ? { ...reply, body: 'true' } : reply;
-}
+const isFile = (headers: Reply['headers']) =>
+  'content-disposition' in headers || headers['content-type'] === 'application/octet-stream';
+
+const fileAsAnswer = (reply: Reply): Reply =>
+  isFile(reply.headers) && reply.status < 300 ? { ...reply, status: 200, body: 'true' } : reply;
 
 export function createPanel(settings: PanelSettings): Panel {
   const { baseUrl, blockedBy = null, onContact = () => undefined } = settings;
@@ -147,13 +148,24 @@ export function createPanel(settings: PanelSettings): Panel {
         const fields = Object.fromEntries(entries.map(([name, value]) => [name, String(value)]));
         return http.upload(route, { fields, part, idleTimeoutMs: timeouts.transfer, ...options });
       };
-      return valueOf(await call({ send, beginWrite, isWrite: true, lane: 'long' }), params);
+      return valueOf(await call({ send, beginWrite, lane: 'long' }), params);
     },
 
-    async download(filename, fileUri, options) {
-      const transfer = { fileUri, idleTimeoutMs: timeouts.transfer, ...options };
-      const send = (signature: Params) =>
-        http.download('/download', { filename, ...signature }, transfer).then(attachmentAsAnswer);
+    async download(filename, fileUri, { resume, onFile, ...options } = {}) {
+      const transfer = {
+        ...options,
+        fileUri,
+        offset: resume?.offset ?? 0,
+        idleTimeoutMs: timeouts.transfer,
+        onHeaders: (headers: Reply['headers']) => isFile(headers) && onFile?.(headers),
+      };
+      const range = resume && { Range: `bytes=${resume.offset}-`, 'If-Range': resume.etag };
+      const send = async (signature: Params) => {
+        const reply = await http.download('/download', { filename, ...signature }, transfer, range);
+        // A short reply can overtake the native module's event.
+        transfer.onHeaders(reply.headers);
+        return fileAsAnswer(reply);
+      };
       if (valueOf(await call({ send, lane: 'long' }), {}) !== true) throw new PanelError('bad-reply');
     },
 

@@ -73,8 +73,15 @@ export function createHttp(transport: Transport, baseUrl: string, pin: string | 
       return (await writes.get<Reply>(withQuery(path, query), limits)).data;
     },
 
-    download: (path: string, query: Params, transfer: Transfer<DownloadRequest>) =>
-      transport.download({ ...endpoint(withQuery(path, query)), ...transfer }),
+    download(
+      path: string,
+      query: Params,
+      transfer: Transfer<DownloadRequest>,
+      headers?: Endpoint['headers'],
+    ) {
+      const target = endpoint(withQuery(path, query));
+      return transport.download({ ...target, ...transfer, headers: { ...target.headers, ...headers } });
+    },
 
     upload: (route: string, transfer: Transfer<UploadRequest>) =>
       transport.upload({ ...endpoint(route), ...transfer }),

@@ -3,7 +3,14 @@ import type { z } from 'zod';
 import type { PollOptions } from '../../utils/poll';
 import type { Edition } from './edition';
 import type { Params } from './http';
-import type { ProgressListener, Reply, Socket, SocketListener, UploadRequest } from './transport';
+import type {
+  DownloadRequest,
+  ProgressListener,
+  Reply,
+  Socket,
+  SocketListener,
+  UploadRequest,
+} from './transport';
 
 export interface CallOptions {
   /** `long` lifts the 10 s limit for work done inside the request; `stalling` also blocks the panel. */
@@ -20,9 +27,16 @@ export interface ReadOptions extends CallOptions {
   falseIsData?: boolean;
 }
 
-export interface TransferOptions {
+interface TransferOptions {
   onProgress?: ProgressListener;
   signal?: AbortSignal;
+}
+
+interface DownloadOptions extends TransferOptions {
+  /** Keeps the local file's first `offset` bytes and asks for the rest, if the server's still has this ETag. */
+  resume?: { offset: number; etag: string };
+  /** Called when the reply turns out to be a file, whole or in part, and not a refusal or a page. */
+  onFile?: DownloadRequest['onHeaders'];
 }
 
 /** One server's panel. A route is written as recorded, such as `/site?action=SiteStop`. */
@@ -41,13 +55,14 @@ export interface Panel {
   read<T>(route: string, params: Params, schema: z.ZodType<T>, options?: ReadOptions): Promise<T>;
   /** Sent once. Its answer proves little, so call it inside `writeAndVerify`. */
   write(route: string, params: Params, options?: CallOptions): Promise<unknown>;
+  /** For a private folder only: it does not count as a write, and may be sent again. */
   upload(
     route: string,
     params: Params,
     part: UploadRequest['part'],
     options?: TransferOptions,
   ): Promise<unknown>;
-  download(serverPath: string, fileUri: string, options?: TransferOptions): Promise<void>;
+  download(serverPath: string, fileUri: string, options?: DownloadOptions): Promise<void>;
   /** Signed in the query, unless a `login` cookie and query are given. */
   openSocket(
     path: string,

@@ -6,7 +6,10 @@ export interface Transport {
   /** False where our native module is absent, as in Expo Go. */
   readonly canPin: boolean;
   request(request: TextRequest): Promise<Reply>;
-  /** A GET streamed to a file. The reply's `body` is the file's first 4 KB, where a refusal would be. */
+  /**
+   * A GET streamed to a file, which keeps what has arrived if the call fails. The reply's `body` is the first
+   * 4 KB, where a refusal would be.
+   */
   download(request: DownloadRequest): Promise<Reply>;
   /** A multipart POST, never repeated. */
   upload(request: UploadRequest): Promise<Reply>;
@@ -39,6 +42,11 @@ export type ProgressListener = (doneBytes: number, totalBytes: number | null) =>
 
 export interface DownloadRequest extends Exchange {
   fileUri: string;
+  /** The file is cut to this length, and the reply's body is written after that. */
+  offset: number;
+  /** Called before any progress, so that a download that fails midway can be resumed. */
+  onHeaders?: (headers: Reply['headers']) => void;
+  /** Counts only this reply's bytes, and only once they are in the file. */
   onProgress?: ProgressListener;
 }
 

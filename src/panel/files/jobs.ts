@@ -65,10 +65,11 @@ export const nameErrors: ErrorWording = {
   exists: ({ path }) => new FieldError('name', nameTaken(String(path))),
 };
 
-export const bytesDone = (done: number, total: number | null) =>
+/** A `context` changes the words and keeps the key, so that Activity shows one step. */
+export const bytesDone = (done: number, total: number | null, options?: { context: 'waiting' }) =>
   total
-    ? msg('files.progress.partOf', { done: formatBytes(done), total: formatBytes(total) })
-    : msg('files.progress.soFar', { done: formatBytes(done) });
+    ? msg('files.progress.partOf', { done: formatBytes(done), total: formatBytes(total), ...options })
+    : msg('files.progress.soFar', { done: formatBytes(done), ...options });
 
 const bytesStep = ({ done, total }: Progress) => bytesDone(done ?? 0, total);
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { msg } from '../../locales';
+import { sleep } from '../../utils/sleep';
 import { hasCode, PanelError } from '../client/errors';
 import { agreeOrCancel, type Job } from '../client/job';
 import type { Panel } from '../client/panel';
@@ -10,10 +11,13 @@ import { defineFileJob, runFileJob, unwatchedJob, type FileJob, type FilesResult
 import { entryNamed, listFolder } from './listing';
 import { shown } from './names';
 import { joinPath, nameOf, parentOf } from './paths';
+import { resuming } from './resuming';
 import { replacing } from './transfer';
 import { sendParts, type LocalFile } from './uploadParts';
 
 export type { LocalFile };
+
+const DISCARD_WAIT_MS = 1000;
 
 const errors: ErrorWording = { notFound: (data) => msg('files.refused.noFolder', valuesOf(data)) };
 
@@ -32,6 +36,10 @@ export async function discardUpload(panel: Panel, stagedPath: string) {
   );
 }
 
+/** Waits only a moment for it, so that a dead link cannot hold up Cancel or an error. */
+const discardSoon = (panel: Panel, stagedPath: string) =>
+  Promise.race([discardUpload(panel, stagedPath), sleep(DISCARD_WAIT_MS)]);
+
 /** Uploads into a root-only folder on the disk of `folder`, and gives the file's path there. */
 export async function stageUpload(panel: Panel, file: LocalFile, folder: string, job: Job) {
   const key = `${Date.now()}-${Math.random().toString(16).slice(2)}`;
@@ -40,9 +48,8 @@ export async function stageUpload(panel: Panel, file: LocalFile, folder: string,
   try {
     await sendParts(panel, file, stagedPath, job);
   } catch (error) {
-    await discardUpload(panel, stagedPath);
-    // Whatever became of the last part, nothing has been put in place.
-    throw hasCode(error, 'unknown') ? new PanelError('failed', msg('files.upload.interrupted')) : error;
+    await discardSoon(panel, stagedPath);
+    throw error;
   }
   return stagedPath;
 }
@@ -72,13 +79,19 @@ export async function uploadFile(
 
   const replace = await agreeToReplace(panel, path, job);
   const stagedPath = await stageUpload(panel, file, parentOf(path), job);
+  const placeStaged = (mayReplace: boolean) =>
+    resuming(panel, job, () => place({ stagedPath, replace: mayReplace }), {
+      progress: () => ({ done: file.sizeBytes, total: file.sizeBytes }),
+      // Only this code proves that the job was not sent.
+      mayRetry: (error) => hasCode(error, 'no-access'),
+    });
   try {
-    return await place({ stagedPath, replace }).catch(async (error: unknown) => {
+    return await placeStaged(replace).catch(async (error: unknown) => {
       if (!failedWith(error, 'exists')) throw error;
-      return place({ stagedPath, replace: await agreeToReplace(panel, path, job) });
+      return placeStaged(await agreeToReplace(panel, path, job));
     });
   } catch (error) {
-    if (!hasCode(error, 'unknown')) await discardUpload(panel, stagedPath);
+    if (!hasCode(error, 'unknown')) await discardSoon(panel, stagedPath);
     throw error;
   }
 }

@@ -1,12 +1,32 @@
 import type { DeviceFiles } from '../../device/services';
-import { msg } from '../../locales';
+import { msg, t } from '../../locales';
+import { PanelError } from '../../panel/client/errors';
+import type { Job } from '../../panel/client/job';
 import { downloadFile } from '../../panel/files/download';
 import { shown } from '../../panel/files/names';
 import { nameOf } from '../../panel/files/paths';
-import { reportTransfer } from '../../panel/files/uploadParts';
 import type { Change } from '../../runtime/change';
 
-/** Fetches a file into the cache, hands it to the share sheet, and then clears it away. */
+/** Closing the folder picker asks again, so that it does not lose the download. */
+async function saveOrShare({ save, share }: DeviceFiles, uri: string, name: string, job: Job) {
+  const question = {
+    title: t('files.download.done', { name }),
+    message: t('files.download.where'),
+    action: t('common.save'),
+    decline: t('files.download.share'),
+  };
+  while (save && (await job.confirm(question))) {
+    try {
+      if (await save(uri)) return;
+    } catch {
+      throw new PanelError('failed', msg('files.download.notSaved'));
+    }
+  }
+  if (job.signal.aborted) throw new PanelError('cancelled');
+  await share(uri);
+}
+
+/** Fetches a file into the cache, lets the user save or share it, and then clears it away. */
 export function fileDownload(files: DeviceFiles, path: string): Change {
   const name = shown(nameOf(path));
   return {
@@ -15,18 +35,16 @@ export function fileDownload(files: DeviceFiles, path: string): Change {
     async run(panel, job) {
       const uri = files.reserve(name);
       try {
-        await downloadFile(panel, path, uri, {
-          signal: job.signal,
-          onProgress: (done, total) => reportTransfer(job, done, total),
-        });
-        await files.share(uri);
+        await downloadFile(panel, path, uri, job);
+        await saveOrShare(files, uri, name, job);
         return { verified: true };
       } finally {
         files.discard(uri);
       }
     },
     done: () => msg('files.download.done', { name }),
-    quiet: true,
+    // The share sheet shows that it worked; a folder picker does not.
+    quiet: !files.save,
     refresh: [],
     long: true,
     cancellable: true,

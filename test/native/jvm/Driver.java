@@ -33,11 +33,11 @@ public final class Driver {
       case "request" -> link.request(
           id, endpoint, idle, call.get("method"), call.get("body"), maxBytes,
           Boolean.parseBoolean(call.get("repeatable")), done);
-      case "download" -> link.download(id, endpoint, idle, file(call), done);
+      case "download" -> link.download(id, endpoint, idle, file(call), number(call, "offset"), done);
       case "upload" -> link.upload(id, endpoint, idle, form(call), maxBytes, done);
       case "cancel" -> link.cancel(id);
       case "openSocket" -> link.openSocket(id, endpoint, idle);
-      case "sendText" -> link.sendText(id, call.get("text"));
+      case "sendText" -> link.sendText(id, call.get("body"));
       case "closeSocket" -> link.closeSocket(id);
       default -> throw new IllegalArgumentException(call.get("function"));
     }

@@ -56,7 +56,7 @@ export function startJvmLink() {
       upload: exchange('upload'),
       cancel: command('cancel'),
       openSocket: command('openSocket'),
-      sendText: (id, text) => command('sendText')(id, { text }),
+      sendText: command('sendText'),
       closeSocket: command('closeSocket'),
       addListener: (name, listener) => events.on(name, listener),
     },
