@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 
 import { archiveFormats, pack, unpack } from '../../src/panel/files/archives';
 import { createEntry } from '../../src/panel/files/create';
@@ -68,6 +68,24 @@ contract('files', ({ reads, writes, onStandIn }) => {
       const { hits } = await searchFiles(panel, { folder, text: '二', inSubfolders: true, inContents: true });
       for (const hit of hits) await fileDownload(files, hit.entry.path).run(panel, job);
       expect(files.shared.map(({ content }) => String(content))).toEqual(Array(3).fill('one\r\n二'));
+    }),
+  );
+
+  writes(
+    'sends the rest of a file for its ETag, and the whole once it has changed',
+    inOwnFolder(async (panel, folder) => {
+      const { files } = createMemoryServices();
+      const [path, uri] = [`${folder}/a.txt`, files.reserve('a.txt')];
+      async function headersOf(resume?) {
+        const onFile = vi.fn();
+        await panel.download(path, uri, { resume, onFile });
+        return onFile.mock.lastCall[0];
+      }
+      await uploadFile(panel, files.stage('a', 'abcdef'), path, job);
+      const { etag } = await headersOf();
+      expect(await headersOf({ offset: 4, etag })).toMatchObject({ etag, 'content-range': 'bytes 4-5/6' });
+      await uploadFile(panel, files.stage('a', 'ABCDEF'), path, job);
+      expect(await headersOf({ offset: 4, etag })).not.toHaveProperty('content-range');
     }),
   );
 

@@ -236,11 +236,17 @@ onBothHelpers('uploads', {
   async 'the parts of a cut upload are never in the site, and are cleared'(server) {
     const { upload, tree } = filesIn(server);
     let partsMode;
-    server.standIn.faults.on(({ params }) => {
-      if (Number(params.f_start) > 0) partsMode = server.disk.stat(params.f_path).mode;
-      return Number(params.f_start) > 0;
-    }, 'drop-before');
-    await expect(upload('film.mp4', 'x'.repeat(5 * 1024 * 1024))).rejects.toThrow('interrupted');
+    server.standIn.faults.on(
+      ({ params }) => {
+        if (Number(params.f_start) > 0) partsMode = server.disk.stat(params.f_path).mode;
+        return Number(params.f_start) > 0;
+      },
+      'drop-before',
+      { times: Infinity },
+    );
+    await expect(upload('film.mp4', 'x'.repeat(5 * 1024 * 1024))).rejects.toMatchObject({
+      code: 'no-access',
+    });
     expect([partsMode, tree(), leftovers(server)]).toEqual([0o700, {}, []]);
   },
 

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { describe, expect, test, vi } from 'vitest';
 
+import { downloadsResume } from '../support/downloadRules';
 import { crossesDroppingLink } from '../support/droppingLink';
 import { failureOf, folder, serve, transport } from './jvm/android';
 
