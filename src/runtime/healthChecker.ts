@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import PQueue from 'p-queue';
 
 import { listApplications, type Application } from '../panel/applications/list';
@@ -6,7 +7,7 @@ import { readInventory } from '../panel/system/inventory';
 import { readingRecords, type Check, type Reading, type Seen } from '../storage/readings';
 import { serverRecords } from '../storage/servers';
 import type { Storage } from '../storage/storage';
-import { HOUR_MS } from '../utils/durations';
+import { HOUR_MS, MINUTE_MS } from '../utils/durations';
 import { sharedRuns } from '../utils/sharedRuns';
 import type { Sleep } from '../utils/sleep';
 import type { Connections } from './connections';
@@ -15,6 +16,8 @@ import type { createStatusRefresher, RefreshTrigger } from './statusRefresher';
 /** With Overview's 3 s poll, this finds a stopped service within 15 s. */
 const SERVICES_MS = 9000;
 const INVENTORY_MS = 4 * HOUR_MS;
+/** A list so large that it times out must not mark its server offline at every poll. */
+const RETRY_MS = 5 * MINUTE_MS;
 /** How long other servers' gauges keep the connection to themselves, if one of them is slow to answer. */
 const HEAD_START_MS = 1000;
 const SERVERS_AT_ONCE = 8;
@@ -65,17 +68,18 @@ export function createHealthChecker({ storage, connections, status, sleep }: Che
             hasFailed: false,
             dueAt: now + INVENTORY_MS,
           }
-        : { hasFailed: true, dueAt: hasCode(result.reason, 'no-access') ? now : now + INVENTORY_MS },
+        : { hasFailed: true, dueAt: now + (hasCode(result.reason, 'no-access') ? RETRY_MS : INVENTORY_MS) },
     );
   }
 
-  const checkServices = sharedRuns(async (serverId) => {
+  const checkServices = sharedRuns<{ isAwaited: boolean }>(async (serverId, options) => {
     if (!addressOf(serverId)) return;
+    const panel = connections.panelOf(serverId);
     const startedAt = Date.now();
     await record(
       'services',
       serverId,
-      listApplications(connections.panelOf(serverId).background),
+      listApplications(options?.isAwaited ? panel : panel.background),
       (found, last) =>
         found.map((service) => {
           const { stoppedByUserAt = 0 } = last.find(({ id }) => id === service.id) ?? {};
@@ -100,12 +104,16 @@ export function createHealthChecker({ storage, connections, status, sleep }: Che
     return false;
   }
 
+  /** A check whose turn comes after the app has been left is dropped: returning starts a new pass. */
+  const inTurn = (priority: number, check: () => Promise<void>) =>
+    queue.add(async () => focusManager.isFocused() && check(), { priority });
+
   async function followSnapshot(serverId: string, trigger: RefreshTrigger) {
     const isAsked = trigger !== 'automatic';
     const since = Date.now() - (isAsked ? 0 : SERVICES_MS);
     await Promise.race([status.allAnswered(), sleep(HEAD_START_MS)]);
-    await queue.add(() => checkServices(serverId, since), { priority: 1 });
-    await queue.add(async () => {
+    await inTurn(1, () => checkServices(serverId, since, { isAwaited: isAsked }));
+    await inTurn(0, async () => {
       await checkInventory.current(serverId);
       if (await isInventoryDue(serverId, isAsked)) await checkInventory(serverId);
     });

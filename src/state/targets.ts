@@ -14,6 +14,8 @@ export const pathTarget = (path: string) => `file:${path}`;
 
 export const portTarget = ({ ports }: { ports: string }) => `port:${ports}`;
 
+export const processTarget = ({ pid }: { pid: number }) => `process:${pid}`;
+
 export const siteTarget = ({ id }: { id: number }) => `site:${id}`;
 
 /** Apart from the site's own, so that a site can be stopped while it is being packed. */

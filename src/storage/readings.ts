@@ -22,7 +22,7 @@ const itemSchemas = {
     label: z.string(),
     domains: z.array(z.string()),
     /** Null for a site that has no certificate or is stopped. */
-    certificateEndsOn: z.string().nullable(),
+    certificate: z.object({ endsOn: z.string(), daysLeft: z.number() }).nullable(),
   }),
   databases: z.object(named),
   /** Only the sites and databases that have a fault. */

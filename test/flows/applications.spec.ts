@@ -51,6 +51,13 @@ test('a saved config offers the restart, and comes back if the service then exit
   await expect(page.getByText(/The old one is back, and it is running again/)).toBeVisible();
   expect([config(), machine.services.redis.running]).toEqual([inUse, true]);
   await expect(editorText(page)).not.toContainText('nosuch');
+
+  await typeAtEnd(page, 'nosuch again');
+  await goTo(page, 'Save');
+  await expect(control(page, 'Restart Redis')).toBeVisible();
+  await goTo(page, 'Back', 'Restart');
+  await confirm(page, 'Restart');
+  await expect.poll(config).toBe(inUse);
 });
 
 test('a process opens its menu, and ending sshd is warned of', async ({ page, startPanel, openServer }) => {

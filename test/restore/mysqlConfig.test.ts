@@ -61,8 +61,8 @@ test.each(engines)('my.cnf is tested, applied and rolled back on $name', async (
   expect(await applyConfig(panel, MYSQL, watchedJob())).toEqual({ verified: true });
   expect(pid()).not.toBe(untouched.pid);
 
-  const { before } = await append('socket = /nonexistent/sock');
-  await expect(applyConfig(panel, MYSQL, watchedJob(), before)).rejects.toThrow(
+  await append('socket = /nonexistent/sock');
+  await expect(applyConfig(panel, MYSQL, watchedJob())).rejects.toThrow(
     'The old one is back, and it is running again',
   );
   expect(disk.readText(CONFIG)).toBe(file.text);

@@ -1,7 +1,7 @@
 import * as fs from 'node:fs';
 import { expect, test } from 'vitest';
 
-import { applyConfig } from '../../src/panel/applications/applyConfig';
+import { applyConfig, noteConfigSave } from '../../src/panel/applications/applyConfig';
 import { openText } from '../../src/panel/editor/open';
 import { saveFile } from '../../src/panel/editor/save';
 import { writeInitScript } from '../support/initScript';
@@ -64,9 +64,9 @@ test('if PHP exits, the config that it ran with comes back, however many saves a
   const inUse = disk.readText(CONFIG);
   fs.utimesSync(server.path(`${HOME}/var/run/php-fpm.pid`), 1, 1);
   await append(panel, CONFIG, BAD_SOCKET);
-  const { before, file } = await append(panel, CONFIG, 'pm.max_requests = 500\n');
+  const { file } = await append(panel, CONFIG, 'pm.max_requests = 500\n');
 
-  await expect(applyConfig(panel, PHP, watchedJob(), before)).rejects.toThrow(
+  await expect(applyConfig(panel, PHP, watchedJob())).rejects.toThrow(
     /The old one is back, and it is running again.*unable to bind/s,
   );
   expect(disk.readText(CONFIG)).toBe(inUse);
@@ -77,14 +77,15 @@ test('if PHP exits, the config that it ran with comes back, however many saves a
   expect(statusOf(php.pid())).toMatch(/Umask:\s+0022\nState:\s+[RS]/);
 });
 
-test('with the history switched off, the text from before the save comes back', async () => {
+test('with the history off, the text from before the save comes back, and a slow start is waited for', async () => {
   const server = await realServer();
   const { panel, disk } = server;
   // Its script gives up long before it is up, as MySQL's does during a recovery.
   const php = await withPhp(server, (command) => `(sleep 5; ${command}) & return 1`);
   disk.write('/www/server/panel/data/not_file_history.pl', '');
   const { before } = await append(panel, CONFIG, BAD_SOCKET);
+  noteConfigSave(panel, { ...PHP, pid: php.pid() }, before);
 
-  await expect(applyConfig(panel, PHP, watchedJob(), before)).rejects.toThrow('it is running again');
+  await expect(applyConfig(panel, PHP, watchedJob())).rejects.toThrow('it is running again');
   expect([disk.readText(CONFIG), php.pid() > 0]).toEqual([before.text, true]);
 });

@@ -1,14 +1,16 @@
-import { applicationsQuery } from '../../state/applications/queries';
+import { applicationsQuery, installedQuery } from '../../state/applications/queries';
 import { readingRecords } from '../../storage/readings';
 import { useRecords } from '../app/useRecords';
 import { usePanelQuery } from '../panel/usePanelQuery';
 import { useServer } from '../panel/useServer';
 
-/** Starts from the last check of the server's services, so that the rows show at once. */
+/** Starts from the last check of the server's services, or else from their names while the states are read. */
 export function useApplications() {
   const last = useRecords(readingRecords.services).state.getState()[useServer().id];
-  return usePanelQuery(
+  const query = usePanelQuery(
     applicationsQuery,
     last?.checkedAt ? { initialData: last.items, initialDataUpdatedAt: last.checkedAt } : undefined,
   );
+  const names = usePanelQuery(installedQuery, { enabled: query.isLoading });
+  return query.isLoading && names.data ? names : query;
 }

@@ -20,7 +20,7 @@ export const alerts = {
   inodes: 'Disk {{path}} has used {{percent}} of its inodes',
   certificate: {
     expired: 'Certificate has expired',
-    expiresToday: 'Certificate expires today',
+    expiresNow: 'Certificate expires within a day',
     expiresIn_one: 'Certificate expires in {{count}} day',
     expiresIn_other: 'Certificate expires in {{count}} days',
   },

@@ -8,6 +8,7 @@ export const applications = {
     running: 'running',
     stopped: 'stopped',
     unknown: 'unknown',
+    checking: 'checking',
     working: 'working',
   },
   kind: {

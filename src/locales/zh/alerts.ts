@@ -23,7 +23,7 @@ export const alerts: Translation<typeof english> = {
   inodes: '磁盘 {{path}} 的 inode 已用 {{percent}}',
   certificate: {
     expired: '证书已过期',
-    expiresToday: '证书今天到期',
+    expiresNow: '证书将在一天内到期',
     expiresIn_other: '证书将在 {{count}} 天后到期',
   },
   certificates: {

@@ -10,6 +10,7 @@ export const applications: Translation<typeof english> = {
     running: '运行中',
     stopped: '已停止',
     unknown: '未知',
+    checking: '检查中',
     working: '处理中',
   },
   kind: {

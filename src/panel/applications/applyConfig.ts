@@ -12,7 +12,8 @@ import { defineJob, failedWith, helperWrite, reattach, valuesOf, type Failure, t
 import { configErrors } from '../webServer/config';
 import { applyCommandOf, configFilesOf } from './configFiles';
 import { withLogLines, type ApplicationRef } from './control';
-import { programOf } from './mainProcess';
+import type { Application } from './list';
+import { programOf, readMainProcess } from './mainProcess';
 
 export const APPLY_CHECKPOINT = 'application-config';
 
@@ -55,10 +56,35 @@ async function outcomeOf(
   }
 }
 
-/** `previous` is what a save has just replaced, for a server that keeps no history of its files. */
-export async function applyConfig(panel: Panel, { id, name }: ApplicationRef, job: Job, previous?: TextFile) {
-  const [program, command] = [await programOf(panel, id), applyCommandOf(id)];
+/** For each application: its process at the time of a save, and the text that the process had read. */
+const unappliedSaves = () => new Map<string, { pid: number; previous: TextFile }>();
+
+export function noteConfigSave(
+  panel: Panel,
+  { id, pid }: Pick<Application, 'id' | 'pid'>,
+  previous: TextFile,
+) {
+  const saves = panel.shared(unappliedSaves);
+  if (pid && saves.get(id)?.pid !== pid) saves.set(id, { pid, previous });
+}
+
+/** The text that a save from this phone replaced, for as long as the application goes on running with it. */
+export async function replacedConfigOf(panel: Panel, id: string) {
+  const save = panel.shared(unappliedSaves).get(id);
+  const process = save && (await readMainProcess(panel, id));
+  return process?.isAlive && process.pid === save?.pid ? save.previous : null;
+}
+
+export async function applyConfig(
+  panel: Panel,
+  { id, name }: ApplicationRef,
+  job: Job,
+  command = applyCommandOf(id),
+) {
+  const program = await programOf(panel, id);
   if (!program || !command) throw new PanelError('invalid');
+  // For a server that keeps no history of its files.
+  const previous = await replacedConfigOf(panel, id);
   const bytes = previous && previous.mtime !== null && encodeText(previous.text, previous.encoding);
   const params = {
     id,

@@ -75,6 +75,10 @@ async function withTrueState(panel: Panel, listed: Application): Promise<Applica
   }
 }
 
+/** What is installed, in one round trip and without states. */
+export const listUnchecked = async (panel: Panel) =>
+  (await listInstalled(panel)).map((listed): Application => ({ ...listed, state: 'unknown' }));
+
 export async function listApplications(panel: Panel) {
   return Promise.all((await listInstalled(panel)).map((listed) => withTrueState(panel, listed)));
 }

@@ -14,7 +14,10 @@ function describeSites(sites: Site[], bindings: { pid: number; name: string }[] 
     name,
     label,
     domains: [...(domainsById.get(id) ?? [])],
-    certificateEndsOn: (status === 'running' && certificate?.endsOn) || null,
+    certificate:
+      status === 'running' && certificate
+        ? { endsOn: certificate.endsOn, daysLeft: certificate.daysLeft }
+        : null,
   }));
 }
 

@@ -5,8 +5,8 @@ import { Text } from '../../components/Text';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { translate } from '../../locales';
 import type { UsageEntry } from '../../panel/disks/scan';
+import { shown } from '../../panel/files/names';
 import { nameOf } from '../../panel/files/paths';
-import { printable } from '../../panel/helper';
 import type { Change } from '../../runtime/change';
 import { pathTarget } from '../../state/targets';
 import { formatBytes } from '../../utils/sizes';
@@ -28,7 +28,7 @@ export function ReviewRow({ entry: { path, bytes, mtime }, icon, action, change,
   return (
     <Row
       icon={icon}
-      title={printable(nameOf(path))}
+      title={shown(nameOf(path))}
       detail={
         <>
           <Text variant="caption" tone="muted">{`${formatBytes(bytes)} · ${formatWhen(mtime * 1000)}`}</Text>

@@ -9,8 +9,8 @@ import { useIsChanging } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import { isLog } from '../../panel/disks/freeing';
 import type { Measure, UsageEntry } from '../../panel/disks/scan';
+import { shown } from '../../panel/files/names';
 import { nameOf } from '../../panel/files/paths';
-import { printable } from '../../panel/helper';
 import { pathTarget } from '../../state/targets';
 import { space } from '../../styles/tokens';
 import { formatBytes } from '../../utils/sizes';
@@ -30,7 +30,7 @@ export function UsageRow({ entry, measure, largest, hasBin, onOpen }: Props) {
   const t = useText();
   const menu = useToggle();
   const actions = useEntryActions(entry, hasBin);
-  const name = printable(nameOf(path));
+  const name = shown(nameOf(path));
   const fileIcon = isLog(path) ? 'text-box-outline' : 'file-outline';
 
   return (

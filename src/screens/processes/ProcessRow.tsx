@@ -5,8 +5,9 @@ import { Meter } from '../../components/Meter';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useToggle } from '../../components/useToggle';
-import { useStartChange } from '../../hooks/panel/useChanges';
+import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { processKill } from '../../state/processes/changes';
+import { processTarget } from '../../state/targets';
 import { useText } from '../../locales/useText';
 import { isVital, type Process } from '../../panel/processes/processes';
 import { space } from '../../styles/tokens';
@@ -23,6 +24,7 @@ export function ProcessRow({ process, percent }: { process: Process; percent: nu
     <Row
       icon={isProtected ? 'shield-outline' : 'application-cog-outline'}
       title={name}
+      busy={useIsChanging(processTarget(process))}
       detail={[`PID ${pid}`, user, isProtected && t('processes.protected')].filter(Boolean).join(' · ')}
       badge={
         <View style={styles.use}>

@@ -1,4 +1,5 @@
-import { memo } from 'react';
+import { useFlashListContext } from '@shopify/flash-list';
+import { memo, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OverflowMenu } from '../../components/OverflowMenu';
@@ -31,6 +32,16 @@ interface Props {
   canMoveDown: boolean;
 }
 
+/** Otherwise the list learns of a card's new height a frame late, and draws it over the next. */
+function useRelayoutWith(rowCount: number) {
+  const list = useFlashListContext();
+  const laidOut = useRef(rowCount);
+  useLayoutEffect(() => {
+    if (laidOut.current !== rowCount) list?.layout();
+    laidOut.current = rowCount;
+  }, [list, rowCount]);
+}
+
 export const ServerCard = memo(function ServerCard({ server, canMoveUp, canMoveDown }: Props) {
   const { id: serverId, name, baseUrl } = server;
   const t = useText();
@@ -45,6 +56,7 @@ export const ServerCard = memo(function ServerCard({ server, canMoveUp, canMoveD
   const isReachable = isLive || reach === 'unknown';
   // The problem of a server that is out of reach already says why nothing could be checked.
   const alerts = useAlerts(serverId).active.filter(({ kind }) => isReachable || kind !== 'unchecked');
+  useRelayoutWith(alerts.length);
 
   return (
     <Card

@@ -61,7 +61,7 @@ test.each(['aapanel-8.10', 'baota-11.7', 'aapanel-6.8'])(
       'PHP 8.2 is stopped',
       'Disk / is 93% full',
       'Disk /data has used 100% of its inodes',
-      expect.stringMatching(/^Certificate expires in [5-7] days$/),
+      'Certificate expires in 6 days',
       'new_db has no backup',
     ]);
   },
@@ -159,6 +159,32 @@ test('many of one sort are one alert, and a failed backup outranks a missing one
     'The backup of shop.test is overdue',
     '4 databases have no backup',
   ]);
+});
+
+test('a certificate goes on ageing while its server cannot be read', () => {
+  const items = [{ id: 1, name: 'shop.test', certificate: { endsOn: '2999-01-01', daysLeft: 20 } }];
+  const after = (days: number) =>
+    titlesOf(findAlerts([], { sites: { items, checkedAt: Date.now() - (24 * days + 1) * HOUR_MS } }));
+  expect([after(5), after(6), after(21)]).toEqual([
+    [],
+    ['Certificate expires in 14 days'],
+    ['Certificate has expired'],
+  ]);
+});
+
+test('a slow read that loses the connection is not sent again at every poll', async () => {
+  const { standIn, app, alerts } = await healthyServer();
+  const isSiteList = ({ params }) => params.table === 'sites';
+  standIn.faults.on(isSiteList, 'drop-before', { times: Infinity });
+  await app.status.refresh(ID, 'automatic');
+  await expect.poll(() => titlesOf(alerts()?.active ?? [])).toContain('Certificates could not be checked');
+  const sent = standIn.calls.filter(isSiteList).length;
+
+  skipTime(20_000);
+  await app.status.refresh(ID, 'automatic');
+  await app.health.checkServices(ID);
+  await app.health.checkServices(ID);
+  expect(standIn.calls.filter(isSiteList)).toHaveLength(sent);
 });
 
 test('search finds a domain or database by the names last seen, however it is typed', async () => {

@@ -1,14 +1,11 @@
-import { DateTime } from 'luxon';
-
 import { msg } from '../../locales';
 import { readableName } from '../../panel/sites/domainNames';
 import type { Disk } from '../../panel/system/status';
 import { isCritical } from '../../panel/system/usage';
 import type { Reading, Readings, Seen } from '../../storage/readings';
-import { daysUntil } from '../../utils/calendarDays';
-import { MINUTE_MS } from '../../utils/durations';
+import { DAY_MS, MINUTE_MS } from '../../utils/durations';
 import { formatPercent } from '../../utils/sizes';
-import { SOON_DAYS } from '../sites/certificateWarning';
+import { certificateWarning } from '../sites/certificateWarning';
 import type { Alert } from './alert';
 
 /** More than this of one sort become one alert, so that they cannot crowd out everything else. */
@@ -40,33 +37,22 @@ const diskAlerts = (disks: Disk[]) =>
     ...usageAlert('inodes', path, inodesUsedPct),
   ]);
 
-function certificateAlert({ id, name, label }: Seen['sites'], endsOn: string): Alert {
-  const count = daysUntil(endsOn);
-  const severity = count < 0 ? 'bad' : 'warning';
-  const title =
-    count > 0
-      ? msg('alerts.certificate.expiresIn', { count })
-      : msg(`alerts.certificate.${count < 0 ? 'expired' : 'expiresToday'}`);
+function certificateAlert({ id, name, label, certificate }: Seen['sites'], ageMs: number): Alert[] {
+  if (!certificate) return [];
+  const count = certificate.daysLeft - Math.floor(ageMs / DAY_MS);
+  const severity = certificateWarning({ ...certificate, daysLeft: count })?.tone;
+  if (!severity) return [];
+  const soon =
+    count > 0 ? msg('alerts.certificate.expiresIn', { count }) : msg('alerts.certificate.expiresNow');
+  const title = severity === 'bad' ? msg('alerts.certificate.expired') : soon;
   // Once dismissed, it comes back when the certificate has expired rather than every day.
-  return {
-    kind: 'certificate',
-    site: { id, name },
-    subject: name,
-    state: `${endsOn} ${severity}`,
-    severity,
-    title,
-    detail: label,
-  };
+  const state = `${certificate.endsOn} ${severity}`;
+  return [{ kind: 'certificate', site: { id, name }, subject: name, state, severity, title, detail: label }];
 }
 
-function certificateAlerts(sites: Seen['sites'][]) {
-  const horizon = DateTime.now().plus({ days: SOON_DAYS }).toISODate();
+function certificateAlerts(sites: Seen['sites'][], ageMs: number) {
   const alerts = sites
-    .flatMap((site) =>
-      site.certificateEndsOn && site.certificateEndsOn <= horizon
-        ? certificateAlert(site, site.certificateEndsOn)
-        : [],
-    )
+    .flatMap((site) => certificateAlert(site, ageMs))
     .sort((one, other) => (one.state < other.state ? -1 : 1));
 
   return (['bad', 'warning'] as const).flatMap((severity): Alert[] => {
@@ -134,9 +120,12 @@ function uncheckedAlerts(readings: Readings) {
     }));
 }
 
-function dated<Item>(reading: Reading<Item> | undefined, rule: (items: Item[]) => Alert[]) {
+function dated<Item>(reading: Reading<Item> | undefined, rule: (items: Item[], ageMs: number) => Alert[]) {
   const checkedAt = Math.ceil((reading?.checkedAt ?? 0) / MINUTE_MS) * MINUTE_MS;
-  return rule(reading?.items ?? []).map((alert) => ({ ...alert, checkedAt }));
+  return rule(reading?.items ?? [], Math.max(0, Date.now() - checkedAt)).map((alert) => ({
+    ...alert,
+    checkedAt,
+  }));
 }
 
 /** All that a server's last readings show, worst first. */

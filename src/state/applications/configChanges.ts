@@ -1,12 +1,16 @@
 import { z } from 'zod';
 
 import { msg, t } from '../../locales';
-import { APPLY_CHECKPOINT, applyConfig, followApply } from '../../panel/applications/applyConfig';
+import {
+  APPLY_CHECKPOINT,
+  applyConfig,
+  followApply,
+  noteConfigSave,
+} from '../../panel/applications/applyConfig';
 import { applicationIdOfConfig, applyCommandOf, configFilesOf } from '../../panel/applications/configFiles';
 import type { ApplicationRef } from '../../panel/applications/control';
 import { readApplication } from '../../panel/applications/list';
 import type { Panel } from '../../panel/client/panel';
-import type { TextFile } from '../../panel/editor/open';
 import type { Saved } from '../../panel/editor/save';
 import type { Change } from '../../runtime/change';
 import { helperResumer } from '../helperResumer';
@@ -15,7 +19,7 @@ import { applicationTarget, pathTarget } from '../targets';
 import { applicationCommand } from './changes';
 
 /** Reloads or restarts an application, and puts its old config back if it then exits. */
-export function configApplying(application: ApplicationRef, previous?: TextFile): Change {
+export function configApplying(application: ApplicationRef): Change {
   const { id, name } = application;
   const command = applyCommandOf(id) ?? 'reload';
   return {
@@ -27,7 +31,7 @@ export function configApplying(application: ApplicationRef, previous?: TextFile)
       action: t(`applications.${command}.action`),
     },
     long: true,
-    run: (panel, job) => applyConfig(panel, application, job, previous),
+    run: (panel, job) => applyConfig(panel, application, job),
     done: () => msg('applications.apply.done', { name }),
     refresh: [queryKeys.applications, queryKeys.editor, queryKeys.files],
   };
@@ -47,8 +51,8 @@ export async function offerToApplyConfig(panel: Panel, { path, before }: Saved) 
   const id = applicationIdOfConfig(path);
   const application = id && (await readApplication(panel, id).catch(() => null));
   if (!application) return undefined;
+  noteConfigSave(panel, application, before);
   const command = application.state === 'stopped' ? 'start' : (applyCommandOf(id) ?? 'reload');
-  const change =
-    command === 'start' ? applicationCommand(application, command) : configApplying(application, before);
+  const change = command === 'start' ? applicationCommand(application, command) : configApplying(application);
   return { offer: { label: t(`applications.${command}.title`, { name: application.name }), change } };
 }

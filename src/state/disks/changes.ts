@@ -4,8 +4,8 @@ import type { Changed } from '../../panel/client/writeAndVerify';
 import { emptyLog } from '../../panel/disks/freeing';
 import type { ReviewedFile } from '../../panel/disks/review';
 import { afterFreeing, type Scan, type UsageEntry } from '../../panel/disks/scan';
+import { shown } from '../../panel/files/names';
 import { nameOf } from '../../panel/files/paths';
-import { printable } from '../../panel/helper';
 import type { Change } from '../../runtime/change';
 import { formatBytes } from '../../utils/sizes';
 import { deletion } from '../files/deletions';
@@ -13,8 +13,8 @@ import { queryKeys } from '../queryKeys';
 import { pathTarget } from '../targets';
 
 const wordsFor = ({ path, bytes }: UsageEntry) => ({
-  name: printable(nameOf(path)),
-  path: printable(path),
+  name: shown(nameOf(path)),
+  path: shown(path),
   size: formatBytes(bytes),
 });
 

@@ -2,12 +2,13 @@ import { msg, t } from '../../locales';
 import { endProcess, isRemoteLogin, type Process } from '../../panel/processes/processes';
 import type { Change } from '../../runtime/change';
 import { queryKeys } from '../queryKeys';
+import { processTarget } from '../targets';
 import { processesQuery } from './queries';
 
 export function processKill(process: Process): Change {
   const { name, pid } = process;
   return {
-    touches: [`process:${pid}`],
+    touches: [processTarget(process)],
     title: msg('processes.end.title', { name, pid }),
     confirm: {
       title: t('processes.end.question', { name, pid }),

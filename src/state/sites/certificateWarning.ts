@@ -2,10 +2,10 @@ import { t } from '../../locales';
 import type { Certificate } from '../../panel/sites/sites';
 import { daysUntil } from '../../utils/calendarDays';
 
-export const SOON_DAYS = 14;
+const SOON_DAYS = 14;
 
 /** Undefined while the certificate has time left. */
-export function certificateWarning(certificate: Certificate | null) {
+export function certificateWarning(certificate: Pick<Certificate, 'daysLeft' | 'endsOn'> | null) {
   if (!certificate || certificate.daysLeft > SOON_DAYS) return undefined;
   const { daysLeft: count, endsOn } = certificate;
   // The panel rounds towards zero, so 0 also stands for the day after the end.
