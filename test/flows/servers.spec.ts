@@ -187,6 +187,9 @@ test('the output of bt default is pasted, the whitelist is fixed in the web pane
   await goTo(page, 'Add Server');
   await page.getByLabel('Panel URL').fill(standIn.url);
   await expect(page.getByRole('alert')).toContainText('already saved as “Shop”');
+
+  await goTo(page, 'Close', 'Discard', 'Review: Certificate expires in 6 days', 'SSL', 'Open web panel');
+  await expect.poll(opened).toHaveLength(3);
 });
 
 test('the panel is restarted, and the server rebooted once its name is typed', async ({

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -46,7 +46,7 @@ export function DiskUsageScreen({ route }: ServerScreenProps<'DiskUsage'>) {
   const { query, counted, cancel } = top === mount ? ofDisk : ofFolder;
   const diskScan = ofDisk.query.data;
   const scan = query.data;
-  const level = useMemo(() => scan && levelOf(scan, folder, measure), [scan, folder, measure]);
+  const level = scan && levelOf(scan, folder, measure);
 
   const open = (path: string) =>
     setPlace({ top: isWithin(path, top) ? top : mount, folder: isWithin(path, mount) ? path : mount });

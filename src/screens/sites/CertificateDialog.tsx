@@ -5,6 +5,8 @@ import { Fact } from '../../components/Fact';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { useServer } from '../../hooks/panel/useServer';
+import { useWebPanel } from '../../hooks/servers/useWebPanel';
 import type { Site } from '../../panel/sites/sites';
 import { domainsQuery } from '../../state/sites/queries';
 import { useText } from '../../locales/useText';
@@ -16,6 +18,7 @@ import { certificateWarning } from '../../state/sites/certificateWarning';
 export function CertificateDialog({ site }: { site: Site }) {
   const t = useText();
   const dialog = useDialog();
+  const webPanel = useWebPanel(useServer());
   const { certificate } = site;
   const warning = certificateWarning(certificate);
   const domains = usePanelQuery(domainsQuery(site)).data ?? [];
@@ -26,7 +29,12 @@ export function CertificateDialog({ site }: { site: Site }) {
   return (
     <Dialog
       title={t('sites.ssl.heading')}
-      buttons={<Button label={t('common.done')} onPress={dialog.close} />}
+      buttons={
+        <>
+          <Button variant="text" label={t('servers.webPanel.open')} onPress={webPanel.open} />
+          <Button label={t('common.done')} onPress={dialog.close} />
+        </>
+      }
     >
       {certificate ? (
         <>
