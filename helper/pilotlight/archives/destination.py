@@ -10,6 +10,7 @@ from pilotlight.files.owners import Owner
 
 CHUNK_BYTES = 1024 * 1024
 NEW_FILE = os.O_WRONLY | os.O_CREAT | os.O_EXCL
+FILES_PER_REPORT = 32
 LATEST_TIME = 2 ** 33
 
 
@@ -79,7 +80,8 @@ class Destination:
         return len(self._folders) - 1 + len(self._files) + len(self._links)
 
     def _prepare(self, name: str) -> str:
-        self.on_progress()
+        if len(self._files) % FILES_PER_REPORT == 0:
+            self.on_progress()
         path = _inner_path(name)
         self._make_folders(path.rpartition('/')[0])
         return path

@@ -6,7 +6,8 @@ import struct
 import time
 import zipfile
 import zlib
-from typing import IO, BinaryIO, List, Optional
+from functools import lru_cache
+from typing import IO, BinaryIO, List, Optional, Tuple
 
 from pilotlight.archives.destination import CHUNK_BYTES, Attributes, Destination
 from pilotlight.core.disks import require_space
@@ -72,8 +73,7 @@ def _read_entry(
     if entry.create_system != MADE_ON_UNIX:
         name, mode = name.replace('\\', '/'), 0
     is_folder = name.endswith('/')
-    usual_mode = 0o755 if is_folder else 0o644
-    attributes = Attributes(stat.S_IMODE(mode) or usual_mode, time.mktime((*entry.date_time, 0, 0, -1)))
+    attributes = _attributes(mode, is_folder, entry.date_time)
 
     if is_folder:
         destination.add_folder(name, attributes)
@@ -85,15 +85,21 @@ def _read_entry(
             destination.add_file(name, attributes, content.read)
 
 
+@lru_cache(maxsize=1024)
+def _attributes(mode: int, is_folder: bool, local_time: Tuple[int, int, int, int, int, int]) -> Attributes:
+    usual_mode = 0o755 if is_folder else 0o644
+    return Attributes(stat.S_IMODE(mode) or usual_mode, time.mktime((*local_time, 0, 0, -1)))
+
+
 def _open_entry(archive: zipfile.ZipFile, file: BinaryIO, entry: zipfile.ZipInfo) -> IO[bytes]:
     """Reads a small, plain entry in one piece: zipfile's stream would double the time of a whole site."""
     method, size = entry.compress_type, entry.file_size
     if entry.flag_bits & ENCRYPTED or method not in PLAIN or size + entry.compress_size > CHUNK_BYTES:
         return archive.open(entry)
 
-    name_size, extra_size = HEADER.unpack(os.pread(file.fileno(), HEADER.size, entry.header_offset))
-    start = entry.header_offset + HEADER.size + name_size + extra_size
-    data = os.pread(file.fileno(), entry.compress_size, start)
+    file.seek(entry.header_offset)
+    skipped = sum(HEADER.unpack(file.read(HEADER.size)))
+    data = file.read(skipped + entry.compress_size)[skipped:]
     if method == zipfile.ZIP_DEFLATED:
         data = zlib.decompressobj(-zlib.MAX_WBITS).decompress(data, size + 1)
     if len(data) != size or zlib.crc32(data) != entry.CRC:
