@@ -12,13 +12,13 @@ interface Props extends Pick<TextProps, 'mono' | 'tone'> {
 const code = { variant: 'body', maxFontSizeMultiplier: 1.5 } as const;
 
 /** A labelled value, shown whole. */
-export function Fact({ label, value, ...look }: Props) {
+export function Fact({ label, value, ...textProps }: Props) {
   return (
     <View accessible style={layout.shrink}>
       <Text variant="caption" tone="muted">
         {label}
       </Text>
-      <Text selectable {...(look.mono ? code : { variant: 'title' })} {...look}>
+      <Text selectable {...(textProps.mono ? code : { variant: 'title' })} {...textProps}>
         {value}
       </Text>
     </View>

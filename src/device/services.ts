@@ -14,7 +14,7 @@ export interface Services {
   files: DeviceFiles;
   network: DeviceNetwork;
   unlock: DeviceUnlock;
-  /** The pause between two looks at a server. */
+  /** The pause between two polls of a server. */
   sleep: Sleep;
   PageHost: ComponentType<PageHostProps>;
 }

@@ -15,7 +15,7 @@ import { restoreDatabase } from '../../src/panel/databases/jobs/restore';
 import { listSafetyCopies } from '../../src/panel/databases/jobs/safetyCopies';
 import { findDatabase, listAllDatabases, listDatabases } from '../../src/panel/databases/list';
 import { createDatabase, deleteDatabase, setDatabaseNote } from '../../src/panel/databases/manage';
-import { changePassword, passwordObstacle, readPassword } from '../../src/panel/databases/password';
+import { changePassword, passwordChangeRefusal, readPassword } from '../../src/panel/databases/password';
 import { discardUpload } from '../../src/panel/files/upload';
 import { databaseImport, importUpload } from '../../src/state/databases/import';
 import { contract } from '../support/contract';
@@ -117,7 +117,7 @@ contract('databases', ({ reads, writes, onStandIn }) => {
 
   onStandIn('knows on which engines an older panel changes a password', async (panel, { edition }) => {
     const works = async (version: string, username = 'shop') =>
-      (await passwordObstacle(
+      (await passwordChangeRefusal(
         { ...panel, remember: async () => ({ mysql: { version } }) },
         { name: 'shop', username },
       )) === null;

@@ -1,7 +1,7 @@
 import { packMembers } from '../../dev/panel/files/archiveFormats';
 import { control, expect, goTo, test } from '../support/flow';
 
-test('a site answers 502: its log says why, and starting PHP mends it', async ({ page, openServer }) => {
+test('a site answers 502: its log says why, and starting PHP fixes it', async ({ page, openServer }) => {
   const php = (await openServer()).machine.services['php-fpm-82'];
   php.crash();
   await goTo(page, 'Sites', 'wiki.example.test', 'Logs');

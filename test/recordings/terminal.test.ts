@@ -184,7 +184,7 @@ describe('aaPanel 6.3', () => {
     expect(socket.sent.slice(2)).toEqual(['41']);
   });
 
-  test('mends characters that a chunk splits', async () => {
+  test('joins characters that a chunk splits', async () => {
     const { play, seen } = await playing('aapanel-6.3/output.long-cjk');
     await play();
     expect(seen.output).toContain(`\r${'你'.repeat(400)}\x1b`);

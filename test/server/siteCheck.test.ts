@@ -29,7 +29,7 @@ test('a site answers until PHP or nginx stops', async () => {
   const { nginx, php, check } = await serving('echo "Hello";');
   expect(await check()).toMatchObject({ text: expect.stringMatching(/^Answers 200 · \d+ ms$/), fault: null });
   await php.stop();
-  expect(await check()).toMatchObject({ text: 'Down · 502 Bad Gateway', clue: null, obstacle: null });
+  expect(await check()).toMatchObject({ text: 'Down · 502 Bad Gateway', clue: null, pathFault: null });
   await nginx.stop();
   expect(await check()).toMatchObject({ state: 'down', text: 'Down · connection refused' });
 });
@@ -95,17 +95,17 @@ test('a config that does not load is reported although the site still answers', 
 test('a missing document or folder is named', async () => {
   const { disk, check } = await serving('');
   disk.remove(INDEX);
-  expect(await check()).toMatchObject({ state: 'refusing', obstacle: { kind: 'noDocument', path: ROOT } });
+  expect(await check()).toMatchObject({ state: 'refusing', pathFault: { kind: 'noDocument', path: ROOT } });
   disk.remove(ROOT);
-  expect(await check()).toMatchObject({ state: 'down', obstacle: { kind: 'missing', path: ROOT } });
+  expect(await check()).toMatchObject({ state: 'down', pathFault: { kind: 'missing', path: ROOT } });
 });
 
 test.runIf(isRoot)('the first thing that the web server’s user cannot read is named', async () => {
   const { path, check } = await serving('echo "Hello";');
   chmodSync(path(INDEX), 0o600);
-  expect(await check()).toMatchObject({ state: 'down', obstacle: { kind: 'denied', path: INDEX } });
+  expect(await check()).toMatchObject({ state: 'down', pathFault: { kind: 'denied', path: INDEX } });
   chmodSync(path(ROOT), 0o700);
-  expect(await check()).toMatchObject({ state: 'down', obstacle: { kind: 'denied', path: ROOT } });
+  expect(await check()).toMatchObject({ state: 'down', pathFault: { kind: 'denied', path: ROOT } });
 });
 
 test('an nginx rule in Apache’s .htaccess is named as the cause', async () => {

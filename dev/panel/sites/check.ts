@@ -52,14 +52,14 @@ function runPhp(machine: Machine, site: Site, script: string) {
 
 function serveFiles(machine: Machine, site: Site) {
   const root = servedPath(machine, site.name);
-  if (!machine.disk.exists(root)) return { ...reply(404), obstacle: { kind: 'missing', path: root } };
+  if (!machine.disk.exists(root)) return { ...reply(404), pathFault: { kind: 'missing', path: root } };
   const document = readSetting(machine, site.name, 'index')
     ?.split(' ')
     .map((name) => posix.join(root, name))
     .find((path) => machine.disk.exists(path));
   const closed = [site.path, root, document].find((path) => path && !isOpenToWww(machine, path));
-  if (closed) return { ...reply(403), obstacle: { kind: 'denied', path: closed } };
-  if (!document) return { ...reply(403), obstacle: { kind: 'noDocument', path: root } };
+  if (closed) return { ...reply(403), pathFault: { kind: 'denied', path: closed } };
+  if (!document) return { ...reply(403), pathFault: { kind: 'noDocument', path: root } };
   return document.endsWith('.php') ? runPhp(machine, site, document) : reply(200);
 }
 
@@ -86,5 +86,5 @@ export async function checkSite({ config }: { config: string }, machine: Machine
   await job.step('checking', CHECK_MS);
   const site = siteNamed(machine, posix.basename(config, '.conf'));
   if (!site || !machine.disk.exists(config)) throw new JobError('notFound', { path: config });
-  return { logged: '', obstacle: null, ...visit(machine, site), fault: testNginx(machine) };
+  return { logged: '', pathFault: null, ...visit(machine, site), fault: testNginx(machine) };
 }

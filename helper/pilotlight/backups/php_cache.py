@@ -7,7 +7,7 @@ from typing import Optional
 
 from pilotlight.core.job import Job
 
-LOOKS = 300
+MOST_POLLS = 300
 
 
 def reload_php(job: Job, site_name: str) -> bool:
@@ -18,7 +18,7 @@ def reload_php(job: Job, site_name: str) -> bool:
         return True
     written_at = os.stat(pid_file).st_mtime_ns
     os.kill(pid, signal.SIGUSR2)
-    for _ in range(LOOKS):
+    for _ in range(MOST_POLLS):
         with suppress(FileNotFoundError):
             if os.stat(pid_file).st_mtime_ns != written_at and _running_pid(pid_file):
                 return True

@@ -8,7 +8,7 @@ from pilotlight.core.claim import Claim, is_final
 from pilotlight.core.errors import JobError, Json
 from pilotlight.core.sweep import start_recovery
 
-LOOK_SECONDS = 0.1
+POLL_SECONDS = 0.1
 # The app takes a longer silence for a lost connection.
 HEARTBEAT_SECONDS = 3
 MOST_RECOVERIES = 3
@@ -41,5 +41,5 @@ def attach(claim: Claim, if_new: Callable[[], Optional[int]], on_state: Callable
         if news != shown or time.monotonic() - shown_at > HEARTBEAT_SECONDS:
             on_state(news)
             shown, shown_at = news, time.monotonic()
-        if select.select(pipes, [], [], LOOK_SECONDS)[0] and not os.read(pipes[0], 4096):
+        if select.select(pipes, [], [], POLL_SECONDS)[0] and not os.read(pipes[0], 4096):
             os.close(pipes.pop())

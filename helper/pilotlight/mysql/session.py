@@ -12,7 +12,7 @@ from pilotlight.core.errors import JobError
 from pilotlight.core.job import Job
 from pilotlight.mysql.login import Login, start_client
 
-LOOK_SECONDS = 0.1
+POLL_SECONDS = 0.1
 LONGEST_REASON = 400
 LONGEST_ERRORS = 8192
 LOCK_TRIES = 5
@@ -150,7 +150,7 @@ class Session:
             (stderr, select.POLLIN),
         ):
             poll.register(fd, event)
-        ready = dict(poll.poll(LOOK_SECONDS * 1000))
+        ready = dict(poll.poll(POLL_SECONDS * 1000))
         self.on_wait()
         if stderr in ready:
             printed = os.read(stderr, LONGEST_ERRORS)

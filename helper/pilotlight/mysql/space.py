@@ -9,7 +9,7 @@ from pilotlight.core.errors import JobError
 from pilotlight.mysql.server import Server
 
 RESERVE_BYTES = 256 * 1024 * 1024
-LOOK_SECONDS = 0.05
+POLL_SECONDS = 0.05
 
 # A path, and how many bytes are to be written there.
 Need = Tuple[str, int]
@@ -38,11 +38,11 @@ class SpaceWatch:
         self._reserves = {
             path: min(RESERVE_BYTES, (free_bytes(path) - size) // 2) for path, size in disks.values()
         }
-        self._looked_at = 0.0
+        self._checked_at = 0.0
 
     def check(self) -> None:
-        if time.monotonic() - self._looked_at > LOOK_SECONDS:
-            self._looked_at = time.monotonic()
+        if time.monotonic() - self._checked_at > POLL_SECONDS:
+            self._checked_at = time.monotonic()
             for path, reserve in self._reserves.items():
                 if free_bytes(path) < reserve:
                     raise JobError('lowSpace', path=path)

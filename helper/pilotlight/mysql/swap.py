@@ -197,9 +197,9 @@ class Swap:
             if self._server.is_mariadb
             else []
         ):
-            mended = default.replace(quote_name(scratch), quote_name(live))
+            fixed = default.replace(quote_name(scratch), quote_name(live))
             self._server.change(
-                f'ALTER TABLE {quote_name(live, table)} ALTER {quote_name(column)} SET DEFAULT ({mended})'
+                f'ALTER TABLE {quote_name(live, table)} ALTER {quote_name(column)} SET DEFAULT ({fixed})'
             )
 
 

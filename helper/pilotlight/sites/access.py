@@ -10,7 +10,7 @@ from pilotlight.files.owners import find_user
 WEB_USERS = ('www', 'www-data')
 
 
-def find_obstacle(root: str, documents: List[str]) -> Optional[Json]:
+def find_path_fault(root: str, documents: List[str]) -> Optional[Json]:
     if not os.path.isdir(root):
         return {'kind': 'missing', 'path': root}
     paths = [os.path.join(root, name) for name in documents]

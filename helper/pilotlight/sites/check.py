@@ -6,7 +6,7 @@ from typing import BinaryIO, Iterator, List
 from pilotlight.core.errors import JobError, Json
 from pilotlight.core.job import Job
 from pilotlight.core.paths import open_target
-from pilotlight.sites.access import find_obstacle
+from pilotlight.sites.access import find_path_fault
 from pilotlight.sites.vhost import read_vhost
 from pilotlight.sites.visit import visit
 from pilotlight.webserver import config
@@ -23,7 +23,7 @@ def run(job: Job, params: Json) -> Json:
         'answer': answer,
         # Only what this visit added, so that an old error is never blamed.
         'logged': ''.join(_news_in(log) for log in logs),
-        'obstacle': find_obstacle(vhost.root, vhost.documents) if has_failed and vhost.root else None,
+        'pathFault': find_path_fault(vhost.root, vhost.documents) if has_failed and vhost.root else None,
         'fault': config.test(job),
     }
 

@@ -31,7 +31,7 @@ export function useEditorPage(editing: Editing, line?: number) {
   const textSize = chosenSize * useWindowDimensions().fontScale;
   const label = t('editor.text');
   useEffect(
-    () => post({ kind: 'look', isDark, wraps, textSize, label }),
+    () => post({ kind: 'appearance', isDark, wraps, textSize, label }),
     [post, hostKey, isDark, wraps, textSize, label],
   );
 

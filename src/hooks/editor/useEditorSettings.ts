@@ -10,9 +10,9 @@ import { useToast } from '../app/useToast';
 /** Wrapping and text size, which hold for every file. */
 export function useEditorSettings() {
   const records = useRecords(editorSettingsRecords);
-  const look = useStored(editorSettingsRecords, (stored) => stored[SETTINGS_ID] ?? defaultEditorSettings);
+  const settings = useStored(editorSettingsRecords, (stored) => stored[SETTINGS_ID] ?? defaultEditorSettings);
   const toast = useToast();
   const change = (news: Partial<EditorSettings>) =>
-    records.put(SETTINGS_ID, { ...look, ...news }).catch(toast.failure);
-  return { ...look, change };
+    records.put(SETTINGS_ID, { ...settings, ...news }).catch(toast.failure);
+  return { ...settings, change };
 }

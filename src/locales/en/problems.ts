@@ -109,6 +109,6 @@ export const problems = {
   nearLockOut: {
     title: 'Risk a lock-out?',
     message:
-      'The panel has refused {{count}} calls in a row. At about 20 it blocks this address for an hour. Mend the key or the whitelist first.',
+      'The panel has refused {{count}} calls in a row. At about 20 it blocks this address for an hour. Fix the key or the whitelist first.',
   },
 };

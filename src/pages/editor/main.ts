@@ -19,14 +19,14 @@ import { createEditLog } from './editLog';
 import { countMatches, find, finding } from './finding';
 import { indentOf, languageOf } from './languages';
 import { strayBytes } from './strayBytes';
-import { lookOf } from './theme';
+import { appearanceOf } from './theme';
 import type { FromEditor, Opening, ToEditor } from './messages';
 
 /** Lets a file that is already waiting go first. */
 const WARM_UP_AFTER_MS = 50;
 
-const lookSlot = new Compartment();
-let look: Extension = [];
+const appearanceSlot = new Compartment();
+let appearance: Extension = [];
 /** There is nothing to type into until a file's text has come. */
 let view: EditorView | undefined;
 
@@ -46,7 +46,7 @@ const readOnly = [EditorState.readOnly.of(true), EditorView.editable.of(false)];
 /** A first editor is slow to build, so one is built and dropped while no file has come yet. */
 function warmUp() {
   const doc = '<?php\n$a = b("c"); # 1\n';
-  const extensions = [forEveryFile, look, languageOf('.php', doc) ?? [], readOnly];
+  const extensions = [forEveryFile, appearance, languageOf('.php', doc) ?? [], readOnly];
   const spare = new EditorView({ doc, extensions, parent: document.body });
   spare.coordsAtPos(1);
   spare.destroy();
@@ -63,7 +63,7 @@ function open({ revision, path, text, edits, isReadOnly }: Opening) {
     doc: text,
     extensions: [
       forEveryFile,
-      lookSlot.of(look),
+      appearanceSlot.of(appearance),
       languageOf(path, text) ?? [],
       indentUnit.of(indentOf(text)),
       isReadOnly ? readOnly : [],
@@ -80,11 +80,11 @@ function open({ revision, path, text, edits, isReadOnly }: Opening) {
 
 function receive(message: ToEditor) {
   if (message.kind === 'open') return open(message);
-  if (message.kind === 'look') look = lookOf(message);
+  if (message.kind === 'appearance') appearance = appearanceOf(message);
   if (!view) return;
   switch (message.kind) {
-    case 'look':
-      return view.dispatch({ effects: lookSlot.reconfigure(look) });
+    case 'appearance':
+      return view.dispatch({ effects: appearanceSlot.reconfigure(appearance) });
     case 'run':
       return commands[message.command](view);
     case 'type':

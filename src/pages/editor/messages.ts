@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { editSchema, type Edit } from '../../utils/edits';
 
-export interface Look {
+export interface Appearance {
   isDark: boolean;
   wraps: boolean;
   textSize: number;
@@ -38,7 +38,7 @@ export type Command =
   | 'replaceAll';
 
 export type ToEditor =
-  | ({ kind: 'look' } & Look)
+  | ({ kind: 'appearance' } & Appearance)
   | ({ kind: 'open' } & Opening)
   | { kind: 'run'; command: Command }
   | { kind: 'type'; text: string }

@@ -3,7 +3,7 @@ import { EditorView } from '@codemirror/view';
 import { tags } from '@lezer/highlight';
 
 import { palettes, space, type Palette } from '../../styles/tokens';
-import type { Look } from './messages';
+import type { Appearance } from './messages';
 
 const highlighting = (palette: Palette) =>
   HighlightStyle.define([
@@ -25,7 +25,7 @@ const highlighting = (palette: Palette) =>
     { tag: [tags.comment, tags.meta], color: palette.muted, fontStyle: 'italic' },
   ]);
 
-export function lookOf({ isDark, wraps, textSize, label }: Look) {
+export function appearanceOf({ isDark, wraps, textSize, label }: Appearance) {
   const palette = palettes[isDark ? 'dark' : 'light'];
   const activeLine = `${palette.text}0D`;
   const theme = {

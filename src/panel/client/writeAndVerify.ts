@@ -37,14 +37,14 @@ export async function writeAndVerify({
   settlesOn,
   noEffect,
 }: Steps): Promise<Changed> {
-  const look = () => readBack().catch(() => null);
+  const tryReadBack = () => readBack().catch(() => null);
   try {
     await send();
   } catch (error) {
-    if (hasCode(error, 'unknown') && !heldBefore && (await look())) return { verified: true };
+    if (hasCode(error, 'unknown') && !heldBefore && (await tryReadBack())) return { verified: true };
     throw error;
   }
-  const check = () => look().then((holds) => (holds === false ? undefined : holds));
+  const check = () => tryReadBack().then((holds) => (holds === false ? undefined : holds));
   const holds = await (settlesOn ? settlesOn.poll(check, settling) : check());
   if (holds === undefined) throw new PanelError('no-effect', noEffect);
   return { verified: holds === true && !heldBefore };

@@ -24,7 +24,7 @@ export async function readPassword(panel: Panel, { id, name }: DatabaseRef) {
 }
 
 /** Why this panel's password change would go wrong while reporting success; null if it works. */
-export async function passwordObstacle(panel: Panel, { name, username, isRemote }: Database) {
+export async function passwordChangeRefusal(panel: Panel, { name, username, isRemote }: Database) {
   if (panel.edition.family === 'baota' || panel.edition.hasV2) return null;
   if (isRemote) return t('databases.password.remoteOnOldPanel');
   const version = /\d+\.\d+/.exec((await knownSetup(panel)).mysql?.version ?? '')?.[0] ?? '';
@@ -40,8 +40,8 @@ export async function passwordObstacle(panel: Panel, { name, username, isRemote 
 
 export async function changePassword(panel: Panel, database: Database, typed: string) {
   const password = parseOrThrow(databasePasswordRule, typed);
-  const obstacle = await passwordObstacle(panel, database);
-  if (obstacle) throw new PanelError('unsupported', verbatim(obstacle));
+  const refusal = await passwordChangeRefusal(panel, database);
+  if (refusal) throw new PanelError('unsupported', verbatim(refusal));
   const route = `${panel.edition.hasV2 ? '/v2' : ''}/database?action=ResDatabasePassword`;
   return writeAndVerify({
     send: () => panel.write(route, { id: database.id, name: database.username, password }),

@@ -17,16 +17,16 @@ const follow = (folder: string, target: string) =>
       target.startsWith('/') ? '/' : folder,
     );
 
-type Look = (path: string) => Promise<FileEntry | null>;
+type Stat = (path: string) => Promise<FileEntry | null>;
 
 /** Folders go first, since `..` in a link counts from where it really lies. */
-async function resolve(look: Look, path: string, linksLeft = MOST_LINKS): Promise<string> {
-  const entries = await Promise.all(stepsTo(path).map(look));
+async function resolve(stat: Stat, path: string, linksLeft = MOST_LINKS): Promise<string> {
+  const entries = await Promise.all(stepsTo(path).map(stat));
   const link = entries.find((entry) => entry?.linkTarget);
   if (!link?.linkTarget) return path;
   if (linksLeft === 0) throw new PanelError('failed', msg('files.refused.linkLoop'));
   const rest = path.slice(link.path.length);
-  return resolve(look, follow(parentOf(link.path), link.linkTarget + rest), linksLeft - 1);
+  return resolve(stat, follow(parentOf(link.path), link.linkTarget + rest), linksLeft - 1);
 }
 
 /** The path with no link in it. */
@@ -35,10 +35,10 @@ export const realPath = (panel: Panel, path: string) => resolve((step) => statPa
 /** A `realPath` for many paths, which lists each folder on their way only once. */
 export function realPathFinder(panel: Panel) {
   const listings = new Map<string, Promise<Folder | null>>();
-  const look: Look = async (step) => {
+  const stat: Stat = async (step) => {
     const listing = listings.get(parentOf(step)) ?? findFolder(panel, parentOf(step));
     listings.set(parentOf(step), listing);
     return entryNamed(await listing, nameOf(step));
   };
-  return (path: string) => resolve(look, path);
+  return (path: string) => resolve(stat, path);
 }

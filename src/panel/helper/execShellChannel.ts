@@ -9,10 +9,10 @@ import { accessOf, isInstalled, uploadText } from './serverFiles';
 import { isFinal, parseStateFile } from './states';
 
 const SCRIPT = '/tmp/panelShell.sh';
-const LOOKS_FOR_START = 6;
-/** A state that stands still this long may be that of a job that died, along with all that watched it. */
-const LOOKS_BEFORE_DOUBT = 20;
-const looking = { attempts: 100_000, intervalMs: (look: number) => Math.min(100 * look, 1500) };
+const POLLS_FOR_START = 6;
+/** After this many unchanged polls the job may have died unwatched, which `follow` finds out. */
+const POLLS_BEFORE_FOLLOW = 20;
+const polling = { attempts: 100_000, intervalMs: (attempt: number) => Math.min(100 * attempt, 1500) };
 
 /** The panel writes each command into this file and runs it as root, whoever else can write to it. */
 async function secureScript(panel: Panel) {
@@ -66,23 +66,23 @@ export function createExecShellChannel(panel: Panel): Channel {
 
       const { id } = command;
       let last: string | null = null;
-      let stillLooks = 0;
-      let patience = LOOKS_BEFORE_DOUBT;
+      let unchangedPolls = 0;
+      let followAt = POLLS_BEFORE_FOLLOW;
       const end = await panel.poll(async () => {
         const text = await readSystemFile(panel, stateFileOf(id));
-        stillLooks = text === last ? stillLooks + 1 : 0;
+        unchangedPolls = text === last ? unchangedPolls + 1 : 0;
         last = text;
-        if (text === null) return stillLooks < LOOKS_FOR_START ? undefined : ('died' as const);
+        if (text === null) return unchangedPolls < POLLS_FOR_START ? undefined : ('died' as const);
 
         const state = parseStateFile(text);
         if (isFinal(state)) return state;
         onState(state);
-        if (stillLooks === patience) {
-          patience *= 2;
+        if (unchangedPolls === followAt) {
+          followAt *= 2;
           await execute({ mode: 'follow', id, argument: '-1' });
         }
         return undefined;
-      }, looking);
+      }, polling);
       return end ?? 'died';
     },
   };

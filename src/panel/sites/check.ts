@@ -17,20 +17,20 @@ const replySchema = z.object({
   ending: z.string(),
 });
 
-const obstacleSchema = z.object({ kind: z.enum(['missing', 'denied', 'noDocument']), path: z.string() });
+const pathFaultSchema = z.object({ kind: z.enum(['missing', 'denied', 'noDocument']), path: z.string() });
 
 const siteCheck = defineJob({
   name: 'sites.check',
   result: z.object({
     answer: z.union([replySchema, z.object({ failure: z.enum(['refused', 'timeout', 'broken', 'loop']) })]),
     logged: z.string(),
-    obstacle: obstacleSchema.nullable(),
+    pathFault: pathFaultSchema.nullable(),
     fault: configFaultSchema.nullable(),
   }),
   errors: { siteWithoutAddress: () => msg('sites.check.noAddress') },
 });
 
-export type Obstacle = z.infer<typeof obstacleSchema>;
+export type PathFault = z.infer<typeof pathFaultSchema>;
 type Answer = z.infer<typeof siteCheck.result>['answer'];
 
 export interface SiteCheck {
@@ -40,16 +40,16 @@ export interface SiteCheck {
   /** What the page or the error log said about this visit. */
   clue: Clue | null;
   /** What keeps the web server's user from the front page on the disk. */
-  obstacle: Obstacle | null;
+  pathFault: PathFault | null;
   /** Set while the web server's config does not load, even if the site still answers. */
   fault: ConfigFault | null;
 }
 
-function stateOf({ answer, clue, obstacle }: Omit<SiteCheck, 'state'>): SiteCheck['state'] {
+function stateOf({ answer, clue, pathFault }: Omit<SiteCheck, 'state'>): SiteCheck['state'] {
   if ('failure' in answer || answer.status >= 500 || clue) return 'down';
   if (answer.status === 401) return 'locked';
   if (answer.status < 400) return 'up';
-  return obstacle && obstacle.kind !== 'noDocument' ? 'down' : 'refusing';
+  return pathFault && pathFault.kind !== 'noDocument' ? 'down' : 'refusing';
 }
 
 /** Has the server ask itself for the site's front page. */
@@ -60,17 +60,17 @@ export async function checkSite(panel: Panel, site: Pick<Site, 'id' | 'name'>): 
     // Apache's and OpenLiteSpeed's. The config names nginx's.
     errorLogs: [`${LOGS_FOLDER}/${name}-error_log`, `${LOGS_FOLDER}/${name}_ols.error_log`],
   };
-  const [{ status }, { answer, logged, obstacle, fault }] = await Promise.all([
+  const [{ status }, { answer, logged, pathFault, fault }] = await Promise.all([
     requireSite(panel, site),
     helperRead(panel, siteCheck, params),
   ]);
   // A stopped site answers too, with the panel's page.
-  if (status === 'stopped') return { state: 'stopped', answer, clue: null, obstacle: null, fault };
+  if (status === 'stopped') return { state: 'stopped', answer, clue: null, pathFault: null, fault };
 
   // While a visit succeeds, whatever is logged comes from other visitors.
   const hasFailed = 'failure' in answer || answer.status > 401;
   const clue = ('ending' in answer && findShownError(answer.ending)) || (hasFailed ? findClue(logged) : null);
-  const facts = { answer, clue, obstacle: hasFailed ? obstacle : null, fault };
+  const facts = { answer, clue, pathFault: hasFailed ? pathFault : null, fault };
   return { state: stateOf(facts), ...facts };
 }
 

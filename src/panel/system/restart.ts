@@ -46,7 +46,7 @@ export async function awaitRestart(panel: Panel, restart: Restart, job: Job): Pr
   const { subject, sentAt, recording } = restart;
   let isAnswering = true;
 
-  async function look() {
+  async function check() {
     try {
       const isDone = await hasRestarted(panel, restart);
       isAnswering = true;
@@ -60,7 +60,7 @@ export async function awaitRestart(panel: Panel, restart: Restart, job: Job): Pr
   }
 
   job.step(msg(`restart.${subject}.stopping`));
-  if (!(await panel.poll(look, waits[subject]))) {
+  if (!(await panel.poll(check, waits[subject]))) {
     const count = Math.max(1, Math.round((Date.now() - sentAt) / MINUTE_MS));
     if (!isAnswering) throw new PanelError('failed', msg(`restart.${subject}.notBack`, { count }));
     if (subject === 'panel' && restart.panelPid === null) return { verified: false };

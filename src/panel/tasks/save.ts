@@ -53,7 +53,7 @@ export async function addTask(panel: Panel, input: TaskInput) {
 }
 
 /** Why a task cannot be edited here, if so. */
-export function obstacleToEditing({ type, schedule, enabled }: StoredTask, { family }: Edition) {
+export function whyNotEditable({ type, schedule, enabled }: StoredTask, { family }: Edition) {
   if (type === 'other' || !schedule) return 'foreign';
   // aaPanel refuses, or on `/v2` stores the edit while Run now goes on running the old script.
   return !enabled && family === 'aapanel' ? 'disabled' : null;
@@ -63,8 +63,8 @@ export function obstacleToEditing({ type, schedule, enabled }: StoredTask, { fam
 export async function editTask(panel: Panel, id: number, input: TaskInput) {
   const task = parseOrThrow(taskRule, input);
   const stored = await readTask(panel, id);
-  const obstacle = obstacleToEditing(stored, panel.edition);
-  if (obstacle) throw new PanelError('invalid', msg(`tasks.notEditable.${obstacle}`));
+  const reason = whyNotEditable(stored, panel.edition);
+  if (reason) throw new PanelError('invalid', msg(`tasks.notEditable.${reason}`));
   // The panel would keep both, and say that it had changed them.
   if (task.type !== stored.type || ('target' in task && task.target !== stored.target)) {
     throw new PanelError('invalid', msg('tasks.rules.fixed'));

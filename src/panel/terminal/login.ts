@@ -17,7 +17,7 @@ export const keyLoginMayChangeServer = (edition: Edition) =>
 export const takesPassphrase = (edition: Edition) => edition.family === 'baota';
 
 /** Notes and chat apps turn a key's hyphens into dashes, and indent its lines. */
-const mendKey = (key: string) =>
+const normalizeKey = (key: string) =>
   key
     .split('\n')
     .map((line) => line.trim().replace(/^[-–—]+((?:BEGIN|END) [A-Z ]+)[-–—]+$/, '-----$1-----'))
@@ -28,7 +28,7 @@ export const sshLoginRule = z
     user: typedText.regex(/^[\w.@$-]{1,64}$/, { error: () => t('terminal.login.userRule') }),
     method: z.enum(['password', 'key']),
     password: z.string(),
-    privateKey: typedText.overwrite(mendKey),
+    privateKey: typedText.overwrite(normalizeKey),
     passphrase: z.string(),
   })
   .refine(({ method, password }) => method === 'key' || password.trim() !== '', {

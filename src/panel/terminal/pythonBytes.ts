@@ -8,11 +8,11 @@ const unescapeBytes = (literal: string) =>
     code.length > 1 ? String.fromCharCode(parseInt(code.slice(1), 16)) : (namedEscapes[code] ?? code),
   );
 
-/** aaPanel 6.3 sends a chunk that splits a character as Python prints bytes: `b'\xe4\xbd'`. This mends them. */
-export function createChunkMender() {
+/** aaPanel 6.3 sends a chunk that splits a character as Python prints bytes: `b'\xe4\xbd'`. This decodes them. */
+export function createChunkDecoder() {
   let carried = '';
 
-  return function mend(chunk: string) {
+  return function decodeChunk(chunk: string) {
     const literal = bytesLiteral.exec(chunk)?.[2];
     if (literal === undefined || !highByte.test(literal)) return chunk;
     const bytes = carried + unescapeBytes(literal);

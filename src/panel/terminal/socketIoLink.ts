@@ -10,7 +10,7 @@ import { CTRL_C, ENTER } from './keys';
 import type { TerminalLink, TerminalListener } from './link';
 import { loginMessage, type SshLogin } from './login';
 import { promptOwner } from './prompts';
-import { createChunkMender } from './pythonBytes';
+import { createChunkDecoder } from './pythonBytes';
 import { connectSocketIo } from './socketIoClient';
 
 /** Joining a shell that is still open shows nothing, and a refusal can take over 4 s. */
@@ -48,7 +48,7 @@ export async function openSocketIoLink(
   const cookie = await loginCookie(panel);
   const client = connectSocketIo((path, query, events) => panel.openSocket(path, events, { cookie, query }));
   const send = (message: string | object) => void client.emit('webssh', message);
-  const mend = createChunkMender();
+  const decodeChunk = createChunkDecoder();
   let shell: 'started' | 'joined' | null = null;
   let firstOutput = '';
   let joining: ReturnType<typeof setTimeout> | undefined;
@@ -77,8 +77,8 @@ export async function openSocketIoLink(
       shell = null;
       return listener.onEnd(closeReason(reason));
     }
-    if (shell) return listener.onOutput(mend(chunk));
-    firstOutput += mend(chunk);
+    if (shell) return listener.onOutput(decodeChunk(chunk));
+    firstOutput += decodeChunk(chunk);
     if (showsNewShell(firstOutput.slice(-2000), login)) open('started');
   });
   client.on('connect_error', onBroken).on('error', onBroken);

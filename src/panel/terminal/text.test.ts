@@ -9,7 +9,7 @@ import { closeReasonOfFirstFrame } from './closeReasons';
 import { inputFrames } from './inputFrames';
 import { sshLoginRule } from './login';
 import { asksForSecret, promptOwner } from './prompts';
-import { createChunkMender } from './pythonBytes';
+import { createChunkDecoder } from './pythonBytes';
 import { changeFolderCommand, straighten } from './typedText';
 
 const seeded = { seed: 7, numRuns: 300 };
@@ -37,7 +37,7 @@ test('output of aaPanel 6.3 is the same wherever a chunk ends', () => {
     const sent = [bytes.subarray(0, cut), bytes.subarray(cut)].map((chunk) =>
       isUtf8(chunk) ? chunk.toString() : pythonLiteral(chunk),
     );
-    expect(sent.map(createChunkMender()).join('')).toBe(`$${text}`);
+    expect(sent.map(createChunkDecoder()).join('')).toBe(`$${text}`);
   });
   fc.assert(property, seeded);
 });

@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
 import type { Database } from '../../panel/databases/list';
 import { passwordChange } from '../../state/databases/changes';
-import { passwordObstacleQuery } from '../../state/databases/queries';
+import { passwordChangeRefusalQuery } from '../../state/databases/queries';
 import { useChangeForm } from '../../hooks/forms/useChangeForm';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useText } from '../../locales/useText';
@@ -17,7 +17,7 @@ const rule = z.object({ password: databasePasswordRule });
 
 export function PasswordDialog({ database, onDone }: { database: Database; onDone: () => void }) {
   const t = useText();
-  const obstacle = usePanelQuery(passwordObstacleQuery(database)).data;
+  const refusal = usePanelQuery(passwordChangeRefusalQuery(database)).data;
   const generate = usePasswordGenerator();
   const [suggested] = useState(generate);
   const form = useChangeForm({
@@ -32,10 +32,10 @@ export function PasswordDialog({ database, onDone }: { database: Database; onDon
       title={t('databases.password.title', { name: database.name })}
       form={form}
       action={t('common.save')}
-      disabled={!!obstacle}
+      disabled={!!refusal}
     >
-      {obstacle ? (
-        <Notice tone="warning" text={`${obstacle}\n${t('databases.password.comesBack')}`} />
+      {refusal ? (
+        <Notice tone="warning" text={`${refusal}\n${t('databases.password.comesBack')}`} />
       ) : (
         <PasswordField
           control={form.control}

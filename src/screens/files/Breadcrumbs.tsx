@@ -28,7 +28,7 @@ export function Breadcrumbs({ path, onOpen }: Props) {
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
-        contentContainerStyle={styles.trail}
+        contentContainerStyle={styles.crumbs}
       >
         {trailTo(path).map((step) => (
           <Fragment key={step}>
@@ -55,7 +55,7 @@ export function Breadcrumbs({ path, onOpen }: Props) {
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
-  trail: { alignItems: 'center', paddingRight: space.sm },
+  crumbs: { alignItems: 'center', paddingRight: space.sm },
   crumb: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,

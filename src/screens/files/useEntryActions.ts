@@ -28,7 +28,7 @@ export function useEntryActions({ path, folder, openFolder, onActed }: Parts) {
   const hasRecycleBin = folder?.hasRecycleBin ?? false;
 
   // Looked up once here, since every row has a menu.
-  const looks = {
+  const menuItems = {
     open: { label: t('common.open'), icon: 'open-in-app' },
     details: { label: t('files.details.action'), icon: 'information-outline' },
     download: { label: t('common.download'), icon: 'download-outline' },
@@ -53,23 +53,26 @@ export function useEntryActions({ path, folder, openFolder, onActed }: Parts) {
 
   const forSeveral = (entries: FileEntry[]): MenuAction[] => [
     ...(['copy', 'move', 'pack'] as const).map((kind) => ({
-      ...looks[kind],
+      ...menuItems[kind],
       onPress: () => dialogs[kind](entries.map(({ name }) => name)),
     })),
-    { ...looks.delete, onPress: () => remove(entries) },
+    { ...menuItems.delete, onPress: () => remove(entries) },
   ];
 
   function forOne(entry: FileEntry) {
     const asking = (kind: 'details' | 'rename' | 'permissions' | 'unpack') => ({
-      ...looks[kind],
+      ...menuItems[kind],
       onPress: () => dialogs[kind](entry),
     });
     return [
-      canOpen(entry) && { ...looks.open, onPress: () => open(entry) },
+      canOpen(entry) && { ...menuItems.open, onPress: () => open(entry) },
       asking('details'),
       isArchive(entry) && asking('unpack'),
       !entry.isDir &&
-        !isBrokenLink(entry) && { ...looks.download, onPress: () => start(fileDownload(files, entry.path)) },
+        !isBrokenLink(entry) && {
+          ...menuItems.download,
+          onPress: () => start(fileDownload(files, entry.path)),
+        },
       asking('rename'),
       entry.linkTarget === null && asking('permissions'),
       ...forSeveral([entry]),

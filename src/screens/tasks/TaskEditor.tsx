@@ -7,7 +7,7 @@ import { taskTarget } from '../../state/targets';
 import { taskSwitch } from '../../state/tasks/changes';
 import { taskEdit } from '../../state/tasks/edits';
 import { useText } from '../../locales/useText';
-import { obstacleToEditing } from '../../panel/tasks/save';
+import { whyNotEditable } from '../../panel/tasks/save';
 import { TaskForm } from './TaskForm';
 
 /** Reads a task, then shows its form or why it has none. */
@@ -18,8 +18,8 @@ export function TaskEditor({ taskId }: { taskId: number }) {
   const isChanging = useIsChanging(taskTarget({ id: taskId }));
   const form = useEditForm(taskEdit(taskId));
   const task = form.current;
-  const obstacle = task && obstacleToEditing(task, edition);
-  if (!obstacle) return <TaskForm form={form} task={task} />;
+  const reason = task && whyNotEditable(task, edition);
+  if (!reason) return <TaskForm form={form} task={task} />;
 
   const enable = {
     label: t('tasks.enable.action'),
@@ -33,8 +33,8 @@ export function TaskEditor({ taskId }: { taskId: number }) {
         icon="pencil-off-outline"
         tone="muted"
         title={t('tasks.notEditable.title')}
-        message={t(`tasks.notEditable.${obstacle}`)}
-        action={obstacle === 'disabled' ? enable : undefined}
+        message={t(`tasks.notEditable.${reason}`)}
+        action={reason === 'disabled' ? enable : undefined}
       />
     </Screen>
   );

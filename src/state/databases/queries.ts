@@ -3,7 +3,7 @@ import { readAccess } from '../../panel/databases/access';
 import { panelTaskLosses, readContents, readSizes } from '../../panel/databases/jobs/contents';
 import { planImport, planRestore } from '../../panel/databases/jobs/plan';
 import { findDatabase, listAllDatabases, listDatabases, type DatabaseRef } from '../../panel/databases/list';
-import { passwordObstacle, readPassword } from '../../panel/databases/password';
+import { passwordChangeRefusal, readPassword } from '../../panel/databases/password';
 import type { Progress } from '../../panel/helper';
 import type { AnyQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
@@ -33,7 +33,7 @@ export const contentsQuery = aboutOne('contents', async (panel, database) => {
   return { ...contents, panelTaskLosses: panelTaskLosses(panel.edition, contents) };
 });
 export const accessQuery = aboutOne('access', readAccess);
-export const passwordObstacleQuery = aboutOne('password-obstacle', passwordObstacle);
+export const passwordChangeRefusalQuery = aboutOne('password-refusal', passwordChangeRefusal);
 /** Use it with `gcTime: 0`. */
 export const passwordQuery = aboutOne('password', readPassword);
 

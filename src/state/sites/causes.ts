@@ -1,5 +1,5 @@
 import type { Application } from '../../panel/applications/list';
-import type { Obstacle, SiteCheck } from '../../panel/sites/check';
+import type { PathFault, SiteCheck } from '../../panel/sites/check';
 import type { Clue } from '../../panel/sites/clues';
 import type { Site } from '../../panel/sites/sites';
 import type { ConfigFault } from '../../panel/webServer/config';
@@ -9,7 +9,7 @@ export type Cause =
   | { kind: 'config'; fault: ConfigFault }
   | { kind: 'loop' | 'unknown' }
   | Clue
-  | Obstacle;
+  | PathFault;
 
 const isAboutMysql = /mysql|SQLSTATE|PDOException|database/i;
 
@@ -21,14 +21,17 @@ export const stoppedServiceOf = ({ phpVersion }: Pick<Site, 'phpVersion'>, appli
   findStopped(applications, ({ kind }) => kind === 'web') ??
   findStopped(applications, ({ id }) => id === `php-fpm-${phpVersion}`);
 
-function causeOfFailure({ answer, clue, obstacle, state }: SiteCheck, applications: Application[]): Cause | null {
+function causeOfFailure(
+  { answer, clue, pathFault, state }: SiteCheck,
+  applications: Application[],
+): Cause | null {
   const mysql = findStopped(applications, ({ kind }) => kind === 'database');
   if ('failure' in answer && answer.failure === 'loop') return { kind: 'loop' };
   if (clue?.kind === 'proxy' || clue?.kind === 'rules') return clue;
-  if (obstacle && obstacle.kind !== 'noDocument') return obstacle;
+  if (pathFault && pathFault.kind !== 'noDocument') return pathFault;
   if (clue && !(mysql && clue.kind === 'php' && isAboutMysql.test(clue.message))) return clue;
   // With any status but 403, some rule or proxy answered in place of the missing document.
-  if (state === 'refusing') return 'status' in answer && answer.status === 403 ? obstacle : null;
+  if (state === 'refusing') return 'status' in answer && answer.status === 403 ? pathFault : null;
   return mysql ? { kind: 'service', application: mysql } : null;
 }
 
