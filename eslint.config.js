@@ -15,6 +15,13 @@ const knowNoPanel = {
 };
 const shipsWithoutDev = { target: ['./src', './index.ts', './modules'], from: ['./dev', './test'] };
 
+const noWordsInMessages = {
+  selector:
+    'CallExpression[callee.name=/^(msg|verbatim)$/] ' +
+    'CallExpression[callee.name=/^(t|translate|errorMessage|format(Day|Date|Exact|NearDay|When|Span|Ago))$/]',
+  message: 'A Message is translated when drawn, so its values must be Messages too.',
+};
+
 const message = 'Hermes, the engine on phones, lacks this.';
 const hermesLacks = {
   'no-restricted-properties': [
@@ -43,6 +50,7 @@ const hermesLacks = {
         'CallExpression[callee.property.name="add"] > ObjectExpression:nth-child(2) > Property[key.name="signal"]',
       message: "p-queue's signal calls throwIfAborted, which Hermes lacks.",
     },
+    noWordsInMessages,
   ],
 };
 

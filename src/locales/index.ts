@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
+import { DateTime } from 'luxon';
 
 import { en } from './en';
 import type { KeysOf } from './translation';
@@ -29,6 +30,9 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 i18n.services.formatter?.add('lowerFirst', (text: string) => text.charAt(0).toLowerCase() + text.slice(1));
+i18n.services.formatter?.add('date', (isoDate: string) =>
+  DateTime.fromISO(isoDate, { locale: 'en-US' }).toFormat(i18n.t('time.datePattern')),
+);
 
 const translated = (values: Values = {}) =>
   Object.fromEntries(
@@ -37,8 +41,25 @@ const translated = (values: Values = {}) =>
 
 const isMessage = (value: unknown): value is Message => typeof value === 'object' && value !== null;
 
+let recorded: Message[] | undefined;
+
 /** Components get this from `useText`, so as to follow a change of language. */
-export const t = (key: TextKey, values?: Values): string => i18n.t(key, values && translated(values));
+export function t(key: TextKey, values?: Values): string {
+  const text = i18n.t(key, values && translated(values));
+  recorded?.push({ key, values, text });
+  return text;
+}
+
+/** Also gives the Message behind each text that `work` worded, since zod's errors can only be strings. */
+export function withMessages<Result>(work: () => Result) {
+  const [outer, messages] = [recorded, [] as Message[]];
+  recorded = messages;
+  try {
+    return { result: work(), messages };
+  } finally {
+    recorded = outer;
+  }
+}
 
 /** A message is stored, so its values must contain no secret. */
 export const msg = (key: TextKey, values?: Values): Message => ({ key, values, text: t(key, values) });

@@ -1,6 +1,8 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
-import { msg, t, translate } from '.';
+import { i18n, msg, t, translate } from '.';
+import { parseOrThrow, wholeNumber } from '../panel/client/rules';
+import { exactTime } from '../utils/times';
 import { en } from './en';
 import { zh } from './zh';
 
@@ -36,4 +38,17 @@ test.each([
 test('a stored message keeps a name that looks like a template', () => {
   const message = msg('common.actionsFor', { name: '{{other}}' });
   expect(translate({ ...message, text: '' })).toBe('Actions for {{other}}');
+});
+
+test("a stored time and a rule's refusal follow the language", async () => {
+  const time = exactTime(new Date(2027, 0, 5, 3, 0, 2).getTime());
+  const { reason } = await (async () => parseOrThrow(wholeNumber(1, 9), 0))().catch((error) => error);
+  expect([time.text, reason.text]).toEqual(['5 Jan 2027 03:00:02', 'Enter a whole number from 1 to 9.']);
+
+  onTestFinished(() => i18n.changeLanguage('en'));
+  await i18n.changeLanguage('zh');
+  expect([time, reason].map(translate)).toEqual([
+    '2027年1月5日 03:00:02',
+    t('rules.range', { min: 1, max: 9 }),
+  ]);
 });

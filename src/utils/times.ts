@@ -1,6 +1,6 @@
 import { DateTime, type Zone } from 'luxon';
 
-import { t } from '../locales';
+import { msg, t } from '../locales';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 
 // Patterns and plurals come from our own strings, because Hermes lacks Intl.RelativeTimeFormat.
@@ -18,6 +18,10 @@ export const formatDate = (ms: number, zone?: Zone) => at(ms, zone).toFormat(t('
 /** `5 Jan 2027 14:02:11` */
 export const formatExact = (ms: number, zone?: Zone) =>
   at(ms, zone).toFormat(`${t('time.datePattern')} HH:mm:ss`);
+
+/** The same, as a value for a message that is stored. */
+export const exactTime = (ms: number, zone?: Zone) =>
+  msg('time.exact', { day: at(ms, zone).toFormat('yyyy-MM-dd'), time: at(ms, zone).toFormat('HH:mm:ss') });
 
 const nearDays = ['yesterday', 'today', 'tomorrow'] as const;
 const dayNumber = ({ year, month, day }: DateTime) => Date.UTC(year, month - 1, day) / DAY_MS;

@@ -15,7 +15,7 @@ export const editor: Translation<typeof english> = {
   locked: '只读：此文件已开启面板的防篡改保护。',
   discardMessage: '内容将恢复到上次打开或保存时的状态。',
   restored: '已恢复上次未保存的修改。',
-  draftFailed: '无法在手机上保留草稿，请在离开应用前保存。',
+  draftFailed: '无法在此手机上保留草稿，请在离开应用前保存。',
   wrap: '自动换行',
   unwrap: '取消自动换行',
   larger: '增大字号',
@@ -54,15 +54,15 @@ export const editor: Translation<typeof english> = {
   },
   conflict: {
     title: '服务器上的文件已被修改',
-    message: '“覆盖”会用你的内容替换服务器上的内容；“重新加载”会放弃你的修改，打开服务器上的版本。',
+    message: '“覆盖”会用您的内容替换服务器上的内容；“重新加载”会放弃您的修改，打开服务器上的版本。',
     removed: '仅服务器上有',
-    added: '仅你的内容中有',
+    added: '仅您的内容中有',
     tooDifferent: '不同的行太多，无法逐一列出。',
     lineEndsOnly: '两者只有换行符不同。',
   },
   gone: {
     title: '服务器上已没有此文件',
-    message: '打开之后，它已被重命名、移动或删除。你的内容仍在这里：可以重新创建该文件，或另存为其他名称。',
+    message: '打开之后，它已被重命名、移动或删除。您的内容仍在这里：可以重新创建该文件，或另存为其他名称。',
     create: '重新创建',
   },
   saveAs: {
@@ -73,7 +73,7 @@ export const editor: Translation<typeof english> = {
     noFolder: '此文件夹不存在。',
   },
   oldDraft: {
-    notice: '此文件变更之前，你有未保存的修改。',
+    notice: '此文件变更之前，您有未保存的修改。',
     review: '查看',
     title: '未保存的修改',
     message: '做出这些修改之后，服务器上的文件已变更。打开它们不会保存任何内容。',

@@ -154,6 +154,7 @@ export const shared: Translation<typeof english> = {
   time: {
     dayPattern: 'M月d日',
     datePattern: 'yyyy年M月d日',
+    exact: '{{day, date}} {{time}}',
     today: '今天',
     yesterday: '昨天',
     tomorrow: '明天',

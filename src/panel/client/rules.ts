@@ -1,13 +1,15 @@
 import { z } from 'zod';
 
-import { t, verbatim } from '../../locales';
+import { t, verbatim, withMessages } from '../../locales';
 import { PanelError } from './errors';
 
 /** Applies a form's own rule once more where the value is sent, since the panel checks almost nothing. */
 export function parseOrThrow<Rule extends z.ZodType>(rule: Rule, input: z.input<Rule>): z.output<Rule> {
-  const result = rule.safeParse(input);
-  if (!result.success) throw new PanelError('invalid', verbatim(result.error.issues[0]?.message ?? ''));
-  return result.data;
+  const parsed = rule.safeParse(input);
+  if (parsed.success) return parsed.data;
+  // Zod words its errors when they are first read.
+  const { result: reason, messages } = withMessages(() => parsed.error.issues[0]?.message ?? '');
+  throw new PanelError('invalid', messages.find(({ text }) => text === reason) ?? verbatim(reason));
 }
 
 /** Folds full-width characters, and drops the invisible ones and outer spaces that come with pasted text. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { msg, t, verbatim } from '../../locales';
+import { msg } from '../../locales';
 import { isOlderThan } from '../client/edition';
 import { PanelError } from '../client/errors';
 import { numeric, optionalText, text } from '../client/fields';
@@ -26,22 +26,23 @@ export async function readPassword(panel: Panel, { id, name }: DatabaseRef) {
 /** Why this panel's password change would go wrong while reporting success; null if it works. */
 export async function passwordChangeRefusal(panel: Panel, { name, username, isRemote }: Database) {
   if (panel.edition.family === 'baota' || panel.edition.hasV2) return null;
-  if (isRemote) return t('databases.password.remoteOnOldPanel');
+  if (isRemote) return msg('databases.password.remoteOnOldPanel');
   const version = /\d+\.\d+/.exec((await knownSetup(panel)).mysql?.version ?? '')?.[0] ?? '';
   const isBefore = (release: string) => isOlderThan({ version }, release);
   const [engine, firstWithAlter, firstUnknown] = isBefore('10')
     ? ['MySQL', '5.7', '8.1']
     : ['MariaDB', '10.4', '10.6'];
 
-  if (!isBefore(firstUnknown)) return t('databases.password.doesNothing', { engine: `${engine} ${version}` });
+  if (!isBefore(firstUnknown))
+    return msg('databases.password.doesNothing', { engine: `${engine} ${version}` });
   // On these it looks the user's hosts up by the database's name, and can leave them with no password.
-  return !isBefore(firstWithAlter) && username !== name ? t('databases.password.missesHosts') : null;
+  return !isBefore(firstWithAlter) && username !== name ? msg('databases.password.missesHosts') : null;
 }
 
 export async function changePassword(panel: Panel, database: Database, typed: string) {
   const password = parseOrThrow(databasePasswordRule, typed);
   const refusal = await passwordChangeRefusal(panel, database);
-  if (refusal) throw new PanelError('unsupported', verbatim(refusal));
+  if (refusal) throw new PanelError('unsupported', refusal);
   const route = `${panel.edition.hasV2 ? '/v2' : ''}/database?action=ResDatabasePassword`;
   return writeAndVerify({
     send: () => panel.write(route, { id: database.id, name: database.username, password }),

@@ -1,12 +1,13 @@
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
-import { useStartChange } from '../../hooks/panel/useChanges';
+import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import { applyCommandOf, configFilesOf } from '../../panel/applications/configFiles';
 import type { Application } from '../../panel/applications/list';
 import { nameOf, parentOf } from '../../panel/files/paths';
 import { configApplying } from '../../state/applications/configChanges';
+import { applicationTarget } from '../../state/targets';
 import { useServerNavigation } from '../routes';
 
 export function ConfigRows({ application }: { application: Application }) {
@@ -14,6 +15,7 @@ export function ConfigRows({ application }: { application: Application }) {
   const navigation = useServerNavigation();
   const start = useStartChange();
   const command = applyCommandOf(application.id);
+  const isChanging = useIsChanging(applicationTarget(application));
 
   return (
     <>
@@ -34,6 +36,7 @@ export function ConfigRows({ application }: { application: Application }) {
       {command && application.state === 'running' && (
         <Row
           writes
+          busy={isChanging}
           icon="file-refresh-outline"
           title={t('applications.apply.row')}
           detail={t(`applications.apply.by.${command}`)}

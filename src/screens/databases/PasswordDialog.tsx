@@ -10,6 +10,7 @@ import { passwordChange } from '../../state/databases/changes';
 import { passwordChangeRefusalQuery } from '../../state/databases/queries';
 import { useChangeForm } from '../../hooks/forms/useChangeForm';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
+import { translate } from '../../locales';
 import { useText } from '../../locales/useText';
 import { databasePasswordRule } from '../../panel/databases/rules';
 
@@ -35,7 +36,7 @@ export function PasswordDialog({ database, onDone }: { database: Database; onDon
       disabled={!!refusal}
     >
       {refusal ? (
-        <Notice tone="warning" text={`${refusal}\n${t('databases.password.comesBack')}`} />
+        <Notice tone="warning" text={`${translate(refusal)}\n${t('databases.password.comesBack')}`} />
       ) : (
         <PasswordField
           control={form.control}
