@@ -77,6 +77,31 @@ onEachEngine((open, engine) => {
     shop.expectNoLeftovers();
   });
 
+  test('a backup that is cut off, cancelled or killed midway leaves no file and no row', async () => {
+    const shop = await open({ contents: 'create table orders (id int)' });
+    const waiting = () =>
+      shop.sql("select id from information_schema.processlist where state like 'Waiting for table%'");
+    async function interrupted(interrupt: (canceller: AbortController) => unknown) {
+      await expect.poll(waiting).toBe('');
+      const gate = await shop.holdOpen('lock tables orders write');
+      const canceller = new AbortController();
+      const ended = shop.backUp(watchedJob(canceller.signal)).catch((error) => error.failure.code);
+      await expect.poll(waiting).not.toBe('');
+      await interrupt(canceller);
+      return ended.finally(gate.end);
+    }
+
+    expect(await interrupted(() => shop.sql(`kill ${waiting()}`))).toBe('dumpFailed');
+    expect(await interrupted((canceller) => canceller.abort())).toBe('cancelled');
+    expect(await interrupted(shop.killJobs)).toBe('interrupted');
+
+    const { fileName } = await shop.backUp();
+    await shop.idle();
+    expect(readdirSync(shop.path('/www/backup/database/mysql/shop'))).toEqual([fileName]);
+    expect(shop.records('select name from backup')).toEqual([{ name: fileName }]);
+    shop.expectNoLeftovers();
+  });
+
   test('reads sizes, tables and rows', async () => {
     const shop = await open({ charset: 'gbk' });
     shop.records("insert into databases (name) values ('missing')");

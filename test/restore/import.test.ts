@@ -237,6 +237,8 @@ onEachEngine((open, engine) => {
         'create table archive like orders',
         'create table totals (n int); insert into totals select count(*) from orders',
         'drop table audit; create table log (id int)',
+        'drop trigger orders_audit; create table log (id int)',
+        'create table log (id int); call count_orders()',
       ]) {
         expect(await shop.inspect(text), text).toMatchObject({ way: 'patch' });
       }

@@ -124,7 +124,9 @@ class Swap:
         plan, server = self._plan, self._server
         related = {table for key in plan.keys for table in (key.table, key.parent)} & {*plan.kept}
         names = {plan.live: {*plan.outgoing, *related}}
-        if server.version >= 80013 and not server.is_mariadb and not plan.damaged:
+        # Only MySQL 8 renames under a lock, and it takes half as long again.
+        has_triggers = any(one.table for one in [*plan.old_objects, *plan.new_objects])
+        if has_triggers and server.version >= 80013 and not server.is_mariadb and not plan.damaged:
             names[plan.scratch] = {*plan.incoming}
         # With GTID on, MySQL refuses to lock InnoDB and MyISAM tables together.
         lockable = [

@@ -121,7 +121,7 @@ class Adapter:
             return False
         if about_database:
             return self._confine_database(tokens, len(about_database.group().split()))
-        if tokens.word(0) != 'SET':
+        if tokens.word(0) != 'SET' or tokens.word(1) == 'STATEMENT':
             return True
         is_any_left = self._settings.adapt(tokens)
         self._dialect = self._settings.dialect
@@ -143,9 +143,7 @@ class Adapter:
         start = tokens.skip(1 + len(kind.split()), 'IF', 'EXISTS')
         names = []
         for item in tokens.items(start):
-            folded = self._place(tokens, item.start)
-            if tokens.word(1) == 'VIEW':
-                self.contents.note_dropped(folded)
+            self.contents.note_dropped(self._place(tokens, item.start))
             names.append(tokens.value(tokens.last_part(item.start)))
         return Removal(kind, names, 'IF' in tokens.words[:start])
 
@@ -155,6 +153,8 @@ class Adapter:
             if at == definition.table_at:
                 self.contents.note_used(name)
         name = self._fold(definition.name) if definition.kind == 'VIEW' else definition.name
+        if not definition.is_new:
+            self.contents.note_used(name)
         self.contents.objects.add(key_of(definition.kind, name))
         if (
             definition.kind == 'FUNCTION'
@@ -173,6 +173,7 @@ class Adapter:
                 self.contents.note_created(table, 'TEMPORARY' in tokens.words[:at], 'IF' in tokens.words[:at])
                 self._columns[table] = generated.read_columns(tokens, tokens.last_part(at))
             elif action == 'drop':
+                self.contents.tables.discard(table)
                 self.contents.note_dropped(table)
             else:
                 self.contents.note_used(table)

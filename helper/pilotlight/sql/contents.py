@@ -4,6 +4,7 @@ import re
 from typing import Dict, Iterable, List, Optional, Set, Tuple
 
 from pilotlight.core.errors import Json
+from pilotlight.sql.definition import KINDS, Key, key_of
 
 # The first line of our own dumps, which later releases must go on reading.
 OWN_HEADER = '-- Pilotlight backup 1, collation {collation}, database {name}\n'
@@ -38,7 +39,7 @@ class Contents:
         self.current_database = target
         self.databases: List[str] = []
         self.tables: Set[str] = set()
-        self.objects: Set[Tuple[str, str]] = set()
+        self.objects: Set[Key] = set()
         self.statements = 0
         self.sql_bytes = 0
         self.files: List[str] = []
@@ -56,8 +57,9 @@ class Contents:
     @property
     def is_patch(self) -> bool:
         """It has no tables of its own, or works on others besides them."""
-        drops_others = self._dropped - self._files_by_table.keys() - {name for _, name in self.objects}
-        return not self.tables or self._needs_live_tables or bool(drops_others)
+        # An export drops a broken view, and then does not make it.
+        drops_others = not self.tool and not all(map(self._defines, self._dropped))
+        return not self.tables or self._needs_live_tables or drops_others
 
     @property
     def adaptations(self) -> List[Json]:
@@ -100,9 +102,11 @@ class Contents:
             # An installer's IF NOT EXISTS means to keep the table's rows. An export's is only a habit.
             self._needs_live_tables |= spares_existing and table not in self._dropped and not self.tool
 
-    def note_dropped(self, table: str) -> None:
-        self.tables.discard(table)
-        self._dropped.add(table)
+    def note_dropped(self, name: str) -> None:
+        self._dropped.add(name)
 
-    def note_used(self, table: str) -> None:
-        self._needs_live_tables |= table not in self._files_by_table and ('VIEW', table) not in self.objects
+    def note_used(self, name: str) -> None:
+        self._needs_live_tables |= not self._defines(name)
+
+    def _defines(self, name: str) -> bool:
+        return name in self._files_by_table or any(key_of(kind, name) in self.objects for kind in KINDS)

@@ -23,8 +23,8 @@ class Engine(NamedTuple):
     def nearest_collation(self, name: str) -> str:
         """Tells apart at least the letter cases and accents that the unknown one did, so keys stay unique."""
         charset, _, rules = name.lower().partition('_')
-        # MariaDB lists its newest collations without a charset.
-        if name.lower() in self.collations or rules in self.collations:
+        # MariaDB lists its newest collations without a charset, and newer servers list utf8 as utf8mb3.
+        if {name.lower(), rules, name.lower().replace('utf8_', 'utf8mb3_')} & self.collations:
             return name
         nearest = (
             ['bin']

@@ -33,6 +33,8 @@ def set_qualifier(tokens: Tokens, at: int, database: str) -> None:
 
 
 def find_qualifiers(tokens: Tokens, database: str) -> Iterator[int]:
+    if database.encode(tokens.dialect.codec(), 'replace') not in tokens.text:
+        return
     places = {at for at in range(len(tokens.words)) if tokens.is_name(at) and tokens.value(at) == database}
     # `shop.id` is a column where shop is also a table, an alias, or a trigger's row.
     is_ambiguous = database.upper() in ('NEW', 'OLD') or any(tokens.word(at + 1) != '.' for at in places)

@@ -1,4 +1,4 @@
-"""Which tables a statement creates, drops, changes or reads."""
+"""Which tables, or which procedure, a statement creates, drops or uses."""
 
 from typing import Iterator, Tuple
 
@@ -22,12 +22,12 @@ TABLE_KINDS = ('TABLE', 'TABLES', 'SEQUENCE')
 
 
 def find_targets(tokens: Tokens) -> Iterator[Tuple[str, int]]:
-    """Gives 'create', 'drop' or 'change', with the place where the table's name starts."""
+    """Gives 'create', 'drop' or 'use', with the place where the table's name starts."""
     verb, at = tokens.word(0), tokens.skip(1, *MODIFIERS)
-    if verb in ('INSERT', 'REPLACE', 'UPDATE', 'DELETE', 'TRUNCATE'):
-        yield 'change', tokens.skip(at, 'INTO', 'FROM', 'TABLE')
+    if verb in ('INSERT', 'REPLACE', 'UPDATE', 'DELETE', 'TRUNCATE', 'CALL'):
+        yield 'use', tokens.skip(at, 'INTO', 'FROM', 'TABLE')
     elif verb in ('CREATE', 'DROP') and tokens.word(at) == 'INDEX':
-        yield 'change', tokens.find(at, 'ON') + 1
+        yield 'use', tokens.find(at, 'ON') + 1
     elif tokens.word(at) in TABLE_KINDS:
         yield from _of_table_statement(tokens, tokens.skip(at + 1, 'IF', 'NOT', 'EXISTS'))
 
@@ -45,12 +45,12 @@ def _of_table_statement(tokens: Tokens, at: int) -> Iterator[Tuple[str, int]]:
     if verb == 'CREATE':
         like = tokens.skip(tokens.last_part(at) + 1, '(')
         if tokens.word(like) == 'LIKE':
-            yield 'change', like + 1
+            yield 'use', like + 1
         yield 'create', at
     elif verb == 'DROP':
         yield from (('drop', item.start) for item in tokens.items(at))
     elif verb == 'RENAME':
         for item in tokens.items(at):
-            yield from (('change', item.start), ('change', tokens.find(item.start, 'TO') + 1))
+            yield from (('use', item.start), ('use', tokens.find(item.start, 'TO') + 1))
     elif verb == 'ALTER':
-        yield 'change', at
+        yield 'use', at
