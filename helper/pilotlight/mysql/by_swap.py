@@ -1,21 +1,21 @@
 """Loads a file beside the live database, and swaps it in."""
 
 import re
-from typing import Iterable, List, Optional, Set
+from typing import Optional
 
 from pilotlight.core.errors import JobError, Json
 from pilotlight.mysql import catalog
 from pilotlight.mysql.carry_over import Before, Loaded, carry_over
 from pilotlight.mysql.database import Database
-from pilotlight.mysql.foreign_keys import ForeignKey, read_foreign_keys, refuse_outside_references
+from pilotlight.mysql.foreign_keys import refuse_outside_references
 from pilotlight.mysql.loader import Loader
-from pilotlight.mysql.objects import StoredObject, creation, in_creation_order, read_objects, use
+from pilotlight.mysql.objects import read_objects
+from pilotlight.mysql.rehearsal import Rehearsal
 from pilotlight.mysql.restoration import Restoration
 from pilotlight.mysql.session import MysqlError
 from pilotlight.mysql.set_aside import SetAside, drop_database, turn_into_copy
 from pilotlight.mysql.sql_file import SqlFile
 from pilotlight.mysql.swap import Plan, Swap, read_plan
-from pilotlight.sql.dialect import quote_name
 
 UNKNOWN_DATABASE = 1049
 
@@ -121,83 +121,32 @@ class BySwap(Restoration):
         leaving = [table for table in tables.values() if table.name not in kept]
         layouts = catalog.read_layouts(server, self._scratch)
 
-        keys = self._crossing_keys(kept, {*incoming})
-        if self.keeps_others:
-            refuse_outside_references(server, live, [table.name for table in leaving])
-        objects = self._rehearse(loader, keys, kept, before.objects)
+        refuse_outside_references(server, live, [table.name for table in leaving])
+        rehearsal = Rehearsal(self.database, self._scratch, kept, {*incoming})
+        objects = rehearsal.run(loader, before.objects if self.keeps_others else [])
         loaded = Loaded(objects, layouts, loader.waiting_views, file.says_nothing_of_triggers)
         outcome = carry_over(before, loaded, kept, self.keeps_others)
 
         collation = catalog.read_collation(server, live)
+        damaged = [table.name for table in leaving if not table.engine and not self.copy_path]
         plan = Plan(
-            live,
-            self._scratch,
-            self._aside,
-            [table.name for table in leaving if table.engine or self.copy_path],
-            incoming,
-            sorted(kept),
-            [table.name for table in leaving if not table.engine and not self.copy_path],
-            collation,
-            file.collation or collation,
-            before.objects,
-            outcome.objects,
-            keys,
+            live=live,
+            scratch=self._scratch,
+            aside=self._aside,
+            outgoing=[table.name for table in leaving if table.name not in damaged],
+            incoming=incoming,
+            kept=sorted(kept),
+            damaged=damaged,
+            old_collation=collation,
+            new_collation=file.collation or collation,
+            old_objects=before.objects,
+            new_objects=outcome.objects,
+            keys=rehearsal.keys,
         )
-        self.note(
-            plan=plan._asdict(),
-            report={
-                **outcome.report,
-                'tables': len(incoming),
-                'removedTables': sorted(others - kept),
-                'adaptations': file.contents.adaptations,
-            },
-        )
-
-    def _crossing_keys(self, kept: Set[str], incoming: Set[str]) -> List[ForeignKey]:
-        """The keys that the rename would leave pointing into the scratch or the set-aside database."""
-
-        def leaving(database: str, tables: Set[str]) -> Iterable[ForeignKey]:
-            keys = read_foreign_keys(self.server, database) if tables else []
-            return (
-                k
-                for k in keys
-                if k.table in tables and k.parent_database == database and k.parent not in tables
-            )
-
-        return [*leaving(self.database.name, kept), *leaving(self._scratch, incoming)]
-
-    def _rehearse(
-        self, loader: Loader, keys: List[ForeignKey], kept: Set[str], live_objects: List[StoredObject]
-    ) -> List[StoredObject]:
-        """Tries the keys and views that need kept tables on empty twins. Returns the file's objects."""
-        live, scratch = self.database.name, self._scratch
-        twins = [
-            name for name in kept if loader.waiting_views or any(name in (k.table, k.parent) for k in keys)
-        ]
-        self.server.query(
-            *(f'CREATE TABLE {quote_name(scratch, name)} LIKE {quote_name(live, name)}' for name in twins)
-        )
-        for key in (key for key in keys if key.table in kept):
-            try:
-                self.server.query(key.addition(scratch))
-            except MysqlError as error:
-                raise (
-                    JobError('keptTableKey', table=key.table, reason=error.reason)
-                    if error.is_refusal
-                    else error
-                )
-
-        borrowed = set()
-        if loader.waiting_views and self.keeps_others:
-            sources = [one for one in live_objects if one.kind in ('VIEW', 'FUNCTION') and not one.is_hidden]
-            for one in in_creation_order([one for one in sources if one.name not in loader.waiting_views]):
-                if self.server.allows(
-                    use(scratch), *creation(self.server, one.with_definer(self.server.account))
-                ):
-                    borrowed.add(one.key)
-            loader.create_waiting_views()
-        objects = [one for one in loader.read_scratch_objects() if one.key not in borrowed]
-
-        triggers = [f'DROP TRIGGER {quote_name(scratch, one.name)}' for one in objects if one.table]
-        self.server.query(*triggers, *(f'DROP TABLE {quote_name(scratch, name)}' for name in twins))
-        return objects
+        report = {
+            **outcome.report,
+            'tables': len(incoming),
+            'removedTables': sorted(others - kept),
+            'adaptations': file.contents.adaptations,
+        }
+        self.note(plan=plan._asdict(), report=report)
