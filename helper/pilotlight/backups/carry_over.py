@@ -3,7 +3,7 @@ import filecmp
 import os
 import stat
 from contextlib import suppress
-from typing import List
+from typing import List, Set
 
 from pilotlight.backups.site_archive import StagedFiles
 from pilotlight.backups.zip_owners import web_user
@@ -27,6 +27,8 @@ class _Carrier:
         self._job = job
         self._root = root
         self._files = files
+        self._worth_visiting: Set[str] = set()
+        self._survey(root)
         self.flattened: List[str] = []
 
     def visit(self, live: Folder, staged: Folder) -> None:
@@ -37,13 +39,27 @@ class _Carrier:
             with suppress(FileNotFoundError, NotADirectoryError):
                 if entry.is_symlink():
                     self._keep_link(live, staged, entry.name)
-                elif entry.is_dir():
+                elif entry.is_dir() and live.path_of(entry.name) in self._worth_visiting:
                     with staged.child(entry.name) as staged_inner, live.child(entry.name) as live_inner:
                         self.visit(live_inner, staged_inner)
                 elif entry.name == USER_INI and entry.is_file():
                     self._keep_user_ini(live, staged)
                 elif has_acls and stat.S_ISREG(os.lstat(staged.at(entry.name)).st_mode):
                     _copy_acls(live, staged, entry.name)
+
+    def _survey(self, path: str) -> bool:
+        """Few folders have a link, a .user.ini or an ACL, and reading by path is twice as fast."""
+        is_worth = False
+        with suppress(OSError, RecursionError):
+            for entry in list(os.scandir(path)):
+                if entry.is_dir(follow_symlinks=False):
+                    is_worth |= self._survey(entry.path)
+                elif entry.is_symlink() or entry.name == USER_INI:
+                    is_worth = True
+            is_worth = is_worth or any(name in ACLS for name in os.listxattr(path))
+        if is_worth:
+            self._worth_visiting.add(path)
+        return is_worth
 
     def _keep_user_ini(self, live: Folder, staged: Folder) -> None:
         """The panel's is a setting. A site's own stays only if the archive left it out, as BaoTa's do."""
