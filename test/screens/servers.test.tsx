@@ -16,6 +16,8 @@ test('a pull to refresh finds that a server has gone offline', async () => {
   const standIn = await startPanel();
   await renderApp([standIn]);
   await screen.findByText('online');
+  // The last alert shows that no check is still on the wire.
+  await screen.findByText(/has no backup|\+\d more/);
   await standIn.stop();
   screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
   expect(await screen.findByText(/^Last updated/)).toBeOnTheScreen();

@@ -84,6 +84,8 @@ test('with the history off, the text from before the save comes back, and a slow
   const php = await withPhp(server, (command) => `(sleep 5; ${command}) & return 1`);
   disk.write('/www/server/panel/data/not_file_history.pl', '');
   const { before } = await append(panel, CONFIG, BAD_SOCKET);
+  // The stand-in's /proc knows only its own processes.
+  disk.generate(`/proc/${php.pid()}/comm`, () => 'php-fpm\n');
   noteConfigSave(panel, { ...PHP, pid: php.pid() }, before);
 
   await expect(applyConfig(panel, PHP, watchedJob())).rejects.toThrow('it is running again');
