@@ -13,6 +13,8 @@ export interface PanelQuery<Data> {
 export interface PagedQuery<Row> {
   key: QueryKey;
   readPage: (panel: Panel, page: number) => Promise<Page<Row>>;
+  /** How long its rows outlast their screen, where that is shorter than usual. */
+  gcTime?: number;
 }
 
 export type AnyQuery = PanelQuery<unknown> | PagedQuery<unknown>;
@@ -24,6 +26,7 @@ export const pagedRead = <Row>(serverId: string, getPanel: () => Panel, query: P
   infiniteQueryOptions({
     queryKey: [serverId, ...query.key],
     queryFn: ({ pageParam }) => query.readPage(getPanel(), pageParam),
+    ...(query.gcTime !== undefined && { gcTime: query.gcTime }),
     initialPageParam: 1,
     getNextPageParam: (last, _pages, lastNumber) => (last.hasMore ? lastNumber + 1 : undefined),
   });

@@ -73,5 +73,7 @@ test('a key store that fails once costs no saved command', async () => {
   vi.spyOn(phone.keyStore, 'get').mockRejectedValueOnce(new Error('Busy'));
   await commands.load('s1');
   await commands.addToHistory('s1', 'uptime');
+  vi.mocked(phone.keyStore.get).mockRejectedValueOnce(new Error('Busy'));
+  await commands.addToHistory('s1', 'top');
   expect((await launch(phone).load('s1')).saved).toEqual(stored.saved);
 });

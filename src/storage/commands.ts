@@ -54,7 +54,9 @@ export function createCommandStore(device: SealingDevice, storage: Storage) {
       plainSaved.loaded,
     ]);
     const [history, saved] = [plainHistory.state.getState()[serverId], plainSaved.state.getState()[serverId]];
-    const commands = sealed ?? { history: history ?? [], saved: saved ?? starterCommands };
+    // A read that fails once must not have the next write replace what is stored.
+    const commands = sealed ??
+      state.getState()[serverId] ?? { history: history ?? [], saved: saved ?? starterCommands };
     if (history || saved) {
       // The plain copies go only once the encrypted one is stored.
       await write(serverId, commands);

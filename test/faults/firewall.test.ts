@@ -2,10 +2,17 @@ import { describe, expect, test } from 'vitest';
 
 import { latestEditionNames } from '../../dev/panel/editions';
 import { firewallOf, reaches } from '../../dev/panel/firewall/state';
+import { CDN_CONFIG } from '../../dev/panel/logs/formats';
 import { listAddressRules } from '../../src/panel/firewall/addresses';
 import { listPortRules } from '../../src/panel/firewall/ports';
 import { readFirewallState } from '../../src/panel/firewall/state';
-import { addressBlock, addressUnblock, portClosing, portOpening } from '../../src/state/firewall/changes';
+import {
+  addressBlock,
+  addressUnblock,
+  portClosing,
+  portOpening,
+  visitorBlock,
+} from '../../src/state/firewall/changes';
 import { readsSurviveFaults, writesSurviveFaults } from '../support/faultTable';
 import { clientFor } from '../support/panel';
 import { runtimeForTest } from '../support/runtimeForTest';
@@ -155,6 +162,37 @@ test("a block of BaoTa's own kind, which loses to open ports, is replaced by one
 
   expect(await start(block(VISITOR))).toMatchObject({ kind: 'done' });
   expect([reaches(machine, VISITOR, 80), firewall.set]).toEqual([false, []]);
+});
+
+test('a block from a shell, which comes after the open ports, is replaced too', async () => {
+  const { machine, firewall, start } = await setUp();
+  firewall.rules.push({ ...rule('drop', VISITOR), addtime: '--' });
+  expect(reaches(machine, VISITOR, 80)).toBe(true);
+  expect(await start(block(VISITOR))).toMatchObject({ kind: 'done' });
+  expect(reaches(machine, VISITOR, 80)).toBe(false);
+});
+
+test('a block from a log warns only where the logged address can come from a header', async () => {
+  const { machine, start } = await setUp();
+  const warningsFor = async (address) =>
+    (await start(visitorBlock(address, 'shop.example.test', false))).result.warnings;
+  expect(await warningsFor(VISITOR)).toBeUndefined();
+  machine.disk.write(CDN_CONFIG, 'set_real_ip_from 0.0.0.0/0;');
+  expect((await warningsFor('192.0.2.9'))[0].text).toContain('proxy or CDN');
+});
+
+test("BaoTa's ports are read again if they are answered before its cache is cleared", async () => {
+  const { standIn, firewall } = await setUp('baota-11.8');
+  const panel = clientFor(standIn);
+  await listPortRules(panel);
+  firewall.rules.push(rule('accept', 'all', '25'));
+  let onListed;
+  const listed = new Promise((resolve) => (onListed = resolve));
+  const read = async (route, ...rest) => {
+    if (route.endsWith('clean_cache')) await listed;
+    return panel.read(route, ...rest).finally(onListed);
+  };
+  expect(await listPortRules({ ...panel, read })).toContainEqual(expect.objectContaining({ ports: '25' }));
 });
 
 test('firewalld is reloaded, without which a rule does not apply', async () => {

@@ -1,5 +1,6 @@
 import { latestEditionNames } from '../../dev/panel/editions';
 import { firewallOf, reaches } from '../../dev/panel/firewall/state';
+import { CDN_CONFIG } from '../../dev/panel/logs/formats';
 import { PASSWORD_GUESSER } from '../../dev/panel/logs/seed';
 import { card, control, expect, goTo, test } from '../support/flow';
 import { segment } from '../support/pickers';
@@ -29,6 +30,19 @@ for (const edition of latestEditionNames) {
   });
 }
 
+test('behind real_ip, Block says that it may not work, and can be left', async ({ page, openServer }) => {
+  const { machine } = await openServer();
+  machine.disk.write(CDN_CONFIG, 'set_real_ip_from 0.0.0.0/0;');
+  await goTo(page, 'More', 'Logs');
+  await segment(page, 'Website running').click();
+  await goTo(page, `Block ${PASSWORD_GUESSER}`);
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await expect(page.getByText('The firewall sees only the proxy')).toBeVisible();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
+  await expect(control(page, `Block ${PASSWORD_GUESSER}`)).toBeEnabled();
+  expect(reaches(machine, PASSWORD_GUESSER, 443)).toBe(true);
+});
+
 test('a port is opened for one address and closed, but not those that keep us in', async ({
   page,
   openServer,
@@ -36,6 +50,10 @@ test('a port is opened for one address and closed, but not those that keep us in
   const { machine } = await openServer('baota-11.8');
   await goTo(page, 'More', 'Firewall');
   await expect(page.getByText('keeps you in')).toHaveCount(2);
+  const [panelRow, ftpRow] = await Promise.all(
+    ['8888 · Panel', '21 · FTP'].map((title) => page.getByText(title).boundingBox()),
+  );
+  expect(panelRow.y).toBeLessThan(ftpRow.y);
   await expect(page.getByRole('button', { name: /^Actions for (22|8888)/ })).toHaveCount(0);
 
   await goTo(page, 'Open port');

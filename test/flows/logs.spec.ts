@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { fullEditionNames } from '../../dev/panel/editions';
+import { latestEditionNames } from '../../dev/panel/editions';
 import { trafficOf } from '../../dev/panel/logs/traffic';
 import { accessLogPath, logVisits } from '../../dev/panel/logs/visits';
 import { siteNamed, sitesOf } from '../../dev/panel/sites/state';
@@ -8,7 +8,7 @@ import { editorFrame } from '../support/editorPage';
 import { segment } from '../support/pickers';
 import { control, expect, goTo, test } from '../support/flow';
 
-for (const edition of fullEditionNames) {
+for (const edition of latestEditionNames) {
   test(`all six logs on ${edition}`, async ({ page, openServer }) => {
     const { machine } = await openServer(edition);
     machine.log('File manager', 'Saved [<b>it&#x27;s</b>]');

@@ -22,7 +22,7 @@ scenes('logs', async ({ page, openServer, capture }) => {
     .getByRole('button', { name: /^Block/ })
     .click();
   await capture('block');
-  await goTo(page, 'Cancel', 'Its requests');
+  await goTo(page, 'Cancel', 'Show its requests');
   await capture('filtered');
   await goTo(page, 'Remove the filter 203.0.113.99');
   await goTo(page, 'Follow new lines');

@@ -11,6 +11,8 @@ export interface Rule {
   Address: string;
   Strategy: string;
   brief: string;
+  /** `--` for a rule that was made in a shell. */
+  addtime?: string;
 }
 
 /** ufw's rules in their order of effect, and the panel's own address set. */

@@ -6,6 +6,7 @@ import { siteNamed } from '../sites/state';
 import { escapeAngles } from '../tables/escaping';
 import { paged } from '../tables/paging';
 import { matchesSearch } from '../tables/search';
+import { readFormats } from './formats';
 import { RUNNING_LOG_PATH, seedLogs } from './seed';
 import { catchUp } from './traffic';
 import { accessLogPath, errorLogPath } from './visits';
@@ -60,6 +61,7 @@ export const logs: Area = {
     '/site?action=get_site_errlog': (call, machine) =>
       machine.isBaota ? errorLog(call, machine) : undefined,
   },
+  jobs: { 'logs.formats': readFormats },
   answerMs: {
     get_panel_error_logs: perEdition(35, 52, 11),
     get_logs_bytype: perEdition(48, 55, 13),

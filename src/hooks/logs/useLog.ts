@@ -9,8 +9,6 @@ import { useLocalPages } from '../panel/useLocalPages';
 import { usePanelPages } from '../panel/usePanelPages';
 
 const FOLLOW_MS = 3000;
-/** A log is large and can hold secrets, so it is not kept for long after its screen. */
-const KEEP_MS = 5 * 60_000;
 
 interface View {
   search: string;
@@ -39,7 +37,6 @@ export function useLog(source: LogSource | null, { search, filter, isFollowing, 
   const fetched = usePanelPages(logQuery(source ?? firstLog, search), {
     enabled: source !== null,
     refetchInterval: isFollowing && FOLLOW_MS,
-    gcTime: KEEP_MS,
     placeholderData: undefined,
   });
   const latest = source ? fetched.data : undefined;

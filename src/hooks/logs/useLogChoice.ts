@@ -2,11 +2,12 @@ import { useEffect, useState } from 'react';
 
 import type { Loadable } from '../../components/list/loadable';
 import type { Choice } from '../../components/Segments';
-import type { LogKind, LogSource } from '../../panel/logs/logs';
-import { useFetchAhead } from '../panel/useFetchAhead';
-import { usePanelQuery } from '../panel/usePanelQuery';
+import { isOperationLog, type LogKind, type LogSource } from '../../panel/logs/logs';
+import { logQuery } from '../../state/logs/queries';
 import { allSitesQuery } from '../../state/sites/queries';
 import { tasksQuery } from '../../state/tasks/queries';
+import { useFetchAhead } from '../panel/useFetchAhead';
+import { usePanelQuery } from '../panel/usePanelQuery';
 
 const LIST_FRESH_MS = 60_000;
 
@@ -40,6 +41,7 @@ function useSubject(
 export type LogChoice = ReturnType<typeof useLogChoice>;
 
 export function useLogChoice(first: LogSource) {
+  const fetchAhead = useFetchAhead();
   const [kind, setKind] = useState<LogKind>(first.kind);
   const sites = usePanelQuery(allSitesQuery, { enabled: kind.startsWith('site'), staleTime: LIST_FRESH_MS });
   const tasks = usePanelQuery(tasksQuery, { enabled: kind === 'task', staleTime: LIST_FRESH_MS });
@@ -57,13 +59,19 @@ export function useLogChoice(first: LogSource) {
     'taskId' in first ? String(first.taskId) : undefined,
   );
 
-  function chosenLog(): { source: LogSource | null; subject: Subject | null } {
+  function logOf(kind: LogKind): { source: LogSource | null; subject: Subject | null } {
     if (kind === 'panelOperation' || kind === 'panelRunning') return { source: { kind }, subject: null };
     if (kind === 'task')
       return { source: task.chosen ? { kind, taskId: Number(task.chosen.value) } : null, subject: task };
     return { source: site.chosen ? { kind, siteName: site.chosen.value } : null, subject: site };
   }
-  return { kind, setKind, ...chosenLog() };
+
+  function chooseKind(chosen: LogKind) {
+    const { source } = logOf(chosen);
+    // The read of operations depends on the search, which only the list knows.
+    fetchAhead.thenOpen(source && !isOperationLog(chosen) ? [logQuery(source)] : [], () => setKind(chosen));
+  }
+  return { kind, chooseKind, ...logOf(kind) };
 }
 
 /** Reads the sites and tasks once the first log is drawn, so that a change of log costs one call. */

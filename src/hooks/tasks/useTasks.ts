@@ -1,10 +1,12 @@
-import { usePanelQuery } from '../panel/usePanelQuery';
-import { clockQuery } from '../panel/useServerClock';
+import { queryKeys } from '../../state/queryKeys';
 import { tasksQuery } from '../../state/tasks/queries';
+import { usePanelQuery } from '../panel/usePanelQuery';
+import { useRefresh } from '../panel/useRefresh';
+import { clockQuery } from '../panel/useServerClock';
 
 /** The tasks, once the zone is known in which their times are shown. */
 export function useTasks() {
-  const { data, error, isPaused, dataUpdatedAt, refetch } = usePanelQuery(tasksQuery);
+  const { data, error, isPaused, dataUpdatedAt } = usePanelQuery(tasksQuery);
   const clock = usePanelQuery(clockQuery, { structuralSharing: false });
   const zone = clock.data?.zone;
   return {
@@ -12,6 +14,7 @@ export function useTasks() {
     error: error ?? clock.error,
     isPaused,
     dataUpdatedAt,
-    refetch: () => Promise.all([refetch(), clock.refetch()]),
+    // With the list come the logs and backups that tell how each run ended.
+    refetch: useRefresh(queryKeys.tasks, queryKeys.clock),
   };
 }

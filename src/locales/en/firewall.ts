@@ -25,7 +25,7 @@ export const firewall = {
   blocked: 'blocked',
   until: 'until {{time}}, server time',
   byFail2ban: 'Blocked by fail2ban',
-  weak: 'This kind of block may not apply to open ports.',
+  weak: 'This block may not apply to open ports.',
   weakIpv6: 'An IPv6 block does not apply to open ports.',
   strengthen: 'Block on all ports',
   unsupported: 'This panel’s firewall is not available',
@@ -65,7 +65,7 @@ export const firewall = {
     title: 'Open port {{ports}} ({{protocol}}) for {{source}}',
     done: 'Opened port {{ports}} for {{source}}',
     already: 'The firewall already has this rule for port {{ports}}.',
-    denied: 'A rule denies port {{ports}}, and would win. Remove it in the panel first.',
+    denied: 'Another rule denies port {{ports}} and takes priority. Remove it in the panel first.',
   },
   close: {
     action: 'Close port',
@@ -86,17 +86,24 @@ export const firewall = {
     title: 'Block {{address}}',
     question: 'Block {{address}}?',
     message: 'It can no longer connect to any site or port on this server. You can undo this.',
-    proxy: 'If it is a proxy or CDN, all visitors who come through it are shut out too.',
+    proxy: 'If it is a proxy or CDN, all visitors who come through it are blocked too.',
     forwards:
       'Its requests name other visitors, so it may be a proxy or CDN. Blocking one shuts out all its visitors.',
     done: 'Blocked {{address}}',
+    fromHeader: {
+      title: 'A block may not stop {{address}}',
+      message:
+        '{{site}} logs the address that a proxy or CDN reports. The firewall sees only the proxy, so block this visitor there. A reported address can also be forged.',
+      action: 'Block anyway',
+      warning: 'Only its direct connections are blocked. It can still come through the proxy or CDN.',
+    },
     earlierLost: 'Its earlier block was removed to make room for the new one. {{reason}}',
     refused: {
       own: '{{address}} is this server’s own address. Blocking it would break the server.',
       whitelisted: '{{address}} is on the panel’s API whitelist. Blocking it could lock you out.',
       caller: 'The panel will not block {{address}}, because it is this phone’s address or looks like it.',
       allowed:
-        'A firewall rule allows {{address}} on all ports, and would win. Remove it in the panel first.',
+        'Another rule allows {{address}} on all ports and takes priority. Remove it in the panel first.',
       already: '{{address}} is already blocked.',
     },
   },

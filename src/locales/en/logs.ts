@@ -78,12 +78,12 @@ export const logs = {
   forwardedFor: 'Forwarded for',
   forgeable: 'A forwarded address can be forged, so Block uses the connecting one.',
   onlyForwarded:
-    'This log does not record the connecting address, and a forwarded one can be forged. There is nothing safe to block.',
-  itsRequests: 'Its requests',
+    'This line does not show which address connected. A forwarded address can be forged, so it cannot be blocked from here.',
+  itsRequests: 'Show its requests',
   openSource: 'Open {{name}} at line {{line}}',
   noOutput: 'No output',
   time: 'Logged',
   address: 'Address',
-  cutShort: 'Only the end of this long entry is shown. Copy takes all of it.',
+  truncated: 'Only the end of this long entry is shown. Copy takes all of it.',
   oddSiteName: 'This site’s name contains a character that is not safe to send to the panel.',
 };

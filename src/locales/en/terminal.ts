@@ -87,7 +87,7 @@ export const terminal = {
     passwordRule: 'Enter this user’s password.',
     keyRule: 'Paste the private key, from its BEGIN line to its END line. A .pub file is the public key.',
   },
-  endings: {
+  closeReasons: {
     'needs-login': 'The API key alone opens no shell on this server. Log in as one of its SSH users.',
     'wrong-login':
       'SSH refused this login. Check the user and the password or key, and that SSH lets this user in.',

@@ -28,7 +28,7 @@ export const firewall: Translation<typeof english> = {
   blocked: '已封禁',
   until: '至 {{time}}（服务器时间）',
   byFail2ban: '由 fail2ban 封禁',
-  weak: '此类封禁可能对已放行的端口无效。',
+  weak: '此封禁可能对已放行的端口无效。',
   weakIpv6: 'IPv6 封禁对已放行的端口无效。',
   strengthen: '在所有端口封禁',
   unsupported: '此面板的防火墙不可用',
@@ -59,7 +59,7 @@ export const firewall: Translation<typeof english> = {
     ports: '请输入一个 1 到 65535 的端口，或一个范围，例如 9000-9010。',
     source: '请输入 IP 地址，例如 203.0.113.40。',
     address: '请输入一个 IPv4 地址，例如 203.0.113.40。',
-    network: '请输入单个 IP。整个网段可能包含此手机，导致你无法连接。',
+    network: '请输入单个 IP。整个网段可能包含此手机，导致您无法连接。',
     ipv6: '面板无法封禁 IPv6 地址：它仍能访问所有已放行的端口。',
   },
   open: {
@@ -78,8 +78,8 @@ export const firewall: Translation<typeof english> = {
     done: '已对 {{source}} 关闭端口 {{ports}}',
     stillOpen: '另一条规则（{{ports}}）仍然允许连接。',
     protected: {
-      ssh: '端口 {{ports}} 的规则用于 SSH 连接，关闭后你可能无法登录。',
-      panel: '端口 {{ports}} 的规则用于访问面板，关闭后你可能无法连接。',
+      ssh: '端口 {{ports}} 的规则用于 SSH 连接，关闭后您可能无法登录。',
+      panel: '端口 {{ports}} 的规则用于访问面板，关闭后您可能无法连接。',
     },
   },
   block: {
@@ -91,10 +91,17 @@ export const firewall: Translation<typeof english> = {
     proxy: '如果它是代理或 CDN，经它访问的所有访客也会被拦截。',
     forwards: '它的请求带有其他访客的 IP，可能是代理或 CDN。封禁后，经它访问的所有访客都会被拦截。',
     done: '已封禁 {{address}}',
+    fromHeader: {
+      title: '封禁可能拦不住 {{address}}',
+      message:
+        '{{site}} 的日志记录的是代理或 CDN 转发的 IP。防火墙只能看到代理，请在代理或 CDN 上封禁此访客。转发的 IP 也可能是伪造的。',
+      action: '仍然封禁',
+      warning: '仅封禁了它的直接连接，它仍可经代理或 CDN 访问。',
+    },
     earlierLost: '为添加新的封禁，原有的封禁已被删除。{{reason}}',
     refused: {
       own: '{{address}} 是此服务器自己的 IP，封禁会导致服务器异常。',
-      whitelisted: '{{address}} 在面板的 API 白名单中，封禁后你可能无法连接。',
+      whitelisted: '{{address}} 在面板的 API 白名单中，封禁后您可能无法连接。',
       caller: '面板拒绝封禁 {{address}}，因为它是此手机的 IP，或与之相似。',
       allowed: '已有防火墙规则对 {{address}} 放行所有端口，且会优先生效。请先在面板中删除它。',
       already: '{{address}} 已被封禁。',

@@ -11,7 +11,7 @@ export const settings: Translation<typeof english> = {
     locked: 'Pilotlight 已锁定',
     unlock: '解锁',
     prompt: '解锁 Pilotlight',
-    unavailable: '请先在手机上设置密码或生物识别。',
+    unavailable: '请先在此手机上设置密码或生物识别。',
   },
   theme: {
     title: '主题',

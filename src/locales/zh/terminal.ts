@@ -22,7 +22,7 @@ export const terminal: Translation<typeof english> = {
   tooLong: '内容超过 32,000 个字符，请改在“文件”中上传。',
   noPanelSession: '面板未能为终端建立会话，请重试。',
   joined:
-    '你的登录信息未被使用，也未保存。此面板只保留一个终端会话，且它此前已打开，可能属于其他用户。如需登录，请先发送 exit。',
+    '您的登录信息未被使用，也未保存。此面板只保留一个终端会话，且它此前已打开，可能属于其他用户。如需登录，请先发送 exit。',
   useApiKey: '改用 API 密钥',
   stopsPanel: '此命令会停止面板，当前终端会话也会随之结束，面板可能无法再启动。',
   sendAnyway: '仍然发送',
@@ -34,7 +34,7 @@ export const terminal: Translation<typeof english> = {
     down: '下一条命令',
     clear: '清空历史',
     clearTitle: '清空历史命令？',
-    clearMessage: '将清除本机记录的、发送到此服务器的命令。常用命令和服务器上的历史记录不受影响。',
+    clearMessage: '将清除此手机记录的、发送到此服务器的命令。常用命令和服务器上的历史记录不受影响。',
     clearAction: '清空',
   },
   commands: {
@@ -78,7 +78,7 @@ export const terminal: Translation<typeof english> = {
     rsaKeyHint: '请粘贴完整的私钥。此面板只支持不带密码的 RSA 私钥。',
     passphrase: '私钥密码（如有）',
     keep: '记住登录信息',
-    keepHint: '保存在本机的加密存储中',
+    keepHint: '保存在此手机的加密存储中',
     plainHttp: '此面板使用 http，登录信息将以明文传输。',
     closesShell: '登录会关闭当前的终端会话。',
     forget: '清除 SSH 登录信息',
@@ -87,7 +87,7 @@ export const terminal: Translation<typeof english> = {
     passwordRule: '请输入该账号的密码。',
     keyRule: '请粘贴从 BEGIN 行到 END 行的完整私钥。.pub 文件是公钥。',
   },
-  endings: {
+  closeReasons: {
     'needs-login': '在此服务器上，仅凭 API 密钥无法打开终端。请使用它的 SSH 账号登录。',
     'wrong-login': 'SSH 拒绝了此次登录。请检查账号、密码或私钥，以及 SSH 是否允许该账号登录。',
     'method-off': '此服务器的 SSH 不接受这种验证方式。如果用的是密码，请改用私钥。',

@@ -9,7 +9,7 @@ import { isUsable, listAllBackupRows, type BackupRow } from './backupRows';
 import type { BackupOwner } from './owner';
 
 /** A run that has written to its log this recently may still be at work. */
-const STILL_RUNNING_MS = 30 * MINUTE_MS;
+export const STILL_RUNNING_MS = 30 * MINUTE_MS;
 /** A task for all sites can end this long after it made the first backup. */
 const LONGEST_RUN_MS = 6 * HOUR_MS;
 

@@ -32,6 +32,7 @@ const addressRow = z.object({
   Chain: optionalText,
   stype: optionalText,
   expiry_date: optionalText,
+  addtime: optionalText,
   brief: escapedText,
 });
 
@@ -43,6 +44,9 @@ export async function listAddressRules(panel: Panel): Promise<AddressRule[]> {
     const allows = row.Strategy === 'accept';
     // An address that fail2ban ignores is listed as allowed, though it opens no port.
     if (row.Chain !== 'INPUT' || address === null || (allows && place === 'fail2ban')) return [];
+    // The panel has no time for a rule from a shell, where `ufw deny from` puts it after the open ports.
+    const comesLate =
+      place === 'set' ? panel.edition.family === 'baota' : place === 'firewall' && row.addtime === '--';
     return {
       id: [address, place, row.Strategy].join(' '),
       address,
@@ -50,7 +54,7 @@ export async function listAddressRules(panel: Panel): Promise<AddressRule[]> {
       allows,
       place,
       until: row.expiry_date,
-      isWeak: !allows && (address.includes(':') || (place === 'set' && panel.edition.family === 'baota')),
+      isWeak: !allows && (address.includes(':') || comesLate),
     };
   });
 }
@@ -98,17 +102,25 @@ function reasonNotToBlock(address: string, rules: AddressRule[], { ownAddresses,
   return blocksOf(rules, address).some((rule) => !rule.isWeak && !rule.until) ? 'already' : null;
 }
 
-/** Makes it the firewall's own first rule, which beats every open port in whatever order the chains are. */
-export async function blockAddress(panel: Panel, input: Block): Promise<Changed> {
+/**
+ * Makes it the firewall's own first rule, which beats every open port in whatever order the chains are.
+ * `beforeWrite` runs once nothing speaks against the block, and can stop it by throwing.
+ */
+export async function blockAddress(
+  panel: Panel,
+  input: Block,
+  beforeWrite?: () => Promise<void>,
+): Promise<Changed> {
   const block = parseOrThrow(blockRule, input);
   const { address } = block;
-  const [state, rules, kept] = await Promise.all([
+  const [state, rules, guarded] = await Promise.all([
     requireOn(panel),
     listAddressRules(panel),
     readProtected(panel),
   ]);
-  const reason = reasonNotToBlock(address, rules, kept);
+  const reason = reasonNotToBlock(address, rules, guarded);
   if (reason) throw new FieldError('address', msg(`firewall.block.refused.${reason}`, { address }));
+  await beforeWrite?.();
 
   // The panel takes no second block for an address, so a weak or temporary one has to go first.
   const replaced = blocksOf(rules, address);

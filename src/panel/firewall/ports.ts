@@ -119,8 +119,8 @@ export async function openPort(panel: Panel, input: Opening) {
 export async function closePort(panel: Panel, input: Opening) {
   const rule = parseOrThrow(openingRule, { ...input, note: '' });
   const { ports } = rule;
-  const [, kept] = await Promise.all([requireOn(panel), readProtected(panel)]);
-  const protection = protectionOf(rule, kept);
+  const [, guarded] = await Promise.all([requireOn(panel), readProtected(panel)]);
+  const protection = protectionOf(rule, guarded);
   if (protection) throw new PanelError('invalid', msg(`firewall.close.protected.${protection}`, { ports }));
 
   let remaining: PortRule[] = [];

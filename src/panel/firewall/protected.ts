@@ -15,7 +15,7 @@ const protectedJob = defineJob({
   }),
 });
 
-/** The ports and addresses that keep the user in. A proxy or a port forward can stand before the panel. */
+/** What must stay reachable. The saved URL counts too, since a proxy or a port forward can lead to the panel. */
 export async function readProtected(panel: Panel) {
   const { whitelist, addresses, panelPort, sshPorts } = await helperRead(panel, protectedJob, {});
   const [, scheme, host = '', port] = /^(\w+):\/\/(.+?)(?::(\d+))?$/.exec(panel.baseUrl) ?? [];
@@ -29,10 +29,10 @@ export async function readProtected(panel: Panel) {
 
 export type Protected = Awaited<ReturnType<typeof readProtected>>;
 
-/** What would be shut if this rule went. */
+/** The way in that removing this rule would close. */
 export function protectionOf(
   { ports, protocol }: { ports: string; protocol: string },
-  { panelPorts, sshPorts }: Protected,
+  { panelPorts, sshPorts }: Pick<Protected, 'panelPorts' | 'sshPorts'>,
 ) {
   const isCovered = (port: number) => protocol !== 'udp' && coversPort(ports, port);
   if (sshPorts.some(isCovered)) return 'ssh';

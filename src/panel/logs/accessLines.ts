@@ -1,10 +1,10 @@
 import type { ServerClock } from '../system/clock';
-import { clientInFields, clientOf, hasHeaderSecond, leadingFields, type Client } from './clients';
+import { clientInLine, clientOf, parseLead, sampleLine, type Client } from './clients';
 import type { ParsedEntry } from './entry';
 import { linesOf, monthNumber, withoutByteEscapes } from './lines';
 
 const LOCAL_TIME = String.raw`(\d\d)/(\w{3})/(\d{4}):([\d:]{8}) ([+-]\d\d)(\d\d)`;
-const ISO_TIME = String.raw`(\d{4}-\d\d-\d\d)[T ]([\d:]{8})(?:[.,]\d+)? ?(Z|[+-]\d\d)?:?(\d\d)?`;
+const ISO_TIME = String.raw`(\d{4}-\d\d-\d\d)[T ]([\d:]{8})(?:[.,]\d+)?(?: ?(Z|[+-]\d\d):?(\d\d)?)?`;
 const TIME = new RegExp(String.raw`\[?(?:${LOCAL_TIME}|${ISO_TIME})\]?`);
 /** Apache writes a quote inside a field as `\"`. */
 const QUOTED = String.raw`"([^"\\]*(?:\\.[^"\\]*)*)"`;
@@ -41,13 +41,7 @@ function splitLine(text: string) {
   const [, between = '', line = '', status = '', end = ''] = rest;
   // The size, the referrer and the browser come first. The last two are the visitor's own words.
   const trailing = [...end.matchAll(FIELD)].slice(3).map(([field, quoted]) => quoted ?? field);
-  return {
-    leading: leadingFields(text.slice(0, time.index) || between),
-    time: time[0],
-    line,
-    status,
-    trailing,
-  };
+  return { lead: parseLead(text.slice(0, time.index) + between), time: time[0], line, status, trailing };
 }
 
 /** The names that nginx's variables and common log shippers give each fact, without punctuation. */
@@ -86,15 +80,16 @@ function parseJsonLine(text: string, clock: ServerClock) {
   return entryOf(text, parseTime(fact('time'), clock), line, fact('status'), client);
 }
 
-/** A line in an unknown format stays as it is, and has no `request`. */
-export function parseAccessLog(log: string, clock: ServerClock): ParsedEntry[] {
-  const lines = linesOf(log).map((text) => ({ text, parts: text.startsWith('{') ? null : splitLine(text) }));
-  const isHeaderSecond = lines.some(({ parts }) => parts && hasHeaderSecond(parts.leading));
+/** A line in an unknown format stays as it is, and has no `request`. `format` is the web server's own. */
+export function parseAccessLog(log: string, clock: ServerClock, format = ''): ParsedEntry[] {
+  const sample = splitLine(sampleLine(format))?.lead;
 
-  return lines.map(({ text, parts }) => {
-    if (!parts)
-      return (text.startsWith('{') && parseJsonLine(text, clock)) || { time: null, text, summary: text };
-    const client = clientInFields(parts.leading, parts.trailing, isHeaderSecond);
+  return linesOf(log).map((text) => {
+    const unread = { time: null, text, summary: text };
+    if (text.startsWith('{')) return parseJsonLine(text, clock) ?? unread;
+    const parts = splitLine(text);
+    if (!parts) return unread;
+    const client = clientInLine(parts.lead, parts.trailing, sample);
     return entryOf(text, parseTime(parts.time, clock), parts.line, parts.status, client);
   });
 }

@@ -3,8 +3,23 @@ import type { AccessRequest } from './entry';
 
 export type Client = Pick<AccessRequest, 'address' | 'forwardedFor'>;
 
+export const CONNECTING = '<connecting>';
+const FORWARDED = '<forwarded>';
+
+const VARIABLE = /\$\{\w+\}|\$\w+|%[<>]?(?:\{[^}]*\})?[a-z]/gi;
+const samples: [variable: RegExp, sample: string][] = [
+  [/remote_addr\}?$|^%(\{c\})?[ah]$/, CONNECTING],
+  [/forwarded.for|(real|connecting|client).?ip/i, FORWARDED],
+  [/time_(local|iso8601)|^%(\{.*\})?t$/, '2000-01-01T00:00:00Z'],
+  [/^\$\{?status\}?$|^%[<>]?s$/, '200'],
+];
+
+/** A line in this format of nginx or Apache, with a mark in the place of each address. */
+export const sampleLine = (format: string) =>
+  format.replace(VARIABLE, (variable) => samples.find(([pattern]) => pattern.test(variable))?.[1] ?? '-');
+
 /** A forwarded header lists the visitor first, and then each proxy. */
-export const firstAddressIn = (header: string) => parseAddress(header.split(',', 1).join('').trim());
+const firstAddressIn = (header: string) => parseAddress(header.split(',', 1).join('').trim());
 
 export function clientOf(connecting: string, headers: string[]): Client {
   const address = parseAddress(connecting) ?? connecting;
@@ -12,39 +27,28 @@ export function clientOf(connecting: string, headers: string[]): Client {
   return forwardedFor ? { address, forwardedFor } : { address };
 }
 
-/** The fields before a line's time. A list of addresses is one field. */
-export const leadingFields = (start: string) =>
-  start
-    .replace(/, +/g, ',')
-    .split(/[\s"'()|]+/)
-    .filter(Boolean);
+/** What comes before a line's request. A list of addresses is one field. Empty fields stay, so that a count is exact. */
+export function parseLead(text: string) {
+  const fields = text.replace(/, +/g, ',').split(/[\s"'()|]/);
+  const addresses = text.split(/[\s"'()|,]+/).filter((word) => word.length > 2 && parseAddress(word));
+  return { fields, addresses };
+}
 
-const isList = (field = '') => field.includes(',') && firstAddressIn(field) !== null;
-
-/** Whether a line shows its format to be `$remote_addr $http_x_forwarded_for - $remote_user`. */
-export const hasHeaderSecond = ([first = '', second, ...rest]: string[]) =>
-  rest.length === 2 && (second === '-' || isList(second)) && rest[0] === '-' && parseAddress(first) !== null;
+export type Lead = ReturnType<typeof parseLead>;
 
 /**
- * The connecting address is the last field before the first dash, with any host name or forwarded header in
- * front of it. What follows the dash is a user name, which a visitor can choose.
+ * A visitor chooses the forwarded header, the host and the user name, and can put spaces and addresses in
+ * them. So among several addresses, only the format's `sample` can tell which one connected.
  */
-export function clientInFields(leading: string[], trailing: string[], isHeaderSecond: boolean): Client {
-  const fields = leading.slice(
-    Math.max(
-      0,
-      leading.findIndex((field) => field !== '-'),
-    ),
-  );
-  const start = Math.max(
-    0,
-    fields.findIndex((field) => firstAddressIn(field) !== null),
-  );
-  const dash = fields.indexOf('-', start);
-  const named = fields.slice(start, dash < 0 ? undefined : dash);
-  const addresses = named.filter((field) => firstAddressIn(field) !== null);
-  const singles = addresses.filter((field) => !isList(field));
-  // A list alone is only the header, so who connected is not known.
-  const connecting = addresses.length > 0 ? singles.at(isHeaderSecond ? 0 : -1) : named.at(-1);
-  return clientOf(connecting ?? '', [...addresses, ...trailing]);
+export function clientInLine({ fields, addresses }: Lead, trailing: string[], sample?: Lead): Client {
+  // With HostnameLookups, Apache logs a name.
+  if (addresses.length <= 1)
+    return clientOf(addresses[0] ?? fields.find((field) => field.includes('.')) ?? '', trailing);
+
+  const marks = sample?.fields ?? [];
+  const place = marks.indexOf(CONNECTING);
+  const linesUp = fields.length === marks.length;
+  const connecting = (linesUp || place === marks.findIndex(Boolean)) && parseAddress(fields[place] ?? '');
+  if (!connecting) return clientOf('', addresses);
+  return clientOf(connecting, [...fields.filter((_, at) => linesUp && marks[at] === FORWARDED), ...trailing]);
 }

@@ -5,7 +5,7 @@ export interface AccessRequest {
   /** Empty where the request line is not HTTP, as a scanner's often is not. */
   method: string;
   path: string;
-  /** Who connected to the web server. Empty where the log has only the forwarded header. */
+  /** Who connected to the web server. Empty where the line does not show that. */
   address: string;
   /** The visitor that a proxy says it acts for. Anyone can forge it. */
   forwardedFor?: string;

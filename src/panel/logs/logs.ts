@@ -1,6 +1,7 @@
 import type { Panel } from '../client/panel';
 import { PAGE_SIZE, type Page } from '../client/table';
 import { serverClock, type ServerClock } from '../system/clock';
+import { readAccessFormat } from './accessFormat';
 import { parseAccessLog } from './accessLines';
 import type { LogEntry, ParsedEntry } from './entry';
 import { parseErrorLog, parseRunningLog } from './errorEntries';
@@ -43,11 +44,18 @@ async function fromRows(panel: Panel, reading: Promise<Page<Operation>>): Promis
 async function fromText(
   panel: Panel,
   reading: Promise<string>,
-  parse: (log: string, clock: ServerClock) => ParsedEntry[],
+  parse: (log: string, clock: ServerClock) => ParsedEntry[] | Promise<ParsedEntry[]>,
 ): Promise<Page<LogEntry>> {
-  const entries = parse(...(await Promise.all([reading, serverClock(panel)])));
+  const entries = await parse(...(await Promise.all([reading, serverClock(panel)])));
   const rows = entries.map((entry, id) => ({ id, ...entry })).reverse();
   return { rows, total: rows.length, hasMore: false };
+}
+
+/** Most logs have one address at the start of a line, and need no further call. */
+async function parseRequests(panel: Panel, siteName: string, log: string, clock: ServerClock) {
+  const entries = parseAccessLog(log, clock);
+  if (!entries.some(({ request }) => request?.address === '')) return entries;
+  return parseAccessLog(log, clock, await readAccessFormat(panel, siteName));
 }
 
 /** Newest first. A search only narrows what is fetched: pass the rows through `searchEntries`. */
@@ -63,7 +71,9 @@ export function readLogPage(panel: Panel, source: LogSource, page = 1, search = 
     case 'task':
       return fromText(panel, readTaskLog(panel, source.taskId), parseTaskLog);
     case 'siteAccess':
-      return fromText(panel, readAccessLog(panel, source.siteName), parseAccessLog);
+      return fromText(panel, readAccessLog(panel, source.siteName), (log, clock) =>
+        parseRequests(panel, source.siteName, log, clock),
+      );
     case 'siteError':
       return fromText(panel, readErrorLog(panel, source.siteName), parseErrorLog);
   }

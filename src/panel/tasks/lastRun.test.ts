@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { DAY_MS } from '../../utils/durations';
 import { createClock } from '../system/clock';
-import { lastOutcome, readLoggedRun } from './lastRun';
+import { lastOutcome, mayBeRunning, readLoggedRun } from './lastRun';
 
 const clock = createClock(FixedOffsetZone.utcInstance);
 const lastRunAt = Date.now() - DAY_MS / 2;
@@ -57,4 +57,10 @@ test('the backup list tells what the log does not', async () => {
   expect(await outcomeOf('', [{ ...row, madeAt: lastRunAt - 3 * DAY_MS }])).toMatch(/no usable backup/);
   expect(await outcomeOf('', [row])).toBe('succeeded');
   expect(await outcomeOf('', [row], { target: 'shop' })).toBeUndefined();
+});
+
+test('only a backup that is unfinished and recent is watched', () => {
+  const watched = (kind, at) => mayBeRunning({ ...task, lastRunAt: at }, { outcome: { kind } }, clock);
+  expect(watched('unfinished', Date.now())).toBe(true);
+  expect([watched('unfinished', lastRunAt), watched('succeeded', Date.now())]).toEqual([false, false]);
 });

@@ -2,7 +2,7 @@ import { msg } from '../../locales';
 import { MINUTE_MS } from '../../utils/durations';
 import type { BackupRow } from '../backups/backupRows';
 import type { BackupOwner } from '../backups/owner';
-import { backupStatus } from '../backups/status';
+import { backupStatus, STILL_RUNNING_MS } from '../backups/status';
 import type { Panel } from '../client/panel';
 import type { RunOutcome } from '../logs/entry';
 import { parseTaskLog } from '../logs/taskRuns';
@@ -36,7 +36,10 @@ export async function readLoggedRun(panel: Panel, { id, target, schedule }: Task
   };
 }
 
-type LoggedRun = Awaited<ReturnType<typeof readLoggedRun>>;
+export type LoggedRun = Awaited<ReturnType<typeof readLoggedRun>>;
+
+export const mayBeRunning = ({ lastRunAt }: Task, { outcome }: LoggedRun, { aheadMs }: ServerClock) =>
+  outcome?.kind === 'unfinished' && Date.now() + aheadMs - (lastRunAt ?? 0) < STILL_RUNNING_MS;
 
 /** The panel's task names its target, and a backup only its owner's id. The file's name links the two. */
 function ownerOf({ type, target, ownBackup }: Task, rows: BackupRow[]): BackupOwner | undefined {

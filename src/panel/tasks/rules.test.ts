@@ -36,7 +36,7 @@ test.each([
   [{ type: 'url', url: "https://a'b.example.test/" }, 'http or https'],
   [{ type: 'url', url: '' }, 'http or https'],
   [{ type: 'site', target: '' }, 'Choose what'],
-  [{ type: 'site', target: 'a b' }, 'misread'],
+  [{ type: 'site', target: 'a b' }, 'only names with'],
   [{ type: 'database', target: 'passwd_resets' }, '“passwd”'],
   [{ type: 'database', target: 'shop_db', copies: '' }, '1 to 9999'],
 ])('case %# is refused with its cause', (fields, cause) => {

@@ -31,7 +31,7 @@ export const closeReason = (reason: Reason): CloseReason => ({
   reason,
   // Its banner can outlast a change of language.
   get message() {
-    return t(`terminal.endings.${reason}`);
+    return t(`terminal.closeReasons.${reason}`);
   },
 });
 export const failedWith = (message: string): CloseReason => ({ reason: 'failed', message });

@@ -26,7 +26,7 @@ export function FirewallScreen() {
   const t = useText();
   const dialog = useDialog();
   const firewall = useFirewall();
-  const { state, ports, addresses, kept, refetch } = firewall;
+  const { state, ports, addresses, guarded, refetch } = firewall;
   const [view, setView] = useState<(typeof views)[number]>('ports');
   const [search, setSearch] = useState('');
   const retry = { label: t('common.retry'), onPress: () => void refetch() };
@@ -53,7 +53,10 @@ export function FirewallScreen() {
   const isSearchable = search !== '' || (counts[view] ?? 0) > MOST_WITHOUT_SEARCH;
   const add =
     view === 'ports'
-      ? { label: t('firewall.open.action'), onPress: () => dialog.open(<OpenPortDialog kept={kept.data} />) }
+      ? {
+          label: t('firewall.open.action'),
+          onPress: () => dialog.open(<OpenPortDialog guarded={guarded.data} />),
+        }
       : { label: t('firewall.block.form'), onPress: () => dialog.open(<BlockDialog />) };
   const RuleList = view === 'ports' ? PortList : BlockList;
 

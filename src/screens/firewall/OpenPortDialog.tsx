@@ -11,7 +11,7 @@ import { audiences, openingFormRule, openingRule, protocols } from '../../panel/
 import { portOpening } from '../../state/firewall/changes';
 import { usualService } from './portAppearance';
 
-export function OpenPortDialog({ kept }: { kept: Protected | undefined }) {
+export function OpenPortDialog({ guarded }: { guarded: Protected | undefined }) {
   const t = useText();
   const form = useChangeForm({
     rule: openingFormRule,
@@ -23,7 +23,7 @@ export function OpenPortDialog({ kept }: { kept: Protected | undefined }) {
   const figures = { ...field, mono: true, autoFocus: true, keyboardType: 'numbers-and-punctuation' } as const;
   const [typed, protocol, audience] = useWatch({ control, name: ['ports', 'protocol', 'audience'] });
   const ports = openingRule.shape.ports.safeParse(typed).data;
-  const protection = ports && kept && protectionOf({ ports, protocol }, kept);
+  const protection = ports && guarded && protectionOf({ ports, protocol }, guarded);
   const service = usualService(ports ?? '');
 
   return (

@@ -6,32 +6,42 @@ import { Text } from '../../components/Text';
 import { useLocalPages } from '../../hooks/panel/useLocalPages';
 import { useText } from '../../locales/useText';
 import { matcherFor } from '../../panel/client/search';
-import { space } from '../../styles/tokens';
+import type { PortRule } from '../../panel/firewall/ports';
+import { protectionOf } from '../../panel/firewall/protected';
 import { layout } from '../../styles/layout';
+import { space } from '../../styles/tokens';
 import { errorMessage } from '../../utils/errorMessage';
 import { portAppearance } from './portAppearance';
 import { PortRow } from './PortRow';
 import type { Firewall } from './useFirewall';
 
+const rowOrder = ['ssh', 'panel', null];
+/** Orders the rows until the real ports are known, so that they seldom move then. */
+const usualPorts = { sshPorts: [22], panelPorts: [7800, 8888] };
+
 export function PortList({ firewall, search }: { firewall: Firewall; search: string }) {
   const t = useText();
-  const { state, ports, addresses, kept, refetch } = firewall;
+  const { state, ports, addresses, guarded, refetch } = firewall;
   const isSought = matcherFor(search);
-  const rules = ports.data?.filter((rule) =>
-    isSought([rule.ports, portAppearance(rule.ports).title, rule.source, rule.note].join(' ')),
-  );
+  const rank = (rule: PortRule) =>
+    rowOrder.indexOf(rule.allows ? protectionOf(rule, guarded.data ?? usualPorts) : null);
+  const rules = ports.data
+    ?.filter((rule) =>
+      isSought([rule.ports, portAppearance(rule.ports).title, rule.source, rule.note].join(' ')),
+    )
+    .sort((one, other) => rank(one) - rank(other));
   const trusted = addresses.data?.filter((rule) => rule.allows && isSought(`${rule.address} ${rule.note}`));
   const listing = useLocalPages({ ...ports, refetch }, rules && [...rules, ...(trusted ?? [])]);
 
   return (
     <>
-      {!kept.data && kept.error && (
+      {!guarded.data && guarded.error && (
         <Notice
           tone="warning"
-          text={t('firewall.unchecked', { reason: errorMessage(kept.error) })}
+          text={t('firewall.unchecked', { reason: errorMessage(guarded.error) })}
           style={layout.aboveContent}
         >
-          <Button variant="text" label={t('common.retry')} onPress={() => void kept.refetch()} />
+          <Button variant="text" label={t('common.retry')} onPress={() => void guarded.refetch()} />
         </Notice>
       )}
       <List
@@ -40,7 +50,7 @@ export function PortList({ firewall, search }: { firewall: Firewall; search: str
         keyOf={({ id }) => id}
         renderRow={(rule) =>
           'ports' in rule ? (
-            <PortRow rule={rule} kept={kept.data} />
+            <PortRow rule={rule} guarded={guarded.data} />
           ) : (
             <Row
               icon="check-network-outline"

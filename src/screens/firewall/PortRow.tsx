@@ -9,13 +9,13 @@ import { portClosing } from '../../state/firewall/changes';
 import { portTarget } from '../../state/targets';
 import { portAppearance } from './portAppearance';
 
-/** Until `kept` is known, no rule can be closed. */
-export function PortRow({ rule, kept }: { rule: PortRule; kept: Protected | undefined }) {
+/** Until `guarded` is known, no rule can be closed. */
+export function PortRow({ rule, guarded }: { rule: PortRule; guarded: Protected | undefined }) {
   const { ports, protocol, source, note, allows, isRemovable } = rule;
   const t = useText();
   const start = useStartChange();
   const isChanging = useIsChanging(portTarget(rule));
-  const protection = allows && kept ? protectionOf(rule, kept) : null;
+  const protection = allows && guarded ? protectionOf(rule, guarded) : null;
   const { icon, title } = portAppearance(ports, protection);
   const isLocked = protection !== null || !isRemovable;
 
@@ -48,7 +48,7 @@ export function PortRow({ rule, kept }: { rule: PortRule; kept: Protected | unde
                 icon: 'close-network-outline',
                 destructive: true,
                 writes: true,
-                disabled: !kept || isChanging,
+                disabled: !guarded || isChanging,
                 onPress: () => void start(portClosing(rule)),
               },
             ]}

@@ -24,7 +24,7 @@ export function useFirewall() {
       ...(awaitsState ? { data: undefined, error: state.error } : { data, error }),
     },
     addresses: usePanelQuery(addressRulesQuery),
-    kept: usePanelQuery(protectedQuery, { enabled: !!data?.length || !!state.data?.isOn }),
+    guarded: usePanelQuery(protectedQuery, { enabled: !!data?.length || !!state.data?.isOn }),
     refetch: useRefresh(queryKeys.firewall),
   };
 }

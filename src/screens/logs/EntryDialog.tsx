@@ -65,7 +65,7 @@ export function EntryDialog({ entry, kind, zone, siteName, onFilter }: Props) {
           onPress={dialog.closing(() => navigation.navigate('Editor', source))}
         />
       )}
-      {text.length > SHOWN_LENGTH && <Notice text={t('logs.cutShort')} />}
+      {text.length > SHOWN_LENGTH && <Notice text={t('logs.truncated')} />}
       <CodeBlock>{text.slice(-SHOWN_LENGTH) || t('logs.noOutput')}</CodeBlock>
     </Dialog>
   );

@@ -35,7 +35,7 @@ export function LogList({ choice, log, search, filter, onFilter, zone, onScrolle
   const t = useText();
   const { open } = useDialog();
   const headerHeight = useRef(0);
-  const { kind, setKind, source, subject } = choice;
+  const { kind, chooseKind, source, subject } = choice;
   const siteName = source && 'siteName' in source ? source.siteName : '';
   const openEntry = useCallback(
     (entry: LogEntry) =>
@@ -45,7 +45,7 @@ export function LogList({ choice, log, search, filter, onFilter, zone, onScrolle
 
   const header = (
     <View onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}>
-      <LogPickers kind={kind} onKind={setKind} subject={subject} filter={filter} onFilter={onFilter} />
+      <LogPickers kind={kind} onKind={chooseKind} subject={subject} filter={filter} onFilter={onFilter} />
       {log.unreadable > 0 && log.matching.length > 0 && (
         <Notice
           tone="muted"

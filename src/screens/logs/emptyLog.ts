@@ -18,7 +18,7 @@ export function emptyLog(
     return { icon: 'help-circle-outline', tone: 'warning', title: t('logs.cannotFilter'), message };
   }
   const message = t('logs.noneFound', { count: entries.length });
-  return (address ?? path ?? listing.error)
+  return (address ?? path ?? listing.error ?? listing.isPaused)
     ? { icon: 'filter-outline', tone: 'muted', title: t('logs.noMatch'), message }
     : { icon: 'check', tone: 'good', title: t('logs.noneOfClass', { statusClass }), message };
 }

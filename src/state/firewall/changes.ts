@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { msg, t } from '../../locales';
+import { agreeOrCancel } from '../../panel/client/job';
 import type { Panel } from '../../panel/client/panel';
 import type { Changed } from '../../panel/client/writeAndVerify';
 import {
@@ -13,6 +14,7 @@ import {
 import { closePort, listPortRules, openPort, openProtocols } from '../../panel/firewall/ports';
 import { protectionOf, readProtected } from '../../panel/firewall/protected';
 import { protocols, type Block, type Opening } from '../../panel/firewall/rules';
+import { logsHeaderAsAddress } from '../../panel/logs/accessFormat';
 import type { Change } from '../../runtime/change';
 import { defineUndo } from '../../runtime/undo';
 import { isIpv4 } from '../../utils/addresses';
@@ -43,12 +45,12 @@ export const portOpening = (opening: Opening): Change<Changed & { closable?: Ope
   touches: [portTarget(opening)],
   title: msg('firewall.open.title', wordsFor(opening)),
   async run(panel) {
-    const [{ opened, ...changed }, kept] = await Promise.all([
+    const [{ opened, ...changed }, guarded] = await Promise.all([
       openPort(panel, opening),
       // Only Undo depends on this, and it checks again.
       readProtected(panel).catch(() => null),
     ]);
-    return kept && protectionOf(opened, kept) ? changed : { ...changed, closable: opened };
+    return guarded && protectionOf(opened, guarded) ? changed : { ...changed, closable: opened };
   },
   done: () => msg('firewall.open.done', wordsFor(opening)),
   undo: (outcome) =>
@@ -90,6 +92,23 @@ export const visitorBlock = (address: string, siteName: string, forwards: boolea
     message: `${t('firewall.block.message')}\n\n${t(forwards ? 'firewall.block.forwards' : 'firewall.block.proxy')}`,
     action: t('firewall.block.action'),
     destructive: true,
+  },
+  async run(panel, job) {
+    const checking = logsHeaderAsAddress(panel, siteName);
+    async function askIfFromHeader() {
+      if (!(await checking)) return;
+      await agreeOrCancel(job, {
+        title: t('firewall.block.fromHeader.title', { address }),
+        message: t('firewall.block.fromHeader.message', { site: siteName }),
+        action: t('firewall.block.fromHeader.action'),
+        destructive: true,
+      });
+    }
+    const [isFromHeader, changed] = await Promise.all([
+      checking,
+      blockAddress(panel, { address, note: siteName }, askIfFromHeader),
+    ]);
+    return isFromHeader ? { ...changed, warnings: [msg('firewall.block.fromHeader.warning')] } : changed;
   },
 });
 
