@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, statfsSync, writeFileSync } from 'node:fs';
+import { mkdirSync, statfsSync, truncateSync, writeFileSync } from 'node:fs';
 import { onTestFinished } from 'vitest';
 
 import type { RealServer } from './realServer';
@@ -25,4 +25,15 @@ export function mountSmallDisk(server: RealServer, path: string, { sizeKB = 1024
       writeFileSync(`${place}/filler`, Buffer.alloc(bfree * bsize - leaveBytes));
     },
   };
+}
+
+/** Mounts an XFS disk, the kind on which the panel can give a site a quota. */
+export function mountXfsDisk(server: RealServer, path: string) {
+  const [place, image] = [server.path(path), `${server.root}/xfs.img`];
+  mkdirSync(place, { recursive: true });
+  writeFileSync(image, '');
+  truncateSync(image, 300 * 2 ** 20);
+  execFileSync('mkfs.xfs', ['-q', image]);
+  execFileSync('mount', ['-o', 'loop', image, place]);
+  onTestFinished(() => void execFileSync('umount', ['--lazy', place]));
 }

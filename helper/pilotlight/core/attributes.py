@@ -13,6 +13,11 @@ _LONG = struct.calcsize('l')
 FS_IOC_GETFLAGS = 0x80006601 | _LONG << 16
 FS_IOC_SETFLAGS = 0x40006602 | _LONG << 16
 FS_IMMUTABLE_FL = 0x10
+FS_IOC_FSGETXATTR = 0x801C581F
+FS_IOC_FSSETXATTR = 0x401C5820
+FS_XFLAG_PROJINHERIT = 0x200
+# The flags and the project id of a `struct fsxattr`.
+FSXATTR = struct.Struct('I8xI12x')
 ACLS = ('system.posix_acl_access', 'system.posix_acl_default')
 
 
@@ -61,6 +66,14 @@ def copy_attributes(source_fd: int, target_fd: int) -> None:
             if error.errno not in (errno.ENOTSUP, errno.EPERM, errno.EACCES):
                 raise
     os.fchmod(target_fd, stat.S_IMODE(source.st_mode))
+
+
+def copy_quota(source: Folder, target: Folder) -> None:
+    """The panel's site quota is an XFS project, and nothing can be renamed into one from outside it."""
+    with suppress(OSError):
+        flags, project = FSXATTR.unpack(fcntl.ioctl(source.fd, FS_IOC_FSGETXATTR, bytes(FSXATTR.size)))
+        if flags & FS_XFLAG_PROJINHERIT:
+            fcntl.ioctl(target.fd, FS_IOC_FSSETXATTR, FSXATTR.pack(FS_XFLAG_PROJINHERIT, project))
 
 
 def _attribute_names(fd: int) -> List[str]:

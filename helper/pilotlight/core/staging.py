@@ -6,6 +6,7 @@ from contextlib import suppress
 from typing import Callable
 
 from pilotlight.core import journals
+from pilotlight.core.attributes import copy_quota
 from pilotlight.core.claim import Claim
 from pilotlight.core.disks import mount_of
 from pilotlight.core.errors import JobError
@@ -25,12 +26,12 @@ def stage(job: Job, near: Folder) -> Folder:
     parent = _parent(job.folders, near)
     if parent not in job.staging_parents:
         job.staging_parents.append(parent)
-    return _open_private(job, parent, f'{STAGE_PREFIX}{job.id}-{os.urandom(4).hex()}')
+    return _open_private(job, near, parent, f'{STAGE_PREFIX}{job.id}-{os.urandom(4).hex()}')
 
 
 def upload_folder(job: Job, near: Folder, key: str) -> Folder:
     """The same folder for the same key, from job to job. It goes a day after its last change."""
-    return _open_private(job, _parent(job.folders, near), UPLOAD_PREFIX + key)
+    return _open_private(job, near, _parent(job.folders, near), UPLOAD_PREFIX + key)
 
 
 def clear_own(job: Job) -> None:
@@ -69,13 +70,14 @@ def _is_private(found: os.stat_result) -> bool:
     return found.st_uid == os.geteuid() and not found.st_mode & 0o077
 
 
-def _open_private(job: Job, parent_path: str, name: str) -> Folder:
+def _open_private(job: Job, near: Folder, parent_path: str, name: str) -> Folder:
     with open_folder(parent_path) as parent:
         with suppress(FileExistsError):
             os.mkdir(parent.at(name), 0o700)
         folder = job.cleanup.enter_context(parent.child(name))
     if not _is_private(os.fstat(folder.fd)):
         raise JobError('notPrivate', path=parent_path)
+    copy_quota(near, folder)
     return folder
 
 
