@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { linkSync, mkdirSync, readdirSync } from 'node:fs';
+import { linkSync, mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 
 import { readHistory } from '../../src/panel/editor/history';
@@ -83,6 +83,7 @@ describe('a config that passes the test and cannot be loaded is rolled back', ()
     await expect(saving).rejects.toThrow('Apache could not load');
     await expect.poll(() => apache.get('shop.test')).toMatchObject({ status: 410 });
     await expect.poll(apache.pid).toBeGreaterThan(0);
+    expect(readFileSync(`/proc/${apache.pid()}/status`, 'utf8')).toMatch(/Umask:\s0022/);
   });
 });
 

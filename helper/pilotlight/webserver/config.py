@@ -93,6 +93,8 @@ def _start_apache(job: Job, server: WebServer) -> None:
     """Its old workers can hold the ports for a moment."""
     with suppress(FileNotFoundError):
         os.unlink(server.pid_file)
+    # With ours, every file that Apache made would be private.
+    job.cleanup.callback(os.umask, os.umask(0o022))
     for _ in range(10):
         if run_program(job, [server.test_argv[0], '-k', 'start'], timeout=30, check=False).status == 0:
             return
