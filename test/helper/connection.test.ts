@@ -1,12 +1,14 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { z } from 'zod';
 
 import { PYTHON } from '../../dev/panel/helper/command';
 import { verbatim } from '../../src/locales';
 import { PanelError } from '../../src/panel/client/errors';
 import { helperRead, helperWrite, reattach } from '../../src/panel/helper';
+import { helperConnection } from '../../src/panel/helper/connection';
 import { helperResumer } from '../../src/state/helperResumer';
 import { sleep } from '../../src/utils/sleep';
+import { createMemoryServices } from '../support/memoryServices';
 import { clientFor, watchedJob } from '../support/panel';
 import { realServer } from '../support/realServer';
 import { runtimeForTest } from '../support/runtimeForTest';
@@ -35,6 +37,73 @@ test('the helper is uploaded once, and later jobs share the socket', async () =>
   await helperRead(panel, echo, { text: 'd' });
   expect(texts).toEqual([{ text: 'a' }, { text: 'b' }, { text: 'c' }]);
   expect(actions().filter((action) => action !== 'probe.echo')).toEqual(['sock_shell', 'upload']);
+});
+
+describe('a socket', () => {
+  async function watchedSockets() {
+    const { standIn, actions } = await actedServer();
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
+    onTestFinished(() => void vi.useRealTimers());
+    const { transport } = createMemoryServices();
+    const sockets = [];
+    function openSocket(request, listener) {
+      const socket = transport.openSocket(request, listener);
+      const seen = { listener, frames: [], isClosed: false, losesCommands: false };
+      sockets.push(seen);
+      return {
+        send: (frame) => (seen.frames.push(frame), seen.losesCommands || socket.send(frame)),
+        close: () => ((seen.isClosed = true), socket.close()),
+      };
+    }
+    const panel = clientFor(standIn, { transport: { ...transport, openSocket } });
+    onTestFinished(helperConnection(panel).hold());
+    await helperRead(panel, echo, { text: '' });
+
+    async function startLongJob() {
+      const hold = standIn.helper.holdAt('probe.steps', 'waiting');
+      const { ended, ticket } = startSteps(panel);
+      await hold.reached;
+      function reportFor(seconds: number) {
+        for (let second = 0; second < seconds; second += 1) {
+          sockets[0].listener.onText(`${JSON.stringify({ id: ticket().id })}\n`);
+          vi.advanceTimersByTime(1000);
+        }
+      }
+      return { reportFor, finish: () => (hold.release(), ended) };
+    }
+    const closed = () => sockets.map(({ isClosed }) => isClosed);
+    return { panel, actions, sockets, closed, startLongJob };
+  }
+
+  test('is replaced within a minute, so that the panel kills no process that has reused a pid', async () => {
+    const { panel, actions, sockets, closed } = await watchedSockets();
+    vi.advanceTimersByTime(55_000);
+    await expect.poll(() => sockets[1]?.frames).toEqual(['{}']);
+    await helperRead(panel, { ...echo, secret: true }, { text: '' });
+    expect(closed()).toEqual([true, false]);
+    expect(actions()).not.toContain('GetFileAccess');
+  });
+
+  test('that is replaced stays open for its running job, and takes no other', async () => {
+    const { panel, sockets, closed, startLongJob } = await watchedSockets();
+    const job = await startLongJob();
+    job.reportFor(55);
+    await helperRead(panel, echo, { text: '' });
+    expect([closed(), sockets[1].frames.length]).toEqual([[false, false], 2]);
+    expect(await job.finish()).toBe(1);
+    expect(closed()).toEqual([true, false]);
+  });
+
+  test("notices a command's silence while another job reports", async () => {
+    const { panel, sockets, closed, startLongJob } = await watchedSockets();
+    const job = await startLongJob();
+    const [first] = sockets;
+    Object.assign(first, { frames: [], losesCommands: true });
+    const reading = helperRead(panel, echo, { text: 'a' });
+    await expect.poll(() => first.frames).toHaveLength(1);
+    job.reportFor(11);
+    expect([await reading, await job.finish(), closed()]).toEqual([{ text: 'a' }, 1, [true, false]]);
+  });
 });
 
 test('a secret goes as a file, into a folder that is already private', async () => {

@@ -22,7 +22,8 @@ export function useKeptHelperSocket(server: Server) {
     });
     return () => {
       stopWatching();
-      release();
+      // Timers stop once the app has left the screen.
+      release({ lingers: false });
     };
   }, [connections, services, server, isForeground]);
 }

@@ -34,7 +34,7 @@ function createConnection(plainPanel: Panel) {
 
   async function open() {
     for (let tries = 0; tries < 2; tries += 1) {
-      socket = await openSocketChannel(panel);
+      socket = await openSocketChannel(panel, renew);
       if (socket) return socket;
       await requireAccess();
     }
@@ -42,17 +42,26 @@ function createConnection(plainPanel: Panel) {
     return execShell;
   }
 
+  async function channel(): Promise<Channel> {
+    if (lacksPython(panel.edition)) throw panelTooOld();
+    if (socket?.isOpen) return socket;
+    if (!takesSignedSocket(panel.edition) || Date.now() - refusedAt < RETRY_SOCKET_AFTER_MS) return execShell;
+    return (opening ??= open().finally(() => (opening = null)));
+  }
+
+  function renew() {
+    if (users === 0) return;
+    const hadHelper = socket?.hasHelper ?? false;
+    channel().then(
+      () => socket && (socket.hasHelper ||= hadHelper),
+      () => undefined,
+    );
+  }
+
   return {
     panel,
     requireAccess,
-
-    async channel(): Promise<Channel> {
-      if (lacksPython(panel.edition)) throw panelTooOld();
-      if (socket?.isOpen) return socket;
-      if (!takesSignedSocket(panel.edition) || Date.now() - refusedAt < RETRY_SOCKET_AFTER_MS)
-        return execShell;
-      return (opening ??= open().finally(() => (opening = null)));
-    },
+    channel,
 
     /** The socket opened, and the panel would not run commands on it. */
     async noteRefusal() {
@@ -66,10 +75,11 @@ function createConnection(plainPanel: Panel) {
     hold() {
       users += 1;
       clearTimeout(lingering);
-      return () => {
+      return ({ lingers = true } = {}) => {
         users -= 1;
-        if (users === 0 && (socket?.isOpen || opening))
-          lingering = setTimeout(() => socket?.close(), LINGER_MS);
+        if (users > 0) return;
+        if (!lingers) socket?.close();
+        if (socket?.isOpen || opening) lingering = setTimeout(() => socket?.close(), LINGER_MS);
       };
     },
 
@@ -86,5 +96,8 @@ export const helperConnection = (panel: Panel) => panel.shared(createConnection)
 export function warmUpHelper(panel: Panel) {
   const connection = helperConnection(panel);
   const release = connection.hold();
-  connection.channel().then(release, release);
+  void connection
+    .channel()
+    .catch(() => undefined)
+    .then(() => release());
 }

@@ -5,26 +5,33 @@ import { isFinal, parseState, parseStateFile, type JobState } from './states';
 
 /** The helper reports at least every 3 s, however long its job takes. */
 const LONGEST_SILENCE_MS = 10_000;
-/** Under the minute after which many proxies and mobile networks drop an idle connection. */
-const KEEP_ALIVE_MS = 50_000;
+/**
+ * When a socket closes, the panel kills whatever then has the pid of any command that ran on it, even one
+ * that ended long ago. So a socket is replaced before pids are reused, and before a proxy drops it as idle.
+ */
+const LIFETIME_MS = 50_000;
 const EXIT_NO_SCRIPT = 2;
 const EXIT_NO_PYTHON = 127;
 
 export interface SocketChannel extends Channel {
+  /** Whether it takes new commands. */
   readonly isOpen: boolean;
   close(): void;
 }
 
 interface Running {
   id: string;
-  watcher: Watcher;
+  onState(state: JobState): void;
   end(how: JobState | Break): void;
 }
 
-/** Opens the panel's `/sock_shell`, on which commands run side by side. Null if it does not open. */
-export async function openSocketChannel(panel: Panel): Promise<SocketChannel | null> {
+/**
+ * Opens the panel's `/sock_shell`, on which commands run side by side. Null if it does not open. Past its
+ * lifetime it calls `onExpired`, and closes once its commands have ended.
+ */
+export async function openSocketChannel(panel: Panel, onExpired: () => void): Promise<SocketChannel | null> {
   const running = new Map<string, Running>();
-  let phase: 'opening' | 'open' | 'closed' = 'opening';
+  let phase: 'opening' | 'open' | 'expired' | 'closed' = 'opening';
   let onOpened: (isOpen: boolean) => void;
   const opened = new Promise<boolean>((resolve) => (onOpened = resolve));
   let lastTag = 0;
@@ -32,17 +39,14 @@ export async function openSocketChannel(panel: Panel): Promise<SocketChannel | n
   let hasRefusal = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function restartTimer() {
-    clearTimeout(timer);
-    if (phase === 'closed') return;
-    const isWaiting = phase === 'opening' || running.size > 0;
-    timer = isWaiting ? setTimeout(close, LONGEST_SILENCE_MS) : setTimeout(keepAlive, KEEP_ALIVE_MS);
+  function expire() {
+    phase = 'expired';
+    closeIfFinished();
+    onExpired();
   }
 
-  /** An empty frame would make the panel close the socket. */
-  function keepAlive() {
-    socket.send(':');
-    restartTimer();
+  function closeIfFinished() {
+    if (phase === 'expired' && running.size === 0) close();
   }
 
   function close() {
@@ -65,8 +69,8 @@ export async function openSocketChannel(panel: Panel): Promise<SocketChannel | n
     if (tag) running.get(tag)?.end(breakOf(Number(status)));
     if (!state) return;
     channel.hasHelper = true;
-    for (const { id, watcher, end } of running.values()) {
-      if (id === state.id) (isFinal(state) ? end : watcher.onState)(state);
+    for (const { id, onState, end } of running.values()) {
+      if (id === state.id) (isFinal(state) ? end : onState)(state);
     }
   }
 
@@ -80,13 +84,22 @@ export async function openSocketChannel(panel: Panel): Promise<SocketChannel | n
     new Promise<JobState | Break>((resolve) => {
       watcher.onSend();
       const tag = send(command);
-      const end: Running['end'] = (how) => {
-        running.delete(tag);
-        restartTimer();
-        resolve(how);
-      };
-      running.set(tag, { id: command.id, watcher, end });
-      if (running.size === 1) restartTimer();
+      // For each command, since the panel can lose the output of one while another's goes on.
+      let silence = setTimeout(close, LONGEST_SILENCE_MS);
+      running.set(tag, {
+        id: command.id,
+        onState(state) {
+          clearTimeout(silence);
+          silence = setTimeout(close, LONGEST_SILENCE_MS);
+          watcher.onState(state);
+        },
+        end(how) {
+          clearTimeout(silence);
+          running.delete(tag);
+          closeIfFinished();
+          resolve(how);
+        },
+      });
     });
 
   const channel: SocketChannel = {
@@ -95,10 +108,10 @@ export async function openSocketChannel(panel: Panel): Promise<SocketChannel | n
       return phase === 'open';
     },
     close,
-    tell: (command) => void (phase === 'open' && send(command)),
+    tell: (command) => void (phase !== 'closed' && send(command)),
 
     async attach(command, watcher) {
-      const how = phase === 'open' ? await run(command, watcher) : 'dropped';
+      const how = phase === 'closed' ? 'dropped' : await run(command, watcher);
       if (typeof how === 'string' || !how.inFile) return how;
       const text = await readSystemFile(panel, stateFileOf(command.id));
       return text === null ? 'died' : { ...parseStateFile(text), inFile: true };
@@ -112,15 +125,16 @@ export async function openSocketChannel(panel: Panel): Promise<SocketChannel | n
       // A command's output ends in a line break, and the panel's refusal does not.
       hasRefusal ||= frame !== '' && !frame.endsWith('\n');
       frame.split('\n').filter(Boolean).forEach(onLine);
-      restartTimer();
     },
   });
-  restartTimer();
-  if (!(await opened)) return null;
+  timer = setTimeout(close, LONGEST_SILENCE_MS);
+  const isOpen = await opened;
+  clearTimeout(timer);
+  if (!isOpen) return null;
   if (phase === 'opening') {
     phase = 'open';
     socket.send('{}');
-    restartTimer();
+    timer = setTimeout(expire, LIFETIME_MS);
   }
   return channel;
 }
