@@ -5,6 +5,7 @@ import { fullEditionNames } from '../../../dev/panel/editions';
 import { nodeTransport } from '../../../dev/transport/nodeTransport';
 import { clientFor } from '../../../test/support/panel';
 import { standInForTest } from '../../../test/support/standInForTest';
+import { statPath } from '../files/listing';
 import { openFile, openText } from './open';
 
 const MB = 1024 * 1024;
@@ -32,6 +33,19 @@ describe.each(fullEditionNames)('on %s', (edition) => {
     });
     const { choices } = await open('b.txt', iconv.encode('Müller', 'win1252'));
     expect(choices).toContainEqual({ encoding: 'Windows-1252', sample: 'Müller' });
+  });
+
+  test('a listed file opens with one call, unless it has changed since', async () => {
+    const standIn = await standInForTest(edition);
+    const [panel, { disk }] = [clientFor(standIn), standIn.machine];
+    disk.write('/srv/a.txt', 'old', { mtime: 100 });
+    const listed = await statPath(panel, '/srv/a.txt');
+    const callsBefore = standIn.calls.length;
+    expect(await openText(panel, listed.path, { listed })).toMatchObject({ text: 'old', mtime: 100 });
+    expect(standIn.calls.slice(callsBefore).map(({ action }) => action)).toEqual(['GetFileBody']);
+
+    disk.write(listed.path, 'x'.repeat(2 * MB + 1));
+    expect((await openFile(panel, listed.path, { listed })).kind).toBe('large');
   });
 });
 
@@ -76,8 +90,8 @@ test('1.9 MB that arrives steadily, over longer than the timeout, opens with the
     .join('')
     .padEnd(1.9 * MB);
   standIn.machine.disk.write('/srv/a.log', text);
-  standIn.faults.on('GetFileBody', { trickleMs: 25_000 / 5 });
-  const request = (sent) => nodeTransport.request({ ...sent, idleTimeoutMs: sent.idleTimeoutMs / 5 });
+  standIn.faults.on('GetFileBody', { trickleMs: 25_000 / 10 });
+  const request = (sent) => nodeTransport.request({ ...sent, idleTimeoutMs: sent.idleTimeoutMs / 10 });
   const contacts: unknown[] = [];
   const panel = clientFor(standIn, {
     transport: { ...nodeTransport, request },

@@ -7,7 +7,7 @@ import { PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { nameOf } from '../files/paths';
 import { printable } from '../helper';
-import { readFile, type RawFile } from './read';
+import { readFile, type RawFile, type ReadOptions } from './read';
 
 /** A file's content at one moment. */
 export interface TextFile extends Pick<RawFile, 'path' | 'perms' | 'isLocked'> {
@@ -25,8 +25,7 @@ export type Opened =
   | { kind: 'undeclared'; file: RawFile; choices: ReturnType<typeof encodingChoices> }
   | { kind: 'large' | 'binary'; file: RawFile };
 
-interface Options {
-  signal?: AbortSignal;
+interface Options extends ReadOptions {
   /** The one that was chosen earlier, for a file that declares none. */
   encoding?: Encoding;
 }
@@ -76,9 +75,9 @@ export function decodeFile(file: RawFile, encoding?: Encoding): Opened {
 export async function openFile(
   panel: Panel,
   path: string,
-  { signal, encoding }: Options = {},
+  { encoding, ...options }: Options = {},
 ): Promise<Opened> {
-  const file = await readFile(panel, path, signal);
+  const file = await readFile(panel, path, options);
   if (file) return decodeFile(file, encoding);
   // An Apache site has no .htaccess until it has rules.
   if (nameOf(path) !== '.htaccess') {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { onAbort } from '../../utils/onAbort';
 import { hasCode, nullIfAbsent } from '../client/errors';
 import type { Panel } from '../client/panel';
-import { statPath } from '../files/listing';
+import { statPath, type FileEntry } from '../files/listing';
 import { defineJob, failedWith, helperRead } from '../helper';
 import { isReadableByPanel, MOST_OPENED_BYTES, readBody } from './body';
 
@@ -22,6 +22,12 @@ export interface RawFile extends z.infer<typeof factsSchema> {
   bytes: Uint8Array | null;
   /** Under BaoTa's tamper protection. */
   isLocked: boolean;
+}
+
+export interface ReadOptions {
+  signal?: AbortSignal;
+  /** The file's row, if it has just been listed, which spares a second listing. */
+  listed?: FileEntry;
 }
 
 const readJob = defineJob({
@@ -56,8 +62,9 @@ export async function readByHelper(
   }
 }
 
-async function readByPanel(panel: Panel, path: string, signal?: AbortSignal) {
-  const looking = statPath(panel, path).catch(nullIfAbsent);
+async function readByPanel(panel: Panel, path: string, { signal, listed }: ReadOptions) {
+  const stat = () => statPath(panel, path).catch(nullIfAbsent);
+  const earlyStat = listed ? null : stat();
   const reading = new AbortController();
   const stopListening = onAbort(signal, () => reading.abort());
   const read = () => readBody(panel, path, reading.signal).catch(nullIfAbsent);
@@ -65,7 +72,10 @@ async function readByPanel(panel: Panel, path: string, signal?: AbortSignal) {
   const earlyRead = path.includes('rewrite') && !path.includes('/panel/vhost/rewrite/') ? null : read();
   earlyRead?.catch(() => undefined);
   try {
-    const entry = await looking;
+    const early = listed && (await earlyRead);
+    const isAsListed =
+      early?.mtime && early.mtime * 1000 === listed?.modifiedAt && early.bytes?.length === listed.sizeBytes;
+    const entry = isAsListed ? listed : await (earlyStat ?? stat());
     const isWorthReading = entry && !entry.isDir && entry.sizeBytes <= MOST_OPENED_BYTES;
     return { entry, body: isWorthReading ? await (earlyRead ?? read()) : null };
   } finally {
@@ -78,9 +88,10 @@ async function readByPanel(panel: Panel, path: string, signal?: AbortSignal) {
  * Null if there is no such file. The panel answers for most files in one round trip, and the helper for the
  * rest. A link gives its target, whose path the editor then shows.
  */
-export async function readFile(panel: Panel, path: string, signal?: AbortSignal): Promise<RawFile | null> {
+export async function readFile(panel: Panel, path: string, options: ReadOptions): Promise<RawFile | null> {
+  const { signal } = options;
   if (!isReadableByPanel(path)) return readByHelper(panel, path, signal);
-  const { entry, body } = await readByPanel(panel, path, signal);
+  const { entry, body } = await readByPanel(panel, path, options);
   const isLocked = body?.isLocked ?? false;
 
   let quick: RawFile | undefined;

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { usePanelGetter } from '../../hooks/panel/useServer';
+import type { FileEntry } from '../../panel/files/listing';
 import { readAhead } from '../../state/editor/readAhead';
 import { useServerNavigation } from '../routes';
 
@@ -23,8 +24,8 @@ export function useEditorOpener() {
     }, [navigation]),
   );
 
-  return (path: string, line?: number) => {
-    readAhead(getPanel(), path);
-    setTimeout(() => navigation.navigate('Editor', { path, line }));
+  return (entry: FileEntry, line?: number) => {
+    readAhead(getPanel(), entry);
+    setTimeout(() => navigation.navigate('Editor', { path: entry.path, line }));
   };
 }

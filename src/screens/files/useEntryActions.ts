@@ -44,7 +44,7 @@ export function useEntryActions({ path, folder, openFolder, onActed }: Parts) {
   function open(entry: FileEntry, line?: number) {
     if (!canOpen(entry)) dialogs.details(entry);
     else if (entry.isDir) openFolder(entry.path);
-    else openInEditor(entry.path, line);
+    else openInEditor(entry, line);
   }
 
   async function remove([first, ...others]: FileEntry[]) {

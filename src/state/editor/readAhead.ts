@@ -1,5 +1,6 @@
 import type { Panel } from '../../panel/client/panel';
 import { openFile, type Opened } from '../../panel/editor/open';
+import type { FileEntry } from '../../panel/files/listing';
 import { onAbort } from '../../utils/onAbort';
 
 /** An old copy must not be edited. */
@@ -14,9 +15,10 @@ interface Reading {
 const createReadings = () => new Map<string, Reading>();
 
 /** Sends a file's read at the tap, so that its screen is built while the read is on the wire. */
-export function readAhead(panel: Panel, path: string) {
+export function readAhead(panel: Panel, listed: FileEntry) {
+  const { path } = listed;
   const canceller = new AbortController();
-  const opening = openFile(panel, path, { signal: canceller.signal });
+  const opening = openFile(panel, path, { signal: canceller.signal, listed });
   opening.catch(() => undefined);
   panel.shared(createReadings).clear();
   panel.shared(createReadings).set(path, { startedAt: Date.now(), opening, canceller });
