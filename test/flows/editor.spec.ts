@@ -34,6 +34,19 @@ for (const edition of fullEditionNames) {
   });
 }
 
+test('changes to different lines can both be saved', async ({ page, openServer }) => {
+  const { disk } = (await openServer()).machine;
+  const theirs = `# Added on the server\n${disk.readText(ENV)}`;
+  await openInEditor(page, '.env');
+  await typeAtEnd(page, 'X');
+  disk.write(ENV, theirs);
+  await goTo(page, 'Save', 'Save both');
+  await expect(page.getByText('Saved .env')).toBeVisible();
+  await typeAtEnd(page, 'Y');
+  await goTo(page, 'Save');
+  await expect.poll(() => disk.readText(ENV)).toBe(`${theirs}XY`);
+});
+
 test('keys, undo, replace and go to line leave the other bytes alone', async ({ page, openServer }) => {
   const { disk } = (await openServer()).machine;
   const path = `${SHOP}/index.php`;

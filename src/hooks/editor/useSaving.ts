@@ -6,6 +6,8 @@ import { Conflict, TextFault } from '../../panel/editor/saveErrors';
 import type { SaveContext } from '../../state/editor/afterSave';
 import { fileSaving } from '../../state/editor/changes';
 import type { Editing } from '../../state/editor/editing';
+import type { Edit } from '../../utils/edits';
+import { mergeEdits } from '../../utils/mergeEdits';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useSubmission, type Attempt } from '../forms/useSubmission';
 import { useStartChange } from '../panel/useChanges';
@@ -15,6 +17,8 @@ export interface FileConflict {
   mine: string;
   onOverwrite: () => void;
   onReload: () => void;
+  /** Absent where the two changed the same lines. */
+  onKeepBoth?: () => void;
 }
 
 interface Options extends SaveContext {
@@ -53,12 +57,20 @@ export function useSaving(editing: Editing, { onConflict, onGone, ...context }: 
     if (!(error instanceof Conflict)) return;
     const { theirs } = error;
     if (!theirs) return onGone(() => save({ version, overwritten: { ...known, text: '', mtime: null } }));
+    const isMergeable = !version && theirs.encoding === known.encoding && theirs.text !== prepared.known.text;
+    const merged = isMergeable ? mergeEdits(prepared.known.text, wanted.text, theirs.text) : null;
     onConflict({
       theirs: theirs.text,
       mine: wanted.text,
       onOverwrite: () => save({ version, overwritten: theirs }),
       onReload: () => editing.start(theirs),
+      onKeepBoth: merged ? () => keepBoth(theirs, merged) : undefined,
     });
+  }
+
+  function keepBoth(theirs: TextFile, edits: Edit[]) {
+    editing.startEdited(theirs, edits);
+    save();
   }
 
   function save(what: Save = {}) {

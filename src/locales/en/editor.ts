@@ -53,6 +53,8 @@ export const editor = {
     title: 'File changed on server',
     message:
       'Overwrite replaces the server’s text with yours. Reload drops your edits and opens the server’s.',
+    otherLines: 'The server’s changes are in other lines than yours.',
+    keepBoth: 'Save both',
     removed: 'Only on the server',
     added: 'Only in your text',
     tooDifferent: 'The two differ in too many lines to list.',
@@ -75,7 +77,10 @@ export const editor = {
     notice: 'You have unsaved edits from before this file changed.',
     review: 'Review',
     title: 'Your unsaved edits',
-    message: 'The file on the server has changed since you made them. Opening them saves nothing yet.',
+    merges:
+      'Other lines of the file have changed since. Open adds your edits to its current text, and saves nothing yet.',
+    replaces:
+      'The file has changed in the same places since. Open shows your text instead of the server’s, and saves nothing yet.',
     open: 'Open',
   },
   history: {

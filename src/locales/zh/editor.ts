@@ -55,6 +55,8 @@ export const editor: Translation<typeof english> = {
   conflict: {
     title: '服务器上的文件已被修改',
     message: '“覆盖”会用您的内容替换服务器上的内容；“重新加载”会放弃您的修改，打开服务器上的版本。',
+    otherLines: '服务器上的改动与您的修改不在相同的行。',
+    keepBoth: '合并保存',
     removed: '仅服务器上有',
     added: '仅您的内容中有',
     tooDifferent: '不同的行太多，无法逐一列出。',
@@ -76,7 +78,8 @@ export const editor: Translation<typeof english> = {
     notice: '此文件变更之前，您有未保存的修改。',
     review: '查看',
     title: '未保存的修改',
-    message: '做出这些修改之后，服务器上的文件已变更。打开它们不会保存任何内容。',
+    merges: '此后文件的其他行已变更。“打开”会把您的修改合并到当前内容中，暂不保存。',
+    replaces: '此后文件的相同位置已变更。“打开”会显示您的内容而非服务器上的内容，暂不保存。',
     open: '打开',
   },
   history: {

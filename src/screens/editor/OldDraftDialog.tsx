@@ -1,10 +1,11 @@
+import { useMemo } from 'react';
+
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { useDialog } from '../../components/DialogHost';
 import { Text } from '../../components/Text';
 import { useText } from '../../locales/useText';
-import type { Editing } from '../../state/editor/editing';
-import { replayOn } from '../../utils/edits';
+import { openedDraft, type Editing } from '../../state/editor/editing';
 import { Difference } from './Difference';
 
 /** For unsaved edits to a text that the file no longer has. */
@@ -12,7 +13,8 @@ export function OldDraftDialog({ editing }: { editing: Editing }) {
   const t = useText();
   const { close, closing } = useDialog();
   const { file, offered } = editing.state.getState() ?? {};
-  if (!file || !offered) return null;
+  const draft = useMemo(() => file && offered && openedDraft(file, offered), [file, offered]);
+  if (!file || !draft) return null;
   return (
     <Dialog
       title={t('editor.oldDraft.title')}
@@ -29,8 +31,8 @@ export function OldDraftDialog({ editing }: { editing: Editing }) {
         </>
       }
     >
-      <Text>{t('editor.oldDraft.message')}</Text>
-      <Difference of="conflict" before={file.text} after={replayOn(offered.base)(offered.edits)} />
+      <Text>{t(draft.merged ? 'editor.oldDraft.merges' : 'editor.oldDraft.replaces')}</Text>
+      <Difference of="conflict" before={file.text} after={draft.text} />
     </Dialog>
   );
 }

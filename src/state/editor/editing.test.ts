@@ -96,6 +96,20 @@ test('a later file of the same name opens as it is, and the draft is only offere
   });
 });
 
+test('a draft is merged with what has changed in other lines, and stays one draft', async () => {
+  const { open, leaveDraft, disk } = await phone('one\ntwo\nthree\n');
+  await leaveDraft();
+  disk.write(PATH, 'one\ntwo\n3\n', { mtime: 200 });
+  const { editing, leave } = await open();
+  editing.answerOffer(true);
+  await leave();
+  expect((await open()).editing.prepareSave()).toMatchObject({
+    wanted: { text: 'Aone\ntwo\n3\n' },
+    known: { text: 'one\ntwo\n3\n', mtime: 200 },
+  });
+  expect((await open()).work()).toMatchObject({ isDirty: false, offered: undefined });
+});
+
 test('a draft that did reach the server is dropped', async () => {
   const { open, leaveDraft, disk, keptFiles } = await phone();
   await leaveDraft();

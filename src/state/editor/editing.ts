@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { TextFile } from '../../panel/editor/open';
 import { movedPath, type Draft, type Drafts, type FoundDraft } from '../../storage/drafts';
 import { BOM, replayOn, withoutBom, type Edit } from '../../utils/edits';
+import { mergeEdits } from '../../utils/mergeEdits';
 
 const DRAFT_INTERVAL_MS = 300;
 
@@ -30,6 +31,14 @@ const untouched = ({ text, mtime }: TextFile): Draft => ({
 /** BaoTa gave version 1 a file's text without its BOM. */
 const withFilesBom = (found: FoundDraft, { text }: TextFile) =>
   found.encoding === undefined && text.startsWith(BOM) ? BOM + withoutBom(found.base) : found.base;
+
+/** A draft's edits on the file's newer text, or its own whole text where the two cannot be merged. */
+export function openedDraft(file: TextFile, found: FoundDraft) {
+  const replay = replayOn(withFilesBom(found, file));
+  const own = replay(found.edits);
+  const merged = mergeEdits(replay(found.saved.edits), own, file.text);
+  return { merged, text: merged ? replayOn(file.text)(merged) : own };
+}
 
 /** The work on one file. It is held here and not in the page, which the system may end at any time. */
 export function createEditing(allDrafts: Drafts, serverId: string, onDraftFailure: () => void) {
@@ -81,6 +90,10 @@ export function createEditing(allDrafts: Drafts, serverId: string, onDraftFailur
     begin(file, untouched(file), { isRestored: false, offered: (!isSaved && found) || undefined });
   }
 
+  function startEdited(file: TextFile, edits: Edit[]) {
+    begin(file, { ...untouched(file), edits }, { isRestored: false });
+  }
+
   function moveFile(from: string, to: string) {
     const work = state.getState();
     const path = work && movedPath(work.file.path, from, to);
@@ -90,6 +103,7 @@ export function createEditing(allDrafts: Drafts, serverId: string, onDraftFailur
   return {
     state,
     start,
+    startEdited,
     moveFile,
     findDraft: drafts.find,
     holdDraft: drafts.hold,
@@ -107,9 +121,15 @@ export function createEditing(allDrafts: Drafts, serverId: string, onDraftFailur
     answerOffer(isWanted: boolean) {
       const work = state.getState();
       if (!work?.offered) return;
-      if (isWanted) return restore(work.file, work.offered);
-      drafts.remove(work.offered).catch(warn);
-      set({ ...work, offered: undefined });
+      const { file, offered } = work;
+      if (!isWanted) {
+        drafts.remove(offered).catch(warn);
+        return set({ ...work, offered: undefined });
+      }
+      const { merged } = openedDraft(file, offered);
+      if (!merged) return restore(file, offered);
+      drafts.adopt(offered).catch(warn);
+      startEdited(file, merged);
     },
 
     /** For when the app leaves the screen, since its timers then stop. */
