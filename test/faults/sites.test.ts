@@ -8,6 +8,7 @@ import { loginAddition, nodeCommand, siteCreation, siteDeletion } from '../../sr
 import {
   documentsEdit,
   expiryEdit,
+  passwordEdit,
   phpEdit,
   phpLimitsEdit,
   servedFolderEdit,
@@ -166,6 +167,13 @@ editsSurviveFaults([
     { day: '2020-01-01' },
     { day: '2040-01-01' },
     hasColumn('edate', '2020-01-01'),
+  ),
+  edit(
+    'SetHasPwd',
+    (site, panel) => passwordEdit(site, panel.edition),
+    visitor,
+    { ...visitor, username: 'theirs' },
+    ({ disk }) => disk.readText(`/www/server/pass/${SHOP}.pass`)?.startsWith('client:') ?? false,
   ),
   edit('setPs', siteNoteEdit, { note: 'New' }, { note: 'Theirs' }, hasColumn('ps', 'New')),
   edit('SetPHPConf', () => phpLimitsEdit('83'), { memoryMB: '512' }, { uploadMB: '20' }, hasMemory),
