@@ -19,7 +19,7 @@ export function createCancellation({ cancellable, isSent, onChange }: Options) {
 
   const state = (): CancelState => ({
     isSent,
-    isCancelling: signal.aborted,
+    isCancelling: signal.aborted && !isCommitted,
     cancel: isCommitted || signal.aborted ? undefined : cancel,
   });
 
@@ -30,8 +30,8 @@ export function createCancellation({ cancellable, isSent, onChange }: Options) {
     onChange(state());
   }
 
-  function commit() {
-    if (signal.aborted) throw new PanelError('cancelled');
+  function commit({ force } = { force: false }) {
+    if (signal.aborted && !force) throw new PanelError('cancelled');
     isSent = isCommitted = true;
     onChange(state());
   }

@@ -129,6 +129,20 @@ test('a cancellable job keeps Cancel after its first write, until it commits', a
   expect(offered).toEqual([true, false]);
 });
 
+test('a job no longer says that it is stopping once Cancel has come too late', async () => {
+  const { start, job } = await openApp();
+  const sent = held('after', { cancellable: true });
+  let work;
+  const ended = start({ ...sent, run: (panel, given) => ((work = given), sent.run(panel)) });
+  await sent.reached;
+  job().cancel();
+  expect(job().isCancelling).toBe(true);
+  work.commit({ force: true });
+  expect(job()).toMatchObject({ isCancelling: false, cancel: undefined });
+  sent.release();
+  expect(await ended).toMatchObject({ kind: 'done' });
+});
+
 test('steps follow the plan, and one that was not planned joins it', async () => {
   const { start, job } = await openApp();
   let shown;

@@ -56,7 +56,7 @@ scenes('editor-rewrite', async ({ page, openServer, capture }) => {
   await goTo(page, 'Sites', 'blog.example.test', 'Rewrite rules', 'Templates');
   await capture('templates');
 
-  await goTo(page, 'wordpress');
+  await goTo(page, 'WordPress');
   await expect(editorText(page)).toContainText('try_files');
   await typeAtEnd(page, 'rewrit ^/old$ /new permanent;');
   await goTo(page, 'Save', 'Go to line 4');

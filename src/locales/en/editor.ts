@@ -53,7 +53,7 @@ export const editor = {
     title: 'File changed on server',
     message:
       'Overwrite replaces the server’s text with yours. Reload drops your edits and opens the server’s.',
-    otherLines: 'The server’s changes are in other lines than yours.',
+    otherLines: 'Your edits and the server’s are in different lines.',
     keepBoth: 'Save both',
     removed: 'Only on the server',
     added: 'Only in your text',

@@ -25,8 +25,11 @@ export interface Job {
   refresh(): void;
   /** Aborted when the user cancels. */
   signal: AbortSignal;
-  /** The point of no return: throws if the job has been cancelled, and takes Cancel away. */
-  commit(): void;
+  /**
+   * The point of no return: throws if the job has been cancelled, and takes Cancel away. With `force`, the
+   * server is past that point already, so a Cancel has come too late.
+   */
+  commit(options?: { force: boolean }): void;
   /**
    * Stores what a resumer of this kind needs in order to find out, after a lost link or a restart of the
    * app, how the work ended. Await it before sending the write. It is kept as plain JSON: no secrets.

@@ -78,7 +78,7 @@ async function followWrite<Result>(
     const label = progress && definition.steps?.[progress.step]?.(progress);
     if (label)
       job.step(label, progress.total ? Math.min(1, (progress.done ?? 0) / progress.total) : undefined);
-    if (committed && !job.signal.aborted) job.commit();
+    if (committed) job.commit({ force: true });
   }
   const end = await deliver(panel, { ...order, isWrite: true, signal: job.signal, onState });
   return resultOf(definition, end, 'unknown');
