@@ -47,7 +47,6 @@ export const siteRow = z
     php_version: optionalText,
     project_type: text.catch('PHP'),
     domain: numeric.catch(1),
-    backup_count: numeric.catch(0),
     ssl: certificate.nullable().catch(null),
   })
   .transform((row) => ({
@@ -62,7 +61,6 @@ export const siteRow = z
     expiry: isDate(row.edate) ? row.edate : null,
     note: row.ps,
     domainCount: row.domain,
-    backupCount: row.backup_count,
     certificate: row.ssl,
     /** Set for a Node, proxy or html project, on which the site calls report success and do nothing. */
     projectType: ['PHP', 'WP'].includes(row.project_type) ? null : row.project_type,
