@@ -69,7 +69,12 @@ export const siteRow = z
 export type Site = z.infer<typeof siteRow>;
 
 /** As much of a site as a change needs. Undo and checkpoints store it. */
-export const siteRefSchema = z.object({ id: z.number(), name: z.string(), label: z.string(), path: z.string() });
+export const siteRefSchema = z.object({
+  id: z.number(),
+  name: z.string(),
+  label: z.string(),
+  path: z.string(),
+});
 export type SiteRef = z.infer<typeof siteRefSchema>;
 export const refOf = (site: SiteRef) => siteRefSchema.parse(site);
 
