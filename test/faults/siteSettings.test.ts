@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { addRedirect } from '../../dev/panel/sites/redirects';
 import { redirectsOfSite, siteNamed } from '../../dev/panel/sites/state';
-import { configPath, editVhost, readSetting, rewritePath, writeSetting } from '../../dev/panel/sites/vhost';
+import { configPath, editVhost, readSetting, writeSetting } from '../../dev/panel/sites/vhost';
 import { testPasswords } from '../../dev/testLogins';
 import { listDomains } from '../../src/panel/sites/domains';
 import { readPhpLimits } from '../../src/panel/sites/phpLimits';

@@ -47,7 +47,7 @@ const API = 'api.example.test';
 const shop = (machine) => siteNamed(machine, SHOP);
 const isBound = (machine, domain) => domainsOf(machine).all.some(({ name }) => name === domain);
 const hasRow = (table) => (machine) => machine.rows(table).some(({ name }) => name === 'late');
-const isLocked = ({ disk }) => disk.readText(configPath(SHOP)).includes('auth_basic');
+const isLocked = ({ disk }) => disk.readText(configPath(SHOP)).includes('auth_basic_user_file');
 const hasMemory = ({ disk }) => disk.readText('/www/server/php/83/etc/php.ini').includes('512M');
 const visitor = { username: 'client', password: testPasswords.site };
 

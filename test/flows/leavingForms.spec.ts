@@ -16,7 +16,7 @@ const createSite = {
   async fill(page) {
     await goTo(page, 'Sites', 'Create Site');
     await field(page, 'Domains').fill('new.example.test');
-    await expect(page.getByRole('combobox')).toHaveValue('83');
+    await expect(page.getByRole('combobox', { name: 'PHP version' })).toHaveValue('83');
     await page.getByRole('switch', { name: 'Create a database' }).click();
   },
   submit: (page) => goTo(page, 'Create'),
@@ -139,7 +139,7 @@ test('a site’s missing database is reported after its form was left', async ({
 test('a form that was not filled in closes without a question', async ({ page, openServer }) => {
   await openServer();
   await goTo(page, 'Sites', 'Create Site');
-  await expect(page.getByRole('combobox')).toHaveValue('83');
+  await expect(page.getByRole('combobox', { name: 'PHP version' })).toHaveValue('83');
   await goTo(page, 'Close');
   await expect(control(page, SHOP)).toBeVisible();
 });

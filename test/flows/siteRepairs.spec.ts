@@ -1,16 +1,16 @@
+import { breakWiki } from '../../dev/demo/siteStories';
 import { addNodeProject } from '../../dev/panel/sites/nodeProjects';
-import { redirectsOfSite, siteNamed } from '../../dev/panel/sites/state';
+import { addSite, redirectsOfSite, siteNamed } from '../../dev/panel/sites/state';
 import { configPath, rewritePath, servedPath } from '../../dev/panel/sites/vhost';
 import { configInfo } from '../../dev/panel/system/configInfo';
-import { editorText, typeAtEnd } from '../support/editorPage';
-import { control, expect, goTo, test } from '../support/flow';
+import { editorFrame, editorText, typeAtEnd } from '../support/editorPage';
+import { confirm, control, expect, goTo, test } from '../support/flow';
 
 const WIKI = 'wiki.example.test';
 const INDEX = `/www/wwwroot/${WIKI}/index.php`;
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const shown = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-const confirm = (page, name) => page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
 test('a site whose PHP has crashed is listed as down, and Start brings it back', async ({
   page,
@@ -25,6 +25,37 @@ test('a site whose PHP has crashed is listed as down, and Start brings it back',
   await goTo(page, 'Start PHP 8.2');
   await confirm(page, 'Start');
   await shown(page, 'Answers 200 · 40 ms');
+});
+
+test('the demo’s broken site opens at the failing line, and answers once that is fixed', async ({
+  page,
+  openServer,
+}) => {
+  breakWiki((await openServer('baota-11.8')).machine);
+  await goTo(page, 'Sites', WIKI, 'Open file');
+  const line = editorFrame(page).locator('.cm-activeLine');
+  await expect(line).toContainText('Debug stop');
+  await line.click({ clickCount: 3 });
+  await page.keyboard.press('Backspace');
+  await goTo(page, 'Save');
+  await shown(page, 'Saved');
+  await goTo(page, 'Back');
+  await shown(page, 'Answers 200');
+});
+
+test('a project that a search or an alert leads to has none of a site’s controls', async ({
+  page,
+  startPanel,
+  openApp,
+}) => {
+  const standIn = await startPanel('baota-11.8');
+  addSite(standIn.machine, { name: 'gateway.test', project_type: 'proxy' });
+  await openApp([standIn]);
+  await goTo(page, 'Search');
+  await page.keyboard.type('gateway');
+  await goTo(page, 'gateway.test');
+  await shown(page, 'Managed in the panel');
+  await expect(control(page, 'Stop')).toBeHidden();
 });
 
 test('a file that www cannot read leads to its permissions', async ({ page, openServer }) => {

@@ -6,7 +6,9 @@ import { expect, test } from 'vitest';
 import { shellOf } from '../../dev/panel/helper/shell';
 import { addSite } from '../../dev/panel/sites/state';
 import { configPath, rewritePath, ruleFolder } from '../../dev/panel/sites/vhost';
+import { testPasswords } from '../../dev/testLogins';
 import { edited, readConfigs, writeConfigs } from '../../src/panel/sites/configEdits';
+import { setSitePassword } from '../../src/panel/sites/password';
 import { phpLimitsSetting } from '../../src/panel/sites/phpLimits';
 import { applyPreset } from '../../src/panel/sites/presets';
 import { redirectSetting } from '../../src/panel/sites/redirects';
@@ -151,6 +153,17 @@ test('a redirect matches exactly its path, whatever characters it has', async ()
       .toBe(`https://${SHOP}${answer}`);
   }
   for (const other of ['/blog-new', '/blog/p']) expect((await send(nginx.port, other)).statusCode).toBe(404);
+});
+
+test('a password covers the site, but not the files that renew its certificate', async () => {
+  const { panel, disk, site, expectPage } = await serving(() => 'location ~ \\.well-known{ allow all; }');
+  for (const file of ['/index.php', '/.well-known/acme-challenge/t']) disk.write(ROOT + file, 'Open');
+  for (const username of ['first', 'second']) {
+    const login = { username, password: testPasswords.visitor };
+    expect(await setSitePassword(panel, site, login, watchedJob())).toEqual({ verified: true });
+  }
+  await expectPage('/').toMatch('401');
+  await expectPage('/.well-known/acme-challenge/t').toBe('Open');
 });
 
 test('a larger upload limit gets past nginx too', async () => {

@@ -122,6 +122,7 @@ export async function startNginx({ path }: RealServer) {
   try_files $uri =404;
   fastcgi_pass unix:${path('/run/php-cgi-82.sock')};
   fastcgi_param SCRIPT_FILENAME $document_root$fastcgi_script_name;
+  fastcgi_param DOCUMENT_ROOT $document_root;
   fastcgi_param REQUEST_METHOD $request_method;
 }
 `,

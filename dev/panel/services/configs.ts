@@ -25,7 +25,7 @@ const PHP_INI =
 const configs: Record<string, Record<string, string>> = {
   nginx: {
     '/www/server/nginx/conf/nginx.conf':
-      'user www www;\nworker_processes auto;\n\nevents {\n  worker_connections 51200;\n}\n\nhttp {\n  client_max_body_size 50m;\n  include /www/server/panel/vhost/nginx/*.conf;\n}\n',
+      'user www www;\nworker_processes auto;\n\nevents {\n  worker_connections 51200;\n}\n\nhttp {\n  client_max_body_size 50m;\n  fastcgi_read_timeout 300;\n  include /www/server/panel/vhost/nginx/*.conf;\n}\n',
   },
   mysqld: {
     '/etc/my.cnf':

@@ -74,7 +74,7 @@ function visit(machine: Machine, site: Site) {
     if (hops === MOST_REDIRECTS) return { answer: { failure: 'loop' } };
   }
 
-  if (machine.disk.readText(configPath(site.name))?.includes('auth_basic')) return reply(401);
+  if (machine.disk.readText(configPath(site.name))?.includes('auth_basic_user_file')) return reply(401);
   const proxy = proxiesOfSite(machine, site.name).find(({ proxydir }) => proxydir === '/');
   if (!proxy) return serveFiles(machine, site);
   if (isListening(machine, Number(new URL(proxy.proxysite).port || 80))) return reply(200);

@@ -36,6 +36,7 @@ export function writeVhost(
     '#SSL-END',
     `include enable-php-${site.php}.conf;`,
     `include ${rewritePath(site.name)};`,
+    'location ~ \\.well-known{ allow all; }',
     `access_log /www/wwwlogs/${site.name}.log;`,
     `error_log /www/wwwlogs/${site.name}.error.log;`,
   ];

@@ -10,6 +10,7 @@ export const siteServing = {
   folder: {
     title: 'Served folder',
     about: 'Visitors reach only this folder. Frameworks such as Laravel use /public.',
+    root: '/ (the whole root)',
     label: 'Folder',
     hint: 'Inside {{path}}',
     suggestions: 'Folders in the root',

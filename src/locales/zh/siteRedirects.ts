@@ -13,6 +13,7 @@ export const siteRedirects: Translation<typeof english> = {
     to: '目标地址',
     toHint: '该网站上的路径，或完整网址',
     permanent: '永久重定向',
+    temporary: '临时重定向',
     permanentHint: '301：浏览器和搜索引擎会记住',
     temporaryHint: '302：浏览器每次都会重新请求',
     keepsPath: '保留路径',

@@ -13,6 +13,7 @@ export const siteServing: Translation<typeof english> = {
   folder: {
     title: '运行目录',
     about: '访客只能访问此目录。Laravel 等框架使用 /public。',
+    root: '/（整个根目录）',
     label: '目录',
     hint: '位于 {{path}} 内',
     suggestions: '根目录中的目录',

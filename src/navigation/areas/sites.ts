@@ -1,6 +1,5 @@
 import { CreateSiteScreen } from '../../screens/sites/CreateSiteScreen';
 import { SiteBackupsScreen } from '../../screens/backups/SiteBackupsScreen';
-import { NodeProjectScreen } from '../../screens/sites/NodeProjectScreen';
 import { SiteDetailScreen } from '../../screens/sites/SiteDetailScreen';
 import { SiteDomainsScreen } from '../../screens/sites/SiteDomainsScreen';
 import { SiteProxiesScreen } from '../../screens/sites/SiteProxiesScreen';
@@ -15,7 +14,6 @@ export const sites: Area = {
     SiteDetail: () => SiteDetailScreen,
     SiteDomains: () => SiteDomainsScreen,
     SiteRedirects: () => SiteRedirectsScreen,
-    NodeProject: () => NodeProjectScreen,
     SiteProxies: () => SiteProxiesScreen,
     SiteBackups: () => SiteBackupsScreen,
   },

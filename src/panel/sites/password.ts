@@ -6,6 +6,7 @@ import { PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { parseOrThrow, typedText } from '../client/rules';
+import { knownSetup } from '../system/setup';
 import { readSystemFile } from '../system/systemFile';
 import { testBeforeWriting, writeLive } from './live';
 import { writeSite, type SiteRef } from './sites';
@@ -14,8 +15,18 @@ import { directivesIn, prepareVhostEdit, readVhost, withMarker } from './vhost';
 const MARKER = '#error_page 404/404.html;';
 const panelsBlock = /#AUTH_START[^]*?#AUTH_END/;
 
+const challengeBlock = /location ~ \\\.well-known\s*\{/;
+
+/** Without this, the password also shuts out the authority that renews the site's certificate. */
+const withOpenChallenges = (vhost: string) =>
+  vhost.replace(
+    new RegExp(`${challengeBlock.source}(?![^}]*auth_basic)`, 'g'),
+    '$&\n        auth_basic off;',
+  );
+
 /** These hash with DES and the password as its own salt: 8 characters count, and most symbols lock everyone out. */
-export const hasShortPasswords = (edition: Edition) => edition.family === 'baota' || isOlderThan(edition, '7.43');
+export const hasShortPasswords = (edition: Edition) =>
+  edition.family === 'baota' || isOlderThan(edition, '7.43');
 
 const shortPassword = typedText.regex(/^[a-z\d]{3,8}$/i, { error: () => t('sites.password.shortRule') });
 
@@ -36,21 +47,30 @@ export function protectionIn(vhost: string): 'on' | 'off' | 'manual' {
   return panelsBlock.test(vhost) ? 'on' : 'off';
 }
 
-const readPasswordFile = (panel: Panel, { name }: SiteRef) => readSystemFile(panel, `/www/server/pass/${name}.pass`);
+const readPasswordFile = (panel: Panel, { name }: SiteRef) =>
+  readSystemFile(panel, `/www/server/pass/${name}.pass`);
 
 /** The file also holds the password's hash, which stops here. */
 export async function readSitePassword(panel: Panel, site: SiteRef) {
-  const [vhost, file] = await Promise.all([readVhost(panel, site), readPasswordFile(panel, site)]);
+  const [vhost, file, { webServer }] = await Promise.all([
+    readVhost(panel, site),
+    readPasswordFile(panel, site),
+    knownSetup(panel),
+  ]);
   const protection = protectionIn(vhost);
-  return { protection, username: (protection === 'on' && file?.split(':')[0]) || '' };
+  return {
+    protection,
+    username: (protection === 'on' && file?.split(':')[0]) || '',
+    blocksRenewal: webServer !== 'nginx' || !challengeBlock.test(vhost),
+  };
 }
 
 export async function setSitePassword(panel: Panel, site: SiteRef, typed: SiteLogin, job: Job) {
   const login = parseOrThrow(siteLoginRule(panel.edition), typed);
-  const [vhost, oldFile, restoreMarker, config] = await Promise.all([
+  const [vhost, oldFile, prepareConfig, config] = await Promise.all([
     readVhost(panel, site),
     readPasswordFile(panel, site),
-    prepareVhostEdit(panel, site, withMarker(MARKER)),
+    prepareVhostEdit(panel, site, (text) => withOpenChallenges(withMarker(MARKER)(text))),
     testBeforeWriting(panel),
   ]);
   const before = protectionIn(vhost);
@@ -59,7 +79,7 @@ export async function setSitePassword(panel: Panel, site: SiteRef, typed: SiteLo
   let isNew = before === 'off';
   const changed = await writeLive(panel, job, {
     config,
-    send: () => restoreMarker(job).then(() => writeSite(panel, 'SetHasPwd', { id: site.id, ...login })),
+    send: () => prepareConfig(job).then(() => writeSite(panel, 'SetHasPwd', { id: site.id, ...login })),
     async readBack() {
       const [text, file] = await Promise.all([readVhost(panel, site), readPasswordFile(panel, site)]);
       isNew ||= file !== oldFile;

@@ -5,8 +5,6 @@ import { Fact } from '../../components/Fact';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { useServer } from '../../hooks/panel/useServer';
-import { useWebPanel } from '../../hooks/servers/useWebPanel';
 import type { Site } from '../../panel/sites/sites';
 import { domainsQuery } from '../../state/sites/queries';
 import { useText } from '../../locales/useText';
@@ -14,11 +12,12 @@ import { readableName } from '../../panel/sites/domainNames';
 import { isCovered } from '../../panel/sites/domains';
 import { formatCalendarDay } from '../../utils/calendarDays';
 import { certificateWarning } from '../../state/sites/certificateWarning';
+import { useWebPanelButton } from './useWebPanelButton';
 
 export function CertificateDialog({ site }: { site: Site }) {
   const t = useText();
   const dialog = useDialog();
-  const webPanel = useWebPanel(useServer());
+  const openPanel = useWebPanelButton();
   const { certificate } = site;
   const warning = certificateWarning(certificate);
   const domains = usePanelQuery(domainsQuery(site)).data ?? [];
@@ -29,12 +28,7 @@ export function CertificateDialog({ site }: { site: Site }) {
   return (
     <Dialog
       title={t('sites.ssl.heading')}
-      buttons={
-        <>
-          <Button variant="text" label={t('servers.webPanel.open')} onPress={webPanel.open} />
-          <Button label={t('common.done')} onPress={dialog.close} />
-        </>
-      }
+      buttons={<Button label={t('common.done')} onPress={dialog.close} />}
     >
       {certificate ? (
         <>
@@ -55,6 +49,7 @@ export function CertificateDialog({ site }: { site: Site }) {
       <Text variant="caption" tone="muted">
         {t('sites.ssl.viewOnly')}
       </Text>
+      <Button {...openPanel} />
     </Dialog>
   );
 }

@@ -86,7 +86,9 @@ export function ServingRows({ site }: { site: Site }) {
         detail={
           isStopped
             ? t('sites.needsRunning')
-            : summarise(vhost, ({ servedFolder }) => servedFolder ?? t('sites.inConfig'))
+            : summarise(vhost, ({ servedFolder }) =>
+                servedFolder === '/' ? t('sites.folder.root') : (servedFolder ?? t('sites.inConfig')),
+              )
         }
         onPress={() =>
           vhost.data?.servedFolder === null ? editConfig() : dialog.open(<ServedFolderDialog site={site} />)

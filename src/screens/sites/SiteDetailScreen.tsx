@@ -8,6 +8,8 @@ import { ScrollBody } from '../../components/screen/ScrollBody';
 import { useRefresh } from '../../hooks/panel/useRefresh';
 import { useSite } from '../../hooks/sites/useSite';
 import { useText } from '../../locales/useText';
+import { NODE } from '../../panel/sites/nodeProjects';
+import type { Site } from '../../panel/sites/sites';
 import { queryKeys } from '../../state/queryKeys';
 import { SiteBackupsRow } from '../backups/SiteBackupsRow';
 import { useServerNavigation, type ServerScreenProps } from '../routes';
@@ -15,19 +17,21 @@ import { AboutRows } from './AboutRows';
 import { AddressRows } from './AddressRows';
 import { DataRows } from './DataRows';
 import { DeleteSiteDialog } from './DeleteSiteDialog';
+import { NodeProjectDetail } from './NodeProjectDetail';
 import { ServingRows } from './ServingRows';
 import { SiteCheckCard } from './SiteCheckCard';
 import { StatusRow } from './StatusRow';
 import { useSiteActions } from './useSiteActions';
+import { useWebPanelButton } from './useWebPanelButton';
 
-export function SiteDetailScreen({ route }: ServerScreenProps<'SiteDetail'>) {
+function SiteDetail({ row }: { row: Site }) {
   const t = useText();
   const navigation = useServerNavigation();
   const actions = useSiteActions();
   const refresh = useRefresh(queryKeys.sites);
   const dialog = useDialog();
-  const query = useSite(route.params.site);
-  const site = query.data ?? route.params.site;
+  const query = useSite(row);
+  const site = query.data ?? row;
   const leave = () => navigation.isFocused() && navigation.goBack();
 
   const menu = (
@@ -68,4 +72,22 @@ export function SiteDetailScreen({ route }: ServerScreenProps<'SiteDetail'>) {
       </Loaded>
     </Screen>
   );
+}
+
+/** The site calls report success on such a project and do nothing, so it gets none of a site's controls. */
+function OtherProjectDetail({ label, type }: { label: string; type: string }) {
+  const t = useText();
+  const openPanel = useWebPanelButton();
+  return (
+    <Screen title={label}>
+      <EmptyState icon="cube-outline" tone="muted" title={t('sites.project', { type })} action={openPanel} />
+    </Screen>
+  );
+}
+
+export function SiteDetailScreen({ route }: ServerScreenProps<'SiteDetail'>) {
+  const { site } = route.params;
+  if (site.projectType === null) return <SiteDetail row={site} />;
+  if (site.projectType === NODE) return <NodeProjectDetail site={site} />;
+  return <OtherProjectDetail label={site.label} type={site.projectType} />;
 }

@@ -44,7 +44,9 @@ export function SitePasswordDialog({ site }: { site: Site }) {
         hint={isShort ? t('sites.password.shortHint') : undefined}
         generate={() => generate().slice(0, isShort ? 8 : undefined)}
       />
-      {site.certificate && <Warning text={t('sites.password.blocksRenewal')} />}
+      {site.certificate && form.current?.blocksRenewal && (
+        <Warning text={t('sites.password.blocksRenewal')} />
+      )}
       {isProtected && (
         <Button writes destructive variant="outlined" label={t('sites.unlock.action')} onPress={remove} />
       )}

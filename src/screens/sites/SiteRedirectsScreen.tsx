@@ -30,7 +30,10 @@ function RedirectRow({ site, redirect }: { site: Site; redirect: Redirect }) {
   const t = useText();
   const start = useStartChange();
   const from = readableSource(redirect);
-  const facts = [redirect.status, redirect.keepsPath && t('sites.redirects.keepsPath')];
+  const kind = t(
+    [301, 308].includes(redirect.status) ? 'sites.redirects.permanent' : 'sites.redirects.temporary',
+  );
+  const facts = [`${kind} (${redirect.status})`, redirect.keepsPath && t('sites.redirects.keepsPath')];
   return (
     <Row
       wraps
@@ -40,7 +43,7 @@ function RedirectRow({ site, redirect }: { site: Site; redirect: Redirect }) {
       detail={
         <>
           <Text mono variant="caption" tone="muted">
-            {redirect.target}
+            {`→ ${redirect.target}`}
           </Text>
           <Text variant="caption" tone="muted">
             {facts.filter(Boolean).join(' · ')}

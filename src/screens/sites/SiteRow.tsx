@@ -8,12 +8,15 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Warning } from '../../components/Warning';
 import { useIsChanging } from '../../hooks/panel/useChanges';
+import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
 import type { SiteState } from '../../hooks/sites/useSiteStates';
 import { useText } from '../../locales/useText';
 import { NODE } from '../../panel/sites/nodeProjects';
 import { phpName } from '../../panel/sites/php';
 import type { Site } from '../../panel/sites/sites';
+import type { AnyQuery } from '../../state/queries';
 import { certificateWarning } from '../../state/sites/certificateWarning';
+import { nodeLogQuery, nodeProjectsQuery, siteCheckQuery } from '../../state/sites/queries';
 import { siteTarget } from '../../state/targets';
 import { space } from '../../styles/tokens';
 import { useServerNavigation } from '../routes';
@@ -52,6 +55,9 @@ export const SiteRow = memo(function SiteRow({
   const navigation = useServerNavigation();
   const dialog = useDialog();
   const actions = useSiteActions();
+  const fetchAhead = useFetchAhead();
+  const open = (reads: AnyQuery[]) =>
+    fetchAhead.thenOpen(reads, () => navigation.navigate('SiteDetail', { site }));
   const common = {
     title: site.label,
     wraps: true,
@@ -66,7 +72,7 @@ export const SiteRow = memo(function SiteRow({
         {...common}
         icon="nodejs"
         detail={<Facts site={site} text={t('sites.node.kind')} />}
-        onPress={() => navigation.navigate('NodeProject', { site })}
+        onPress={() => open([nodeProjectsQuery, nodeLogQuery(site)])}
         controls={
           <OverflowMenu key={site.id} name={site.label} actions={[...commands, actions.files(site)]} />
         }
@@ -86,7 +92,7 @@ export const SiteRow = memo(function SiteRow({
       detail={
         <Facts site={site} text={`${kind} · ${describeExpiry(site)}`} stoppedService={stoppedService} />
       }
-      onPress={() => navigation.navigate('SiteDetail', { site })}
+      onPress={() => open([siteCheckQuery(site)])}
       controls={
         <OverflowMenu
           key={site.id}

@@ -6,7 +6,6 @@ export type SiteRoutes = {
   SiteDetail: { site: Site };
   SiteDomains: { site: Site };
   SiteRedirects: { site: Site };
-  NodeProject: { site: Site };
   SiteProxies: { site: Site };
   SiteBackups: { site: Site };
 };

@@ -20,7 +20,6 @@ import { siteTarget } from '../../state/targets';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { errorMessage } from '../../utils/errorMessage';
-import type { ServerScreenProps } from '../routes';
 import { useSiteActions } from './useSiteActions';
 import { statusBadge, summarise } from './wording';
 
@@ -66,12 +65,11 @@ function ProjectCard({ site, project: { status, ports, user } }: { site: Site; p
   );
 }
 
-export function NodeProjectScreen({ route }: ServerScreenProps<'NodeProject'>) {
-  const { site } = route.params;
+export function NodeProjectDetail({ site }: { site: Site }) {
   const t = useText();
   const actions = useSiteActions();
   const projects = usePanelQuery(nodeProjectsQuery);
-  const log = usePanelQuery(nodeLogQuery(site), { gcTime: 0 });
+  const log = usePanelQuery(nodeLogQuery(site));
   const refresh = () => Promise.all([projects.refetch(), log.refetch()]);
 
   function renderBody(all: NodeProject[]) {
