@@ -66,7 +66,6 @@ describe('Undo', () => {
     documents: ({ site }) => settings.documentsChange(site, ['a.html']),
     'served folder': ({ site }) => settings.servedFolderChange(site, 'assets/'),
     expiry: ({ site }) => settings.expiryChange(site, '2090-01-01'),
-    note: ({ site }) => settings.siteNoteChange(site, 'New'),
     'PHP limits': () => settings.phpLimitsChange('83', { uploadMB: 200, memoryMB: 0, seconds: 900 }),
     'removed domain': ({ site }) => routing.domainChange({ site, domain: mobile }, false),
     'removed redirect': removedRedirect,

@@ -6,7 +6,7 @@ import { configPath, editVhost } from './vhost';
 
 const MARKER = '#error_page 404/404.html;';
 
-export const passwordPath = (name: string) => `/www/server/pass/${name}.pass`;
+const passwordPath = (name: string) => `/www/server/pass/${name}.pass`;
 
 const saved = (machine: Machine) => success(machine.say('Setup successfully!', '设置成功'));
 const unlocked = (text: string) => text.replace(/\n\s*#AUTH_START[^]{1,200}#AUTH_END/, '');

@@ -18,11 +18,11 @@ import { phpVersionRule } from './rules';
 import type { Setting, Write } from './setting';
 import { requireRunning, STATIC, writeSite, type Site, type SiteRef } from './sites';
 
-/** Undo stores this. */
+/** Undo stores this, and so is not offered for a target with a login in it. */
 export const proxySchema = z.object({
   name: z.string(),
   path: z.string(),
-  target: z.string(),
+  target: z.string().regex(/^[^@]*$/),
   sentHost: z.string(),
   isOn: z.boolean(),
   /** What only the panel's own form sets, such as caching. */

@@ -4,6 +4,7 @@ import { phpLabel, phpSetting } from '../../panel/sites/php';
 import { phpLimitsSetting } from '../../panel/sites/phpLimits';
 import { phpVersionRule } from '../../panel/sites/rules';
 import { servedFolderSetting, servedPath } from '../../panel/sites/servedFolder';
+import { changeSetting } from '../../panel/sites/setting';
 import { documentsSetting, expirySetting, noteSetting, statusSetting } from '../../panel/sites/settings';
 import { siteRefSchema, STATIC, type SiteRef } from '../../panel/sites/sites';
 import type { Change } from '../../runtime/change';
@@ -38,7 +39,9 @@ export const statusChange = defineSettingChange({
   subject: siteRefSchema,
   setting: statusSetting,
   describe: (site, status) =>
-    status === 'running' ? described(site, 'start') : { ...described(site, 'stop'), confirm: warningOf(site, 'stop') },
+    status === 'running'
+      ? described(site, 'start')
+      : { ...described(site, 'stop'), confirm: warningOf(site, 'stop') },
 });
 
 export const phpChange = defineSettingChange({
@@ -64,7 +67,10 @@ export const servedFolderChange = defineSettingChange({
   setting: servedFolderSetting,
   describe: (site, folder) => ({
     ...described(site, 'folder', folder),
-    touches: [...configTargets(site), ...['/', folder].map((one) => pathTarget(`${servedPath(site, one)}/.user.ini`))],
+    touches: [
+      ...configTargets(site),
+      ...['/', folder].map((one) => pathTarget(`${servedPath(site, one)}/.user.ini`)),
+    ],
   }),
 });
 
@@ -79,11 +85,11 @@ export const expiryChange = defineSettingChange({
   }),
 });
 
-export const siteNoteChange = defineSettingChange({
-  kind: 'site-note',
-  subject: siteRefSchema,
-  setting: noteSetting,
-  describe: (site) => described(site, 'note'),
+/** It has no Undo, which would store the note, and people keep passwords in notes. */
+export const siteNoteChange = (site: SiteRef, note: string): Change => ({
+  ...described(site, 'note'),
+  input: note,
+  run: (panel, job) => changeSetting(panel, noteSetting, site, note, job),
 });
 
 export const phpLimitsChange = defineSettingChange({

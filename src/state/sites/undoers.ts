@@ -7,7 +7,6 @@ export const siteUndoers = [
   settings.documentsChange,
   settings.servedFolderChange,
   settings.expiryChange,
-  settings.siteNoteChange,
   settings.phpLimitsChange,
   domainChange,
   redirectChange,
