@@ -12,5 +12,6 @@ export const testPasswords = {
   /** Searched for in everything that is stored or shown. */
   secret: 'NeverSavedPassw0rd',
   zip: 'open sesame 7',
+  awkward: '-d "open" \\ 芝麻 $7\\',
   javaKeyStore: 'changeit',
 };

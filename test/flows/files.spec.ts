@@ -190,16 +190,17 @@ test('unpacks a release over a chosen site, without its top folder, and deletes 
   openServer,
 }) => {
   const { disk } = (await openServer()).machine;
-  disk.write('/www/wwwroot/SITE.ZIP', zipOf({ 'site-2/index.php': 'new' }));
+  disk.write('/www/wwwroot/SITE.ZIP', zipOf({ 'site-2/index.php': 'new', 'site-2/storage/a': 'new' }));
+  disk.link(`${SHOP}/storage`, 'uploads');
   await goTo(page, 'Files', 'More actions', 'Refresh', 'Actions for SITE.ZIP', 'Unpack');
   await page.getByRole('radio', { name: 'Other' }).click();
   await field(page, 'Folder').fill(SHOP);
   for (const name of ['Skip the top folder', 'Delete the archive'])
     await page.getByRole('switch', { name }).click();
-  await goTo(page, 'Unpack', 'Unpack and overwrite');
+  await goTo(page, 'Unpack', 'Unpack and overwrite', 'Follow and overwrite');
   await expect(control(page, 'Actions for SITE.ZIP')).toBeHidden();
   await expect(page.getByText('Unpacked into shop.example.test')).toBeVisible();
-  expect(disk.readText(`${SHOP}/index.php`)).toBe('new');
+  expect(['index.php', 'uploads/a'].map((name) => disk.readText(`${SHOP}/${name}`))).toEqual(['new', 'new']);
 });
 
 test('asks for a zip’s encoding and its password', async ({ page, openServer }) => {
@@ -234,7 +235,10 @@ test('a new owner for a whole site, and then the website defaults, keep .env pri
   expect([disk.stat(`${SHOP}/.env`).mode, disk.stat(`${SHOP}/index.php`).owner]).toEqual([0o600, 'www']);
 });
 
-test('searches the contents of subfolders, and opens a hit at its line', async ({ page, openServer }) => {
+test('searches the contents of subfolders, again on Refresh, and opens a hit at its line', async ({
+  page,
+  openServer,
+}) => {
   const { disk } = (await openServer()).machine;
   disk.write(
     `${SHOP}/src/Long.php`,
@@ -243,6 +247,10 @@ test('searches the contents of subfolders, and opens a hit at its line', async (
   await goTo(page, 'Files', 'Search');
   await page.getByLabel('Search this folder').fill('NEEDLE');
   for (const name of ['Subfolders', 'File contents']) await page.getByRole('checkbox', { name }).click();
+  await expect(control(page, 'Long.php')).toBeVisible();
+  disk.write(`${SHOP}/needle.txt`, '');
+  await goTo(page, 'More actions', 'Refresh');
+  await expect(control(page, 'needle.txt')).toBeVisible();
   await page.getByRole('button', { name: /^401/ }).click();
   await expect(editorText(page).getByText('$needle')).toBeInViewport();
 });

@@ -1,4 +1,4 @@
-import { execSync } from 'node:child_process';
+import { execFileSync, execSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -40,6 +40,26 @@ onBothHelpers('archives', {
     expect(tree()).toEqual({ '.user.ini': 'own', 'lib/a': '2', 'lib/b': '1', new: '2' });
     expect(textsOf(result)).toEqual([`The site’s own .user.ini was kept in ${SITE}.`]);
     expect(await binned()).toMatchObject([{ name: 'SITE.ZIP' }]);
+  },
+
+  async 'a release fills the site’s linked folders, also one that it contains twice'(server) {
+    const { unpack, tree, job } = filesIn(server, {
+      '/root/a.zip': zipOf({
+        'public/storage/new/a': '2',
+        'storage/public/new/a': '2',
+        'storage/b': '2',
+        'logs/': '',
+      }),
+      '/mnt/storage/public/c': '1',
+      '/mnt/storage/b': '1',
+    });
+    server.disk.link(`${SITE}/storage`, '../../../mnt/storage');
+    server.disk.link(`${SITE}/public/storage`, '../storage/public');
+    server.disk.link(`${SITE}/logs`, '../../wwwlogs');
+    const links = tree();
+    await unpack('/root/a.zip', '', { overwrite: true });
+    expect(job.confirm.mock.calls).toMatchObject([[{ title: 'Follow these 2 links?' }]]);
+    expect([tree(), tree('/mnt/storage')]).toEqual([links, { b: '2', 'public/c': '1', 'public/new/a': '2' }]);
   },
 
   async 'a refused archive changes nothing and is kept'(server) {
@@ -110,13 +130,14 @@ with tarfile.open('a.tar', 'w') as archive: ${entries}`);
   expect([tree('outside'), tree('out')]).toEqual([{ kept: 'kept' }, {}]);
 });
 
-test('writes through no link that is already in the folder', async () => {
+test('writes through no link in the folder that the user has not agreed to', async () => {
   const archives = { 'file.zip': zipOf({ 'a.php': 'new' }), 'folder.zip': zipOf({ 'way/kept': 'new' }) };
-  const { server, unpack, tree } = await realSite({ ...archives, 'outside/kept': 'kept' });
+  const { server, unpack, tree, job } = await realSite({ ...archives, 'outside/kept': 'kept' });
   server.disk.link(`${SITE}/web/a.php`, '../outside/kept');
   server.disk.link(`${SITE}/web/way`, '../outside');
   await unpack('file.zip', 'web', { overwrite: true });
-  await expect(unpack('folder.zip', 'web', { overwrite: true })).rejects.toThrow('cannot be replaced');
+  job.confirm.mockResolvedValueOnce(false);
+  await expect(unpack('folder.zip', 'web', { overwrite: true })).rejects.toMatchObject({ code: 'cancelled' });
   expect([tree('outside'), tree('web')['a.php']]).toEqual([{ kept: 'kept' }, 'new']);
 });
 
@@ -150,6 +171,24 @@ test('a zip’s password reaches no command line or checkpoint', async () => {
   const { calls } = server.standIn;
   expect(calls.filter(({ params }) => params.f_name?.startsWith('request-'))).toHaveLength(3);
   expect(JSON.stringify(job.checkpoints)).not.toContain(testPasswords.zip);
+});
+
+test('unpacks a zip with any password, and one in Deflate64', async () => {
+  const contents = { 'a/empty': '', 'a/large': randomBytes(1_500_000).toString('hex'), 'a/[b]/*': 'star' };
+  const { server, unpack, tree, real } = await realSite(contents);
+  const password = testPasswords.awkward;
+  server.disk.link(`${SITE}/a/link`, 'large');
+  execFileSync('zip', ['-qry', `--password=${password}`, 'a.zip', 'a'], { cwd: real('') });
+  await checkZipPassword(server.panel, `${SITE}/a.zip`, { password });
+  await unpack('a.zip', 'out', { password });
+  expect(tree('out')).toEqual({ ...contents, 'a/link': '-> large' });
+
+  // Without a long repeat, the two methods give the same bytes.
+  const zip = zipOf({ b: 'from Windows' });
+  zip[8] = zip[zip.indexOf('PK\x01\x02') + 10] = 9;
+  writeFileSync(real('b.zip'), zip);
+  await unpack('b.zip', 'b');
+  expect(tree('b')).toEqual({ b: 'from Windows' });
 });
 
 test.each(['zip', 'tar.gz'])(

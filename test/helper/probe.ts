@@ -24,3 +24,9 @@ export function startSteps(panel, ...list: unknown[][]) {
   const ended = helperWrite(panel, steps, { steps: list }, job, { checkpoint }).catch((error) => error);
   return { job, ended, cancel: () => canceller.abort(), ticket: () => job.checkpoints[0].data.ticket };
 }
+
+const killed = defineJob({ name: 'probe.killed', result: z.looseObject({}) });
+
+/** Runs a job that dies at its n-th rename, and lets the helper recover it. */
+export const runKilled = (panel, job: string, params: object, at: number, signal = 'SIGKILL') =>
+  helperWrite(panel, killed, { job, params, at, signal }, watchedJob());

@@ -4,10 +4,12 @@ import * as fs from 'node:fs';
 import { expect, test } from 'vitest';
 
 import { entryCreation } from '../../src/state/files/changes';
+import { deletion } from '../../src/state/files/deletions';
 import { entryRenaming } from '../../src/state/files/transfers';
 import { filesIn, SITE, textsOf } from '../support/fileActions';
 import { userIds } from '../support/realFolder';
 import { realServer } from '../support/realServer';
+import { runtimeForTest } from '../support/runtimeForTest';
 import { mountSmallDisk } from '../support/smallDisk';
 import { zipOf } from '../support/zips';
 
@@ -97,6 +99,48 @@ test('a move to another disk keeps owners, modes, times and links, and says how 
   expect(Object.keys(tree()).sort()).toEqual(['large', 'last']);
 });
 
+test('a merge reaches into a mounted disk, or changes nothing if that is full', async () => {
+  const server = await realServer();
+  const small = mountSmallDisk(server, `${SITE}/app/uploads`);
+  const { unpack, move, tree } = filesIn(server, {
+    '/root/a.zip': zipOf({ 'index.php': '2', 'uploads/a': '2', 'uploads/new/b': '2' }),
+    '/root/app/index.php': '3',
+    '/root/app/uploads/a': '3',
+    '/root/app/uploads/.user.ini': 'theirs',
+    'app/uploads/.user.ini': 'own',
+    'app/uploads/a': '1',
+  });
+  await unpack('/root/a.zip', 'app', { overwrite: true });
+  const unpacked = { 'index.php': '2', 'uploads/.user.ini': 'own', 'uploads/a': '2', 'uploads/new/b': '2' };
+  expect(tree('app')).toEqual(unpacked);
+
+  small.fill();
+  await expect(move('/root', ['app'], '')).rejects.toThrow('The disk is full');
+  server.disk.remove(`${SITE}/app/uploads/filler`);
+  expect(tree('app')).toEqual(unpacked);
+
+  await move('/root', ['app'], '');
+  expect(tree('app')).toEqual({ ...unpacked, 'index.php': '3', 'uploads/a': '3' });
+  expect(tree('/root/app')).toEqual({ 'uploads/.user.ini': 'theirs' });
+});
+
+test('what does not fit in the bin stays, until the user takes the offer to delete it permanently', async () => {
+  const { server, tree } = await withSmallDisk({ [`${SMALL}/logo@2x.png`]: 'picture' });
+  mountSmallDisk(server, '/.Recycle_bin').fill();
+  const app = await runtimeForTest([server.standIn]);
+  await app.changes.start('server-1', deletion([{ path: `${SMALL}/logo@2x.png`, isDir: false }], true));
+  const [toast] = app.toasts.queue.getState();
+  expect(toast).toMatchObject({
+    text: expect.stringMatching('The disk is full'),
+    action: { label: 'Delete permanently' },
+  });
+  expect(tree(SMALL)).toEqual({ 'logo@2x.png': 'picture' });
+
+  toast.action.onPress();
+  await expect.poll(() => app.activity()[0].outcome, { timeout: 10_000 }).toBe('done');
+  expect([tree(SMALL), Object.keys(tree('/.Recycle_bin'))]).toEqual([{}, ['filler']]);
+});
+
 test('when Undo over a newer file fails, the newer file stays', async () => {
   const { server, small, remove, restore, binned } = await withSmallDisk({ [`${SMALL}/a`]: noise(600 * KB) });
   const deleted = await remove([`${SMALL}/a`]);
@@ -165,19 +209,24 @@ test('new entries go to their folder’s owner, and a new owner leaves modes alo
 });
 
 test('a site’s links lead no job to another user’s files', async () => {
-  const { server, real, upload, remove, restore, setPermissions, tree } = await withLocks({
+  const { server, real, upload, unpack, remove, restore, setPermissions, tree } = await withLocks({
     '/root/keys/a': 'secret',
+    '/root/a.zip': zipOf({ 'uploads/a': 'new' }),
     'uploads/b': 'b',
   });
   const { binned } = await remove(['uploads/b']);
   server.disk.remove(`${SITE}/uploads`);
   server.disk.link(`${SITE}/uploads`, '/root/keys');
   server.disk.lstat(`${SITE}/uploads`).owner = 'www';
+  server.disk.link(`${SITE}/key`, '../../../root/keys/a');
+  server.disk.lstat(`${SITE}/key`).owner = 'www';
   fs.linkSync(server.path('/root/keys/a'), real('twin'));
 
   for (const attempt of [
     () => restore(binned),
     () => upload('c', '', 'uploads'),
+    () => upload('key', 'new'),
+    () => unpack('/root/a.zip', '', { overwrite: true }),
     () => remove(['uploads/a']),
   ])
     await expect(attempt()).rejects.toThrow('link was not followed');

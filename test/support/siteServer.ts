@@ -1,15 +1,14 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { expect } from 'vitest';
-import { z } from 'zod';
 
 import { databasesOf } from '../../dev/panel/databases/state';
 import { addSite } from '../../dev/panel/sites/state';
 import { verbatim } from '../../src/locales';
 import { listSiteCopies } from '../../src/panel/backups/siteBackups';
-import { defineJob, helperWrite } from '../../src/panel/helper';
 import { siteBackup } from '../../src/state/backups/siteBackup';
 import { siteRestore, siteRestoreUndo } from '../../src/state/backups/siteRestore';
+import { runKilled } from '../helper/probe';
 import { watchedJob } from './panel';
 import { panelRecords } from './panelRecords';
 import type { AnyServer, RealServer } from './realServer';
@@ -69,8 +68,6 @@ export function siteOn<Server extends AnyServer>(server: Server) {
   };
 }
 
-const killedJob = defineJob({ name: 'probe.killed', result: z.looseObject({}) });
-
 /** Adds what only a real folder can show. */
 export function realSiteOn<Server extends RealServer>(server: Server) {
   const shell = (script: string) =>
@@ -91,12 +88,7 @@ export function realSiteOn<Server extends RealServer>(server: Server) {
 
     /** Runs a job that dies at its n-th rename, and lets the helper recover it. */
     runKilled: (job: string, params: object, at: number, signal = 'SIGKILL') =>
-      helperWrite(
-        server.panel,
-        killedJob,
-        { job, params: { site: shopSite, ...params }, at, signal },
-        watchedJob(),
-      ).then(
+      runKilled(server.panel, job, { site: shopSite, ...params }, at, signal).then(
         (result) => ('survived' in result ? 'survived' : 'finished'),
         (error) => error.failure?.code ?? Promise.reject(error),
       ),

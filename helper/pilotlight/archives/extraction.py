@@ -29,7 +29,7 @@ def extract(
     folder = job.cleanup.enter_context(private.child('entries'))
     destination = Destination(folder, owner, lambda: job.progress('unpacking', file.tell(), size))
     try:
-        _read(file, name, destination, password, encoding)
+        _read(job, file, name, destination, password, encoding)
     except ImportError as error:
         raise JobError('noDecompressor', module=error.name)
     except Exception as error:
@@ -47,12 +47,12 @@ def _is_damage(error: Exception) -> bool:
 
 
 def _read(
-    file: BinaryIO, name: str, destination: Destination, password: str, encoding: Optional[str]
+    job: Job, file: BinaryIO, name: str, destination: Destination, password: str, encoding: Optional[str]
 ) -> None:
     signature = os.pread(file.fileno(), 3, 0)
     if signature in (b'PK\x03', b'PK\x05', b'PK\x07'):
         from pilotlight.archives.zip_reader import read_zip
-        return read_zip(file, destination, password, encoding)
+        return read_zip(job, file, destination, password, encoding)
 
     from pilotlight.archives.tar_reader import is_tar, read_tar
     if is_tar(file):

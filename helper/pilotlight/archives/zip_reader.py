@@ -7,20 +7,25 @@ import time
 import zipfile
 import zlib
 from functools import lru_cache
-from typing import IO, BinaryIO, List, Optional, Tuple
+from typing import BinaryIO, Callable, List, Optional, Tuple
 
 from pilotlight.archives.destination import CHUNK_BYTES, Attributes, Destination
 from pilotlight.core.disks import require_space
 from pilotlight.core.errors import JobError
+from pilotlight.core.job import Job
 
 ENCRYPTED = 0x1
 UTF8_NAME = 0x800
 MADE_ON_UNIX = 3
 LONGEST_LINK_BYTES = 4096
 PLAIN = zipfile.ZIP_STORED, zipfile.ZIP_DEFLATED
-METHODS = (*PLAIN, zipfile.ZIP_BZIP2, zipfile.ZIP_LZMA)
+DEFLATE64 = 9
+METHODS = (*PLAIN, DEFLATE64, zipfile.ZIP_BZIP2, zipfile.ZIP_LZMA)
 # Of the header before each entry, only the lengths of its two last fields are needed.
 HEADER = struct.Struct('<26xHH')
+
+Read = Callable[[int], bytes]
+Opener = Callable[[zipfile.ZipInfo], Read]
 
 
 def open_zip(file: BinaryIO) -> zipfile.ZipFile:
@@ -43,16 +48,21 @@ def undecoded_names(archive: zipfile.ZipFile) -> List[bytes]:
     return [name for name in names if name.decode('utf-8', 'ignore').encode() != name]
 
 
-def read_zip(file: BinaryIO, destination: Destination, password: str, encoding: Optional[str]) -> None:
+def read_zip(
+    job: Job, file: BinaryIO, destination: Destination, password: str, encoding: Optional[str]
+) -> None:
     with open_zip(file) as archive:
         entries = archive.infolist()
         if encoding is None and undecoded_names(archive):
             raise JobError('zipEncoding')
         require_space(destination.folder.path, sum(entry.file_size for entry in entries), len(entries))
         set_password(archive, password, encoding)
+        open_entry = _opener(job, archive, file)
         for entry in entries:
+            # Also for progress, which goes by the file's position.
+            file.seek(entry.header_offset)
             try:
-                _read_entry(archive, file, entry, destination, encoding or 'utf-8')
+                _read_entry(entry, open_entry, destination, encoding or 'utf-8')
             except (zipfile.BadZipFile, zlib.error, struct.error, RuntimeError):
                 # One wrong password in 256 passes the first check, and then looks like damage.
                 raise JobError('wrongPassword' if entry.flag_bits & ENCRYPTED else 'damagedArchive')
@@ -63,9 +73,7 @@ def _is_unmarked(entry: zipfile.ZipInfo) -> bool:
     return not entry.flag_bits & UTF8_NAME and len(entry.orig_filename.encode()) > len(entry.orig_filename)
 
 
-def _read_entry(
-    archive: zipfile.ZipFile, file: BinaryIO, entry: zipfile.ZipInfo, destination: Destination, encoding: str
-) -> None:
+def _read_entry(entry: zipfile.ZipInfo, open_entry: Opener, destination: Destination, encoding: str) -> None:
     name = entry.orig_filename
     if _is_unmarked(entry):
         name = name.encode('cp437').decode(encoding, 'surrogateescape')
@@ -77,12 +85,10 @@ def _read_entry(
 
     if is_folder:
         destination.add_folder(name, attributes)
-        return
-    with _open_entry(archive, file, entry) as content:
-        if stat.S_ISLNK(mode):
-            destination.add_link(name, attributes, os.fsdecode(content.read(LONGEST_LINK_BYTES)))
-        else:
-            destination.add_file(name, attributes, content.read)
+    elif stat.S_ISLNK(mode):
+        destination.add_link(name, attributes, os.fsdecode(open_entry(entry)(LONGEST_LINK_BYTES)))
+    else:
+        destination.add_file(name, attributes, open_entry(entry))
 
 
 @lru_cache(maxsize=1024)
@@ -91,17 +97,29 @@ def _attributes(mode: int, is_folder: bool, local_time: Tuple[int, int, int, int
     return Attributes(stat.S_IMODE(mode) or usual_mode, time.mktime((*local_time, 0, 0, -1)))
 
 
-def _open_entry(archive: zipfile.ZipFile, file: BinaryIO, entry: zipfile.ZipInfo) -> IO[bytes]:
+def _opener(job: Job, archive: zipfile.ZipFile, file: BinaryIO) -> Opener:
+    """Entries must be opened in their order, and each read to its end."""
+    methods = {entry.compress_type for entry in archive.infolist()}
+    needs_unzip = DEFLATE64 in methods or any(entry.flag_bits & ENCRYPTED for entry in archive.infolist())
+    # unzip has no LZMA.
+    if not needs_unzip or zipfile.ZIP_LZMA in methods:
+        return lambda entry: _open_entry(archive, file, entry)
+
+    from pilotlight.archives.unzip_program import PrintedEntry, start_unzip
+    output = start_unzip(job, file, archive.pwd or b'')
+    return lambda entry: PrintedEntry(output, entry).read
+
+
+def _open_entry(archive: zipfile.ZipFile, file: BinaryIO, entry: zipfile.ZipInfo) -> Read:
     """Reads a small, plain entry in one piece: zipfile's stream would double the time of a whole site."""
     method, size = entry.compress_type, entry.file_size
     if entry.flag_bits & ENCRYPTED or method not in PLAIN or size + entry.compress_size > CHUNK_BYTES:
-        return archive.open(entry)
+        return archive.open(entry).read
 
-    file.seek(entry.header_offset)
     skipped = sum(HEADER.unpack(file.read(HEADER.size)))
     data = file.read(skipped + entry.compress_size)[skipped:]
     if method == zipfile.ZIP_DEFLATED:
         data = zlib.decompressobj(-zlib.MAX_WBITS).decompress(data, size + 1)
     if len(data) != size or zlib.crc32(data) != entry.CRC:
         raise zipfile.BadZipFile
-    return io.BytesIO(data)
+    return io.BytesIO(data).read

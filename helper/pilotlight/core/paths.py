@@ -99,6 +99,15 @@ def open_folder(path: str) -> Folder:
         return parent.child(name)
 
 
+def reopen_folder(real_path: str) -> Folder:
+    """Opens a folder by its `path`, in one call. It counts as missing if a link is now on the way."""
+    folder = Folder(os.open(real_path, FOLDER_FLAGS), real_path)
+    if os.readlink(f'/proc/self/fd/{folder.fd}') != real_path:
+        folder.close()
+        raise OSError(errno.ENOENT, os.strerror(errno.ENOENT), real_path)
+    return folder
+
+
 def open_parent(path: str) -> Tuple[Folder, str]:
     """The folder and name of the entry itself, even if it is a link: to rename, move or delete it."""
     parent, name = os.path.split(path)

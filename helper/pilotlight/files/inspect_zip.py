@@ -26,6 +26,8 @@ def run(job: Job, params: Json) -> Json:
 
 def _try_password(archive: zipfile.ZipFile, entry: zipfile.ZipInfo, params: Json) -> None:
     set_password(archive, params['password'], params.get('encoding'))
+    # Only its header is read, so a method that zipfile lacks must not matter.
+    entry.compress_type = zipfile.ZIP_STORED
     try:
         archive.open(entry).close()
     except RuntimeError:

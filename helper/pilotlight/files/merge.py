@@ -1,28 +1,67 @@
-"""Moves all that one folder holds into another by renames, and takes them back if one fails."""
+"""Moves a folder's contents into another by renames, and takes them back if the job fails or dies."""
 import os
-from contextlib import ExitStack, suppress
-from typing import Dict, List, Optional, Tuple
+from contextlib import ExitStack, contextmanager, suppress
+from typing import Dict, Iterator, List, NamedTuple, Optional, Set, Tuple
 
-from pilotlight.core.errors import JobError
-from pilotlight.core.paths import Folder
-from pilotlight.files.locks import is_panels_user_ini, rename
+from pilotlight.core.disks import mount_points, require_space
+from pilotlight.core.errors import JobError, Json
+from pilotlight.core.job import Job
+from pilotlight.core.paths import Folder, reopen_folder
+from pilotlight.core.removal import remove
+from pilotlight.core.staging import stage
+from pilotlight.files.copier import Copier
+from pilotlight.files.locks import is_panels_user_ini, rename, require_removable
+from pilotlight.files.pairs import Pair, kinds
+from pilotlight.files.tree import measure
 
-Parents = Tuple[str, ...]
+# A device and a mount point. A rename works only where both are the same.
+Disk = Tuple[int, str]
 
 
-def merge(source: Folder, target: Folder, aside: Folder) -> List[str]:
+class Step(NamedTuple):
+    """The renames from one folder into another."""
+    source: str
+    target: str
+    # A staged folder on the target's disk, where the replaced files wait until the job ends.
+    aside: str
+    # Each entry's name and version, and the name in `aside` of the file that it replaces.
+    entries: List[Tuple[str, Optional[str], Optional[str]]]
+
+
+def merge(job: Job, pairs: List[Pair], result_if_killed: Optional[Json] = None) -> List[str]:
     """Folders that exist keep their owner and mode. Returns the paths of the .user.ini files that stayed.
 
-    `aside` is an empty staged folder, where the replaced files wait until the job ends.
+    The job's module must have `undo_merge` as its `recover`.
     """
-    _check(source, target, os.fstat(target.fd).st_dev)
-    work = _Merge(aside)
+    planner = _Planner(job, {pair.source for pair in pairs})
+    steps: List[Step] = []
     try:
-        work.move(source, target, ())
+        # Two pairs can have one target, so each is planned after the one before has been moved.
+        for pair in reversed(pairs):
+            with reopen_folder(pair.source) as source, reopen_folder(pair.target) as target:
+                planned = list(planner.plan(source, target))
+            job.journal({'steps': steps + planned, 'result': result_if_killed})
+            for step in planned:
+                steps.append(step)
+                _move(step)
     except BaseException:
-        work.take_back(source, target)
+        _take_back(steps)
+        job.journal(None)
         raise
-    return work.kept
+    if planner.copied:
+        # The copies must have reached their disk before the originals go.
+        os.sync()
+    job.journal(None)
+    for path, names in planner.copied.items():
+        with reopen_folder(path) as folder:
+            for name in names:
+                remove(folder, name)
+    return planner.kept
+
+
+def undo_merge(job: Job, journal: Json) -> Optional[Json]:
+    _take_back([Step(*step) for step in journal['steps']])
+    return journal.get('result')
 
 
 def prune(folder: Folder, name: str) -> None:
@@ -34,57 +73,94 @@ def prune(folder: Folder, name: str) -> None:
         os.rmdir(folder.at(name))
 
 
-def _kinds(folder: Folder) -> Dict[str, bool]:
-    """Whether each entry is a folder, without a call for each."""
-    return {entry.name: entry.is_dir(follow_symlinks=False) for entry in os.scandir(folder.at())}
-
-
-def _check(source: Folder, target: Folder, disk: int) -> None:
-    if os.fstat(target.fd).st_dev != disk:
-        raise JobError('mountPoint', path=target.path)
-    existing = _kinds(target)
-    for name, is_folder in _kinds(source).items():
-        if existing.get(name, is_folder) != is_folder:
-            raise JobError('otherKind', path=target.path_of(name))
-        if is_folder and name in existing:
-            with source.child(name) as inner, target.child(name) as inner_target:
-                if inner.names():
-                    _check(inner, inner_target, disk)
-
-
-class _Merge:
-    def __init__(self, aside: Folder) -> None:
+class _Planner:
+    def __init__(self, job: Job, paired_sources: Set[str]) -> None:
         self.kept: List[str] = []
-        self._aside = aside
-        self._steps: List[Tuple[Parents, str, Optional[str]]] = []
+        # The names, by their folder's path, of what goes to another disk as a copy.
+        self.copied: Dict[str, List[str]] = {}
+        self._job = job
+        self._paired_sources = paired_sources
+        self._mounts = sorted((os.path.join(path, '') for path in mount_points()), key=len, reverse=True)
+        self._asides: Dict[Disk, Folder] = {}
+        self._staged_count = 0
 
-    def move(self, source: Folder, target: Folder, parents: Parents) -> None:
-        existing = _kinds(target)
-        for name in source.names():
-            if existing.get(name):
-                with source.child(name) as inner, target.child(name) as inner_target:
-                    self.move(inner, inner_target, (*parents, name))
+    def plan(self, source: Folder, target: Folder) -> Iterator[Step]:
+        existing, names = kinds(target), []
+        for name, is_folder in kinds(source).items():
+            if is_folder and name in existing:
+                with source.child(name) as inner:
+                    if existing[name] or (inner.path not in self._paired_sources and inner.names()):
+                        with target.child(name) as inner_target:
+                            yield from self.plan(inner, inner_target)
+            elif existing.get(name):
+                raise JobError('otherKind', path=target.path_of(name))
             elif is_panels_user_ini(target, name):
                 self.kept.append(target.path_of(name))
             else:
-                old = self._set_aside(target, name) if name in existing else None
-                self._steps.append((parents, name, old))
-                rename(source, name, target, name)
+                names.append(name)
+        if names:
+            yield self._step(source, names, target, existing)
 
-    def take_back(self, source: Folder, target: Folder) -> None:
-        for parents, name, old in reversed(self._steps):
-            with suppress(OSError), ExitStack() as opened:
-                origin, place = source, target
-                for step in parents:
-                    origin = opened.enter_context(origin.child(step))
-                    place = opened.enter_context(place.child(step))
-                if not origin.lstat(name):
-                    rename(place, name, origin, name)
-                if old:
-                    rename(self._aside, old, place, name)
+    def _step(self, source: Folder, names: List[str], target: Folder, existing: Dict[str, bool]) -> Step:
+        disk = self._disk_of(target)
+        if disk not in self._asides:
+            self._asides[disk] = stage(self._job, target)
+        aside = self._asides[disk]
+        is_near = self._disk_of(source) == disk
+        with source.child('.') if is_near else self._copy(source, names, aside) as origin:
+            entries = [
+                (name, _version(origin, name), self._staged_name() if name in existing else None)
+                for name in names
+            ]
+        return Step(origin.path, target.path, aside.path, entries)
 
-    def _set_aside(self, folder: Folder, name: str) -> str:
-        """A rename onto the old file would make ext4 write each new one out, at six times the cost."""
-        old = str(len(self._steps))
-        rename(folder, name, self._aside, old)
-        return old
+    def _copy(self, source: Folder, names: List[str], aside: Folder) -> Folder:
+        size, staged_name = measure(self._job, source, names), self._staged_name()
+        require_space(aside.path, *size)
+        os.mkdir(aside.at(staged_name))
+        copier = Copier(self._job, size.bytes)
+        with aside.child(staged_name) as copies:
+            for name in names:
+                require_removable(self._job, source, name)
+                copier.copy(source, name, copies, name)
+        self.copied[source.path] = names
+        return aside.child(staged_name)
+
+    def _disk_of(self, folder: Folder) -> Disk:
+        return os.fstat(folder.fd).st_dev, next(filter((folder.path + '/').startswith, self._mounts), '/')
+
+    def _staged_name(self) -> str:
+        self._staged_count += 1
+        return str(self._staged_count)
+
+
+def _version(folder: Folder, name: str) -> Optional[str]:
+    found = folder.lstat(name)
+    return f'{found.st_ino}-{found.st_mtime_ns}' if found else None
+
+
+@contextmanager
+def _folders_of(step: Step) -> Iterator[List[Folder]]:
+    with ExitStack() as opened:
+        yield [opened.enter_context(reopen_folder(path)) for path in (step.source, step.target, step.aside)]
+
+
+def _move(step: Step) -> None:
+    with _folders_of(step) as (source, target, aside):
+        for name, _, old_name in step.entries:
+            if old_name:
+                # A live site removes files all the time.
+                with suppress(FileNotFoundError):
+                    rename(target, name, aside, old_name)
+            rename(source, name, target, name)
+
+
+def _take_back(steps: List[Step]) -> None:
+    """After a reboot this may run days later, so what has been changed or deleted since stays as it is."""
+    for step in reversed(steps):
+        with suppress(FileNotFoundError, NotADirectoryError), _folders_of(step) as (source, target, aside):
+            for name, version, old_name in step.entries:
+                if version and _version(target, name) == version and not source.lstat(name):
+                    rename(target, name, source, name)
+                if old_name and aside.lstat(old_name) and not target.lstat(name):
+                    rename(aside, old_name, target, name)

@@ -7,43 +7,53 @@ from pilotlight.core.errors import JobError, Json, describe
 from pilotlight.core.job import Job
 from pilotlight.core.paths import Folder, open_folder, open_parent, open_target
 from pilotlight.core.removal import remove
-from pilotlight.core.staging import stage
 from pilotlight.files.create import open_or_make_folder
 from pilotlight.files.entries import MOST_ROWS, is_folder, require_free, row
-from pilotlight.files.merge import merge
+from pilotlight.files.merge import merge, undo_merge
 from pilotlight.files.owners import Owner, find_user, owner_of
+from pilotlight.files.pairs import Pair, pair_folders, require_agreed_links
 from pilotlight.files.recycle_bin import RecycleBin
 
 # What macOS adds beside the folder that it packs.
 MAC_EXTRAS = '__MACOSX'
 
+recover = undo_merge
+
 
 def run(job: Job, params: Json) -> Json:
     holder, name = open_target(params['archive'])
-    with holder, holder.open_file(name) as file, _nearest_folder(params['folder']) as near:
+    near_path = _nearest_path(params['folder'])
+    with holder, holder.open_file(name) as file, open_folder(near_path) as near:
         owner = _new_owner(near, params['ownerIfRoot'])
         shown_name = os.path.basename(params['archive'])
         staged = extract(job, file, shown_name, near, owner, params['password'], params['encoding'])
         if params['dropWrapper']:
             staged = _unwrap(job, staged)
+        names = staged.names()
+        pairs = _check(staged, near, params) if near_path == params['folder'] else None
         job.commit()
 
         with open_or_make_folder(params['folder']) as target:
             if owner and target.path != near.path:
                 os.fchown(target.fd, *owner)
-            names = staged.names()
-            for entry in [] if params['overwrite'] else names:
-                require_free(target, entry)
-            kept = merge(staged, target, stage(job, target))
+            kept = merge(job, pairs or _check(staged, target, params))
             rows = _rows(params['folder'], target, names)
         refusal = _delete(job, params, file) if params['deleteArchive'] else None
         return {'rows': rows, 'kept': kept, 'archiveKept': refusal}
 
 
-def _nearest_folder(path: str) -> Folder:
+def _check(staged: Folder, target: Folder, params: Json) -> List[Pair]:
+    for name in [] if params['overwrite'] else staged.names():
+        require_free(target, name)
+    pairs = pair_folders(staged, target)
+    require_agreed_links(pairs, params['linkTargets'])
+    return pairs
+
+
+def _nearest_path(path: str) -> str:
     while not os.path.lexists(path):
         path = os.path.dirname(path)
-    return open_folder(path)
+    return path
 
 
 def _new_owner(folder: Folder, owner_if_root: Optional[str]) -> Optional[Owner]:

@@ -100,6 +100,13 @@ export const files = {
     merge:
       '{{folder}} already contains {{names}}. Folders are merged, and files of the same name are overwritten. This cannot be undone.',
   },
+  linked: {
+    question_one: 'Follow this link?',
+    question_other: 'Follow these {{count}} links?',
+    link: '{{path}} is a link to {{target}}.',
+    message: '{{links}}\n\nThe new files go there, and overwrite files of the same name.',
+    action: 'Follow and overwrite',
+  },
   delete: {
     title: 'Delete {{name}}',
     question: 'Delete {{name}}?',
@@ -239,18 +246,19 @@ export const files = {
   errors: {
     damagedArchive: 'The archive is damaged or incomplete.',
     emptyArchive: 'The archive is empty.',
-    fileChanged: '{{name}} has changed meanwhile. Try again.',
+    fileChanged: '{{name}} has just changed on the server. Try again.',
     fileLocked: '{{path}} is locked. Unlock it with chattr -i, then try again.',
     intoItself: '{{name}} cannot go into itself.',
     noDecompressor: 'The panel’s Python lacks {{module}}, which this archive needs. Use zip or tar.gz.',
     ontoOwnParent: '{{name}} cannot replace a folder that it is inside. Rename it first.',
-    otherKind: '{{path}} cannot be replaced, because only one of the two is a folder or a link.',
+    otherKind: '{{path}} cannot be replaced, because only one of the two is a folder. Rename one of them.',
     permissionsOfLink: '{{name}} is a link. Set the permissions of what it leads to.',
     unsafeArchive: 'The archive is unsafe: {{name}} could land outside the folder.',
     uploadIncomplete: 'The server did not receive the whole file. Check its free space.',
     wrongPassword: 'The archive’s password is wrong.',
     zipEncoding: 'The names in this archive are not UTF-8. Unpack it in Files, and choose their encoding.',
-    zipMethod: 'This zip uses AES or a rare compression method, which cannot be unpacked here.',
+    zipMethod:
+      'This zip uses AES or a rare compression method. Pack it again without a password, or with ZipCrypto.',
   },
   refused: {
     system: 'The server needs {{path}}, so it cannot be deleted, moved or renamed.',

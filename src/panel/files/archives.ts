@@ -14,6 +14,7 @@ import {
   type FileJob,
   type FilesResult,
 } from './jobs';
+import { askingAboutLinks } from './linkedFolders';
 import { isWithin, parentOf, SITES_FOLDER } from './paths';
 
 export const archiveFormats = ['zip', 'tar.gz'] as const;
@@ -118,11 +119,8 @@ export async function unpack(panel: Panel, unpacking: Unpacking, job: FileJob): 
     dropWrapper: Boolean(unpacking.dropWrapper),
     ownerIfRoot: isWithin(folder, SITES_FOLDER) ? 'www' : null,
   };
-  const { rows, kept, archiveKept } = await runFileJob(
-    panel,
-    { ...unpackJob, secret: password !== '' },
-    params,
-    job,
+  const { rows, kept, archiveKept } = await askingAboutLinks(job, (linkTargets) =>
+    runFileJob(panel, { ...unpackJob, secret: password !== '' }, { ...params, linkTargets }, job),
   );
   const warnings = keptUserIni(kept);
   if (archiveKept)

@@ -13,6 +13,7 @@ import {
   runFileJob,
   type FileJob,
 } from './jobs';
+import { askingAboutLinks } from './linkedFolders';
 import { announceMove } from './moves';
 import { nameOrCount, shown, someNames } from './names';
 import { joinPath } from './paths';
@@ -62,7 +63,14 @@ export async function transferEntries(panel: Panel, transfer: Transfer, job: Fil
   const { way, from, to, items } = transfer;
   if (way === 'move') refuseSystemFolders(items.map(({ name }) => joinPath(from, name)));
   const send = (replace: Set<number>) =>
-    runFileJob(panel, transferJob, { skipMissing: false, ...transfer, replace: [...replace] }, job);
+    askingAboutLinks(job, (linkTargets) =>
+      runFileJob(
+        panel,
+        transferJob,
+        { skipMissing: false, ...transfer, replace: [...replace], linkTargets },
+        job,
+      ),
+    );
 
   const agreed = new Set<number>();
   let reply = await send(agreed);

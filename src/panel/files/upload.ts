@@ -11,6 +11,7 @@ import { defineFileJob, runFileJob, unwatchedJob, type FileJob, type FilesResult
 import { entryNamed, listFolder } from './listing';
 import { shown } from './names';
 import { joinPath, nameOf, parentOf } from './paths';
+import { realPath } from './realPath';
 import { resuming } from './resuming';
 import { replacing } from './transfer';
 import { sendParts, type LocalFile } from './uploadParts';
@@ -54,15 +55,14 @@ export async function stageUpload(panel: Panel, file: LocalFile, folder: string,
   return stagedPath;
 }
 
-/** Whether there is a file to replace. Throws if the user declines, or if the folder is gone. */
+/** The file to replace, if any: for a link, the one that it leads to. Throws if the user declines. */
 async function agreeToReplace(panel: Panel, path: string, job: Job) {
   const old = entryNamed(await listFolder(panel, parentOf(path), nameOf(path)), nameOf(path));
-  if (!old) return false;
-  if (old.isDir || old.linkTarget !== null) {
-    throw new PanelError('invalid', msg('files.errors.otherKind', { path: shown(path) }));
-  }
-  await agreeOrCancel(job, replacing(parentOf(path), [old]));
-  return true;
+  if (!old) return null;
+  if (old.isDir) throw new PanelError('invalid', msg('files.errors.otherKind', { path: shown(path) }));
+  const replaced = old.linkTarget === null ? path : await realPath(panel, path);
+  await agreeOrCancel(job, replacing(parentOf(replaced), [{ name: nameOf(replaced), isDir: false }]));
+  return replaced;
 }
 
 export async function uploadFile(
@@ -79,8 +79,8 @@ export async function uploadFile(
 
   const replace = await agreeToReplace(panel, path, job);
   const stagedPath = await stageUpload(panel, file, parentOf(path), job);
-  const placeStaged = (mayReplace: boolean) =>
-    resuming(panel, job, () => place({ stagedPath, replace: mayReplace }), {
+  const placeStaged = (agreed: string | null) =>
+    resuming(panel, job, () => place({ stagedPath, replace: agreed }), {
       progress: () => ({ done: file.sizeBytes, total: file.sizeBytes }),
       // Only this code proves that the job was not sent.
       mayRetry: (error) => hasCode(error, 'no-access'),

@@ -1,4 +1,4 @@
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -39,11 +39,11 @@ export function BinRow({ item }: { item: BinItem }) {
       }
       controls={
         <>
-          <Button
-            variant="text"
+          <IconButton
             writes
-            label={t('files.bin.restore')}
-            spokenLabel={t('files.bin.restoreTitle', { name })}
+            icon="restore"
+            tone="icon"
+            label={t('files.bin.restoreTitle', { name })}
             onPress={() => start(restorationFromBin(selection))}
           />
           <OverflowMenu

@@ -13,7 +13,9 @@ import { formatWhen } from '../../utils/times';
 import { iconOf, isBrokenLink } from './kinds';
 
 const factsOf = ({ isDir, sizeBytes, modifiedAt, perms, owner }: FileEntry) =>
-  [!isDir && formatBytes(sizeBytes), formatWhen(modifiedAt), `${perms} ${owner}`].filter(Boolean).join(' · ');
+  [!isDir && formatBytes(sizeBytes), formatWhen(modifiedAt), `${perms}\u00a0${owner}`]
+    .filter(Boolean)
+    .join(' · ');
 
 function LinkDetail({ entry }: { entry: FileEntry }) {
   const t = useText();

@@ -8,7 +8,8 @@ interface Props {
   path: string;
   onRefresh: () => void;
   onGoTo: () => void;
-  onSelect: () => void;
+  /** Left out where there is nothing to select. */
+  onSelect?: () => void;
 }
 
 export function FolderMenu({ path, onRefresh, onGoTo, onSelect }: Props) {
@@ -23,7 +24,11 @@ export function FolderMenu({ path, onRefresh, onGoTo, onSelect }: Props) {
       actions={[
         { label: t('common.refresh'), icon: 'refresh', showsProgress: true, onPress: onRefresh },
         { label: t('files.goTo.title'), icon: 'folder-search-outline', onPress: onGoTo },
-        { label: t('files.select.action'), icon: 'checkbox-multiple-marked-outline', onPress: onSelect },
+        onSelect && {
+          label: t('files.select.action'),
+          icon: 'checkbox-multiple-marked-outline',
+          onPress: onSelect,
+        },
         { label: t('files.openTerminal'), icon: 'console', onPress: () => openTerminal(path) },
         { label: t('files.bin.title'), icon: 'delete-restore', onPress: openBin },
       ]}

@@ -1,11 +1,10 @@
-import { useState } from 'react';
-
 import { useDialog } from '../../components/DialogHost';
 import { EmptyState } from '../../components/list/EmptyState';
 import { List } from '../../components/list/List';
 import { Screen } from '../../components/screen/Screen';
 import { SpeedDial, SpeedDialScrim } from '../../components/SpeedDial';
 import { useToggle } from '../../components/useToggle';
+import { useFileSearch } from '../../hooks/files/useFileSearch';
 import { useFolder } from '../../hooks/files/useFolder';
 import { useUpload } from '../../hooks/files/useUpload';
 import { useWarmHelper } from '../../hooks/panel/useHelperSocket';
@@ -41,9 +40,8 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
   const { query, entries, search, setSearch } = useFolder(path, order);
   const { data: folder } = query;
   const listing = useLocalPages(query, entries);
-  const [scope, setScope] = useState({ inSubfolders: false, inContents: false });
-  const isDeepSearch = search !== '' && (scope.inSubfolders || scope.inContents);
-  const selection = useSelection(path, isDeepSearch ? [] : entries);
+  const deepSearch = useFileSearch(path, search);
+  const selection = useSelection(path, deepSearch.isOn ? [] : entries);
   const list = useScrollOnArrival(path, order, listing.data);
   const actions = useEntryActions({ path, folder, openFolder, onActed: selection.end });
   const dial = useToggle();
@@ -70,12 +68,17 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
       actions={
         <>
           <SortMenu order={order} onChange={onSort} />
-          <FolderMenu path={path} onRefresh={query.refetch} onGoTo={goTo} onSelect={selection.begin} />
+          <FolderMenu
+            path={path}
+            onRefresh={deepSearch.isOn ? deepSearch.query.refetch : query.refetch}
+            onGoTo={goTo}
+            onSelect={deepSearch.isOn || !entries?.length ? undefined : selection.begin}
+          />
         </>
       }
       fab={
         folder !== null &&
-        !isDeepSearch &&
+        !deepSearch.isOn &&
         !selection.isOn && (
           <SpeedDial
             label={t('files.create.add')}
@@ -101,13 +104,9 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
       }
     >
       <Breadcrumbs path={path} onOpen={(step) => (step === path ? goTo() : openFolder(step))} />
-      {search !== '' && <SearchScope scope={scope} onChange={setScope} />}
-      {isDeepSearch ? (
-        <SearchResults
-          search={{ folder: path, text: search, ...scope }}
-          openEntry={actions.open}
-          openFolder={openFolder}
-        />
+      {search !== '' && <SearchScope scope={deepSearch.scope} onChange={deepSearch.setScope} />}
+      {deepSearch.isOn ? (
+        <SearchResults search={deepSearch} openEntry={actions.open} openFolder={openFolder} />
       ) : folder === null ? (
         <EmptyState
           icon="folder-alert-outline"

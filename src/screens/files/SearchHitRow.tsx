@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     minHeight: TOUCH_TARGET,
+    paddingVertical: space.xs,
     paddingRight: space.lg,
   },
   number: { minWidth: TOUCH_TARGET, textAlign: 'right' },

@@ -2,18 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { List } from '../../components/list/List';
 import { Notice } from '../../components/Notice';
+import type { FileSearch } from '../../hooks/files/useFileSearch';
 import { useLocalPages } from '../../hooks/panel/useLocalPages';
-import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useText } from '../../locales/useText';
 import type { FileEntry } from '../../panel/files/entries';
-import { searchLimits, type Search, type SearchResult } from '../../panel/files/search';
-import { searchQuery } from '../../state/files/queries';
+import { searchLimits, type SearchResult } from '../../panel/files/search';
 import { space } from '../../styles/tokens';
 import { formatBytes } from '../../utils/sizes';
 import { SearchHitRow } from './SearchHitRow';
-
-/** A search is heavy on the server, so coming back from a hit does not repeat it. */
-const FRESH_MS = 5 * 60_000;
 
 function Limits({ result: { limit, unread } }: { result: SearchResult }) {
   const t = useText();
@@ -29,14 +25,13 @@ function Limits({ result: { limit, unread } }: { result: SearchResult }) {
 }
 
 interface Props {
-  search: Search;
+  search: FileSearch;
   openEntry: (entry: FileEntry, line?: number) => void;
   openFolder: (path: string) => void;
 }
 
-export function SearchResults({ search, ...opening }: Props) {
+export function SearchResults({ search: { query, text }, ...opening }: Props) {
   const t = useText();
-  const query = usePanelQuery(searchQuery(search), { staleTime: FRESH_MS, gcTime: FRESH_MS });
   const listing = useLocalPages(query, query.data?.hits);
 
   return (
@@ -44,10 +39,10 @@ export function SearchResults({ search, ...opening }: Props) {
       query={listing}
       keyOf={({ entry }) => entry.path}
       header={query.data && <Limits result={query.data} />}
-      renderRow={(hit) => <SearchHitRow hit={hit} text={search.text} {...opening} />}
+      renderRow={(hit) => <SearchHitRow hit={hit} text={text} {...opening} />}
       empty={{
         icon: 'magnify',
-        title: t('common.noMatches', { search: search.text }),
+        title: t('common.noMatches', { search: text }),
         message: t('common.noMatchesHint'),
       }}
     />

@@ -11,7 +11,7 @@ import { membersOf, packMembers } from '../archiveFormats';
 import { moveToBin } from '../recycleBin';
 import { zipPasswordsOf } from '../state';
 import { makeFolders, ownerIn, requireEntry, requireFile, requireFree, rowOf } from './entries';
-import { place, refuseOtherKinds } from './placing';
+import { checkPlace, place, requireAgreedLinks } from './placing';
 
 const BYTES_PER_MS = 30_000;
 
@@ -35,6 +35,7 @@ interface Unpacking {
   dropWrapper: boolean;
   deleteArchive: 'toBin' | 'permanently' | null;
   ownerIfRoot: string | null;
+  linkTargets: string[];
 }
 
 export async function pack({ path, names, format }: Packing, machine: Machine, job: ActedJob) {
@@ -113,10 +114,12 @@ export async function unpack(params: Unpacking, machine: Machine, job: ActedJob)
   const staged = extract(params, machine);
   requireSpace(machine, folder, staged.size('/'));
   await job.step('unpacking', disk.size(archive) / BYTES_PER_MS, disk.size(archive));
-  job.commit();
-
   const top = params.dropWrapper ? unwrapped(staged.makeFolder('/')) : staged.makeFolder('/');
   const paths = [...top.children.keys()].map((name) => posix.join(folder, name));
+  if (!params.overwrite) paths.forEach((path) => requireFree(machine, path));
+  requireAgreedLinks(checkPlace(machine, top, disk.realPath(folder)), params.linkTargets);
+  job.commit();
+
   const isNew = !disk.exists(folder);
   makeFolders(machine, folder);
   const folderOwner = ownerIn(machine, folder);
@@ -124,8 +127,6 @@ export async function unpack(params: Unpacking, machine: Machine, job: ActedJob)
     folderOwner.owner === 'root' && ownerIfRoot ? { owner: ownerIfRoot, group: ownerIfRoot } : folderOwner;
   if (isNew) disk.makeFolder(folder, owner);
   for (const { entry } of staged.walk('/')) Object.assign(entry, owner);
-  if (!params.overwrite) paths.forEach((path) => requireFree(machine, path));
-  refuseOtherKinds(machine, top, disk.realPath(folder));
   const kept = place(machine, top, disk.realPath(folder));
 
   if (params.deleteArchive === 'toBin') moveToBin(machine, archive);

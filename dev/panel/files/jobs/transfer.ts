@@ -4,7 +4,7 @@ import { JobError, requireSpace, type ActedJob } from '../../helper/job';
 import { clone } from '../../machine/entries';
 import type { Machine } from '../../machine/machine';
 import { inTurn, requireEntry, requireFolder, requireFree, rowOf } from './entries';
-import { place, refuseOtherKinds } from './placing';
+import { checkPlace, place, requireAgreedLinks } from './placing';
 
 interface Params {
   way: 'copy' | 'move';
@@ -12,6 +12,7 @@ interface Params {
   to: string;
   items: { name: string; newName: string }[];
   replace: number[];
+  linkTargets: string[];
   skipMissing: boolean;
 }
 
@@ -30,17 +31,18 @@ export async function transfer(params: Params, machine: Machine, job: ActedJob) 
     }))
     .filter(({ source }) => !params.skipMissing || disk.lstat(source));
 
-  for (const { name, source, target } of items) {
+  const links = items.flatMap(({ name, source, target }) => {
     const entry = requireEntry(machine, source);
     if (from === to) requireFree(machine, target);
     if (isWithin(to, source)) throw new JobError('intoItself', { name });
     if (isWithin(from, target)) throw new JobError('ontoOwnParent', { name });
-    refuseOtherKinds(machine, entry, target);
-  }
+    return checkPlace(machine, entry, target);
+  });
   const taken = items
     .filter(({ target }) => disk.lstat(target))
-    .map(({ index, target }) => ({ index, isDir: disk.lstat(target)?.kind === 'folder' }));
+    .map(({ index, source }) => ({ index, isDir: disk.lstat(source)?.kind === 'folder' }));
   const agreed = taken.every(({ index }) => params.replace.includes(index)) ? items : [];
+  if (agreed.length > 0) requireAgreedLinks(links, params.linkTargets);
   if (params.way === 'copy') {
     requireSpace(
       machine,

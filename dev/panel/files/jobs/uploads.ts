@@ -22,7 +22,7 @@ interface Placing {
   stagedPath: string;
   path: string;
   sizeBytes: number;
-  replace: boolean;
+  replace: string | null;
 }
 
 export function placeUpload(
@@ -35,7 +35,7 @@ export function placeUpload(
   const owner = ownerIn(machine, posix.dirname(path));
   if (bytes.length !== sizeBytes) throw new JobError('uploadIncomplete');
   if (!replace) requireFree(machine, path);
-  const old = disk.lstat(path);
+  const old = disk.lstat(replace ?? path);
   if (old && old.kind !== 'file') throw new JobError('otherKind', { path });
   job.commit();
   disk.write(path, bytes, old ? {} : owner);
