@@ -33,6 +33,13 @@ test('a site with a quota takes saves, uploads, copies and archives', async () =
   expect(['a', 'b', 'c', 'd'].map(projectOf)).toEqual([7, 7, 7, 7]);
 });
 
+test('a folder from outside the quota merges into the site', async () => {
+  const { server, projectOf } = await serverWithQuota();
+  const { move, tree } = filesIn(server, { 'lib/a': 'old', '/www/wwwroot/next/lib/a': 'new' }, ROOT);
+  await move('/www/wwwroot/next', ['lib'], '');
+  expect([tree(), tree('/www/wwwroot/next'), projectOf('lib/a')]).toEqual([{ 'lib/a': 'new' }, {}, 7]);
+});
+
 test('a restored site keeps its quota', async () => {
   const { server, projectOf } = await serverWithQuota();
   const site = realSiteOn(server);

@@ -5,7 +5,7 @@ import os
 import stat
 import struct
 from contextlib import contextmanager, suppress
-from typing import Iterator, List
+from typing import Iterator, List, Optional
 
 from pilotlight.core.paths import Folder
 
@@ -68,11 +68,19 @@ def copy_attributes(source_fd: int, target_fd: int) -> None:
     os.fchmod(target_fd, stat.S_IMODE(source.st_mode))
 
 
-def copy_quota(source: Folder, target: Folder) -> None:
+def quota_of(folder: Folder) -> Optional[int]:
     """The panel's site quota is an XFS project, and nothing can be renamed into one from outside it."""
     with suppress(OSError):
-        flags, project = FSXATTR.unpack(fcntl.ioctl(source.fd, FS_IOC_FSGETXATTR, bytes(FSXATTR.size)))
+        flags, project = FSXATTR.unpack(fcntl.ioctl(folder.fd, FS_IOC_FSGETXATTR, bytes(FSXATTR.size)))
         if flags & FS_XFLAG_PROJINHERIT:
+            return int(project)
+    return None
+
+
+def copy_quota(source: Folder, target: Folder) -> None:
+    project = quota_of(source)
+    if project is not None:
+        with suppress(OSError):
             fcntl.ioctl(target.fd, FS_IOC_FSSETXATTR, FSXATTR.pack(FS_XFLAG_PROJINHERIT, project))
 
 

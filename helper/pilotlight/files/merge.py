@@ -3,6 +3,7 @@ import os
 from contextlib import ExitStack, contextmanager, suppress
 from typing import Dict, Iterator, List, NamedTuple, Optional, Set, Tuple
 
+from pilotlight.core.attributes import quota_of
 from pilotlight.core.disks import mount_points, require_space
 from pilotlight.core.errors import JobError, Json
 from pilotlight.core.job import Job
@@ -14,8 +15,8 @@ from pilotlight.files.locks import is_panels_user_ini, rename, require_removable
 from pilotlight.files.pairs import Pair, kinds
 from pilotlight.files.tree import measure
 
-# A device and a mount point. A rename works only where both are the same.
-Disk = Tuple[int, str]
+# A device, a mount point and a quota. A rename needs all three to be the same.
+Disk = Tuple[int, str, Optional[int]]
 
 
 class Step(NamedTuple):
@@ -127,7 +128,8 @@ class _Planner:
         return aside.child(staged_name)
 
     def _disk_of(self, folder: Folder) -> Disk:
-        return os.fstat(folder.fd).st_dev, next(filter((folder.path + '/').startswith, self._mounts), '/')
+        mount = next(filter((folder.path + '/').startswith, self._mounts), '/')
+        return os.fstat(folder.fd).st_dev, mount, quota_of(folder)
 
     def _staged_name(self) -> str:
         self._staged_count += 1

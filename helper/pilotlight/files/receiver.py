@@ -36,10 +36,14 @@ class Receiver:
             if error.errno != errno.EXDEV:
                 raise
         require_removable(self._job, source, name)
-        self.copy(source, name, new_name, measure(self._job, source, [name]), replace)
+        staged, staged_name = self._stage_copy(source, name, measure(self._job, source, [name]))
+        self.place(staged, staged_name, new_name, replace)
         # The copy must have reached its disk before the original goes.
         os.sync()
         remove(source, name)
+        # A .user.ini that could not take the place of a site's own goes back.
+        if staged.lstat(staged_name):
+            Receiver(self._job, source).move(staged, staged_name, name)
 
     def copy(self, source: Folder, name: str, new_name: str, size: Size, replace: bool = False) -> None:
         self.place(*self._stage_copy(source, name, size), new_name, replace)
