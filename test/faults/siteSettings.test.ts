@@ -10,6 +10,7 @@ import { listProxies } from '../../src/panel/sites/proxies';
 import { listRedirects } from '../../src/panel/sites/redirects';
 import { readSite } from '../../src/panel/sites/sites';
 import { wwwPairOf } from '../../src/panel/sites/www';
+import { applicationCommand } from '../../src/state/applications/changes';
 import * as routing from '../../src/state/sites/routingChanges';
 import * as settings from '../../src/state/sites/settingChanges';
 import { runtimeForTest } from '../support/runtimeForTest';
@@ -33,6 +34,14 @@ describe('a setting is done only when it is live', () => {
     const removal = await run(routing.domainChange({ site, domain: mobile }, false));
     expect(removal).toMatchObject({ outcome: 'accepted', text: expect.stringContaining(place) });
     expect(writes()).toEqual(['DelDomain']);
+  });
+
+  test('a restart of nginx that the panel only claims gives the config error', async () => {
+    const { disk, faults, run } = await siteScene();
+    disk.write(configPath('other.test'), 'nosuch on;');
+    faults.on('ServiceAdmin', 'false-success');
+    const restart = applicationCommand({ id: 'nginx', name: 'nginx' }, 'restart');
+    expect(await run(restart)).toMatchObject(failed(`line 1 of ${configPath('other.test')}`));
   });
 
   test('a change that breaks the config is taken back', async () => {

@@ -5,6 +5,7 @@ import { hasCode, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
 import { writeAndVerify, type Changed } from '../client/writeAndVerify';
+import { ConfigError, testWebServerConfig } from '../webServer/config';
 import { readApplicationLog } from './errorLog';
 import { readApplication, type Application } from './list';
 
@@ -66,8 +67,10 @@ export async function controlApplication(
       noEffect: msg(`applications.${command}.noEffect`, { name }),
     });
   } catch (error) {
-    throw command !== 'stop' && hasCode(error, 'rejected', 'no-effect')
-      ? await withLogLines(panel, id, error)
-      : error;
+    if (command === 'stop' || !hasCode(error, 'rejected', 'no-effect')) throw error;
+    // The panel's own test passes some broken configs, and the web server then stays as it was.
+    const mayBeConfig = error.code === 'no-effect' && (id === 'nginx' || id === 'httpd');
+    const test = mayBeConfig ? await testWebServerConfig(panel).catch(() => null) : null;
+    throw test?.fault ? new ConfigError(test.fault) : await withLogLines(panel, id, error);
   }
 }
