@@ -236,5 +236,11 @@ describe("the panel's records", () => {
     ];
     disk.write('/www/server/panel/class/public.py', model.join('\n'));
     expect(await startSteps(panel, ['rootPassword']).ended).toEqual(['clear']);
+
+    // The panel returns a value that it cannot decrypt as it is.
+    disk.write('/www/server/panel/class/public.py', model.join('\n').replace('clear', 'BT-0x:sealed'));
+    await expect(startSteps(panel, ['rootPassword']).ended).rejects.toMatchObject({
+      failure: { code: 'panelPassword' },
+    });
   });
 });

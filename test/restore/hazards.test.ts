@@ -36,6 +36,34 @@ onEachEngine((open, engine) => {
     expect(count() + afterSwap).toBe(inserts);
   });
 
+  test.each([
+    [
+      'a named key',
+      'add customer int, add constraint visitor foreign key (customer) references customers (id)',
+    ],
+    ['a named check', 'add page int, add constraint paged check (page > 0)'],
+    ['MyISAM', 'engine = MyISAM'],
+  ])('fires the trigger for every write on both sides of the swap, with %s', async (_name, change) => {
+    const shop = await open({
+      contents: `${SHOP} ${VISITS} alter table visits add stamp int, ${change};
+        create trigger stamped before insert on visits for each row set new.stamp = 1;`,
+    });
+    const layout = () =>
+      shop.mysql
+        .dump('--no-data', '--compact', 'shop')
+        .toString()
+        .replace(/ AUTO_INCREMENT=\d+/g, '');
+    const [before, backup] = [layout(), await shop.backUp()];
+    const unstamped = () => shop.sql('select sum(stamp is null) from visits');
+
+    const writers = await Promise.all([1, 2, 3].map(() => startWriter(shop)));
+    const { safetyCopy } = await shop.restore(backup.path);
+    for (const stop of writers) expect(await stop()).toMatchObject({ errors: '' });
+    expect([unstamped(), layout()]).toEqual(['0', before]);
+    await shop.restore(safetyCopy.path);
+    expect([unstamped(), layout()]).toEqual(['0', before]);
+  });
+
   test('gives up on tables that a transaction holds, with the site writing and its triggers firing', async () => {
     const shop = await open({
       contents: `${SHOP} ${VISITS} create trigger counted after insert on visits for each row insert into audit (what) values ('visit');`,

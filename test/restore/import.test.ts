@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { appendFileSync, existsSync, readdirSync } from 'node:fs';
+import { appendFileSync, chmodSync, existsSync, readdirSync, symlinkSync, unlinkSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { zipSync } from 'fflate';
 import { createTar } from 'nanotar';
@@ -38,6 +38,16 @@ function expectWorkingShop(shop: ShopServer) {
     select sum(gross) from orders; select status from information_schema.events where event_schema = 'shop'`);
   expect(answers.split('\n')).toEqual(['order 1,order 2,order 3', '60', '3', '39.60', 'ENABLED']);
   expect(definersOf(shop)).toBe('shop@localhost');
+}
+
+/** The real client, without the option that MySQL 5.5's lacks. */
+function useOldClient(shop: ShopServer) {
+  const programs = `${shop.mysql.engine.home}/bin`;
+  unlinkSync(shop.path('/www/server/mysql'));
+  const script = `#!/bin/bash
+    [[ $* == *--help ]] || exec ${programs}/mysql "\${@/binary-mode/not-in-this-release}"`;
+  chmodSync(shop.path(shop.write('/www/server/mysql/bin/mysql', script)), 0o755);
+  symlinkSync(`${programs}/mysqldump`, shop.path('/www/server/mysql/bin/mysqldump'));
 }
 
 onEachEngine((open, engine) => {
@@ -102,6 +112,27 @@ onEachEngine((open, engine) => {
     expect(shop.sql("select @@max_connections > 7, super_priv from mysql.user where user = 'shop'")).toBe(
       '1\tN',
     );
+  });
+
+  test("takes phpMyAdmin's stand-ins for views, and leaves out its own metadata", async () => {
+    const shop = await open({ contents: '' });
+    const view = (name: string, source: string) => `drop table if exists ${name};
+      create algorithm = undefined definer = root@localhost sql security definer view ${name} as select id from ${source};`;
+    const imported = await shop.import(`-- phpMyAdmin SQL Dump
+      start transaction; create table t (id int); insert into t values (1);
+      create table broken (\n); drop view if exists whole; create table if not exists whole (id int);
+      ${view('broken', 'gone')} ${view('whole', 't')}
+      use phpmyadmin; insert into pma__table_uiprefs values ('shop', 't'); commit;`);
+
+    expect(imported).toMatchObject({ way: 'swap', tables: 1, skippedObjects: ['broken'] });
+    expect(shop.sql('select * from whole')).toBe('1');
+  });
+
+  test.runIf(engine.isMariadb)("replaces the rows with those of a WordPress plugin's export", async () => {
+    const shop = await open({ contents: 'create table t (id int); insert into t values (1)' });
+    await shop.import(`/* DUPLICATOR-LITE (PHP BUILD MODE) */
+      create table if not exists t (id int); insert ignore into t values (2);`);
+    expect(shop.sql('select * from t')).toBe('2');
   });
 
   test.runIf(engine.isMariadb)('reads a file as what it is, whatever its name', async () => {
@@ -194,6 +225,43 @@ onEachEngine((open, engine) => {
       [],
     ]);
     shop.expectNoLeftovers();
+  });
+
+  test("runs none of a file's code as the login that creates its views and events", async () => {
+    const shop = await open({
+      contents: 'create database prod; create table prod.orders (id int); insert into prod.orders values (1)',
+    });
+    for (const use of [
+      "create view v as select repeat('a', f()) as a from (select f()) one where f()",
+      'create event e on schedule every f() hour do do 1',
+    ]) {
+      // Some engines refuse these, and others make them without calling the function.
+      await Promise.allSettled([
+        shop.import(`create table t (id int);\nDELIMITER //
+          create function f() returns int deterministic sql security invoker
+          begin delete from prod.orders; return 1; end// ${use}`),
+      ]);
+      expect(shop.sql('select id from prod.orders'), use).toBe('1');
+    }
+    shop.expectNoLeftovers();
+  });
+
+  test('loads every byte, and obeys no command, through a client without --binary-mode', async () => {
+    const shop = await open({ contents: '' });
+    useOldClient(shop);
+    await shop.import(sample('mysqldump57-rich.sql'));
+    expectWorkingShop(shop);
+
+    const value = `a\0b\r\n\\\\! c${'x'.repeat(1e5)}`;
+    await shop.import(`create table t (a longblob);\r\ninsert into t values ('${value}');`);
+    expect(shop.sql('select hex(left(a, 7)), length(a) from t')).toBe('6100620D0A5C21\t100009');
+
+    const marker = shop.path('/www/wwwroot/written');
+    for (const command of ['\nsystem', 'do 1 \\!', 'create view v as select 1 \\!']) {
+      const imported = shop.import(`create table t (id int); ${command} touch ${marker}\n`);
+      await expect(imported).rejects.toThrow(/syntax|backslash/);
+    }
+    expect(existsSync(marker)).toBe(false);
   });
 
   describe('a patch', () => {

@@ -3,6 +3,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { testPasswords } from '../../dev/testLogins';
 import { planRestore, planWarnings } from '../../src/panel/databases/jobs/plan';
 import { failure, onEachEngine, sample, SHOP, type ShopServer } from './shopServer';
+import { startWriter, VISITS } from './writer';
 
 /** Every character that an option file treats specially. */
 const PASSWORD = `${testPasswords.database} "#;\\`;
@@ -49,6 +50,27 @@ onEachEngine(
       shop.expectNoLeftovers();
     });
 
+    test('keeps a file to its database by reading it, where the login can make no account', async () => {
+      const shop = await openRemote(
+        'create table t (id int); create database shop_prod; create table shop_prod.orders (id int)',
+        'all on `shop%`.* to far',
+      );
+      const named = failure('reachesElsewhere', { name: 'shop_prod' });
+      for (const [text, refusal] of [
+        ['update t, shop_prod.orders o set o.id = 0', named],
+        ['alter table t rename to shop_prod.t', named],
+        ['create trigger g after insert on t for each row delete from shop_prod.orders', named],
+        ["prepare it from 'delete from shop_prod.orders'", failure('mayReachElsewhere')],
+        ['create procedure p() prepare it from @text;\ncall p()', failure('mayReachElsewhere', { line: 2 })],
+      ] as const) {
+        await expect(shop.inspect(text), text).rejects.toMatchObject(refusal);
+      }
+      await shop.import(
+        'use shop_prod; create table orders (id int); insert into shop_prod.orders values (1)',
+      );
+      expect(shop.sql('select count(*) from orders; select count(*) from shop_prod.orders')).toBe('1\n0');
+    });
+
     describe('with a login for that database alone', () => {
       test('says that the site will be down, and restores and undoes exactly', async () => {
         const shop = await openRemote();
@@ -69,6 +91,15 @@ onEachEngine(
         shop.expectNoLeftovers();
       });
 
+      test('has every write that the site made in the safety copy', async () => {
+        const shop = await openRemote(VISITS);
+        const stopWriter = await startWriter(shop);
+        const { safetyCopy } = await shop.import('create table t (id int)', { keepsOtherTables: false });
+        const { inserts } = await stopWriter();
+        await shop.restore(safetyCopy.path);
+        expect(shop.sql('select count(*) from visits')).toBe(`${inserts}`);
+      });
+
       test('imports beside the tables and triggers that it keeps', async () => {
         const shop = await openRemote('create table notes (id int)');
         await shop.import(sample('mysqldump80-rich-old-definer.sql'));
@@ -80,6 +111,18 @@ onEachEngine(
         });
         const answers = 'select count(*) from audit; select twice(count(*)) from big_orders';
         expect(shop.sql(`insert into orders (customer_id, total) values (1, 8); ${answers}`)).toBe('3\n4');
+      });
+
+      test('leaves the keys of kept tables, and of other databases, leading to the new table', async () => {
+        const child = '(id int, foreign key (id) references shop.people (id))';
+        const shop = await openRemote(`create table people (id int primary key); create table notes ${child};
+          create database crm; create table crm.calls ${child}`);
+        await shop.import('create table people (id int primary key); insert into people values (1)');
+        for (const table of ['notes', 'crm.calls']) {
+          expect(shop.sql(`insert into ${table} values (1); show create table ${table}`)).toContain(
+            '`people`',
+          );
+        }
       });
 
       test('rolls back when the file fails, although root defined the views and triggers', async () => {

@@ -81,9 +81,13 @@ def decrypt(job: Job, table: str, row: Json) -> Json:
     finished = run_program(job, argv, timeout=30, check=False, cwd=job.folders.panel, env={'PYTHONUTF8': '1'})
     try:
         clear = json.loads(finished.stdout.splitlines()[-1])
-        return {**row, **{name: clear[name] for name in hidden}}
+        passwords = {name: clear[name] for name in hidden}
     except (LookupError, TypeError, ValueError):
         raise JobError('panelPassword')
+    # The panel hands back what it could not decrypt.
+    if any(passwords[name] == row[name] for name in hidden):
+        raise JobError('panelPassword')
+    return {**row, **passwords}
 
 
 def _conditions(where: Json) -> str:

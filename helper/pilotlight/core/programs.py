@@ -75,15 +75,6 @@ def run_program(
     return finished
 
 
-def secret_pipe(job: Job, secret: bytes) -> int:
-    """A descriptor from which a program reads up to 64 KB once: use `pass_fds`, and name it /dev/fd/N."""
-    reader, writer = os.pipe()
-    job.cleanup.callback(os.close, reader)
-    with open(writer, 'wb') as file:
-        file.write(secret)
-    return reader
-
-
 def _stop(process: 'subprocess.Popen[bytes]') -> None:
     process.kill()
     process.wait()

@@ -7,6 +7,7 @@ from pilotlight.core.errors import JobError, Json
 from pilotlight.mysql import catalog
 from pilotlight.mysql.carry_over import Before, Loaded, carry_over
 from pilotlight.mysql.database import Database
+from pilotlight.mysql.detour import prepare_detour
 from pilotlight.mysql.foreign_keys import refuse_outside_references
 from pilotlight.mysql.loader import Loader
 from pilotlight.mysql.objects import read_objects
@@ -129,11 +130,14 @@ class BySwap(Restoration):
 
         collation = catalog.read_collation(server, live)
         damaged = [table.name for table in leaving if not table.engine and not self.copy_path]
+        outgoing = [table.name for table in leaving if table.name not in damaged]
+        new_with_triggers = {one.table for one in outcome.objects} & {*incoming}
+        old_with_triggers = {one.table for one in before.objects} & {*outgoing}
         plan = Plan(
             live=live,
             scratch=self._scratch,
             aside=self._aside,
-            outgoing=[table.name for table in leaving if table.name not in damaged],
+            outgoing=outgoing,
             incoming=incoming,
             kept=sorted(kept),
             damaged=damaged,
@@ -142,6 +146,7 @@ class BySwap(Restoration):
             old_objects=before.objects,
             new_objects=outcome.objects,
             keys=rehearsal.keys,
+            detour=prepare_detour(server, live, self._scratch, new_with_triggers, old_with_triggers),
         )
         report = {
             **outcome.report,

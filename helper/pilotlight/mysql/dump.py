@@ -10,6 +10,7 @@ from pilotlight.core.job import Job
 from pilotlight.core.paths import open_folder
 from pilotlight.core.staging import stage
 from pilotlight.mysql import catalog
+from pilotlight.mysql.aliases import Aliases, with_real_names
 from pilotlight.mysql.catalog import Table
 from pilotlight.mysql.database import Database
 from pilotlight.mysql.login import start_client
@@ -42,6 +43,7 @@ class Holdings(NamedTuple):
     # By the database in which they are now.
     tables: Dict[str, List[Table]]
     objects: List[StoredObject]
+    aliases: Aliases = {}
 
     @property
     def data_bytes(self) -> int:
@@ -92,7 +94,8 @@ def _sql(job: Job, database: Database, holdings: Holdings) -> Iterator[bytes]:
         for has_snapshots, option in ((False, '--lock-tables'), (True, '--single-transaction')):
             group = [table for table in tables if table.has_snapshots == has_snapshots]
             if group:
-                yield from _tables_sql(job, database, schema, group, option)
+                sql = _tables_sql(job, database, schema, group, option)
+                yield from with_real_names(sql, holdings.aliases) if holdings.aliases else sql
     for one in in_creation_order([one for one in holdings.objects if not one.is_hidden]):
         yield os.fsencode(_object_sql(one))
     yield f'\n{TRAILER}\n'.encode()
@@ -122,6 +125,6 @@ def _tables_sql(
 
 
 def _object_sql(one: StoredObject) -> str:
-    removal = '' if one.kind == 'VIEW' else f'{one.removal};\n'
+    removal = '' if one.kind == 'VIEW' else f'{one.removal()};\n'
     creation = f'DELIMITER ;;\n{one.replacing().sql}\n;;\nDELIMITER ;'
     return f'\n{removal}{one.context};\n{creation}\nSET NAMES utf8mb4;\n'

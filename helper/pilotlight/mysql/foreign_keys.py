@@ -20,15 +20,21 @@ class ForeignKey(NamedTuple):
 
     def addition(self, database: str) -> str:
         """Adds it with both of its tables in this database."""
-        columns, parent_columns = (', '.join(map(quote_name, names)) for names in self[-2:])
-        return (
-            f'ALTER TABLE {quote_name(database, self.table)} ADD CONSTRAINT {quote_name(self.name)}'
-            f' FOREIGN KEY ({columns})'
-            f' REFERENCES {quote_name(database, self.parent)} ({parent_columns}){self.rules}'
-        )
+        return f'ALTER TABLE {quote_name(database, self.table)} {self.clause(database)}'
 
     def removal(self, database: str) -> str:
         return f'ALTER TABLE {quote_name(database, self.table)} DROP FOREIGN KEY {quote_name(self.name)}'
+
+    def replacement(self, database: str, other: 'ForeignKey') -> str:
+        """In one statement, for which the other needs a different name."""
+        return f'{self.removal(database)}, {other.clause(other.parent_database)}'
+
+    def clause(self, parent_database: str) -> str:
+        columns, parent_columns = (', '.join(map(quote_name, names)) for names in self[-2:])
+        return (
+            f'ADD CONSTRAINT {quote_name(self.name)} FOREIGN KEY ({columns})'
+            f' REFERENCES {quote_name(parent_database, self.parent)} ({parent_columns}){self.rules}'
+        )
 
 
 def read_foreign_keys(server: Server, database: str) -> List[ForeignKey]:

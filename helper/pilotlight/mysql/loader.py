@@ -6,7 +6,7 @@ from typing import Deque, Dict, Iterator, List, Set, Tuple
 
 from pilotlight.core.errors import JobError
 from pilotlight.core.job import Job
-from pilotlight.mysql import objects
+from pilotlight.mysql import objects, old_client
 from pilotlight.mysql.accounts import LoadAccount
 from pilotlight.mysql.objects import StoredObject, use
 from pilotlight.mysql.server import NO_TIME_LIMITS, PLAIN_CONTEXT, worker_setup
@@ -72,6 +72,7 @@ class Loader:
         account = LoadAccount(self._server, self._token)
         login = account.create(self._into, refers_elsewhere=not self._file.is_import)
         self._account = account.name if login else self._server.account
+        self._file.is_confined &= bool(login)
         # Strict, so that text in the wrong encoding is an error and not question marks.
         modes = {'STRICT_TRANS_TABLES', *self._server.variables['sql_mode'].split(',')} - UNWANTED_MODES
         settings = f"SET sql_mode = '{','.join(sorted(modes))}', autocommit = 1, lock_wait_timeout = 10"
@@ -81,7 +82,7 @@ class Loader:
             f'{settings}, {NO_TIME_LIMITS}',
             'SET NAMES utf8mb4',
         ]
-        return Session(self._job, login or self._server.login, setup, runs_a_file=True)
+        return Session(self._job, login or self._server.login, setup)
 
     def _feed(self, session: Session, step: str, is_patch: bool) -> None:
         if not is_patch:
@@ -95,7 +96,13 @@ class Loader:
                 self._run_for_file(session, adapted, is_patch)
             else:
                 self._recent.append((session.line, statement.line, statement.text[:EXCERPT_BYTES]))
-                session.send(statement.text, self._limited(statement))
+                self._send(session, statement)
+
+    def _send(self, session: Session, statement: Statement) -> None:
+        if self._server.has_old_client():
+            old_client.send_unread(session, statement.text, statement.rest and self._limited(statement))
+        else:
+            session.send(statement.text, self._limited(statement))
 
     def _limited(self, statement: Statement) -> Iterator[bytes]:
         """The server would only hang up."""
@@ -124,12 +131,12 @@ class Loader:
     def _remove(self, removal: Removal) -> None:
         names = [name for name in removal.names if key_of(removal.kind, name) not in self.protected]
         if names:
-            self._server.change(use(self._into), removal._replace(names=names).sql)
+            self._server.change(removal._replace(names=names).sql(self._into))
 
     def _define(self, definition: Definition, context: List[str], is_patch: bool) -> None:
         self._set_owner(definition)
         one = StoredObject(definition.kind, definition.name, '', '', *context).edited(definition)
-        if self._file.is_import and ';' in one.sql:
+        if self._file.is_import and (';' in one.sql or '\\' in one.sql):
             self._require_single_statement(one)
         if one.key in self.protected:
             self.withheld[one.key] = one

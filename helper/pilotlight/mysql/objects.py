@@ -5,6 +5,7 @@ from typing import Dict, Iterable, List, NamedTuple, Set
 
 from pilotlight.core.errors import JobError
 from pilotlight.core.job import Job
+from pilotlight.mysql.old_client import refuse_commands
 from pilotlight.mysql.server import PLAIN_CONTEXT, Server
 from pilotlight.mysql.session import charset_switch, patiently
 from pilotlight.sql.definition import Definition, Key, key_of, parse_definition
@@ -49,9 +50,8 @@ class StoredObject(NamedTuple):
             f" sql_mode = '{self.sql_mode}', time_zone = '{self.time_zone}'"
         )
 
-    @property
-    def removal(self) -> str:
-        return f'DROP {self.kind} IF EXISTS {quote_name(self.name)}'
+    def removal(self, *database: str) -> str:
+        return f'DROP {self.kind} IF EXISTS {quote_name(*database, self.name)}'
 
     def replacing(self) -> 'StoredObject':
         """A view is never dropped to be made again: one that has lost its table could not be."""
@@ -78,6 +78,10 @@ class Change(NamedTuple):
     target: StoredObject
     is_drop: bool
     statements: List[str]
+
+
+def statements_of(changes: Iterable[Change]) -> List[str]:
+    return [statement for change in changes for statement in change.statements]
 
 
 def list_objects(server: Server, database: str) -> List[List[str]]:
@@ -141,7 +145,10 @@ def in_creation_order(objects: List[StoredObject]) -> List[StoredObject]:
 
 def creation(server: Server, one: StoredObject) -> List[str]:
     statements = [one.context, one.sql if server.can_set_definers else one.with_definer(server.account).sql]
-    if dialect_of(one.charset, one.sql_mode).is_double_byte:
+    dialect = dialect_of(one.charset, one.sql_mode)
+    if server.has_old_client():
+        refuse_commands(one.name, one.sql, dialect)
+    if dialect.is_double_byte:
         statements = [charset_switch(one.charset), *statements, charset_switch('utf8mb4')]
     return [*statements, PLAIN_CONTEXT]
 
@@ -155,7 +162,7 @@ def plan_changes(
     drops = [one for one in current if one.key not in (asked if one.kind == 'VIEW' else right)]
     missing = in_creation_order([one for one in wanted if one.key not in right])
     return [
-        *(Change(one, True, [one.removal]) for one in drops),
+        *(Change(one, True, [one.removal(database)]) for one in drops),
         *(Change(one, False, creation(server, one.replacing())) for one in missing),
     ]
 

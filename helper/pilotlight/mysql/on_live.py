@@ -6,7 +6,7 @@ from typing import Optional
 
 from pilotlight.core.errors import Json, describe
 from pilotlight.mysql.accounts import Definers
-from pilotlight.mysql.dump import write_dump
+from pilotlight.mysql.dump import read_holdings, write_dump
 from pilotlight.mysql.loader import Loader
 from pilotlight.mysql.objects import StoredObject, read_objects, reconcile
 from pilotlight.mysql.restoration import Restoration, blaming_safety_copy
@@ -20,9 +20,6 @@ class OnLive(Restoration):
         contents = self._file.survey()
         holdings, self._watch = self.check_ahead(contents.sql_bytes)
         self.require_rights(holdings.objects if self.request['way'] == 'inPlace' else [], contents.objects)
-        if self.copy_path:
-            with blaming_safety_copy():
-                write_dump(self.job, self.database, holdings, self.copy_path, 'saving')
 
     def apply(self) -> None:
         self.note()
@@ -65,6 +62,12 @@ class OnLive(Restoration):
 
 class Patch(OnLive):
     """Is not rolled back when it fails, since that would erase the site's newer writes."""
+
+    def stage(self) -> None:
+        super().stage()
+        if self.copy_path:
+            with blaming_safety_copy():
+                write_dump(self.job, self.database, read_holdings(self.database), self.copy_path, 'saving')
 
     def run_file(self) -> Json:
         Loader(self.job, self._file, self.database.name, self.token).run(self._watch, is_patch=True)

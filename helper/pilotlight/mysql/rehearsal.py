@@ -32,7 +32,7 @@ class Rehearsal:
         loader.create_waiting_views()
         objects = [one for one in loader.read_scratch_objects() if one.key not in borrowed]
 
-        triggers = [one.removal for one in objects if one.table]
+        triggers = [one.removal(scratch) for one in objects if one.table]
         query(use(scratch), *triggers, *(f'DROP TABLE {name}' for name in twins))
         return objects
 

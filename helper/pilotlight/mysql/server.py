@@ -3,11 +3,12 @@
 import re
 from contextlib import suppress
 from functools import lru_cache
-from typing import Dict, List
+from typing import Dict, List, Optional, Set
 
 from pilotlight.core.errors import JobError
 from pilotlight.core.job import Job
 from pilotlight.mysql.login import Login
+from pilotlight.mysql.old_client import is_old_client
 from pilotlight.mysql.session import MysqlError, Rows, Session, Sql, patiently
 from pilotlight.sql.dialect import quote_account, quote_text
 from pilotlight.sql.engine import Engine
@@ -33,6 +34,7 @@ VARIABLES = (
     'max_allowed_packet',
     'lower_case_table_names',
     'partial_revokes',
+    'enforce_gtid_consistency',
     'read_only',
 )
 ADMINISTRATOR_RIGHTS = {'ALL PRIVILEGES', 'SUPER'}
@@ -42,6 +44,7 @@ DEFINER_RIGHTS = {*ADMINISTRATOR_RIGHTS, 'SET USER', 'SET_USER_ID', 'SET_ANY_DEF
 class Server:
     def __init__(self, job: Job, login: Login) -> None:
         self._job = job
+        self._has_old_client: Optional[bool] = None
         self.login = login
         self.query = Session(job, login, SETUP).query
         rows = self.query(f'SHOW GLOBAL VARIABLES WHERE variable_name IN {VARIABLES}')
@@ -56,8 +59,15 @@ class Server:
         self.client_host = client.rpartition('@')[2]
         granted = ','.join(re.findall(r'^GRANT (.*?) ON \*\.\* ', '\n'.join(row[0] for row in grants), re.M))
         rights = {right.strip() for right in granted.split(',')}
+        can_grant = any('WITH GRANT OPTION' in row[0] for row in grants)
+        self.can_make_accounts = can_grant and bool(rights & {'ALL PRIVILEGES', 'CREATE USER'})
         self.can_set_definers = bool(rights & DEFINER_RIGHTS)
         self.can_create_triggers = not self.restricts_functions or bool(rights & ADMINISTRATOR_RIGHTS)
+
+    def has_old_client(self) -> bool:
+        if self._has_old_client is None:
+            self._has_old_client = is_old_client(self._job, self.login)
+        return self._has_old_client
 
     def is_on(self, variable: str) -> bool:
         return self.variables.get(variable) == 'ON'
@@ -87,6 +97,9 @@ class Server:
         return Engine(
             self.version, self.is_mariadb, collations, knows_mode, self.restricts_functions, lowers_names
         )
+
+    def visible_databases(self) -> Set[str]:
+        return {row[0] for row in self.query('SELECT schema_name FROM information_schema.schemata')}
 
     def is_replica(self) -> bool:
         """A login that may not see the replication's status can still see that the server is read-only."""

@@ -44,7 +44,7 @@ class MysqlError(JobError):
 class Session:
     """The client ends at its first error, and leaves the rest unsent. The next query connects anew."""
 
-    def __init__(self, job: Job, login: Login, setup: Sequence[Sql], runs_a_file: bool = False) -> None:
+    def __init__(self, job: Job, login: Login, setup: Sequence[Sql]) -> None:
         # Called while waiting for the server. It may raise.
         self.on_wait: Callable[[], None] = lambda: None
         # The client's number for the line on which the next statement starts.
@@ -52,8 +52,6 @@ class Session:
         self._job = job
         self._login = login
         self._setup = setup
-        # This turns off the client's own commands, such as `system`. MySQL 5.5 lacks it.
-        self._mode = '--binary-mode' if runs_a_file else '--loose-binary-mode'
         # No file can hold it, so the client splits statements exactly where we do.
         self._mark = os.urandom(6).hex().encode()
         self._process: Optional['subprocess.Popen[bytes]'] = None
@@ -113,7 +111,8 @@ class Session:
             self._job,
             self._login,
             'mysql',
-            self._mode,
+            # This turns off the client's own commands, such as `system`. MySQL 5.5 lacks it.
+            '--loose-binary-mode',
             '--batch',
             '--skip-column-names',
             '--unbuffered',

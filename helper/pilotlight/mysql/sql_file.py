@@ -11,6 +11,7 @@ from pilotlight.mysql.database import Database
 from pilotlight.mysql.safety_copies import first_release_folder
 from pilotlight.sql.adapter import Adapted, Adapter
 from pilotlight.sql.contents import Contents
+from pilotlight.sql.reach import ReachCheck
 from pilotlight.sql.source import Source
 
 
@@ -27,6 +28,8 @@ class SqlFile:
         self.engine = database.server.read_engine()
         # Whole once the statements have been read.
         self.contents = Contents(database.name)
+        # Whether it runs, triggers and routines too, as accounts with rights to this database alone.
+        self.is_confined = database.server.can_make_accounts and database.server.can_set_definers
         self._job = job
         self._must_be_complete = must_be_complete
         self._is_first_release_copy = os.path.dirname(path) == first_release_folder(job, database.row)
@@ -47,7 +50,10 @@ class SqlFile:
         adapter = Adapter(self.engine, self.database.name, into, is_patch)
         contents = self.contents = adapter.contents
         self.source.on_read = lambda position: self._job.progress(step, position, self.source.size)
+        reach = self._reach_check(into)
         for adapted in adapter.adapt(self.source):
+            if reach:
+                reach.check(adapted)
             if adapted.definition:
                 stated = adapted.definition.definer()
                 chosen = self.definers.choose(stated)
@@ -64,6 +70,13 @@ class SqlFile:
         for _ in self.statements(self.database.name, step, is_patch=True):
             pass
         return self.contents
+
+    def _reach_check(self, into: str) -> Optional[ReachCheck]:
+        if self.is_confined or not self.is_import:
+            return None
+        harmless = {self.database.name, into, 'information_schema', 'performance_schema'}
+        others = self.database.server.visible_databases() - harmless
+        return ReachCheck(others) if others else None
 
 
 def _plain(account: str) -> str:

@@ -5,8 +5,10 @@ from typing import Iterable, List, NamedTuple
 from pilotlight.core.errors import JobError, Json
 from pilotlight.core.job import Job
 from pilotlight.mysql import catalog
+from pilotlight.mysql.aliases import Aliases, Move, Place, renaming
+from pilotlight.mysql.detour import Detour
 from pilotlight.mysql.foreign_keys import ForeignKey, read_foreign_keys
-from pilotlight.mysql.objects import Change, StoredObject, plan_changes, reconcile, use
+from pilotlight.mysql.objects import Change, StoredObject, plan_changes, reconcile, statements_of, use
 from pilotlight.mysql.server import SETUP, Server, worker_setup
 from pilotlight.mysql.session import MysqlError, Session, patiently
 from pilotlight.sql.dialect import quote_name, quote_text
@@ -30,6 +32,7 @@ class Plan(NamedTuple):
     new_objects: List[StoredObject]
     # Those between a kept table and an incoming one.
     keys: List[ForeignKey]
+    detour: Detour
 
 
 def read_plan(stored: Json) -> Plan:
@@ -38,6 +41,7 @@ def read_plan(stored: Json) -> Plan:
         old_objects=[StoredObject(*one) for one in plan.old_objects],
         new_objects=[StoredObject(*one) for one in plan.new_objects],
         keys=[ForeignKey(*key) for key in plan.keys],
+        detour=Detour(*plan.detour),
     )
 
 
@@ -62,10 +66,11 @@ class Swap:
         if not catalog.find_collation(self._server, plan.live):
             return []
         # Before MySQL 8, a crash of the server can stop a rename halfway.
-        self._server.change(*_rename(self._remaining_moves()))
+        self._server.change(*renaming(self._remaining_moves()))
+        self._repair_sequence_defaults()
+        plan.detour.finish(self._job, self._server, plan.aside, plan.new_objects)
         refused = reconcile(self._job, self._server, plan.live, plan.new_objects)
         self._repair_keys()
-        self._repair_sequence_defaults()
         return [one.name for one in refused]
 
     def put_back(self) -> None:
@@ -76,6 +81,7 @@ class Swap:
         if collation != plan.old_collation:
             self._server.change(catalog.collation_change(plan.live, plan.old_collation))
         refused = reconcile(self._job, self._server, plan.live, plan.old_objects)
+        plan.detour.turn_back(self._server)
         if refused:
             raise JobError('lacksRights', names=[one.name for one in refused])
 
@@ -99,11 +105,11 @@ class Swap:
         # A table cannot take its triggers to another database.
         leaving = [one for one in plan.old_objects if one.table and one.table not in plan.kept]
         staying = [one for one in plan.old_objects if one not in leaving]
+        dropped = [one for one in leaving if one.table in {*plan.outgoing} - {*plan.detour.departing}]
+        wanted = [one for one in plan.new_objects if one.table not in plan.detour.arriving]
         return [
-            *plan_changes(
-                self._server, plan.live, [one for one in leaving if one.table in plan.outgoing], []
-            ),
-            *plan_changes(self._server, plan.live, staying, plan.new_objects),
+            *plan_changes(self._server, plan.live, dropped, []),
+            *plan_changes(self._server, plan.live, staying, wanted),
         ]
 
     def _is_in_the_way(self, change: Change) -> bool:
@@ -114,7 +120,8 @@ class Swap:
     def _preparations(self, changes: List[Change]) -> List[str]:
         """What must precede the rename, and cannot run under the lock."""
         plan = self._plan
-        statements = _statements(filter(self._is_in_the_way, changes))
+        statements = plan.detour.enter(self._server, plan.new_objects)
+        statements += statements_of(filter(self._is_in_the_way, changes))
         if plan.new_collation != plan.old_collation:
             statements.append(catalog.collation_change(plan.live, plan.new_collation))
         return statements
@@ -124,16 +131,19 @@ class Swap:
         plan, server = self._plan, self._server
         related = {table for key in plan.keys for table in (key.table, key.parent)} & {*plan.kept}
         names = {plan.live: {*plan.outgoing, *related}}
-        # Only MySQL 8 renames under a lock, and it takes half as long again.
-        has_triggers = any(one.table for one in [*plan.old_objects, *plan.new_objects])
+        # Only MySQL 8 renames under a lock. That takes half as long again, so the detour is preferred.
+        has_triggers = not (plan.detour.arriving or plan.detour.departing) and any(
+            one.table and one.table not in plan.kept for one in [*plan.old_objects, *plan.new_objects]
+        )
         if has_triggers and server.version >= 80013 and not server.is_mariadb and not plan.damaged:
             names[plan.scratch] = {*plan.incoming}
         # With GTID on, MySQL refuses to lock InnoDB and MyISAM tables together.
+        can_mix = not server.is_on('enforce_gtid_consistency')
         lockable = [
             quote_name(database, table.name)
             for database in names
             for table in catalog.read_tables(server, database).values()
-            if table.name in names[database] and table.has_snapshots
+            if table.name in names[database] and table.engine and (can_mix or table.has_snapshots)
         ]
         try:
             session.query(*_lock(lockable), timeout=LOCK_SECONDS)
@@ -148,34 +158,38 @@ class Swap:
         plan = self._plan
         left = [change for change in changes if not self._is_in_the_way(change)]
         new_triggers = [change for change in left if change.target.table and not change.is_drop]
-        rename = _rename(self._moves(plan.outgoing, plan.incoming))
+        keys = [key for key in plan.keys if key.name not in plan.detour.keys]
+        rename = renaming(self._moves(plan.outgoing, plan.incoming))
         if not renames_under_lock:
             drops = [f'DROP TABLE IF EXISTS {quote_name(table)}' for table in plan.damaged]
             lock = _lock({quote_name(change.target.table) for change in new_triggers})
             rename = ['UNLOCK TABLES', *drops, *rename, *lock]
         return [
-            *_statements(change for change in left if change.target.table and change.is_drop),
+            *statements_of(change for change in left if change.target.table and change.is_drop),
             *rename,
-            *_statements(new_triggers),
+            *statements_of(new_triggers),
             'UNLOCK TABLES',
-            *(edit(plan.live) for key in plan.keys for edit in (key.removal, key.addition)),
-            *_statements(change for change in left if not change.target.table),
+            *(edit(plan.live) for key in keys for edit in (key.removal, key.addition)),
+            *statements_of(change for change in left if not change.target.table),
         ]
 
-    def _moves(self, outgoing: Iterable[str], incoming: Iterable[str]) -> List[str]:
-        live, scratch, aside = self._plan[:3]
+    def _moves(self, outgoing: Iterable[str], incoming: Iterable[str]) -> List[Move]:
+        (live, scratch, aside), detour = self._plan[:3], self._plan.detour
+
+        def place(table: str, database: str, aliases: Aliases) -> Place:
+            return (live, aliases[table]) if table in aliases else (database, table)
+
         return [
-            *(f'{quote_name(live, table)} TO {quote_name(aside, table)}' for table in outgoing),
-            *(f'{quote_name(scratch, table)} TO {quote_name(live, table)}' for table in incoming),
+            *(((live, table), place(table, aside, detour.departing)) for table in outgoing),
+            *((place(table, scratch, detour.arriving), (live, table)) for table in incoming),
         ]
 
-    def _remaining_moves(self) -> List[str]:
-        set_aside, waiting = (
-            catalog.read_tables(self._server, name) for name in (self._plan.aside, self._plan.scratch)
-        )
+    def _remaining_moves(self) -> List[Move]:
+        plan, detour = self._plan, self._plan.detour
+        live, scratch, aside = (catalog.read_tables(self._server, name) for name in plan[:3])
         return self._moves(
-            [table for table in self._plan.outgoing if table not in set_aside],
-            [table for table in self._plan.incoming if table in waiting],
+            [name for name in plan.outgoing if name not in aside and detour.departing.get(name) not in live],
+            [name for name in plan.incoming if name in scratch or detour.arriving.get(name) in live],
         )
 
     def _repair_keys(self) -> None:
@@ -205,14 +219,6 @@ class Swap:
             )
 
 
-def _statements(changes: Iterable[Change]) -> List[str]:
-    return [statement for change in changes for statement in change.statements]
-
-
 def _lock(tables: Iterable[str]) -> List[str]:
     locks = ', '.join(f'{table} WRITE' for table in tables)
     return [f'LOCK TABLES {locks}'] if locks else []
-
-
-def _rename(moves: List[str]) -> List[str]:
-    return ['RENAME TABLE ' + ', '.join(moves)] if moves else []

@@ -51,6 +51,7 @@ class Adapter:
         self._dialect = Dialect()
         self._columns: Dict[str, generated.Columns] = {}
         self._insert: Optional[InsertHead] = None
+        self._is_in_metadata = False
 
     def adapt(self, source: Source) -> Iterator[Adapted]:
         contents = self.contents
@@ -80,7 +81,7 @@ class Adapter:
             return self._adapt_insert(statement, self._insert)
         self._insert = None
         tokens = Tokens(statement.text, self._dialect, self._engine.runs_comment)
-        if not tokens.words or not self._confine(tokens):
+        if not tokens.words or self._is_phpmyadmin_extra(tokens) or not self._confine(tokens):
             return None
         if tokens.word(0) == 'DROP' and tokens.word(1) in KINDS:
             return Adapted(statement, tokens.dialect, removal=self._read_removal(tokens))
@@ -111,6 +112,16 @@ class Adapter:
         if head.generated_places and not statement.rest:
             rows = generated.with_defaults(rows, self._dialect, head.generated_places)
         return Adapted(statement._replace(text=head.adapted + rows), self._dialect)
+
+    def _is_phpmyadmin_extra(self, tokens: Tokens) -> bool:
+        """It writes a table without columns for a broken view, and can add rows for its own database."""
+        if self.contents.tool != 'phpMyAdmin':
+            return False
+        if ABOUT_DATABASE.match(' '.join(tokens.words[:4])):
+            is_switch = tokens.word(0) == 'USE' and bool(self.contents.tables)
+            self._is_in_metadata = is_switch and tokens.value(1) == 'phpmyadmin'
+        is_empty_table = tokens.words[:2] + tokens.words[-2:] == ['CREATE', 'TABLE', '(', ')']
+        return is_empty_table or self._is_in_metadata
 
     def _confine(self, tokens: Tokens) -> bool:
         """Takes out what reaches beyond one database. False if that is the whole statement."""

@@ -19,6 +19,8 @@ TOOLS = {
     'Navicat': r'/\*\s*Navicat ',
     'SQLyog': r'/\*\s*SQLyog ',
     'Sequel Ace': r'# Sequel (Pro|Ace) SQL dump',
+    'WordPress': r'# WordPress MySQL database ',
+    'Duplicator': r'/\* DUPLICATOR[- ]',
 }
 TOOLS_WITH_TRAILER = ('Pilotlight', 'mysqldump')
 SOURCE_NAME = re.compile(

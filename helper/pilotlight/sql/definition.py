@@ -49,10 +49,9 @@ class Removal(NamedTuple):
     names: List[str]
     if_exists: bool
 
-    @property
-    def sql(self) -> str:
-        """Written anew, so that nothing else can come along with it."""
-        names = ', '.join(map(quote_name, self.names))
+    def sql(self, database: str) -> str:
+        """Written anew, so nothing comes along. A bare name could mean a function of the whole server's."""
+        names = ', '.join(quote_name(database, name) for name in self.names)
         return f'DROP {self.kind} IF EXISTS {names}' if self.if_exists else f'DROP {self.kind} {names}'
 
 
@@ -75,6 +74,11 @@ class Definition:
             rename = self.tokens.find(self.body_at, 'RENAME', 'DO')
             places.append(rename + 2 if self.tokens.word(rename) == 'RENAME' else None)
         return [at for at in places if at]
+
+    def rename(self, *names: str) -> None:
+        """Takes its own name, and then its table's."""
+        for at, name in zip(self.placed_names(), names):
+            self.tokens.replace(self.tokens.last_part(at), quote_name(name))
 
     def mentions(self) -> Set[str]:
         """Every word of the body that could name a table or another object, in lower case."""

@@ -75,6 +75,12 @@ export const databaseJobs = {
     severalFiles: 'This archive contains several SQL files: {{names}}. Unpack it in Files, then import one.',
     severalDatabases:
       'This file contains several databases: {{names}}. Export the one that you need by itself.',
+    reachesElsewhere:
+      'The statement at line {{line}} uses another database, {{name}}. A file may use only the database that it is imported into.',
+    mayReachElsewhere:
+      'The statement at line {{line}} runs dynamic SQL or writes a file, and this MySQL login cannot limit it to one database. Give the panel an administrator’s login for this MySQL server.',
+    oldClient:
+      'The MySQL 5.5 client would take a backslash in {{name}} for a command. Remove it from the file, or upgrade MySQL.',
     statementFailed: 'The statement at line {{line}} failed: {{reason}}\n{{statement}}',
     statementTooLarge:
       'The statement at line {{line}} is {{sizeBytes}}, and this server accepts {{limitBytes}}. Raise max_allowed_packet in the MySQL config.',

@@ -66,6 +66,10 @@ export const databaseJobs: Translation<typeof english> = {
     notSql: '这不是 SQL 文件：第 {{line}} 行不是语句的开头。',
     severalFiles: '此压缩包中有多个 SQL 文件：{{names}}。请先在“文件”中解压，再导入其中一个。',
     severalDatabases: '此文件包含多个数据库：{{names}}。请单独导出所需的那一个。',
+    reachesElsewhere: '第 {{line}} 行的语句用到了另一个数据库 {{name}}。文件只能使用要导入的数据库。',
+    mayReachElsewhere:
+      '第 {{line}} 行的语句会执行动态 SQL 或写入文件，而此 MySQL 账号无法将其限制在一个数据库内。请在面板中改用此 MySQL 服务器的管理员账号。',
+    oldClient: 'MySQL 5.5 客户端会把 {{name}} 中的反斜杠当作命令。请从文件中移除它，或升级 MySQL。',
     statementFailed: '第 {{line}} 行的语句失败：{{reason}}\n{{statement}}',
     statementTooLarge:
       '第 {{line}} 行的语句有 {{sizeBytes}}，而此服务器最多接受 {{limitBytes}}。请在 MySQL 配置中调大 max_allowed_packet。',
