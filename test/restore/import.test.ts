@@ -231,8 +231,10 @@ onEachEngine((open, engine) => {
     const shop = await open({
       contents: 'create database prod; create table prod.orders (id int); insert into prod.orders values (1)',
     });
+    const view = "view v as select repeat('a', f()) as a from (select f()) one where f()";
     for (const use of [
-      "create view v as select repeat('a', f()) as a from (select f()) one where f()",
+      `create ${view}`,
+      `create sql security invoker ${view}// alter function f sql security invoker`,
       'create event e on schedule every f() hour do do 1',
     ]) {
       // Some engines refuse these, and others make them without calling the function.

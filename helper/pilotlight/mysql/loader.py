@@ -46,6 +46,7 @@ class Loader:
         self._recent: Deque[Tuple[int, int, bytes]] = deque(maxlen=REMEMBERED_STATEMENTS)
         self._final_definers: Dict[Key, str] = {}
         self._enabled_events: Set[Key] = set()
+        self._earlier_invokers = objects.invoker_functions(self._server, into)
 
     def run(self, watch: SpaceWatch, step: str = 'loading', is_patch: bool = False) -> None:
         with self._connect() as session:
@@ -58,6 +59,7 @@ class Loader:
             except MysqlError as error:
                 failed = next((sent for sent in reversed(self._recent) if sent[0] <= error.line), None)
                 raise _statement_failed(error, *failed[1:]) if failed else error
+        self._override_invokers()
         self.create_waiting_views()
 
     def create_waiting_views(self) -> None:
@@ -136,6 +138,10 @@ class Loader:
     def _define(self, definition: Definition, context: List[str], is_patch: bool) -> None:
         self._set_owner(definition)
         one = StoredObject(definition.kind, definition.name, '', '', *context).edited(definition)
+        if one.kind == 'FUNCTION':
+            self._earlier_invokers.discard(one.name.lower())
+        elif one.kind in ('VIEW', 'EVENT'):
+            self._override_invokers()
         if self._file.is_import and (';' in one.sql or '\\' in one.sql):
             self._require_single_statement(one)
         if one.key in self.protected:
@@ -144,6 +150,12 @@ class Loader:
             self._create_view(one)
         else:
             self._create(one)
+
+    def _override_invokers(self) -> None:
+        """Asks the server, since a file can also make such a function by ALTER or PREPARE."""
+        if self._file.overrides_invokers:
+            for name in objects.invoker_functions(self._server, self._into) - self._earlier_invokers:
+                self._server.change(f'ALTER FUNCTION {quote_name(self._into, name)} SQL SECURITY DEFINER')
 
     def _set_owner(self, definition: Definition) -> None:
         """In the scratch database, objects run with the file's own rights and events do not fire."""

@@ -97,6 +97,14 @@ def list_objects(server: Server, database: str) -> List[List[str]]:
     )
 
 
+def invoker_functions(server: Server, database: str) -> Set[str]:
+    rows = server.query(
+        f'SELECT routine_name FROM information_schema.routines WHERE routine_schema = {quote_text(database)}'
+        " AND routine_type = 'FUNCTION' AND security_type = 'INVOKER'"
+    )
+    return {name.lower() for (name,) in rows}
+
+
 def count_kinds(kinds: Iterable[str]) -> Dict[str, int]:
     counts = {'views': 0, 'triggers': 0, 'routines': 0, 'events': 0}
     for kind in kinds:

@@ -46,6 +46,11 @@ class SqlFile:
         is_own = self.contents.tool == 'Pilotlight' or self._is_first_release_copy
         return not is_own and all(kind != 'TRIGGER' for kind, _ in self.contents.objects)
 
+    @property
+    def overrides_invokers(self) -> bool:
+        """These engines can call a view's functions as the administrator who only makes or reads the view."""
+        return self.is_import and self.is_confined and (self.engine.is_mariadb or self.engine.version < 50700)
+
     def statements(self, into: str, step: str, is_patch: bool = False) -> Iterator[Adapted]:
         adapter = Adapter(self.engine, self.database.name, into, is_patch)
         contents = self.contents = adapter.contents
@@ -59,6 +64,8 @@ class SqlFile:
                 chosen = self.definers.choose(stated)
                 if stated and chosen != stated:
                     contents.note_adaptation('definer', _plain(stated), _plain(chosen))
+                if self.overrides_invokers and adapted.definition.is_invoker_function():
+                    contents.note_adaptation('security', adapted.definition.name)
             yield adapted
         if self._must_be_complete and not contents.is_complete:
             raise JobError('fileIncomplete')

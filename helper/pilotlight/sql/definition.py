@@ -102,6 +102,9 @@ class Definition:
         edit = self.tokens.replace if self._definer else self.tokens.prepend
         edit(self._definer.start, f'DEFINER={account}')
 
+    def is_invoker_function(self) -> bool:
+        return self.kind == 'FUNCTION' and 'SQL SECURITY INVOKER' in ' '.join(self.tokens.words)
+
     def event_status(self) -> Optional[str]:
         word = self.tokens.word(self._status_at())
         return word if word in ('ENABLE', 'DISABLE') else 'ENABLE' if self.is_new else None

@@ -21,6 +21,7 @@ export const databaseJobs = {
     mode: 'SQL mode {{from}} is left out',
     setting: 'Server-wide {{from}} is left out',
     function: 'Function {{from}} is marked READS SQL DATA, for the binary log',
+    security: 'Function {{from}} runs as the database’s user, not as its caller',
     generated: 'Generated columns of {{from}} are calculated again',
   },
   lists: {

@@ -22,6 +22,7 @@ export const databaseJobs: Translation<typeof english> = {
     mode: '忽略 SQL 模式 {{from}}',
     setting: '忽略服务器级的 {{from}}',
     function: '为兼容二进制日志，函数 {{from}} 标记为 READS SQL DATA',
+    security: '函数 {{from}} 改为以数据库用户而非调用者的身份运行',
     generated: '重新计算 {{from}} 的生成列',
   },
   lists: {

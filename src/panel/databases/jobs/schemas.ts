@@ -25,7 +25,7 @@ export const waySchema = z.enum(['swap', 'inPlace', 'patch']);
 export type Way = z.infer<typeof waySchema>;
 
 export const adaptationSchema = z.object({
-  kind: z.enum(['database', 'definer', 'collation', 'mode', 'setting', 'function', 'generated']),
+  kind: z.enum(['database', 'definer', 'collation', 'mode', 'setting', 'function', 'security', 'generated']),
   from: z.string(),
   to: z.string().nullable(),
 });
