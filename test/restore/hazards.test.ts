@@ -101,6 +101,14 @@ onEachEngine((open, engine) => {
       expect(shop.state()).toBe(before);
     });
 
+    test('of a new table with triggers keep their names, and lead to the kept one', async () => {
+      const shop = await open({ contents: SHOP + NOTES });
+      const definition = shop.sql('show create table notes');
+      await shop.import(NOTES);
+      expect(shop.sql('show create table notes')).toBe(definition);
+      expect(shop.sql('insert into notes values (1); select @noted')).toBe('1');
+    });
+
     test('and views of the file lead to the kept tables', async () => {
       const shop = await open();
       await shop.import(`create table refunds (id int, foreign key (id) references orders (id));

@@ -1,4 +1,4 @@
-import { readdirSync, rmSync, statSync } from 'node:fs';
+import { readdirSync, rmSync, statSync, utimesSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { zipSync } from 'fflate';
 import { expect, test } from 'vitest';
@@ -52,6 +52,19 @@ onEachEngine((open, engine) => {
     );
     expect(restored).toMatchObject({ tables: 4, removedTables: [] });
     expect(statSync(shop.path(restored.safetyCopy.path)).mode & 0o777).toBe(0o600);
+  });
+
+  test('keeps every kind of key on tables with triggers', async () => {
+    await expectExactRoundTrip(
+      `create database prod; create table prod.items (id int primary key);
+      create table \`订单\` (id int primary key, up int, item int, again int,
+        constraint own foreign key (up) references \`订单\` (id) on delete set null,
+        constraint far foreign key (item) references prod.items (id) on update cascade,
+        foreign key (again) references \`订单\` (id));
+      create table line (id int, constraint whole foreign key (id) references \`订单\` (id) on delete cascade);
+      create trigger lined after insert on \`订单\` for each row insert into line values (new.id)`,
+      'insert into `订单` (id) values (1)',
+    );
   });
 
   test('takes any name for a database, table or column', async () => {
@@ -176,6 +189,18 @@ onEachEngine((open, engine) => {
     const path = shop.upload(shop.mysql.dump('shop', 'audit').toString().replace('-- Dump completed', '--'));
     const remedy = remedyFor(await shop.restore(path).catch((error) => error));
     expect(await shop.restore(path, { [remedy]: true })).toMatchObject({ tables: 1 });
+  });
+
+  test("asks before a panel's backup of chosen tables removes the others", async () => {
+    const shop = await open();
+    const path = shop.upload(shop.mysql.dump('shop', 'audit'));
+    const tomorrow = new Date(Date.now() + 24 * 3600_000);
+    utimesSync(shop.path(path), tomorrow, tomorrow);
+
+    const refusal = await shop.restore(path).catch((error) => error);
+    expect(refusal).toMatchObject(failure('partialBackup', { names: ['customers', 'orders'] }));
+    await shop.restore(path, { [remedyFor(refusal)]: true });
+    expect(shop.tables()).toEqual(['audit']);
   });
 
   test('replaces a damaged table once the user chooses to go without a safety copy', async () => {

@@ -63,6 +63,14 @@ def read_tables(server: Server, database: str) -> Dict[str, Table]:
     }
 
 
+def tables_older_than(server: Server, database: str, time: int) -> List[str]:
+    rows = server.query(
+        f'SELECT table_name FROM information_schema.tables WHERE table_schema = {quote_text(database)}'
+        f" AND table_type <> 'VIEW' AND create_time < FROM_UNIXTIME({time})"
+    )
+    return [name for (name,) in rows]
+
+
 def read_layouts(server: Server, database: str) -> Layouts:
     layouts: Layouts = {}
     for table, *column in server.query(

@@ -7,12 +7,16 @@ from pilotlight.core.errors import JobError
 from pilotlight.core.job import Job
 from pilotlight.core.paths import open_target
 from pilotlight.mysql.accounts import Definers
+from pilotlight.mysql.catalog import tables_older_than
 from pilotlight.mysql.database import Database
 from pilotlight.mysql.safety_copies import first_release_folder
 from pilotlight.sql.adapter import Adapted, Adapter
 from pilotlight.sql.contents import Contents
 from pilotlight.sql.reach import ReachCheck
 from pilotlight.sql.source import Source
+
+# A table made while a dump was running is older than its file, and yet not in it.
+DUMP_SECONDS = 3600
 
 
 class SqlFile:
@@ -43,8 +47,11 @@ class SqlFile:
     @property
     def says_nothing_of_triggers(self) -> bool:
         """Our own dumps hold every trigger. Another file may come from a tool that leaves them out."""
-        is_own = self.contents.tool == 'Pilotlight' or self._is_first_release_copy
-        return not is_own and all(kind != 'TRIGGER' for kind, _ in self.contents.objects)
+        return not self._is_own and all(kind != 'TRIGGER' for kind, _ in self.contents.objects)
+
+    @property
+    def _is_own(self) -> bool:
+        return self.contents.tool == 'Pilotlight' or self._is_first_release_copy
 
     @property
     def overrides_invokers(self) -> bool:
@@ -72,11 +79,20 @@ class SqlFile:
         # The panel can pack a file for each table. Any other set of files is several dumps, or has an order.
         if len(contents.files) > 1 and (contents.has_rival_files or contents.is_patch):
             raise JobError('severalFiles', names=contents.files[:20])
+        if self._must_be_complete and not self.is_import and not self._is_own:
+            self._refuse_partial_backup()
 
     def survey(self, step: str = 'checking') -> Contents:
         for _ in self.statements(self.database.name, step, is_patch=True):
             pass
         return self.contents
+
+    def _refuse_partial_backup(self) -> None:
+        """The panel can back up chosen tables, and restoring that would remove all the others."""
+        name, _, server = self.database
+        lacked = self.contents.lacked(tables_older_than(server, name, self.source.modified_at - DUMP_SECONDS))
+        if lacked:
+            raise JobError('partialBackup', names=sorted(lacked)[:20])
 
     def _reach_check(self, into: str) -> Optional[ReachCheck]:
         if self.is_confined or not self.is_import:

@@ -35,6 +35,7 @@ class Source:
         self._file = file
         found = os.fstat(file.fileno())
         self.size = found.st_size
+        self.modified_at = int(found.st_mtime)
         self.fingerprint = f'{found.st_ino}-{found.st_size}-{found.st_mtime_ns}'
         self.format = _format_of(os.pread(file.fileno(), 512, 0))
 

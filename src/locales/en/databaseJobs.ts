@@ -71,6 +71,8 @@ export const databaseJobs = {
     fileDamaged: 'The file is damaged or incomplete, and cannot be unpacked.',
     fileEncrypted: 'This zip has a password. Unpack it in Files, then import the SQL file.',
     fileIncomplete: 'The dump lacks its last line, so it may be incomplete.',
+    partialBackup:
+      'This backup seems to have only some of the tables. Restoring it would remove others, such as {{names}}. To keep them, import the backup’s file.',
     fileCut: 'The file is incomplete: a quote or comment in the statement at line {{line}} is never closed.',
     notSql: 'This is not an SQL file: line {{line}} does not start a statement.',
     severalFiles: 'This archive contains several SQL files: {{names}}. Unpack it in Files, then import one.',

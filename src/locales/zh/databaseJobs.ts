@@ -63,6 +63,8 @@ export const databaseJobs: Translation<typeof english> = {
     fileDamaged: '文件已损坏或不完整，无法解压。',
     fileEncrypted: '此 zip 有密码。请先在“文件”中解压，再导入其中的 SQL 文件。',
     fileIncomplete: '导出文件缺少最后一行，可能不完整。',
+    partialBackup:
+      '此备份似乎只包含部分表，恢复它会移除其他表，例如 {{names}}。如需保留这些表，请改为导入该备份文件。',
     fileCut: '文件不完整：第 {{line}} 行语句中的引号或注释没有闭合。',
     notSql: '这不是 SQL 文件：第 {{line}} 行不是语句的开头。',
     severalFiles: '此压缩包中有多个 SQL 文件：{{names}}。请先在“文件”中解压，再导入其中一个。',

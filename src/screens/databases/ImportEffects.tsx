@@ -11,14 +11,21 @@ import { printable } from '../../panel/helper';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 
-function Section({ title, tables, children }: { title: string; tables?: string[]; children?: ReactNode }) {
+interface SectionProps {
+  title: string;
+  tables?: string[];
+  namesAll?: boolean;
+  children?: ReactNode;
+}
+
+function Section({ title, tables, namesAll, children }: SectionProps) {
   return (
     <View style={styles.section}>
       <Text role="heading" strong tone="muted">
         {title}
       </Text>
       {tables && (
-        <Text mono variant="caption" numberOfLines={3}>
+        <Text mono variant="caption" numberOfLines={namesAll ? undefined : 3}>
           {printable(tables.join(', '))}
         </Text>
       )}
@@ -62,6 +69,7 @@ export function ImportEffects({ name, plan: { way, file }, keepsOtherTables, onK
         <Section
           title={t('databases.import.others', { name, count: otherTables.length })}
           tables={otherTables}
+          namesAll={!keepsOtherTables}
         >
           <Segments
             label={t('databases.import.othersLabel')}

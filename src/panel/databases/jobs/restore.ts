@@ -78,5 +78,6 @@ export const restoreDatabase = (panel: Panel, job: Job, request: RestoreRequest,
 /** The flag with which the user can choose to send the same request again. */
 export function remedyFor(error: unknown) {
   if (failedWith(error, 'safetyCopyFailed')) return 'skipsSafetyCopy';
-  return failedWith(error, 'fileIncomplete') ? 'acceptsIncomplete' : undefined;
+  const mayBeIncomplete = failedWith(error, 'fileIncomplete') || failedWith(error, 'partialBackup');
+  return mayBeIncomplete ? 'acceptsIncomplete' : undefined;
 }
