@@ -105,7 +105,13 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
   },
   wholeLine: { flexBasis: '100%', paddingBottom: 0 },
-  buttons: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    maxWidth: '100%',
+  },
   action: {
     flexShrink: 1,
     minHeight: TOUCH_TARGET,

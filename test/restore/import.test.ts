@@ -248,6 +248,14 @@ onEachEngine((open, engine) => {
     shop.expectNoLeftovers();
   });
 
+  test.skipIf(engine.isMariadb)("drops its own function, never the server's of that name", async () => {
+    const shop = await open({
+      contents: "create function service_release_locks returns int soname 'locking_service.so'",
+    });
+    await shop.import('drop function if exists service_release_locks');
+    expect(shop.sql('select name from mysql.func')).toBe('service_release_locks');
+  });
+
   test('loads every byte, and obeys no command, through a client without --binary-mode', async () => {
     const shop = await open({ contents: '' });
     useOldClient(shop);

@@ -22,8 +22,14 @@ export function ImportSources({ onPhone, onServerFile }: Props) {
   return (
     <>
       <Card flush>
-        <Row icon="cellphone-arrow-down" title={t('databases.import.fromPhone')} writes onPress={onPhone} />
-        <Row icon="server" title={t('databases.import.fromServer')} writes onPress={browse} />
+        <Row
+          icon="cellphone-arrow-down"
+          title={t('databases.import.fromPhone')}
+          wraps
+          writes
+          onPress={onPhone}
+        />
+        <Row icon="server" title={t('databases.import.fromServer')} wraps writes onPress={browse} />
       </Card>
       <Text tone="muted">{t('databases.import.formats')}</Text>
     </>
