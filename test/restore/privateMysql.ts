@@ -80,6 +80,7 @@ export async function startMysql(
             '--gtid-mode=ON',
             '--enforce-gtid-consistency=ON',
             `--lc-messages-dir=${engine.home}/share/mysql`,
+            `--plugin-dir=${engine.home}/lib/plugin`,
           ]),
     ];
     daemon = spawn(engine.daemon, [...files, ...options], { env, stdio: 'ignore' });
