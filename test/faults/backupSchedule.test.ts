@@ -1,12 +1,16 @@
 import { expect, test, vi } from 'vitest';
 
 import { databaseNamed } from '../../dev/panel/databases/state';
+import { runNow } from '../../dev/panel/tasks/running';
 import { addTask, tasksOf } from '../../dev/panel/tasks/state';
+import { readBackupFacts } from '../../src/panel/backups/facts';
 import { databaseOwner, siteOwner } from '../../src/panel/backups/owner';
 import { backupTasks } from '../../src/panel/backups/schedule';
-import { parseBackupScript } from '../../src/panel/backups/script';
+import { backupScript, parseBackupScript } from '../../src/panel/backups/script';
+import { backupStatus } from '../../src/panel/backups/status';
 import { listTasks } from '../../src/panel/tasks/list';
 import { backupScheduleEdit, backupsOff, lossyTaskReplacement } from '../../src/state/backups/schedule';
+import { HOUR_MS } from '../../src/utils/durations';
 import { appWithShop, shopDatabase } from '../support/databaseJobs';
 import { editsSurviveFaults, openEdit, writesSurviveFaults } from '../support/faultTable';
 
@@ -84,4 +88,29 @@ test.each([
   await start(backupsOff(shop, []));
   expect(confirm).toHaveBeenCalledTimes(answer === null ? 0 : 1);
   expect(await enabledFor(panel, shop)).toHaveLength(left);
+});
+
+const ownTask = (kind) => ({
+  sBody: backupScript(
+    { python: 'python3', program: '/root/.pilotlight/helper.py' },
+    { ...shopDatabase, kind, copies: 3 },
+  ),
+});
+
+test.each([
+  ['the panel’s task', { sType: 'database', sName: 'shop_db' }, 'baota-11.8'],
+  ['the task for all databases', { sType: 'database', sName: 'ALL' }, 'aapanel-8.29'],
+  ['our task', ownTask('database'), 'aapanel-8.29'],
+  ['our task for its site', ownTask('site'), 'aapanel-8.29'],
+] as const)('deleting the newest backup of %s is no failure', async (_title, fields, edition) => {
+  const { machine, panel } = await appWithShop(edition);
+  tasksOf(machine).all = [];
+  const task = addTask(machine, { name: 'Nightly', where_hour: (machine.now().hour + 12) % 24, ...fields });
+  for (const row of machine.backups.all) row.addtime = '2020-01-01 00:00:00';
+  runNow(machine, task);
+  machine.backups.remove(machine.backups.all.findLast(({ type, pid }) => type === 1 && pid === shop.id).id);
+
+  const facts = await readBackupFacts(panel);
+  const faultOf = (known) => backupStatus(known, { ...shop, siteId: 1 }, Date.now() + HOUR_MS).fault;
+  expect([faultOf(facts), faultOf({ ...facts, loggedRuns: {} })]).toEqual([null, 'failed']);
 });

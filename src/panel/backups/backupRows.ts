@@ -73,3 +73,12 @@ export const listAllBackupRows = (panel: Panel) => readRows(panel, {});
 /** Only these are counted, anywhere. */
 export const isUsable = (backup: Pick<BackupRow, 'isMissing' | 'isInCloud' | 'hasFailed'>) =>
   !backup.hasFailed && (!backup.isMissing || backup.isInCloud);
+
+/** The panel's task names its target, and a backup only its owner's id. The file's name links the two. */
+export const isNamedAfter = (fileName: string, name: string) =>
+  fileName.includes(name) &&
+  [name, `db_${name}`, `web_${name}`].includes(fileName.replace(/_\d{4}-?\d\d-?\d\d_.*/, ''));
+
+/** Our archives name the rows of the dumps that were made with them. */
+export const dumpIdsIn = (fileName: string) =>
+  /_db([\d-]+)\.tar\.gz$/.exec(fileName)?.[1]?.split('-').map(Number) ?? [];

@@ -3,7 +3,7 @@ import type { Panel } from '../client/panel';
 import type { Changed } from '../client/writeAndVerify';
 import { listAllDatabases, type DatabaseRef } from '../databases/list';
 import { canRestore, deleteBackupRow, fromRow, fromSafetyCopy, type Backup, type RowRef } from './backup';
-import { listBackupRows } from './backupRows';
+import { dumpIdsIn, listBackupRows } from './backupRows';
 import { readSiteCopies, removeSiteCopy, type SiteRef } from './siteJobs';
 
 export interface Dump {
@@ -20,10 +20,6 @@ export interface SiteBackup extends Backup {
   /** Names a safety copy, whose files are a folder and not an archive. */
   copyKey?: string;
 }
-
-/** Our archives name the rows of the dumps that were made with them. */
-const dumpIdsIn = (fileName: string) =>
-  /_db([\d-]+)\.tar\.gz$/.exec(fileName)?.[1]?.split('-').map(Number) ?? [];
 
 export async function listSiteBackups(panel: Panel, site: SiteRef): Promise<SiteBackup[]> {
   const [rows, databases] = await Promise.all([

@@ -52,3 +52,17 @@ test.each([
   const status = backupStatus({ rows, tasks, zone: FixedOffsetZone.utcInstance }, shop, at(20, '12:00'));
   expect([status.usable.length, status.fault]).toEqual([count, fault]);
 });
+
+test.each([
+  ['names its file', 20, 'db_shop_20270120_030000.sql.gz', null],
+  ['names only another database’s', 20, 'db_shop_two_20270120_030000.sql.gz', 'failed'],
+  ['names its file, and cron stopped afterwards', 18, 'db_shop_20270118_030000.sql.gz', 'overdue'],
+])('the last backup is not listed, and the log %s', (_title, day, file, fault) => {
+  const facts = {
+    rows: [row(17)],
+    tasks: [nightly(day, { id: 1, target: 'ALL' })],
+    zone: FixedOffsetZone.utcInstance,
+    loggedRuns: { 1: { outcome: { kind: 'succeeded' }, files: [`/www/backup/${file}`] } },
+  };
+  expect(backupStatus(facts, shop, at(20, '12:00')).fault).toBe(fault);
+});

@@ -1,11 +1,11 @@
 import type { Zone } from 'luxon';
 
 import { HOUR_MS, MINUTE_MS } from '../../utils/durations';
-import type { Panel } from '../client/panel';
-import { serverClock } from '../system/clock';
-import { ALL_TARGETS, listTasks, type Task } from '../tasks/list';
+import { nameOf } from '../files/paths';
+import type { LoggedRun } from '../tasks/lastRun';
+import { ALL_TARGETS, type Task } from '../tasks/list';
 import { nextRun } from '../tasks/nextRuns';
-import { isUsable, listAllBackupRows, type BackupRow } from './backupRows';
+import { isNamedAfter, isUsable, type BackupRow } from './backupRows';
 import type { BackupOwner } from './owner';
 
 /** A run that has written to its log this recently may still be at work. */
@@ -19,6 +19,8 @@ export interface BackupFacts {
   zone: Zone;
   /** How far the server's clock is ahead of the phone's. */
   aheadMs: number;
+  /** By task id. */
+  loggedRuns?: Record<number, LoggedRun | null>;
 }
 
 export interface BackupStatus {
@@ -28,15 +30,6 @@ export interface BackupStatus {
   fault: 'missing' | 'failed' | 'overdue' | null;
   /** The task that failed or is overdue. */
   task?: Task;
-}
-
-export async function readBackupFacts(panel: Panel): Promise<BackupFacts> {
-  const [rows, tasks, { zone, aheadMs }] = await Promise.all([
-    listAllBackupRows(panel),
-    listTasks(panel),
-    serverClock(panel),
-  ]);
-  return { rows, tasks, zone, aheadMs };
 }
 
 /** Whether the task exists for this site or database alone, and so is switched and deleted with it. */
@@ -49,6 +42,12 @@ export const covers = (task: Task, owner: BackupOwner) =>
   (task.type === owner.kind && task.target === ALL_TARGETS) ||
   (task.ownBackup?.kind === 'site' && task.ownBackup.id === owner.siteId);
 
+/** A task for all sites or databases can succeed for one and skip another. */
+const madeBackup = (task: Task, run: LoggedRun, { name }: BackupOwner) =>
+  task.ownBackup
+    ? run.outcome?.kind === 'succeeded'
+    : run.files.some((path) => isNamedAfter(nameOf(path), name));
+
 function faultOf({ schedule, lastRunAt }: Task, newestAt: number, zone: Zone, now: number) {
   if (!schedule || lastRunAt === null || now - lastRunAt < STILL_RUNNING_MS) return null;
   const dueAt = nextRun(schedule, zone, newestAt);
@@ -58,7 +57,7 @@ function faultOf({ schedule, lastRunAt }: Task, newestAt: number, zone: Zone, no
 
 /** Which backups of a site or database are usable, and whether the last is missing, failed or overdue. */
 export function backupStatus(
-  { rows, tasks, zone, aheadMs }: BackupFacts,
+  { rows, tasks, zone, aheadMs, loggedRuns }: BackupFacts,
   owner: BackupOwner,
   now = Date.now() + aheadMs,
 ): BackupStatus {
@@ -71,7 +70,9 @@ export function backupStatus(
   if (!usable[0]) return { usable, fault: 'missing' };
 
   for (const task of tasks.filter((one) => one.enabled && covers(one, owner))) {
-    const fault = faultOf(task, usable[0].madeAt, zone, now);
+    const run = loggedRuns?.[task.id];
+    const loggedAt = (run && madeBackup(task, run, owner) && task.lastRunAt) || 0;
+    const fault = faultOf(task, Math.max(usable[0].madeAt, loggedAt), zone, now);
     if (fault) return { usable, fault, task };
   }
   return { usable, fault: null };

@@ -1,5 +1,6 @@
 import { databaseOwner, siteOwner } from '../backups/owner';
-import { backupStatus, readBackupFacts, type BackupFacts } from '../backups/status';
+import { readBackupFacts } from '../backups/facts';
+import { backupStatus, type BackupFacts } from '../backups/status';
 import { nullIfAbsent } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { listAllDatabases, type Database } from '../databases/list';

@@ -1,6 +1,6 @@
 import { msg } from '../../locales';
 import { MINUTE_MS } from '../../utils/durations';
-import type { BackupRow } from '../backups/backupRows';
+import { isNamedAfter, type BackupRow } from '../backups/backupRows';
 import type { BackupOwner } from '../backups/owner';
 import { backupStatus, STILL_RUNNING_MS } from '../backups/status';
 import type { Panel } from '../client/panel';
@@ -32,7 +32,9 @@ export async function readLoggedRun(panel: Panel, { id, target, schedule }: Task
   );
   return {
     outcome: (parts.find(({ outcome }) => outcome?.kind === 'failed') ?? last)?.outcome ?? null,
-    files: parts.flatMap(({ text }) => BACKUP_FILE.exec(text)?.[1] ?? []),
+    files: parts
+      .filter(({ outcome }) => outcome?.kind !== 'failed')
+      .flatMap(({ text }) => BACKUP_FILE.exec(text)?.[1] ?? []),
   };
 }
 
@@ -41,14 +43,9 @@ export type LoggedRun = Awaited<ReturnType<typeof readLoggedRun>>;
 export const mayBeRunning = ({ lastRunAt }: Task, { outcome }: LoggedRun, { aheadMs }: ServerClock) =>
   outcome?.kind === 'unfinished' && Date.now() + aheadMs - (lastRunAt ?? 0) < STILL_RUNNING_MS;
 
-/** The panel's task names its target, and a backup only its owner's id. The file's name links the two. */
-function ownerOf({ type, target, ownBackup }: Task, rows: BackupRow[]): BackupOwner | undefined {
+export function ownerOf({ type, target, ownBackup }: Task, rows: BackupRow[]): BackupOwner | undefined {
   if (ownBackup) return ownBackup;
-  const row = rows.find(
-    ({ ownerKind, fileName }) =>
-      ownerKind === type &&
-      [target, `db_${target}`, `web_${target}`].includes(fileName.replace(/_\d{4}-?\d\d-?\d\d_.*/, '')),
-  );
+  const row = rows.find(({ ownerKind, fileName }) => ownerKind === type && isNamedAfter(fileName, target));
   return row && { kind: row.ownerKind, id: row.ownerId, name: target };
 }
 

@@ -2,7 +2,7 @@ import { fromRow, fromSafetyCopy } from '../../panel/backups/backup';
 import { listBackupRows } from '../../panel/backups/backupRows';
 import { listSiteBackups, listSiteCopies } from '../../panel/backups/siteBackups';
 import { inspectSite, type SiteRef } from '../../panel/backups/siteJobs';
-import { readBackupFacts } from '../../panel/backups/status';
+import { readBackupFacts } from '../../panel/backups/facts';
 import type { Panel } from '../../panel/client/panel';
 import { listSafetyCopies } from '../../panel/databases/jobs/safetyCopies';
 import type { PanelQuery } from '../queries';
