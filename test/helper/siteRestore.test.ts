@@ -1,5 +1,6 @@
-import { existsSync } from 'node:fs';
-import { expect, test } from 'vitest';
+import { spawn } from 'node:child_process';
+import { existsSync, mkdirSync, truncateSync } from 'node:fs';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { watchedJob } from '../support/panel';
 import { panelRecords } from '../support/panelRecords';
@@ -9,8 +10,9 @@ import { realSiteOn, ROOT } from '../support/siteServer';
 const ARCHIVE = '/www/backup/site.tar.gz';
 const BY_TASK = 'tar -czhf $BACKUPS/site.tar.gz -C .. shop.example.test';
 
+/** On BaoTa, whose records are in several files. The other suites of site backups use aaPanel's one. */
 async function openSite(script = '') {
-  const site = realSiteOn(await realServer());
+  const site = realSiteOn(await realServer('baota-11.8'));
   site.write({ 'index.php': 'old', 'app/config.php': 'old' });
   site.shell(script);
   return site;
@@ -28,6 +30,10 @@ test.each([
     'that writes through a link of its own',
     'mkdir $TOP/made; cd $TOP/made; ln -s $TOP out; touch ../x; tar -czf $F . -C .. x --transform s,^x,./out/escaped,',
   ],
+  [
+    'with a hard link to a file outside',
+    'touch $TOP/secret; ln index.php twin; tar -czPf $F . --transform "s,.*,$TOP/secret,RS"; rm twin',
+  ],
 ])('an archive %s changes nothing', async (_kind, script) => {
   const site = await openSite(`F=$BACKUPS/site.tar.gz; ${script}`);
   const live = site.tree();
@@ -35,6 +41,24 @@ test.each([
   expect(site.tree()).toEqual(live);
   expect(site.shell('find $TOP -name escaped')).toBe('');
   await site.expectNoStagedFiles();
+});
+
+test('an entry with an absolute path lands inside the root', async () => {
+  const site = await openSite(
+    'touch $TOP/outside; tar -czPf $BACKUPS/site.tar.gz . $TOP/outside; rm $TOP/outside',
+  );
+  await site.restore(ARCHIVE);
+  expect(site.shell('find $TOP -name outside')).toBe(`${site.path(ROOT)}${site.root}/outside\n`);
+});
+
+test('a program that runs in the replaced folder is named, and OpenLiteSpeed is asked to restart PHP', async () => {
+  const site = await openSite('tar -czf $BACKUPS/site.tar.gz .');
+  const markers = site.path('/usr/local/lsws/admin/tmp');
+  mkdirSync(markers, { recursive: true });
+  const worker = spawn('cat', { cwd: site.path(`${ROOT}/app`) });
+  onTestFinished(() => void worker.kill());
+  expect((await site.restore(ARCHIVE)).warnings.at(-1).text).toMatch(/Restart them: cat$/);
+  expect(existsSync(`${markers}/.lsphp_restart.txt`)).toBe(true);
 });
 
 test('of the links that an archive flattened, only those that it had come back', async () => {
@@ -59,8 +83,10 @@ test('a site whose only entry is a folder is not taken for a wrapped one', async
 
 test('what a task was told to leave out stays, through Undo too', async () => {
   const site = await openSite();
-  panelRecords(site)(`insert into crontab values ('site', 'ALL', 'uploads/\r\n*.log')`);
-  const excluded = { 'app/uploads/photo.jpg': 'live', 'app/error.log': 'live' };
+  panelRecords(site)(
+    `insert into crontab values ('site', 'ALL', 'uploads/\r\n*.log\n${site.path(ROOT)}/media/')`,
+  );
+  const excluded = { 'app/uploads/photo.jpg': 'live', 'app/error.log': 'live', 'media/film': 'live' };
   site.write(excluded);
   site.shell(BY_TASK.replace('tar', "tar --exclude=uploads --exclude='*.log'"));
   const backedUp = site.files();
@@ -122,6 +148,16 @@ test.each([
     await site.expectNoStagedFiles();
   },
 );
+
+test('a log that is emptied while it is packed does not fail the backup', async () => {
+  const site = await openSite('truncate -s 20G error.log');
+  const made = site.backUp();
+  await expect
+    .poll(() => site.shell('find $TOP/root -name "*.tar.gz" -size +0'), { timeout: 10_000 })
+    .not.toBe('');
+  truncateSync(site.path(`${ROOT}/error.log`));
+  expect(site.shell(`tar -tvf $TOP${(await made).details[0].text}`)).toMatch(/ 0 .*error\.log\n.*index\.php/);
+});
 
 test('a backup that is killed leaves no row and no file', async () => {
   const site = await openSite();

@@ -1,11 +1,11 @@
-import { execFileSync } from 'node:child_process';
 import { expect, test } from 'vitest';
 
 import { readConfigs, writeConfigs } from '../../src/panel/sites/configEdits';
 import { keepLogs, returnLogs } from '../../src/panel/sites/neighbourLogs';
 import { forgetServedFolder } from '../../src/panel/sites/servedFolder';
 import { watchedJob } from '../support/panel';
-import { onBothHelpers, python, realServer } from '../support/realServer';
+import { panelRecords } from '../support/panelRecords';
+import { onBothHelpers, realServer } from '../support/realServer';
 
 const ROOT = '/www/wwwroot/shop.test';
 const site = { id: 1, name: 'shop.test', label: 'shop.test', path: ROOT };
@@ -55,15 +55,9 @@ onBothHelpers('sites', {
 });
 
 test('clears only the served folder from BaoTa’s notes on a site', async () => {
-  const { panel, disk, path } = await realServer('baota-11.8');
-  disk.write('/www/server/panel/data/db/panel.db', '');
-  const script =
-    'import sqlite3, sys\nwith sqlite3.connect(sys.argv[1]) as db: print(*[row[0] for row in db.execute(sys.argv[2])])';
-  const sql = (query) =>
-    execFileSync(python, ['-c', script, path('/www/server/panel/data/db/site.db'), query]);
-  sql(
-    `CREATE TABLE sites AS SELECT 1 id, 'shop.test' name, '{"php_run_path": "/public", "other": 1}' project_config`,
-  );
-  await forgetServedFolder(panel, site, watchedJob());
-  expect(JSON.parse(sql('SELECT project_config FROM sites').toString())).toEqual({ other: 1 });
+  const server = await realServer('baota-11.8');
+  const records = panelRecords(server);
+  records(`insert into sites values (1, 'shop.test', '', '{"php_run_path": "/public", "other": 1}')`);
+  await forgetServedFolder(server.panel, site, watchedJob());
+  expect(JSON.parse(records('select * from sites')[0].project_config)).toEqual({ other: 1 });
 });

@@ -43,8 +43,11 @@ function reset(mysql: Mysql, name: string, charset: string) {
 }
 
 /** A panel with one database in this MySQL, and the real helper. */
-export async function shopServer(mysql: Mysql, { contents = SHOP, name = 'shop', charset = 'utf8mb4' } = {}) {
-  const server = await realServer();
+export async function shopServer(
+  mysql: Mysql,
+  { contents = SHOP, name = 'shop', charset = 'utf8mb4', edition = undefined } = {},
+) {
+  const server = await realServer(edition);
   const { panel } = server;
   const database = { id: 1, name };
   const sql = (statements: string | Buffer) => mysql.sql(statements, name);

@@ -15,8 +15,8 @@ beforeAll(async () => void (mysql = await startMysql(engines[0])));
 afterAll(() => mysql?.stop());
 
 /** A site and its database after a bad update, with a backup from before it. */
-async function afterBadUpdate() {
-  const site = realSiteOn(await shopServer(mysql));
+async function afterBadUpdate(edition?) {
+  const site = realSiteOn(await shopServer(mysql, { edition }));
   site.records('update databases set pid = 1');
   site.write({ 'index.php': '<?php echo "good";' });
   const whole = () => [site.tree(), site.state()];
@@ -53,7 +53,7 @@ test('a rollback brings the site up at once, though PHP caches its scripts, and 
 });
 
 test('either part can be restored alone', async () => {
-  const site = await afterBadUpdate();
+  const site = await afterBadUpdate('baota-11.8');
   const restored = await site.restore(site.archive, { ...site.order, files: false });
   expect(site.whole()).toEqual([site.updated[0], site.backedUp[1]]);
   await restored.undo();
@@ -116,7 +116,7 @@ test(
 );
 
 test('the daily task runs after a reboot, and prunes only its own backups, after a whole one', async () => {
-  const site = await afterBadUpdate();
+  const site = await afterBadUpdate('baota-11.8');
   const timing = { schedule: { kind: 'daily', hour: 3, minute: 0 }, copies: 1 } as const;
   await addBackupTask(site.panel, watchedJob(), siteOwner(shopSite), timing);
   await site.reboot();

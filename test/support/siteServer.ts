@@ -22,7 +22,8 @@ export function siteOn<Server extends AnyServer>(server: Server) {
   const { panel, disk, standIn, isReal } = server;
   const records = isReal && panelRecords(server as unknown as RealServer);
   const record = ({ id, name, path }) =>
-    records && records(`insert into sites values (${id}, '${name}', '${server.path(path)}')`);
+    records &&
+    records(`insert into sites (id, name, path) values (${id}, '${name}', '${server.path(path)}')`);
   databasesOf(standIn.machine).all = [];
   record(shopSite);
 

@@ -94,6 +94,7 @@ async function restoreSite(
     leftAlone: files ? innerRoots(machine, site) : [],
     flattenedLinks: [],
     isPhpUp: true,
+    oldPrograms: [],
     database,
     copy: copiesOf(machine).get(copy.key) ?? null,
   };

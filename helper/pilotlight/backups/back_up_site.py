@@ -6,7 +6,7 @@ import os
 import re
 import time
 from contextlib import suppress
-from typing import List, Optional
+from typing import BinaryIO, List, Optional
 
 from pilotlight.archives.packing import read_members
 from pilotlight.archives.tar_writer import write_tar
@@ -14,12 +14,13 @@ from pilotlight.backups.site_root import SiteRoot
 from pilotlight.core import panel_records
 from pilotlight.core.errors import JobError, Json, describe
 from pilotlight.core.job import Job
-from pilotlight.core.paths import is_within, open_folder
+from pilotlight.core.paths import Folder, is_within, open_folder
 from pilotlight.core.staging import stage
 from pilotlight.mysql.backup_rows import DATABASE, SITE, add_row, backup_folder, remove_row, surplus_rows
 from pilotlight.mysql.backups import SCHEDULED_WAIT_SECONDS, take_backup
 from pilotlight.mysql.database import lock_database
 
+PACK_ATTEMPTS = 3
 SCHEDULED_ENDING = re.compile(r'_daily(?:_db([\d-]+))?\.tar\.gz$')
 
 
@@ -86,15 +87,27 @@ def _pack(job: Job, root: SiteRoot, path: str) -> None:
     os.makedirs(parent, exist_ok=True)
     with open_folder(parent) as folder, open_folder(root.path) as files:
         staging = stage(job, folder)
-        foreign = ['./' + one for one in root.foreign_paths()]
         with staging.create_file(name) as file:
-            members = read_members(job, files, ['.'], file)
-            write_tar((one for one in members if not any(is_within(one.path, top) for top in foreign)), file)
+            _write_archive(job, files, ['./' + one for one in root.foreign_paths()], file)
             file.flush()
             os.fsync(file.fileno())
         job.commit()
         os.rename(staging.at(name), folder.at(name))
         folder.sync()
+
+
+def _write_archive(job: Job, files: Folder, skipped: List[str], file: BinaryIO) -> None:
+    """Starts again if a file shrinks while it is read, as a cache or a rotated log does."""
+    for retries in reversed(range(PACK_ATTEMPTS)):
+        members = read_members(job, files, ['.'], file)
+        try:
+            write_tar((one for one in members if not any(is_within(one.path, top) for top in skipped)), file)
+            return
+        except JobError as error:
+            if error.code != 'fileChanged' or not retries:
+                raise
+            file.seek(0)
+            file.truncate()
 
 
 def _dump_ids(row: Json) -> List[int]:

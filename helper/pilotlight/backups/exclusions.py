@@ -10,7 +10,7 @@ from pilotlight.core.job import Job
 
 
 def excluded_paths(job: Job, root: SiteRoot, staged: str) -> Iterator[str]:
-    patterns = _patterns(job, root.name)
+    patterns = _patterns(job, root)
     if not patterns:
         return
     for folder, subfolders, files in os.walk(root.path):
@@ -24,9 +24,11 @@ def excluded_paths(job: Job, root: SiteRoot, staged: str) -> Iterator[str]:
                 subfolders[:] = [other for other in subfolders if other != name]
 
 
-def _patterns(job: Job, site_name: str) -> List[str]:
+def _patterns(job: Job, root: SiteRoot) -> List[str]:
     tasks = panel_records.select(job, 'crontab', sType='site')
-    texts = [task['sBody'] or '' for task in tasks if task['sName'] in (site_name, 'ALL')]
+    texts = [task['sBody'] or '' for task in tasks if task['sName'] in (root.name, 'ALL')]
     # Some releases store the list inside a sudo command.
     words = [word for text in texts for word in re.split(r'[,\n]', text.rpartition('bash -c ')[2])]
-    return [word for word in (one.strip("'\r ").rstrip('/') for one in words) if word]
+    # The panel takes the root off a whole path.
+    prefix = root.recorded_path.rstrip('/') + '/'
+    return [word for word in (one.strip("'\r ").replace(prefix, '').rstrip('/') for one in words) if word]

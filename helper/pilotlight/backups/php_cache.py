@@ -5,13 +5,16 @@ import signal
 from contextlib import suppress
 from typing import Optional
 
+from pilotlight.core.errors import JobError
 from pilotlight.core.job import Job
+from pilotlight.core.paths import open_folder
 
 MOST_POLLS = 300
 
 
 def reload_php(job: Job, site_name: str) -> bool:
     """False only if it was running and has not come back."""
+    _restart_lsphp(job)
     pid_file = os.path.join(job.folders.server, 'php', _version(job, site_name), 'var/run/php-fpm.pid')
     pid = _running_pid(pid_file)
     if pid is None:
@@ -24,6 +27,13 @@ def reload_php(job: Job, site_name: str) -> bool:
                 return True
         job.sleep(0.02)
     return False
+
+
+def _restart_lsphp(job: Job) -> None:
+    """OpenLiteSpeed, where it is installed, restarts its PHP once this file is touched."""
+    with suppress(OSError, JobError), open_folder(job.folders.path('/usr/local/lsws/admin/tmp')) as folder:
+        with open(folder.open_fd('.lsphp_restart.txt', os.O_WRONLY | os.O_CREAT), 'wb') as marker:
+            os.utime(marker.fileno())
 
 
 def _version(job: Job, site_name: str) -> str:

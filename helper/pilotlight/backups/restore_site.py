@@ -6,6 +6,7 @@ from typing import Callable, Optional
 
 from pilotlight.backups import site_copies
 from pilotlight.backups.list_site_copies import prune
+from pilotlight.backups.old_programs import programs_inside
 from pilotlight.backups.php_cache import reload_php
 from pilotlight.backups.site_archive import SiteArchive
 from pilotlight.backups.site_root import SiteRoot
@@ -124,6 +125,7 @@ def _conclude(job: Job, state: Json, restored: Optional[Json]) -> Json:
         'leftAlone': files.get('leftAlone', []),
         'flattenedLinks': files.get('flattenedLinks', []),
         'isPhpUp': state.get('isPhpUp', True),
+        'oldPrograms': programs_inside(files['kept']) if files else [],
         'database': restored,
         'copy': copy if is_kept else None,
     }

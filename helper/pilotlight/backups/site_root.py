@@ -21,10 +21,11 @@ class SiteRoot:
         if row is None:
             raise JobError('siteGone')
         self._job = job
-        self._others = [one for one in rows if one is not row]
+        self._others = [one for one in rows if one is not row and one['path']]
         self.id: int = row['id']
         self.name: str = row['name']
-        parent, name = open_target(row['path'])
+        self.recorded_path: str = row['path']
+        parent, name = open_target(self.recorded_path)
         with parent:
             self.path = parent.path_of(name)
         if is_within(job.folders.panel, self.path):

@@ -126,6 +126,7 @@ export const backups = {
     flattened: 'These were links, and are now the backup’s copies: {{names}}',
     isDown: 'The site is not working: {{answer, lowerFirst}}',
     unchecked: 'The site could not be checked afterwards.',
+    oldPrograms: 'These programs still use the replaced files. Restart them: {{names}}',
     phpDown: 'PHP did not come back after its reload. Start it in Applications.',
   },
   schedule: {

@@ -123,6 +123,7 @@ export const backups: Translation<typeof english> = {
     flattened: '以下原为链接，现在是备份中的副本：{{names}}',
     isDown: '网站无法正常访问：{{answer}}',
     unchecked: '恢复后未能检查网站。',
+    oldPrograms: '以下程序仍在使用被替换的文件，请重启它们：{{names}}',
     phpDown: 'PHP 重载后没有恢复运行。请在“应用”中启动它。',
   },
   schedule: {

@@ -77,6 +77,7 @@ export const siteRestoreJob = defineJob({
     leftAlone: z.array(z.string()),
     flattenedLinks: z.array(z.string()),
     isPhpUp: z.boolean(),
+    oldPrograms: z.array(z.string()),
     database: restoredSchema.nullable(),
     copy: siteCopy.nullable(),
   }),

@@ -36,7 +36,7 @@ export async function concludeSiteRestore(
   site: SiteRef,
   restored: z.infer<typeof siteRestoreJob.result>,
 ) {
-  const { filesFailure, leftAlone, flattenedLinks, isPhpUp, database, copy } = restored;
+  const { filesFailure, leftAlone, flattenedLinks, isPhpUp, oldPrograms, database, copy } = restored;
   job.step(msg('backups.steps.checking'));
   const check = await checkSite(panel, site).catch(() => null);
   const named = (paths: string[]) => ({ names: someNames(paths) });
@@ -53,6 +53,7 @@ export async function concludeSiteRestore(
         ? isDown(check) && msg('backups.site.isDown', { answer: answerText(check) })
         : msg('backups.site.unchecked'),
       !isPhpUp && msg('backups.site.phpDown'),
+      oldPrograms.length > 0 && msg('backups.site.oldPrograms', named(oldPrograms)),
       flattenedLinks.length > 0 && msg('backups.site.flattened', named(flattenedLinks)),
       ...(database?.warnings ?? []),
     ]),
