@@ -56,9 +56,15 @@ export function formatAgo(ms: number, now = Date.now()) {
   return t('time.onDate', { date: formatDate(ms) });
 }
 
-/** `server time, UTC+1`; undefined when the phone's clock shows the same. */
-export function describeServerZone(zone: Zone) {
+/** `UTC+1`; undefined when the phone's clock shows the same. */
+export function serverZoneName(zone: Zone) {
   const there = at(Date.now(), zone);
   if (there.offset === at(Date.now()).offset) return undefined;
-  return t('time.serverTime', { zone: there.offset === 0 ? 'UTC' : `UTC${there.toFormat('Z')}` });
+  return there.offset === 0 ? 'UTC' : `UTC${there.toFormat('Z')}`;
+}
+
+/** `server time, UTC+1` */
+export function describeServerZone(zone: Zone) {
+  const name = serverZoneName(zone);
+  return name && t('time.serverTime', { zone: name });
 }

@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { RUNNING_LOG_PATH } from '../../dev/panel/logs/seed';
 import { trafficOf } from '../../dev/panel/logs/traffic';
 import { accessLogPath } from '../../dev/panel/logs/visits';
+import { logsHeaderAsAddress } from '../../src/panel/logs/accessFormat';
 import { readLogPage } from '../../src/panel/logs/logs';
 import { searchEntries } from '../../src/panel/logs/search';
 import { listAllSites } from '../../src/panel/sites/sites';
@@ -26,6 +27,13 @@ contract('logs', ({ reads, onStandIn }) => {
       expect(times.at(0) ?? 0, source.kind).toBeGreaterThanOrEqual(times.at(-1) ?? 0);
     }
   });
+
+  reads(
+    "the web server's config can be read, without which no address is blocked from a log",
+    async (panel) => {
+      expect(await logsHeaderAsAddress(panel, 'absent.example.test')).toBe(false);
+    },
+  );
 
   onStandIn("a site's operations leave out those of its subdomain", async (panel, { machine }) => {
     machine.log(machine.say('Site manager', '网站管理'), `Site [eu.${siteName}] stopped!`);

@@ -184,6 +184,6 @@ test.describe('with the phone in New York and the server in Shanghai', () => {
     await goTo(page, 'Actions for Clear old sessions', 'View log');
     const newest = page.getByRole('button', { name: /^Old sessions cleared/ }).first();
     await expect(newest).toContainText(lastRun, { ignoreCase: true });
-    await expect(page.getByText('server time, UTC+8').last()).toBeVisible();
+    await expect(page.getByText('Scheduled task · UTC+8')).toBeVisible();
   });
 });

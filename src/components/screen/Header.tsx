@@ -14,11 +14,13 @@ import { HeaderSearch, type Search } from './HeaderSearch';
 import { useIsLow } from './useIsLow';
 import { useIsWide } from './useIsWide';
 
+const SHORT_SUBTITLE_LENGTH = 9;
+
 export interface HeaderProps {
   title: string;
   /** Follows the server's name. */
   subtitle?: string;
-  /** Over a subtitle it ends the title's line, which leaves the subtitle its whole width. */
+  /** Over a long subtitle it ends the title's line, which leaves the subtitle its whole width. */
   badge?: ReactNode;
   /** A form is left by a cross rather than an arrow. */
   isForm?: boolean;
@@ -58,6 +60,7 @@ export function Header({ title, subtitle, badge, isForm, leading, search, onRefr
   const { serverName } = useFrame();
   const [isSearching, setSearching] = useStateFor(search?.subject, false);
   const secondLine = [serverName !== title && serverName, subtitle].filter(Boolean).join(' · ');
+  const hasLongSubtitle = (subtitle?.length ?? 0) > SHORT_SUBTITLE_LENGTH;
   const barStyle = [styles.header, useIsLow() && styles.low];
   const refresh = usePending();
 
@@ -80,7 +83,7 @@ export function Header({ title, subtitle, badge, isForm, leading, search, onRefr
               >
                 {title}
               </Text>
-              {subtitle ? badge : null}
+              {hasLongSubtitle && badge}
             </View>
             {secondLine !== '' && (
               <Text variant="caption" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
@@ -88,7 +91,7 @@ export function Header({ title, subtitle, badge, isForm, leading, search, onRefr
               </Text>
             )}
           </View>
-          {subtitle ? null : badge}
+          {!hasLongSubtitle && badge}
           {search && (
             <IconButton icon="magnify" label={t('common.search')} onPress={() => setSearching(true)} />
           )}

@@ -33,7 +33,8 @@ export const firewall = {
   off: {
     badge: 'off',
     title: 'The firewall is off',
-    message: 'It closes no port. Turn it on in the panel, and check there at once that the SSH port is open.',
+    message:
+      'It leaves all ports open. Turn it on in the panel, then check that the SSH port is still allowed.',
     refusal: 'The firewall is off, so its rules cannot be changed. Turn it on in the panel first.',
   },
   form: {
@@ -85,7 +86,7 @@ export const firewall = {
     form: 'Block address',
     title: 'Block {{address}}',
     question: 'Block {{address}}?',
-    message: 'It can no longer connect to any site or port on this server. You can undo this.',
+    message: 'This address will not be able to reach any site or port on this server. You can undo this.',
     proxy: 'If it is a proxy or CDN, all visitors who come through it are blocked too.',
     forwards:
       'Its requests name other visitors, so it may be a proxy or CDN. Blocking one shuts out all its visitors.',

@@ -87,7 +87,7 @@ export const firewall: Translation<typeof english> = {
     form: '封禁 IP',
     title: '封禁 {{address}}',
     question: '封禁 {{address}}？',
-    message: '它将无法连接此服务器上的任何网站或端口。此操作可以撤销。',
+    message: '此 IP 将无法连接此服务器上的任何网站或端口。此操作可以撤销。',
     proxy: '如果它是代理或 CDN，经它访问的所有访客也会被拦截。',
     forwards: '它的请求带有其他访客的 IP，可能是代理或 CDN。封禁后，经它访问的所有访客都会被拦截。',
     done: '已封禁 {{address}}',

@@ -14,7 +14,7 @@ const NGINX_WRAPPING = /^FastCGI sent in stderr: "(?:PHP message: )?|(?:" while 
 
 const APACHE_WRAPPING = /^\[client \S+\] AH01071: Got error '(?:PHP message: )?([^]*?)'?(?:, referer: \S*)?$/;
 
-const PHP_ERROR = /PHP (?:Fatal error|Parse error|Warning|Notice|Deprecated):/;
+const PHP_ERROR = /PHP (?:(?:Recoverable f|F)atal error|Parse error|Warning|Notice|Deprecated):/;
 const PHP_PLACE = / in (\/[^\n:]{1,300}?)(?::| on line )(\d+)/;
 
 const TRACEBACK = 'Traceback (most recent call last):';

@@ -138,6 +138,7 @@ test.each([
     'PHP Notice:  x in /www/a.php on line 1; PHP message: PHP Fatal error:  Uncaught Error: y in /www/b.php:88\nStack trace:\n#0 /www/c.php(41)',
     { path: '/www/b.php', line: 88 },
   ],
+  ['PHP Recoverable fatal error:  x in /www/a.php on line 3', { path: '/www/a.php', line: 3 }],
   ['open() "/www/x in /etc/shadow on line 1" failed', undefined],
 ])('the source of %s', (message, source) => {
   expect(parseErrorLog(`2027/01/07 19:31:31 [error] 1#1: ${message}`, clock)[0].source).toEqual(source);

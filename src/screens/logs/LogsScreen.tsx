@@ -14,7 +14,7 @@ import type { LogEntry } from '../../panel/logs/entry';
 import type { LogSource } from '../../panel/logs/logs';
 import { allRequests, type RequestFilter } from '../../panel/logs/traffic';
 import { firstLog } from '../../state/logs/queries';
-import { describeServerZone } from '../../utils/times';
+import { serverZoneName } from '../../utils/times';
 import type { ServerScreenProps } from '../routes';
 import { LogList } from './LogList';
 import { LogMenu } from './LogMenu';
@@ -54,7 +54,7 @@ export function LogsScreen({ route }: ServerScreenProps<'Logs'>) {
   const following = listing.error || listing.isPaused ? 'stalled' : isHeld ? 'held' : 'live';
   const facts = [
     t(`logs.kinds.${choice.kind}.name`),
-    (zone && describeServerZone(zone)) ?? (count && t('logs.count', { count })),
+    (zone && serverZoneName(zone)) ?? (count && t('logs.count', { count })),
   ];
 
   return (
