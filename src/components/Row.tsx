@@ -30,6 +30,8 @@ export interface RowProps extends Availability {
   busy?: boolean;
   /** Lets a title that is a sentence wrap; a name is cut in the middle. */
   wraps?: boolean;
+  /** Limits large text for a title that would mislead if it were broken, such as an IP address. */
+  maxTitleScale?: number;
 }
 
 export function Row(props: RowProps) {
@@ -46,7 +48,13 @@ export function Row(props: RowProps) {
       {props.busy ? <Spinner /> : icon && <Icon name={icon} tone={tone ?? iconTone} />}
       <View style={layout.fill}>
         <View style={layout.row}>
-          <Text variant="title" tone={tone} oneLine={!props.wraps} style={layout.fill}>
+          <Text
+            variant="title"
+            tone={tone}
+            oneLine={!props.wraps}
+            maxFontSizeMultiplier={props.maxTitleScale}
+            style={layout.fill}
+          >
             {title}
           </Text>
           {props.titleBadge}

@@ -51,6 +51,7 @@ export function BlockRow({ rule }: { rule: AddressRule }) {
       wraps
       icon="cancel"
       title={address}
+      maxTitleScale={1.5}
       busy={isChanging}
       detail={
         <>

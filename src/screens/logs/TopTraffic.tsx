@@ -37,7 +37,7 @@ function Line({ icon, name, count, detail, warning, onPress, children }: LinePro
       <Touchable accessibilityHint={hint} onPress={onPress} style={styles.filter}>
         <Icon name={warning ? 'alert-outline' : icon} size={20} tone={warning ? 'warning' : 'muted'} />
         <View style={styles.words}>
-          <Text mono oneLine style={styles.name}>
+          <Text mono oneLine maxFontSizeMultiplier={1.5} style={styles.name}>
             {name}
           </Text>
           <Text variant="caption" tone="muted" numberOfLines={1} style={styles.facts}>
