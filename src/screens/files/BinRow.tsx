@@ -41,7 +41,7 @@ export function BinRow({ item }: { item: BinItem }) {
         <>
           <IconButton
             writes
-            icon="restore"
+            icon="delete-restore"
             tone="icon"
             label={t('files.bin.restoreTitle', { name })}
             onPress={() => start(restorationFromBin(selection))}
