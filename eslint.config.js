@@ -22,21 +22,41 @@ const noWordsInMessages = {
   message: 'A Message is translated when drawn, so its values must be Messages too.',
 };
 
+// Absent from React Native 0.86's Hermes, and not added by React Native or Expo.
+const missingMethods = ['toSorted', 'throwIfAborted', 'toBase64', 'toHex', 'getOrInsert'];
+const missingStatics = {
+  AbortSignal: ['abort'],
+  Array: ['fromAsync'],
+  Intl: ['RelativeTimeFormat', 'DurationFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  RegExp: ['escape'],
+  Symbol: ['dispose', 'asyncDispose'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+const missingGlobals = [
+  'Atomics',
+  'Buffer',
+  'CompressionStream',
+  'crypto',
+  'DecompressionStream',
+  'FinalizationRegistry',
+  'Iterator',
+  'MessageChannel',
+  'SharedArrayBuffer',
+  'WebAssembly',
+];
+
 const message = 'Hermes, the engine on phones, lacks this.';
 const hermesLacks = {
   'no-restricted-properties': [
     'error',
-    ...['toSorted', 'groupBy', 'throwIfAborted', 'fromAsync', 'isWellFormed', 'toWellFormed'].map(
-      (property) => ({ property, message }),
+    ...missingMethods.map((property) => ({ property, message })),
+    ...Object.entries(missingStatics).flatMap(([object, names]) =>
+      names.map((property) => ({ object, property, message })),
     ),
-    ...['RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'].map((property) => ({
-      object: 'Intl',
-      property,
-      message,
-    })),
-    { object: 'AbortSignal', property: 'abort', message },
   ],
-  'no-restricted-globals': ['error', ...['crypto', 'Iterator', 'Buffer'].map((name) => ({ name, message }))],
+  'no-restricted-globals': ['error', ...missingGlobals.map((name) => ({ name, message }))],
   'no-restricted-syntax': [
     'error',
     {
@@ -49,6 +69,16 @@ const hermesLacks = {
       selector:
         'CallExpression[callee.property.name="add"] > ObjectExpression:nth-child(2) > Property[key.name="signal"]',
       message: "p-queue's signal calls throwIfAborted, which Hermes lacks.",
+    },
+    {
+      selector:
+        'MemberExpression[property.name="reason"]:matches([object.name="signal"], [object.property.name="signal"])',
+      message: "React Native's AbortSignal keeps no reason.",
+    },
+    {
+      selector: 'ImportDeclaration[source.value="diff"] > ImportSpecifier[imported.name=/Lines$|Patch$/]',
+      message:
+        'On Hermes this takes far too long to split a large text. Split it yourself and use diffArrays.',
     },
     noWordsInMessages,
   ],

@@ -16,6 +16,11 @@ test('every line shown is at its number in its own text', () => {
   );
 });
 
+test('near changes share a group, each group has a line around it, and line ends are no change', () => {
+  const groups = difference([...'abcdefghijk'].join('\r\n'), [...'aBcdEfghIjk'].join('\n'))!;
+  expect(groups.map((lines) => lines.map(({ text }) => text).join(''))).toEqual(['abBcdeEf', 'hiIj']);
+});
+
 test('a change far into a long line is in view', () => {
   const filler = 'x'.repeat(5000);
   const [removed, added] = difference(`${filler}old${filler}`, `${filler}new${filler}`)![0];

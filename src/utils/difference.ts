@@ -1,4 +1,4 @@
-import { structuredPatch } from 'diff';
+import { diffArrays } from 'diff';
 
 const MOST_LINES = 200;
 const LONGEST_LINE = 240;
@@ -20,23 +20,38 @@ function shorten(text: string, other = '') {
   return `${from > 0 ? '…' : ''}${text.slice(from, from + LONGEST_LINE)}…`;
 }
 
+function shortenLines(group: DifferenceLine[]) {
+  const firstOf = (wanted: DifferenceLine['kind']) => group.find(({ kind }) => kind === wanted)?.text;
+  const others = { removed: firstOf('added'), added: firstOf('removed'), same: undefined };
+  return group.map((line) => ({ ...line, text: shorten(line.text, others[line.kind]) }));
+}
+
+/** The library's own way of splitting lines takes Hermes a time that grows with the square of the text. */
+const linesOf = (text: string) => text.replaceAll('\r\n', '\n').match(/[^\n]*\n|[^\n]+/g) ?? [];
+
 /** The changed lines in groups, with a line around each. Null where too much differs to list. */
 export function difference(older: string, newer: string): DifferenceLine[][] | null {
-  const options = { context: 1, maxEditLength: MOST_LINES, stripTrailingCr: true };
-  const patch = structuredPatch('', '', older, newer, '', '', options);
-  if (!patch) return null;
+  const runs = diffArrays(linesOf(older), linesOf(newer), { maxEditLength: MOST_LINES });
+  if (!runs) return null;
 
-  return patch.hunks.map(({ oldStart, newStart, lines }) => {
-    const firstOf = (sign: string) => lines.find((line) => line.startsWith(sign))?.slice(1);
-    return lines.flatMap((line): DifferenceLine[] => {
-      const text = line.slice(1);
-      if (line.startsWith('-'))
-        return [{ kind: 'removed', number: oldStart++, text: shorten(text, firstOf('+')) }];
-      if (line.startsWith('+'))
-        return [{ kind: 'added', number: newStart++, text: shorten(text, firstOf('-')) }];
-      if (!line.startsWith(' ')) return [];
-      oldStart += 1;
-      return [{ kind: 'same', number: newStart++, text: shorten(text) }];
-    });
-  });
+  const groups: DifferenceLine[][] = [[]];
+  const next = { older: 1, newer: 1 };
+  for (const [index, { added, removed, value: lines }] of runs.entries()) {
+    const kind = added ? 'added' : removed ? 'removed' : 'same';
+    const first = removed ? next.older : next.newer;
+    const show = (at: number) =>
+      groups.at(-1)?.push({ kind, number: first + at, text: lines[at]?.replace('\n', '') ?? '' });
+    const [followsChange, leadsToChange] = [index > 0, index < runs.length - 1];
+
+    if (kind !== 'same' || (followsChange && leadsToChange && lines.length <= 2)) {
+      lines.forEach((_line, at) => show(at));
+    } else {
+      if (followsChange) show(0);
+      groups.push([]);
+      if (leadsToChange) show(lines.length - 1);
+    }
+    if (!added) next.older += lines.length;
+    if (!removed) next.newer += lines.length;
+  }
+  return groups.filter((group) => group.length > 0).map(shortenLines);
 }
