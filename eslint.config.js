@@ -77,8 +77,7 @@ const hermesLacks = {
     },
     {
       selector: 'ImportDeclaration[source.value="diff"] > ImportSpecifier[imported.name=/Lines$|Patch$/]',
-      message:
-        'On Hermes this takes far too long to split a large text. Split it yourself and use diffArrays.',
+      message: 'On Hermes this takes far too long to split a large text. Use utils/diffByLine.',
     },
     noWordsInMessages,
   ],

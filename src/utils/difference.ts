@@ -1,4 +1,4 @@
-import { diffArrays } from 'diff';
+import { diffByLine } from './diffByLine';
 
 const MOST_LINES = 200;
 const LONGEST_LINE = 240;
@@ -26,12 +26,9 @@ function shortenLines(group: DifferenceLine[]) {
   return group.map((line) => ({ ...line, text: shorten(line.text, others[line.kind]) }));
 }
 
-/** The library's own way of splitting lines takes Hermes a time that grows with the square of the text. */
-const linesOf = (text: string) => text.replaceAll('\r\n', '\n').match(/[^\n]*\n|[^\n]+/g) ?? [];
-
 /** The changed lines in groups, with a line around each. Null where too much differs to list. */
 export function difference(older: string, newer: string): DifferenceLine[][] | null {
-  const runs = diffArrays(linesOf(older), linesOf(newer), { maxEditLength: MOST_LINES });
+  const runs = diffByLine(older.replaceAll('\r\n', '\n'), newer.replaceAll('\r\n', '\n'), MOST_LINES);
   if (!runs) return null;
 
   const groups: DifferenceLine[][] = [[]];

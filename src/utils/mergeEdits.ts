@@ -1,5 +1,4 @@
-import { diffLines } from 'diff';
-
+import { diffByLine } from './diffByLine';
 import { withoutBom, type Edit } from './edits';
 
 const MOST_CHANGED_LINES = 500;
@@ -7,9 +6,10 @@ const MOST_CHANGED_LINES = 500;
 const asShown = (text: string) => withoutBom(text).replace(/\r\n?/g, '\n');
 
 function lineEdits(older: string, newer: string) {
-  const parts = diffLines(asShown(older), asShown(newer), { maxEditLength: MOST_CHANGED_LINES });
+  const parts = diffByLine(asShown(older), asShown(newer), MOST_CHANGED_LINES);
   let to = 0;
-  return parts?.flatMap(({ added, removed, value }): Edit[] => {
+  return parts?.flatMap(({ added, removed, value: lines }): Edit[] => {
+    const value = lines.join('');
     if (added) return [{ from: to, to, insert: value }];
     to += value.length;
     return removed ? [{ from: to - value.length, to, insert: '' }] : [];
