@@ -6,9 +6,9 @@ import { Row } from '../components/Row';
 import { SectionTitle } from '../components/SectionTitle';
 import { useServers } from '../hooks/servers/useServers';
 import { useText } from '../locales/useText';
-import { ReachBadge } from '../screens/servers/ReachBadge';
 import { useSwitchServer } from '../screens/servers/useSwitchServer';
 import { space } from '../styles/tokens';
+import { DrawerServerRow } from './DrawerServerRow';
 import { openServerId } from './navigationState';
 
 const destinations = [
@@ -43,15 +43,12 @@ export function DrawerItems({ state, navigation }: DrawerContentComponentProps) 
         onPress={switchTo}
       />
       {servers.length > 0 && <SectionTitle>{t('navigation.switchTo')}</SectionTitle>}
-      {servers.map(({ id, name }) => (
-        <Row
-          key={id}
-          icon="server"
-          title={name}
-          badge={<ReachBadge serverId={id} />}
-          selected={inFront === 'Fleet' && openId === id}
-          controls={null}
-          onPress={() => switchTo(id)}
+      {servers.map((server) => (
+        <DrawerServerRow
+          key={server.id}
+          server={server}
+          selected={inFront === 'Fleet' && openId === server.id}
+          onPress={() => switchTo(server.id)}
         />
       ))}
       <Divider style={styles.divider} />

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import PQueue from 'p-queue';
 
-import { listApplications, type Application } from '../panel/applications/list';
+import { listApplications, withChanged, type Application } from '../panel/applications/list';
 import { hasCode } from '../panel/client/errors';
 import { readInventory } from '../panel/system/inventory';
 import { readingRecords, type Check, type Reading, type Seen } from '../storage/readings';
@@ -16,13 +16,23 @@ import type { createStatusRefresher, RefreshTrigger } from './statusRefresher';
 /** With Overview's 3 s poll, this finds a stopped service within 15 s. */
 const SERVICES_MS = 9000;
 const INVENTORY_MS = 4 * HOUR_MS;
-/** A list so large that it times out must not mark its server offline at every poll. */
+/** A list so large that it times out must not be asked for at every poll. */
 const RETRY_MS = 5 * MINUTE_MS;
 /** How long other servers' gauges keep the connection to themselves, if one of them is slow to answer. */
 const HEAD_START_MS = 1000;
+/** Two frames, in which the gauges are drawn before any check takes the phone's time. */
+const DRAWING_MS = 32;
 const SERVERS_AT_ONCE = 8;
 
 const inventoryChecks = ['sites', 'databases', 'backups'] as const;
+
+/** The mark goes once the service has run again, which a crash shows by the new pid that it leaves behind. */
+function withStopMark(service: Application, last: Seen['services'] | undefined, readAt: number) {
+  if (!last?.stoppedByUserAt) return service;
+  const { stoppedByUserAt } = last;
+  const hasRun = service.state === 'running' || (service.pid !== undefined && service.pid !== last.pid);
+  return hasRun && readAt >= stoppedByUserAt ? service : { ...service, stoppedByUserAt };
+}
 
 interface CheckerParts {
   storage: Storage;
@@ -59,6 +69,9 @@ export function createHealthChecker({ storage, connections, status, sleep }: Che
     const address = addressOf(serverId);
     const [result] = await Promise.allSettled([read]);
     if (addressOf(serverId) !== address) return;
+    const hadNoAccess = result.status === 'rejected' && hasCode(result.reason, 'no-access');
+    // The card already says that the server is out of reach, and the check is due again when it returns.
+    if (hadNoAccess && !connections.isInTouch(serverId)) return;
     const now = Date.now();
     await update(check, serverId, (last) =>
       result.status === 'fulfilled'
@@ -68,7 +81,7 @@ export function createHealthChecker({ storage, connections, status, sleep }: Che
             hasFailed: false,
             dueAt: now + INVENTORY_MS,
           }
-        : { hasFailed: true, dueAt: now + (hasCode(result.reason, 'no-access') ? RETRY_MS : INVENTORY_MS) },
+        : { hasFailed: true, dueAt: now + (hadNoAccess ? RETRY_MS : INVENTORY_MS) },
     );
   }
 
@@ -81,11 +94,13 @@ export function createHealthChecker({ storage, connections, status, sleep }: Che
       serverId,
       listApplications(options?.isAwaited ? panel : panel.background),
       (found, last) =>
-        found.map((service) => {
-          const { stoppedByUserAt = 0 } = last.find(({ id }) => id === service.id) ?? {};
-          const hasRunSince = service.state === 'running' && startedAt >= stoppedByUserAt;
-          return stoppedByUserAt && !hasRunSince ? { ...service, stoppedByUserAt } : service;
-        }),
+        found.map((service) =>
+          withStopMark(
+            service,
+            last.find(({ id }) => id === service.id),
+            startedAt,
+          ),
+        ),
     );
   });
 
@@ -112,6 +127,7 @@ export function createHealthChecker({ storage, connections, status, sleep }: Che
     const isAsked = trigger !== 'automatic';
     const since = Date.now() - (isAsked ? 0 : SERVICES_MS);
     await Promise.race([status.allAnswered(), sleep(HEAD_START_MS)]);
+    await sleep(DRAWING_MS);
     await inTurn(1, () => checkServices(serverId, since, { isAwaited: isAsked }));
     await inTurn(0, async () => {
       await checkInventory.current(serverId);
@@ -122,8 +138,9 @@ export function createHealthChecker({ storage, connections, status, sleep }: Che
   return {
     checkServices,
     checkInventory,
+    /** Without `since`, the user has asked and is waiting. */
     checkAll: (serverId: string, since?: number) =>
-      Promise.all([checkServices(serverId, since), checkInventory(serverId, since)]),
+      Promise.all([checkServices(serverId, since, { isAwaited: !since }), checkInventory(serverId, since)]),
 
     /** From now on, each answered status call is followed by the checks that are due. */
     followStatus: () => status.onSnapshot((serverId, trigger) => void followSnapshot(serverId, trigger)),
@@ -133,10 +150,17 @@ export function createHealthChecker({ storage, connections, status, sleep }: Che
     /** Such a service is no alert until it has been seen running again. */
     markStoppedByUser: (serverId: string, application: Application) =>
       update('services', serverId, ({ items }) => ({
-        items: (items.some(({ id }) => id === application.id) ? items : [...items, application]).map(
-          (service) =>
-            service.id === application.id ? { ...service, stoppedByUserAt: Date.now() } : service,
+        items: withChanged<Seen['services']>(
+          items.some(({ id }) => id === application.id) ? items : [...items, application],
+          application.id,
+          { pid: application.pid, stoppedByUserAt: Date.now() },
         ),
+      })),
+
+    /** Takes its alert away ahead of the check that follows a change. */
+    markRunning: (serverId: string, id: string) =>
+      update('services', serverId, ({ items }) => ({
+        items: withChanged(items, id, { state: 'running', pid: undefined }),
       })),
   };
 }

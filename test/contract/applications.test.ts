@@ -4,6 +4,7 @@ import { fullEditionNames } from '../../dev/panel/editions';
 import { controlApplication } from '../../src/panel/applications/control';
 import { readApplicationLog } from '../../src/panel/applications/errorLog';
 import { listApplications } from '../../src/panel/applications/list';
+import { hasMysqlProcess } from '../../src/panel/applications/mysqlProcess';
 import { contract } from '../support/contract';
 
 const nginx = { id: 'nginx', name: 'nginx' };
@@ -28,6 +29,11 @@ contract(
       expect(php.pid).toBeGreaterThan(1);
       expect((await readApplicationLog(panel, php.id)).join('\n')).toMatch(/NOTICE|WARNING/);
       expect(await readApplicationLog(panel, 'php-fpm-11')).toBeNull();
+    });
+
+    reads('a running MySQL is found by its data folder', async (panel) => {
+      const { state } = (await listApplications(panel)).find(({ id }) => id === mysql.id);
+      expect(await hasMysqlProcess(panel)).toBe(state === 'running');
     });
 
     reads('every log is lines, or absent', async (panel) => {

@@ -4,6 +4,7 @@ import { powerOf } from '../../dev/panel/system/restarts';
 import { readRecording } from '../../src/panel/monitoring/recording';
 import { panelRestart, serverReboot } from '../../src/state/servers/restarts';
 import { writesSurviveFaults } from '../support/faultTable';
+import { createMemoryServices } from '../support/memoryServices';
 import { runtimeForTest } from '../support/runtimeForTest';
 import { standInForTest } from '../support/standInForTest';
 
@@ -27,9 +28,9 @@ writesSurviveFaults([
   },
 ]);
 
-async function appWithServer(edition?) {
+async function appWithServer(edition?, services?) {
   const standIn = await standInForTest(edition);
-  const app = await runtimeForTest([standIn]);
+  const app = await runtimeForTest([standIn], { services });
   return { standIn, app, start: (change) => app.changes.start('server-1', change) };
 }
 
@@ -43,8 +44,8 @@ test('a reboot needs the name typed, and is proved by the new uptime', async () 
 });
 
 test('a server that does not return is said not to', async () => {
-  const { standIn, start } = await appWithServer();
-  powerOf(standIn.machine).goDown = () => setTimeout(standIn.stop, 20);
+  const { standIn, start } = await appWithServer(undefined, { ...createMemoryServices(), async sleep() {} });
+  standIn.faults.on('GetFileBody', 'drop-before', { times: Infinity });
   expect((await start(serverReboot('Shop'))).message).toContain('The server has not returned');
 });
 

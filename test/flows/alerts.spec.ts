@@ -45,10 +45,12 @@ test('Overview notices a stopped service by itself, and says when it cannot chec
   startPanel,
   openServer,
 }) => {
+  await page.clock.install();
   const standIn = await openServer(await healthy(startPanel));
   await expect(page.getByText('No problems found')).toBeVisible();
   standIn.machine.services.nginx.running = false;
-  await expect(control(page, 'nginx is stopped')).toBeVisible({ timeout: 30_000 });
+  await page.clock.fastForward(9000);
+  await expect(control(page, 'nginx is stopped')).toBeVisible();
 
   standIn.machine.services.nginx.running = true;
   await goTo(page, 'More actions', 'Refresh');
@@ -58,6 +60,20 @@ test('Overview notices a stopped service by itself, and says when it cannot chec
   await goTo(page, 'More actions', 'Refresh');
   await expect(control(page, 'Retry: Services could not be checked')).toBeVisible();
   await expect(page.getByText('No problems found')).toBeHidden();
+});
+
+test('an alert does not open on a cached "running"', async ({ page, startPanel, openServer }) => {
+  const { machine, faults } = await openServer(await healthy(startPanel));
+  await goTo(page, 'More', 'Applications', 'Actions for Redis', 'Restart', 'Restart');
+  await expect(page.getByRole('status')).toContainText('Restarted Redis');
+  await goTo(page, 'Back', 'Overview');
+  machine.services.redis.crash();
+  await goTo(page, 'More actions', 'Refresh');
+  await expect(control(page, 'Redis is stopped')).toBeVisible();
+
+  faults.on('GetConcifInfo', 'hang');
+  await goTo(page, 'Redis is stopped');
+  await expect(control(page, 'Start')).toBeEnabled();
 });
 
 test('a service that the user stops is no alert', async ({ page, startPanel, openServer }) => {

@@ -3,7 +3,12 @@ import { confirm, control, expect, goTo, test } from '../support/flow';
 
 async function fullServer(startPanel) {
   const standIn = await startPanel('baota-11.8', {
-    profile: { disks: [{ path: '/', sizeGB: 80, usedPct: 100 }] },
+    profile: {
+      disks: [
+        { path: '/', sizeGB: 80, usedPct: 100 },
+        { path: '/data', sizeGB: 500, usedPct: 10 },
+      ],
+    },
   });
   makeHealthy(standIn.machine);
   fillDisk(standIn.machine);
@@ -48,7 +53,10 @@ test('the gauge opens a scan that can be cancelled, and a delete says that it fr
 }) => {
   const standIn = await openServer(await fullServer(startPanel));
   const hold = standIn.helper.holdAt('disks.scan', 'scanning');
-  await page.getByRole('button', { name: /80 GB of 80 GB/ }).click();
+  await page
+    .getByRole('button', { name: /80 GB of 80 GB/ })
+    .first()
+    .click();
   await hold.reached;
   await goTo(page, 'Cancel');
   hold.release();
@@ -69,4 +77,7 @@ test('the gauge opens a scan that can be cancelled, and a delete says that it fr
   await goTo(page, 'Go to /');
   await expect(page.getByText('Recycle bin · 20.8 GB')).toBeVisible();
   await expect(page.getByText('0 B free')).toBeVisible();
+
+  await page.getByRole('radio', { name: '/data' }).click();
+  await expect(page.getByText('450 GB free')).toBeVisible();
 });

@@ -92,6 +92,21 @@ test('a scan agrees with du on links, sparse files and odd names, and accounts f
   expect(rest.files).toBe((71 - listed.length) * 31);
 });
 
+test("MySQL's data is not offered for deletion wherever it has been moved, nor the folder around it", async () => {
+  const { panel, disk } = await realServer();
+  disk.write('/mnt/big/db/shop/orders.MYD', text(400));
+  disk.write('/mnt/big/old.tar', text(4));
+  disk.link('/mnt/mysql', 'big/db');
+  disk.write('/etc/my.cnf', '[mysqld]\ndatadir = /mnt/mysql/\n');
+  const { entries, programFolders } = await scanFolder(panel, '/mnt');
+  expect(namesOf(entries.filter(({ path }) => isUsedBySystem(path, programFolders))).sort()).toEqual([
+    'big',
+    'db',
+    'orders.MYD',
+    'shop',
+  ]);
+});
+
 test('a program goes on writing to its emptied log, and one that holds a deleted file is named', async () => {
   const { panel, disk, path } = await realServer();
   disk.write(LOG, text(100));
@@ -132,5 +147,5 @@ test.each([
   ['/www/wwwlogs', 'keep'],
   ['/www/swap', 'keep'],
 ])('the offer for %s is to %s it', (path, offer) => {
-  expect(isLog(path) ? 'empty' : isUsedBySystem(path) ? 'keep' : 'delete').toBe(offer);
+  expect(isLog(path) ? 'empty' : isUsedBySystem(path, ['/www/server']) ? 'keep' : 'delete').toBe(offer);
 });

@@ -4,6 +4,7 @@ import { userInfo } from 'node:os';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { applyConfig } from '../../src/panel/applications/applyConfig';
+import { hasMysqlProcess } from '../../src/panel/applications/mysqlProcess';
 import { openText } from '../../src/panel/editor/open';
 import { saveFile } from '../../src/panel/editor/save';
 import { writeInitScript } from '../support/initScript';
@@ -24,6 +25,8 @@ async function serverWith({ home, daemon, isMariadb }) {
   const script = writeInitScript(server, 'mysqld', { start, pidFile });
   const settings = [
     `user = ${userInfo().username}`,
+    `datadir = ${data}`,
+    `tmpdir = ${server.path('/www/server')}`,
     `socket = ${data}/sock`,
     `log-error = ${data}/web-01.err`,
     'skip-networking',
@@ -39,14 +42,15 @@ async function serverWith({ home, daemon, isMariadb }) {
   const run = (...argv: string[]) => void execFileSync(argv[0], argv.slice(1), { stdio: 'ignore' });
   if (isMariadb) run(`${home}/bin/mariadb-install-db`, ...places);
   else run(daemon, ...places, '--initialize-insecure');
-  onTestFinished(() => run(script, 'stop'));
+  const stop = () => run(script, 'stop');
+  onTestFinished(stop);
   expect(() => run(script, 'start')).toThrow();
   await expect.poll(() => fs.existsSync(pidFile), { timeout: 60_000 }).toBe(true);
-  return { ...server, data, pid: () => fs.readFileSync(pidFile, 'utf8') };
+  return { ...server, data, stop, pid: () => fs.readFileSync(pidFile, 'utf8') };
 }
 
 test.each(engines)('my.cnf is tested, applied and rolled back on $name', async (engine) => {
-  const { panel, disk, data, pid } = await serverWith(engine);
+  const { panel, disk, data, pid, stop } = await serverWith(engine);
   async function append(line: string) {
     const file = await openText(panel, CONFIG);
     return saveFile(panel, file, { ...file, text: `${file.text}${line}\n` }, watchedJob());
@@ -61,9 +65,14 @@ test.each(engines)('my.cnf is tested, applied and rolled back on $name', async (
   expect(await applyConfig(panel, MYSQL, watchedJob())).toEqual({ verified: true });
   expect(pid()).not.toBe(untouched.pid);
 
-  await append('socket = /nonexistent/sock');
+  // The test lets a plugin's setting pass, so only the restart finds that this plugin is not installed.
+  await append('validate_password_policy = LOW');
   await expect(applyConfig(panel, MYSQL, watchedJob())).rejects.toThrow(
     'The old one is back, and it is running again',
   );
   expect(disk.readText(CONFIG)).toBe(file.text);
+
+  expect(await hasMysqlProcess(panel)).toBe(true);
+  stop();
+  await expect.poll(() => hasMysqlProcess(panel), { timeout: 20_000 }).toBe(false);
 });

@@ -38,7 +38,12 @@ scenes('system', async ({ page, startPanel, openServer, capture }) => {
 
 scenes('disks', async ({ page, startPanel, openServer, capture }) => {
   const standIn = await startPanel('baota-11.8', {
-    profile: { disks: [{ path: '/', sizeGB: 80, usedPct: 88 }] },
+    profile: {
+      disks: [
+        { path: '/', sizeGB: 80, usedPct: 88 },
+        { path: '/data', sizeGB: 500, usedPct: 31 },
+      ],
+    },
   });
   makeHealthy(standIn.machine);
   fillDisk(standIn.machine);
@@ -60,4 +65,8 @@ scenes('disks', async ({ page, startPanel, openServer, capture }) => {
   await capture('logs');
   await goTo(page, 'Back', 'www', 'wwwlogs', 'access.log');
   await capture('folder');
+  await goTo(page, 'Empty log');
+  await capture('empty-log');
+  await goTo(page, 'Cancel', 'Go to /www', 'swap');
+  await capture('protected');
 });

@@ -11,6 +11,12 @@ import { INODES, usedInodesOf } from '../system/volumes';
 const BLOCK_BYTES = 4096;
 const SCAN_MS = 1200;
 
+interface ScanParams {
+  path: string;
+  places: Record<string, string>;
+  programFolders: string[];
+}
+
 interface Counted {
   path: string;
   isDir: boolean;
@@ -48,7 +54,7 @@ function entryAt({ disk }: Machine, path: string) {
 
 export const disks: Area = {
   jobs: {
-    async 'disks.scan'({ path, places }: { path: string; places: Record<string, string> }, machine, job) {
+    async 'disks.scan'({ path, places, programFolders }: ScanParams, machine, job) {
       const all = count(machine, path, entryAt(machine, path));
       const [top, ...entries] = all;
       await job.step('scanning', SCAN_MS, top.bytes, { files: top.files });
@@ -56,7 +62,7 @@ export const disks: Area = {
         name,
         all.find((one) => one.path === place),
       ]);
-      return { top, entries, places: Object.fromEntries(found), unreadable: 0 };
+      return { top, entries, places: Object.fromEntries(found), programFolders, unreadable: 0 };
     },
 
     'disks.summary'({ path }: { path: string }, machine) {

@@ -83,6 +83,10 @@ export function seedConfigs({ disk }: Machine) {
 export const configJobs: Area['jobs'] = {
   'applications.test': (params: { id: string }, machine) => ({ fault: testConfig(machine, params) }),
 
+  'applications.find_mysql': (_params: unknown, { processes }) => ({
+    isFound: processes.all.some(({ name }) => name === 'mysqld'),
+  }),
+
   async 'applications.reload'({ id, paths }: { id: string; paths: string[] }, machine, job) {
     const services: Record<string, Service> = machine.services;
     const service = services[id];

@@ -4,17 +4,15 @@ import { perEdition } from '../editions';
 import { configJobs, seedConfigs, startService } from './configs';
 import { errorLogRoutes } from './errorLogs';
 import { serviceAdmin } from './serviceAdmin';
-import { softStatus } from './softStatus';
 
 export const services: Area = {
   routes: {
     '/system?action=ServiceAdmin': serviceAdmin,
     '/v2/system?action=ServiceAdmin': v2(serviceAdmin),
     ...errorLogRoutes,
-    '/v2/panel/public/get_soft_status': softStatus,
   },
   jobs: configJobs,
-  answerMs: { ServiceAdmin: perEdition(330, 337, 360), get_soft_status: 38 },
+  answerMs: { ServiceAdmin: perEdition(330, 337, 360) },
   seed(machine) {
     seedConfigs(machine);
     for (const [name, service] of Object.entries(machine.services)) {

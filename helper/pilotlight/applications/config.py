@@ -2,6 +2,7 @@
 import os
 import re
 import tempfile
+from pathlib import Path
 from typing import Optional
 
 from pilotlight.core.errors import Json
@@ -14,6 +15,11 @@ TEST_SECONDS = 60
 INI_FAULT = r'PHP: +(?P<reason>syntax error.*?) in (?P<file>/.*) on line (?P<line>\d+)'
 FPM_FAULT = r'(?:ERROR|ALERT): (?:\[(?P<file>/[^\]]*):(?P<line>\d+)\] )?(?P<reason>.*)'
 MYSQL_FAULT = r'\[ERROR\] (?:\[MY-\d+\] \[\w+\] )?(?P<reason>.*(?:[Uu]nknown|while setting|[Oo]ption).*)'
+# The test has no tables, so it loads no installed plugin or component and would not know their settings.
+PLUGIN_SETTING = (
+    rb'(?m)^[ \t]*(?=\w+\.\w|validate.password|simple.password|cracklib|rpl.semi.sync|group.replication'
+    rb'|connection.control|clone|audit|server.audit|keyring|file.key|rocksdb|tokudb|spider|mysqlx)'
+)
 
 
 def test(job: Job, options: Json) -> Optional[Json]:
@@ -36,18 +42,21 @@ def _test_php(job: Job, program: str) -> Optional[Json]:
 
 
 def _test_mysql(job: Job, program: str) -> Optional[Json]:
-    if not os.path.exists(program):
+    config = Path(job.folders.path('/etc/my.cnf'))
+    if not os.path.exists(program) or not config.exists():
         return None
     # Even for --help it opens, locks and writes files, so all of them are pointed away from the live ones.
     with tempfile.TemporaryDirectory(dir=job.folders.run) as empty:
+        copy = Path(empty, config.name)
+        copy.write_bytes(re.sub(PLUGIN_SETTING, b'loose-', config.read_bytes()))
         files = [f'--{name}={empty}/{name}' for name in ('pid-file', 'log-bin-index', 'log-bin')]
-        argv = [program, '--defaults-file=' + job.folders.path('/etc/my.cnf'), f'--datadir={empty}', *files]
+        argv = [program, f'--defaults-file={copy}', f'--datadir={empty}', *files]
         # MySQL 8 reads its options only with --validate-config, and the others only with --help.
         argv += ['--server-id=1', '--skip-log-error', '--loose-validate-config', '--help', '--verbose']
         finished = run_program(job, argv, timeout=TEST_SECONDS, check=False)
     if finished.status == 0:
         return None
-    return _fault('MySQL', MYSQL_FAULT, finished._replace(stdout=b'').output)
+    return _fault('MySQL', MYSQL_FAULT, finished._replace(stdout=b'').output.replace(str(copy), str(config)))
 
 
 def _fault(program: str, pattern: str, output: str) -> Json:

@@ -23,6 +23,7 @@ def run(job: Job, params: Json) -> Json:
         'top': _describe(whole),
         'entries': [_describe(entry) for entry in counter.entries()],
         'places': {name: _describe(entry) for name, entry in found.items()},
+        'programFolders': [os.path.realpath(path) for path in params['programFolders']],
         'unreadable': counter.unreadable,
     }
 

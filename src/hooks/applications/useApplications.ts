@@ -12,5 +12,8 @@ export function useApplications() {
     last?.checkedAt ? { initialData: last.items, initialDataUpdatedAt: last.checkedAt } : undefined,
   );
   const names = usePanelQuery(installedQuery, { enabled: query.isLoading });
-  return query.isLoading && names.data ? names : query;
+  if (query.isLoading && names.data) return names;
+  // An alert must not open on a cached "running" from before the crash.
+  const isCheckNewer = !query.isFetchedAfterMount && (last?.checkedAt ?? 0) > query.dataUpdatedAt;
+  return last && isCheckNewer ? { ...query, data: last.items } : query;
 }

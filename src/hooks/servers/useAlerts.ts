@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Alert } from '../../state/alerts/alert';
-import { noAlertsYet, type FleetAlerts } from '../../state/alerts/fleetAlerts';
+import { hasAllResults, noAlertsYet, type FleetAlerts } from '../../state/alerts/fleetAlerts';
 import { readingRecords } from '../../storage/readings';
 import { useIsConnected } from '../app/useLink';
 import { useStored } from '../app/useRecords';
@@ -64,6 +64,6 @@ export function useIsFleetChecked() {
   const isAllOnline = useReachCounts().online === servers.length;
   return useStore(
     useFleetAlerts().state,
-    (alerts) => isAllOnline && servers.every(({ id }) => alerts[id]?.isChecked),
+    (alerts) => isAllOnline && servers.every(({ id }) => hasAllResults(alerts[id] ?? noAlertsYet)),
   );
 }

@@ -47,8 +47,12 @@ export const applications = {
     title: 'Reload {{name}}',
     question: 'Reload {{name}}?',
     message: 'It reads its configuration again without stopping.',
-    done: 'Reload accepted; {{name}} is running',
+    done: 'Reloaded {{name}}',
     noEffect: '{{name}} is not running after the reload.',
+  },
+  broken: {
+    title: 'The configuration of {{name}} has an error',
+    message: 'If you continue, it may stay stopped until the error is fixed.',
   },
   gone: '{{name}} is no longer installed',
   version: 'Version',

@@ -24,6 +24,7 @@ export const disks = {
   held: 'Deleted but open',
   heldBy: 'Restart {{program}} to free it',
   showInFiles: 'Show in Files',
+  protected: 'Needed by the server',
   toBin: 'Move to recycle bin',
   deletePermanently: 'Delete permanently',
   freesNothing: 'This frees no space until the recycle bin is emptied.',

@@ -11,7 +11,7 @@ export const alerts: Translation<typeof english> = {
   checking: '正在检查…',
   scope: '服务、磁盘、证书和备份',
   checked: '{{ago}}检查',
-  more: '另有 {{count}} 项',
+  more_other: '另有 {{count}} 个问题',
   showMore: '显示其余 {{count}} 项',
   dismissed: '已忽略 {{count}} 项',
   dismiss: '忽略“{{title}}”',

@@ -49,10 +49,14 @@ export const applications: Translation<typeof english> = {
     title: '重载 {{name}}',
     question: '重载 {{name}}？',
     message: '将在不停止服务的情况下重新读取配置。',
-    done: '面板已受理重载，{{name}} 正在运行',
+    done: '已重载 {{name}}',
     noEffect: '重载后 {{name}} 未在运行。',
   },
-  gone: '{{name}} 已不再安装',
+  broken: {
+    title: '{{name}} 的配置有错误',
+    message: '如果继续，在修复错误之前服务可能无法启动。',
+  },
+  gone: '{{name}} 已被卸载',
   version: '版本',
   configuration: '配置文件',
   log: {

@@ -24,6 +24,7 @@ export const disks: Translation<typeof english> = {
   held: '已删除但仍被占用',
   heldBy: '重启 {{program}} 即可释放',
   showInFiles: '在“文件”中查看',
+  protected: '服务器运行所需',
   toBin: '移到回收站',
   deletePermanently: '永久删除',
   freesNothing: '清空回收站之前，这不会释放任何空间。',

@@ -9,8 +9,8 @@ export const help: Translation<typeof english> = {
     advice: '打开“设置 › API 接口”，开启后复制 32 位密钥。',
   },
   whitelist: {
-    title: '将本机加入白名单',
-    advice: '在同一对话框中添加本机的公网 IP。“测试连接”会显示面板看到的地址。',
+    title: '将此手机加入白名单',
+    advice: '在同一对话框中添加此手机的公网 IP。“测试连接”会显示面板看到的地址。',
   },
   fingerprint: {
     title: '核对证书',

@@ -7,7 +7,7 @@ export const problems: Translation<typeof english> = {
     advice: '请在面板的“设置 › API 接口”中重新复制密钥。每次重置后密钥都会改变。',
   },
   'not-whitelisted': {
-    title: '本机不在 IP 白名单中',
+    title: '此手机不在 IP 白名单中',
     advice: '面板已响应，但拒绝了此地址。请将其加入“设置 › API 接口 › IP 白名单”后重试。',
   },
   'locked-out': {
@@ -26,14 +26,14 @@ export const problems: Translation<typeof english> = {
   },
   'access-denied': {
     title: '面板限制了访问来源',
-    advice: '面板绑定了域名，或只允许特定 IP。请使用绑定的域名，或将本机加入“设置 › 授权 IP”。',
+    advice: '面板绑定了域名，或只允许特定 IP。请使用绑定的域名，或将此手机加入“设置 › 授权 IP”。',
   },
   'needs-https': {
     title: '此面板使用 https',
     advice: '该端口不响应 http，请将地址改为以 https 开头。',
   },
   'certificate-untrusted': {
-    title: '本机不信任此证书',
+    title: '此手机不信任此证书',
     advice: '多数面板使用自签名证书。信任之前请与服务器上的指纹核对。尚未发送任何签名请求。',
   },
   'certificate-changed': {
@@ -42,7 +42,7 @@ export const problems: Translation<typeof english> = {
   },
   'key-missing': {
     title: '请重新输入 API 密钥',
-    advice: '本机已没有该密钥（从备份恢复手机后会出现这种情况）。未发送任何请求。',
+    advice: '此手机已没有该密钥（从备份恢复手机后会出现这种情况）。未发送任何请求。',
   },
   'panel-closed': {
     title: '面板已关闭',
@@ -85,8 +85,8 @@ export const problems: Translation<typeof english> = {
     advice: '收到响应之前连接就已断开，请重试。',
   },
   localNetwork: '另请在此手机的“设置”中确认 Pilotlight 可以使用“本地网络”和“无线数据”。',
-  deviceTime: '请检查设备时间。本机时间与服务器时间不一致。',
-  address: '本机地址',
+  deviceTime: '请检查设备时间。此手机时间与服务器时间不一致。',
+  address: '此手机地址',
   certificate: {
     fingerprint: 'SHA-256 指纹',
     new: '新的 SHA-256 指纹',

@@ -13,6 +13,8 @@ export const PAUSE_MS = 60_000;
 export interface Admission {
   lane?: 'background' | 'long';
   isWrite?: boolean;
+  /** The status call has the last word on access: a page in place of its answer is the panel's gate. */
+  isStatus?: boolean;
   /** Given for every call of a change. It hears of a write as that leaves, and throws to hold it back. */
   beginWrite?: () => void;
   /** The user asked for this call, so it goes even after a refusal. */
@@ -68,13 +70,17 @@ export function createCallGate(initialBlock: Problem | null, onContact: (problem
       return lane ? lanes[lane].add(enqueue) : enqueue();
     },
 
-    answered({ asked }: Admission) {
-      // A late answer to a call sent before the refusal does not lift it.
-      if (block && !asked) return;
-      block = null;
-      lastAnswerAt = Date.now();
-      resize();
-      onContact(null);
+    /** Call it as a call leaves, and what it returns once that is answered. */
+    sent({ asked, isStatus }: Admission) {
+      const failureWhenSent = lastFailure;
+      return () => {
+        // A late answer to a call sent before a refusal or a lost connection undoes neither.
+        if ((block && !asked) || (lastFailure !== failureWhenSent && !isStatus)) return;
+        block = null;
+        lastAnswerAt = Date.now();
+        resize();
+        onContact(null);
+      };
     },
 
     failed(problem: Problem) {

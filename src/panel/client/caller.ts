@@ -11,8 +11,6 @@ import { TransportError, type Reply, type TransportFailure } from './transport';
 
 export interface Call extends Admission {
   send: (signature: Params) => Promise<Reply>;
-  /** The status call does not crash twice, so a page in place of its answer is the gate's doing. */
-  isStatus?: boolean;
   /** The panel answers nothing else while it works on this. */
   stallsPanel?: boolean;
 }
@@ -49,7 +47,9 @@ export function createCaller({ gate, sign, sendStatus, isHttps }: CallerParts) {
     if (error.failure === 'local-file') return new PanelError('failed', msg('errors.localFile'));
 
     const problem = diagnoseFailure(error, isHttps);
-    const isBusy = lane === 'long' || (error.failure === 'timeout' && stallingCalls > 0);
+    // A check can fail on a long list of sites while the panel answers everything else.
+    const isSlowCheck = lane === 'background' && mayHaveArrived.includes(error.failure);
+    const isBusy = lane === 'long' || isSlowCheck || (error.failure === 'timeout' && stallingCalls > 0);
     if (problem && (!isBusy || isBlocking(problem))) gate.failed(problem);
 
     if (isWrite && mayHaveArrived.includes(error.failure)) return new PanelError('unknown');
@@ -75,6 +75,7 @@ export function createCaller({ gate, sign, sendStatus, isHttps }: CallerParts) {
 
   async function exchange(call: Call): Promise<Answer> {
     let reply: Reply;
+    const answered = gate.sent(call);
     if (call.stallsPanel) stallingCalls += 1;
     try {
       reply = await call.send(await sign());
@@ -91,7 +92,7 @@ export function createCaller({ gate, sign, sendStatus, isHttps }: CallerParts) {
     if (problem) throw shutOut(problem);
     if (call.isStatus && decoded.kind !== 'data') throw shutOut({ cause: 'not-a-panel' });
 
-    gate.answered(call);
+    answered();
     if (decoded.kind === 'traceback') throw new PanelError(call.isWrite ? 'unknown' : 'unsupported');
     return decoded;
   }

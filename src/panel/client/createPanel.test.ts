@@ -106,6 +106,33 @@ test('a timeout means offline, except behind a read that stalls the panel', asyn
   expect(causes).toEqual(['timeout']);
 });
 
+test('a background read that times out leaves the server online', async () => {
+  const standIn = await standInForTest();
+  const contacts = [];
+  const panel = clientFor(standIn, { onContact: (problem) => contacts.push(problem) });
+  standIn.faults.on('GetSystemTotal', 'hang');
+  await expect(readSummary(panel.background, { timeoutMs: 50 })).rejects.toMatchObject({ code: 'no-access' });
+  expect(contacts).toEqual([]);
+});
+
+test('a late answer to a call sent before the connection was lost does not mean online', async () => {
+  const standIn = await standInForTest();
+  const isOnline: boolean[] = [];
+  const panel = clientFor(standIn, { onContact: (problem) => isOnline.push(!problem) });
+  await readSnapshot(panel);
+  let answer;
+  standIn.faults.on('GetSystemTotal', { heldUntil: new Promise((resolve) => (answer = resolve)) });
+  standIn.faults.on('GetNetWork', { reply: { status: 502 } });
+
+  const late = readSummary(panel);
+  await expect(readSnapshot(panel)).rejects.toMatchObject({ code: 'no-access' });
+  answer();
+  await late;
+  expect(isOnline).toEqual([true, false]);
+  await readSummary(panel);
+  expect(isOnline).toEqual([true, false, true]);
+});
+
 test('a reply past the limit is refused, and the server stays online', async () => {
   const standIn = await standInForTest();
   const panel = clientFor(standIn);

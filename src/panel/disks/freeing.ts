@@ -4,7 +4,7 @@ import { msg } from '../../locales';
 import { PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
-import { nameOf } from '../files/paths';
+import { isWithin, nameOf } from '../files/paths';
 import { isNeededByServer } from '../files/systemFolders';
 import { defineJob, helperWrite, printable, valuesOf } from '../helper';
 
@@ -12,14 +12,17 @@ const logName = /[._-](log|err)$|\/nohup\.out$|^\/var\/log\/(syslog|messages|sec
 /** LevelDB, RocksDB and Kafka keep their data in numbered files of this name. */
 const journalName = /\/\d+\.log$/;
 const rotatedLog = /[._-]log[.-]\d[\d-]*(\.gz)?$/;
-const programData =
-  /^\/(boot|etc|lib\w*|s?bin|usr|snap|var\/lib)(\/|$)|\/www\/server(\/|$)|\/(mysql-bin\.\w+|ibdata\d+|ib_logfile\d+|[^/]+\.ibd|swap(file|\.img)?)$/;
+const systemData = /^\/(boot|etc|lib\w*|s?bin|usr|snap|var\/lib)(\/|$)|\/www\/(wwwroot|wwwlogs|backup)$/;
+const liveFile = /\/((mysql-bin|binlog)\.\w+|ibdata\d+|ib_logfile\d+|[^/]+\.ibd|swap(file|\.img)?)$/;
 
 export const isLog = (path: string) => logName.test(path) && !journalName.test(path);
 
 /** A large file tempts whoever needs space, and deleting one of these breaks a program or loses a database. */
-export const isUsedBySystem = (path: string) =>
-  isNeededByServer(path) || (programData.test(path) && !rotatedLog.test(path));
+export function isUsedBySystem(path: string, programFolders: string[]) {
+  const isOfProgram = programFolders.some((folder) => isWithin(path, folder) || isWithin(folder, path));
+  const isInUse = isOfProgram || systemData.test(path) || liveFile.test(path);
+  return isNeededByServer(path) || (isInUse && !rotatedLog.test(path));
+}
 
 const emptyLogJob = defineJob({
   name: 'disks.empty_log',

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
+import { mysqlPaths } from '../applications/mainProcess';
 import type { Panel } from '../client/panel';
 import { isWithin, parentOf } from '../files/paths';
 import { defineJob, helperRead } from '../helper';
 import { knownSetup } from '../system/setup';
 
 const SITE_LOGS = '/www/wwwlogs';
+const PROGRAMS = '/www/server';
 
 const entrySchema = z.object({
   path: z.string(),
@@ -24,6 +26,8 @@ const scanSchema = z
     entries: z.array(entrySchema),
     /** Those that are on this disk. */
     places: z.object({ logs: entrySchema.optional(), backups: entrySchema.optional() }),
+    /** The real paths of the panel's programs and of MySQL's data, which may have been moved. */
+    programFolders: z.array(z.string()),
     unreadable: z.number(),
   })
   .transform((scan) => ({ ...scan, scannedAt: Date.now() }));
@@ -43,11 +47,12 @@ interface ScanOptions {
 
 /** Counts all that is under a folder on its own disk, apart from the recycle bin. */
 export async function scanFolder(panel: Panel, path: string, { signal, onProgress }: ScanOptions = {}) {
-  const places = { logs: SITE_LOGS, backups: (await knownSetup(panel)).backupPath };
+  const [{ backupPath }, { dataFolder }] = await Promise.all([knownSetup(panel), mysqlPaths(panel)]);
+  const places = { logs: SITE_LOGS, backups: backupPath };
   return helperRead(
     panel,
     scanJob,
-    { path, places },
+    { path, places, programFolders: [PROGRAMS, dataFolder] },
     {
       signal,
       onProgress: ({ done, data }) => onProgress?.({ bytes: done ?? 0, files: Number(data.files) }),

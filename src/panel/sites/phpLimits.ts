@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { msg, t } from '../../locales';
+import { findConfigFault } from '../applications/configTest';
 import { optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
 import { wholeNumber } from '../client/rules';
-import { defineJob, helperRead } from '../helper';
 import { knownSetup } from '../system/setup';
 import { readSystemFile } from '../system/systemFile';
-import { ConfigError, configFaultSchema, describeFault } from '../webServer/config';
+import { ConfigError, describeFault } from '../webServer/config';
 import { edited, readConfigs, writeConfigs } from './configEdits';
 import type { Setting } from './setting';
 import { directivesIn, replaceDirectives } from './vhost';
@@ -114,14 +114,9 @@ function iniValues({ uploadMB, memoryMB, seconds: time }: Partial<PhpLimits>) {
   };
 }
 
-const configTest = defineJob({
-  name: 'applications.test',
-  result: z.object({ fault: configFaultSchema.nullable() }),
-});
-
 /** The panel reloads PHP-FPM untested, and one with a bad config then stays down. */
 async function refuseBrokenPhp(panel: Panel, version: string) {
-  const { fault } = await helperRead(panel, configTest, { id: `php-fpm-${version}` });
+  const fault = await findConfigFault(panel, `php-fpm-${version}`);
   if (fault) throw new ConfigError(fault, msg('sites.live.brokenBefore', { fault: describeFault(fault) }));
 }
 

@@ -1,22 +1,21 @@
 import { Button } from '../../components/Button';
-import { translate } from '../../locales';
-import { applicationCommand } from '../../state/applications/changes';
-import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
+import { useApplicationCommands } from '../../hooks/applications/useApplicationCommands';
+import { useIsChanging } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import type { ApplicationRef } from '../../panel/applications/control';
+import { applicationTarget } from '../../state/targets';
 
 export function StartButton({ application }: { application: ApplicationRef }) {
   const t = useText();
-  const start = useStartChange();
-  const change = applicationCommand(application, 'start');
+  const { run } = useApplicationCommands();
   return (
     <Button
       writes
       variant="text"
       label={t('applications.start.action')}
-      spokenLabel={translate(change.title)}
-      loading={useIsChanging(...change.touches)}
-      onPress={() => start(change)}
+      spokenLabel={t('applications.start.title', { name: application.name })}
+      loading={useIsChanging(applicationTarget(application))}
+      onPress={() => void run(application, 'start')}
     />
   );
 }

@@ -16,6 +16,7 @@ import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useServer } from '../../hooks/panel/useServer';
 import { useFromSnapshot } from '../../hooks/servers/useServers';
 import { useText } from '../../locales/useText';
+import { isUsedBySystem } from '../../panel/disks/freeing';
 import { levelOf, type Measure } from '../../panel/disks/scan';
 import { isWithin, parentOf } from '../../panel/files/paths';
 import { isCritical } from '../../panel/system/usage';
@@ -27,6 +28,7 @@ import { formatAgo } from '../../utils/times';
 import { Breadcrumbs } from '../files/Breadcrumbs';
 import type { ServerScreenProps } from '../routes';
 import { DiskCard } from './DiskCard';
+import { DiskChips } from './DiskChips';
 import { ScanProgress } from './ScanProgress';
 import { UsageRow } from './UsageRow';
 
@@ -57,6 +59,7 @@ export function DiskUsageScreen({ route }: ServerScreenProps<'DiskUsage'>) {
 
   const header = (
     <>
+      {folder === mount && <DiskChips mount={mount} />}
       {disk && folder === mount && <DiskCard disk={disk} summary={summary.data} places={diskScan?.places} />}
       {query.isFetching && <ScanProgress counted={counted} expectedBytes={expected} onCancel={cancel} />}
       {scan?.unreadable ? (
@@ -129,6 +132,7 @@ export function DiskUsageScreen({ route }: ServerScreenProps<'DiskUsage'>) {
             measure={measure}
             largest={level?.listed[0]?.[measure] ?? 0}
             hasBin={summary.data?.bin.isOn ?? false}
+            isProtected={isUsedBySystem(item.path, scan?.programFolders ?? [])}
             onOpen={open}
           />
         )}

@@ -14,22 +14,21 @@ import { nameOf } from '../../panel/files/paths';
 import { pathTarget } from '../../state/targets';
 import { space } from '../../styles/tokens';
 import { formatBytes } from '../../utils/sizes';
-import { useEntryActions } from './useEntryActions';
+import { useEntryActions, type Deleting } from './useEntryActions';
 
-interface Props {
+interface Props extends Deleting {
   entry: UsageEntry;
   measure: Measure;
   /** The amount at which the bar is full. */
   largest: number;
-  hasBin: boolean;
   onOpen: (path: string) => void;
 }
 
-export function UsageRow({ entry, measure, largest, hasBin, onOpen }: Props) {
+export function UsageRow({ entry, measure, largest, onOpen, ...deleting }: Props) {
   const { path, isDir, bytes, files } = entry;
   const t = useText();
   const menu = useToggle();
-  const actions = useEntryActions(entry, hasBin);
+  const actions = useEntryActions(entry, deleting);
   const name = shown(nameOf(path));
   const fileIcon = isLog(path) ? 'text-box-outline' : 'file-outline';
 

@@ -1,20 +1,28 @@
 import type { MenuAction } from '../../components/OverflowMenu';
 import { useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
-import { isLog, isUsedBySystem } from '../../panel/disks/freeing';
+import { isLog } from '../../panel/disks/freeing';
 import type { UsageEntry } from '../../panel/disks/scan';
 import { parentOf } from '../../panel/files/paths';
 import { entryDeletion, logEmptying } from '../../state/disks/changes';
 import { useServerNavigation } from '../routes';
 
+export interface Deleting {
+  hasBin: boolean;
+  isProtected: boolean;
+}
+
 /** A live log is emptied, never deleted: its program would keep the deleted file's space. */
-export function useEntryActions(entry: UsageEntry, hasBin: boolean): (MenuAction | false)[] {
+export function useEntryActions(
+  entry: UsageEntry,
+  { hasBin, isProtected }: Deleting,
+): (MenuAction | false)[] {
   const { path, isDir } = entry;
   const t = useText();
   const navigation = useServerNavigation();
   const start = useStartChange();
   const canEmpty = !isDir && isLog(path);
-  const canDelete = !canEmpty && !isUsedBySystem(path);
+  const canDelete = !canEmpty && !isProtected;
   const harmful = { writes: true, destructive: true };
 
   return [
@@ -29,6 +37,13 @@ export function useEntryActions(entry: UsageEntry, hasBin: boolean): (MenuAction
       icon: 'eraser',
       onPress: () => void start(logEmptying(entry)),
     },
+    !canEmpty &&
+      isProtected && {
+        label: t('disks.protected'),
+        icon: 'shield-outline',
+        disabled: true,
+        onPress: () => undefined,
+      },
     canDelete &&
       hasBin && {
         writes: true,

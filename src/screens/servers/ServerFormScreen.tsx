@@ -77,6 +77,9 @@ export function ServerFormScreen({ route }: { route: RouteProp<FleetRoutes, 'Ser
         value={selfSigned.value}
         onChange={selfSigned.onChange}
       />
+      <Text variant="caption" tone="muted">
+        {t('servers.form.testSaves')}
+      </Text>
       {failure && (
         <TestFailure
           {...failure}
@@ -96,9 +99,6 @@ export function ServerFormScreen({ route }: { route: RouteProp<FleetRoutes, 'Ser
           onPress={() => navigation.navigate('ConnectionHelp')}
         />
       </Notice>
-      <Text variant="caption" tone="muted">
-        {t('servers.form.testSaves')}
-      </Text>
     </FormScreen>
   );
 }

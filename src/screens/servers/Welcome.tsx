@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { BrandMark } from '../../components/BrandMark';
@@ -13,8 +13,8 @@ import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { space } from '../../styles/tokens';
 
-const GLOW = 280;
-const MARK = 128;
+/** On a phone shorter than this, the full mark would push the steps out of sight. */
+const SHORT_PHONE = 660;
 
 const steps = [
   ['api', 'numeric-1-circle-outline'],
@@ -24,18 +24,20 @@ const steps = [
 
 function GlowingMark() {
   const { fill } = usePalette();
+  const size = useWindowDimensions().height < SHORT_PHONE ? 56 : 128;
+  const glow = 2.2 * size;
   return (
     <View style={styles.mark}>
-      <Svg aria-hidden width={GLOW} height={GLOW} style={styles.glow}>
+      <Svg aria-hidden width={glow} height={glow} style={styles.glow}>
         <Defs>
           <RadialGradient id="welcome-glow">
             <Stop offset={0} stopColor={fill} stopOpacity={0.3} />
             <Stop offset={1} stopColor={fill} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        <Circle cx={GLOW / 2} cy={GLOW / 2} r={GLOW / 2} fill="url(#welcome-glow)" />
+        <Circle cx={glow / 2} cy={glow / 2} r={glow / 2} fill="url(#welcome-glow)" />
       </Svg>
-      <BrandMark size={MARK} />
+      <BrandMark size={size} />
     </View>
   );
 }

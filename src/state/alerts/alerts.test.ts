@@ -10,7 +10,7 @@ import { readingRecords } from '../../storage/readings';
 import { HOUR_MS } from '../../utils/durations';
 import { applicationCommand } from '../applications/changes';
 import { searchFleet } from '../servers/fleetSearch';
-import { createFleetAlerts } from './fleetAlerts';
+import { createFleetAlerts, hasAllResults } from './fleetAlerts';
 import { findAlerts } from './rules';
 
 const ID = 'server-1';
@@ -97,23 +97,45 @@ test.each([
   ['Services', ({ params }) => params.path?.endsWith('.pid')],
   ['Backups', ({ params }) => params.table === 'backup'],
 ])('a failed check says "%s could not be checked", until it works', async (what, call) => {
-  const { standIn, pull } = await healthyServer();
+  const { standIn, fleet, alerts, pull } = await healthyServer();
   standIn.faults.on(call, 'crash-after', { times: Infinity });
   expect(await pull()).toEqual([`${what} could not be checked`]);
+  await fleet.dismiss(ID, alerts().active[0]);
+  expect(hasAllResults(alerts())).toBe(false);
   standIn.faults.clear();
-  expect(await pull()).toEqual([]);
+  expect([await pull(), hasAllResults(alerts())]).toEqual([[], true]);
 });
 
-test('a service that the user stopped is no alert, until it has run again', async () => {
+test('a server that goes offline during its checks has them all made when it returns', async () => {
+  const { standIn, app, alerts } = await healthyServer();
+  await standIn.stop();
+  await app.health.checkAll(ID);
+  await standIn.start();
+  skipTime(20_000);
+  await app.status.refresh(ID, 'automatic');
+  await expect.poll(() => alerts()?.isChecked).toBe(true);
+  expect(alerts().active).toEqual([]);
+});
+
+test("yesterday's certificates and backups do not count as checked", async () => {
+  const { standIn, app, alerts, pull } = await healthyServer();
+  await pull();
+  skipTime(24 * HOUR_MS);
+  standIn.faults.on(({ params }) => params.table === 'sites', 'hang');
+  await app.status.refresh(ID, 'automatic');
+  await app.health.checkServices(ID);
+  expect(alerts().isChecked).toBe(false);
+});
+
+test('a service that the user stopped is no alert, until it has run again, though no check saw that', async () => {
   const { machine, app, pull } = await healthyServer();
-  const redis = { id: 'redis', name: 'Redis' };
+  const redis = { id: 'redis', name: 'Redis', pid: machine.services.redis.pid };
   await pull();
   await app.changes.start(ID, applicationCommand(redis, 'stop'));
   await app.health.markStoppedByUser(ID, redis);
   expect(await pull()).toEqual([]);
 
-  await app.changes.start(ID, applicationCommand(redis, 'start'));
-  await app.health.checkServices.current(ID);
+  machine.services.redis.running = true;
   machine.services.redis.crash();
   expect(await pull()).toEqual(['Redis is stopped']);
 });
@@ -178,6 +200,7 @@ test('a slow read that loses the connection is not sent again at every poll', as
   standIn.faults.on(isSiteList, 'drop-before', { times: Infinity });
   await app.status.refresh(ID, 'automatic');
   await expect.poll(() => titlesOf(alerts()?.active ?? [])).toContain('Certificates could not be checked');
+  expect(app.connections.statusOf(ID).lastStatus).toBe('online');
   const sent = standIn.calls.filter(isSiteList).length;
 
   skipTime(20_000);
@@ -203,7 +226,14 @@ test('search finds a domain or database by the names last seen, however it is ty
 
   expect(found(' WIKI')).toEqual(['wiki.example.test', 'wiki_db']);
   expect(found('https://m.shop.example.test/cart?x=1')).toEqual(['m.shop.example.test']);
+  expect(found('ｍ。shop')).toEqual(['m.shop.example.test']);
   expect([found('中文'), found('xn--fiq')]).toEqual([['中文.example.test'], ['中文.example.test']]);
+});
+
+test('search finds the site whose wildcard serves a name', () => {
+  const sites = { [ID]: { items: [{ label: 'shop.test', domains: ['*.shop.test'] }] } };
+  const found = (typed) => searchFleet(typed, [{ id: ID }], sites, {}).map(({ title }) => title);
+  expect([found('https://eu.shop.test/'), found('myshop.test')]).toEqual([['*.shop.test'], []]);
 });
 
 test('a server deleted during its check leaves nothing stored', async () => {

@@ -14,9 +14,13 @@ import { findAlerts } from './rules';
 export interface ServerAlerts {
   active: Alert[];
   dismissed: Alert[];
-  /** Every check has ended, and that of the services is as new as the gauges. */
+  /** Every check has ended, none is overdue, and that of the services is as new as the gauges. */
   isChecked: boolean;
 }
+
+/** Only this is shown in green. Dismissing a failed check does not make it pass. */
+export const hasAllResults = ({ isChecked, active, dismissed }: ServerAlerts) =>
+  isChecked && ![...active, ...dismissed].some(({ kind }) => kind === 'unchecked');
 
 export const noAlertsYet: ServerAlerts = { active: [], dismissed: [], isChecked: false };
 
@@ -58,8 +62,9 @@ export function createFleetAlerts({ storage, connections, health, changes }: Run
     if (hasReadAll && dismissed.length < countDismissals(facts.dismissals))
       keepDismissed(serverId, dismissed).catch(() => undefined);
 
-    const isCurrent =
-      facts.services?.hasFailed || (lastCheckedAt ?? 0) - (facts.services?.checkedAt ?? 0) < MINUTE_MS;
+    const gaugesAt = lastCheckedAt ?? 0;
+    const hasServices = facts.services?.hasFailed || gaugesAt - (facts.services?.checkedAt ?? 0) < MINUTE_MS;
+    const isCurrent = hasServices && gaugesAt < (facts.sites?.dueAt ?? 0);
     const active = alerts.filter((alert) => !dismissed.includes(alert));
     return replaceEqualDeep(last, { active, dismissed, isChecked: hasReadAll && isCurrent });
   }

@@ -1,4 +1,4 @@
-import { matcherFor } from '../../panel/client/search';
+import { foldForSearch, matcherFor } from '../../panel/client/search';
 import { readableName } from '../../panel/sites/domainNames';
 import type { Reading, Seen } from '../../storage/readings';
 import type { Server } from '../../storage/servers';
@@ -23,17 +23,21 @@ export function searchFleet(
   databases: ByServer<Seen['databases']>,
 ) {
   // A domain is often pasted as the address of a page.
-  const sought = typed.trim().replace(/^https?:\/\/|[:/?#].*$/gi, '');
+  const sought = foldForSearch(typed)
+    .replace(/。/g, '.')
+    .replace(/^https?:\/\/|[:/?#].*$/g, '');
   if (!sought) return [];
   const isSought = matcherFor(sought);
+  const isSoughtDomain = (domain: string) =>
+    isSought(domain) ||
+    (domain.startsWith('*.') && sought.endsWith(domain.slice(1))) ||
+    (domain.includes('xn--') && isSought(readableName(domain)));
   const matches: FleetMatch[] = [];
 
   for (const server of servers) {
     const [ofSites, ofDatabases] = [sites[server.id], databases[server.id]];
     for (const { id, name, label, domains } of ofSites?.items ?? []) {
-      const domain = [label, ...domains].find(
-        (one) => isSought(one) || (one.includes('xn--') && isSought(readableName(one))),
-      );
+      const domain = [label, ...domains].find(isSoughtDomain);
       if (domain)
         matches.push({
           server,
