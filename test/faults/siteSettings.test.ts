@@ -48,9 +48,7 @@ describe('a setting is done only when it is live', () => {
     const { machine, site, run } = await siteScene();
     await run(settings.statusChange(site, 'stopped'));
     editVhost(machine, SHOP, (text) => `${text}#include more.conf; nosuch on;\n`);
-    expect(await run(settings.statusChange(site, 'running'))).toMatchObject(
-      failed(/was taken back.*"nosuch"/),
-    );
+    expect(await run(settings.statusChange(site, 'running'))).toMatchObject(failed(/was reverted.*"nosuch"/));
     expect(siteNamed(machine, SHOP).status).toBe('0');
   });
 
@@ -183,7 +181,7 @@ describe('a redirect', () => {
   test('that the panel lists but does not apply is taken back', async () => {
     const { machine, add } = await redirecting();
     editVhost(machine, SHOP, (text) => text.replace('#SSL-END', '#SSL-END\n#include /old/redirect/*.conf;'));
-    expect(await add('/old', '/new')).toMatchObject(failed(/taken back.*not in effect/));
+    expect(await add('/old', '/new')).toMatchObject(failed(/reverted.*not in effect/));
     expect(redirectsOfSite(machine, SHOP)).toEqual([]);
   });
 

@@ -93,3 +93,13 @@ test('downloads either part of a backup, and shows it in Files', async ({ page, 
   await goTo(page, 'Show in Files');
   await expect(control(page, archive.name)).toBeVisible();
 });
+
+test('a site whose root was deleted leads to its backups', async ({ page, openServer }) => {
+  const { disk } = (await openServer()).machine;
+  disk.remove('/www/wwwroot/shop.example.test');
+  await goTo(page, 'Sites', 'shop.example.test');
+  await page.getByRole('alert').getByRole('button', { name: 'Backups' }).click();
+  await (await topmostRestore(page)).click();
+  await confirmByName(page, 'shop.example.test', 'Restore');
+  await expect(page.getByText('Restored shop.example.test · answers 200')).toBeVisible();
+});

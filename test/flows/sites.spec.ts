@@ -138,7 +138,7 @@ test('follows each link from a site', async ({ page, openServer }) => {
   for (const [link, sign] of [
     ['Files of this site', 'index.php'],
     ['Database', 'Backup now'],
-    ['FTP account', 'Actions for shop_ftp'],
+    ['FTP account', 'Actions for shop_photos'],
   ]) {
     await goTo(page, 'Back', link);
     await expect(control(page, sign)).toBeVisible();

@@ -73,7 +73,7 @@ async function send(port: number, path: string, body?: Buffer) {
 test('a change that nginx cannot load is taken back, and none is sent while it is broken', async () => {
   const { panel, disk, site } = await serving();
   const before = disk.readText(configPath(SHOP));
-  await expect(set(panel, phpSetting, site, '74')).rejects.toThrow(/taken back.*enable-php-74.conf/);
+  await expect(set(panel, phpSetting, site, '74')).rejects.toThrow(/reverted.*enable-php-74.conf/);
   expect(disk.readText(configPath(SHOP))).toBe(before);
 
   disk.write(configPath('other.test'), 'proxy_nosuch on;\n');
@@ -97,7 +97,7 @@ test('edits of several files are all put back if nginx refuses one', async () =>
     { ...rules, after: 'nosuch;' },
   ];
   await expect(writeConfigs(panel, { edits, reload: true }, watchedJob())).rejects.toThrow(
-    /taken back.*"nosuch"/,
+    /reverted.*"nosuch"/,
   );
   expect(edits.map(({ path }) => disk.readText(path))).toEqual([undefined, before, '']);
 });
@@ -120,6 +120,7 @@ test('the served folder keeps its own .user.ini, open_basedir, and the config’
   await expectPage('/').toBe(`512M ${path(ROOT)}/:/tmp/`);
   for (const file of ['/storage/a.txt', '/files/a.txt']) await expectPage(file).toBe('Stored');
   expect(disk.exists(`${ROOT}/.user.ini`)).toBe(false);
+  if (isRoot) expect(() => disk.write(`${ROOT}/公开/.user.ini`, '')).toThrow('EPERM');
 });
 
 test.each([

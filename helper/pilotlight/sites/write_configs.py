@@ -17,6 +17,8 @@ from pilotlight.files.owners import owner_of
 from pilotlight.sites.read_configs import text_of
 from pilotlight.webserver import config
 
+BASEDIR = 'open_basedir'
+
 
 def run(job: Job, params: Json) -> Json:
     edits = params['edits']
@@ -69,10 +71,10 @@ def _write(job: Job, path: str, text: Optional[str]) -> None:
                 os.unlink(folder.at(name))
             return
         old = snapshot.take(folder, name) if folder.lstat(name) else None
-        # A site must not be able to lift its own open_basedir.
-        is_guarded = name == USER_INI and not old
-        like = {'owner': 'root' if is_guarded else None, 'perms': '644'}
+        like = {'owner': 'root' if name == USER_INI and not old else None, 'perms': '644'}
         Writer(job, folder, name, old, like).write(os.fsencode(text))
-        if is_guarded:
+        # The lock goes with open_basedir, which a site must not be able to lift.
+        is_confining = BASEDIR in text
+        if name == USER_INI and is_confining != bool(old and BASEDIR in os.fsdecode(old.content)):
             with suppress(OSError), folder.open_file(name) as file:
-                set_immutable(file.fileno(), True)
+                set_immutable(file.fileno(), is_confining)

@@ -78,7 +78,7 @@ export const backups = {
   retry: {
     skipsSafetyCopy: {
       action: 'Skip the safety copy',
-      question: 'Go on without a safety copy?',
+      question: 'Continue without a safety copy?',
       message: 'The data that this replaces in {{name}} is lost permanently. There will be no Undo.',
     },
     acceptsIncomplete: {
@@ -121,13 +121,13 @@ export const backups = {
     databaseRestored: 'Restored the database of {{name}}',
     andAnswers: '{{restored}} · {{answer, lowerFirst}}',
     filesRestored: 'The site’s files were replaced.',
-    filesFailed: 'The files could not be swapped in, and are unchanged. {{cause}}',
-    leftAlone: 'Left alone, as another site, another disk or something that the backup excludes: {{names}}',
+    filesFailed: 'The files could not be replaced, and are unchanged. {{cause}}',
+    leftAlone: 'Not changed (another site, another disk, or excluded from the backup): {{names}}',
     flattened: 'These were links, and are now the backup’s copies: {{names}}',
     isDown: 'The site is not working: {{answer, lowerFirst}}',
     unchecked: 'The site could not be checked afterwards.',
     oldPrograms: 'These programs still use the replaced files. Restart them: {{names}}',
-    phpDown: 'PHP did not come back after its reload. Start it in Applications.',
+    phpDown: 'PHP did not start again after its reload. Start it in Applications.',
   },
   schedule: {
     daily: 'Back up daily',
@@ -146,7 +146,7 @@ export const backups = {
     time: 'Time',
     timeHint: 'On the server’s clock',
     copies: 'Copies to keep',
-    copiesHint: 'Older scheduled backups are deleted. Those made by hand stay.',
+    copiesHint: 'Older scheduled backups are deleted. Manual backups stay.',
     stays: 'The task “{{task}}” stays on.',
     save: {
       title: 'Back up {{name}} daily',

@@ -32,6 +32,7 @@ export const siteCheck = {
     unknown: 'No cause was found. The logs may show one.',
     place: '{{file}}, line {{line}}',
     openFile: 'Open file',
+    openFolder: 'Open folder',
     permissions: 'Permissions',
     proxies: 'Proxies',
   },

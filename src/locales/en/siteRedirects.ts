@@ -16,7 +16,7 @@ export const siteRedirects = {
     keepsPath: 'Keeps the path',
     stopped: 'The site is stopped. Start it to add redirects.',
     taken: '{{from}} already has a redirect. Remove that one first.',
-    loop: 'This would send visitors round in a loop.',
+    loop: 'This would redirect visitors in a loop.',
     loopsWithSite:
       'The site itself redirects the other way, which made a loop. Change its address in its own settings first.',
     notApplied:
@@ -34,7 +34,7 @@ export const siteRedirects = {
     },
     rules: {
       source: 'Enter a path that starts with /, or one of this site’s domains.',
-      query: 'Leave out the ? and what follows. A redirect goes by the path alone.',
+      query: 'Leave out the ? and what follows. A redirect matches only the path.',
       target: 'Enter a path that starts with /, or an address such as https://example.com/new.',
       domainTarget: 'Leave out the ? or # part. The visitor’s path is added to this address.',
       length: 'Use at most {{most}} characters.',

@@ -2,8 +2,8 @@ export const siteServing = {
   live: {
     brokenBefore: 'Nothing was changed, because it would not take effect. {{fault}}',
     notLoaded: 'It is not in effect yet. {{fault}}',
-    takenBack: 'The change was taken back. {{harm}}',
-    notTakenBack: 'The change caused a problem, and could not be taken back. {{harm}}',
+    takenBack: 'The change was reverted. {{harm}}',
+    notTakenBack: 'The change caused a problem, and could not be reverted. {{harm}}',
     webServerStopped: 'The web server is stopped. This takes effect when it starts.',
     changedMeanwhile: 'The site was changed on the server just now, so nothing was saved. Try again.',
   },

@@ -110,7 +110,7 @@ export const siteSettings = {
   proxies: {
     title: 'Reverse proxies',
     empty: 'No reverse proxies',
-    emptyHint: 'A proxy hands this site’s requests, or those under one path, to another program.',
+    emptyHint: 'A proxy forwards this site’s requests, or those under one path, to another program.',
     kind: 'Proxy',
     notApplied:
       'The panel lists a proxy of this site that has no rule. Remove the other proxies and add them again.',
@@ -125,7 +125,8 @@ export const siteSettings = {
     sentHostHint: '$host passes on the visitor’s domain',
     pathTaken: 'There is already a proxy on {{path}}.',
     removeNamed: 'Remove the proxy on {{path}}',
-    phpHint: 'Set before the proxy goes. With Static, anyone can download the source of .php files.',
+    phpHint:
+      'Applied before the proxy is removed. With Static, anyone can download the source of .php files.',
     phpUnconfirmed: 'The proxy was kept, because PHP could not be confirmed to be on again.',
     add: {
       job: 'Proxy {{path}} of {{name}} to {{target}}',

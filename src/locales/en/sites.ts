@@ -27,7 +27,7 @@ export const sites = {
   filesOfSite: 'Files of this site',
   open: 'Open',
   needsRunning: 'Start the site first.',
-  inConfig: 'Set by hand in the web server config',
+  inConfig: 'Set manually in the web server config',
   openBrowser: 'Open in browser',
   onlyWildcards: 'This site has only wildcard domains, so it has no address to open.',
   status: {
@@ -128,7 +128,8 @@ export const sites = {
       name: '“{{domain}}” is not a valid domain.',
       singleLabel: '“{{domain}}” needs an ending, such as .com.',
       port: 'The port in “{{domain}}” must be a number from 1 to 65535.',
-      reservedPort: 'The port in “{{domain}}” is kept for another service. For https, leave the port out.',
+      reservedPort:
+        'The port in “{{domain}}” is reserved for another service. For https, leave the port out.',
     },
     onePortEach: 'A site can have {{domain}} on one port only.',
     onlyWildcards: 'Add a domain without *, for the site to be named after.',

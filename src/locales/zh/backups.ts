@@ -118,7 +118,7 @@ export const backups: Translation<typeof english> = {
     databaseRestored: '已恢复 {{name}} 的数据库',
     andAnswers: '{{restored}} · {{answer}}',
     filesRestored: '网站文件已替换。',
-    filesFailed: '无法换入网站文件，文件没有变化。{{cause}}',
+    filesFailed: '无法替换网站文件，文件没有变化。{{cause}}',
     leftAlone: '以下属于其他网站、其他磁盘或备份排除的内容，未作更改：{{names}}',
     flattened: '以下原为链接，现在是备份中的副本：{{names}}',
     isDown: '网站无法正常访问：{{answer}}',

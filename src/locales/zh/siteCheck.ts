@@ -35,6 +35,7 @@ export const siteCheck: Translation<typeof english> = {
     unknown: '未找到原因，请查看日志。',
     place: '{{file}}，第 {{line}} 行',
     openFile: '打开文件',
+    openFolder: '打开目录',
     permissions: '权限',
     proxies: '反向代理',
   },

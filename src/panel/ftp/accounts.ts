@@ -5,6 +5,7 @@ import { nullIfAbsent, PanelError } from '../client/errors';
 import { flag, noteText, numeric, optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
 import { readTablePage, readWholeTable } from '../client/table';
+import { isWithin } from '../files/paths';
 import { readSystemFile } from '../system/systemFile';
 
 const ftps = { table: 'ftps' };
@@ -29,6 +30,10 @@ const accountRow = z
   }));
 
 export type FtpAccount = z.infer<typeof accountRow>;
+
+/** The panel links only an account that was made with its site. */
+export const isAccountOf = ({ siteId, path }: FtpAccount, site: { id: number; path: string }) =>
+  siteId === null ? isWithin(path, site.path) : siteId === site.id;
 
 export const listFtpAccounts = (panel: Panel, page: number) => readTablePage(panel, ftps, accountRow, page);
 

@@ -8,7 +8,7 @@ import { listAllDatabases } from '../databases/list';
 import { isWithin } from '../files/paths';
 import { realPathFinder } from '../files/realPath';
 import { isBarredToSites } from '../files/systemFolders';
-import { listAllFtpAccounts } from '../ftp/accounts';
+import { isAccountOf, listAllFtpAccounts } from '../ftp/accounts';
 import { listTasks } from '../tasks/list';
 import { listHiddenProjects } from './projects';
 import { siteRootRule } from './rules';
@@ -74,17 +74,18 @@ export async function planRemoval(panel: Panel, known: SiteRef) {
   ]);
   const rootStays = reasonToKeepRoot(site, others) ?? (await reasonBehindLinks(panel, site, others));
   const linked = databases.filter(({ siteId }) => siteId === site.id).sort((a, b) => a.id - b.id);
-  const isInRoot = (path: string) => !rootStays && isWithin(path, site.path);
 
   const dependants: Dependants = {
     files: [{ id: site.id, name: site.path }],
     database: linked.slice(0, 1).map(({ id, name }) => ({ id, name })),
     ftp: accounts
-      .filter(({ siteId, path }) => (siteId === null ? isInRoot(path) : siteId === site.id))
+      .filter((account) => (rootStays ? account.siteId === site.id : isAccountOf(account, site)))
       .map(({ id, username }) => ({ id, name: username }))
       .sort((a, b) => a.id - b.id),
     tasks: tasks
-      .filter((task) => isTaskOf(task, siteOwner(site)) || (task.panelType === 'logs' && task.target === site.name))
+      .filter(
+        (task) => isTaskOf(task, siteOwner(site)) || (task.panelType === 'logs' && task.target === site.name),
+      )
       .map(({ id, name }) => ({ id, name })),
   };
   return { dependants, rootStays, others, keptDatabases: linked.slice(1).map(({ name }) => name) };

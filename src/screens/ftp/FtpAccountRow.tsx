@@ -39,7 +39,7 @@ export function FtpAccountRow({ account }: { account: FtpAccount }) {
     },
     {
       label: t('common.delete'),
-      icon: 'delete-outline',
+      icon: 'trash-can-outline',
       destructive: true,
       onPress: () => start(ftpDeletion(account)),
     },

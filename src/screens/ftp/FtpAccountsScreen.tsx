@@ -5,31 +5,25 @@ import { List } from '../../components/list/List';
 import { Screen } from '../../components/screen/Screen';
 import { useFtpAccounts } from '../../hooks/ftp/useFtpAccounts';
 import { useFtpServer } from '../../hooks/ftp/useFtpServer';
-import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
-import { allSitesQuery } from '../../state/sites/queries';
 import { useText } from '../../locales/useText';
 import { useServerNavigation, type ServerScreenProps } from '../routes';
 import { FtpAccountRow } from './FtpAccountRow';
 import { FtpServerNotice } from './FtpServerNotice';
 
 export function FtpAccountsScreen({ route }: ServerScreenProps<'FtpAccounts'>) {
-  const siteId = route.params?.siteId;
+  const site = route.params?.site;
   const t = useText();
   const navigation = useServerNavigation();
   const [search, setSearch] = useState('');
-  const accounts = useFtpAccounts(search, siteId);
+  const accounts = useFtpAccounts(search, site);
   const server = useFtpServer();
-  const site = usePanelQuery(allSitesQuery, { enabled: siteId !== undefined }).data?.find(
-    ({ id }) => id === siteId,
-  );
   const count = !!accounts.total && t('ftp.count', { count: accounts.total });
   const refresh = () => Promise.all([accounts.refetch(), server.refetch()]);
   const emptyStateExplains = server.isMissing && !accounts.total;
   const create = {
     label: t('ftp.create.action'),
     writes: true,
-    onPress: () =>
-      navigation.navigate('FtpForm', siteId ? { site: { id: siteId, path: site?.path } } : undefined),
+    onPress: () => navigation.navigate('FtpForm', { site }),
   };
 
   return (

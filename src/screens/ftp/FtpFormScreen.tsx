@@ -14,11 +14,12 @@ import { useText } from '../../locales/useText';
 import { newUserNameRule } from '../../panel/client/rules';
 import { joinPath, SITES_FOLDER } from '../../panel/files/paths';
 import { newFtpAccountRule } from '../../panel/ftp/rules';
+import type { SiteRef } from '../../panel/sites/sites';
 import { ftpAccountEdit } from '../../state/ftp/edits';
 import type { ServerScreenProps } from '../routes';
 import { FtpFields } from './FtpFields';
 
-function NewAccountForm({ site }: { site?: { id: number; path?: string } }) {
+function NewAccountForm({ site }: { site?: SiteRef }) {
   const t = useText();
   const [password] = useState(usePasswordGenerator());
   const form = useChangeForm({
@@ -26,7 +27,7 @@ function NewAccountForm({ site }: { site?: { id: number; path?: string } }) {
     defaults: { username: '', password, path: site?.path ?? '', note: '' },
     change: (input) => ftpCreation(input, site?.id),
   });
-  const hasOwnPath = useRef(site?.path !== undefined);
+  const hasOwnPath = useRef(site !== undefined);
 
   function suggestPath(typedName: string) {
     if (hasOwnPath.current) return;

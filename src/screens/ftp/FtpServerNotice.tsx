@@ -1,15 +1,12 @@
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { applicationCommand } from '../../state/applications/changes';
 import { useFtpServer } from '../../hooks/ftp/useFtpServer';
-import { useStartChange } from '../../hooks/panel/useChanges';
 import { useText } from '../../locales/useText';
 import { layout } from '../../styles/layout';
+import { StartButton } from '../applications/StartButton';
 
 /** Says why accounts that are listed as enabled cannot log in. */
 export function FtpServerNotice() {
   const t = useText();
-  const start = useStartChange();
   const { application, isMissing } = useFtpServer();
   if (!isMissing && application?.state !== 'stopped') return null;
 
@@ -19,14 +16,7 @@ export function FtpServerNotice() {
       text={isMissing ? `${t('ftp.noServer')}\n${t('ftp.noServerHint')}` : t('ftp.stopped')}
       style={layout.aboveContent}
     >
-      {application && (
-        <Button
-          writes
-          variant="text"
-          label={t('applications.start.action')}
-          onPress={() => start(applicationCommand(application, 'start'))}
-        />
-      )}
+      {application && <StartButton application={application} />}
     </Notice>
   );
 }

@@ -153,8 +153,17 @@ export function CauseRow({ site, cause }: { site: Site; cause: Cause }) {
         </Well>
       );
     case 'missing':
+      return (
+        <Well icon="folder-alert-outline" title={t('sites.causes.missing')} place={cause.path}>
+          {link(t('backups.title'), () => navigation.navigate('SiteBackups', { site }))}
+        </Well>
+      );
     case 'noDocument':
-      return <Well icon="folder-alert-outline" title={t(`sites.causes.${cause.kind}`)} place={cause.path} />;
+      return (
+        <Well icon="folder-alert-outline" title={t('sites.causes.noDocument')} place={cause.path}>
+          {link(t('sites.causes.openFolder'), () => navigation.navigate('Files', { path: cause.path }))}
+        </Well>
+      );
     case 'unknown':
       return <Well icon="help-circle-outline" title={t('sites.causes.unknown')} />;
   }

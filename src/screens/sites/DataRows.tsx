@@ -5,6 +5,7 @@ import { allDatabasesQuery } from '../../state/databases/queries';
 import { allFtpAccountsQuery } from '../../state/ftp/queries';
 import { useText } from '../../locales/useText';
 import type { DatabaseRef } from '../../panel/databases/list';
+import { isAccountOf } from '../../panel/ftp/accounts';
 import { proposeLoginName } from '../../panel/sites/newSite';
 import type { Site } from '../../panel/sites/sites';
 import { useServerNavigation } from '../routes';
@@ -51,15 +52,12 @@ function DatabaseRows({ site }: { site: Site }) {
   return linked.map((database) => <LinkedDatabaseRow key={database.id} database={database} />);
 }
 
-function FtpRow({ site: { id, path } }: { site: Site }) {
+function FtpRow({ site }: { site: Site }) {
   const t = useText();
   const navigation = useServerNavigation();
   const accounts = usePanelQuery(allFtpAccountsQuery);
-  const [first, ...others] = accounts.data?.filter(({ siteId }) => siteId === id) ?? [];
-  const open = () =>
-    first
-      ? navigation.navigate('FtpAccounts', { siteId: id })
-      : navigation.navigate('FtpForm', { site: { id, path } });
+  const [first, ...others] = accounts.data?.filter((account) => isAccountOf(account, site)) ?? [];
+  const open = () => navigation.navigate(first ? 'FtpAccounts' : 'FtpForm', { site });
 
   return (
     <Row
