@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { addRedirect } from '../../dev/panel/sites/redirects';
 import { redirectsOfSite, siteNamed } from '../../dev/panel/sites/state';
 import { configPath, editVhost, readSetting, writeSetting } from '../../dev/panel/sites/vhost';
+import { configInfo } from '../../dev/panel/system/configInfo';
 import { testPasswords } from '../../dev/testLogins';
 import { listDomains } from '../../src/panel/sites/domains';
 import { readPhpLimits } from '../../src/panel/sites/phpLimits';
@@ -147,6 +148,14 @@ describe('a site password', () => {
     editVhost(machine, SHOP, (text) => text.replace('auth_basic "Mine";', ''));
     expect((await run(settings.passwordChange(site, visitor))).outcome).toBe('done');
     expect(vhost()).toContain('auth_basic_user_file');
+  });
+
+  test('names the proxies that Apache leaves open', async () => {
+    const { machine, faults, site, run } = await siteScene();
+    const body = JSON.stringify({ ...configInfo(machine), webserver: 'apache' });
+    faults.on('GetConcifInfo', { reply: { body } }, { times: Infinity });
+    await run(routing.proxyAddition(site, { target: '3000', path: '/api', sentHost: '' }));
+    expect((await run(settings.passwordChange(site, visitor))).text).toContain('can still open /api/');
   });
 });
 

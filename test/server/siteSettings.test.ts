@@ -167,6 +167,16 @@ test('a password covers the site, but not the files that renew its certificate',
   await expectPage('/.well-known/acme-challenge/t').toBe('Open');
 });
 
+test('a password that the config lets everyone past is not called done', async () => {
+  const { panel, disk, site } = await serving(() => 'satisfy any; allow all;');
+  disk.write(`${ROOT}/index.php`, 'Open');
+  const login = { username: 'client', password: testPasswords.visitor };
+  expect(await setSitePassword(panel, site, login, watchedJob())).toMatchObject({
+    verified: false,
+    warnings: [{ text: expect.stringContaining('can still open / without') }],
+  });
+});
+
 test('a larger upload limit gets past nginx too', async () => {
   const { panel, disk, nginx } = await serving();
   disk.write(

@@ -40,6 +40,7 @@ export const siteServing = {
     about: 'Browsers ask for this login before they show any page of the site.',
     replaces: 'The site has one login. Saving replaces it.',
     blocksRenewal: 'A password also blocks certificate renewal, unless that is verified by DNS.',
+    staysOpen: 'Visitors can still open {{paths}} without it. Check the web server config and the proxies.',
     shortHint: '3 to 8 letters and digits',
     shortRule: 'Use 3 to 8 letters and digits. This panel cannot store other passwords.',
     longRule: 'Use 3 to 64 English letters, digits and symbols.',

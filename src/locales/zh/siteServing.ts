@@ -43,6 +43,7 @@ export const siteServing: Translation<typeof english> = {
     about: '浏览器会先要求登录，才显示该网站的任何页面。',
     replaces: '该网站只有一组账号密码，保存后会替换原有的。',
     blocksRenewal: '除非使用 DNS 验证，否则密码访问也会阻止证书续签。',
+    staysOpen: '访客无需密码仍可访问 {{paths}}。请检查配置文件和反向代理。',
     shortHint: '3 到 8 位字母和数字',
     shortRule: '请使用 3 到 8 位字母和数字，该面板无法保存其他密码。',
     longRule: '请使用 3 到 64 个英文字母、数字和符号。',

@@ -6,9 +6,12 @@ import { PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { parseOrThrow, typedText } from '../client/rules';
+import type { Changed } from '../client/writeAndVerify';
 import { knownSetup } from '../system/setup';
 import { readSystemFile } from '../system/systemFile';
+import { checkSite } from './check';
 import { testBeforeWriting, writeLive } from './live';
+import { listProxies } from './proxies';
 import { writeSite, type SiteRef } from './sites';
 import { directivesIn, prepareVhostEdit, readVhost, withMarker } from './vhost';
 
@@ -65,7 +68,29 @@ export async function readSitePassword(panel: Panel, site: SiteRef) {
   };
 }
 
-export async function setSitePassword(panel: Panel, site: SiteRef, typed: SiteLogin, job: Job) {
+async function isFrontPageOpen(panel: Panel, site: SiteRef) {
+  const { state, answer } = await checkSite(panel, site);
+  return state === 'up' && 'status' in answer && answer.status < 300;
+}
+
+/** Apache's password covers only the site's folder, and a line such as `satisfy any` lifts nginx's. */
+async function findOpenPaths(panel: Panel, site: SiteRef) {
+  const [{ webServer }, proxies, seemsOpen] = await Promise.all([
+    knownSetup(panel),
+    listProxies(panel, site),
+    isFrontPageOpen(panel, site),
+  ]);
+  // An old worker can still answer just after the reload.
+  if (seemsOpen && (await isFrontPageOpen(panel, site))) return ['/'];
+  return webServer === 'apache' ? proxies.filter(({ isOn }) => isOn).map(({ path }) => path) : [];
+}
+
+export async function setSitePassword(
+  panel: Panel,
+  site: SiteRef,
+  typed: SiteLogin,
+  job: Job,
+): Promise<Changed> {
   const login = parseOrThrow(siteLoginRule(panel.edition), typed);
   const [vhost, oldFile, prepareConfig, config] = await Promise.all([
     readVhost(panel, site),
@@ -88,7 +113,11 @@ export async function setSitePassword(panel: Panel, site: SiteRef, typed: SiteLo
     takeBack: before === 'off' ? () => writeSite(panel, 'CloseHasPwd', { id: site.id }) : undefined,
   });
   // The same hash as before may be the same password, or a write that did nothing.
-  return { ...changed, verified: changed.verified && isNew };
+  if (!changed.verified || !isNew) return { ...changed, verified: false };
+
+  const open = await findOpenPaths(panel, site).catch(() => null);
+  if (!open?.length) return { ...changed, verified: open !== null };
+  return { verified: false, warnings: [msg('sites.password.staysOpen', { paths: open.join(', ') })] };
 }
 
 export const removeSitePassword = async (panel: Panel, site: SiteRef, job: Job) =>
