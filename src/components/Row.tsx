@@ -42,18 +42,20 @@ export function Row(props: RowProps) {
   const tone = disabled ? 'disabled' : destructive ? 'bad' : undefined;
   const hasControls = controls !== undefined;
   const mainStyle = [styles.main, !!controls && styles.beforeControls];
+  // Beside a long name, the badge would break it in mid-word.
+  const badgeWraps = props.wraps && !!props.titleBadge;
 
   const content = (
     <>
       {props.busy ? <Spinner /> : icon && <Icon name={icon} tone={tone ?? iconTone} />}
       <View style={layout.fill}>
-        <View style={layout.row}>
+        <View style={badgeWraps ? layout.spread : layout.row}>
           <Text
             variant="title"
             tone={tone}
             oneLine={!props.wraps}
             maxFontSizeMultiplier={props.maxTitleScale}
-            style={layout.fill}
+            style={badgeWraps ? layout.shrink : layout.fill}
           >
             {title}
           </Text>

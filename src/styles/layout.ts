@@ -4,7 +4,7 @@ import { READABLE_WIDTH, space } from './tokens';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: space.sm },
   spread: {

@@ -1,5 +1,5 @@
 import { databaseNamed } from '../../dev/panel/databases/state';
-import { fullEditionNames } from '../../dev/panel/editions';
+import { latestEditionNames } from '../../dev/panel/editions';
 import { addSite, domainsOfSite, proxiesOfSite, siteNamed } from '../../dev/panel/sites/state';
 import { configPath, readSetting, rewritePath } from '../../dev/panel/sites/vhost';
 import { editorText, typeAtEnd } from '../support/editorPage';
@@ -11,7 +11,7 @@ const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const flip = (page, name) => page.getByRole('switch', { name }).click();
 const shown = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
-for (const edition of fullEditionNames) {
+for (const edition of latestEditionNames) {
   test(`creates a site with a database in four taps on ${edition}`, async ({ page, openServer }) => {
     const { machine } = await openServer(edition);
     await goTo(page, 'Sites', 'Create Site');

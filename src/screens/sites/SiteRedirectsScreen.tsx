@@ -43,7 +43,7 @@ function RedirectRow({ site, redirect }: { site: Site; redirect: Redirect }) {
       detail={
         <>
           <Text mono variant="caption" tone="muted">
-            {`→ ${redirect.target}`}
+            {`→\u00a0${redirect.target}`}
           </Text>
           <Text variant="caption" tone="muted">
             {facts.filter(Boolean).join(' · ')}
