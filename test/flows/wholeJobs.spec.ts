@@ -1,5 +1,5 @@
 import { packMembers } from '../../dev/panel/files/archiveFormats';
-import { control, expect, goTo, test } from '../support/flow';
+import { confirm, control, expect, goTo, test } from '../support/flow';
 
 test('a site answers 502: its log says why, and starting PHP fixes it', async ({ page, openServer }) => {
   const php = (await openServer()).machine.services['php-fpm-82'];
@@ -9,8 +9,9 @@ test('a site answers 502: its log says why, and starting PHP fixes it', async ({
   await page.getByRole('radio', { name: 'Website error' }).click();
   await expect(page.getByText('php-cgi-82.sock failed').first()).toBeVisible();
 
-  await goTo(page, 'Overview', 'PHP 8.2 is stopped', 'Actions for PHP 8.2', 'Restart', 'Restart');
-  await expect(page.getByRole('status')).toContainText('PHP 8.2 is running');
+  await goTo(page, 'Overview', 'PHP 8.2 is stopped', 'Restart');
+  await confirm(page, 'Restart');
+  await expect(page.getByRole('status')).toContainText('Restarted PHP 8.2');
   expect(php.running).toBe(true);
 });
 
