@@ -1,4 +1,5 @@
-import { isBackupTask, lastOutcome, mayBeRunning, type LoggedRun } from '../../panel/tasks/lastRun';
+import type { LoggedRun } from '../../panel/logs/entry';
+import { isBackupTask, lastOutcome, mayBeRunning } from '../../panel/tasks/lastRun';
 import type { Task } from '../../panel/tasks/list';
 import { loggedRunQuery, taskBackupsQuery } from '../../state/tasks/queries';
 import { MINUTE_MS } from '../../utils/durations';

@@ -2,7 +2,7 @@ import type { Zone } from 'luxon';
 
 import { HOUR_MS, MINUTE_MS } from '../../utils/durations';
 import { nameOf } from '../files/paths';
-import type { LoggedRun } from '../tasks/lastRun';
+import type { LoggedRun } from '../logs/entry';
 import { ALL_TARGETS, type Task } from '../tasks/list';
 import { nextRun } from '../tasks/nextRuns';
 import { isNamedAfter, isUsable, type BackupRow } from './backupRows';

@@ -33,3 +33,10 @@ export interface LogEntry {
 }
 
 export type ParsedEntry = Omit<LogEntry, 'id'>;
+
+/** A task's last run, as its log tells it. */
+export interface LoggedRun {
+  outcome: RunOutcome | null;
+  /** The backups that it made. */
+  files: string[];
+}

@@ -4,7 +4,7 @@ import { isNamedAfter, type BackupRow } from '../backups/backupRows';
 import type { BackupOwner } from '../backups/owner';
 import { backupStatus, STILL_RUNNING_MS } from '../backups/status';
 import type { Panel } from '../client/panel';
-import type { RunOutcome } from '../logs/entry';
+import type { LoggedRun, RunOutcome } from '../logs/entry';
 import { parseTaskLog } from '../logs/taskRuns';
 import { readTaskLog } from '../logs/textLogs';
 import { serverClock, type ServerClock } from '../system/clock';
@@ -17,7 +17,7 @@ export const isBackupTask = ({ type, ownBackup }: Task) =>
   type === 'site' || type === 'database' || !!ownBackup;
 
 /** What a task's log says of its last run. None of the output is kept, since it can contain a secret. */
-export async function readLoggedRun(panel: Panel, { id, target, schedule }: Task) {
+export async function readLoggedRun(panel: Panel, { id, target, schedule }: Task): Promise<LoggedRun> {
   const [log, clock] = await Promise.all([readTaskLog(panel, id), serverClock(panel)]);
   const entries = parseTaskLog(log, clock);
   const last = entries.at(-1);
@@ -37,8 +37,6 @@ export async function readLoggedRun(panel: Panel, { id, target, schedule }: Task
       .flatMap(({ text }) => BACKUP_FILE.exec(text)?.[1] ?? []),
   };
 }
-
-export type LoggedRun = Awaited<ReturnType<typeof readLoggedRun>>;
 
 export const mayBeRunning = ({ lastRunAt }: Task, { outcome }: LoggedRun, { aheadMs }: ServerClock) =>
   outcome?.kind === 'unfinished' && Date.now() + aheadMs - (lastRunAt ?? 0) < STILL_RUNNING_MS;
