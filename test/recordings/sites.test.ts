@@ -7,7 +7,7 @@ import { addSite } from '../../dev/panel/sites/state';
 import { testPasswords } from '../../dev/testLogins';
 import { findRewriteFiles } from '../../src/panel/sites/configFiles';
 import { createSite, readNewSite } from '../../src/panel/sites/create';
-import { domainSetting, listDomains } from '../../src/panel/sites/domains';
+import { listDomains, sendDomains } from '../../src/panel/sites/domains';
 import { listPhpVersions, readPhpVersion } from '../../src/panel/sites/php';
 import { listHiddenProjects } from '../../src/panel/sites/projects';
 import { listProxies } from '../../src/panel/sites/proxies';
@@ -81,13 +81,8 @@ test("under Apache, the rules are the running folder's .htaccess", async () => {
 });
 
 test("a domain that BaoTa refuses inside a success is a failure, with BaoTa's reason", async () => {
-  const panel = answering('baota.*domains.(list|add-duplicate)');
-  const send = await domainSetting.prepare(
-    panel,
-    { site, domain: { name: 'c.example.test', port: 80 } },
-    true,
-  );
-  await expect(send(watchedJob())).rejects.toThrow('绑定过了');
+  const panel = answering('baota.*domains.add-duplicate');
+  await expect(sendDomains(panel, site, [{ name: 'c.example.test', port: 80 }])).rejects.toThrow('绑定过了');
 });
 
 /** A server with what the recorded one had when this call was made. */

@@ -21,7 +21,7 @@ export const problems = {
   'api-off': {
     title: 'The API may be off, or the address wrong',
     advice:
-      'Switch the API on under Settings › API, and check the port. Some panels also answer this way to a wrong key, or when the whitelist holds an entry like 1.2.3.0/24.',
+      'Switch the API on under Settings › API, and check the port. Some panels also answer this way to a wrong key, or when the whitelist contains an entry like 1.2.3.0/24.',
   },
   'access-denied': {
     title: 'The panel limits who may open it',

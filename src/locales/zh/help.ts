@@ -17,7 +17,7 @@ export const help: Translation<typeof english> = {
     advice: '信任自签名证书之前，请将其指纹与以下命令在服务器上的输出核对。',
   },
   command: '命令',
-  changing: '手机地址经常变化时',
+  changing: '此手机的地址经常变化时',
   vpn: {
     title: '使用固定地址的 VPN',
     advice: '最安全的做法。只需将这一个地址加入白名单，在任何网络下都可使用。',

@@ -74,7 +74,7 @@ export const problems: Translation<typeof english> = {
   },
   unreachable: {
     title: '无法访问服务器',
-    advice: '请检查手机网络、服务器是否运行，以及防火墙是否放行了面板端口。',
+    advice: '请检查此手机的网络、服务器是否运行，以及防火墙是否放行了面板端口。',
   },
   timeout: {
     title: '服务器响应超时',

@@ -7,7 +7,7 @@ export const settings: Translation<typeof english> = {
   language: '语言',
   lock: {
     title: '应用锁',
-    hint: '使用手机的生物识别或密码解锁，并在多任务界面中隐藏应用内容',
+    hint: '使用此手机的生物识别或密码解锁，并在多任务界面中隐藏应用内容',
     locked: 'Pilotlight 已锁定',
     unlock: '解锁',
     prompt: '解锁 Pilotlight',

@@ -52,7 +52,7 @@ export const shared: Translation<typeof english> = {
     noMatches: '没有与“{{search}}”匹配的结果',
     noMatchesHint: '请检查拼写，或缩短搜索词。',
     staleData: '当前显示的是{{ago}}加载的数据',
-    waitingForLink: '手机联网后将自动加载。',
+    waitingForLink: '此手机联网后将自动加载。',
     noConnection: '无网络连接',
     unsavedTitle: '放弃更改？',
     unsavedMessage: '您输入的内容尚未保存。',
@@ -123,7 +123,7 @@ export const shared: Translation<typeof english> = {
     conflict: '打开后，服务器上的内容已被更改，因此未保存。',
     cancelled: '已取消',
     storage: '无法读取已保存的服务器。数据未被更改，请重启应用。',
-    localFile: '无法读写手机上的文件，请检查剩余空间。',
+    localFile: '无法读写此手机上的文件，请检查剩余空间。',
   },
   changes: {
     accepted: '{{title}}：面板已受理',

@@ -15,7 +15,9 @@ const isOneOf = (path: string, ...folders: RegExp[]) => new RegExp(`^/(${anyOf(f
 const isInOneOf = (path: string, ...trees: RegExp[]) => new RegExp(`^/(${anyOf(trees)})(/|$)`).test(path);
 
 export const isBarredToFtp = (path: string) =>
-  path === '/' || isOneOf(path, shared, /selinux|www\/wwwroot/) || isInOneOf(path, system, /dev|lib\w*|www\/(backup|php_session|wwwlogs)/);
+  path === '/' ||
+  isOneOf(path, shared, /selinux|www\/wwwroot/) ||
+  isInOneOf(path, system, /dev|lib\w*|www\/(backup|php_session|wwwlogs)/);
 
 export const isBarredToSites = (path: string) =>
   path === '/' ||

@@ -11,7 +11,8 @@ import { canBeSentAgain, ftpEditRule, type FtpAccountInput } from './rules';
 /** BaoTa's call sets the password too, and needs the folder to be there already. */
 async function sendPathToBaota(panel: Panel, { id, username }: FtpAccount, path: string, exists: boolean) {
   const password = await readFtpPassword(panel, id);
-  if (!canBeSentAgain(password, panel.edition)) throw new FieldError('password', msg('ftp.rules.passwordFirst'));
+  if (!canBeSentAgain(password, panel.edition))
+    throw new FieldError('password', msg('ftp.rules.passwordFirst'));
   if (!exists) await panel.write('/files?action=CreateDir', { path });
   return panel.write(
     '/ftp?action=SetUser',

@@ -24,7 +24,8 @@ const writing = defineJob({
   secret: true,
   errors: {
     ...configErrors,
-    configFault: (data) => msg('sites.live.takenBack', { harm: describeFault(configFaultSchema.parse(data)) }),
+    configFault: (data) =>
+      msg('sites.live.takenBack', { harm: describeFault(configFaultSchema.parse(data)) }),
     changed: () => msg('sites.live.changedMeanwhile'),
     immutable: () => msg('helper.errors.denied'),
   },

@@ -95,7 +95,9 @@ async function setUp(panel: Panel, site: Site, { preset }: NewSite, isNewRoot: b
 }
 
 function warningsOfParts(asked: NewSite, made: MadeSite) {
-  const warnings = missingLogins(asked, made).map((kind) => msg(`sites.${kind}.missing`, { name: asked[kind].name }));
+  const warnings = missingLogins(asked, made).map((kind) =>
+    msg(`sites.${kind}.missing`, { name: asked[kind].name }),
+  );
   const domains = made.dropped.map(readableDomain).join(', ');
   return domains ? [...warnings, msg('sites.domains.notAdded', { domains })] : warnings;
 }
@@ -139,7 +141,10 @@ export async function createSite(panel: Panel, typed: NewSite, job: Job): Promis
   if (!made || namesakes.some(({ id }) => id === made.site.id)) {
     return { verified: false, warnings: [msg('sites.create.unchecked')] };
   }
-  const setupWarnings = [...(created.warnings ?? []), ...(await setUp(panel, made.site, site, root.isNew, job))];
+  const setupWarnings = [
+    ...(created.warnings ?? []),
+    ...(await setUp(panel, made.site, site, root.isNew, job)),
+  ];
   return { ...created, made, setupWarnings, warnings: [...warningsOfParts(site, made), ...setupWarnings] };
 }
 

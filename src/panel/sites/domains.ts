@@ -64,7 +64,7 @@ const refusalsInReply = z
   .transform(({ domains }) => domains.filter(({ status }) => !status).map(({ msg }) => plainText(msg)))
   .catch([]);
 
-async function sendDomains(panel: Panel, site: SiteRef, domains: Domain[]) {
+export async function sendDomains(panel: Panel, site: SiteRef, domains: Domain[]) {
   const params = { id: site.id, webname: site.name, domain: domains.map(formatDomain).join(',') };
   const refusals = refusalsInReply.parse(await writeSite(panel, 'AddDomain', params));
   if (refusals.length > 0) throw new PanelError('rejected', verbatim(refusals.join('\n')));

@@ -57,7 +57,10 @@ export async function writeLive(panel: Panel, job: Job, write: LiveWrite): Promi
       .then(async () => !(await readBack()))
       .catch(() => false);
     if (isBack && config !== 'untested') await reload();
-    throw new PanelError('failed', msg(isBack ? 'sites.live.takenBack' : 'sites.live.notTakenBack', { harm }));
+    throw new PanelError(
+      'failed',
+      msg(isBack ? 'sites.live.takenBack' : 'sites.live.notTakenBack', { harm }),
+    );
   }
 
   if (!loaded || 'error' in loaded || harm === null) return { verified: false };

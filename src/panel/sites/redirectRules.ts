@@ -73,7 +73,8 @@ export const domainRedirect = (from: string, target: string, status = 301): Redi
 function parseTarget(typed: string, site: Site, domains: Domain[]) {
   const { scheme, host, port, rest } = splitAddress(typed);
   const named = host ? parseDomain(host) : domains.find((domain) => !isWildcard(domain));
-  const isValid = /^([/?#]|$)/.test(rest) && !/\p{Surrogate}/u.test(rest) && (host || /^\/(?!\/)/.test(typed));
+  const isValid =
+    /^([/?#]|$)/.test(rest) && !/\p{Surrogate}/u.test(rest) && (host || /^\/(?!\/)/.test(typed));
   if (!isValid || !named || 'fault' in named || isWildcard(named)) return null;
   const own = !scheme && !port && domains.find(({ name }) => name === named.name);
   return (own ? originOf(site, own) : `${scheme || 'https'}://${named.name}${port}`) + encodeTarget(rest);
@@ -82,7 +83,9 @@ function parseTarget(typed: string, site: Site, domains: Domain[]) {
 function parseSource(typed: string, domains: Domain[]) {
   const { host, rest } = splitAddress(typed);
   const parsed = parseDomain(host);
-  const own = domains.find((domain) => 'name' in parsed && domain.name === parsed.name && !isWildcard(domain));
+  const own = domains.find(
+    (domain) => 'name' in parsed && domain.name === parsed.name && !isWildcard(domain),
+  );
   if (host ? !own : !rest.startsWith('/')) return t('sites.redirects.rules.source');
   const path = rest.replace(/#.*/, '');
   if (path.includes('?')) return t('sites.redirects.rules.query');
@@ -91,20 +94,23 @@ function parseSource(typed: string, domains: Domain[]) {
 
 /** From one exact path or one whole domain of the site, to a path on it or to any address. */
 export const newRedirectRule = (site: Site, domains: Domain[]) =>
-  z.object({ from: typedText, to: typedText, isPermanent: z.boolean() }).transform((typed, context): Redirect => {
-    function refuse(field: 'from' | 'to', message: string) {
-      context.addIssue({ code: 'custom', path: [field], message });
-      return z.NEVER;
-    }
-    const long = (['from', 'to'] as const).find((field) => typed[field].length > LONGEST);
-    if (long) return refuse(long, t('sites.redirects.rules.length', { most: LONGEST }));
+  z
+    .object({ from: typedText, to: typedText, isPermanent: z.boolean() })
+    .transform((typed, context): Redirect => {
+      function refuse(field: 'from' | 'to', message: string) {
+        context.addIssue({ code: 'custom', path: [field], message });
+        return z.NEVER;
+      }
+      const long = (['from', 'to'] as const).find((field) => typed[field].length > LONGEST);
+      if (long) return refuse(long, t('sites.redirects.rules.length', { most: LONGEST }));
 
-    const source = parseSource(typed.from, domains);
-    const target = parseTarget(typed.to, site, domains);
-    if (typeof source === 'string') return refuse('from', source);
-    if (target === null) return refuse('to', t('sites.redirects.rules.target'));
+      const source = parseSource(typed.from, domains);
+      const target = parseTarget(typed.to, site, domains);
+      if (typeof source === 'string') return refuse('from', source);
+      if (target === null) return refuse('to', t('sites.redirects.rules.target'));
 
-    const redirect = domainRedirect(source.domain ?? '', target, typed.isPermanent ? 301 : 302);
-    if (source.path) return { ...redirect, domains: [], path: exactPath(source.path), target, keepsPath: false };
-    return /[?#]/.test(target) ? refuse('to', t('sites.redirects.rules.domainTarget')) : redirect;
-  });
+      const redirect = domainRedirect(source.domain ?? '', target, typed.isPermanent ? 301 : 302);
+      if (source.path)
+        return { ...redirect, domains: [], path: exactPath(source.path), target, keepsPath: false };
+      return /[?#]/.test(target) ? refuse('to', t('sites.redirects.rules.domainTarget')) : redirect;
+    });

@@ -68,10 +68,16 @@ async function readRoutings(panel: Panel, site: SiteRef, target: string): Promis
   return [{ hosts: hostsOf(site.id), redirects }, ...others];
 }
 
-const sourcesOf = ({ domains, path }: Redirect) => (path ? [path] : domains).map((one) => one.replace(/\$$/, ''));
+const sourcesOf = ({ domains, path }: Redirect) =>
+  (path ? [path] : domains).map((one) => one.replace(/\$$/, ''));
 
 /** `replaced` are the redirects that will have been removed by the time that this one is sent. */
-export async function prepareAddition(panel: Panel, site: SiteRef, redirect: Redirect, replaced: Redirect[] = []) {
+export async function prepareAddition(
+  panel: Panel,
+  site: SiteRef,
+  redirect: Redirect,
+  replaced: Redirect[] = [],
+) {
   const [[own, ...others], restoreMarker] = await Promise.all([
     readRoutings(panel, site, redirect.target),
     prepareVhostEdit(panel, site, withMarker(MARKER)),
@@ -103,7 +109,9 @@ export async function prepareAddition(panel: Panel, site: SiteRef, redirect: Red
 export async function prepareRemoval(panel: Panel, site: SiteRef, { name }: Redirect): Promise<Write> {
   const keepOwnLines = await prepareVhostEdit(panel, site, withIncludeAtMarker);
   return (job) =>
-    keepOwnLines(job).then(() => writeSite(panel, 'DeleteRedirect', { sitename: site.name, redirectname: name }));
+    keepOwnLines(job).then(() =>
+      writeSite(panel, 'DeleteRedirect', { sitename: site.name, redirectname: name }),
+    );
 }
 
 /** The site's own program can redirect too, as WordPress does to its one address, and only a visit shows that. */

@@ -70,7 +70,9 @@ export async function servedFolderEdits(panel: Panel, site: SiteRef, from: strin
   const isOneFolder = files.newIni.before !== null && files.newIni.before === files.oldIni.before;
   return [
     edited(files.nginx, (text) => replaceDirectives(text, 'root', moved)),
-    edited(files.apache, (text) => text.replace(inApache, (_, lead: string, path: string) => lead + moved(path))),
+    edited(files.apache, (text) =>
+      text.replace(inApache, (_, lead: string, path: string) => lead + moved(path)),
+    ),
     // Through a link, both paths can lead to the same file.
     ...(isOneFolder ? [] : moveUserIni(files.oldIni, files.newIni)),
   ];

@@ -47,5 +47,6 @@ export const readDocuments = (panel: Panel, { id }: SiteRef) =>
 export const documentsSetting: Setting<SiteRef, string[]> = {
   rule: documentsRule,
   read: readDocuments,
-  prepare: (panel, site, names) => () => writeSite(panel, 'SetIndex', { id: site.id, Index: names.join(',') }),
+  prepare: (panel, site, names) => () =>
+    writeSite(panel, 'SetIndex', { id: site.id, Index: names.join(',') }),
 };

@@ -53,7 +53,8 @@ export const wwwSetting: Setting<{ site: SiteRef; pair: WwwPair }, WwwChoice> = 
     if (choice !== 'both') {
       const [from, to] = [pair[opposite[choice]], pair[choice]];
       // Its DNS record may not exist yet, and every visitor would be sent there.
-      if (!isBound(to)) throw new FieldError('choice', msg('sites.www.unbound', { domain: readableName(to.name) }));
+      if (!isBound(to))
+        throw new FieldError('choice', msg('sites.www.unbound', { domain: readableName(to.name) }));
       if (!isBound(from)) additions.push(domainSetting.prepare(panel, { site, domain: from }, true));
       additions.push(prepareAddition(panel, site, domainRedirect(from.name, to.origin), old));
     }

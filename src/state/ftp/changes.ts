@@ -27,7 +27,12 @@ export const ftpCreation = (input: FtpAccountInput, siteId?: number) =>
   accountChange('create', input, (panel) => createFtpAccount(panel, input, siteId), input.path);
 
 export const ftpAccountChange = (account: FtpAccount, input: FtpAccountInput) =>
-  accountChange('edit', account, (panel) => editFtpAccount(panel, account, input), input.path === account.path ? undefined : input.path);
+  accountChange(
+    'edit',
+    account,
+    (panel) => editFtpAccount(panel, account, input),
+    input.path === account.path ? undefined : input.path,
+  );
 
 export const ftpPasswordChange = (account: FtpAccount, password: string) =>
   accountChange('password', account, (panel) => setFtpPassword(panel, account, password));

@@ -24,13 +24,20 @@ interface Definition<Subject, Value> {
   kind: string;
   subject: z.ZodType<Subject>;
   setting: Setting<Subject, Value>;
-  describe(subject: Subject, value: Value): Pick<Change, 'touches' | 'title' | 'confirm' | 'done' | 'refresh'>;
+  describe(
+    subject: Subject,
+    value: Value,
+  ): Pick<Change, 'touches' | 'title' | 'confirm' | 'done' | 'refresh'>;
 }
 
 /** Makes the change of a setting. Its Undo sets the earlier value, for as long as no one has set another. */
 export function defineSettingChange<Subject, Value>(definition: Definition<Subject, Value>) {
   const { kind, setting, describe } = definition;
-  const schema = z.object({ subject: definition.subject, before: setting.rule, after: setting.rule }) as z.ZodType<{
+  const schema = z.object({
+    subject: definition.subject,
+    before: setting.rule,
+    after: setting.rule,
+  }) as z.ZodType<{
     subject: Subject;
     before: Value;
     after: Value;
@@ -57,7 +64,8 @@ export function defineSettingChange<Subject, Value>(definition: Definition<Subje
       input: value,
       run: (panel, job) => changeSetting(panel, setting, subject, value, job),
       undo(outcome) {
-        if (outcome.kind !== 'done' || isSameValue(outcome.result.before, outcome.result.after)) return undefined;
+        if (outcome.kind !== 'done' || isSameValue(outcome.result.before, outcome.result.after))
+          return undefined;
         // An earlier value that we would not send, such as a PHP of the user's own, has no Undo.
         const { data } = schema.safeParse({ ...outcome.result, subject });
         return data && undoer.with(data);

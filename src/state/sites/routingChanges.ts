@@ -21,7 +21,9 @@ const onSite = (site: SiteRef) => ({
 });
 
 const listed = (domains: Domain[]) =>
-  domains.length > 2 ? msg('sites.domains.count', { count: domains.length }) : domains.map(readableDomain).join(', ');
+  domains.length > 2
+    ? msg('sites.domains.count', { count: domains.length })
+    : domains.map(readableDomain).join(', ');
 
 export const domainsAddition = (site: SiteRef, typed: string): Change<DomainsAdded> => ({
   ...onSite(site),
@@ -46,7 +48,8 @@ export const domainChange = defineSettingChange({
       ...onSite(site),
       title: msg(isWanted ? 'sites.domains.addJob' : 'sites.domains.removeJob', words),
       confirm: isWanted ? undefined : confirm,
-      done: () => (isWanted ? msg('sites.added', { name: words.domain }) : msg('sites.domains.removed', words)),
+      done: () =>
+        isWanted ? msg('sites.added', { name: words.domain }) : msg('sites.domains.removed', words),
     };
   },
 });
@@ -111,7 +114,10 @@ export const proxyChange = defineSettingChange({
 });
 
 export const proxyAddition = (site: Site, typed: NewProxy) =>
-  proxyChange({ site, proxy: newProxy(site, parseOrThrow(newProxyRule, typed)), phpVersion: site.phpVersion }, true);
+  proxyChange(
+    { site, proxy: newProxy(site, parseOrThrow(newProxyRule, typed)), phpVersion: site.phpVersion },
+    true,
+  );
 
 export const proxyRemoval = (site: Site, proxy: SiteProxy, phpVersion = site.phpVersion) =>
   proxyChange({ site, proxy, phpVersion }, false);
