@@ -22,6 +22,13 @@ test('Chinese has every string, with the same placeholders', () => {
   expect(placeholders(zh)).toEqual(placeholders(en));
 });
 
+test('a phrase that is used twice has one translation', () => {
+  const chinese = Object.fromEntries(strings(zh));
+  const phrases = strings(en).filter(([key, text]) => key in chinese && text.split(' ').length > 2);
+  const translations = new Map(phrases.map(([key, text]) => [text, chinese[key]]));
+  expect(phrases.filter(([key, text]) => translations.get(text) !== chinese[key])).toEqual([]);
+});
+
 test("a server's text is never taken for markup or a template", () => {
   const name = '<b>$t(common.save) {{name}} $&';
   expect(t('common.actionsFor', { name })).toBe(`Actions for ${name}`);

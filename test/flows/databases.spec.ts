@@ -202,6 +202,6 @@ test('lists sizes, and counts only usable backups', async ({ page, openServer })
   machine.disk.write(backupsOf(1).at(-1).filename, '');
   await goTo(page, 'More', 'Databases');
   await expect(control(page, 'blog_db')).toContainText(/MB · 1 backup, /);
-  await expect(control(page, 'shop_db')).toContainText('The last backup failed');
+  await expect(control(page, 'shop_db')).toContainText('3 backups · The last backup failed');
   await expect(control(page, 'wiki_db')).toContainText('No backup');
 });

@@ -49,7 +49,7 @@ test('a port is opened for one address and closed, but not those that keep us in
 }) => {
   const { machine } = await openServer('baota-11.8');
   await goTo(page, 'More', 'Firewall');
-  await expect(page.getByText('keeps you in').nth(1)).toBeVisible();
+  await expect(page.getByText('needed to connect').nth(1)).toBeVisible();
   const [panelRow, ftpRow] = await Promise.all(
     ['8888 · Panel', '21 · FTP'].map((title) => page.getByText(title).boundingBox()),
   );

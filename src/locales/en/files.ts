@@ -180,7 +180,7 @@ export const files = {
     system: 'The server needs the permissions in {{path}} as they are. Choose a folder inside it.',
     keptPrivate: 'Kept private: {{names}}.',
     keptLinked: 'Not changed, because they are hard-linked from outside this folder: {{names}}.',
-    done: 'Set permissions of {{name}}',
+    done: 'Saved the permissions of {{name}}',
   },
   pack: {
     action: 'Pack',

@@ -10,7 +10,7 @@ export const firewall = {
   deniedFor: 'denied for {{source}}',
   deniedForAll: 'denied',
   allPorts: 'All ports',
-  keepsYouIn: 'keeps you in',
+  neededToConnect: 'needed to connect',
   setInPanel: 'change it in the panel',
   setInShell: 'change it in the terminal',
   names: { ssh: 'SSH', panel: 'Panel', ftpData: 'FTP data' },

@@ -49,7 +49,7 @@ export const problems = {
   },
   'panel-closed': {
     title: 'The panel is closed',
-    advice: 'Its owner switched it off in the panel’s settings. It has to be opened again over SSH.',
+    advice: 'It was switched off in the panel’s settings. Open it again over SSH.',
   },
   'panel-restarting': {
     title: 'The panel is restarting',
@@ -67,7 +67,7 @@ export const problems = {
   },
   'dropped-on-http': {
     title: 'The server closed the connection',
-    advice: 'A panel that uses https does this to plain http. Otherwise the link dropped: try again.',
+    advice: 'A panel that uses https does this to plain http. Otherwise the connection was lost: try again.',
   },
   'name-not-found': {
     title: 'The host name was not found',
@@ -75,7 +75,7 @@ export const problems = {
   },
   'connection-refused': {
     title: 'The server refused the connection',
-    advice: 'Nothing listens on this port. Check the port, and that the panel is running.',
+    advice: 'Nothing is listening on this port. Check the port, and that the panel is running.',
   },
   unreachable: {
     title: 'The server cannot be reached',
@@ -88,7 +88,7 @@ export const problems = {
   },
   dropped: {
     title: 'The connection dropped',
-    advice: 'The link broke before the answer came. Try again.',
+    advice: 'It was lost before the answer came. Try again.',
   },
   localNetwork: 'In this phone’s Settings, also check that Pilotlight may use Local Network and mobile data.',
   deviceTime: 'Check device time. This phone’s clock and the server’s disagree.',
@@ -105,7 +105,7 @@ export const problems = {
   tryHttps: 'Try https',
   tryHttp: 'Use http',
   details: 'Details',
-  offlineBanner: 'No connection. Showing saved data; changes are off.',
+  offlineBanner: 'No connection. Showing saved data; changes are disabled.',
   nearLockOut: {
     title: 'Risk a lock-out?',
     message:

@@ -47,7 +47,7 @@ export const shared = {
     typeToConfirm: 'Type {{name}} to confirm',
     loadFailed: 'This could not be loaded',
     noMatches: 'Nothing matches “{{search}}”',
-    noMatchesHint: 'Check the spelling, or search for less.',
+    noMatchesHint: 'Check the spelling, or use fewer words.',
     staleData: 'Showing what was loaded {{ago}}',
     waitingForLink: 'This loads as soon as the phone is connected.',
     noConnection: 'No connection',

@@ -79,7 +79,7 @@ export const sites = {
     create: 'Create an FTP account',
     about: 'With access to the site’s root',
     notInstalled: 'Pure-FTPd is not installed on this server',
-    name: 'FTP user name',
+    name: 'FTP username',
     password: 'FTP password',
     taken: 'An FTP account named {{name}} already exists. Choose another name.',
     missing: 'The panel did not create the FTP account {{name}}.',

@@ -83,7 +83,7 @@ export const terminal = {
     closesShell: 'Logging in closes the shell that is open now.',
     forget: 'Forget SSH login',
     forgotten: 'Forgot the SSH login of {{user}}',
-    userRule: 'Enter a user name, such as root, without spaces.',
+    userRule: 'Enter a username, such as root, without spaces.',
     passwordRule: 'Enter this user’s password.',
     keyRule: 'Paste the private key, from its BEGIN line to its END line. A .pub file is the public key.',
   },

@@ -16,7 +16,7 @@ export const activity: Translation<typeof english> = {
   step: { done: '已完成：{{label}}', current: '进行中：{{label}}', ahead: '未开始：{{label}}' },
   couldNot: '未能{{title}}',
   keptFile: '保留在服务器上',
-  showInFiles: '在文件中显示',
+  showInFiles: '在“文件”中查看',
   started: '开始时间',
   took: '耗时',
   undone: '撤销时间',

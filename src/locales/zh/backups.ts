@@ -39,7 +39,7 @@ export const backups: Translation<typeof english> = {
     download: '下载或分享',
     downloadFiles: '下载网站文件',
     downloadDatabase: '下载 {{name}}',
-    showInFiles: '在文件中查看',
+    showInFiles: '在“文件”中查看',
   },
   note: {
     action: '修改备注',

@@ -20,7 +20,7 @@ export const databases: Translation<typeof english> = {
     name: '最多 64 个字符，只能使用 a–z、0–9、_ 和 -，且不能以 - 开头。',
     reserved: '这是 MySQL 或面板的保留名称，请换一个。',
     passwordCharacters: '只能使用字母、数字和 @ . ? ~ ! # $ % ^ * ( ) _ -，其他字符会被面板拒绝或改写。',
-    passwordLength: '长度须为 8 到 64 个字符。',
+    passwordLength: '请使用 8 到 64 个字符。',
     accessEmpty: '请输入 localhost、一个或多个 IP 地址，或用 % 表示所有人。',
     host: '“{{host}}”不是 IP 地址、不超过 60 个字符的主机名、192.0.2.% 或 192.0.2.0/24 这样的网段，也不是 %。',
   },
@@ -44,11 +44,11 @@ export const databases: Translation<typeof english> = {
     done: '已修改 {{name}} 的密码',
     label: '新密码',
     hint: '使用此数据库的网站在换用新密码之前将无法连接。',
-    doesNothing: '此版本的面板无法修改 {{engine}} 的密码：它会提示成功，但旧密码依然有效。请先升级面板。',
+    doesNothing: '此版本的面板无法修改 {{engine}} 的密码：它会提示成功，但旧密码依然有效。请先更新面板。',
     missesHosts:
-      '用户名与数据库名不同时，此版本的面板只会修改部分主机的密码，其余主机可能变成空密码。请先升级面板。',
+      '用户名与数据库名不同时，此版本的面板只会修改部分主机的密码，其余主机可能变成空密码。请先更新面板。',
     remoteOnOldPanel:
-      '在较新的 MySQL 和 MariaDB 上，此版本的面板会提示成功却不修改密码，而远程服务器的版本无法读取。请先升级面板。',
+      '在较新的 MySQL 和 MariaDB 上，此版本的面板会提示成功却不修改密码，而远程服务器的版本无法读取。请先更新面板。',
     comesBack: '如果只在 MySQL 中修改，下次修改访问权限时旧密码会重新生效。',
   },
   access: {

@@ -9,10 +9,10 @@ export const disks: Translation<typeof english> = {
   scanned: '{{ago}}扫描',
   cancelled: '扫描已取消',
   scanAgain: '重新扫描',
-  scanFolder: '扫描此文件夹',
+  scanFolder: '扫描此目录',
   files_other: '{{count, number}} 个文件',
   rest_other: '{{count, number}} 个较小的文件 · {{size}}',
-  emptyFolder: '此文件夹为空',
+  emptyFolder: '此目录为空',
   unreadable_other: '有 {{count}} 项无法读取，未计入。',
   by: {
     bytes: '大小',

@@ -72,7 +72,7 @@ export const editor: Translation<typeof english> = {
     path: '新文件的路径',
     noName: '路径须以文件名结尾。',
     taken: '此名称已被占用。',
-    noFolder: '此文件夹不存在。',
+    noFolder: '此目录不存在。',
   },
   oldDraft: {
     notice: '此文件变更之前，您有未保存的修改。',

@@ -13,7 +13,7 @@ export const firewall: Translation<typeof english> = {
   deniedFor: '禁止 {{source}}',
   deniedForAll: '禁止',
   allPorts: '所有端口',
-  keepsYouIn: '用于连接服务器',
+  neededToConnect: '用于连接服务器',
   setInPanel: '请在面板中修改',
   setInShell: '请在终端中修改',
   names: { ssh: 'SSH', panel: '面板', ftpData: 'FTP 数据' },

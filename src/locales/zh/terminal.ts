@@ -93,7 +93,7 @@ export const terminal: Translation<typeof english> = {
     'method-off': '此服务器的 SSH 不接受这种验证方式。如果用的是密码，请改用私钥。',
     'key-locked': '面板无法解锁此私钥，请使用不带密码的私钥。',
     'sshd-down': '面板无法连接此服务器的 SSH。请确认 sshd 正在运行，然后重试。',
-    'needs-update': '此面板需要更新：当前版本不允许通过 API 密钥打开终端。请升级到 6.8.27 或更高版本。',
+    'needs-update': '此面板需要更新：当前版本不允许通过 API 密钥打开终端。请更新到 6.8.27 或更高版本。',
     'no-socket': '终端连接被拒绝。如果面板前面有反向代理，需要让它转发 WebSocket。',
     timeout: '40 秒内未能打开终端。',
     dropped: '与服务器的连接已中断。',

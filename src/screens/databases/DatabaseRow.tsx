@@ -30,9 +30,12 @@ function BackupSummary({ database, facts }: Omit<Props, 'sizeBytes'>) {
   const { usable, fault } = backupStatus(facts, databaseOwner(database));
   if (!fault) return t('backups.summary', { count: usable.length, ago: formatAgo(usable[0]?.madeAt ?? 0) });
   return (
-    <Text variant="caption" tone={fault === 'failed' ? 'bad' : 'warning'}>
-      {t(`backups.fault.${fault}`)}
-    </Text>
+    <>
+      {usable.length > 0 && `${t('backups.count', { count: usable.length })} · `}
+      <Text variant="caption" tone={fault === 'failed' ? 'bad' : 'warning'}>
+        {t(`backups.fault.${fault}`)}
+      </Text>
+    </>
   );
 }
 

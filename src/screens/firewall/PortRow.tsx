@@ -26,7 +26,7 @@ export function PortRow({ rule, guarded }: { rule: PortRule; guarded: Protected 
     rule.isIpv6Only && t('firewall.ipv6Only'),
     note,
     protection
-      ? t('firewall.keepsYouIn')
+      ? t('firewall.neededToConnect')
       : isLocked && t(allows ? 'firewall.setInShell' : 'firewall.setInPanel'),
   ];
 

@@ -19,12 +19,12 @@ import { ftpAccountEdit } from '../../state/ftp/edits';
 import type { ServerScreenProps } from '../routes';
 import { FtpFields } from './FtpFields';
 
-function NewAccountForm({ site }: { site?: SiteRef }) {
+function NewAccountForm({ site, username = '' }: { site?: SiteRef; username?: string }) {
   const t = useText();
   const [password] = useState(usePasswordGenerator());
   const form = useChangeForm({
     rule: newFtpAccountRule(useServer().edition),
-    defaults: { username: '', password, path: site?.path ?? '', note: '' },
+    defaults: { username, password, path: site?.path ?? '', note: '' },
     change: (input) => ftpCreation(input, site?.id),
   });
   const hasOwnPath = useRef(site !== undefined);
@@ -66,6 +66,6 @@ function EditAccountForm({ account }: { account: FtpAccount }) {
 }
 
 export function FtpFormScreen({ route }: ServerScreenProps<'FtpForm'>) {
-  const { account, site } = route.params ?? {};
-  return account ? <EditAccountForm account={account} /> : <NewAccountForm site={site} />;
+  const { account, ...suggested } = route.params ?? {};
+  return account ? <EditAccountForm account={account} /> : <NewAccountForm {...suggested} />;
 }

@@ -57,7 +57,12 @@ function FtpRow({ site }: { site: Site }) {
   const navigation = useServerNavigation();
   const accounts = usePanelQuery(allFtpAccountsQuery);
   const [first, ...others] = accounts.data?.filter((account) => isAccountOf(account, site)) ?? [];
-  const open = () => navigation.navigate(first ? 'FtpAccounts' : 'FtpForm', { site });
+
+  function open() {
+    if (first) return navigation.navigate('FtpAccounts', { site });
+    const taken = accounts.data?.map(({ username }) => username) ?? [];
+    navigation.navigate('FtpForm', { site, username: proposeLoginName(site.name, taken) });
+  }
 
   return (
     <Row

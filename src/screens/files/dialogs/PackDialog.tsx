@@ -24,7 +24,7 @@ interface Props {
 export function PackDialog({ names, folder, onStart }: Props) {
   const t = useText();
   const [format, setFormat] = useState<ArchiveFormat>('zip');
-  const subject = shown(names.length > 1 ? nameOf(folder.path) : names.join());
+  const subject = shown(names.length > 1 ? nameOf(folder.path) || 'archive' : names.join());
   const form = useRuleForm({
     rule: z.object({
       name: typedNameRule.overwrite((name) => archiveName(name, format)).check(unusedIn(folder)),
