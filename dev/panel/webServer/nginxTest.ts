@@ -4,7 +4,7 @@ export const MAIN_CONFIG = '/www/server/nginx/conf/nginx.conf';
 const INCLUDED_FOLDERS = ['/www/server/panel/vhost/nginx', '/www/server/panel/vhost/rewrite'];
 const token = /#.*|"(?:\\.|[^"\\])*"|'(?:\\.|[^'\\])*'|[;{}\n]|[^\s;{}]+/g;
 const directive =
-  /^(server|listen|index|root|alias|include|location|if|set|return|rewrite|break|allow|deny|expires|charset|gzip|http2|internal|autoindex|[a-z]+_\w+)$/;
+  /^(user|events|http|server|listen|index|root|alias|include|location|if|set|return|rewrite|break|allow|deny|expires|charset|gzip|http2|internal|autoindex|[a-z]+_\w+)$/;
 
 /** The first fault and its line. Any name with an underscore passes for a directive. */
 function findFault(text: string): [string, number] | null {
@@ -31,7 +31,8 @@ export function testNginx({ disk, services }: Machine) {
   const fault = (reason: string, line: number, file: string) => ({ program: 'nginx', reason, file, line });
   if (!services.nginx.installed) return null;
   if (services.nginx.brokenConfig) return fault('unknown directive "nosuch"', 5, MAIN_CONFIG);
-  for (const { path } of INCLUDED_FOLDERS.flatMap((folder) => disk.walk(folder))) {
+  const included = INCLUDED_FOLDERS.flatMap((folder) => disk.walk(folder)).map(({ path }) => path);
+  for (const path of [MAIN_CONFIG, ...included]) {
     const found = path.endsWith('.conf') && findFault(disk.readText(path) ?? '');
     if (found) return fault(...found, path);
   }
