@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from './components/DoubleTapGuard';
 import { paperSettings } from './components/Icon';
 import type { Services } from './device/services';
 import { useChosenLanguage, useChosenTheme } from './hooks/app/useAppearance';
@@ -26,14 +27,16 @@ function ThemedApp() {
   useChosenLanguage();
   useLinkWatcher();
   return (
-    <PaperProvider theme={theme} settings={paperSettings}>
-      <StatusBar style={theme.dark ? 'light' : 'dark'} />
-      <AppLock>
-        <AppShell>
-          <RootNavigator theme={theme.navigation} />
-        </AppShell>
-      </AppLock>
-    </PaperProvider>
+    <DoubleTapGuard>
+      <PaperProvider theme={theme} settings={paperSettings}>
+        <StatusBar style={theme.dark ? 'light' : 'dark'} />
+        <AppLock>
+          <AppShell>
+            <RootNavigator theme={theme.navigation} />
+          </AppShell>
+        </AppLock>
+      </PaperProvider>
+    </DoubleTapGuard>
   );
 }
 

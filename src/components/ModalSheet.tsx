@@ -8,6 +8,7 @@ import { useText } from '../locales/useText';
 import { layout } from '../styles/layout';
 import { usePalette } from '../styles/theme';
 import { space } from '../styles/tokens';
+import { useOverlayTapGuard } from './DoubleTapGuard';
 import { Portal } from './Portal';
 import { ToastSlot } from './screen/ToastSlot';
 
@@ -30,6 +31,7 @@ export function ModalSheet({ label, onDismiss, children, widest, margin, height 
   const t = useText();
   const { card: backgroundColor, backdrop } = usePalette();
   const { bottom } = useSafeAreaInsets();
+  useOverlayTapGuard();
   // On iOS Paper splits a style over two views, where a share of the width and a maximum do not combine.
   const width = Math.min(widest, useWindowDimensions().width - 2 * margin);
 

@@ -6,6 +6,7 @@ import { Menu } from 'react-native-paper';
 import { useText } from '../locales/useText';
 import { usePalette } from '../styles/theme';
 import { radius } from '../styles/tokens';
+import { useOverlayTapGuard } from './DoubleTapGuard';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { useBackOverride } from './screen/useHardwareBack';
@@ -39,6 +40,7 @@ export function OverflowMenu({ name, actions, button, toggle }: Props) {
   const { isPending, track } = usePending();
   const ownToggle = useToggle();
   const { isOn, turnOn, turnOff } = toggle ?? ownToggle;
+  useOverlayTapGuard(isOn);
   useBackOverride(isOn ? turnOff : null);
   // Paper's menu knows nothing of a keyboard that was up before it, and would reach under it.
   useEffect(() => void (isOn && KeyboardController.dismiss()), [isOn]);

@@ -38,6 +38,14 @@ for (const edition of fullEditionNames) {
   });
 }
 
+test('an archive of several items in / is offered a name', async ({ page, openServer }) => {
+  await openServer();
+  await goTo(page, 'Files', 'Go to /');
+  await expect(control(page, 'etc')).toBeVisible();
+  await goTo(page, 'More actions', 'Select', 'etc', 'home', 'Pack');
+  await expect(field(page, 'Archive name')).toHaveValue('archive.zip');
+});
+
 test('creates, renames and moves a file, and sets its permissions', async ({ page, openServer }) => {
   const { disk } = (await openServer()).machine;
   await goTo(page, 'Files', 'shop.example.test', 'New or upload', 'New file');

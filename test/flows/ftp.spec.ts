@@ -28,6 +28,16 @@ for (const edition of latestEditionNames) {
   });
 }
 
+test('a site’s first account is named after it, and starts in its root', async ({ page, openServer }) => {
+  const { machine } = await openServer();
+  await goTo(page, 'Sites', 'status.example.test');
+  await expect(control(page, 'FTP account')).toContainText('Add one');
+  await goTo(page, 'FTP account', 'Create');
+  await expect
+    .poll(() => ftpAccountsOf(machine).all.at(-1))
+    .toMatchObject({ name: 'status_example', path: '/www/wwwroot/status.example.test' });
+});
+
 test('a new password can be copied, and is neither shown nor kept', async ({ page, openServer }) => {
   await openServer();
   await goTo(page, 'More', 'FTP', 'Actions for shop_ftp', 'Change password', 'Generate');

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
+import { useScreenTapGuard } from '../DoubleTapGuard';
 import { useFrame } from './frame';
 import { Header, type HeaderProps } from './Header';
 import { ToastSlot } from './ToastSlot';
@@ -27,6 +28,7 @@ function WhileInFront({ children }: { children: ReactNode }) {
 
 /** A header, the connection banner and toasts, around content kept clear of the keyboard and safe areas. */
 export function Screen({ children, fab, footer, wide, ...header }: Props) {
+  useScreenTapGuard();
   const { banner } = useFrame();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
