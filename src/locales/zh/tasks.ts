@@ -111,7 +111,7 @@ export const tasks: Translation<typeof english> = {
   },
   rules: {
     tooLong: '最多 {{max}} 个字符。',
-    name: '请输入任务名称。',
+    name: '请输入名称。',
     nameMarkup: '面板不接受用 < 和 > 括起文字的名称。',
     script: '请输入脚本内容。',
     censored: '面板不允许任务中出现“{{word}}”。请把命令写入文件，再执行该文件。',
