@@ -36,6 +36,14 @@ test('a stopped service needs attention, is started from there, and shows in Act
   await expect(control(page, 'Redis is running')).toBeVisible();
 });
 
+test('a broken nginx.conf is not saved', async ({ page, openServer }) => {
+  await openServer();
+  await goTo(page, 'More', 'Applications', 'nginx', 'nginx.conf');
+  await typeAtEnd(page, 'nosuch on;');
+  await goTo(page, 'Save');
+  await expect(page.getByText('Not saved: nginx refuses line')).toBeVisible();
+});
+
 test('a saved config offers the restart, and comes back if the service then exits', async ({
   page,
   openServer,

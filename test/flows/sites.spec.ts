@@ -149,6 +149,23 @@ test('follows each link from a site', async ({ page, openServer }) => {
   await expect(output(page)).toContainText(`wwwroot/${SHOP}`);
 });
 
+test('offline, a site says why its rows are empty and its links do not open', async ({
+  page,
+  openServer,
+}) => {
+  await openServer();
+  await goTo(page, 'Sites');
+  await expect(control(page, SHOP)).toBeVisible();
+  await page.context().setOffline(true);
+  await shown(page, 'Showing saved data');
+  await goTo(page, SHOP, 'Rewrite rules');
+  await expect(control(page, 'Backups')).toContainText('No connection');
+  await shown(page, 'The server cannot be reached.');
+  await goTo(page, 'Dismiss', 'Back');
+  await expect(control(page, 'Create Site')).toBeVisible();
+  await expect(page.getByText('CancelledError')).toHaveCount(0);
+});
+
 test('loads 20 sites at a time, and finds one by a pasted URL', async ({ page, startPanel, openServer }) => {
   const standIn = await startPanel('aapanel-6.8');
   for (let number = 0; number < 60; number += 1)

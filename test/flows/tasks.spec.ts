@@ -19,6 +19,12 @@ test('a disabled task shows disabled after a refresh', async ({ page, openServer
   expect(tasksOf(machine).all).toContainEqual(expect.objectContaining({ name: 'Blog cron', status: 0 }));
 });
 
+test('a panel task for everything names its target in words', async ({ page, openServer }) => {
+  await openServer();
+  await goTo(page, 'More', 'Scheduled Tasks', 'Rotate site logs');
+  await expect(page.getByText('All', { exact: true })).toBeVisible();
+});
+
 test('a script is added, edited, run and deleted', async ({ page, openServer }) => {
   const { machine, faults } = await openServer();
   const field = (label: string) => page.getByLabel(label, { exact: true });

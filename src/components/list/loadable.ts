@@ -6,3 +6,6 @@ export interface Loadable<Data> {
   dataUpdatedAt: number;
   refetch: () => Promise<unknown>;
 }
+
+/** The string for a line whose read has not come yet. */
+export const pendingKey = (isPaused: boolean) => (isPaused ? 'common.noConnection' : 'common.loading');

@@ -4,6 +4,6 @@ import { tasksQuery } from '../../state/tasks/queries';
 import { usePanelQuery } from '../panel/usePanelQuery';
 
 export function useBackupTasks(owner: BackupOwner) {
-  const { data, error } = usePanelQuery(tasksQuery);
-  return { ...backupTasks(data ?? [], owner), isKnown: data !== undefined, error };
+  const { data, error, isPaused } = usePanelQuery(tasksQuery);
+  return { ...backupTasks(data ?? [], owner), isKnown: data !== undefined, error, isPaused };
 }

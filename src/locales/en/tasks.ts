@@ -10,6 +10,7 @@ export const tasks = {
   lastRun: 'Last run',
   after: 'in {{span}}',
   target: 'Target',
+  allTargets: 'All',
   last: 'Last: {{when}}',
   next: 'Next: {{when}}',
   breaksCron: 'Its time is not valid, which can stop every task. Disable or delete it.',

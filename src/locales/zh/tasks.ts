@@ -12,6 +12,7 @@ export const tasks: Translation<typeof english> = {
   lastRun: '上次执行',
   after: '{{span}}后',
   target: '对象',
+  allTargets: '全部',
   last: '上次：{{when}}',
   next: '下次：{{when}}',
   breaksCron: '执行时间无效，可能导致所有任务停止运行。请停用或删除该任务。',

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { useDialog } from '../../components/DialogHost';
 import { SwitchRow } from '../../components/form/SwitchRow';
 import { IconButton } from '../../components/IconButton';
+import { pendingKey } from '../../components/list/loadable';
 import { Notice } from '../../components/Notice';
 import { useBackupTasks } from '../../hooks/backups/useBackupTasks';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
@@ -30,7 +31,7 @@ export function ScheduleSwitch({ owner, loss }: Props) {
   const dialog = useDialog();
   const navigation = useServerNavigation();
   const start = useStartChange();
-  const { enabled, switchedOff, isKnown, error } = useBackupTasks(owner);
+  const { enabled, switchedOff, isKnown, error, isPaused } = useBackupTasks(owner);
   const isChanging = useIsChanging(...[...enabled, ...(switchedOff ? [switchedOff] : [])].map(taskTarget));
   const [task] = enabled;
   const isShared = task && !isTaskOf(task, owner);
@@ -39,7 +40,7 @@ export function ScheduleSwitch({ owner, loss }: Props) {
   const editSchedule = () => dialog.open(<ScheduleDialog owner={owner} />);
 
   function hint() {
-    if (!isKnown) return error ? errorMessage(error) : t('common.loading');
+    if (!isKnown) return error ? errorMessage(error) : t(pendingKey(isPaused));
     if (!task) return t('backups.schedule.offHint');
     const facts = [
       describeBackupTask(task),

@@ -1,3 +1,4 @@
+import { pendingKey } from '../../components/list/loadable';
 import { Row } from '../../components/Row';
 import { Warning } from '../../components/Warning';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
@@ -22,7 +23,7 @@ export function SiteBackupsRow({ site }: { site: Site }) {
   const newest = backups.data?.find(isUsable);
 
   function detail() {
-    if (!backups.data) return t(backups.error ? 'backups.unchecked' : 'common.loading');
+    if (!backups.data) return t(backups.error ? 'backups.unchecked' : pendingKey(backups.isPaused));
     if (fault === 'failed') return <Warning tone="bad" text={t('backups.fault.failed')} />;
     if (!newest || fault === 'overdue')
       return <Warning text={t(`backups.fault.${newest ? 'overdue' : 'missing'}`)} />;

@@ -42,7 +42,7 @@ export function DatabasesScreen() {
           <DatabaseRow
             database={database}
             sizeBytes={sizes.data?.[database.id]}
-            facts={facts.error ? null : facts.data}
+            facts={facts.error || (facts.isPaused && !facts.data) ? null : facts.data}
           />
         )}
         empty={{

@@ -1,4 +1,4 @@
-import type { Loadable } from '../../components/list/loadable';
+import { pendingKey, type Loadable } from '../../components/list/loadable';
 import { t } from '../../locales';
 import { readableName } from '../../panel/sites/domainNames';
 import { presetNames, presets } from '../../panel/sites/presets';
@@ -42,5 +42,5 @@ export const presetTemplates = (dialect: 'nginx' | 'apache') =>
 export function summarise<Data>({ data, error, isPaused }: Loadable<Data>, describe: (data: Data) => string) {
   if (data !== undefined) return describe(data);
   if (error) return t('common.loadFailed');
-  return t(isPaused ? 'common.noConnection' : 'common.loading');
+  return t(pendingKey(isPaused));
 }

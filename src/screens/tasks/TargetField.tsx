@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { SelectField } from '../../components/form/SelectField';
+import { pendingKey } from '../../components/list/loadable';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { backupTargetsQuery } from '../../state/tasks/queries';
 import { useText } from '../../locales/useText';
@@ -12,7 +13,7 @@ import { targetLabel } from './taskAppearance';
 
 export function TargetField({ form, type }: { form: TaskFormState; type: BackupType }) {
   const t = useText();
-  const { data: names, error, refetch } = usePanelQuery(backupTargetsQuery(type));
+  const { data: names, error, isPaused, refetch } = usePanelQuery(backupTargetsQuery(type));
   const { field, fieldState } = useController({ control: form.control, name: 'target' });
   const targets = names ? [...names, ALL_TARGETS] : [field.value].filter(Boolean);
 
@@ -26,7 +27,7 @@ export function TargetField({ form, type }: { form: TaskFormState; type: BackupT
           retarget(form, target);
           form.clearErrors('target');
         }}
-        hint={names ? undefined : t('common.loading')}
+        hint={names ? undefined : t(pendingKey(isPaused))}
         error={error?.message ?? fieldState.error?.message}
       />
       {error && <Button variant="outlined" label={t('common.retry')} onPress={refetch} />}

@@ -7,6 +7,7 @@ import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { storedTaskQuery } from '../../state/tasks/queries';
 import { t } from '../../locales';
 import { useText } from '../../locales/useText';
+import { ALL_TARGETS } from '../../panel/tasks/list';
 import type { StoredTask } from '../../panel/tasks/stored';
 import { errorMessage } from '../../utils/errorMessage';
 import { targetLabel } from './taskAppearance';
@@ -19,7 +20,7 @@ function factsOf(task: StoredTask) {
   return [
     isBackup
       ? { label: t(`tasks.${type}.label`), value: targetLabel(type, target) }
-      : { label: t('tasks.target'), value: target },
+      : { label: t('tasks.target'), value: target === ALL_TARGETS ? t('tasks.allTargets') : target },
     { label: t('tasks.form.copies'), value: String(copies ?? '') },
     { label: t('tasks.storedIn'), value: isBackup && backupTo !== 'localhost' ? backupTo : '' },
     { label: t('tasks.form.url'), value: url, mono: true },
