@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 
 const MOST_LINES = 3;
 const LINE_HEIGHT = 20;
+/** With less room than this, the buttons go below the text. */
+const LEAST_TEXT_WIDTH = 160;
 
 interface Props {
   text: string;
@@ -29,7 +31,8 @@ export function ToastBar({ text, tone, actions, onDetails, onDismiss, progress }
   const palette = usePalette();
   // A running job's time would be read out every second.
   const isAnnounced = progress === undefined;
-  const tooTall = (MOST_LINES + 0.5) * LINE_HEIGHT * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  const tooTall = (MOST_LINES + 0.5) * LINE_HEIGHT * fontScale;
   const [isCut, setCut] = useState(false);
   const buttons =
     isCut && onDetails ? [{ label: t('common.details'), onPress: onDetails }, ...actions] : actions;
@@ -46,7 +49,9 @@ export function ToastBar({ text, tone, actions, onDetails, onDismiss, progress }
       ]}
     >
       <View style={styles.line}>
-        <View style={[styles.text, needsOwnLine && styles.wholeLine]}>
+        <View
+          style={[styles.text, needsOwnLine ? styles.wholeLine : { flexBasis: LEAST_TEXT_WIDTH * fontScale }]}
+        >
           <Text
             numberOfLines={isCut || !onDetails ? MOST_LINES : MOST_LINES + 1}
             onLayout={({ nativeEvent }) => nativeEvent.layout.height > tooTall && setCut(true)}
@@ -98,7 +103,6 @@ const styles = StyleSheet.create({
   text: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 160,
     minWidth: 0,
     paddingVertical: 14,
     paddingLeft: space.lg,
