@@ -33,18 +33,19 @@ test('a walk through the app leaves no secret in storage, logs or error text', a
   await goTo(page, 'Sites', 'shop.example.test', 'Database', 'Password', 'Show Password', 'Done');
   await goTo(page, 'More', 'FTP', 'Actions for shop_ftp', 'Change password');
   await page.getByLabel('New password').fill(testPasswords.secret);
-  const msg = 'pure-pw failed near NeverSavedPassw0rd';
+  const msg = `pure-pw failed near ${testPasswords.secret}`;
   faults.on('SetUserPassword', { reply: { body: JSON.stringify({ status: false, msg }) } });
   await goTo(page, 'Save');
-  await expect(page.getByRole('dialog')).toContainText('pure-pw failed');
+  await expect(page.getByRole('alert')).toContainText('pure-pw failed');
   said.push(...(await page.getByRole('alert').allTextContents()));
   await goTo(page, 'Cancel', 'shop_ftp', 'Show Password', 'Done');
 
   await openInEditor(page, '.env');
   await typeAtEnd(page, 'TOKEN=typedInADraft');
   await expect.poll(() => page.evaluate(readKeptFiles)).toHaveLength(2);
+  said.push(...(await page.evaluate(readKeptFiles)));
 
-  await goTo(page, 'Terminal', 'Enter SSH login');
+  await goTo(page, 'Back', 'Discard', 'Terminal', 'Enter SSH login');
   await page.getByRole('switch').click();
   await logIn(page);
   await expect(output(page)).toContainText(':~#');
