@@ -50,6 +50,8 @@ export function ServingRows({ site }: { site: Site }) {
   const rewrite = usePanelQuery(rewriteQuery(site));
   const proxies = usePanelQuery(proxiesQuery(site));
   const isStopped = site.status === 'stopped';
+  // Just after a start, the cached config is the stopped site's, which serves the panel's own page.
+  const isFolderStale = vhost.isFetching && vhost.data?.servedFolder === null;
   const isProxied =
     site.phpVersion === STATIC && proxies.data?.some((proxy) => proxy.isOn && coversSite(proxy));
 
@@ -80,13 +82,13 @@ export function ServingRows({ site }: { site: Site }) {
       {isPanelPhp(site.phpVersion) && <PhpLimitsRow version={site.phpVersion} />}
       <Row
         writes
-        disabled={isStopped}
+        disabled={isStopped || isFolderStale}
         icon="folder-star-outline"
         title={t('sites.folder.title')}
         detail={
           isStopped
             ? t('sites.needsRunning')
-            : summarise(vhost, ({ servedFolder }) =>
+            : summarise(isFolderStale ? { ...vhost, data: undefined } : vhost, ({ servedFolder }) =>
                 servedFolder === '/' ? t('sites.folder.root') : (servedFolder ?? t('sites.inConfig')),
               )
         }
