@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 
 import { defineConfig } from '@playwright/test';
@@ -27,7 +28,7 @@ export default defineConfig({
   outputDir: 'build/test-results',
   fullyParallel: true,
   forbidOnly: Boolean(CI),
-  workers: 2,
+  workers: Math.min(4, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -6,6 +6,7 @@ const project = (name, include, timeout) => ({
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
       project(
         'unit',
