@@ -58,3 +58,14 @@ describe('a clock that was read long ago', () => {
     expect(reads()).toBe(3);
   });
 });
+
+test('every hour of a year is read in its own offset', () => {
+  const zone = IANAZone.create('Europe/Berlin');
+  const clock = createClock(zone);
+  const start = DateTime.fromISO('2026-01-01T00:10', { zone });
+  const texts = Array.from({ length: 365 * 24 }, (_, hours) =>
+    start.plus({ hours }).toFormat('yyyy-MM-dd HH:mm:ss'),
+  );
+  const reread = (text) => DateTime.fromMillis(clock.parse(text), { zone }).toFormat('yyyy-MM-dd HH:mm:ss');
+  expect(texts.filter((text) => reread(text) !== text)).toEqual([]);
+});

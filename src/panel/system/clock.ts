@@ -1,10 +1,12 @@
 import { DateTime, FixedOffsetZone, IANAZone, type Zone } from 'luxon';
 
-import { HOUR_MS, MINUTE_MS } from '../../utils/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/durations';
 import { nullIfAbsent, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { knownSetup } from './setup';
 import { readSystemFile } from './systemFile';
+
+const WEEK_MS = 7 * DAY_MS;
 
 /** Turns the panel's server-local texts into milliseconds since 1970, or null where there is no time. */
 export interface ServerClock {
@@ -18,16 +20,22 @@ export interface ServerClock {
 }
 
 export function createClock(zone: Zone, aheadMs = 0): ServerClock {
-  // Looking a named zone up is slow, and a month's chart asks thousands of times.
-  const offsetByHour = new Map<number, number>();
+  // Looking a named zone up is slow, and a month's chart or a year's backups ask hundreds of times.
+  const offsets = new Map<number, number>();
+
+  function offsetAtStartOf(spanMs: number, wallMs: number) {
+    const start = Math.floor(wallMs / spanMs) * spanMs;
+    const offset =
+      offsets.get(start) ??
+      DateTime.fromMillis(start, { zone: 'utc' }).setZone(zone, { keepLocalTime: true }).offset;
+    offsets.set(start, offset);
+    return offset;
+  }
 
   function fromWallTime(wallMs: number) {
-    const hour = Math.floor(wallMs / HOUR_MS);
-    const offset =
-      offsetByHour.get(hour) ??
-      DateTime.fromMillis(wallMs, { zone: 'utc' }).setZone(zone, { keepLocalTime: true }).offset;
-    offsetByHour.set(hour, offset);
-    return wallMs - offset * MINUTE_MS;
+    const weekly = offsetAtStartOf(WEEK_MS, wallMs);
+    const isSteady = weekly === offsetAtStartOf(WEEK_MS, wallMs + WEEK_MS);
+    return wallMs - (isSteady ? weekly : offsetAtStartOf(HOUR_MS, wallMs)) * MINUTE_MS;
   }
 
   const numbersIn = (pattern: RegExp, text: string) => pattern.exec(text)?.slice(1).map(Number);
