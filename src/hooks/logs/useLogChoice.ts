@@ -80,6 +80,6 @@ export function useSubjectsAhead(hasLog: boolean) {
   const [isDue, setDue] = useState(false);
   if (hasLog && !isDue) setDue(true);
   useEffect(() => {
-    if (isDue) [allSitesQuery, tasksQuery].forEach(fetchAhead.inBackground);
+    if (isDue) [allSitesQuery, tasksQuery].forEach(fetchAhead.now);
   }, [isDue, fetchAhead]);
 }
