@@ -36,8 +36,8 @@ describe('domains', () => {
     ['$(reboot).test', /not a valid domain/],
     ['203.0.113.700', /not a valid domain/],
     ['a.test:70000', /1 to 65535/],
-    ['a.test:443', /kept for another service/],
-    ['a.test:8080', /kept for another service/],
+    ['a.test:443', /reserved for another service/],
+    ['a.test:8080', /reserved for another service/],
     ['a.test a.test:81', /one port only/],
   ])('refuses %j', (typed, message) => expect(complaint(domainListRule, typed)).toMatch(message));
 
