@@ -7,7 +7,7 @@ from typing import Callable
 
 from pilotlight.core import journals
 from pilotlight.core.attributes import copy_quota
-from pilotlight.core.claim import Claim
+from pilotlight.core.claim import Claim, is_final
 from pilotlight.core.disks import mount_of
 from pilotlight.core.errors import JobError
 from pilotlight.core.folders import Folders
@@ -46,14 +46,19 @@ def clear_abandoned(folders: Folders) -> None:
                 changed_at = max(os.lstat(folder.at(entry)).st_mtime for entry in ['.', *folder.names()])
             return time.time() - changed_at > KEEP_UPLOAD_SECONDS
         claim = Claim(folders, name[len(STAGE_PREFIX):].split('-')[0])
-        if not claim.id.isalnum() or not claim.acquire():
-            return False
-        claim.release()
-        return journals.read(folders, claim.id) is None
+        return claim.id.isalnum() and _is_over(claim) and journals.read(folders, claim.id) is None
 
     links = [os.path.join(folders.run, name) for name in names_in(folders.run) if name.startswith('disk-')]
     for parent in [folders.home, *(os.readlink(link) for link in links)]:
         _clear(parent, is_abandoned)
+
+
+def _is_over(claim: Claim) -> bool:
+    # Whoever follows a job takes its claim for a moment, also after it has ended.
+    if not claim.acquire():
+        return is_final(claim.read())
+    claim.release()
+    return True
 
 
 def _parent(folders: Folders, near: Folder) -> str:
