@@ -42,7 +42,7 @@ test('a walk through the app leaves no secret in storage, logs or error text', a
 
   await openInEditor(page, '.env');
   await typeAtEnd(page, 'TOKEN=typedInADraft');
-  await expect.poll(() => page.evaluate(readKeptFiles)).toHaveLength(2);
+  await expect.poll(() => page.evaluate(readKeptFiles)).toHaveLength(3);
   said.push(...(await page.evaluate(readKeptFiles)));
 
   await goTo(page, 'Back', 'Discard', 'Terminal', 'Enter SSH login');
