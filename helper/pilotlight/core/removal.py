@@ -19,7 +19,7 @@ def remove(folder: Folder, name: str, on_entry: Callable[[], None] = lambda: Non
 def _remove(folder: Folder, name: str, on_entry: Callable[[], None], mounts: Set[str]) -> None:
     on_entry()
     try:
-        os.unlink(folder.at(name))
+        os.unlink(name, dir_fd=folder.fd)
     except FileNotFoundError:
         pass
     except IsADirectoryError:
@@ -31,8 +31,7 @@ def _remove(folder: Folder, name: str, on_entry: Callable[[], None], mounts: Set
         os.rmdir(folder.at(name))
     except PermissionError:
         # The panel locks this file in every site. Any other lock is the administrator's own.
-        if name != '.user.ini':
-            raise
-        with folder.open_file(name) as file:
-            set_immutable(file.fileno(), False)
+        if name == '.user.ini':
+            with folder.open_file(name) as file:
+                set_immutable(file.fileno(), False)
         os.unlink(folder.at(name))
