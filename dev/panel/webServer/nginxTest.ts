@@ -4,7 +4,7 @@ export const MAIN_CONFIG = '/www/server/nginx/conf/nginx.conf';
 const INCLUDED_FOLDERS = ['/www/server/panel/vhost/nginx', '/www/server/panel/vhost/rewrite'];
 const token = /#.*|"(?:\\.|[^"\\])*"|'(?:\\.|[^'\\])*'|[;{}\n]|[^\s;{}]+/g;
 const directive =
-  /^(user|events|http|server|listen|index|root|alias|include|location|if|set|return|rewrite|break|allow|deny|expires|charset|gzip|http2|internal|autoindex|[a-z]+_\w+)$/;
+  /^(user|pid|events|http|server|listen|index|root|alias|include|location|if|set|return|rewrite|break|allow|deny|expires|charset|gzip|http2|internal|autoindex|[a-z]+_\w+)$/;
 
 /** The first fault and its line. Any name with an underscore passes for a directive. */
 function findFault(text: string): [string, number] | null {
