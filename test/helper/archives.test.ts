@@ -72,7 +72,7 @@ onBothHelpers('archives', {
     const before = tree('/www/wwwroot');
     const options = { overwrite: true, deleteArchive: 'permanently' };
     await expect(unpack('cut.zip', 'out', options)).rejects.toThrow('damaged');
-    await expect(unpack('up.zip', 'out', options)).rejects.toThrow('could land outside');
+    await expect(unpack('up.zip', 'out', options)).rejects.toThrow('could be written outside');
     await expect(unpack('kinds.zip', '', options)).rejects.toThrow('only one of the two');
     await expect(unpack('kinds.zip', '')).rejects.toThrow('already taken');
     expect([tree('/www/wwwroot'), server.disk.exists(`${SITE}/out`)]).toEqual([before, false]);

@@ -222,7 +222,7 @@ describe('where a proxy refuses the socket', () => {
     standIn.machine.disk.write('/tmp/panelShell.sh', '', { owner: 'www' });
     expect(await startSteps(panel).ended).toMatchObject({
       code: 'failed',
-      message: expect.stringContaining('break-in'),
+      message: expect.stringContaining('was hacked'),
     });
     expect(actions()).not.toContain('ExecShell');
   });

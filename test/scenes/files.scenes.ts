@@ -60,7 +60,7 @@ scenes('files-states', async ({ page, openServer, capture }) => {
   await goTo(page, 'More actions', 'Go to path');
   await page.getByLabel('Path', { exact: true }).fill('/etc/ngnix');
   await goTo(page, 'Go');
-  await expect(page.getByText('Nothing is at this path.')).toBeVisible();
+  await expect(page.getByText('This path does not exist.')).toBeVisible();
   await capture('go-to');
   await goTo(page, 'Cancel', 'cache');
   await expect(page.getByText('This folder is empty')).toBeVisible();

@@ -69,8 +69,8 @@ export const applications = {
   apply: {
     row: 'Apply the saved configuration',
     by: {
-      reload: 'Reloads it. If it exits, the old one comes back.',
-      restart: 'Restarts it. If it exits, the old one comes back.',
+      reload: 'Reloads the service, and reverts if it exits',
+      restart: 'Restarts the service, and reverts if it exits',
     },
     promise: 'If it exits, the old configuration is put back and it is started again.',
     testing: 'Testing the configuration',

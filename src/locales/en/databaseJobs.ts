@@ -58,7 +58,7 @@ export const databaseJobs = {
     referencedElsewhere:
       'Tables in another database have foreign keys to this one: {{names}}. Remove those keys first.',
     tablesBusy:
-      'A long transaction, query or backup is using the tables, and waiting would stall the site. Try again when it has finished.',
+      'A long transaction, query or backup is using the tables, and waiting would block the site. Try again when it has finished.',
     keptTableKey:
       'The table {{table}} cannot be kept, because its foreign key does not fit the file’s tables. Remove that key, or choose to remove the tables that the file lacks. {{reason}}',
     lacksRights:

@@ -44,7 +44,7 @@ export const databases = {
     label: 'New password',
     hint: 'A site that uses this database stops working until it has the new password.',
     doesNothing:
-      'This panel release cannot change a password on {{engine}}: it reports success and leaves the old one in force. Update the panel first.',
+      'This panel release cannot change a password on {{engine}}: it reports success and keeps the old one. Update the panel first.',
     missesHosts:
       'When the user and the database have different names, this panel release changes the password for some hosts only, and can leave others with none. Update the panel first.',
     remoteOnOldPanel:

@@ -52,7 +52,7 @@ export const editor = {
   conflict: {
     title: 'File changed on server',
     message:
-      'Overwrite replaces the server’s text with yours. Reload drops your edits and opens the server’s.',
+      'Overwrite replaces the server’s text with yours. Reload discards your edits and opens the server’s.',
     otherLines: 'Your edits and the server’s are in different lines.',
     keepBoth: 'Save both',
     removed: 'Only on the server',
@@ -133,7 +133,7 @@ export const editor = {
     configLine: 'Not saved: {{program}} refuses line {{line}}.\n{{reason}}',
     config: 'Not saved. {{fault}}',
     reload: 'Not saved: {{program}} could not load this config.\n{{reason}}',
-    tooLong: 'Not saved: the text has grown well past the limit of 2 MB.',
+    tooLong: 'Not saved: the text is far over the limit of 2 MB.',
     characters: 'Not saved: this file’s encoding, {{encoding}}, cannot store {{characters}} (line {{line}}).',
   },
 };

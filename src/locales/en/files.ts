@@ -42,7 +42,7 @@ export const files = {
     named: 'Go to {{path}}',
     hint: 'A folder, or a file to open',
     action: 'Go',
-    nothing: 'Nothing is at this path.',
+    nothing: 'This path does not exist.',
   },
   picker: {
     browse: 'Browse folders',
@@ -252,8 +252,8 @@ export const files = {
     noDecompressor: 'The panel’s Python lacks {{module}}, which this archive needs. Use zip or tar.gz.',
     ontoOwnParent: '{{name}} cannot replace a folder that it is inside. Rename it first.',
     otherKind: '{{path}} cannot be replaced, because only one of the two is a folder. Rename one of them.',
-    permissionsOfLink: '{{name}} is a link. Set the permissions of what it leads to.',
-    unsafeArchive: 'The archive is unsafe: {{name}} could land outside the folder.',
+    permissionsOfLink: '{{name}} is a link. Set the permissions of its target.',
+    unsafeArchive: 'The archive is unsafe: {{name}} could be written outside the folder.',
     uploadIncomplete: 'The server did not receive the whole file. Check its free space.',
     wrongPassword: 'The archive’s password is wrong.',
     zipEncoding: 'The names in this archive are not UTF-8. Unpack it in Files, and choose their encoding.',
@@ -266,7 +266,7 @@ export const files = {
     slash: 'A name cannot contain “/”.',
     dots: 'A name cannot be “.” or “..”.',
     noFolder: 'There is no folder at {{path}}. It may have been deleted or moved.',
-    linkLoop: 'This link leads through too many others.',
+    linkLoop: 'This link goes through too many other links.',
     taken: '{{name}} already exists in {{folder}}.',
   },
 };

@@ -89,7 +89,7 @@ export const firewall = {
     message: 'This address will not be able to reach any site or port on this server. You can undo this.',
     proxy: 'If it is a proxy or CDN, all visitors who come through it are blocked too.',
     forwards:
-      'Its requests name other visitors, so it may be a proxy or CDN. Blocking one shuts out all its visitors.',
+      'It forwards requests for other visitors, so it may be a proxy or CDN. They would all be blocked too.',
     done: 'Blocked {{address}}',
     fromHeader: {
       title: 'A block may not stop {{address}}',

@@ -2,7 +2,7 @@ export const helper = {
   updatePanel: 'This panel is too old for that. Update the panel, then try again.',
   noAnswer: 'The server gave no answer to this request. Check whether its disk is full.',
   unsafeScript:
-    'Nothing was run, because a user other than root can change {{path}}. Delete that file, and check the server for a break-in.',
+    'Nothing was run, because a user other than root can change {{path}}. Delete that file, and check whether the server was hacked.',
   atPath: '{{reason}}\n{{path}}',
   config: {
     fault: 'The {{program}} config does not load: {{reason}}',
@@ -30,7 +30,7 @@ export const helper = {
     readOnlyDisk: 'The disk is read-only.',
     nameTooLong: 'The name is too long. The limit is 255 bytes.',
     badName: '“{{name}}” is not a valid name.',
-    linkLoop: 'This link leads in a circle.',
+    linkLoop: 'This link is part of a loop.',
     unsafeLink: 'This link was not followed, because it leads to another user’s files, at {{target}}.',
     mountPoint: 'Another disk is mounted here.',
     notPrivate: 'This disk cannot keep a folder private, which is needed to do this safely.',

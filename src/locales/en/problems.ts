@@ -35,12 +35,12 @@ export const problems = {
   'certificate-untrusted': {
     title: 'This phone doesn’t trust the certificate',
     advice:
-      'Most panels sign their own. Compare the fingerprint with the server’s before you trust it. Nothing signed has been sent.',
+      'Most panels sign their own. Compare the fingerprint with the server’s before you trust it. No signed request has been sent.',
   },
   'certificate-changed': {
     title: 'The certificate has changed',
     advice:
-      'If nobody renewed it, someone may be intercepting this connection. Nothing signed has been sent.',
+      'If nobody renewed it, someone may be intercepting this connection. No signed request has been sent.',
   },
   'key-missing': {
     title: 'Enter the API key again',
@@ -54,12 +54,12 @@ export const problems = {
   'panel-restarting': {
     title: 'The panel is restarting',
     advice:
-      'The server answers but the panel behind it does not. Try again in a moment; if it stays so, run “bt restart” over SSH.',
+      'The server answers but the panel behind it does not. Try again in a moment. If it does not return, run “bt restart” over SSH.',
   },
   'not-a-panel': {
     title: 'This is not a panel',
     advice:
-      'Something else answered at this address. Check the host and port, and whether this Wi-Fi wants you to sign in first.',
+      'Something else answered at this address. Check the host and port, and whether this Wi-Fi needs you to sign in first.',
   },
   'not-tls': {
     title: 'This port doesn’t use https',

@@ -8,7 +8,7 @@ export const processes = {
   protected: 'protected',
   vital: '{{name}} keeps the panel or the system running, so it cannot be ended from here.',
   gone: '{{name}} has already ended.',
-  stillThere: 'The panel reported success, but {{name}} is still there.',
+  stillThere: 'The panel reported success, but {{name}} is still running.',
   end: {
     action: 'End process',
     title: 'End {{name}} ({{pid}})',

@@ -19,7 +19,7 @@ export const servers = {
     title: 'Sites and databases',
     site: 'Site on {{server}} · seen {{ago}}',
     database: 'Database on {{server}} · seen {{ago}}',
-    more: '{{more}} more match. Type more of the name.',
+    more: '{{more}} more found. Type more of the name.',
     noneHint:
       'Domains and databases are found by the names last seen. Open a server to read its names again.',
     siteGone: 'This site is no longer on the server',
@@ -74,7 +74,7 @@ export const servers = {
   http: {
     title: 'Connect without encryption?',
     message:
-      'Over plain http, anyone on the way can copy the signed request and use it to control this server until you reset the API key.',
+      'Over plain http, anyone between this phone and the server can copy the signed request and control the server until you reset the API key.',
     proceed: 'Use http anyway',
   },
   rules: {

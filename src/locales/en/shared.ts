@@ -96,7 +96,7 @@ export const shared = {
     Firewall: { title: 'Firewall', about: 'Open ports and blocked addresses' },
     Logs: {
       title: 'Logs',
-      about: 'Of the panel, its tasks and each site',
+      about: 'Panel, task and site logs',
     },
     Tasks: {
       title: 'Scheduled Tasks',
@@ -133,7 +133,7 @@ export const shared = {
   conflict: {
     title: 'Changed on server',
     message:
-      'This changed after you opened the form. Overwrite saves yours instead. Reload drops your edits and shows what the server has now:',
+      'This changed after you opened the form. Overwrite saves yours instead. Reload discards your edits and shows what the server has now:',
     empty: '(nothing)',
     overwrite: 'Overwrite',
     reload: 'Reload',

@@ -21,7 +21,7 @@ export const siteSettings = {
     port: 'Port {{port}}',
     covered: 'In the certificate',
     uncovered: 'Not in the certificate',
-    last: 'A site keeps its last domain',
+    last: 'The last domain cannot be removed',
     add: 'Add domains',
     addJob: 'Add {{domain}} to {{name}}',
     taken: '{{domain}} already belongs to the site {{site}}.',

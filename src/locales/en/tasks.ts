@@ -4,7 +4,7 @@ export const tasks = {
   count_other: '{{count}} tasks',
   search: 'Search tasks',
   empty: 'No scheduled tasks',
-  emptyHint: 'Have the server run a script, back up a site or a database, or request a URL on a schedule.',
+  emptyHint: 'Run a script, back up a site or a database, or request a URL on a schedule.',
   gone: 'This task no longer exists.',
   viewLog: 'View log',
   lastRun: 'Last run',

@@ -75,7 +75,7 @@ export const terminal = {
     key: 'SSH private key',
     keyHint: 'Paste the whole key.',
     openKeyHint: 'Paste the whole key. aaPanel cannot use one with a passphrase.',
-    rsaKeyHint: 'Paste the whole key. This panel takes only RSA keys without a passphrase.',
+    rsaKeyHint: 'Paste the whole key. This panel accepts only RSA keys without a passphrase.',
     passphrase: 'Passphrase, if any',
     keep: 'Remember this login',
     keepHint: 'In this phone’s encrypted storage',
@@ -92,7 +92,7 @@ export const terminal = {
     'wrong-login':
       'SSH refused this login. Check the user and the password or key, and that SSH lets this user in.',
     'method-off':
-      'SSH on this server does not take this kind of login. If you gave a password, use a private key.',
+      'SSH on this server does not accept this kind of login. If you gave a password, use a private key.',
     'key-locked': 'The panel could not unlock this private key. Use one without a passphrase.',
     'sshd-down': 'The panel could not reach SSH on this server. Check that sshd is running, then try again.',
     'needs-update':

@@ -32,7 +32,7 @@ export const applications: Translation<typeof english> = {
     action: '停止',
     title: '停止 {{name}}',
     question: '停止 {{name}}？',
-    message: '在重新启动之前，依赖它的一切都将无法工作。',
+    message: '在重新启动之前，依赖它的网站和程序都将无法工作。',
     done: '{{name}} 已停止',
     noEffect: '面板提示成功，但 {{name}} 仍在运行。',
   },
@@ -70,8 +70,8 @@ export const applications: Translation<typeof english> = {
   apply: {
     row: '应用已保存的配置',
     by: {
-      reload: '将重载服务。如果服务退出，会恢复旧配置。',
-      restart: '将重启服务。如果服务退出，会恢复旧配置。',
+      reload: '重载服务，若服务退出则恢复旧配置',
+      restart: '重启服务，若服务退出则恢复旧配置',
     },
     promise: '如果服务退出，将恢复旧配置并重新启动。',
     testing: '正在检测配置',

@@ -13,8 +13,8 @@ export const databases: Translation<typeof english> = {
   remote: '远程',
   remoteHint: '位于远程 MySQL 服务器',
   shared: {
-    name: '面板中有两个名为 {{name}} 的数据库，面板可能会操作错误的那个。请直接在 MySQL 中操作。',
-    user: '面板中有两个数据库使用用户 {{username}}，面板可能会操作错误的那个。请直接在 MySQL 中管理其访问权限。',
+    name: '面板中有两个名为 {{name}} 的数据库，面板可能会误操作另一个。请直接在 MySQL 中操作。',
+    user: '面板中有两个数据库使用用户 {{username}}，面板可能会误操作另一个。请直接在 MySQL 中管理其访问权限。',
   },
   rules: {
     name: '最多 64 个字符，只能使用 a–z、0–9、_ 和 -，且不能以 - 开头。',

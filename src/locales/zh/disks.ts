@@ -50,7 +50,7 @@ export const disks: Translation<typeof english> = {
     delete: '删除 {{name}}',
     question: '删除此备份？',
     message: '{{name}}（{{size}}）将被永久删除。',
-    messageIfNewest: '{{name}}（{{size}}）将被永久删除。该网站或数据库没有更新的备份。',
+    messageIfNewest: '{{name}}（{{size}}）将被永久删除。这是该网站或数据库的最新备份。',
     deleted: '已删除 {{name}}',
   },
 };

@@ -30,6 +30,6 @@ export const help: Translation<typeof english> = {
   anyone: {
     title: '任意地址：*',
     advice:
-      '此时仅凭密钥即可在任何地方获得 root 权限，通过 http 被截获的请求同样如此。请仅在 https 下使用，手机丢失后立即重置密钥。',
+      '此时仅凭密钥即可在任何地方获得 root 权限，通过 http 被截获的请求同样如此。请仅在 https 下使用，若此手机丢失，请立即重置密钥。',
   },
 };

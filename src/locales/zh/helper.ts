@@ -32,7 +32,7 @@ export const helper: Translation<typeof english> = {
     nameTooLong: '名称过长，上限为 255 字节。',
     badName: '“{{name}}”不是有效的名称。',
     linkLoop: '此链接形成了循环。',
-    unsafeLink: '未跟随此链接：它指向其他用户的文件 {{target}}。',
+    unsafeLink: '未访问此链接：它指向其他用户的文件 {{target}}。',
     mountPoint: '此处挂载了另一个磁盘。',
     notPrivate: '此磁盘无法创建私有目录，因此不能安全地执行此操作。',
     system: '系统报告：{{reason}}。',

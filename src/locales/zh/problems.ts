@@ -33,7 +33,7 @@ export const problems: Translation<typeof english> = {
     advice: '该端口不响应 http，请将地址改为以 https 开头。',
   },
   'certificate-untrusted': {
-    title: '此手机不信任此证书',
+    title: '此手机不信任该证书',
     advice: '多数面板使用自签名证书。信任之前请与服务器上的指纹核对。尚未发送任何签名请求。',
   },
   'certificate-changed': {
@@ -85,8 +85,8 @@ export const problems: Translation<typeof english> = {
     advice: '收到响应之前连接就已断开，请重试。',
   },
   localNetwork: '另请在此手机的“设置”中确认 Pilotlight 可以使用“本地网络”和“无线数据”。',
-  deviceTime: '请检查设备时间。此手机时间与服务器时间不一致。',
-  address: '此手机地址',
+  deviceTime: '请检查设备时间。此手机的时间与服务器不一致。',
+  address: '此手机的 IP 地址',
   certificate: {
     fingerprint: 'SHA-256 指纹',
     new: '新的 SHA-256 指纹',
@@ -101,7 +101,7 @@ export const problems: Translation<typeof english> = {
   details: '详情',
   offlineBanner: '无网络连接。当前显示已保存的数据，无法进行更改。',
   nearLockOut: {
-    title: '确定冒锁定的风险？',
+    title: '可能被锁定，仍要重试？',
     message: '面板已连续拒绝 {{count}} 次请求，约 20 次后会封禁此地址 1 小时。请先修正密钥或白名单。',
   },
 };

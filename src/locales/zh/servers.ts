@@ -72,7 +72,7 @@ export const servers: Translation<typeof english> = {
     help: '如何连接',
   },
   http: {
-    title: '不加密连接？',
+    title: '使用未加密的连接？',
     message: '使用 http 时，链路上的任何人都能复制签名请求，并在您重置 API 密钥之前一直控制这台服务器。',
     proceed: '仍使用 http',
   },

@@ -22,7 +22,7 @@ export const sites: Translation<typeof english> = {
   host: '主机：{{host}}',
   none: '无',
   noneLinked: '该网站没有关联项',
-  addOne: '暂无 · 点击添加',
+  addOne: '暂无 · 点按添加',
   added: '已添加 {{name}}',
   andMore: '{{first}} 及另外 {{more}} 个',
   filesOfSite: '该网站的文件',

@@ -27,7 +27,7 @@ export const tasks: Translation<typeof english> = {
     emptyFile: '备份文件为空，磁盘可能已满。',
     noBackup: '没有生成可用的备份。',
   },
-  ownBackup: '此任务由 Pilotlight 创建，在服务器上执行，不需要此手机。',
+  ownBackup: '此任务由 Pilotlight 创建，在服务器上执行，无需此手机在线。',
   runsAs: '执行用户',
   storedIn: '备份到',
   type: {

@@ -61,7 +61,7 @@ test.each([
   ['/srv/none.txt', 'does not exist'],
   ['/srv/rewrite.txt', 'does not exist'],
   ['/root', 'not an ordinary file'],
-  ['/srv/loop', 'in a circle'],
+  ['/srv/loop', 'part of a loop'],
 ])('%s is an error, not a blank page', async (path, reason) => {
   const standIn = await standInForTest();
   standIn.machine.disk.link('/srv/loop', 'loop');
