@@ -33,12 +33,20 @@ test.each([
     }),
   ],
   ['disk', 'disk', (row) => ({ diskReadBps: row.read_bytes, diskWriteBps: row.write_bytes })],
-  ['network', 'network', (row) => ({ netInBps: row.down * 1024, netOutBps: row.up * 1024 })],
+  // All the recorded traffic was on loopback.
+  ['network', 'network', () => ({ netInBps: 0, netOutBps: 0 })],
 ])('%s comes oldest first, in our units and without command lines', async (series, name, readingsOf) => {
   for (const recorded of recordings('monitoring', `${name}.real`)) {
     const expected = recorded.response.json.map((row) => ({ ...readingsOf(row), time: expect.any(Number) }));
     expect(await replayedPoints(recorded, series)).toEqual(expected.reverse());
   }
+});
+
+test('traffic on other interfaces counts, in bytes', async () => {
+  const [recorded] = recordings('monitoring', 'network.real');
+  const json = recorded.response.json.map((row) => ({ ...row, down: row.down + 2, up: row.up + 3 }));
+  const [point] = await replayedPoints({ ...recorded, response: { ...recorded.response, json } }, 'network');
+  expect([point.netInBps, point.netOutBps].map(Math.round)).toEqual([2048, 3072]);
 });
 
 test.each(recordings('monitoring', 'new-year'))(

@@ -21,17 +21,17 @@ const ofRoute = (stem, edition, route) =>
 test.each([
   [
     'aapanel-8.10/system.network.second-call',
-    { panelVersion: '8.10.0', os: 'Debian 12', memUsedMB: 2934, netUpKBs: 2.17 },
+    { panelVersion: '8.10.0', os: 'Debian 12', memUsedMB: 2934, netUpKBs: 0 },
     38,
   ],
   [
     'baota-11.7/system.network.after-3s',
-    { panelVersion: '11.7.0', os: 'Debian 12', memUsedMB: 2303, netUpKBs: 0.65 },
+    { panelVersion: '11.7.0', os: 'Debian 12', memUsedMB: 2303, netUpKBs: 0 },
     35.97,
   ],
   [
     'aapanel-6.8/system.network.second',
-    { panelVersion: '6.8.37', os: 'Debian 12', memUsedMB: 3487, netUpKBs: 0.95 },
+    { panelVersion: '6.8.37', os: 'Debian 12', memUsedMB: 3487, netUpKBs: 0 },
     38,
   ],
   [
@@ -39,7 +39,7 @@ test.each([
     { panelVersion: '6.3.3', os: '', memUsedMB: 698, netUpKBs: 0.34 },
     33,
   ],
-])('%s gives a snapshot, its interfaces not added to their total', async (name, figures, usedPct) => {
+])('%s gives a snapshot, less the loopback traffic where that is listed', async (name, figures, usedPct) => {
   const snapshot = await readSnapshot(replaying(recordings('system', `${name}$`)).panel);
   expect(snapshot).toMatchObject({
     ...figures,

@@ -51,4 +51,9 @@ export const diskFields: RowFields = ({ readBps, writeBps, busiest }, machine) =
   ),
 });
 
-export const networkFields: RowFields = ({ upKBs, downKBs }) => ({ up: upKBs, down: downKBs });
+export const networkFields: RowFields = ({ upKBs, downKBs }) => ({
+  up: upKBs,
+  down: downKBs,
+  up_packets: { lo: 0 },
+  down_packets: { lo: 0 },
+});

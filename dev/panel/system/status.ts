@@ -83,7 +83,7 @@ export function network(machine: Machine) {
   };
   if (edition === 'aapanel-6.3') return status;
   return {
-    network: { lo: counters },
+    network: { lo: { ...counters, up: 0, down: 0 } },
     ...status,
     title: machine.say('aaPanel Linux panel', '宝塔Linux面板'),
     time: uptimeText(machine),

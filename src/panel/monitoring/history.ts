@@ -32,6 +32,9 @@ const firstProcessName = z
   .optional()
   .catch(undefined);
 
+/** KB a second, despite the fields' names. Loopback's traffic is in the totals, but never leaves the server. */
+const byInterface = z.object({ lo: numeric }).catch({ lo: 0 });
+
 const row = z.object({ addtime: z.string() });
 
 const seriesCalls = {
@@ -66,8 +69,12 @@ const seriesCalls = {
   network: {
     action: 'GetNetWorkIo',
     row: row
-      .extend({ down: numeric, up: numeric })
-      .transform(({ addtime, down, up }) => ({ addtime, netInBps: down * 1024, netOutBps: up * 1024 })),
+      .extend({ down: numeric, up: numeric, down_packets: byInterface, up_packets: byInterface })
+      .transform(({ addtime, down, up, down_packets, up_packets }) => ({
+        addtime,
+        netInBps: Math.max(0, down - down_packets.lo) * 1024,
+        netOutBps: Math.max(0, up - up_packets.lo) * 1024,
+      })),
   },
 };
 

@@ -63,6 +63,8 @@ export const osName = optionalText.transform((system) =>
     .trim(),
 );
 
+const rates = z.object({ up: numeric.catch(0), down: numeric.catch(0) });
+
 const statusReply = z
   .object({
     system: osName,
@@ -71,9 +73,9 @@ const statusReply = z
     mem: z.object({ memTotal: numeric, memRealUsed: numeric }),
     disk: z.array(mountedDisk.nullable().catch(null)).catch([]),
     load: z.object({ one: numeric, five: numeric, fifteen: numeric }),
-    // These are already the sum of every interface.
-    up: numeric.catch(0),
-    down: numeric.catch(0),
+    // These sum every interface, though loopback's traffic never leaves the server.
+    ...rates.shape,
+    network: z.object({ lo: rates }).catch({ lo: { up: 0, down: 0 } }),
   })
   .transform((reply): Snapshot => ({
     os: reply.system,
@@ -86,8 +88,8 @@ const statusReply = z
     load1: reply.load.one,
     load5: reply.load.five,
     load15: reply.load.fifteen,
-    netUpKBs: Math.max(0, reply.up),
-    netDownKBs: Math.max(0, reply.down),
+    netUpKBs: Math.max(0, reply.up - reply.network.lo.up),
+    netDownKBs: Math.max(0, reply.down - reply.network.lo.down),
   }));
 
 export const readSnapshot = (panel: Panel, asked = false) => panel.status(statusReply, asked);
