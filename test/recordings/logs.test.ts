@@ -11,7 +11,7 @@ const SHOP = 'shop.example.test';
 
 async function replayed(pattern, kind) {
   const recorded = typeof pattern === 'string' ? recordings('logs', pattern)[0] : pattern;
-  const { siteName = SHOP, id } = recorded.request.form;
+  const { search = SHOP, siteName = search, id } = recorded.request.form;
   const { panel, sent } = replaying([recorded]);
   const page = await readLogPage(withSoundClock(panel, recorded.edition), {
     kind,
@@ -41,14 +41,11 @@ test('escaped and unescaped operations read alike', async () => {
 });
 
 test.each(recordings('logs', 'site-operation'))(
-  "$edition: a site's operations are asked for by its whole name",
+  "$edition: a site's operations are the rows that name it, not those that name its files",
   async (recorded) => {
     const { rows, request } = await replayed(recorded, 'siteOperation');
-    expect(rows).toHaveLength(recorded.response.json.data.length);
-    const { data } = recorded.request.form;
-    if (data)
-      expect(JSON.parse(request.params.data)).toEqual({ ...JSON.parse(data), search: SHOP, limit: 20 });
-    else expect(request.params).toEqual({ search: `[${SHOP}]`, p: '1', limit: '20' });
+    expect(request.params).toEqual({ ...recorded.request.form, limit: '1000' });
+    expect(new Set(rows.map(({ label }) => label))).toEqual(new Set(['Site manager']));
   },
 );
 

@@ -4,7 +4,6 @@ import { failure, success } from '../core/replies';
 import { perEdition } from '../editions';
 import { siteNamed } from '../sites/state';
 import { escapeAngles } from '../tables/escaping';
-import { paged } from '../tables/paging';
 import { matchesSearch } from '../tables/search';
 import { readFormats } from './formats';
 import { RUNNING_LOG_PATH, seedLogs } from './seed';
@@ -42,19 +41,9 @@ const runningLog: Handler = (_, machine) => {
   return success(escapeAngles(lastLines(log, 1999)));
 };
 
-const siteOperations: Handler = (call, machine) => {
-  const asked: Record<string, string> = machine.isBaota ? call.params : JSON.parse(call.need('data'));
-  const [wantedType, text = ''] = machine.isBaota
-    ? ['网站管理', asked.search]
-    : [asked.stype, `[${asked.search}]`];
-  const rows = machine.operations.all.filter(({ type, log }) => type === wantedType && log.includes(text));
-  return paged(machine, rows.reverse(), Number(asked.p), Number(asked.limit));
-};
-
 export const logs: Area = {
   routes: {
     '/config?action=get_panel_error_logs': runningLog,
-    '/logs/panel/get_logs_bytype': siteOperations,
     '/site?action=GetSiteLogs': siteLog(accessLogPath),
     '/site?action=get_site_err_log': (call, machine) =>
       machine.isBaota ? undefined : errorLog(call, machine),
@@ -64,7 +53,6 @@ export const logs: Area = {
   jobs: { 'logs.formats': readFormats },
   answerMs: {
     get_panel_error_logs: perEdition(35, 52, 11),
-    get_logs_bytype: perEdition(48, 55, 13),
     GetSiteLogs: perEdition(37, 61, 10),
     get_site_err_log: perEdition(36, 36, 5),
     get_site_errlog: 69,

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import type { LogEntry } from '../../panel/logs/entry';
-import { isOperationLog, type LogSource } from '../../panel/logs/logs';
+import type { LogSource } from '../../panel/logs/logs';
 import { searchEntries } from '../../panel/logs/search';
 import { filterRequests, type RequestFilter } from '../../panel/logs/traffic';
 import { firstLog, logQuery } from '../../state/logs/queries';
@@ -46,7 +46,7 @@ export function useLog(source: LogSource | null, { search, filter, isFollowing, 
     [entries, search, filter],
   );
   const local = useLocalPages(fetched, matching);
-  const isPagedByPanel = source && isOperationLog(source.kind) && !search;
+  const isPagedByPanel = source?.kind === 'panelOperation' && !search;
 
   return {
     entries: entries ?? [],

@@ -1,12 +1,11 @@
 import type { Panel } from '../client/panel';
-import { PAGE_SIZE, type Page } from '../client/table';
+import type { Page } from '../client/table';
 import { serverClock, type ServerClock } from '../system/clock';
 import { readAccessFormat } from './accessFormat';
 import { parseAccessLog } from './accessLines';
 import type { LogEntry, ParsedEntry } from './entry';
 import { parseErrorLog, parseRunningLog } from './errorEntries';
-import { readPanelOperations, readSiteOperations, type Operation } from './operations';
-import { wordForPanel } from './search';
+import { readOperations, readSiteOperations, type Operation } from './operations';
 import { parseTaskLog } from './taskRuns';
 import { readAccessLog, readErrorLog, readRunningLog, readTaskLog } from './textLogs';
 
@@ -26,10 +25,7 @@ export const logKinds: LogKind[] = [
   'siteError',
 ];
 
-/** A search ends on the phone, which needs more than one page to look through. */
-const SEARCH_PAGE_SIZE = 1000;
-
-/** The panel pages these two. It sends the end of any other as one text. */
+/** These two are rows of a table. The panel sends the end of any other as one text. */
 export const isOperationLog = (kind: LogKind) => kind === 'panelOperation' || kind === 'siteOperation';
 
 async function fromRows(panel: Panel, reading: Promise<Page<Operation>>): Promise<Page<LogEntry>> {
@@ -60,12 +56,11 @@ async function parseRequests(panel: Panel, siteName: string, log: string, clock:
 
 /** Newest first. A search only narrows what is fetched: pass the rows through `searchEntries`. */
 export function readLogPage(panel: Panel, source: LogSource, page = 1, search = '') {
-  const size = search ? SEARCH_PAGE_SIZE : PAGE_SIZE;
   switch (source.kind) {
     case 'panelOperation':
-      return fromRows(panel, readPanelOperations(panel, wordForPanel(search), page, size));
+      return fromRows(panel, readOperations(panel, search, page));
     case 'siteOperation':
-      return fromRows(panel, readSiteOperations(panel, source.siteName, page, size));
+      return fromRows(panel, readSiteOperations(panel, source.siteName, page));
     case 'panelRunning':
       return fromText(panel, readRunningLog(panel), parseRunningLog);
     case 'task':

@@ -1,23 +1,25 @@
 import { z } from 'zod';
 
 import { escapedText, numeric, optionalText } from '../client/fields';
-import type { Params } from '../client/http';
 import type { Panel } from '../client/panel';
-import { pageOf, readTablePage } from '../client/table';
+import { readTablePage } from '../client/table';
+import { wordForPanel } from './search';
 
 const operationRow = z.object({ id: numeric, type: escapedText, log: escapedText, addtime: optionalText });
 
 export type Operation = z.infer<typeof operationRow>;
 
-export const readPanelOperations = (panel: Panel, word: string, page: number, size: number) =>
-  readTablePage(panel, { table: 'logs', ...(word && { search: word }) }, operationRow, page, size);
+/** A search ends on the phone, which needs more than 20 rows to look through. */
+const SEARCH_PAGE_SIZE = 1000;
 
-/** Brackets keep a subdomain's rows out. aaPanel adds them itself. */
-export function readSiteOperations(panel: Panel, siteName: string, page: number, size: number) {
-  const paging = { p: page, limit: size };
-  const params: Params =
-    panel.edition.family === 'baota'
-      ? { search: `[${siteName}]`, ...paging }
-      : { data: JSON.stringify({ stype: 'Site manager', search: siteName, ...paging }) };
-  return panel.read('/logs/panel/get_logs_bytype', params, pageOf(operationRow, page, size));
+export function readOperations(panel: Panel, search: string, page: number) {
+  const word = wordForPanel(search);
+  const params = { table: 'logs', ...(word && { search: word }) };
+  return readTablePage(panel, params, operationRow, page, search ? SEARCH_PAGE_SIZE : undefined);
+}
+
+/** The panels write brackets around a site's name, which keep a subdomain's rows out. */
+export async function readSiteOperations(panel: Panel, siteName: string, page: number) {
+  const found = await readOperations(panel, siteName, page);
+  return { ...found, rows: found.rows.filter(({ log }) => log.includes(`[${siteName}]`)) };
 }
