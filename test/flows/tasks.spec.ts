@@ -8,7 +8,7 @@ import { control, expect, goTo, test } from '../support/flow';
 test('a disabled task shows disabled after a refresh', async ({ page, openServer }) => {
   const { machine } = await openServer();
   await goTo(page, 'More', 'Scheduled Tasks');
-  await expect(control(page, 'Send monthly report')).toContainText('Last: Never');
+  await expect(control(page, 'Send monthly report')).toContainText('Last: No record');
   await expect(control(page, 'Blog cron')).toContainText('Next:');
 
   await goTo(page, 'Actions for Blog cron', 'Disable');

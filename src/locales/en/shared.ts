@@ -27,7 +27,6 @@ export const shared = {
     showText: 'Show the text',
     loading: 'Loading',
     loadMore: 'Load more',
-    never: 'Never',
     note: 'Note',
     open: 'Open',
     openMenu: 'Open menu',

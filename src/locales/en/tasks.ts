@@ -8,6 +8,7 @@ export const tasks = {
   gone: 'This task no longer exists.',
   viewLog: 'View log',
   lastRun: 'Last run',
+  noRun: 'No record',
   after: 'in {{span}}',
   target: 'Target',
   allTargets: 'All',

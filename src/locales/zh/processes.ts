@@ -10,7 +10,7 @@ export const processes: Translation<typeof english> = {
   protected: '受保护',
   vital: '{{name}} 维持着面板或系统的运行，不能在此结束。',
   gone: '{{name}} 已经结束。',
-  stillThere: '面板提示成功，但 {{name}} 仍然存在。',
+  stillThere: '面板提示成功，但 {{name}} 仍在运行。',
   end: {
     action: '结束进程',
     title: '结束 {{name}}（{{pid}}）',

@@ -30,7 +30,6 @@ export const shared: Translation<typeof english> = {
     showText: '显示内容',
     loading: '加载中',
     loadMore: '加载更多',
-    never: '从未',
     note: '备注',
     open: '打开',
     openMenu: '打开菜单',

@@ -10,6 +10,7 @@ export const tasks: Translation<typeof english> = {
   gone: '该任务已不存在。',
   viewLog: '查看日志',
   lastRun: '上次执行',
+  noRun: '无记录',
   after: '{{span}}后',
   target: '对象',
   allTargets: '全部',

@@ -41,7 +41,7 @@ export function TaskDetail({ task, zone }: { task: Task; zone: Zone }) {
           <View>
             <Fact
               label={t('tasks.lastRun')}
-              value={lastRunAt === null ? t('common.never') : formatExact(lastRunAt, zone)}
+              value={lastRunAt === null ? t('tasks.noRun') : formatExact(lastRunAt, zone)}
             />
             <LastOutcome task={task} explains />
           </View>

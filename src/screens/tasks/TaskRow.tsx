@@ -43,7 +43,7 @@ export function TaskRow({ task, zone, now }: { task: Task; zone: Zone; now: numb
           <View style={styles.runs}>
             <Text variant="caption" tone="muted">
               {t('tasks.last', {
-                when: lastRunAt === null ? t('common.never') : formatWhen(lastRunAt, zone),
+                when: lastRunAt === null ? t('tasks.noRun') : formatWhen(lastRunAt, zone),
               })}
             </Text>
             {nextRunAt !== null && (

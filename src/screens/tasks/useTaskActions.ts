@@ -41,7 +41,7 @@ export function useTaskActions(task: Task, onDeleted?: () => void) {
   const remove: MenuAction = {
     ...change,
     label: t('common.delete'),
-    icon: 'delete-outline',
+    icon: 'trash-can-outline',
     destructive: true,
     onPress: () => start(taskDeletion(task)).then(({ kind }) => kind === 'done' && onDeleted?.()),
   };
