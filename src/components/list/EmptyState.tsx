@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { usePalette } from '../../styles/theme';
 import { radius, space, type Tone } from '../../styles/tokens';
@@ -7,7 +7,7 @@ import { Icon, type IconName } from '../Icon';
 import { useIsLow } from '../screen/useIsLow';
 import { Text } from '../Text';
 
-export interface EmptyStateProps {
+export interface EmptyStateProps extends Pick<ScrollViewProps, 'refreshControl'> {
   icon: IconName;
   title: string;
   message?: string;
@@ -15,7 +15,14 @@ export interface EmptyStateProps {
   tone?: Tone;
 }
 
-export function EmptyState({ icon, title, message, action, tone = 'accent' }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  tone = 'accent',
+  refreshControl,
+}: EmptyStateProps) {
   const backgroundColor = usePalette().tint[tone];
   const isLow = useIsLow();
   return (
@@ -23,6 +30,7 @@ export function EmptyState({ icon, title, message, action, tone = 'accent' }: Em
       tabIndex={0}
       contentContainerStyle={[styles.state, isLow && styles.low]}
       keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
     >
       {!isLow && (
         <View style={[styles.disc, { backgroundColor }]}>

@@ -50,19 +50,19 @@ export function List<Item>({
   const t = useText();
   const pull = usePullToRefresh(query.refetch);
   const { data, nextPage } = query;
-  const nothing = search ? (
-    <EmptyState
-      icon="magnify"
-      title={t('common.noMatches', { search })}
-      message={t('common.noMatchesHint')}
-    />
-  ) : (
-    <EmptyState {...empty} />
-  );
-  const withoutRows = <Loaded query={query}>{() => nothing}</Loaded>;
+  const refreshControl = <RefreshControl {...pull} />;
+  const nothing: EmptyStateProps = search
+    ? { icon: 'magnify', title: t('common.noMatches', { search }), message: t('common.noMatchesHint') }
+    : empty;
   // The list is laid out while its rows are on the wire. An empty or failed one is centred instead.
   const isLoading = data === undefined && !query.error && !query.isPaused;
-  if (!data?.length && !header && !nextPage && !isLoading) return withoutRows;
+  const isCentred = !data?.length && !header && !nextPage && !isLoading;
+  const withoutRows = (
+    <Loaded query={query}>
+      {() => <EmptyState {...nothing} refreshControl={isCentred ? refreshControl : undefined} />}
+    </Loaded>
+  );
+  if (isCentred) return withoutRows;
 
   return (
     <>
@@ -88,7 +88,7 @@ export function List<Item>({
         }
         onScroll={onScroll}
         onEndReached={nextPage?.load}
-        refreshControl={<RefreshControl {...pull} />}
+        refreshControl={refreshControl}
       />
     </>
   );
