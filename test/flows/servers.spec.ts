@@ -22,6 +22,10 @@ for (const edition of fullEditionNames) {
     await testConnection(page, standIn.url, 'x'.repeat(32));
     await expect(page.getByRole('alert')).toContainText('Authentication failed');
     await expect(page.getByText('Check device time')).toBeHidden();
+    standIn.machine.gate.clockSkewMs = 3_600_000;
+    await goTo(page, 'Test Connection');
+    await expect(page.getByText('Check device time')).toBeVisible();
+    standIn.machine.gate.clockSkewMs = 0;
     expect(await page.evaluate(() => Object.keys(sessionStorage))).toEqual([]);
 
     await testConnection(page, ` ${standIn.url}/a1b2c3d4/ `, `${standIn.key} `);

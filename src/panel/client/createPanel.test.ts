@@ -1,7 +1,8 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { z } from 'zod';
 
 import { testCertificate } from '../../../dev/certificates';
+import { nodeTransport } from '../../../dev/transport/nodeTransport';
 import { clientFor } from '../../../test/support/panel';
 import { standInForTest } from '../../../test/support/standInForTest';
 import { readSnapshot } from '../system/status';
@@ -86,6 +87,12 @@ test('a private issuer is trusted by fingerprint, and a changed certificate is s
     },
   });
   expect(standIn.calls).toHaveLength(1);
+});
+
+test('a read waits 10 seconds for an answer', async () => {
+  const request = vi.fn(nodeTransport.request);
+  await readSnapshot(clientFor(await standInForTest(), { transport: { ...nodeTransport, request } }));
+  expect(request.mock.lastCall[0].idleTimeoutMs).toBe(10_000);
 });
 
 test('a timeout means offline, except behind a read that stalls the panel', async () => {

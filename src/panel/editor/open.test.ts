@@ -84,11 +84,11 @@ test('a large file is refused without waiting for its text', async () => {
   });
 });
 
-test('1.9 MB that arrives steadily, over longer than the timeout, opens with the server online', async () => {
+test('exactly 2 MB that arrives steadily, over longer than the timeout, opens with the server online', async () => {
   const standIn = await standInForTest();
   const text = Array.from({ length: 250_000 }, (_, line) => `${line}\n`)
     .join('')
-    .padEnd(1.9 * MB);
+    .padEnd(2 * MB);
   standIn.machine.disk.write('/srv/a.log', text);
   standIn.faults.on('GetFileBody', { trickleMs: 25_000 / 10 });
   const request = (sent) => nodeTransport.request({ ...sent, idleTimeoutMs: sent.idleTimeoutMs / 10 });
