@@ -48,7 +48,7 @@ export function useEntryActions(
       hasBin && {
         writes: true,
         label: t('disks.toBin'),
-        icon: 'delete-outline',
+        icon: 'trash-can-outline',
         onPress: () => void start(entryDeletion(entry, true)),
       },
     canDelete && {

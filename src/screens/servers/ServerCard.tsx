@@ -113,7 +113,7 @@ export const ServerCard = memo(function ServerCard({ server, canMoveUp, canMoveD
             },
             {
               label: t('common.delete'),
-              icon: 'delete-outline',
+              icon: 'trash-can-outline',
               destructive: true,
               onPress: () => fleet.remove(server),
             },
