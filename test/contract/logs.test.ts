@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { RUNNING_LOG_PATH } from '../../dev/panel/logs/seed';
 import { trafficOf } from '../../dev/panel/logs/traffic';
 import { accessLogPath } from '../../dev/panel/logs/visits';
-import { logsHeaderAsAddress } from '../../src/panel/logs/accessFormat';
+import { readProxySetup } from '../../src/panel/logs/accessFormat';
 import { readLogPage } from '../../src/panel/logs/logs';
 import { searchEntries } from '../../src/panel/logs/search';
 import { listAllSites } from '../../src/panel/sites/sites';
@@ -31,16 +31,20 @@ contract('logs', ({ reads, onStandIn }) => {
   reads(
     "the web server's config can be read, without which no address is blocked from a log",
     async (panel) => {
-      expect(await logsHeaderAsAddress(panel, 'absent.example.test')).toBe(false);
+      expect(await readProxySetup(panel, 'absent.example.test')).toBeNull();
     },
   );
 
-  onStandIn("a site's operations leave out those of its subdomain", async (panel, { machine }) => {
-    machine.log(machine.say('Site manager', '网站管理'), `Site [eu.${siteName}] stopped!`);
-    const { rows } = await readLogPage(panel, { kind: 'siteOperation', siteName });
-    expect(rows.length).toBeGreaterThan(0);
-    for (const { text } of rows) expect(text).toContain(`[${siteName}]`);
-  });
+  onStandIn(
+    "a site's operations are found in any language, without its subdomain's",
+    async (panel, { machine }) => {
+      machine.log('Website-Verwaltung', `Website [${siteName}] gestoppt`);
+      machine.log(machine.say('Site manager', '网站管理'), `Site [eu.${siteName}] stopped!`);
+      const { rows } = await readLogPage(panel, { kind: 'siteOperation', siteName });
+      expect(rows[0].label).toBe('Website-Verwaltung');
+      for (const { text } of rows) expect(text).toContain(`[${siteName}]`);
+    },
+  );
 
   onStandIn('a search of several words finds a row far beyond the first page', async (panel, { machine }) => {
     machine.log('File manager', 'Deleted [notes.txt]');

@@ -30,17 +30,23 @@ for (const edition of latestEditionNames) {
   });
 }
 
-test('behind real_ip, Block says that it may not work, and can be left', async ({ page, openServer }) => {
+test('behind real_ip, a visitor is blocked on the site, and unblocked under Firewall', async ({
+  page,
+  openServer,
+}) => {
   const { machine } = await openServer();
   machine.disk.write(CDN_CONFIG, 'set_real_ip_from 0.0.0.0/0;');
   await goTo(page, 'More', 'Logs');
   await segment(page, 'Website running').click();
   await goTo(page, `Block ${PASSWORD_GUESSER}`);
+  await expect(page.getByRole('dialog')).toContainText('the firewall cannot see this address');
   await page.getByRole('button', { name: 'Block', exact: true }).click();
-  await expect(page.getByText('The firewall sees only the proxy')).toBeVisible();
-  await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
-  await expect(control(page, `Block ${PASSWORD_GUESSER}`)).toBeEnabled();
-  expect(reaches(machine, PASSWORD_GUESSER, 443)).toBe(true);
+  await expect(page.getByText('blocked', { exact: true })).toBeVisible();
+
+  await goTo(page, 'Back', 'Firewall');
+  await segment(page, 'Blocked 3').click();
+  await page.getByRole('button', { name: `Unblock ${PASSWORD_GUESSER} on` }).click();
+  await expect(segment(page, 'Blocked 2')).toBeVisible();
 });
 
 test('a port is opened for one address and closed, but not those that keep us in', async ({

@@ -5,6 +5,7 @@ import { networkInterfaces } from 'node:os';
 import { expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
 
+import { listUnlistedRules } from '../../src/panel/firewall/ports';
 import { readProtected } from '../../src/panel/firewall/protected';
 import { helperRead } from '../../src/panel/helper';
 import { onBothHelpers, realServer } from '../support/realServer';
@@ -56,4 +57,25 @@ test("sshd's ports come from its includes, its socket unit and the running proce
   const { sshPorts } = await readProtected(panel);
   expect(sshPorts).toContain(port);
   expect(sshPorts.filter((one) => one >= 2200 && one <= 2204)).toEqual([2202, 2203, 2204]);
+});
+
+test("ufw's application profiles and rate limits are found, and no other rule", async () => {
+  const { panel, disk, path } = await realServer();
+  mkdirSync(path('/etc'));
+  const write = (file, ...rules) =>
+    disk.write(`/etc/ufw/${file}.rules`, rules.map((rule) => `\n### tuple ### ${rule}\n`).join(''));
+  write(
+    'user',
+    'allow tcp 80,443 0.0.0.0/0 any 0.0.0.0/0 Nginx%20Full - in',
+    'limit_log any 9000:9010 0.0.0.0/0 any 192.0.2.0/24 in_eth0 comment=6869',
+    'allow tcp 21 0.0.0.0/0 any 0.0.0.0/0 in comment=6869',
+    'deny tcp 25 0.0.0.0/0 any 0.0.0.0/0 SMTP - in',
+    'allow any 53 0.0.0.0/0 any 0.0.0.0/0 DNS - out',
+  );
+  write('user6', 'allow tcp 80,443 ::/0 any ::/0 Nginx%20Full - in', 'limit tcp 22 ::/0 any ::/0 in');
+  expect(await listUnlistedRules(panel)).toMatchObject([
+    { ports: '80,443', protocol: 'tcp', source: '', note: 'Nginx Full', isIpv6Only: false },
+    { ports: '9000-9010', protocol: 'all', source: '192.0.2.0/24' },
+    { ports: '22', source: '', isIpv6Only: true },
+  ]);
 });

@@ -1,10 +1,12 @@
 import { mkdirSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
-import { logsHeaderAsAddress, readAccessFormat } from '../../src/panel/logs/accessFormat';
+import { readAccessFormat, readProxySetup } from '../../src/panel/logs/accessFormat';
 import { realServer } from '../support/realServer';
 
 const VHOSTS = '/www/server/panel/vhost';
+
+const variableOf = async (panel, name) => (await readProxySetup(panel, name))?.variable;
 
 test("nginx's formats and real_ip are found for each site, through includes and past comments", async () => {
   const { panel, disk, path } = await realServer();
@@ -30,15 +32,15 @@ test("nginx's formats and real_ip are found for each site, through includes and 
     }`,
   );
   const fromHeader = () =>
-    Promise.all(['plain', 'app', 'cdn', 'header'].map((name) => logsHeaderAsAddress(panel, name)));
+    Promise.all(['plain', 'app', 'cdn', 'header'].map((name) => variableOf(panel, name)));
 
   expect(await readAccessFormat(panel, 'app')).toBe('$host $remote_addr "$request"');
-  expect(await fromHeader()).toEqual([false, false, true, true]);
+  expect(await fromHeader()).toEqual([undefined, undefined, '$remote_addr', '$http_cf_connecting_ip']);
   disk.write(
     `${VHOSTS}/nginx/real_cdn_ip.conf`,
     'set_real_ip_from 0.0.0.0/0;\nreal_ip_header X-Forwarded-For;',
   );
-  expect(await logsHeaderAsAddress(panel, 'plain')).toBe(true);
+  expect(await variableOf(panel, 'plain')).toBe('$remote_addr');
 });
 
 test("Apache's formats and mod_remoteip are found", async () => {
@@ -53,8 +55,8 @@ test("Apache's formats and mod_remoteip are found", async () => {
     'LogFormat "%{X-Forwarded-For}i %h %t \\"%r\\" %>s" combined\n\nIncludeOptional ../panel/vhost/apache/*.conf\n',
   );
   expect(await readAccessFormat(panel, 'plain')).toBe('%{X-Forwarded-For}i %h %t "%r" %>s');
-  expect([await logsHeaderAsAddress(panel, 'plain'), await logsHeaderAsAddress(panel, 'cdn')]).toEqual([
-    false,
-    true,
+  expect([await variableOf(panel, 'plain'), await variableOf(panel, 'cdn')]).toEqual([
+    undefined,
+    '%{REMOTE_ADDR}',
   ]);
 });

@@ -2,12 +2,23 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 import { expect, test } from 'vitest';
 
-import { logsHeaderAsAddress } from '../../src/panel/logs/accessFormat';
+import { siteBlockSetting } from '../../src/panel/firewall/siteBlocks';
+import { readProxySetup } from '../../src/panel/logs/accessFormat';
 import { readLogPage } from '../../src/panel/logs/logs';
 import { realServer } from '../support/realServer';
-import { startNginx } from '../support/webStack';
+import { set } from '../support/sites';
+import { startApache, startNginx } from '../support/webStack';
 
 const VISITOR = '198.51.100.7';
+
+async function visit(port: number, host: string, visitor: string) {
+  const headers = { host, 'x-forwarded-for': visitor };
+  const [reply] = await once(
+    get({ host: '127.0.0.1', port, path: '/page.txt', headers, agent: false }),
+    'response',
+  );
+  return reply.resume().statusCode;
+}
 
 test('the connecting address is told from the forwarded one in what nginx logs', async () => {
   const server = await realServer();
@@ -26,15 +37,76 @@ test('the connecting address is told from the forwarded one in what nginx logs',
     ['both.test', { address: '127.0.0.1', forwardedFor: VISITOR }, false],
     ['cdn.test', { address: VISITOR }, true],
   ] as const) {
-    const headers = { host: siteName, 'x-forwarded-for': VISITOR };
-    const [reply] = await once(
-      get({ host: '127.0.0.1', port: nginx.port, headers, agent: false }),
-      'response',
-    );
-    reply.resume();
+    await visit(nginx.port, siteName, VISITOR);
     await expect
       .poll(async () => (await readLogPage(panel, { kind: 'siteAccess', siteName })).rows)
       .toMatchObject([{ request: client }]);
-    expect(await logsHeaderAsAddress(panel, siteName)).toBe(isFromHeader);
+    expect((await readProxySetup(panel, siteName)) !== null).toBe(isFromHeader);
   }
+});
+
+// The sites' own files name no path, since the app sees a config without the test's folder.
+const onNginx = (directives: string, format: string) => async (server) => {
+  const { disk, path } = server;
+  const { port } = await startNginx(server);
+  disk.write(
+    '/www/server/nginx/conf/paths.conf',
+    `root ${path('/www/wwwroot')}; access_log ${path('/www/wwwlogs/own.log')} own;`,
+  );
+  disk.write(
+    '/www/server/panel/vhost/nginx/cdn.test.conf',
+    `log_format own '${format}';
+    server
+    {
+      listen 127.0.0.1:${port};
+      server_name cdn.test;
+      include paths.conf;
+      ${directives}
+      location / { allow all; }
+    }`,
+  );
+  return port;
+};
+
+const onApache = (directives: string, format: string) => async (server) => {
+  const { disk, path } = server;
+  const { port } = await startApache(server);
+  disk.write('/www/server/apache/conf/paths.conf', `CustomLog ${path('/www/wwwlogs/own.log')} "${format}"`);
+  disk.write(
+    '/www/server/panel/vhost/apache/cdn.test.conf',
+    `LoadModule remoteip_module /usr/lib/apache2/modules/mod_remoteip.so
+    <VirtualHost *:${port}>
+      Include conf/paths.conf
+      ${directives}
+      <Location />
+        Require all granted
+      </Location>
+    </VirtualHost>`,
+  );
+  return port;
+};
+
+test.each([
+  ["nginx's real_ip", onNginx('set_real_ip_from 127.0.0.1; real_ip_header X-Forwarded-For;', '$remote_addr')],
+  ['a header that nginx logs', onNginx('', '$http_x_forwarded_for')],
+  ["Apache's mod_remoteip", onApache('RemoteIPHeader X-Forwarded-For', '%a')],
+  ['a header that Apache logs', onApache('', '%{X-Forwarded-For}i')],
+])('a visitor known by %s is refused, alone and until unblocked', async (_setup, startWebServer) => {
+  const server = await realServer();
+  const { panel, disk } = server;
+  const port = await startWebServer(server);
+  disk.write('/www/wwwroot/page.txt', 'page');
+  const setup = await readProxySetup(panel, 'cdn.test');
+  const config = disk.readText(setup.path);
+  const visitors = [VISITOR, '2001:db8::7'];
+  const statuses = () => Promise.all([...visitors, `${VISITOR}0`].map((one) => visit(port, 'cdn.test', one)));
+
+  for (const [isBlocked, status] of [
+    [true, 403],
+    [false, 200],
+  ]) {
+    for (const address of visitors) await set(panel, siteBlockSetting, { ...setup, address }, isBlocked);
+    await expect.poll(statuses, { timeout: 5000 }).toEqual([status, status, 200]);
+  }
+  expect(disk.readText(setup.path)).toBe(config);
 });

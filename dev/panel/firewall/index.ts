@@ -7,6 +7,8 @@ import { listAddresses, listPorts } from './lists';
 import { firewallOf } from './state';
 
 const PORT_FILE = '/www/server/panel/data/port.pl';
+const VHOSTS = '/www/server/panel/vhost/nginx';
+const UFW_RULES = '/etc/ufw/user.rules';
 const SSHD_CONFIG = '/etc/ssh/sshd_config';
 
 const usualPanelPort = (machine: Machine) => (machine.isBaota ? 8888 : 7800);
@@ -49,6 +51,32 @@ function readProtected(_params: unknown, machine: Machine) {
   };
 }
 
+function listSiteBlocks(_params: unknown, { disk }: Machine) {
+  const blocks = disk
+    .list(VHOSTS)
+    .flatMap(({ path }) =>
+      [...(disk.readText(path) ?? '').matchAll(/#PILOTLIGHT-BLOCK-START (\S+) (\S+)/g)].map(
+        ([, address, variable]) => ({ path, address, variable }),
+      ),
+    );
+  return { blocks };
+}
+
+/** Knows only application profiles, for IPv4. */
+function listUnlisted(_params: unknown, { disk }: Machine) {
+  const profiles = (disk.readText(UFW_RULES) ?? '').matchAll(
+    /### allow (\w+) (\S+) \S+ \S+ (\S+) (\S+) - in$/gm,
+  );
+  return {
+    rules: [...profiles].map(([, protocol, ports, source, name = '']) => ({
+      protocol,
+      ports,
+      source,
+      profile: decodeURI(name),
+    })),
+  };
+}
+
 function seed(machine: Machine) {
   const allow = (Port: string, Address = 'all') => ({
     Port,
@@ -72,7 +100,11 @@ export const firewall: Area = {
       [`/v2/firewall/com/${name}`, v2(handler)],
     ]),
   ),
-  jobs: { 'firewall.protected': readProtected },
+  jobs: {
+    'firewall.protected': readProtected,
+    'firewall.site_blocks': listSiteBlocks,
+    'firewall.unlisted': listUnlisted,
+  },
   answerMs: {
     get_status: perEdition(772, 476, 4),
     get_firewall_info: perEdition(1005, 290, 3),

@@ -14,8 +14,9 @@ export function readFormats(_params: unknown, machine: Machine) {
   const rewritesAddress = !!disk.readText(CDN_CONFIG)?.includes('set_real_ip_from');
   return Object.fromEntries(
     sitesOf(machine).all.map(({ name }) => {
-      const format = /^log_format \w+ '(.*)';/m.exec(disk.readText(`${VHOSTS}/${name}.conf`) ?? '')?.[1];
-      return [`${name}.conf`, { format: format ?? COMBINED, rewritesAddress }];
+      const path = `${VHOSTS}/${name}.conf`;
+      const format = /^log_format \w+ '(.*)';/m.exec(disk.readText(path) ?? '')?.[1];
+      return [`${name}.conf`, { path, format: format ?? COMBINED, rewritesAddress }];
     }),
   );
 }

@@ -27,6 +27,7 @@ def run(job: Job, params: Json) -> Json:
             chosen.setdefault(vhost, [*words, 'combined'][1])
     return {
         os.path.basename(vhost): {
+            'path': vhost,
             # Apache also takes a format in place of its name.
             'format': formats.get(name, name),
             'rewritesAddress': bool(rewriting & {vhost, ''}),

@@ -21,7 +21,7 @@ def nginx_directives(folder: str, paths: List[str], vhost: str = '') -> Iterator
     """`paths` ends with the file to read, after those that include it. Includes start from `folder`."""
     blocks = [vhost]
     words: List[str] = []
-    for token in NGINX_TOKEN.findall(_read(paths[-1])):
+    for token in NGINX_TOKEN.findall(read_config(paths[-1])):
         if token not in (';', '{', '}'):
             words += [] if token.startswith('#') else [_unquoted(token)]
             continue
@@ -39,7 +39,7 @@ def nginx_directives(folder: str, paths: List[str], vhost: str = '') -> Iterator
 
 def apache_directives(folder: str, paths: List[str], vhost: str = '') -> Iterator[Directive]:
     """Names come in lower case."""
-    for line in _read(paths[-1]).replace('\\\n', '').splitlines():
+    for line in read_config(paths[-1]).replace('\\\n', '').splitlines():
         first, *words = [_unquoted(token) for token in APACHE_TOKEN.findall(line)] or ['#']
         name = first.lower()
         if name in ('<virtualhost', '</virtualhost>'):
@@ -60,7 +60,7 @@ def _unquoted(token: str) -> str:
     return re.sub(r'''\\(["'])''', r'\1', token[1:-1]) if token[0] in '"\'' else token
 
 
-def _read(path: str) -> str:
+def read_config(path: str) -> str:
     with suppress(OSError), open(path, 'rb') as file:
         return os.fsdecode(file.read())
     return ''

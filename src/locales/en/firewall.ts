@@ -10,11 +10,14 @@ export const firewall = {
   deniedFor: 'denied for {{source}}',
   deniedForAll: 'denied',
   allPorts: 'All ports',
+  onlySite: 'Only on {{site}}',
   neededToConnect: 'needed to connect',
   setInPanel: 'change it in the panel',
   setInShell: 'change it in the terminal',
   names: { ssh: 'SSH', panel: 'Panel', ftpData: 'FTP data' },
-  unlisted: 'The panel does not list ufw’s application profiles and rate limits, so more ports may be open.',
+  unlisted:
+    'More ports may be open: ufw’s application profiles and rate limits could not be read. {{reason}}',
+  siteBlocksUnread: 'Blocks on single sites could not be listed. {{reason}}',
   unchecked: 'No port can be closed, because the SSH and panel ports could not be checked. {{reason}}',
   stateUnknown: 'Could not check whether the firewall is on. {{reason}}',
   noPorts: 'No ports are listed',
@@ -91,12 +94,11 @@ export const firewall = {
     forwards:
       'It forwards requests for other visitors, so it may be a proxy or CDN. They would all be blocked too.',
     done: 'Blocked {{address}}',
-    fromHeader: {
-      title: 'A block may not stop {{address}}',
+    onSite: {
+      title: 'Block {{address}} on {{site}}',
       message:
-        '{{site}} logs the address that a proxy or CDN reports. The firewall sees only the proxy, so block this visitor there. A reported address can also be forged.',
-      action: 'Block anyway',
-      warning: 'Only its direct connections are blocked. It can still come through the proxy or CDN.',
+        '{{site}} is behind a proxy or CDN, so the firewall cannot see this address. The web server will refuse its requests instead, on this site only. You can undo this.',
+      done: 'Blocked {{address}} on {{site}}',
     },
     earlierLost: 'Its earlier block was removed to make room for the new one. {{reason}}',
     refused: {
@@ -114,6 +116,7 @@ export const firewall = {
     question: 'Unblock {{address}}?',
     message: 'This cannot be undone here: the app makes only permanent blocks of one IPv4 address.',
     done: 'Unblocked {{address}}',
+    onSite: { title: 'Unblock {{address}} on {{site}}', done: 'Unblocked {{address}} on {{site}}' },
     stillBlocked: 'Another rule, for {{address}}, still blocks it.',
   },
 };

@@ -13,11 +13,13 @@ export const firewall: Translation<typeof english> = {
   deniedFor: '禁止 {{source}}',
   deniedForAll: '禁止',
   allPorts: '所有端口',
+  onlySite: '仅限 {{site}}',
   neededToConnect: '用于连接服务器',
   setInPanel: '请在面板中修改',
   setInShell: '请在终端中修改',
   names: { ssh: 'SSH', panel: '面板', ftpData: 'FTP 数据' },
-  unlisted: '面板不会列出 ufw 的应用配置和限速规则，因此可能还有其他端口已放行。',
+  unlisted: '无法读取 ufw 的应用配置和限速规则，可能还有其他端口已放行。{{reason}}',
+  siteBlocksUnread: '无法列出针对单个网站的封禁。{{reason}}',
   unchecked: '无法确认 SSH 和面板的端口，因此暂时不能关闭端口。{{reason}}',
   stateUnknown: '无法确认防火墙是否已开启。{{reason}}',
   noPorts: '没有端口规则',
@@ -91,12 +93,11 @@ export const firewall: Translation<typeof english> = {
     proxy: '如果它是代理或 CDN，经它访问的所有访客也会被拦截。',
     forwards: '它的请求带有其他访客的 IP，可能是代理或 CDN。封禁后，经它访问的所有访客都会被拦截。',
     done: '已封禁 {{address}}',
-    fromHeader: {
-      title: '封禁可能拦不住 {{address}}',
+    onSite: {
+      title: '在 {{site}} 上封禁 {{address}}',
       message:
-        '{{site}} 的日志记录的是代理或 CDN 转发的 IP。防火墙只能看到代理，请在代理或 CDN 上封禁此访客。转发的 IP 也可能是伪造的。',
-      action: '仍然封禁',
-      warning: '仅封禁了它的直接连接，它仍可经代理或 CDN 访问。',
+        '{{site}} 位于代理或 CDN 之后，防火墙看不到此 IP。将改由 Web 服务器拒绝它对此网站的请求。此操作可以撤销。',
+      done: '已在 {{site}} 上封禁 {{address}}',
     },
     earlierLost: '为添加新的封禁，原有的封禁已被删除。{{reason}}',
     refused: {
@@ -113,6 +114,7 @@ export const firewall: Translation<typeof english> = {
     question: '解封 {{address}}？',
     message: '此操作无法在这里撤销：本应用只能永久封禁单个 IPv4 地址。',
     done: '已解封 {{address}}',
+    onSite: { title: '在 {{site}} 上解封 {{address}}', done: '已在 {{site}} 上解封 {{address}}' },
     stillBlocked: '另一条规则（{{address}}）仍在封禁它。',
   },
 };

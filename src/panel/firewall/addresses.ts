@@ -8,7 +8,7 @@ import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
 import { writeAndVerify, type Changed } from '../client/writeAndVerify';
 import { readRuleRows, sendRule } from './calls';
-import { readProtected, type Protected } from './protected';
+import { addressProtection, readProtected } from './protected';
 import { blockRule, type Block } from './rules';
 import { requireOn, type FirewallState } from './state';
 
@@ -92,9 +92,7 @@ async function removeBlocks(panel: Panel, state: FirewallState, blocks: AddressR
   return { verified };
 }
 
-function reasonNotToBlock(address: string, rules: AddressRule[], { ownAddresses, whitelist }: Protected) {
-  if (ownAddresses.includes(address) || /^(127|0)\./.test(address)) return 'own';
-  if (whitelist.includes(address)) return 'whitelisted';
+function reasonNotToBlock(address: string, rules: AddressRule[]) {
   // The panel's set can be asked before the firewall, and ufw skips a rule that differs only in its verdict.
   const beatsBlock = (rule: AddressRule) =>
     rule.allows && (rule.place === 'set' ? networkContains(rule.address, address) : rule.address === address);
@@ -102,15 +100,8 @@ function reasonNotToBlock(address: string, rules: AddressRule[], { ownAddresses,
   return blocksOf(rules, address).some((rule) => !rule.isWeak && !rule.until) ? 'already' : null;
 }
 
-/**
- * Makes it the firewall's own first rule, which beats every open port in whatever order the chains are.
- * `beforeWrite` runs once nothing speaks against the block, and can stop it by throwing.
- */
-export async function blockAddress(
-  panel: Panel,
-  input: Block,
-  beforeWrite?: () => Promise<void>,
-): Promise<Changed> {
+/** Makes it the firewall's own first rule, which beats every open port in whatever order the chains are. */
+export async function blockAddress(panel: Panel, input: Block): Promise<Changed> {
   const block = parseOrThrow(blockRule, input);
   const { address } = block;
   const [state, rules, guarded] = await Promise.all([
@@ -118,9 +109,8 @@ export async function blockAddress(
     listAddressRules(panel),
     readProtected(panel),
   ]);
-  const reason = reasonNotToBlock(address, rules, guarded);
+  const reason = addressProtection(address, guarded) ?? reasonNotToBlock(address, rules);
   if (reason) throw new FieldError('address', msg(`firewall.block.refused.${reason}`, { address }));
-  await beforeWrite?.();
 
   // The panel takes no second block for an address, so a weak or temporary one has to go first.
   const replaced = blocksOf(rules, address);

@@ -7,10 +7,11 @@ import { escapedText, optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
 import { writeAndVerify } from '../client/writeAndVerify';
+import { defineJob, helperRead } from '../helper';
 import { readRuleRows, sendRule } from './calls';
 import { portsOverlap } from './portSpans';
 import { protectionOf, readProtected } from './protected';
-import { openingRule, type Opening } from './rules';
+import { openingRule, protocols, type Opening } from './rules';
 import { requireOn } from './state';
 
 export interface PortRule extends Opening {
@@ -22,9 +23,11 @@ export interface PortRule extends Opening {
   isRemovable: boolean;
 }
 
+const listedProtocol = z.enum(protocols).catch('all');
+
 const portRow = z.object({
   Port: text,
-  Protocol: text,
+  Protocol: listedProtocol,
   Strategy: text,
   Address: text,
   Family: optionalText,
@@ -39,7 +42,7 @@ export async function listPortRules(panel: Panel): Promise<PortRule[]> {
     const source = row.Address === 'all' ? '' : parseNetwork(row.Address);
     // An application profile, such as `ufw allow OpenSSH`, is listed as a drop with words for an address.
     if (row.Chain !== 'INPUT' || source === null || !/^[\d,-]+$/.test(row.Port)) continue;
-    const protocol = row.Protocol === 'tcp' || row.Protocol === 'udp' ? row.Protocol : 'all';
+    const protocol = row.Protocol;
     const id = [row.Port, protocol, source, row.Strategy].join(' ');
     const allows = row.Strategy === 'accept';
     rules.set(id, {
@@ -56,6 +59,27 @@ export async function listPortRules(panel: Panel): Promise<PortRule[]> {
   return [...rules.values()].sort(
     (one, other) => parseInt(one.ports, 10) - parseInt(other.ports, 10) || (one.id < other.id ? -1 : 1),
   );
+}
+
+const unlistedJob = defineJob({
+  name: 'firewall.unlisted',
+  result: z.object({
+    rules: z.array(z.object({ ports: text, protocol: listedProtocol, source: text, profile: text })),
+  }),
+});
+
+/** ufw's application profiles and rate limits, which open ports too. */
+export async function listUnlistedRules(panel: Panel): Promise<PortRule[]> {
+  const rules = new Map<string, PortRule>();
+  for (const { protocol, profile: note, ...row } of (await helperRead(panel, unlistedJob, {})).rules) {
+    const ports = row.ports.replace(/:/g, '-');
+    const source = row.source.endsWith('/0') ? '' : row.source;
+    const id = [ports, protocol, source, note, 'unlisted'].join(' ');
+    // IPv4's rules come first.
+    const isIpv6Only = row.source === '::/0' && !rules.has(id);
+    rules.set(id, { id, ports, protocol, source, note, allows: true, isIpv6Only, isRemovable: false });
+  }
+  return [...rules.values()];
 }
 
 const protocolsOf = ({ protocol }: Opening) => (protocol === 'all' ? (['tcp', 'udp'] as const) : [protocol]);
@@ -119,7 +143,11 @@ export async function openPort(panel: Panel, input: Opening) {
 export async function closePort(panel: Panel, input: Opening) {
   const rule = parseOrThrow(openingRule, { ...input, note: '' });
   const { ports } = rule;
-  const [, guarded] = await Promise.all([requireOn(panel), readProtected(panel)]);
+  const [, guarded, unlisted] = await Promise.all([
+    requireOn(panel),
+    readProtected(panel),
+    listUnlistedRules(panel),
+  ]);
   const protection = protectionOf(rule, guarded);
   if (protection) throw new PanelError('invalid', msg(`firewall.close.protected.${protection}`, { ports }));
 
@@ -128,7 +156,7 @@ export async function closePort(panel: Panel, input: Opening) {
     send: () => sendAllow(panel, 'remove', rule),
     readBack: async () => openProtocols((remaining = await listPortRules(panel)), rule).length === 0,
   });
-  const other = remaining.find(
+  const other = [...remaining, ...unlisted].find(
     (one) => one.allows && overlaps(one, rule) && ['', rule.source].includes(one.source),
   );
   return { ...changed, warnings: other && [msg('firewall.close.stillOpen', { ports: other.ports })] };

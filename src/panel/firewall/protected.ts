@@ -38,3 +38,9 @@ export function protectionOf(
   if (sshPorts.some(isCovered)) return 'ssh';
   return panelPorts.some(isCovered) ? 'panel' : null;
 }
+
+/** Why this address must not be blocked. */
+export function addressProtection(address: string, { ownAddresses, whitelist }: Protected) {
+  if (ownAddresses.includes(address) || /^(127\.|0\.|::1$)/.test(address)) return 'own';
+  return whitelist.includes(address) ? 'whitelisted' : null;
+}

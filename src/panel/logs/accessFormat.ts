@@ -2,11 +2,14 @@ import { z } from 'zod';
 
 import type { Panel } from '../client/panel';
 import { defineJob, helperRead } from '../helper';
-import { CONNECTING, sampleLine } from './clients';
+import { forwardedVariable } from './clients';
 
 const formatsJob = defineJob({
   name: 'logs.formats',
-  result: z.record(z.string(), z.object({ format: z.string(), rewritesAddress: z.boolean() })),
+  result: z.record(
+    z.string(),
+    z.object({ path: z.string(), format: z.string(), rewritesAddress: z.boolean() }),
+  ),
 });
 
 const readFormats = (panel: Panel) => helperRead(panel, formatsJob, {});
@@ -26,8 +29,9 @@ export const readAccessFormat = (panel: Panel, siteName: string) =>
     () => undefined,
   );
 
-/** Whether an address that looks like the connecting one in the site's log can come from a request's header. */
-export async function logsHeaderAsAddress(panel: Panel, siteName: string) {
+/** Where a site logs its visitors in place of the proxy that connected: its config, and their variable there. */
+export async function readProxySetup(panel: Panel, siteName: string) {
   const found = formatOf(await readFormats(panel), siteName);
-  return !!found && (found.rewritesAddress || !sampleLine(found.format).includes(CONNECTING));
+  const variable = found && forwardedVariable(found.format, found.rewritesAddress);
+  return found && variable ? { path: found.path, variable } : null;
 }

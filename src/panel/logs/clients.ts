@@ -3,7 +3,7 @@ import type { AccessRequest } from './entry';
 
 export type Client = Pick<AccessRequest, 'address' | 'forwardedFor'>;
 
-export const CONNECTING = '<connecting>';
+const CONNECTING = '<connecting>';
 const FORWARDED = '<forwarded>';
 
 const VARIABLE = /\$\{\w+\}|\$\w+|%[<>]?(?:\{[^}]*\})?[a-z]/gi;
@@ -17,6 +17,18 @@ const samples: [variable: RegExp, sample: string][] = [
 /** A line in this format of nginx or Apache, with a mark in the place of each address. */
 export const sampleLine = (format: string) =>
   format.replace(VARIABLE, (variable) => samples.find(([pattern]) => pattern.test(variable))?.[1] ?? '-');
+
+/** How a config names the address that this format logs, unless that is the one that connected. */
+export function forwardedVariable(format: string, rewritesAddress: boolean) {
+  const logged = (mark: string) => format.match(VARIABLE)?.find((variable) => sampleLine(variable) === mark);
+  const connecting = logged(CONNECTING);
+  if (!connecting)
+    return logged(FORWARDED)
+      ?.replace(/^\$\{(.*)\}$/, '$$$1')
+      .replace(/^%\{(.*)\}i$/, '%{HTTP:$1}');
+  if (!rewritesAddress) return undefined;
+  return connecting.startsWith('$') ? '$remote_addr' : '%{REMOTE_ADDR}';
+}
 
 /** A forwarded header lists the visitor first, and then each proxy. */
 const firstAddressIn = (header: string) => parseAddress(header.split(',', 1).join('').trim());

@@ -22,11 +22,13 @@ import { useFirewall } from './useFirewall';
 const views = ['ports', 'blocked'] as const;
 const MOST_WITHOUT_SEARCH = 10;
 
+const total = (rules?: unknown[], more: unknown[] = []) => rules && rules.length + more.length;
+
 export function FirewallScreen() {
   const t = useText();
   const dialog = useDialog();
   const firewall = useFirewall();
-  const { state, ports, addresses, guarded, refetch } = firewall;
+  const { state, ports, unlisted, addresses, siteBlocks, guarded, refetch } = firewall;
   const [view, setView] = useState<(typeof views)[number]>('ports');
   const [search, setSearch] = useState('');
   const retry = { label: t('common.retry'), onPress: () => void refetch() };
@@ -47,8 +49,11 @@ export function FirewallScreen() {
 
   const isOn = state.data?.isOn;
   const counts = {
-    ports: isOn === false ? undefined : ports.data?.length,
-    blocked: addresses.data?.filter(({ allows }) => !allows).length,
+    ports: isOn === false ? undefined : total(ports.data, unlisted.data),
+    blocked: total(
+      addresses.data?.filter(({ allows }) => !allows),
+      siteBlocks.data,
+    ),
   };
   const isSearchable = search !== '' || (counts[view] ?? 0) > MOST_WITHOUT_SEARCH;
   const add =

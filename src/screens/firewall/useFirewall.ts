@@ -5,6 +5,8 @@ import {
   firewallStateQuery,
   portRulesQuery,
   protectedQuery,
+  siteBlocksQuery,
+  unlistedRulesQuery,
 } from '../../state/firewall/queries';
 import { queryKeys } from '../../state/queryKeys';
 
@@ -24,6 +26,8 @@ export function useFirewall() {
       ...(awaitsState ? { data: undefined, error: state.error } : { data, error }),
     },
     addresses: usePanelQuery(addressRulesQuery),
+    siteBlocks: usePanelQuery(siteBlocksQuery, { enabled: data !== undefined }),
+    unlisted: usePanelQuery(unlistedRulesQuery, { enabled: state.data?.program === 'ufw' }),
     guarded: usePanelQuery(protectedQuery, { enabled: !!data?.length || !!state.data?.isOn }),
     refetch: useRefresh(queryKeys.firewall),
   };

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { msg, t } from '../../locales';
-import { agreeOrCancel } from '../../panel/client/job';
 import type { Panel } from '../../panel/client/panel';
 import type { Changed } from '../../panel/client/writeAndVerify';
 import {
@@ -14,12 +13,13 @@ import {
 import { closePort, listPortRules, openPort, openProtocols } from '../../panel/firewall/ports';
 import { protectionOf, readProtected } from '../../panel/firewall/protected';
 import { protocols, type Block, type Opening } from '../../panel/firewall/rules';
-import { logsHeaderAsAddress } from '../../panel/logs/accessFormat';
+import { siteBlockSchema, siteBlockSetting, siteOf } from '../../panel/firewall/siteBlocks';
 import type { Change } from '../../runtime/change';
 import { defineUndo } from '../../runtime/undo';
 import { isIpv4 } from '../../utils/addresses';
-import { addressTarget, portTarget } from '../targets';
-import { addressRulesQuery, portRulesQuery } from './queries';
+import { defineSettingChange, reloadTargets } from '../sites/defineSettingChange';
+import { addressTarget, pathTarget, portTarget } from '../targets';
+import { addressRulesQuery, portRulesQuery, siteBlocksQuery } from './queries';
 
 const storedOpening = z.object({
   ports: z.string(),
@@ -93,22 +93,29 @@ export const visitorBlock = (address: string, siteName: string, forwards: boolea
     action: t('firewall.block.action'),
     destructive: true,
   },
-  async run(panel, job) {
-    const checking = logsHeaderAsAddress(panel, siteName);
-    async function askIfFromHeader() {
-      if (!(await checking)) return;
-      await agreeOrCancel(job, {
-        title: t('firewall.block.fromHeader.title', { address }),
-        message: t('firewall.block.fromHeader.message', { site: siteName }),
-        action: t('firewall.block.fromHeader.action'),
-        destructive: true,
-      });
-    }
-    const [isFromHeader, changed] = await Promise.all([
-      checking,
-      blockAddress(panel, { address, note: siteName }, askIfFromHeader),
-    ]);
-    return isFromHeader ? { ...changed, warnings: [msg('firewall.block.fromHeader.warning')] } : changed;
+});
+
+export const siteBlockChange = defineSettingChange({
+  kind: 'site-block',
+  subject: siteBlockSchema,
+  setting: siteBlockSetting,
+  describe(block, isBlocked) {
+    const words = { address: block.address, site: siteOf(block) };
+    const kind = isBlocked ? 'block' : 'unblock';
+    return {
+      touches: [addressTarget(block), pathTarget(block.path), ...reloadTargets(words.site)],
+      title: msg(`firewall.${kind}.onSite.title`, words),
+      confirm: isBlocked
+        ? {
+            title: t('firewall.block.question', words),
+            message: t('firewall.block.onSite.message', words),
+            action: t('firewall.block.action'),
+            destructive: true,
+          }
+        : undefined,
+      done: () => msg(`firewall.${kind}.onSite.done`, words),
+      refresh: [siteBlocksQuery.key],
+    };
   },
 });
 
@@ -169,4 +176,10 @@ const unblockUndo = defineUndo({
   isPossible: async (panel, block) => !(await isBlocked(panel, block)),
 });
 
-export const firewallUndoers = [portOpeningUndo, portClosingUndo, blockUndo, unblockUndo];
+export const firewallUndoers = [
+  portOpeningUndo,
+  portClosingUndo,
+  blockUndo,
+  unblockUndo,
+  siteBlockChange.undoer,
+];

@@ -1,0 +1,22 @@
+import { Button } from '../../components/Button';
+import type { Loadable } from '../../components/list/loadable';
+import { Notice } from '../../components/Notice';
+import { useText } from '../../locales/useText';
+import { layout } from '../../styles/layout';
+import { errorMessage } from '../../utils/errorMessage';
+
+interface Props {
+  query: Loadable<unknown>;
+  text: `firewall.${'unchecked' | 'unlisted' | 'siteBlocksUnread'}`;
+}
+
+/** Says what a list is missing when one of its further reads has failed. */
+export function UnreadNotice({ query: { data, error, refetch }, text }: Props) {
+  const t = useText();
+  if (data !== undefined || !error) return null;
+  return (
+    <Notice tone="warning" text={t(text, { reason: errorMessage(error) })} style={layout.aboveContent}>
+      <Button variant="text" label={t('common.retry')} onPress={() => void refetch()} />
+    </Notice>
+  );
+}
