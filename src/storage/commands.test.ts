@@ -71,9 +71,9 @@ test('a key store that fails once costs no saved command', async () => {
   await launch(phone).encryptPlainCopies();
   const commands = launch(phone);
   vi.spyOn(phone.keyStore, 'get').mockRejectedValueOnce(new Error('Busy'));
-  await commands.load('s1');
+  await expect(commands.load('s1')).rejects.toThrow('Busy');
   await commands.addToHistory('s1', 'uptime');
   vi.mocked(phone.keyStore.get).mockRejectedValueOnce(new Error('Busy'));
-  await commands.addToHistory('s1', 'top');
+  await expect(commands.addToHistory('s1', 'top')).rejects.toThrow('Busy');
   expect((await launch(phone).load('s1')).saved).toEqual(stored.saved);
 });

@@ -45,17 +45,13 @@ export function createCommandStore(device: SealingDevice, storage: Storage) {
   async function read(serverId: string): Promise<Commands> {
     const [plainHistory, plainSaved] = plainRecords();
     const [sealed] = await Promise.all([
-      openSealedFiles(device, serverId)
-        .read(FILE_NAME)
-        .then((stored) => storedSchema.parse(stored))
-        // It is absent, or came with a backup from another phone, whose key stayed there.
-        .catch(() => null),
+      openSealedFiles(device, serverId).read(FILE_NAME),
       plainHistory.loaded,
       plainSaved.loaded,
     ]);
     const [history, saved] = [plainHistory.state.getState()[serverId], plainSaved.state.getState()[serverId]];
-    // A read that fails once must not have the next write replace what is stored.
-    const commands = sealed ??
+    // What the phone had no room to store lasts as long as the app.
+    const commands = storedSchema.safeParse(sealed).data ??
       state.getState()[serverId] ?? { history: history ?? [], saved: saved ?? starterCommands };
     if (history || saved) {
       // The plain copies go only once the encrypted one is stored.

@@ -43,20 +43,23 @@ export function openDraftFiles(device: DraftDevice, serverId: string) {
   return {
     /** Newest first. An index that is damaged or has lost its key counts as empty. */
     async readIndex() {
-      const stored = await files.read(INDEX).catch(() => null);
-      return indexSchema.safeParse(stored).data?.entries ?? [];
+      return indexSchema.safeParse(await files.read(INDEX)).data?.entries ?? [];
     },
 
     writeIndex: (entries: DraftEntry[]) =>
       entries.length > 0 ? files.write(INDEX, { version: VERSION, entries }) : files.remove(INDEX),
 
-    async read(entry: DraftEntry): Promise<Draft> {
+    /** Null for a draft that was cut off as it was first written, or is damaged. */
+    async read(entry: DraftEntry): Promise<Draft | null> {
       let base = '';
       for (const name of pieceNames(entry)) {
         if (base) await device.sleep(0);
-        base += z.string().parse(await files.read(name));
+        const piece = await files.read(name);
+        if (typeof piece !== 'string') return null;
+        base += piece;
       }
-      return { ...progressSchema.parse(await files.read(`draft-${entry.id}`)), base };
+      const progress = progressSchema.safeParse(await files.read(`draft-${entry.id}`)).data;
+      return progress ? { ...progress, base } : null;
     },
 
     /** Pauses between pieces so that typing goes on, until `hurry` aborts. */
@@ -78,8 +81,8 @@ export function openDraftFiles(device: DraftDevice, serverId: string) {
     async readFirstVersion(path: string) {
       const stem = `draft-${await device.crypto.md5(path)}`;
       const progress = firstVersionSchema.safeParse(await files.read(`${stem}-progress`)).data;
-      const base = progress && z.string().parse(await files.read(`${stem}-base`));
-      if (base === undefined || progress?.baseDigest !== (await device.crypto.md5(base))) return null;
+      const base = progress && (await files.read(`${stem}-base`));
+      if (typeof base !== 'string' || progress?.baseDigest !== (await device.crypto.md5(base))) return null;
       return {
         draft: { base, edits: progress.edits, saved: progress.saved },
         remove: () => Promise.all([files.remove(`${stem}-progress`), files.remove(`${stem}-base`)]),

@@ -65,6 +65,28 @@ test('after its key is lost there is no draft, and a new one can be kept', async
   expect(await find(services)).toMatchObject(draft);
 });
 
+test.each([1, 2, 3, 4, 5, 6])('a phone whose read number %i fails loses no draft', async (failing) => {
+  const { services } = await phoneWithDraft();
+  let reads = 0;
+  const failingOnce =
+    (read) =>
+    async (...args) => {
+      if ((reads += 1) === failing) throw new Error('Busy');
+      return read(...args);
+    };
+  const busy = {
+    ...services,
+    keyStore: { ...services.keyStore, get: failingOnce(services.keyStore.get) },
+    files: { kept: { ...services.files.kept, read: failingOnce(services.files.kept.read) } },
+  };
+  await find(busy).catch(() => null);
+  reads = 0;
+  await slotOf(busy)
+    .write('/etc/hosts', draft)
+    .catch(() => null);
+  expect(await find(services)).toMatchObject(draft);
+});
+
 test('it goes with its server, and so does its key', async () => {
   const app = await runtimeForTest([await standInForTest()]);
   const { kept } = await phoneWithDraft(app.services);

@@ -70,18 +70,18 @@ export function createDrafts(device: DraftDevice) {
     }
 
     async function candidates(path: string) {
-      const old = await files.readFirstVersion(path).catch(() => null);
+      const old = await files.readFirstVersion(path);
       if (old) await add(path, old.draft).then(old.remove);
       return (await files.readIndex()).filter(
         (entry) => isFree(entry) && nameOf(entry.path) === nameOf(path),
       );
     }
 
-    /** A draft that cannot be read was cut off as it was first written, or is damaged. */
     async function firstReadable(entries: DraftEntry[]): Promise<FoundDraft | null> {
       for (const entry of entries) {
-        const draft = await files.read(entry).catch(() => remove(entry.id));
+        const draft = await files.read(entry);
         if (draft) return { ...draft, id: entry.id };
+        await remove(entry.id);
       }
       return null;
     }

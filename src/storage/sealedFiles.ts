@@ -2,7 +2,7 @@ import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { bytesToHex, bytesToUtf8, hexToBytes, managedNonce, utf8ToBytes } from '@noble/ciphers/utils.js';
 import PQueue from 'p-queue';
 
-import { readSecret, secretRef, type KeyStore } from './secrets';
+import { secretRef, type KeyStore } from './secrets';
 
 const KEY_BYTES = 32;
 
@@ -26,7 +26,9 @@ export function openSealedFiles({ keyStore, crypto, files: { kept } }: SealingDe
   const keyRef = secretRef(serverId, 'draft-key');
   const cipherOf = (key: string) =>
     managedNonce(xchacha20poly1305, (count = 0) => crypto.randomBytes(count).slice())(hexToBytes(key));
-  let writingKey: string | undefined;
+  let knownKey: string | null = null;
+  // Not `readSecret`: a store that fails to answer still has the key, which must not be replaced.
+  const readKey = async () => (knownKey ??= await keyStore.get(keyRef));
 
   async function makeKey() {
     const key = bytesToHex(crypto.randomBytes(KEY_BYTES));
@@ -35,16 +37,20 @@ export function openSealedFiles({ keyStore, crypto, files: { kept } }: SealingDe
   }
 
   return {
-    /** Null for a file that is absent or has lost its key. Throws for one that is damaged. */
+    /** Null for a file that is absent, damaged or has lost its key. Throws if the phone fails to answer. */
     async read(name: string): Promise<unknown> {
       const sealed = await kept.read(serverId, name);
-      const key = sealed && (await readSecret(keyStore, keyRef));
-      return sealed && key ? JSON.parse(bytesToUtf8(cipherOf(key).decrypt(sealed))) : null;
+      const key = sealed && (await readKey());
+      try {
+        return sealed && key ? JSON.parse(bytesToUtf8(cipherOf(key).decrypt(sealed))) : null;
+      } catch {
+        return null;
+      }
     },
 
     async write(name: string, value: unknown) {
-      writingKey ??= await keyMaking.add(async () => (await readSecret(keyStore, keyRef)) ?? makeKey());
-      await kept.write(serverId, name, cipherOf(writingKey).encrypt(utf8ToBytes(JSON.stringify(value))));
+      const key = await keyMaking.add(async () => (await readKey()) ?? makeKey());
+      await kept.write(serverId, name, cipherOf(key).encrypt(utf8ToBytes(JSON.stringify(value))));
     },
 
     remove: (name: string) => kept.remove(serverId, name),

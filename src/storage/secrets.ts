@@ -9,7 +9,7 @@ const secretNames = ['api-key', 'ssh-login', 'entrance', 'draft-key'] as const;
 
 export const secretRef = (serverId: string, name: (typeof secretNames)[number]) => `${name}.${serverId}`;
 
-/** A key store restored from another phone throws; to us that is a secret that has to be entered again. */
+/** For a secret that its user can enter again, which is also the remedy if the store fails. */
 export const readSecret = (keyStore: KeyStore, ref: string) => keyStore.get(ref).catch(() => null);
 
 export async function removeSecrets(keyStore: KeyStore, serverId: string) {
