@@ -5,7 +5,7 @@ import { radius, type Tone } from '../styles/tokens';
 
 export type MeterTone = Tone | 'fill';
 
-/** A thin bar, lighter than Paper's, which measures and animates itself. The figure beside it  is what is spoken. */
+/** A thin bar, lighter than Paper's, which measures and animates itself. The figure beside it is what is spoken. */
 export function Meter({ percent, tone = 'fill' }: { percent: number; tone?: MeterTone }) {
   const palette = usePalette();
   const width = `${Math.min(100, Math.max(2, percent))}%` as const;

@@ -65,6 +65,19 @@ describe('conflicts', () => {
     expect(await start(change({ touches: second }))).toMatchObject({ kind });
   });
 
+  test('a refusal stays after the change in its way has ended, until it is tried again', async () => {
+    const { start, toastTexts } = await openApp();
+    const first = held('after');
+    const ended = start(first);
+    await first.reached;
+    await start(change({ input: 'other' }));
+    first.release();
+    await ended;
+    expect(toastTexts()).toEqual(['Wait for “Save” to finish.', 'Done']);
+    await start(change({ input: 'other' }));
+    expect(toastTexts()).toEqual(['Done']);
+  });
+
   test('only the same change counts as a double tap', async () => {
     const { start } = await openApp();
     void start(held('before'), { input: { note: 'first' } });

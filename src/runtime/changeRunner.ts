@@ -3,20 +3,20 @@ import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query'
 import type { Services } from '../device/services';
 import { msg, t } from '../locales';
 import { FieldError, hasCode, PanelError } from '../panel/client/errors';
-import type { Confirmation, Job } from '../panel/client/job';
+import type { Confirmation } from '../panel/client/job';
 import type { Changed } from '../panel/client/writeAndVerify';
 import { activityRecords, addActivity, type ActivityEntry } from '../storage/activity';
 import type { Storage } from '../storage/storage';
 import { errorMessage } from '../utils/errorMessage';
 import { onAbort } from '../utils/onAbort';
-import { createCancellation } from './cancellation';
 import type { Change, ChangeResult, Resumer, StartOptions } from './change';
 import type { Connections } from './connections';
+import { openJob } from './openJob';
 import { overlap } from './overlap';
 import type { Questions } from './questions';
-import { reportOf, toastOf } from './report';
-import { atStep, createRunningJobs, jobsTouching } from './runningJobs';
-import type { Toasts } from './toasts';
+import { reportOf, toastOf, type Report } from './report';
+import { createRunningJobs, jobsTouching } from './runningJobs';
+import type { Toast, Toasts } from './toasts';
 import { createUndo, type Undoer } from './undo';
 
 /** Functions, so that an area's code loads only when one of its stored changes is needed. */
@@ -53,7 +53,7 @@ export function createChangeRunner(parts: RunnerParts) {
       .update(id, (entry) => (entry && news ? { ...entry, ...news } : undefined))
       .catch(() => undefined);
   const { undo, checkUndo } = createUndo({ ...parts, activity, updateEntry, start });
-  const dismissToastsOf = (serverId: string, { touches }: Change) =>
+  const dismissToastsOf = (serverId: string, touches: string[]) =>
     toasts.dismiss((toast) => toast.serverId === serverId && overlap(toast.touches ?? [], touches));
 
   const patchCacheOf =
@@ -64,76 +64,30 @@ export function createChangeRunner(parts: RunnerParts) {
         (cached) => cached && change(cached),
       );
 
-  function announce<Result extends Changed>(
-    serverId: string,
-    change: Change<Result>,
-    outcome: ChangeResult<Result>,
-    onUndo?: () => void,
-  ) {
-    const offer = change.offer?.(outcome);
-    toasts.show({
-      ...toastOf(reportOf(change, outcome)),
-      serverId,
-      touches: change.touches,
-      untilReached: outcome.kind === 'failed' && !connections.canWrite(serverId),
-      action: offer
-        ? { label: offer.label, onPress: () => void start(serverId, offer.change) }
-        : onUndo && { label: t('common.undo'), onPress: onUndo },
-    });
-    return outcome;
+  function announce(serverId: string, touches: string[], report: Report, action?: Toast['action']) {
+    const toast = toastOf(report);
+    const untilReached = toast.isError && !connections.canWrite(serverId);
+    toasts.show({ ...toast, serverId, touches, untilReached, action });
   }
 
   async function carryOut<Result extends Changed>(
     entry: ActivityEntry,
     change: Change<Result>,
-    { signal: leaving, onSent, identity }: StartOptions & { identity?: string } = {},
+    { signal: leaving, ...options }: StartOptions & { identity?: string } = {},
   ) {
-    const { id, serverId, title, startedAt } = entry;
-    const { touches, steps = [], cancellable } = change;
-    let { checkpoint } = entry;
-    const cancellation = createCancellation({
-      cancellable,
-      isSent: checkpoint !== undefined,
-      onChange(state) {
-        if (state.isSent && !running.get(id)?.isSent) onSent?.();
-        running.update(id, state);
-      },
+    const { id, serverId, title } = entry;
+    const { job, cancellation, isSent, checkpoint } = openJob(entry, change, {
+      ...options,
+      running,
+      queries,
+      ask,
+      updateEntry,
     });
-    const showsToast = Boolean(change.long);
-    running.add({
-      id,
-      serverId,
-      touches,
-      title,
-      identity,
-      startedAt,
-      steps,
-      showsToast,
-      ...cancellation.state(),
-    });
-    dismissToastsOf(serverId, change);
+    dismissToastsOf(serverId, [...change.touches, options.identity ?? id]);
     const stopListening = onAbort(leaving, () => {
-      if (cancellation.state().isSent)
-        toasts.show({ text: t('changes.goesOn', { title }), serverId, touches });
+      if (isSent()) toasts.show({ text: t('changes.goesOn', { title }), serverId, touches: change.touches });
       else cancellation.cancel();
     });
-
-    const job: Job = {
-      signal: cancellation.signal,
-      commit: cancellation.commit,
-      confirm: (confirmation) => ask(serverId, confirmation, cancellation.signal),
-      step(label, fraction) {
-        const shown = running.get(id);
-        if (shown) running.update(id, atStep(shown, label, fraction));
-      },
-      refresh() {
-        for (const read of change.refresh) void queries.invalidateQueries({ queryKey: [serverId, ...read] });
-      },
-      async saveCheckpoint(kind, data) {
-        if (!running.get(id)) throw new PanelError('cancelled');
-        await updateEntry(id, { checkpoint: (checkpoint = { kind, data }) });
-      },
-    };
 
     let outcome: ChangeResult<Result>;
     let isCutOff = false;
@@ -142,7 +96,7 @@ export function createChangeRunner(parts: RunnerParts) {
       const panel = connections.panelOf(serverId).forChange(cancellation.beginWrite);
       outcome = { kind: 'done', result: await cancellation.unlessCancelled(change.run(panel, job)) };
     } catch (error) {
-      const mayBeRunning = checkpoint !== undefined && cancellation.state().isSent;
+      const mayBeRunning = checkpoint() !== undefined && isSent();
       isCutOff = mayBeRunning && hasCode(error, 'no-access', 'unknown') && !connections.isInTouch(serverId);
       if (hasCode(error, 'cancelled')) outcome = { kind: 'skipped' };
       else outcome = failure(isCutOff ? new PanelError('unknown', msg('changes.cutOff', { title })) : error);
@@ -151,18 +105,19 @@ export function createChangeRunner(parts: RunnerParts) {
     if (outcome.kind === 'done') change.update?.(outcome.result, patchCacheOf(serverId));
 
     const report = { ...reportOf(change, outcome), undo: change.undo?.(outcome) };
-    const ending = isCutOff ? { checkpoint } : { checkpoint: undefined, endedAt: Date.now() };
-    const isFormOpen = leaving !== undefined && !leaving.aborted;
-    const neverLeftForm = isFormOpen && isForForm(outcome) && !cancellation.state().isSent;
-    await updateEntry(id, neverLeftForm ? null : { ...report, ...ending });
+    const ending = isCutOff ? { checkpoint: checkpoint() } : { checkpoint: undefined, endedAt: Date.now() };
+    const isOnForm = leaving?.aborted === false && isForForm(outcome);
+    await updateEntry(id, isOnForm && !isSent() ? null : { ...report, ...ending });
     running.remove(id);
     job.refresh();
 
-    dismissToastsOf(serverId, change);
-    const isOnScreen =
-      outcome.kind === 'done' ? change.quiet && outcome.result.verified : isFormOpen && isForForm(outcome);
+    dismissToastsOf(serverId, change.touches);
+    const isOnScreen = outcome.kind === 'done' ? change.quiet && outcome.result.verified : isOnForm;
     if (outcome.kind !== 'skipped' && (!isOnScreen || leaving?.aborted)) {
-      announce(serverId, change, outcome, report.undo && (() => void undo(id)));
+      const offer = change.offer?.(outcome);
+      const offered = offer && { label: offer.label, onPress: () => void start(serverId, offer.change) };
+      const undoing = report.undo && { label: t('common.undo'), onPress: () => void undo(id) };
+      announce(serverId, change.touches, report, offered ?? undoing);
     }
     // The server may have come back while the outcome was being stored.
     if (isCutOff && connections.isInTouch(serverId)) void resume(serverId);
@@ -182,7 +137,10 @@ export function createChangeRunner(parts: RunnerParts) {
       if (other?.identity === identity || options.signal?.aborted) return { kind: 'skipped' };
       if (!other && connections.canWrite(serverId)) return null;
       const reason = other ? msg('changes.busy', { title: other.title }) : msg('changes.offline');
-      return announce(serverId, change, failure(new PanelError('invalid', reason)));
+      const outcome = failure(new PanelError('invalid', reason));
+      // Trying it again outdates this toast. The other change's end does not.
+      announce(serverId, [identity], reportOf(change, outcome));
+      return outcome;
     }
 
     const early = refusal();

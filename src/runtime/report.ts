@@ -5,7 +5,7 @@ import type { ActivityEntry } from '../storage/activity';
 import type { Change, ChangeResult } from './change';
 import type { Toast } from './toasts';
 
-type Report = Pick<ActivityEntry, 'outcome' | 'summary' | 'warnings' | 'details' | 'keptFile'>;
+export type Report = Pick<ActivityEntry, 'outcome' | 'summary' | 'warnings' | 'details' | 'keptFile'>;
 
 /** How a change ended, in the words that both its toast and Activity use. */
 export function reportOf<Result extends Changed>(
