@@ -87,6 +87,22 @@ test('every value arrives byte for byte, wherever the chunks end', async () => {
   cases.forEach(({ expected }, index) => expect(read[index], `case ${index}`).toEqual(expected));
 });
 
+test("an outline has the names in an INSERT's rows, and none from its values", async () => {
+  const files = fc.sample(file, { seed: 15, numRuns: 150 });
+  const cases = files.map(({ inserts, chunkBytes }) => {
+    const statements = inserts.map(
+      ({ setting, before, rows }) =>
+        `${setting};INSERT INTO t VALUES ${rows},(prod1${before}.f(),'a'),${rows};`,
+    );
+    return { hex: hex(statements.join('')), chunkBytes };
+  });
+
+  const { panel } = await realServer();
+  expect(await helperRead(panel, readSql, { cases, outlines: true })).toEqual(
+    files.map(({ inserts }) => inserts.map(() => ['prod1'])),
+  );
+});
+
 test('a statement of 64 MB passes through in under 24 MB', async () => {
   const { panel, path } = await realServer();
   const statement = `UPDATE t SET a = '${"COLLATE utf8mb4_0900_ai_ci shop.t \\';".padEnd(64).repeat(2 ** 20)}'`;

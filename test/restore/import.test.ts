@@ -65,6 +65,17 @@ onEachEngine((open, engine) => {
     shop.expectNoLeftovers();
   });
 
+  test.each(['adminer-function.sql', 'mariadb-rich.sql', 'navicat-function.sql', 'phpmyadmin.sql'])(
+    'imports %s in place as it does by a swap',
+    async (name) => {
+      const shop = await open({ contents: '' });
+      await shop.import(sample(name));
+      const swapped = shop.state();
+      await shop.import(sample(name), { way: 'inPlace', keepsOtherTables: false });
+      expect(shop.state()).toBe(swapped);
+    },
+  );
+
   test('shows what a file holds and what will be adapted, and changes nothing', async () => {
     const shop = await open({ contents: 'create table orders (id int); create table notes (id int)' });
     const before = shop.state();
@@ -306,6 +317,16 @@ onEachEngine((open, engine) => {
       shop.expectNoLeftovers();
       await shop.restore(patched.safetyCopy.path);
       expect(shop.state()).toBe(before);
+    });
+
+    test("gets none of the other rights of the database's user through its own routines", async () => {
+      const shop = await open({
+        contents: `create database prod; create table prod.orders (id int); insert into prod.orders values (1);
+          grant all on prod.* to shop@localhost`,
+      });
+      const patched = await shop.import('create procedure p() delete from prod.orders; call p()');
+      expect(patched.warnings[0].text).toContain('denied');
+      expect([shop.sql('select id from prod.orders'), definersOf(shop)]).toEqual(['1', 'shop@localhost']);
     });
 
     test('is any file that needs the live tables', async () => {

@@ -1,3 +1,4 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
 import { listSafetyCopies } from '../../src/panel/databases/jobs/safetyCopies';
@@ -11,7 +12,7 @@ const NAMED_KEY =
 const MIGRATION = `${KEPT_TABLE} insert into orders (customer_id, total) values (2, 9); drop view big_orders;
   create trigger newer before insert on audit for each row set @x = 1`;
 
-onEachEngine((open) => {
+onEachEngine((open, engine) => {
   /** An import that replaces tables with triggers and keeps one with a key, and its two right ends. */
   async function rehearsed() {
     const shop = await open({ contents: SHOP + NAMED_KEY });
@@ -42,7 +43,7 @@ onEachEngine((open) => {
       '^journal .*"plan"',
       '^RENAME TABLE `shop_pilotlight_new',
       '(?i)trigger `pilotlight_',
-      '^LOCK TABLES `shop`',
+      '`notes` .*ADD CONSTRAINT `pilotlight_',
     ]) {
       const nextContact = await killRestore(shop, request, step);
       await expect(nextContact(), step).rejects.toMatchObject(failure('rolledBack'));
@@ -68,6 +69,41 @@ onEachEngine((open) => {
     }
   });
 
+  test('finishes from a journal that lacks the newer fields', async () => {
+    const { shop, request, expectFinished } = await rehearsed();
+    const nextContact = await killRestore(shop, request, '^RENAME TABLE `shop`');
+    const folder = shop.path('/root/.pilotlight/journals');
+    const path = `${folder}/${readdirSync(folder)[0]}`;
+    const journal = JSON.parse(readFileSync(path, 'utf8'));
+    const { plan } = journal.data;
+    for (const object of [...plan.old_objects, ...plan.new_objects]) object.length = 8;
+    for (const key of plan.keys) key.length = 7;
+    Object.assign(plan, { detour: plan.detour.slice(0, 5), unchanged: undefined, is_due: undefined });
+    writeFileSync(path, JSON.stringify(journal));
+    await expectFinished(await nextContact());
+  });
+
+  test.runIf(engine.name.startsWith('MySQL 8'))(
+    'finishes after a kill while a table with a named check enters',
+    async () => {
+      const shop = await open({
+        contents: `${SHOP} alter table orders add constraint paid check (total > 0);`,
+      });
+      const [backedUp, { path }] = [shop.state(), await shop.backUp()];
+      for (const step of [
+        '^RENAME TABLE `shop`',
+        '^RENAME TABLE `shop_pilotlight_new',
+        '(?i)trigger `pilotlight_',
+      ]) {
+        const nextContact = await killRestore(shop, { database: shop.database, path, way: 'swap' }, step);
+        expect(() => shop.sql('insert into orders values ()'), step).toThrow('is violated');
+        await nextContact();
+        expect(shop.state(), step).toBe(backedUp);
+        shop.expectNoLeftovers();
+      }
+    },
+  );
+
   test('keeps the old tables while MySQL is down, and finishes when it is back', async () => {
     const { shop, request, expectFinished } = await rehearsed();
     const nextContact = await killRestore(shop, request, '^RENAME TABLE `shop`');
@@ -84,13 +120,17 @@ onEachEngine((open) => {
     const shop = await open();
     const [before, backup] = [shop.state(), await shop.backUp()];
     const request = { database: shop.database, path: backup.path, way: 'inPlace' } as const;
-    for (const step of ['^DROP TABLE `shop`', '^INSERT INTO `customers`']) {
+    for (const step of [
+      '^DROP TABLE `shop`',
+      '^INSERT INTO `pilotlight_',
+      '^DROP TRIGGER IF EXISTS `shop`.`orders_audit`',
+    ]) {
       const nextContact = await killRestore(shop, request, step);
       await expect(nextContact(), step).rejects.toMatchObject(failure('rolledBack'));
       expect(shop.state(), step).toBe(before);
       shop.expectNoLeftovers();
     }
-    expect(await listSafetyCopies(shop.panel, shop.database)).toHaveLength(4);
+    expect(await listSafetyCopies(shop.panel, shop.database)).toHaveLength(6);
   });
 
   test('gives the tables back after a kill during the safety copy of a load in place', async () => {

@@ -8,6 +8,9 @@ import { startWriter, VISITS } from './writer';
 /** Every character that an option file treats specially. */
 const PASSWORD = `${testPasswords.database} "#;\\`;
 
+const STAMP = 'alter table visits add stamp int;';
+const TRIGGER = 'create trigger stamped before insert on visits for each row set new.stamp = 1';
+
 function addLogin(shop: ShopServer, grant: string) {
   shop.sql(`create user far@'%' identified by ${JSON.stringify(PASSWORD)}; grant ${grant}`);
   shop.records("update config set mysql_root = 'not this one'");
@@ -52,19 +55,42 @@ onEachEngine(
 
     test('keeps a file to its database by reading it, where the login can make no account', async () => {
       const shop = await openRemote(
-        'create table t (id int); create database shop_prod; create table shop_prod.orders (id int)',
+        `create table t (id int, note longtext); create database shop_prod; create table shop_prod.orders (id int);
+        create function shop_prod.f() returns int deterministic return 1;
+        create view theirs as select id from shop_prod.orders;`,
         'all on `shop%`.* to far',
       );
+      shop.sql(`create definer = far procedure purge_prod() delete from shop_prod.orders;
+        create definer = far procedure tidy() call purge_prod();
+        create definer = far function total() returns int reads sql data return (select count(*) from theirs);
+        create definer = far function unit() returns int deterministic return 1;
+        create procedure unseen() sql security invoker do 1`);
+      const long = `(1, '${"it\\'s ".repeat(4e5)}')`;
       const named = failure('reachesElsewhere', { name: 'shop_prod' });
       for (const [text, refusal] of [
         ['update t, shop_prod.orders o set o.id = 0', named],
         ['alter table t rename to shop_prod.t', named],
         ['create trigger g after insert on t for each row delete from shop_prod.orders', named],
+        ['update t shop_prod, shop_prod.orders o set o.id = 0', named],
+        ['DELIMITER //\ndo 1; use shop_prod; delete from orders//', named],
+        ["insert into t values (1, 'a'), ((select id from `shop_prod` /**/ . orders), 'b')", named],
+        ["insert into t values (1, 'a'); insert into t values (shop_prod.f(), 'b')", named],
+        [`insert into t values ${long}, (shop_prod.f(), '')`, named],
+        ['insert into t (id) values (total())', named],
+        ['call tidy', named],
+        ['delete from theirs', named],
+        ['create trigger g after insert on t for each row call tidy(); insert into t values ()', named],
+        ['create event e on schedule at now() do call tidy()', named],
+        ['call unseen()', failure('mayReachElsewhere')],
         ["prepare it from 'delete from shop_prod.orders'", failure('mayReachElsewhere')],
         ['create procedure p() prepare it from @text;\ncall p()', failure('mayReachElsewhere', { line: 2 })],
       ] as const) {
-        await expect(shop.inspect(text), text).rejects.toMatchObject(refusal);
+        await expect(shop.inspect(text), text.slice(0, 100)).rejects.toMatchObject(refusal);
       }
+      const patched = await shop.import(
+        `insert into t values ${long}, (unit(), concat('call tidy(); shop_prod.orders', now()))`,
+      );
+      expect([patched.failure, shop.sql('select sum(id) from t')]).toEqual([null, '2']);
       await shop.import(
         'use shop_prod; create table orders (id int); insert into shop_prod.orders values (1)',
       );
@@ -98,6 +124,32 @@ onEachEngine(
         const { inserts } = await stopWriter();
         await shop.restore(safetyCopy.path);
         expect(shop.sql('select count(*) from visits')).toBe(`${inserts}`);
+      });
+
+      test.each([
+        ['a dump', `${VISITS} ${STAMP} insert into visits values (1, 1); ${TRIGGER}`],
+        ['a dump without triggers', `${VISITS} ${STAMP} insert into visits values (1, 1)`],
+        ['a script', `${VISITS} ${STAMP} insert into visits select 1, 1; do sleep(0.2); ${TRIGGER}`],
+      ])('lets no write in before its trigger while %s loads', async (_name, file) => {
+        const shop = await openRemote(VISITS + STAMP);
+        await shop.import(TRIGGER);
+        const stopWriter = await startWriter(shop);
+        expect(await shop.import(`${file}; set @slow = sleep(0.2)`)).toMatchObject({ warnings: [] });
+        await expect.poll(() => shop.sql('select count(*) > 1 from visits')).toBe('1');
+        await stopWriter();
+        expect(shop.sql('select sum(stamp is null) from visits')).toBe('0');
+        expect(shop.state()).not.toContain('pilotlight');
+      });
+
+      test("keeps the site's writes to a kept table when it rolls back", async () => {
+        const shop = await openRemote(`${VISITS} ${STAMP} create table t (id int)`);
+        await shop.import(TRIGGER);
+        const stopWriter = await startWriter(shop);
+        await expect(
+          shop.import('create table t (id int primary key); insert into t values (1), (1)'),
+        ).rejects.toThrow(/key '(t\.)?PRIMARY'\ninsert into t values/);
+        const { inserts, errors } = await stopWriter();
+        expect([shop.sql('select sum(stamp) from visits'), errors]).toEqual([`${inserts}`, '']);
       });
 
       test('imports beside the tables and triggers that it keeps', async () => {

@@ -54,6 +54,24 @@ onEachEngine((open, engine) => {
     expect(statSync(shop.path(restored.safetyCopy.path)).mode & 0o777).toBe(0o600);
   });
 
+  test.each(['swap', 'inPlace'] as const)(
+    'keeps the collation that each object was made under: %s',
+    async (way) => {
+      const shop = await open({
+        contents: `${SHOP} alter database collate utf8mb4_bin;
+        create trigger second after insert on orders for each row set @second = 1;
+        create procedure later(a text) select a; alter database character set latin1`,
+      });
+      const [backedUp, backup] = [shop.state(), await shop.backUp()];
+      const theirs = shop.upload(shop.mysql.dump('--routines', '--events', 'shop'));
+      for (const path of [backup.path, theirs]) {
+        shop.sql('drop procedure count_orders; drop procedure later; drop event tidy');
+        await shop.restore(path, { way });
+        expect(shop.state()).toBe(backedUp);
+      }
+    },
+  );
+
   test('keeps every kind of key on tables with triggers', async () => {
     await expectExactRoundTrip(
       `create database prod; create table prod.items (id int primary key);

@@ -17,6 +17,18 @@ export const sample = (name: string) => readFileSync(join(DUMPS, name));
 /** Three tables with a view, a trigger, two routines and an event. */
 export const SHOP = sample('migration-0-base.sql').toString();
 
+/** Small tables, as a WordPress's plugins make them. */
+export const pluginTables = (count: number) =>
+  Array.from(
+    { length: count },
+    (
+      _,
+      at,
+    ) => `create table plugin_${at} (id int auto_increment primary key, name varchar(80), value text, key (name))
+        collate utf8mb4_unicode_520_ci;
+      insert into plugin_${at} (name, value) values ('ab', 'c'), ('订单', null);`,
+  ).join('\n');
+
 const SYSTEM_DATABASES = ['information_schema', 'mysql', 'performance_schema', 'sys'];
 
 const lines = (text: string) => text.split('\n').filter(Boolean);

@@ -19,6 +19,10 @@ def new_alias() -> str:
     return 'pilotlight_' + os.urandom(8).hex()
 
 
+def is_alias(name: str) -> bool:
+    return bool(ALIAS.fullmatch(os.fsencode(name)))
+
+
 def new_aliases(names: Iterable[str]) -> Aliases:
     return {name: new_alias() for name in names}
 
@@ -29,7 +33,7 @@ def renaming(moves: Iterable[Move]) -> List[str]:
     return [f'RENAME TABLE {pairs}'] if pairs else []
 
 
-def with_real_names(dump: Iterator[bytes], aliases: Aliases) -> Iterator[bytes]:
+def with_real_names(dump: Iterable[bytes], aliases: Aliases) -> Iterator[bytes]:
     """An alias is random, so it stands only for its table, and in the names that MySQL derives from that."""
     names = {alias.encode(): os.fsencode(quote_name(name)[1:-1]) for name, alias in aliases.items()}
     length, held = len(new_alias()), b''

@@ -5,18 +5,20 @@ from typing import Optional
 
 from pilotlight.core.errors import JobError, Json
 from pilotlight.mysql import catalog
-from pilotlight.mysql.carry_over import Before, Loaded, carry_over
+from pilotlight.mysql.aliases import renaming
+from pilotlight.mysql.carry_over import Loaded, carry_over, read_before
 from pilotlight.mysql.database import Database
 from pilotlight.mysql.detour import prepare_detour
 from pilotlight.mysql.foreign_keys import refuse_outside_references
 from pilotlight.mysql.loader import Loader
-from pilotlight.mysql.objects import read_objects
 from pilotlight.mysql.rehearsal import Rehearsal
 from pilotlight.mysql.restoration import Restoration
 from pilotlight.mysql.session import MysqlError
 from pilotlight.mysql.set_aside import SetAside, drop_database, turn_into_copy
 from pilotlight.mysql.sql_file import SqlFile
-from pilotlight.mysql.swap import Plan, Swap, read_plan
+from pilotlight.mysql.swap import Swap
+from pilotlight.mysql.swap_plan import Plan, read_plan
+from pilotlight.mysql.worker import end_worker
 
 UNKNOWN_DATABASE = 1049
 
@@ -69,15 +71,18 @@ class BySwap(Restoration):
     def apply(self) -> None:
         self.job.progress('swapping')
         swap = self._swap()
-        swap.run()
+        swap.run(lambda plan: self.note(plan=plan._asdict()))
         self._settle(swap)
 
     def finish(self) -> Json:
         self.job.progress('saving' if self.copy_path else 'swapping')
-        self._drop_scratch()
         plan = read_plan(self.state['plan'])
+        # The site goes on writing to an unchanged table, so its twin stands for it in the safety copy.
+        twins = catalog.table_names(self.server, plan.scratch) & {*plan.unchanged}
+        self.server.change(*renaming(((plan.scratch, name), (plan.aside, name)) for name in twins))
+        self._drop_scratch()
         if not self.copy_path:
-            drop_database(self.job, self.server, plan.aside)
+            drop_database(self.server, plan.aside)
             return self.result()
         aside = SetAside(plan.aside, self.copy_path, plan.old_collation, plan.kept, plan.old_objects)
         return self.result(
@@ -85,7 +90,7 @@ class BySwap(Restoration):
         )
 
     def recover(self) -> Optional[Json]:
-        self.server.end_worker(self.token)
+        end_worker(self.server, self.token)
         if self.state.get('plan') and not self.state.get('isLive'):
             swap = self._swap()
             if swap.has_begun():
@@ -97,7 +102,7 @@ class BySwap(Restoration):
         if self.state.get('isLive'):
             return self.finish()
         self._drop_scratch()
-        drop_database(self.job, self.server, self._aside)
+        drop_database(self.server, self._aside)
         return None
 
     def _swap(self) -> Swap:
@@ -108,22 +113,22 @@ class BySwap(Restoration):
         self.note(isLive=True, report={**report, 'skippedObjects': report['skippedObjects'] + swap.finish()})
 
     def _drop_scratch(self) -> None:
-        drop_database(self.job, self.server, self._scratch)
+        drop_database(self.server, self._scratch)
         self.account.drop()
 
     def _prepare(self, file: SqlFile, loader: Loader) -> None:
         """Plans from the live database as it is now, since the load may have taken an hour."""
         live, server = self.database.name, self.server
-        tables, incoming = catalog.read_tables(server, live), list(catalog.read_tables(server, self._scratch))
-        before = Before(read_objects(server, live), catalog.read_layouts(server, live))
+        tables, incoming = catalog.read_tables(server, live), catalog.table_names(server, self._scratch)
+        before = read_before(server, live)
         self.require_rights(before.objects, file.contents.objects)
-        others = file.contents.lacked(tables) - {*incoming}
+        others = file.contents.lacked(tables) - incoming
         kept = others if self.keeps_others else set()
         leaving = [table for table in tables.values() if table.name not in kept]
         layouts = catalog.read_layouts(server, self._scratch)
 
         refuse_outside_references(server, live, [table.name for table in leaving])
-        rehearsal = Rehearsal(self.database, self._scratch, kept, {*incoming})
+        rehearsal = Rehearsal(self.database, self._scratch, kept, incoming)
         objects = rehearsal.run(loader, before.objects if self.keeps_others else [])
         loaded = Loaded(objects, layouts, loader.waiting_views, file.says_nothing_of_triggers)
         outcome = carry_over(before, loaded, kept, self.keeps_others)
@@ -131,14 +136,14 @@ class BySwap(Restoration):
         collation = catalog.read_collation(server, live)
         damaged = [table.name for table in leaving if not table.engine and not self.copy_path]
         outgoing = [table.name for table in leaving if table.name not in damaged]
-        new_with_triggers = {one.table for one in outcome.objects} & {*incoming}
+        new_with_triggers = {one.table for one in outcome.objects} & incoming
         old_with_triggers = {one.table for one in before.objects} & {*outgoing}
         plan = Plan(
             live=live,
             scratch=self._scratch,
             aside=self._aside,
             outgoing=outgoing,
-            incoming=incoming,
+            incoming=sorted(incoming),
             kept=sorted(kept),
             damaged=damaged,
             old_collation=collation,
@@ -146,7 +151,9 @@ class BySwap(Restoration):
             old_objects=before.objects,
             new_objects=outcome.objects,
             keys=rehearsal.keys,
-            detour=prepare_detour(server, live, self._scratch, new_with_triggers, old_with_triggers),
+            detour=prepare_detour(
+                server, live, self._scratch, new_with_triggers, old_with_triggers, incoming & {*damaged}
+            ),
         )
         report = {
             **outcome.report,

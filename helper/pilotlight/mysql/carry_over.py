@@ -3,8 +3,9 @@
 from typing import Dict, Iterable, List, NamedTuple, Set
 
 from pilotlight.core.errors import Json
-from pilotlight.mysql.catalog import Layouts
-from pilotlight.mysql.objects import StoredObject
+from pilotlight.mysql.catalog import Layouts, read_layouts
+from pilotlight.mysql.objects import StoredObject, read_objects
+from pilotlight.mysql.server import Server
 
 
 class Before(NamedTuple):
@@ -24,6 +25,10 @@ class Loaded(NamedTuple):
 class Outcome(NamedTuple):
     objects: List[StoredObject]
     report: Json
+
+
+def read_before(server: Server, database: str) -> Before:
+    return Before(read_objects(server, database), read_layouts(server, database))
 
 
 def carry_over(before: Before, loaded: Loaded, kept_tables: Iterable[str], keeps_others: bool) -> Outcome:

@@ -1,8 +1,9 @@
 """The tables that a database holds."""
 
-from typing import Dict, Iterable, List, NamedTuple, Optional
+from typing import Dict, Iterable, List, NamedTuple, Optional, Set
 
 from pilotlight.core.errors import JobError
+from pilotlight.mysql.aliases import Aliases
 from pilotlight.mysql.server import Server
 from pilotlight.sql.dialect import quote_name, quote_text
 
@@ -47,8 +48,20 @@ def read_collation(server: Server, database: str) -> str:
     return collation
 
 
-def collation_change(database: str, collation: str) -> str:
-    return f'ALTER DATABASE {quote_name(database)} COLLATE {collation}'
+def collation_change(collation: str, *database: str) -> str:
+    return ' '.join(['ALTER DATABASE', *map(quote_name, database), 'COLLATE', collation])
+
+
+def set_collation(server: Server, database: str, collation: str) -> None:
+    if read_collation(server, database) != collation:
+        server.change(collation_change(collation, database))
+
+
+def under_collation(needed: str, present: str, statements: List[str]) -> List[str]:
+    """A trigger, routine or event can take its collation only from the database."""
+    if needed in ('', present):
+        return statements
+    return [collation_change(needed), *statements, collation_change(present)]
 
 
 def read_tables(server: Server, database: str) -> Dict[str, Table]:
@@ -63,12 +76,18 @@ def read_tables(server: Server, database: str) -> Dict[str, Table]:
     }
 
 
-def tables_older_than(server: Server, database: str, time: int) -> List[str]:
+def table_names(server: Server, database: str, made_before: Optional[int] = None) -> Set[str]:
     rows = server.query(
         f'SELECT table_name FROM information_schema.tables WHERE table_schema = {quote_text(database)}'
-        f" AND table_type <> 'VIEW' AND create_time < FROM_UNIXTIME({time})"
+        " AND table_type <> 'VIEW'"
+        + (f' AND create_time < FROM_UNIXTIME({made_before})' if made_before is not None else '')
     )
-    return [name for (name,) in rows]
+    return {name for (name,) in rows}
+
+
+def aliases_in_use(server: Server, database: str, aliases: Aliases) -> Aliases:
+    tables = table_names(server, database) if aliases else set()
+    return {name: alias for name, alias in aliases.items() if alias in tables}
 
 
 def read_layouts(server: Server, database: str) -> Layouts:

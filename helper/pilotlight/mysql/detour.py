@@ -5,16 +5,15 @@ triggers waits in the live database under an alias, and an old one leaves by way
 """
 
 import re
-from typing import List, NamedTuple, Set
+from typing import Collection, List, NamedTuple, Set, Tuple
 
-from pilotlight.core.job import Job
 from pilotlight.mysql import catalog
-from pilotlight.mysql.aliases import Aliases, new_alias, new_aliases, renaming
+from pilotlight.mysql.aliases import Aliases, Place, new_alias, new_aliases, renaming
 from pilotlight.mysql.foreign_keys import read_foreign_keys
-from pilotlight.mysql.objects import StoredObject, creation, plan_changes, read_objects, statements_of, use
+from pilotlight.mysql.objects import StoredObject, creation, read_objects
+from pilotlight.mysql.reconcile import Change, statements_of
 from pilotlight.mysql.server import Server
-from pilotlight.mysql.session import patiently
-from pilotlight.sql.dialect import quote_name, quote_text
+from pilotlight.sql.dialect import quote_text
 
 
 class Detour(NamedTuple):
@@ -24,66 +23,65 @@ class Detour(NamedTuple):
     departing: Aliases
     # The new tables' foreign keys whose names are taken in the live database.
     keys: Aliases
+    # The new tables that can enter only after the rename, once an old one has made room.
+    late: List[str] = []
 
-    def enter(self, server: Server, objects: List[StoredObject]) -> List[str]:
-        """The statements that come before the swap. They touch no table of the site's."""
-        statements = renaming(((self.scratch, name), (self.live, at)) for name, at in self.arriving.items())
-        for trigger in (one for one in objects if one.table in self.arriving):
+    def waiting_place(self, table: str) -> Place:
+        return (self.live, self.arriving[table]) if table in self.arriving else (self.scratch, table)
+
+    def entry(
+        self, server: Server, tables: Collection[str], objects: List[StoredObject], collation: str
+    ) -> List[str]:
+        """Takes new tables to their waiting places. Their triggers have aliases too, until `reconcile`."""
+        aliases = {name: alias for name, alias in self.arriving.items() if name in tables}
+        triggers = []
+        for trigger in (one for one in objects if one.table in aliases):
             definition = trigger.parse()
-            definition.rename(new_alias(), self.arriving[trigger.table])
-            statements += creation(server, trigger.edited(definition))
-        return statements
+            definition.rename(new_alias(), aliases[trigger.table])
+            triggers.append(Change(trigger, False, creation(server, trigger.edited(definition))))
+        moves = (((self.scratch, name), (self.live, alias)) for name, alias in aliases.items())
+        return [*renaming(moves), *statements_of(triggers, collation)]
 
-    def turn_back(self, server: Server) -> None:
-        """The waiting tables must have lost their triggers by now."""
-        found = catalog.read_tables(server, self.live)
-        moves = [((self.live, at), (self.scratch, name)) for name, at in self.arriving.items() if at in found]
-        server.change(*renaming(moves))
+    def eviction(self, aliases: Aliases, triggers: List[StoredObject], database: str) -> List[str]:
+        moves = (((self.live, alias), (database, name)) for name, alias in aliases.items())
+        return [*(one.removal(self.live) for one in triggers), *renaming(moves)]
 
-    def finish(self, job: Job, server: Server, aside: str, objects: List[StoredObject]) -> None:
-        """Gives everything its own name after the swap. Safe to repeat."""
-        if not self.arriving and not self.departing:
-            return
-        live = self.live
-        tables, found = catalog.read_tables(server, live), read_objects(server, live)
-        server.change(
-            *(one.removal(live) for one in found if one.table in self.departing.values()),
-            *renaming(((live, at), (aside, name)) for name, at in self.departing.items() if at in tables),
-        )
-        self.rename_keys(server, live, {alias: name for name, alias in self.keys.items()})
-        for table in self.arriving:
-            current, wanted = ([one for one in group if one.table == table] for group in (found, objects))
-            changes = statements_of(plan_changes(server, live, current, wanted))
-            lock = f'LOCK TABLES {quote_name(table)} WRITE'
-            patiently(job, lambda: server.allows(use(live), lock, *changes, 'UNLOCK TABLES'))
+    def evict(self, server: Server, aliases: Aliases, database: str) -> None:
+        """Moves the tables that still have these aliases to that database."""
+        present = catalog.aliases_in_use(server, self.live, aliases)
+        if present:
+            triggers = [one for one in read_objects(server, self.live) if one.table in present.values()]
+            server.change(*self.eviction(present, triggers, database))
 
     def rename_keys(self, server: Server, database: str, names: Aliases) -> None:
         for key in read_foreign_keys(server, database) if names else []:
             if key.name in names:
-                parent_database = database if key.parent_database == self.scratch else key.parent_database
-                renamed = key._replace(name=names[key.name], parent_database=parent_database)
-                server.change(key.replacement(database, renamed))
+                server.change(key.renaming(database, names[key.name]))
 
 
-def prepare_detour(server: Server, live: str, scratch: str, new: Set[str], old: Set[str]) -> Detour:
-    """Takes the tables that have triggers. It changes only the scratch database."""
+def prepare_detour(
+    server: Server, live: str, scratch: str, new: Set[str], old: Set[str], late: Set[str]
+) -> Detour:
+    """Takes the new and the old tables that have triggers. It changes only the scratch database."""
 
-    def clashes(kind: str) -> List[str]:
+    def clashes(kind: str) -> List[Tuple[str, str]]:
         """A constraint's name must be unique in its database. One that MySQL chose follows its table's."""
+        if not new and not old:
+            return []
         taken = {name.lower(): table for name, table in _constraints(server, live, kind)}
         return [
-            name
+            (name, table)
             for name, table in _constraints(server, scratch, kind)
             if name.lower() in taken
             and (table in new or taken[name.lower()] in old)
             and not (taken[name.lower()] == table and _is_derived(name, table))
         ]
 
-    # Renaming a check would copy the table. Only MySQL 8 has that clash, and it can rename under a lock.
-    if not (new or old) or (not server.is_mariadb and clashes('CHECK')):
-        return Detour(live, scratch, {}, {}, {})
-    detour = Detour(live, scratch, new_aliases(new), new_aliases(old), new_aliases(clashes('FOREIGN KEY')))
-    detour.rename_keys(server, scratch, detour.keys)
+    # A check gets no alias, since renaming it would copy its table. In MariaDB its name is the table's own.
+    checked = set() if server.is_mariadb else {table for _, table in clashes('CHECK')}
+    keys = new_aliases(name for name, _ in clashes('FOREIGN KEY'))
+    detour = Detour(live, scratch, new_aliases(new), new_aliases(old), keys, sorted(late | checked))
+    detour.rename_keys(server, scratch, keys)
     return detour
 
 

@@ -97,7 +97,7 @@ def _sql(job: Job, database: Database, holdings: Holdings) -> Iterator[bytes]:
                 sql = _tables_sql(job, database, schema, group, option)
                 yield from with_real_names(sql, holdings.aliases) if holdings.aliases else sql
     for one in in_creation_order([one for one in holdings.objects if not one.is_hidden]):
-        yield os.fsencode(_object_sql(one))
+        yield os.fsencode(_object_sql(one, holdings.collation))
     yield f'\n{TRAILER}\n'.encode()
 
 
@@ -124,7 +124,8 @@ def _tables_sql(
         raise JobError('dumpFailed', reason=errors[:400])
 
 
-def _object_sql(one: StoredObject) -> str:
+def _object_sql(one: StoredObject, collation: str) -> str:
     removal = '' if one.kind == 'VIEW' else f'{one.removal()};\n'
-    creation = f'DELIMITER ;;\n{one.replacing().sql}\n;;\nDELIMITER ;'
-    return f'\n{removal}{one.context};\n{creation}\nSET NAMES utf8mb4;\n'
+    statements = catalog.under_collation(one.database_collation, collation, [one.replacing().sql])
+    creation = ''.join(f'{statement}\n;;\n' for statement in statements)
+    return f'\n{removal}{one.context};\nDELIMITER ;;\n{creation}DELIMITER ;\nSET NAMES utf8mb4;\n'

@@ -5,17 +5,19 @@ from typing import List, Optional, Set
 
 from pilotlight.core.errors import JobError, Json, describe
 from pilotlight.mysql import catalog, safety_copies
-from pilotlight.mysql.aliases import Aliases, new_aliases, renaming
-from pilotlight.mysql.carry_over import Before, Loaded, carry_over
-from pilotlight.mysql.dump import Holdings, read_holdings, write_dump
-from pilotlight.mysql.loader import Loader
-from pilotlight.mysql.objects import StoredObject, read_objects, reconcile
+from pilotlight.mysql.aliases import Aliases, is_alias, new_aliases, renaming
+from pilotlight.mysql.carry_over import Before, Loaded, carry_over, read_before
+from pilotlight.mysql.curtain import Curtain, give_names
+from pilotlight.mysql.dump import read_holdings, write_dump
+from pilotlight.mysql.in_place_loader import InPlaceLoader
+from pilotlight.mysql.objects import StoredObject, read_objects
 from pilotlight.mysql.on_live import OnLive
+from pilotlight.mysql.reconcile import reconcile
 from pilotlight.mysql.restoration import blaming_safety_copy
-from pilotlight.mysql.server import SETUP, worker_setup
-from pilotlight.mysql.session import Session, patiently
+from pilotlight.mysql.session import patiently
 from pilotlight.mysql.space import SpaceWatch
 from pilotlight.mysql.sql_file import SqlFile
+from pilotlight.mysql.worker import ImpatientWorker
 from pilotlight.sql.contents import Contents
 from pilotlight.sql.dialect import quote_name
 
@@ -26,32 +28,76 @@ PROMPT_SECONDS = 60
 class InPlace(OnLive):
     """For a login that cannot make a scratch database. The site is down meanwhile."""
 
-    _is_rolling_back = False
-
     @property
-    def _aliases(self) -> Aliases:
+    def _old_aliases(self) -> Aliases:
         return dict(self.state.get('aliases', {}))
 
+    @property
+    def _present_aliases(self) -> Aliases:
+        """The old tables have gone before a file's get theirs."""
+        return dict(self.state.get('newAliases', self._old_aliases))
+
     def run_file(self) -> Json:
-        return self._replace(self._file, self._watch, self.keeps_others)
+        name, server = self.database.name, self.server
+        tables, before = catalog.table_names(server, name), read_before(server, name)
+        others = self._file.contents.lacked(tables)
+        kept = others if self.keeps_others else set()
+        leaving = tables - kept
+        if self.copy_path:
+            leaving = self._withdraw_and_copy(leaving, before.objects, self.copy_path)
+            self.note(isCopied=True, kept=sorted(kept))
+        self.job.progress('emptying')
+        self._drop_tables(leaving)
+        report = self._load(self._file, before, kept, self._watch, 'loading')
+        return {**report, 'tables': len(self._file.contents.tables), 'removedTables': sorted(others - kept)}
 
     def after_failure(self) -> Optional[Json]:
+        name, server = self.database.name, self.server
         if self.state.get('isAsItWas'):
             return None
-        if not self.copy_path or not catalog.find_collation(self.server, self.database.name):
-            return super().after_failure()
-        if not self.state.get('isCopied'):
-            self._give_tables_back()
-            return None
-        if time.time() - self.state.get('failedAt', 0) > PROMPT_SECONDS:
-            path = safety_copies.new_path(self.job, self.database.row)
-            holdings = read_holdings(self.database)._replace(aliases=self._aliases)
-            write_dump(self.job, self.database, holdings, path, 'saving')
+        if not self.copy_path or not catalog.find_collation(server, name):
+            result = super().after_failure()
+        else:
+            result = self._roll_back(self.copy_path) if self.state.get('isCopied') else None
+        give_names(server, name, self._present_aliases)
+        return result
+
+    def _withdraw_and_copy(self, leaving: Set[str], objects: List[StoredObject], path: str) -> Set[str]:
+        """Renames the tables first, so that no write comes after their copy. Returns their names now."""
+        live, server = self.database.name, self.server
+        # A column's default goes on naming a sequence that is renamed.
+        sequences = {table.name for table in catalog.read_tables(server, live).values() if table.is_sequence}
+        aliases = new_aliases(leaving - sequences)
+        self.note(aliases=aliases)
+
+        def withdraw() -> None:
+            names = catalog.table_names(server, live) & {*aliases}
+            with ImpatientWorker(self.job, server, live, self.token) as worker:
+                worker.query(*renaming(((live, name), (live, aliases[name])) for name in names))
+
+        patiently(self.job, withdraw)
+        with blaming_safety_copy():
+            self._copy(objects, path)
+        return {aliases.get(name, name) for name in leaving}
+
+    def _copy(self, objects: List[StoredObject], path: str) -> None:
+        holdings = read_holdings(self.database)._replace(objects=objects, aliases=self._present_aliases)
+        write_dump(self.job, self.database, holdings, path, 'saving')
+
+    def _roll_back(self, path: str) -> Optional[Json]:
+        """The kept tables keep the site's newer writes, unless the file's code may have written too."""
+        name, server = self.database.name, self.server
+        tables, before = catalog.table_names(server, name), read_before(server, name)
+        kept = tables & {*self.state.get('kept', [])}
+        untouched = set() if self.state.get('hasRunCode') else kept
+        if kept != untouched or time.time() - self.state.get('failedAt', 0) > PROMPT_SECONDS:
+            objects = [one for one in before.objects if not is_alias(one.name)]
+            self._copy(objects, safety_copies.new_path(self.job, self.database.row))
         try:
-            copy = SqlFile(self.job, self.database, self.copy_path, is_import=False, must_be_complete=True)
+            copy = SqlFile(self.job, self.database, path, is_import=False, must_be_complete=True)
             copy.survey('rollingBack')
-            self._is_rolling_back = True
-            self._replace(copy, SpaceWatch([]), keeps_others=False)
+            self._drop_tables(tables - untouched)
+            self._load(copy, before, untouched, SpaceWatch([]), 'rollingBack')
         except (JobError, OSError) as error:
             cause = describe(error)
             if cause['code'] in ('mysqlUnreachable', 'tablesBusy'):
@@ -62,60 +108,24 @@ class InPlace(OnLive):
         self.note(isAsItWas=True)
         return None
 
-    def _replace(self, file: SqlFile, watch: SpaceWatch, keeps_others: bool) -> Json:
-        name, server, contents = self.database.name, self.server, file.contents
-        tables = {*catalog.read_tables(server, name)}
-        before = Before(read_objects(server, name), catalog.read_layouts(server, name))
-        others = contents.lacked(tables)
-        kept = others if keeps_others else set()
-
-        leaving = tables - kept
-        if self.copy_path and not self._is_rolling_back:
-            leaving = self._withdraw_and_copy(leaving, before.objects, self.copy_path)
-        self.job.progress('rollingBack' if self._is_rolling_back else 'emptying')
-        self._drop_tables(leaving)
-        if file.collation and file.collation != catalog.read_collation(server, name):
-            server.change(catalog.collation_change(name, file.collation))
-        spared = [one for one in before.objects if _is_spared(one, contents, kept, keeps_others)]
-        loader = Loader(self.job, file, name, self.token)
-        loader.protected = {one.key for one in reconcile(self.job, server, name, spared)}
-        loader.run(watch, 'rollingBack' if self._is_rolling_back else 'loading')
+    def _load(self, file: SqlFile, before: Before, kept: Set[str], watch: SpaceWatch, step: str) -> Json:
+        name, server = self.database.name, self.server
+        keeps_others = self.keeps_others and file.is_import
+        collation = file.collation or catalog.read_collation(server, name)
+        spared = [one for one in before.objects if _is_spared(one, file.contents, kept, keeps_others)]
+        protected = {one.key for one in reconcile(server, name, spared, collation)}
+        protected |= {one.key for one in spared if one.table}
+        curtain = Curtain(file, before.objects, skipped=kept)
+        self.note(newAliases=curtain.aliases)
+        loader = InPlaceLoader(self.job, file, self.token, curtain, protected)
+        if file.is_import:
+            loader.before_code = lambda: self.note(hasRunCode=True)
+        loader.run(watch, step)
+        loader.reveal(self._old_aliases)
 
         objects, report = carry_over(before, self._read_loaded(file, loader), kept, keeps_others)
-        self._reclaim_keys()
-        report['skippedObjects'] += [one.name for one in reconcile(self.job, server, name, objects)]
-        return {**report, 'tables': len(contents.tables), 'removedTables': sorted(others - kept)}
-
-    def _withdraw_and_copy(self, leaving: Set[str], objects: List[StoredObject], path: str) -> Set[str]:
-        """Renames the tables first, so that no write comes after their copy. Returns their names now."""
-        live, server = self.database.name, self.server
-        # A column's default goes on naming a sequence that is renamed.
-        sequences = {table.name for table in catalog.read_tables(server, live).values() if table.is_sequence}
-        aliases = new_aliases(leaving - sequences)
-        self.note(aliases=aliases)
-        rename = renaming(((live, name), (live, alias)) for name, alias in aliases.items())
-        # As the worker, so that a recovery waits for a rename that outlived its client.
-        with Session(self.job, server.login, [*SETUP, worker_setup(self.token)]) as session:
-            patiently(self.job, lambda: session.query(*rename))
-        with blaming_safety_copy():
-            tables = list(catalog.read_tables(server, live).values())
-            holdings = Holdings(catalog.read_collation(server, live), {live: tables}, objects, aliases)
-            write_dump(self.job, self.database, holdings, path, 'saving')
-        self.note(isCopied=True)
-        return {aliases.get(name, name) for name in leaving}
-
-    def _reclaim_keys(self) -> None:
-        """Other tables' keys followed an old table to its alias. They follow the new one back from there."""
-        live = self.database.name
-        found = catalog.read_tables(self.server, live)
-        there = [((live, name), (live, alias)) for name, alias in self._aliases.items() if name in found]
-        self.server.change(*renaming([*there, *((target, source) for source, target in there)]))
-
-    def _give_tables_back(self) -> None:
-        live = self.database.name
-        found = catalog.read_tables(self.server, live)
-        moves = [((live, alias), (live, name)) for name, alias in self._aliases.items() if alias in found]
-        self.server.change(*renaming(moves))
+        report['skippedObjects'] += [one.name for one in reconcile(server, name, objects, collation)]
+        return report
 
     def _drop_tables(self, tables: Set[str]) -> None:
         names = ', '.join(quote_name(self.database.name, table) for table in tables)
@@ -128,7 +138,7 @@ class InPlace(OnLive):
                 self.note(isAsItWas=True)
             raise
 
-    def _read_loaded(self, file: SqlFile, loader: Loader) -> Loaded:
+    def _read_loaded(self, file: SqlFile, loader: InPlaceLoader) -> Loaded:
         """Tells what the file has made from what was spared."""
         made = file.contents.objects - {('VIEW', view) for view in loader.waiting_views}
         objects = {one.key: one for one in read_objects(self.server, self.database.name) if one.key in made}
@@ -142,7 +152,8 @@ class InPlace(OnLive):
 
 
 def _is_spared(one: StoredObject, contents: Contents, kept_tables: Set[str], keeps_others: bool) -> bool:
-    if one.key in contents.objects:
+    # A safety copy holds the kept tables too, and they keep their triggers throughout.
+    if one.key in contents.objects and one.table not in kept_tables & contents.tables:
         # Our own dumps replace a view without dropping it, so one that has lost its table survives.
         return one.kind == 'VIEW' and contents.tool == 'Pilotlight'
     if one.table:

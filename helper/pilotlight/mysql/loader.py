@@ -6,17 +6,18 @@ from typing import Deque, Dict, Iterator, List, Set, Tuple
 
 from pilotlight.core.errors import JobError
 from pilotlight.core.job import Job
-from pilotlight.mysql import objects, old_client
+from pilotlight.mysql import catalog, objects, old_client
 from pilotlight.mysql.accounts import LoadAccount
 from pilotlight.mysql.objects import StoredObject, use
-from pilotlight.mysql.server import NO_TIME_LIMITS, PLAIN_CONTEXT, worker_setup
+from pilotlight.mysql.server import NO_TIME_LIMITS, PLAIN_CONTEXT
 from pilotlight.mysql.session import MysqlError, Session, charset_switch
 from pilotlight.mysql.space import SpaceWatch
 from pilotlight.mysql.sql_file import SqlFile
+from pilotlight.mysql.worker import worker_setup
 from pilotlight.sql.adapter import Adapted
 from pilotlight.sql.definition import Definition, Key, Removal, key_of
 from pilotlight.sql.dialect import Dialect, quote_name
-from pilotlight.sql.qualifiers import as_qualifier
+from pilotlight.sql.qualifiers import bare_or_quoted
 from pilotlight.sql.reader import Statement
 
 # Files that set no mode still hold zero dates and backslash escapes.
@@ -31,34 +32,33 @@ READ_CONTEXT = 'SELECT @@character_set_client, @@collation_connection, @@sql_mod
 
 
 class Loader:
-    def __init__(self, job: Job, file: SqlFile, into: str, token: str) -> None:
+    def __init__(self, job: Job, file: SqlFile, into: str, token: str, is_patch: bool = False) -> None:
         # Views whose sources have not appeared yet.
         self.waiting_views: Dict[str, StoredObject] = {}
-        # MySQL 8 lets only an administrator drop what runs as one. The file's versions of those are withheld.
-        self.protected: Set[Key] = set()
-        self.withheld: Dict[Key, StoredObject] = {}
         self._job = job
         self._file = file
         self._live, _, self._server = file.database
         self._into = into
         self._token = token
+        self._is_patch = is_patch
+        self._collation = catalog.read_collation(self._server, into)
         self._account = self._server.account
         self._recent: Deque[Tuple[int, int, bytes]] = deque(maxlen=REMEMBERED_STATEMENTS)
         self._final_definers: Dict[Key, str] = {}
         self._enabled_events: Set[Key] = set()
         self._earlier_invokers = objects.invoker_functions(self._server, into)
 
-    def run(self, watch: SpaceWatch, step: str = 'loading', is_patch: bool = False) -> None:
+    def run(self, watch: SpaceWatch, step: str = 'loading') -> None:
         with self._connect() as session:
             session.wait()
             session.on_wait = watch.check
             try:
-                self._feed(session, step, is_patch)
+                self._feed(session, step)
                 session.send('COMMIT')
                 session.wait()
             except MysqlError as error:
                 failed = next((sent for sent in reversed(self._recent) if sent[0] <= error.line), None)
-                raise _statement_failed(error, *failed[1:]) if failed else error
+                raise self._failure(error, *failed[1:]) if failed else error
         self._override_invokers()
         self.create_waiting_views()
 
@@ -86,21 +86,21 @@ class Loader:
         ]
         return Session(self._job, login or self._server.login, setup)
 
-    def _feed(self, session: Session, step: str, is_patch: bool) -> None:
-        if not is_patch:
+    def _feed(self, session: Session, step: str) -> None:
+        if not self._is_patch:
             # Not every tool writes tables in the order of their keys.
             session.send('SET foreign_key_checks = 0')
         client_charset = 'utf8mb4'
-        for adapted in self._file.statements(self._into, step, is_patch):
-            statement = adapted.statement
+        for adapted in self._file.statements(self._into, step, self._is_patch):
             client_charset = _follow_charset(session, client_charset, adapted.dialect)
             if adapted.definition or adapted.removal:
-                self._run_for_file(session, adapted, is_patch)
+                self._run_for_file(adapted, self._pause(session))
             else:
-                self._recent.append((session.line, statement.line, statement.text[:EXCERPT_BYTES]))
-                self._send(session, statement)
+                self._run(session, adapted)
 
-    def _send(self, session: Session, statement: Statement) -> None:
+    def _run(self, session: Session, adapted: Adapted) -> None:
+        statement = adapted.statement
+        self._recent.append((session.line, statement.line, statement.text[:EXCERPT_BYTES]))
         if self._server.has_old_client():
             old_client.send_unread(session, statement.text, statement.rest and self._limited(statement))
         else:
@@ -116,37 +116,38 @@ class Loader:
         if size >= limit:
             raise JobError('statementTooLarge', line=statement.line, sizeBytes=size, limitBytes=limit)
 
-    def _run_for_file(self, session: Session, adapted: Adapted, is_patch: bool) -> None:
-        """Definers, and triggers under a binary log, take an administrator: the panel's login steps in."""
+    def _pause(self, session: Session) -> List[str]:
+        """Frees the tables for another connection. Returns the settings that an object made now would get."""
         session.send('COMMIT')
         session.send('UNLOCK TABLES')
         session.wait()
-        context = session.query(READ_CONTEXT)[0]
+        # A patch's own ALTER DATABASE runs.
+        return [*session.query(READ_CONTEXT)[0], '' if self._is_patch else self._file.object_collation]
+
+    def _run_for_file(self, adapted: Adapted, context: List[str]) -> None:
+        """Definers, and triggers under a binary log, take an administrator: the panel's login steps in."""
         try:
             if adapted.removal:
                 self._remove(adapted.removal)
             elif adapted.definition:
-                self._define(adapted.definition, context, is_patch)
+                self._define(adapted.definition, context)
         except MysqlError as error:
-            raise _statement_failed(error, adapted.statement.line, adapted.statement.text[:EXCERPT_BYTES])
+            raise self._failure(error, adapted.statement.line, adapted.statement.text[:EXCERPT_BYTES])
 
     def _remove(self, removal: Removal) -> None:
-        names = [name for name in removal.names if key_of(removal.kind, name) not in self.protected]
-        if names:
-            self._server.change(removal._replace(names=names).sql(self._into))
+        self._server.change(removal.sql(self._into))
 
-    def _define(self, definition: Definition, context: List[str], is_patch: bool) -> None:
+    def _define(self, definition: Definition, context: List[str]) -> None:
         self._set_owner(definition)
-        one = StoredObject(definition.kind, definition.name, '', '', *context).edited(definition)
+        sql = os.fsdecode(definition.tokens.render())
+        one = StoredObject(definition.kind, definition.name, definition.table, sql, *context)
         if one.kind == 'FUNCTION':
             self._earlier_invokers.discard(one.name.lower())
         elif one.kind in ('VIEW', 'EVENT'):
             self._override_invokers()
         if self._file.is_import and (';' in one.sql or '\\' in one.sql):
             self._require_single_statement(one)
-        if one.key in self.protected:
-            self.withheld[one.key] = one
-        elif one.kind == 'VIEW' and not is_patch:
+        if one.kind == 'VIEW' and not self._is_patch:
             self._create_view(one)
         else:
             self._create(one)
@@ -158,17 +159,19 @@ class Loader:
                 self._server.change(f'ALTER FUNCTION {quote_name(self._into, name)} SQL SECURITY DEFINER')
 
     def _set_owner(self, definition: Definition) -> None:
-        """In the scratch database, objects run with the file's own rights and events do not fire."""
-        key = key_of(definition.kind, definition.name)
+        """Until the file has run, its objects have its own rights. No event fires in a scratch database."""
+        key, is_scratch = key_of(definition.kind, definition.name), self._into != self._live
         definer = self._final_definers[key] = self._file.definers.choose(definition.definer())
-        if self._into != self._live:
+        if self._file.is_import and self._file.is_confined:
+            definer = self._account
+        elif is_scratch:
             # A backup's view may read another database, and a view on top of it needs that to work.
-            definer = self._server.account if key[0] == 'VIEW' and not self._file.is_import else self._account
-            status = definition.event_status() if definition.kind == 'EVENT' else None
-            if status:
-                (self._enabled_events.add if status == 'ENABLE' else self._enabled_events.discard)(key)
-                definition.set_event_status('DISABLE')
+            definer = self._server.account if definition.kind == 'VIEW' else self._account
         definition.set_definer(definer)
+        status = definition.event_status() if definition.kind == 'EVENT' and is_scratch else None
+        if status:
+            (self._enabled_events.add if status == 'ENABLE' else self._enabled_events.discard)(key)
+            definition.set_event_status('DISABLE')
 
     def _require_single_statement(self, one: StoredObject) -> None:
         """A second statement would run as the panel's login. PREPARE runs nothing, and takes only one."""
@@ -180,7 +183,10 @@ class Loader:
                 raise
 
     def _create(self, one: StoredObject) -> None:
-        self._server.change(use(self._into), *objects.creation(self._server, one))
+        creation = objects.creation(self._server, one)
+        self._server.change(
+            use(self._into), *catalog.under_collation(one.database_collation, self._collation, creation)
+        )
 
     def _create_view(self, view: StoredObject) -> bool:
         self.waiting_views[view.name] = view
@@ -197,13 +203,19 @@ class Loader:
         # The scratch database's name is random, so it stands nowhere but where we put it.
         live = self._live
         sql = one.sql.replace(quote_name(self._into), quote_name(live)).replace(
-            self._into, as_qualifier(live)
+            self._into, bare_or_quoted(live)
         )
         definition = one._replace(sql=sql).parse()
         definition.set_definer(self._final_definers.get(one.key) or self._file.definers.choose(None))
         if one.key in self._enabled_events:
             definition.set_event_status('ENABLE')
         return one.edited(definition)
+
+    def _failure(self, error: MysqlError, line: int, start: bytes) -> JobError:
+        if error.is_disconnected:
+            return JobError(error.code, **error.data)
+        statement = ' '.join(start.decode(errors='replace').split())
+        return JobError('statementFailed', line=line, statement=statement, reason=error.reason)
 
 
 def _follow_charset(session: Session, current: str, dialect: Dialect) -> str:
@@ -214,10 +226,3 @@ def _follow_charset(session: Session, current: str, dialect: Dialect) -> str:
         session.send(charset_switch(needed))
         session.send('SET character_set_client = @pl_client, collation_connection = @pl_collation')
     return needed
-
-
-def _statement_failed(error: MysqlError, line: int, start: bytes) -> JobError:
-    if error.is_disconnected:
-        return JobError(error.code, **error.data)
-    statement = ' '.join(start.decode(errors='replace').split())
-    return JobError('statementFailed', line=line, statement=statement, reason=error.reason)

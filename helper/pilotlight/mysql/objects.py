@@ -1,13 +1,12 @@
-"""Views, triggers, routines and events: reading them, and making a database hold exactly a given set."""
+"""Views, triggers, routines and events, as a database holds them."""
 
 import os
 from typing import Dict, Iterable, List, NamedTuple, Set
 
 from pilotlight.core.errors import JobError
-from pilotlight.core.job import Job
 from pilotlight.mysql.old_client import refuse_commands
 from pilotlight.mysql.server import PLAIN_CONTEXT, Server
-from pilotlight.mysql.session import charset_switch, patiently
+from pilotlight.mysql.session import charset_switch
 from pilotlight.sql.definition import Definition, Key, key_of, parse_definition
 from pilotlight.sql.dialect import dialect_of, quote_name, quote_text
 from pilotlight.sql.tokens import Tokens
@@ -16,9 +15,9 @@ from pilotlight.sql.tokens import Tokens
 CREATION_ORDER = ('TRIGGER', 'PACKAGE', 'PACKAGE BODY', 'FUNCTION', 'PROCEDURE', 'VIEW', 'EVENT')
 SHOWN_COLUMNS = {
     'VIEW': ('sql', 'charset', 'collation'),
-    'EVENT': ('sql_mode', 'time_zone', 'sql', 'charset', 'collation'),
+    'EVENT': ('sql_mode', 'time_zone', 'sql', 'charset', 'collation', 'database_collation'),
 }
-USUAL_COLUMNS = ('sql_mode', 'sql', 'charset', 'collation')
+USUAL_COLUMNS = ('sql_mode', 'sql', 'charset', 'collation', 'database_collation')
 
 
 class StoredObject(NamedTuple):
@@ -32,6 +31,8 @@ class StoredObject(NamedTuple):
     collation: str
     sql_mode: str = ''
     time_zone: str = 'SYSTEM'
+    # The database's when it was made, which its variables keep. Empty if any will do.
+    database_collation: str = ''
 
     @property
     def key(self) -> Key:
@@ -72,16 +73,6 @@ class StoredObject(NamedTuple):
         definition = self.parse()
         definition.set_definer(account)
         return self.edited(definition)
-
-
-class Change(NamedTuple):
-    target: StoredObject
-    is_drop: bool
-    statements: List[str]
-
-
-def statements_of(changes: Iterable[Change]) -> List[str]:
-    return [statement for change in changes for statement in change.statements]
 
 
 def list_objects(server: Server, database: str) -> List[List[str]]:
@@ -159,39 +150,3 @@ def creation(server: Server, one: StoredObject) -> List[str]:
     if dialect.is_double_byte:
         statements = [charset_switch(one.charset), *statements, charset_switch('utf8mb4')]
     return [*statements, PLAIN_CONTEXT]
-
-
-def plan_changes(
-    server: Server, database: str, current: List[StoredObject], wanted: List[StoredObject]
-) -> List[Change]:
-    """Leaves alone what is already right, with the rights granted on it."""
-    found, asked = _identities(database, current), _identities(database, wanted)
-    right = {key for key in found if found[key] == asked.get(key)}
-    drops = [one for one in current if one.key not in (asked if one.kind == 'VIEW' else right)]
-    missing = in_creation_order([one for one in wanted if one.key not in right])
-    return [
-        *(Change(one, True, [one.removal(database)]) for one in drops),
-        *(Change(one, False, creation(server, one.replacing())) for one in missing),
-    ]
-
-
-def _identities(database: str, objects: List[StoredObject]) -> Dict[Key, object]:
-    def identity(one: StoredObject) -> object:
-        if one.table:
-            # The order of a table's triggers counts.
-            return [other for other in objects if other.table == one.table]
-        # A view is shown with its database's name once it has lost its table.
-        return (
-            one._replace(sql=one.sql.replace(quote_name(database) + '.', '')) if one.kind == 'VIEW' else one
-        )
-
-    return {one.key: identity(one) for one in objects}
-
-
-def reconcile(job: Job, server: Server, database: str, wanted: List[StoredObject]) -> List[StoredObject]:
-    """Safe to repeat. Returns the objects that MySQL refused to drop or to make."""
-    refused = {}
-    for change in plan_changes(server, database, read_objects(server, database), wanted):
-        if not patiently(job, lambda: server.allows(use(database), *change.statements)):
-            refused[change.target.key] = change.target
-    return list(refused.values())

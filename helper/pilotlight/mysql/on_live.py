@@ -6,10 +6,13 @@ from typing import Optional
 
 from pilotlight.core.errors import Json, describe
 from pilotlight.mysql.accounts import Definers
+from pilotlight.mysql.catalog import read_collation
 from pilotlight.mysql.dump import read_holdings, write_dump
 from pilotlight.mysql.loader import Loader
-from pilotlight.mysql.objects import StoredObject, read_objects, reconcile
+from pilotlight.mysql.objects import StoredObject, read_objects
+from pilotlight.mysql.reconcile import reconcile
 from pilotlight.mysql.restoration import Restoration, blaming_safety_copy
+from pilotlight.mysql.worker import end_worker
 
 INTERRUPTED = {'code': 'interrupted', 'data': {}}
 
@@ -39,7 +42,7 @@ class OnLive(Restoration):
         return self.result()
 
     def recover(self) -> Optional[Json]:
-        self.server.end_worker(self.token)
+        end_worker(self.server, self.token)
         self.drop_account()
         return self.result() if 'report' in self.state else self.after_failure()
 
@@ -47,16 +50,17 @@ class OnLive(Restoration):
         return self.result(failure=self.state.get('failure', INTERRUPTED))
 
     def drop_account(self) -> None:
-        """What the file made through PREPARE belongs to the account, and would stop working without it."""
+        """An import's objects belong to the account so far, and would stop working without it."""
 
         def handed_over(one: StoredObject) -> StoredObject:
             return (
                 one.with_definer(Definers(self.database, True).choose(None)) if self.token in one.sql else one
             )
 
-        objects = read_objects(self.server, self.database.name)
+        name, _, server = self.database
+        objects = read_objects(server, name)
         if any(self.token in one.sql for one in objects):
-            reconcile(self.job, self.server, self.database.name, list(map(handed_over, objects)))
+            reconcile(server, name, list(map(handed_over, objects)), read_collation(server, name))
         self.account.drop()
 
 
@@ -70,5 +74,5 @@ class Patch(OnLive):
                 write_dump(self.job, self.database, read_holdings(self.database), self.copy_path, 'saving')
 
     def run_file(self) -> Json:
-        Loader(self.job, self._file, self.database.name, self.token).run(self._watch, is_patch=True)
+        Loader(self.job, self._file, self.database.name, self.token, is_patch=True).run(self._watch)
         return {'tables': len(self._file.contents.tables)}

@@ -33,7 +33,8 @@ class Rehearsal:
         objects = [one for one in loader.read_scratch_objects() if one.key not in borrowed]
 
         triggers = [one.removal(scratch) for one in objects if one.table]
-        query(use(scratch), *triggers, *(f'DROP TABLE {name}' for name in twins))
+        keys = [key.removal(scratch) for key in self.keys if key.table not in self._kept]
+        query(use(scratch), *triggers, *keys, *(f'DROP TABLE {name}' for name in twins))
         return objects
 
     def _keys_out_of(self, database: str, tables: Set[str]) -> List[ForeignKey]:
@@ -47,7 +48,7 @@ class Rehearsal:
         for key in self.keys:
             try:
                 if key.table in self._kept:
-                    self._server.query(key.addition(self._scratch))
+                    self._server.query(key.within(self._scratch).addition(self._scratch))
             except MysqlError as error:
                 if error.is_refusal:
                     raise JobError('keptTableKey', table=key.table, reason=error.reason)

@@ -1,15 +1,13 @@
 """A MySQL server, as the panel's login sees it."""
 
 import re
-from contextlib import suppress
 from functools import lru_cache
 from typing import Dict, List, Optional, Set
 
-from pilotlight.core.errors import JobError
 from pilotlight.core.job import Job
 from pilotlight.mysql.login import Login
 from pilotlight.mysql.old_client import is_old_client
-from pilotlight.mysql.session import MysqlError, Rows, Session, Sql, patiently
+from pilotlight.mysql.session import Session, Sql, patiently
 from pilotlight.sql.dialect import quote_account, quote_text
 from pilotlight.sql.engine import Engine
 
@@ -22,7 +20,7 @@ NO_TIME_LIMITS = (
 SETUP = (
     PLAIN_CONTEXT,
     'SET autocommit = 1, foreign_key_checks = 0, sql_quote_show_create = 1, lock_wait_timeout = 1,'
-    f' {NO_TIME_LIMITS} /*!80003 , information_schema_stats_expiry = 0 */',
+    f' innodb_lock_wait_timeout = 1, {NO_TIME_LIMITS} /*!80003 , information_schema_stats_expiry = 0 */',
 )
 VARIABLES = (
     'version',
@@ -34,7 +32,6 @@ VARIABLES = (
     'max_allowed_packet',
     'lower_case_table_names',
     'partial_revokes',
-    'enforce_gtid_consistency',
     'read_only',
 )
 ADMINISTRATOR_RIGHTS = {'ALL PRIVILEGES', 'SUPER'}
@@ -46,7 +43,8 @@ class Server:
         self._job = job
         self._has_old_client: Optional[bool] = None
         self.login = login
-        self.query = Session(job, login, SETUP).query
+        session = Session(job, login, SETUP)
+        self.query, self.allows, self.rows_if_allowed = session.query, session.allows, session.rows_if_allowed
         rows = self.query(f'SHOW GLOBAL VARIABLES WHERE variable_name IN {VARIABLES}')
         self.variables: Dict[str, str] = {name: value for name, value in rows}
         major, minor, patch = map(int, re.findall(r'\d+', self.variables['version'])[:3])
@@ -69,6 +67,12 @@ class Server:
             self._has_old_client = is_old_client(self._job, self.login)
         return self._has_old_client
 
+    def is_mysql_from(self, version: int) -> bool:
+        return not self.is_mariadb and self.version >= version
+
+    def is_at_least(self, mysql: int, mariadb: int) -> bool:
+        return self.version >= (mariadb if self.is_mariadb else mysql)
+
     def is_on(self, variable: str) -> bool:
         return self.variables.get(variable) == 'ON'
 
@@ -76,16 +80,8 @@ class Server:
         """For statements that wait for tables which the site is using."""
         patiently(self._job, lambda: self.query(*statements))
 
-    def allows(self, *statements: Sql) -> bool:
-        return bool(self.rows_if_allowed(*statements, 'SELECT 1'))
-
-    def rows_if_allowed(self, *statements: Sql) -> Rows:
-        try:
-            return self.query(*statements)
-        except MysqlError as error:
-            if not error.is_refusal:
-                raise
-            return []
+    def allows_change(self, *statements: Sql) -> bool:
+        return patiently(self._job, lambda: self.allows(*statements))
 
     def read_engine(self) -> Engine:
         @lru_cache(maxsize=100)
@@ -109,17 +105,3 @@ class Server:
     def connected_replicas(self) -> List[str]:
         rows = self.query("SELECT host FROM information_schema.processlist WHERE command LIKE 'Binlog Dump%'")
         return sorted({re.sub(r':\d+$', '', host) for (host,) in rows})
-
-    def end_worker(self, token: str) -> None:
-        """Ends the connection that ran `worker_setup`: its statement goes on when its client dies."""
-        name = 'pilotlight_' + token
-        holder = self.query(f"SELECT IS_USED_LOCK('{name}')")[0][0]
-        if holder.isdigit():
-            with suppress(MysqlError):
-                self.query(f'KILL {holder}')
-            if self.query(f"SELECT GET_LOCK('{name}', 600)", f"DO RELEASE_LOCK('{name}')") != [['1']]:
-                raise JobError('tablesBusy')
-
-
-def worker_setup(token: str) -> str:
-    return f"DO GET_LOCK('pilotlight_{token}', 60)"

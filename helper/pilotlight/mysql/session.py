@@ -4,7 +4,6 @@ import os
 import re
 import select
 import subprocess
-import time
 from contextlib import suppress
 from typing import Callable, Iterable, List, Optional, Sequence, TypeVar, Union
 
@@ -72,7 +71,7 @@ class Session:
             with process:
                 process.kill()
 
-    def query(self, *statements: Sql, timeout: Optional[float] = None) -> Rows:
+    def query(self, *statements: Sql) -> Rows:
         """Runs the statements as one batch, and returns all their rows."""
         if not self._process:
             self.wait()
@@ -80,10 +79,21 @@ class Session:
         try:
             for statement in statements:
                 self.send(statement)
-            lines = os.fsdecode(self.wait(timeout)).split('\n')[:-2]
+            lines = os.fsdecode(self.wait()).split('\n')[:-2]
         finally:
             self._keeps_output = False
         return [[_unescape(field) for field in line.split('\t')] for line in lines]
+
+    def allows(self, *statements: Sql) -> bool:
+        return bool(self.rows_if_allowed(*statements, 'SELECT 1'))
+
+    def rows_if_allowed(self, *statements: Sql) -> Rows:
+        try:
+            return self.query(*statements)
+        except MysqlError as error:
+            if not error.is_refusal:
+                raise
+            return []
 
     def send(self, statement: Sql, rest: Iterable[bytes] = ()) -> None:
         """Does not wait for the server, so an error may be that of an earlier statement."""
@@ -95,13 +105,10 @@ class Session:
             last = piece
         self._write(b'%s\n~%s~\n' % (last, self._mark))
 
-    def wait(self, timeout: Optional[float] = None) -> bytes:
+    def wait(self) -> bytes:
         """Until all that was sent has run."""
         self.send(b"SELECT '%s' LIMIT 1" % self._mark)
-        deadline = time.monotonic() + (timeout or float('inf'))
         while not self._output.endswith(self._mark + b'\n'):
-            if time.monotonic() > deadline:
-                raise TimeoutError()
             self._exchange(memoryview(b''))
         output, self._output = bytes(self._output), bytearray()
         return output

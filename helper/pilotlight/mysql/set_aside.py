@@ -12,7 +12,6 @@ from pilotlight.mysql.database import Database
 from pilotlight.mysql.dump import Holdings, write_dump
 from pilotlight.mysql.objects import StoredObject
 from pilotlight.mysql.server import Server
-from pilotlight.mysql.session import patiently
 from pilotlight.sql.dialect import quote_name
 
 FOLDER = 'set-aside'
@@ -27,8 +26,8 @@ class SetAside(NamedTuple):
     objects: List[StoredObject]
 
 
-def drop_database(job: Job, server: Server, name: str) -> None:
-    patiently(job, lambda: server.allows(f'DROP DATABASE IF EXISTS {quote_name(name)}'))
+def drop_database(server: Server, name: str) -> None:
+    server.allows_change(f'DROP DATABASE IF EXISTS {quote_name(name)}')
 
 
 def turn_into_copy(job: Job, database: Database, aside: SetAside, step: str) -> bool:
@@ -47,7 +46,7 @@ def turn_into_copy(job: Job, database: Database, aside: SetAside, step: str) -> 
         job.folders.private(FOLDER)
         write_json(note, {'aside': aside, 'cause': describe(error)}, durable=True)
         return False
-    drop_database(job, server, aside.name)
+    drop_database(server, aside.name)
     with suppress(FileNotFoundError):
         os.unlink(note)
     return True

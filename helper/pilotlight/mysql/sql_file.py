@@ -1,14 +1,16 @@
 """A file of SQL on the server, as it will run in one database."""
 
 import os
+import re
 from typing import Iterator, Optional
 
 from pilotlight.core.errors import JobError
 from pilotlight.core.job import Job
 from pilotlight.core.paths import open_target
 from pilotlight.mysql.accounts import Definers
-from pilotlight.mysql.catalog import tables_older_than
+from pilotlight.mysql.catalog import table_names
 from pilotlight.mysql.database import Database
+from pilotlight.mysql.objects import read_objects
 from pilotlight.mysql.safety_copies import first_release_folder
 from pilotlight.sql.adapter import Adapted, Adapter
 from pilotlight.sql.contents import Contents
@@ -45,6 +47,13 @@ class SqlFile:
         return self.engine.nearest_collation(stated) if stated and not self.is_import else None
 
     @property
+    def object_collation(self) -> str:
+        """For the trigger, routine or event that has just been read. Empty if the file does not say."""
+        stated = self.engine.nearest_collation(self.contents.object_collation or self.collation or '')
+        # The panel's login runs this name.
+        return stated if re.fullmatch(r'\w+', stated) else ''
+
+    @property
     def says_nothing_of_triggers(self) -> bool:
         """Our own dumps hold every trigger. Another file may come from a tool that leaves them out."""
         return not self._is_own and all(kind != 'TRIGGER' for kind, _ in self.contents.objects)
@@ -65,7 +74,7 @@ class SqlFile:
         reach = self._reach_check(into)
         for adapted in adapter.adapt(self.source):
             if reach:
-                reach.check(adapted)
+                adapted = reach.checked(adapted)
             if adapted.definition:
                 stated = adapted.definition.definer()
                 chosen = self.definers.choose(stated)
@@ -83,23 +92,31 @@ class SqlFile:
             self._refuse_partial_backup()
 
     def survey(self, step: str = 'checking') -> Contents:
-        for _ in self.statements(self.database.name, step, is_patch=True):
-            pass
+        for adapted in self.statements(self.database.name, step, is_patch=True):
+            for _ in adapted.statement.rest or ():
+                pass
         return self.contents
 
     def _refuse_partial_backup(self) -> None:
         """The panel can back up chosen tables, and restoring that would remove all the others."""
         name, _, server = self.database
-        lacked = self.contents.lacked(tables_older_than(server, name, self.source.modified_at - DUMP_SECONDS))
+        lacked = self.contents.lacked(table_names(server, name, self.source.modified_at - DUMP_SECONDS))
         if lacked:
             raise JobError('partialBackup', names=sorted(lacked)[:20])
 
     def _reach_check(self, into: str) -> Optional[ReachCheck]:
         if self.is_confined or not self.is_import:
             return None
-        harmless = {self.database.name, into, 'information_schema', 'performance_schema'}
-        others = self.database.server.visible_databases() - harmless
-        return ReachCheck(others) if others else None
+        name, _, server = self.database
+        others = server.visible_databases() - {into, 'information_schema', 'performance_schema'}
+        if not others - {name}:
+            return None
+        check = ReachCheck(others)
+        # A live trigger runs as its definer whoever writes, so an account would not confine it either.
+        for one in read_objects(server, into):
+            if not one.table:
+                check.learn(one.kind, one.name, None if one.is_hidden else one.parse().tokens)
+        return check
 
 
 def _plain(account: str) -> str:

@@ -1,48 +1,20 @@
 """Exchanges the live tables for the scratch ones, and finishes or undoes an exchange that was cut short."""
 
-from typing import Iterable, List, NamedTuple
+from typing import Callable, Collection, Iterable, List
 
-from pilotlight.core.errors import JobError, Json
+from pilotlight.core.errors import JobError
 from pilotlight.core.job import Job
 from pilotlight.mysql import catalog
-from pilotlight.mysql.aliases import Aliases, Move, Place, renaming
-from pilotlight.mysql.detour import Detour
-from pilotlight.mysql.foreign_keys import ForeignKey, read_foreign_keys
-from pilotlight.mysql.objects import Change, StoredObject, plan_changes, reconcile, statements_of, use
-from pilotlight.mysql.server import SETUP, Server, worker_setup
+from pilotlight.mysql.aliases import Move, Place, new_alias, new_aliases, renaming
+from pilotlight.mysql.foreign_keys import drop_spare_keys, point_keys_home
+from pilotlight.mysql.objects import use
+from pilotlight.mysql.reconcile import plan_changes, reconcile, statements_of
+from pilotlight.mysql.server import Server
 from pilotlight.mysql.session import MysqlError, Session, patiently
+from pilotlight.mysql.swap_plan import Plan
+from pilotlight.mysql.unchanged import holding_unchanged
+from pilotlight.mysql.worker import ImpatientWorker
 from pilotlight.sql.dialect import quote_name, quote_text
-
-# The site's queries wait behind our lock, and then for the swap. Together that must stay under a second.
-LOCK_SECONDS = 0.4
-
-
-class Plan(NamedTuple):
-    live: str
-    scratch: str
-    aside: str
-    outgoing: List[str]
-    incoming: List[str]
-    kept: List[str]
-    # Cannot be renamed, and the user has chosen to go without a copy.
-    damaged: List[str]
-    old_collation: str
-    new_collation: str
-    old_objects: List[StoredObject]
-    new_objects: List[StoredObject]
-    # Those between a kept table and an incoming one.
-    keys: List[ForeignKey]
-    detour: Detour
-
-
-def read_plan(stored: Json) -> Plan:
-    plan = Plan(**stored)
-    return plan._replace(
-        old_objects=[StoredObject(*one) for one in plan.old_objects],
-        new_objects=[StoredObject(*one) for one in plan.new_objects],
-        keys=[ForeignKey(*key) for key in plan.keys],
-        detour=Detour(*plan.detour),
-    )
 
 
 class Swap:
@@ -52,173 +24,166 @@ class Swap:
         self._plan = plan
         self._token = token
 
-    def run(self) -> None:
+    def run(self, save: Callable[[Plan], None]) -> None:
         """Returns once tables have moved. `finish` then sees to whatever the batch did not get to."""
-        patiently(self._job, self._attempt)
+        # Where the live database has the sequences already, the defaults are then right from the rename on.
+        self._server.allows_change(*self._sequence_repairs(self._plan.scratch))
+        patiently(self._job, lambda: self._attempt(save))
 
     def has_begun(self) -> bool:
         moves = self._moves(self._plan.outgoing, self._plan.incoming)
-        return not moves or self._remaining_moves() != moves
+        return self._remaining_moves() != moves if moves else self._plan.is_due
 
     def finish(self) -> List[str]:
         """Safe to repeat. Returns the names of the objects that MySQL refused."""
-        plan = self._plan
-        if not catalog.find_collation(self._server, plan.live):
+        plan, detour, server = self._plan, self._plan.detour, self._server
+        if not catalog.find_collation(server, plan.live):
             return []
         # Before MySQL 8, a crash of the server can stop a rename halfway.
-        self._server.change(*renaming(self._remaining_moves()))
-        self._repair_sequence_defaults()
-        plan.detour.finish(self._job, self._server, plan.aside, plan.new_objects)
-        refused = reconcile(self._job, self._server, plan.live, plan.new_objects)
-        self._repair_keys()
-        return [one.name for one in refused]
+        server.change(*renaming(self._remaining_moves()))
+        detour.evict(server, detour.departing, plan.aside)
+        detour.evict(server, detour.arriving, plan.scratch)
+        waiting = catalog.table_names(server, plan.scratch) & {*detour.late}
+        # Such a name is still a damaged table's, or a placeholder's.
+        unwanted = waiting | {*plan.damaged} - {*plan.incoming}
+        server.change(*(f'DROP TABLE IF EXISTS {quote_name(plan.live, name)}' for name in unwanted))
+        server.query(use(plan.live), *self._late_arrival(waiting, []))
+        server.change(*self._sequence_repairs(plan.live))
+        detour.rename_keys(server, plan.live, {alias: name for name, alias in detour.keys.items()})
+        point_keys_home(server, plan.live, plan.keys)
+        return [one.name for one in reconcile(server, plan.live, plan.new_objects, plan.new_collation)]
 
     def put_back(self) -> None:
-        plan = self._plan
-        collation = catalog.find_collation(self._server, plan.live)
-        if not collation:
+        plan, server = self._plan, self._server
+        if not catalog.find_collation(server, plan.live):
             return
-        if collation != plan.old_collation:
-            self._server.change(catalog.collation_change(plan.live, plan.old_collation))
-        refused = reconcile(self._job, self._server, plan.live, plan.old_objects)
-        plan.detour.turn_back(self._server)
+        plan.detour.evict(server, plan.detour.arriving, plan.scratch)
+        for database in (plan.live, plan.scratch):
+            drop_spare_keys(server, database, plan.keys)
+        refused = reconcile(server, plan.live, plan.old_objects, plan.old_collation)
         if refused:
             raise JobError('lacksRights', names=[one.name for one in refused])
 
-    def _attempt(self) -> None:
-        setup = [*SETUP, worker_setup(self._token), use(self._plan.live)]
-        changes = self._object_changes()
+    def _attempt(self, save: Callable[[Plan], None]) -> None:
         try:
-            with Session(self._job, self._server.login, setup) as session:
-                session.query(*self._preparations(changes))
-                # No trigger is dropped until the lock shows that nothing else holds the tables.
-                renames_under_lock = self._lock(session)
-                session.query(*self._batch(changes, renames_under_lock))
+            with ImpatientWorker(self._job, self._server, self._plan.live, self._token) as worker:
+                self._exchange(worker, save)
         except (MysqlError, TimeoutError):
-            self._server.end_worker(self._token)
             if not self.has_begun():
                 self.put_back()
                 raise
 
-    def _object_changes(self) -> List[Change]:
-        plan = self._plan
-        # A table cannot take its triggers to another database.
-        leaving = [one for one in plan.old_objects if one.table and one.table not in plan.kept]
-        staying = [one for one in plan.old_objects if one not in leaving]
-        dropped = [one for one in leaving if one.table in {*plan.outgoing} - {*plan.detour.departing}]
-        wanted = [one for one in plan.new_objects if one.table not in plan.detour.arriving]
+    def _exchange(self, worker: Session, save: Callable[[Plan], None]) -> None:
+        plan, server = self._plan, self._server
+        old, new = ([one for one in group if not one.table] for group in (plan.old_objects, plan.new_objects))
+        afterwards = [
+            *(key.removal(plan.live) for key in plan.keys if key.table in plan.kept),
+            *statements_of(plan_changes(server, plan.live, old, new), plan.new_collation),
+        ]
+        placeholders = self._make_placeholders()
+        worker.query(*self._preparations())
+        with holding_unchanged(self._job, server, plan, self._token) as unchanged:
+            self._plan = plan._replace(unchanged=unchanged, is_due=True)
+            save(self._plan)
+            worker.query(*self._spare_keys())
+            self._rename(worker, placeholders)
+        worker.query(*afterwards)
+
+    def _preparations(self) -> List[str]:
+        plan, detour = self._plan, self._plan.detour
+        in_the_way = [one for one in plan.old_objects if one.kind == 'VIEW' and one.name in plan.incoming]
+        early = {*detour.arriving} - {*detour.late}
+        is_new_collation = plan.new_collation != plan.old_collation
         return [
-            *plan_changes(self._server, plan.live, dropped, []),
-            *plan_changes(self._server, plan.live, staying, wanted),
+            *([catalog.collation_change(plan.new_collation)] if is_new_collation else []),
+            *detour.entry(self._server, early, plan.new_objects, plan.new_collation),
+            *(view.removal(plan.live) for view in in_the_way),
         ]
 
-    def _is_in_the_way(self, change: Change) -> bool:
-        one = change.target
-        takes_a_table_name = one.kind == 'VIEW' and one.name in self._plan.incoming
-        return change.is_drop and (takes_a_table_name or one.table in self._plan.kept)
-
-    def _preparations(self, changes: List[Change]) -> List[str]:
-        """What must precede the rename, and cannot run under the lock."""
-        plan = self._plan
-        statements = plan.detour.enter(self._server, plan.new_objects)
-        statements += statements_of(filter(self._is_in_the_way, changes))
-        if plan.new_collation != plan.old_collation:
-            statements.append(catalog.collation_change(plan.live, plan.new_collation))
+    def _spare_keys(self) -> List[str]:
+        """A key follows its tables through a rename, so these check every write from the swap on."""
+        statements = []
+        for key in self._plan.keys:
+            (database, table), (parent_database, parent) = map(self._start_of, (key.table, key.parent))
+            spare = key.within(parent_database)._replace(table=table, name=new_alias(), parent=parent)
+            statements.append(spare.addition(database))
         return statements
 
-    def _lock(self, session: Session) -> bool:
-        """True if the lock can be held across the rename, so that no write finds a table without triggers."""
-        plan, server = self._plan, self._server
-        related = {table for key in plan.keys for table in (key.table, key.parent)} & {*plan.kept}
-        names = {plan.live: {*plan.outgoing, *related}}
-        # Only MySQL 8 renames under a lock. That takes half as long again, so the detour is preferred.
-        has_triggers = not (plan.detour.arriving or plan.detour.departing) and any(
-            one.table and one.table not in plan.kept for one in [*plan.old_objects, *plan.new_objects]
-        )
-        if has_triggers and server.version >= 80013 and not server.is_mariadb and not plan.damaged:
-            names[plan.scratch] = {*plan.incoming}
-        # With GTID on, MySQL refuses to lock InnoDB and MyISAM tables together.
-        can_mix = not server.is_on('enforce_gtid_consistency')
-        lockable = [
-            quote_name(database, table.name)
-            for database in names
-            for table in catalog.read_tables(server, database).values()
-            if table.name in names[database] and table.engine and (can_mix or table.has_snapshots)
-        ]
-        try:
-            session.query(*_lock(lockable), timeout=LOCK_SECONDS)
-        except MysqlError as error:
-            # The lock takes in the tables that triggers use, and one may be MyISAM or damaged.
-            if error.is_refusal:
-                return False
-            raise
-        return plan.scratch in names and len(lockable) == sum(map(len, names.values()))
+    def _make_placeholders(self) -> List[Move]:
+        """MySQL 8 renames under a lock. The site can then wait at these until the late tables are there."""
+        plan, server, late = self._plan, self._server, self._plan.detour.late
+        # Another collation takes ALTER DATABASE, which a lock rules out.
+        collations = {one.database_collation for one in plan.new_objects if one.table in late}
+        if not late or plan.damaged or collations - {plan.new_collation} or not server.is_mysql_from(80016):
+            return []
+        tables, aliases = catalog.read_tables(server, plan.scratch), new_aliases(late)
+        for name, alias in aliases.items():
+            server.query(
+                f'CREATE TABLE {quote_name(plan.scratch, alias)} (being_restored INT, CHECK (FALSE))'
+                f' ENGINE = {tables[name].engine}'
+            )
+        return [((plan.scratch, alias), (plan.live, name)) for name, alias in aliases.items()]
 
-    def _batch(self, changes: List[Change], renames_under_lock: bool) -> List[str]:
-        plan = self._plan
-        left = [change for change in changes if not self._is_in_the_way(change)]
-        new_triggers = [change for change in left if change.target.table and not change.is_drop]
-        keys = [key for key in plan.keys if key.name not in plan.detour.keys]
-        rename = renaming(self._moves(plan.outgoing, plan.incoming))
-        if not renames_under_lock:
-            drops = [f'DROP TABLE IF EXISTS {quote_name(table)}' for table in plan.damaged]
-            lock = _lock({quote_name(change.target.table) for change in new_triggers})
-            rename = ['UNLOCK TABLES', *drops, *rename, *lock]
+    def _rename(self, worker: Session, placeholders: List[Move]) -> None:
+        plan, detour = self._plan, self._plan.detour
+        moves = self._moves(plan.outgoing, plan.incoming)
+        others = [*detour.late, *(table for key in plan.keys for table in (key.table, key.parent))]
+        places = {*(source for source, _ in moves + placeholders), *map(self._start_of, others)}
+        lock = 'LOCK TABLES ' + ', '.join(f'{quote_name(*place)} WRITE' for place in places)
+        if placeholders and worker.allows(lock):
+            triggers = [one for one in plan.old_objects if one.table in detour.departing]
+            worker.query(
+                *renaming(moves + placeholders),
+                *detour.eviction(detour.departing, triggers, plan.aside),
+                *self._late_arrival(detour.late, [(target, source) for source, target in placeholders]),
+                'UNLOCK TABLES',
+            )
+        else:
+            worker.query(*renaming(moves))
+
+    def _late_arrival(self, tables: Collection[str], making_room: List[Move]) -> List[str]:
+        plan, detour = self._plan, self._plan.detour
         return [
-            *statements_of(change for change in left if change.target.table and change.is_drop),
-            *rename,
-            *statements_of(new_triggers),
-            'UNLOCK TABLES',
-            *(edit(plan.live) for key in keys for edit in (key.removal, key.addition)),
-            *statements_of(change for change in left if not change.target.table),
+            *detour.entry(self._server, tables, plan.new_objects, plan.new_collation),
+            *renaming([*making_room, *((detour.waiting_place(name), (plan.live, name)) for name in tables)]),
         ]
+
+    def _start_of(self, table: str) -> Place:
+        """Where a table that will be live is just before the rename."""
+        plan = self._plan
+        if table in plan.detour.late:
+            return plan.scratch, table
+        return plan.detour.waiting_place(table) if table in plan.incoming else (plan.live, table)
 
     def _moves(self, outgoing: Iterable[str], incoming: Iterable[str]) -> List[Move]:
-        (live, scratch, aside), detour = self._plan[:3], self._plan.detour
-
-        def place(table: str, database: str, aliases: Aliases) -> Place:
-            return (live, aliases[table]) if table in aliases else (database, table)
-
+        plan, detour, live = self._plan, self._plan.detour, self._plan.live
+        leaving = sorted({*outgoing} - {*plan.unchanged})
+        arriving = sorted({*incoming} - {*plan.unchanged, *detour.late})
+        exits = {name: (live, alias) for name, alias in detour.departing.items()}
         return [
-            *(((live, table), place(table, aside, detour.departing)) for table in outgoing),
-            *((place(table, scratch, detour.arriving), (live, table)) for table in incoming),
+            *(((live, name), exits.get(name, (plan.aside, name))) for name in leaving),
+            *((detour.waiting_place(name), (live, name)) for name in arriving),
         ]
 
     def _remaining_moves(self) -> List[Move]:
         plan, detour = self._plan, self._plan.detour
-        live, scratch, aside = (catalog.read_tables(self._server, name) for name in plan[:3])
+        live, scratch, aside = (catalog.table_names(self._server, name) for name in plan[:3])
         return self._moves(
             [name for name in plan.outgoing if name not in aside and detour.departing.get(name) not in live],
             [name for name in plan.incoming if name in scratch or detour.arriving.get(name) in live],
         )
 
-    def _repair_keys(self) -> None:
-        live = self._plan.live
-        present = {key[:2]: key for key in read_foreign_keys(self._server, live)} if self._plan.keys else {}
-        for key in self._plan.keys:
-            found = present.get(key[:2])
-            if not found or found.parent_database != live:
-                if found:
-                    self._server.change(key.removal(live))
-                self._server.change(key.addition(live))
-
-    def _repair_sequence_defaults(self) -> None:
+    def _sequence_repairs(self, database: str) -> List[str]:
         """MariaDB writes the database's name into a default such as NEXTVAL(ids)."""
+        if not self._server.is_mariadb:
+            return []
         live, scratch, _ = self._plan[:3]
-        for table, column, default in (
-            self._server.query(
+        return [
+            f'ALTER TABLE {quote_name(database, table)} ALTER {quote_name(column)}'
+            f' SET DEFAULT ({default.replace(quote_name(scratch), quote_name(live))})'
+            for table, column, default in self._server.query(
                 'SELECT table_name, column_name, column_default FROM information_schema.columns'
-                f' WHERE table_schema = {quote_text(live)} AND LOCATE({quote_text(scratch)}, column_default)'
+                f' WHERE table_schema = {quote_text(database)}'
+                f' AND LOCATE({quote_text(scratch)}, column_default)'
             )
-            if self._server.is_mariadb
-            else []
-        ):
-            fixed = default.replace(quote_name(scratch), quote_name(live))
-            self._server.change(
-                f'ALTER TABLE {quote_name(live, table)} ALTER {quote_name(column)} SET DEFAULT ({fixed})'
-            )
-
-
-def _lock(tables: Iterable[str]) -> List[str]:
-    locks = ', '.join(f'{table} WRITE' for table in tables)
-    return [f'LOCK TABLES {locks}'] if locks else []
+        ]

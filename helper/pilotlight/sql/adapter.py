@@ -9,7 +9,7 @@ from pilotlight.sql.contents import Contents
 from pilotlight.sql.definition import KINDS, Definition, Removal, key_of, parse_definition
 from pilotlight.sql.dialect import Dialect, quote_name
 from pilotlight.sql.engine import Engine
-from pilotlight.sql.qualifiers import find_qualifiers, set_qualifier
+from pilotlight.sql.qualifiers import find_qualifiers, set_name
 from pilotlight.sql.reader import Reader, Statement
 from pilotlight.sql.settings import Settings, adapt_collation
 from pilotlight.sql.source import Source
@@ -87,7 +87,9 @@ class Adapter:
             return Adapted(statement, tokens.dialect, removal=self._read_removal(tokens))
 
         definition = parse_definition(tokens)
-        places = self._read_definition(definition) if definition else self._read_targets(tokens)
+        if definition:
+            self._read_definition(definition)
+        places = set() if definition else self._read_targets(tokens)
         text = self._adapt_names(tokens)
         if not tokens.has_rows:
             return Adapted(statement._replace(text=text), tokens.dialect, definition)
@@ -99,7 +101,7 @@ class Adapter:
         own_names = {self._database, self.contents.current_database, *self.contents.databases}
         for database in own_names - {self._into}:
             for at in find_qualifiers(tokens, database):
-                set_qualifier(tokens, at, self._into)
+                set_name(tokens, at, self._into)
         for at, word in enumerate(tokens.words):
             if word == 'COLLATE':
                 adapt_collation(tokens, tokens.skip(at + 1, '='), self._engine, self.contents)
@@ -147,6 +149,8 @@ class Adapter:
         elif tokens.is_name(at) and tokens.word(at) not in DATABASE_OPTIONS:
             self._note_database(tokens.value(at))
             tokens.replace(at, quote_name(self._into))
+        if tokens.word(0) == 'ALTER':
+            self.contents.object_collation = tokens.value(tokens.skip(tokens.find(at, 'COLLATE') + 1, '='))
         return tokens.word(0) == 'ALTER' and self._is_patch
 
     def _read_removal(self, tokens: Tokens) -> Removal:
@@ -158,12 +162,13 @@ class Adapter:
             names.append(tokens.value(tokens.last_part(item.start)))
         return Removal(kind, names, 'IF' in tokens.words[:start])
 
-    def _read_definition(self, definition: Definition) -> Set[int]:
+    def _read_definition(self, definition: Definition) -> None:
         for at in definition.placed_names():
             name = self._place(definition.tokens, at)
             if at == definition.table_at:
                 self.contents.note_used(name)
-        name = self._fold(definition.name) if definition.kind == 'VIEW' else definition.name
+                self.contents.trigger_tables.add(name)
+        name = self._engine.fold(definition.name) if definition.kind == 'VIEW' else definition.name
         if not definition.is_new:
             self.contents.note_used(name)
         self.contents.objects.add(key_of(definition.kind, name))
@@ -173,7 +178,6 @@ class Adapter:
             and definition.declare_data_access()
         ):
             self.contents.note_adaptation('function', definition.name)
-        return set()
 
     def _read_targets(self, tokens: Tokens) -> Set[int]:
         """For an INSERT, returns the places of the values that the server would refuse."""
@@ -196,7 +200,7 @@ class Adapter:
                     self.contents.note_adaptation('generated', table)
         for at in find_sources(tokens):
             if tokens.word(at + 1) != '.' or tokens.value(at) in self.contents.databases:
-                self.contents.note_used(self._fold(tokens.value(tokens.last_part(at))))
+                self.contents.note_used(self._engine.fold(tokens.value(tokens.last_part(at))))
         return places
 
     def _place(self, tokens: Tokens, at: int) -> str:
@@ -204,13 +208,10 @@ class Adapter:
         is_qualified = tokens.word(at + 1) == '.'
         self._note_database(tokens.value(at) if is_qualified else self.contents.current_database)
         if is_qualified:
-            set_qualifier(tokens, at, self._into)
-        return self._fold(tokens.value(tokens.last_part(at)))
+            set_name(tokens, at, self._into)
+        return self._engine.fold(tokens.value(tokens.last_part(at)))
 
     def _note_database(self, name: str) -> None:
         self.contents.note_database(name)
         if name != self._database:
             self.contents.note_adaptation('database', name, self._database)
-
-    def _fold(self, table: str) -> str:
-        return table.lower() if self._engine.lowers_names else table

@@ -37,10 +37,13 @@ class Contents:
         self.server_version: Optional[str] = None
         # The database's default, which only our own dumps record.
         self.collation: Optional[str] = None
+        # What the database's default was when the triggers, routines and events that follow were made.
+        self.object_collation: Optional[str] = None
         # The database that a name without one belongs to.
         self.current_database = target
         self.databases: List[str] = []
         self.tables: Set[str] = set()
+        self.trigger_tables: Set[str] = set()
         self.objects: Set[Key] = set()
         self.statements = 0
         self.sql_bytes = 0

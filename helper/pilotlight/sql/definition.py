@@ -66,6 +66,7 @@ class Definition:
         self.body_at = tokens.last_part(self._name_at) + 1
         self.name = tokens.value(self.body_at - 1)
         self.table_at = tokens.find(self.body_at, 'ON') + 1 if self.kind == 'TRIGGER' else None
+        self.table = tokens.value(tokens.last_part(self.table_at)) if self.table_at else ''
 
     def placed_names(self) -> List[int]:
         """The names whose database decides where the object lands."""
@@ -79,6 +80,10 @@ class Definition:
         """Takes its own name, and then its table's."""
         for at, name in zip(self.placed_names(), names):
             self.tokens.replace(self.tokens.last_part(at), quote_name(name))
+
+    def occasion(self) -> List[str]:
+        """When a trigger fires, such as BEFORE INSERT."""
+        return self.tokens.words[self.body_at:self.body_at + 2]
 
     def mentions(self) -> Set[str]:
         """Every word of the body that could name a table or another object, in lower case."""

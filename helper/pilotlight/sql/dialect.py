@@ -42,6 +42,11 @@ class Dialect(NamedTuple):
             return self.run_pattern(quote, [])
         return self.run_pattern(quote + rb'\\', [rb'\\[\s\S]'])
 
+    def word_pattern(self) -> bytes:
+        if self.is_double_byte:
+            return rb'(?:[\w$]+|[%s][%s])+' % FIRST_AND_SECOND_BYTES[self.charset]
+        return rb'[\w$\x80-\xff]+'
+
     def quoted_patterns(self) -> List[bytes]:
         return [quote + self.inside_pattern(quote) + quote for quote in QUOTES]
 

@@ -14,6 +14,9 @@ class Engine(NamedTuple):
     restricts_functions: bool
     lowers_names: bool
 
+    def fold(self, table: str) -> str:
+        return table.lower() if self.lowers_names else table
+
     def runs_comment(self, is_for_mariadb: bool, version: int) -> bool:
         if is_for_mariadb:
             return self.is_mariadb and version <= self.version

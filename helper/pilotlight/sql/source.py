@@ -25,7 +25,7 @@ DEEPEST_PACKING = 3
 # Less than SQL usually shrinks by, since a guess must not refuse work that would fit.
 LEAST_RATIO = 3
 
-SqlFile = Tuple[str, Iterator[bytes]]
+NamedChunks = Tuple[str, Iterator[bytes]]
 
 
 class Source:
@@ -48,13 +48,13 @@ class Source:
         # The length that ends a gzip file is no guide: it wraps at 4 GB, and is noise in a file that was cut.
         return self.size if self.format in ('sql', 'tar') else self.size * LEAST_RATIO
 
-    def files(self) -> Iterator[SqlFile]:
+    def files(self) -> Iterator[NamedChunks]:
         """Each SQL file's name and bytes. Can be called again, to read from the start."""
         os.lseek(self._file.fileno(), 0, os.SEEK_SET)
         with _reading(), open(self._file.fileno(), 'rb', buffering=0, closefd=False) as file:
             yield from self._unpack('', file, DEEPEST_PACKING)
 
-    def _unpack(self, name: str, packed: Any, depth: int) -> Iterator[SqlFile]:
+    def _unpack(self, name: str, packed: Any, depth: int) -> Iterator[NamedChunks]:
         stream = io.BufferedReader(packed)
         kind = _format_of(stream.peek(512)) if depth else 'sql'
         if kind == 'sql':

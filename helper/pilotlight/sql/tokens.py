@@ -2,9 +2,9 @@
 
 import re
 from functools import lru_cache
-from typing import Callable, Dict, Iterator, List, NamedTuple, Pattern
+from typing import Callable, Dict, Iterator, List, NamedTuple, Pattern, Set
 
-from pilotlight.sql.dialect import FIRST_AND_SECOND_BYTES, QUOTES, Dialect
+from pilotlight.sql.dialect import QUOTES, Dialect
 
 # Whether the server runs a comment such as /*!50003 … */, given (is it /*M!, its version).
 RunsComment = Callable[[bool, int], bool]
@@ -20,12 +20,9 @@ class Token(NamedTuple):
 @lru_cache(maxsize=8)
 def _pattern(dialect: Dialect) -> Pattern[bytes]:
     quoted = b'|'.join(b'(?:%s)+' % pattern for pattern in dialect.quoted_patterns())
-    word = rb'[\w$\x80-\xff]+'
-    if dialect.is_double_byte:
-        word = rb'(?:[\w$]+|[%s][%s])+' % FIRST_AND_SECOND_BYTES[dialect.charset]
     return re.compile(
         rb'(?P<opens>/\*(?P<mariadb>M?)!(?P<version>\d{5,6})?)|(?P<comment>(?:#|--(?=\s|\Z))[^\n]*|/\*.*?\*/)'
-        rb'|(?P<quoted>%s)|%s|\*/(?!\*)|@@|:=|\S' % (quoted, word),
+        rb'|(?P<quoted>%s)|%s|\*/(?!\*)|@@|:=|\S' % (quoted, dialect.word_pattern()),
         re.S,
     )
 
@@ -47,8 +44,10 @@ def scan(text: bytes, dialect: Dialect, runs: RunsComment, start: int = 0) -> It
 
 
 class Tokens:
-    def __init__(self, text: bytes, dialect: Dialect, runs: RunsComment = lambda *_: True) -> None:
-        """Stops after the VALUES of an INSERT: its rows are most of a dump, and must stay as they are."""
+    def __init__(
+        self, text: bytes, dialect: Dialect, runs: RunsComment = lambda *_: True, stops_at_rows: bool = True
+    ) -> None:
+        """The rows after the VALUES of an INSERT are most of a dump, and must stay as they are."""
         self.text = text
         self.dialect = dialect
         self.has_rows = False
@@ -56,7 +55,7 @@ class Tokens:
         self._edits: Dict[int, bytes] = {}
         for token in scan(text, dialect, runs):
             self._tokens.append(token)
-            if token.word == 'VALUES' and self._tokens[0].word in ('INSERT', 'REPLACE'):
+            if stops_at_rows and token.word == 'VALUES' and self._tokens[0].word in ('INSERT', 'REPLACE'):
                 # After UPDATE it is the function of that name.
                 self.has_rows = all(earlier.word != 'UPDATE' for earlier in self._tokens)
                 break
@@ -77,6 +76,9 @@ class Tokens:
         raw = self._raw(at) if self.word(at) else b''
         quote = raw[:1]
         return self.dialect.decode(raw[1:-1].replace(quote * 2, quote) if quote in QUOTES else raw)
+
+    def names_before(self, sign: str) -> Set[str]:
+        return {self.value(at - 1) for at, word in enumerate(self.words) if word == sign}
 
     def skip(self, at: int, *words: str) -> int:
         while self.word(at) in words:

@@ -81,7 +81,7 @@ export const databaseJobs = {
     reachesElsewhere:
       'The statement at line {{line}} uses another database, {{name}}. A file may use only the database that it is imported into.',
     mayReachElsewhere:
-      'The statement at line {{line}} runs dynamic SQL or writes a file, and this MySQL login cannot limit it to one database. Give the panel an administrator’s login for this MySQL server.',
+      'The statement at line {{line}} uses dynamic SQL, a hidden routine or a file, and this MySQL login cannot limit it to one database. Give the panel an administrator’s login for this MySQL server.',
     oldClient:
       'The MySQL 5.5 client would take a backslash in {{name}} for a command. Remove it from the file, or upgrade MySQL.',
     statementFailed: 'The statement at line {{line}} failed: {{reason}}\n{{statement}}',

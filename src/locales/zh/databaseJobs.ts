@@ -71,7 +71,7 @@ export const databaseJobs: Translation<typeof english> = {
     severalDatabases: '此文件包含多个数据库：{{names}}。请单独导出所需的那一个。',
     reachesElsewhere: '第 {{line}} 行的语句用到了另一个数据库 {{name}}。文件只能使用要导入的数据库。',
     mayReachElsewhere:
-      '第 {{line}} 行的语句会执行动态 SQL 或写入文件，而此 MySQL 账号无法将其限制在一个数据库内。请在面板中改用此 MySQL 服务器的管理员账号。',
+      '第 {{line}} 行的语句用到了动态 SQL、无权查看的存储过程或文件，而此 MySQL 账号无法将其限制在一个数据库内。请在面板中改用此 MySQL 服务器的管理员账号。',
     oldClient: 'MySQL 5.5 客户端会把 {{name}} 中的反斜杠当作命令。请从文件中移除它，或升级 MySQL。',
     statementFailed: '第 {{line}} 行的语句失败：{{reason}}\n{{statement}}',
     statementTooLarge:

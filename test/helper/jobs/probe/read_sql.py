@@ -2,8 +2,10 @@
 import hashlib
 import resource
 
+from pilotlight.sql import reader
 from pilotlight.sql.adapter import Adapter
 from pilotlight.sql.engine import Engine
+from pilotlight.sql.outline import Outline
 from pilotlight.sql.source import Source
 
 ENGINE = Engine(50720, False, {'utf8mb4_unicode_520_ci'}, lambda mode: True, True, False)
@@ -21,9 +23,21 @@ def statements(source):
     return (adapted.statement for adapted in Adapter(ENGINE, 'shop', 'scratch').adapt(source))
 
 
+def qualifiers(source):
+    """With every INSERT's rows in pieces, as those of a long one are."""
+    reader.LONGEST_HEAD = 60
+    for adapted in Adapter(ENGINE, 'shop', 'scratch').adapt(source):
+        outline = Outline(adapted.dialect, adapted.statement.text)
+        for piece in adapted.statement.rest or ():
+            outline.add(piece)
+        yield sorted(outline.tokens().names_before('.'))
+
+
 def run(job, params):
     if 'cases' in params:
         sources = (Chunked(bytes.fromhex(case['hex']), case['chunkBytes']) for case in params['cases'])
+        if params.get('outlines'):
+            return [[names for names in qualifiers(source) if names] for source in sources]
         return [[[line, text.hex()] for line, text, _ in statements(source)] for source in sources]
 
     before = resource.getrusage(resource.RUSAGE_SELF).ru_maxrss
