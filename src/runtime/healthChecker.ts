@@ -92,7 +92,7 @@ export function createHealthChecker({ storage, connections, status, sleep }: Che
     await record(
       'services',
       serverId,
-      listApplications(options?.isAwaited ? panel : panel.background),
+      listApplications(options?.isAwaited ? panel : panel.forChecks),
       (found, last) =>
         found.map((service) =>
           withStopMark(
@@ -106,7 +106,7 @@ export function createHealthChecker({ storage, connections, status, sleep }: Che
 
   const checkInventory = sharedRuns(async (serverId) => {
     if (!addressOf(serverId)) return;
-    const reads = readInventory(connections.panelOf(serverId).background);
+    const reads = readInventory(connections.panelOf(serverId).forChecks);
     await Promise.all(inventoryChecks.map((check) => record(check, serverId, reads[check])));
   });
 

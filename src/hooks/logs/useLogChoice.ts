@@ -76,10 +76,10 @@ export function useLogChoice(first: LogSource) {
 
 /** Reads the sites and tasks once the first log is drawn, so that a change of log costs one call. */
 export function useSubjectsAhead(hasLog: boolean) {
-  const fetchAhead = useFetchAhead();
+  const { inBackground } = useFetchAhead();
   const [isDue, setDue] = useState(false);
   if (hasLog && !isDue) setDue(true);
   useEffect(() => {
-    if (isDue) [allSitesQuery, tasksQuery].forEach(fetchAhead.now);
-  }, [isDue, fetchAhead]);
+    if (isDue) [allSitesQuery, tasksQuery].forEach(inBackground);
+  }, [isDue, inBackground]);
 }

@@ -19,9 +19,6 @@ export function useFetchAhead() {
       /** For a screen that the user may open later. */
       inBackground: (query: AnyQuery) => fetch(query, false),
 
-      /** For what this screen's next tap needs, which must not wait behind a server's checks. */
-      now: (query: AnyQuery) => fetch(query, true),
-
       /** Sends a screen's first reads and then opens it, so that it is built while they are on the wire. */
       thenOpen(reads: AnyQuery[], open: () => void) {
         for (const query of reads) fetch(query, true);

@@ -7,11 +7,17 @@ import { isBlocking, type Problem } from './problem';
 const MOST_IN_FLIGHT = 4;
 /** One place always stays free for a screen's own reads. */
 const MOST_LONG = MOST_IN_FLIGHT - 1;
+const MOST_UNAWAITED = MOST_IN_FLIGHT - 1;
 /** After this long without an answer, the phone's address may have changed unnoticed. */
 export const PAUSE_MS = 60_000;
 
+/** `background` reads are for a screen, which may come to wait for them. A `check` can take many seconds. */
+export type UnawaitedLane = 'background' | 'check';
+
+export const isUnawaited = (lane: Admission['lane']) => lane === 'background' || lane === 'check';
+
 export interface Admission {
-  lane?: 'background' | 'long';
+  lane?: UnawaitedLane | 'long';
   isWrite?: boolean;
   /** The status call has the last word on access: a page in place of its answer is the panel's gate. */
   isStatus?: boolean;
@@ -28,7 +34,13 @@ export function createCallGate(initialBlock: Problem | null, onContact: (problem
   const calls = new PQueue({ concurrency: 1 });
   // Places of their own, so that slow reads cannot hold a change up.
   const changeCalls = new PQueue({ concurrency: MOST_IN_FLIGHT });
-  const lanes = { background: new PQueue({ concurrency: 2 }), long: new PQueue({ concurrency: MOST_LONG }) };
+  // Neither of its lanes can fill it, so a read fetched ahead never waits for a check to end.
+  const unawaited = new PQueue({ concurrency: MOST_UNAWAITED });
+  const lanes = {
+    background: new PQueue({ concurrency: MOST_UNAWAITED - 1 }),
+    check: new PQueue({ concurrency: MOST_UNAWAITED - 1 }),
+    long: new PQueue({ concurrency: MOST_LONG }),
+  };
   let block = initialBlock;
   let lastFailure: Problem | null = null;
   let lastAnswerAt = 0;
@@ -64,10 +76,11 @@ export function createCallGate(initialBlock: Problem | null, onContact: (problem
         if (isWrite) beginWrite?.();
         return send();
       };
-      const priority = beginWrite ? 2 : lane === 'background' ? 0 : 1;
+      const priority = beginWrite ? 1 : lane === 'check' ? -2 : lane === 'background' ? -1 : 0;
       const enqueue = () => (beginWrite && !isInDoubt() ? changeCalls : calls).add(start, { priority });
       resize();
-      return lane ? lanes[lane].add(enqueue) : enqueue();
+      if (!lane) return enqueue();
+      return lanes[lane].add(isUnawaited(lane) ? () => unawaited.add(enqueue, { priority }) : enqueue);
     },
 
     /** Call it as a call leaves, and what it returns once that is answered. */

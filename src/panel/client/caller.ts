@@ -1,7 +1,7 @@
 import { isCancel } from 'axios';
 
 import { msg } from '../../locales';
-import type { Admission, CallGate } from './callGate';
+import { isUnawaited, type Admission, type CallGate } from './callGate';
 import { decodeBody, type Decoded } from './decode';
 import { diagnoseFailure, diagnoseMessage, diagnosePage, diagnoseRedirect } from './diagnose';
 import { noAccess, PanelError } from './errors';
@@ -48,7 +48,7 @@ export function createCaller({ gate, sign, sendStatus, isHttps }: CallerParts) {
 
     const problem = diagnoseFailure(error, isHttps);
     // A check can fail on a long list of sites while the panel answers everything else.
-    const isSlowCheck = lane === 'background' && mayHaveArrived.includes(error.failure);
+    const isSlowCheck = isUnawaited(lane) && mayHaveArrived.includes(error.failure);
     const isBusy = lane === 'long' || isSlowCheck || (error.failure === 'timeout' && stallingCalls > 0);
     if (problem && (!isBusy || isBlocking(problem))) gate.failed(problem);
 

@@ -3,8 +3,11 @@ import { z } from 'zod';
 
 import { testCertificate } from '../../../dev/certificates';
 import { nodeTransport } from '../../../dev/transport/nodeTransport';
+import { holdCalls } from '../../../test/support/heldCalls';
 import { clientFor } from '../../../test/support/panel';
 import { standInForTest } from '../../../test/support/standInForTest';
+import { listAllSites } from '../sites/sites';
+import { serverClock } from '../system/clock';
 import { readSnapshot } from '../system/status';
 import { LARGEST_REPLY_BYTES } from './http';
 
@@ -113,13 +116,38 @@ test('a timeout means offline, except behind a read that stalls the panel', asyn
   expect(causes).toEqual(['timeout']);
 });
 
-test('a background read that times out leaves the server online', async () => {
+test.each(['background', 'forChecks'])('a %s read that times out leaves the server online', async (lane) => {
   const standIn = await standInForTest();
   const contacts = [];
   const panel = clientFor(standIn, { onContact: (problem) => contacts.push(problem) });
   standIn.faults.on('GetSystemTotal', 'hang');
-  await expect(readSummary(panel.background, { timeoutMs: 50 })).rejects.toMatchObject({ code: 'no-access' });
+  await expect(readSummary(panel[lane], { timeoutMs: 50 })).rejects.toMatchObject({ code: 'no-access' });
   expect(contacts).toEqual([]);
+});
+
+async function withHeldChecks() {
+  const standIn = await standInForTest();
+  const panel = clientFor(standIn);
+  await readSnapshot(panel);
+  const held = holdCalls(standIn, 'GetSystemTotal');
+  void twelve(() => readSummary(panel.forChecks));
+  await held.arrived;
+  return { panel, sent: () => standIn.calls.filter(({ action }) => action === 'GetSystemTotal').length };
+}
+
+test('reads fetched ahead pass slow checks, also one whose result a check asked for first', async () => {
+  const { panel, sent } = await withHeldChecks();
+  void serverClock(panel.forChecks);
+  await Promise.all([listAllSites(panel.background), serverClock(panel.background)]);
+  expect(sent()).toBe(2);
+});
+
+test('slow checks and slow reads fetched ahead leave a place for a screen’s own read', async () => {
+  const { panel, sent } = await withHeldChecks();
+  void twelve(() => readSummary(panel.background));
+  await expect.poll(sent).toBe(3);
+  await listAllSites(panel);
+  expect(sent()).toBe(3);
 });
 
 test('a late answer to a call sent before the connection was lost does not mean online', async () => {

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { poll } from '../../utils/poll';
 import type { Sleep } from '../../utils/sleep';
-import { createCallGate } from './callGate';
+import { createCallGate, type UnawaitedLane } from './callGate';
 import { createCaller, type Answer, type Call } from './caller';
 import { decodeBody } from './decode';
 import { diagnoseMessage } from './diagnose';
@@ -95,13 +95,16 @@ export function createPanel(settings: PanelSettings): Panel {
     };
   }
 
-  const view = (lane?: 'background', beginWrite?: () => void): Panel => ({
+  const view = (lane?: UnawaitedLane, beginWrite?: () => void): Panel => ({
     baseUrl,
     get edition() {
       return settings.edition();
     },
     get background() {
       return view('background');
+    },
+    get forChecks() {
+      return view('check');
     },
     forChange: (listener) => view(undefined, listener),
     beginWrite: () => beginWrite?.(),
@@ -120,7 +123,8 @@ export function createPanel(settings: PanelSettings): Panel {
     },
 
     remember(load, options) {
-      const loadNow = () => load(view(lane));
+      // A screen may come to share the result, so it is never read among the checks.
+      const loadNow = () => load(view(lane && 'background'));
       return options?.acceptsOld
         ? memory.latest(load, loadNow, () => load(view('background')))
         : memory.recent(load, loadNow);

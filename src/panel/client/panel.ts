@@ -43,8 +43,10 @@ interface DownloadOptions extends TransferOptions {
 export interface Panel {
   readonly baseUrl: string;
   readonly edition: Edition;
-  /** The same panel, for reads that no one is waiting for. */
+  /** The same panel, for reads that no one is waiting for yet. */
   readonly background: Panel;
+  /** The same panel, for the checks behind alerts. They hold up no other read. */
+  readonly forChecks: Panel;
   /** The same panel for one change: its calls wait behind no read, and `beginWrite` hears of each write. */
   forChange(beginWrite: () => void): Panel;
   /** Call it just before a write leaves by a socket. It throws if the change has been cancelled. */
