@@ -24,6 +24,8 @@ const layouts = {
   chinese: { captureLanguage: 'zh-CN' },
 };
 
+const bench = { testMatch: '*.bench.ts', timeout: 600_000 };
+
 export default defineConfig({
   outputDir: 'build/test-results',
   fullyParallel: true,
@@ -45,7 +47,9 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'test/flows', testMatch: '*.spec.ts' },
-    { name: 'bench', testDir: 'test/bench', testMatch: '*.bench.ts', timeout: 600_000, workers: 1 },
+    // These mostly wait on the emulated link, so two cores keep one from slowing another.
+    { ...bench, name: 'bench', testDir: 'test/bench', testIgnore: 'helper/*', workers: '50%' },
+    { ...bench, name: 'bench-helper', testDir: 'test/bench/helper', workers: 1, dependencies: ['bench'] },
     ...Object.entries(layouts).map(([name, use]) => ({
       name,
       testDir: 'test/scenes',

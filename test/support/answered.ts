@@ -7,5 +7,5 @@ export async function andAwaitRead(standIn: StandIn, wanted: string, step: () =>
   await step();
   const isAnswered = ({ action, params, replyBytes }) =>
     [action, params.path].includes(wanted) && replyBytes > 0;
-  await expect.poll(() => standIn.calls.slice(before).some(isAnswered)).toBe(true);
+  await expect.poll(() => standIn.calls.slice(before).some(isAnswered), { intervals: [50] }).toBe(true);
 }

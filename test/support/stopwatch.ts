@@ -1,17 +1,21 @@
 import { expect, type Page } from '@playwright/test';
 
-/** What shows that the data is drawn: a part of a text, or `count` visible matches of text, selector or both. */
-export type Until = string | { text?: string; selector?: string; count?: number };
+/**
+ * What shows that the data is drawn: a part of a text, or `count` visible matches of text, selector or both.
+ * A `download` ends when the browser is handed the file.
+ */
+export type Until = string | { text?: string; selector?: string; count?: number; download?: true };
 
 const GIVE_UP_MS = 60_000;
 
 /** Runs in every frame, and reports the finger lifting and the end of the first frame that shows the data. */
-function watch({ text = '', selector = '', count = 1, binding }) {
+function watch({ text = '', selector = '', count = 1, download = false, binding }) {
   const report = (moment: string, at: number) => window[binding](moment, performance.timeOrigin + at);
   addEventListener('pointerup', ({ timeStamp }) => report('tapped', timeStamp), {
     capture: true,
     once: true,
   });
+  if (download) return;
 
   function* candidates() {
     if (selector) return yield* document.querySelectorAll(selector);
@@ -47,6 +51,7 @@ export async function timeInPage(page: Page, until: Until, tap?: () => Promise<u
   const moments: Record<string, number> = {};
   await page.exposeFunction(binding, (moment, at) => (moments[moment] ??= at));
   const watching = await page.addInitScript(watch, watched);
+  if (watched.download) page.once('download', () => (moments.drawn = Date.now()));
 
   if (tap) {
     await Promise.all(page.frames().map((frame) => frame.evaluate(watch, watched)));
@@ -56,7 +61,9 @@ export async function timeInPage(page: Page, until: Until, tap?: () => Promise<u
     moments.tapped = await page.evaluate(() => performance.timeOrigin);
   }
   const message = `${JSON.stringify(until)} is drawn`;
-  await expect.poll(() => moments.drawn && moments.tapped, { message, timeout: GIVE_UP_MS }).toBeTruthy();
+  await expect
+    .poll(() => moments.drawn && moments.tapped, { message, timeout: GIVE_UP_MS, intervals: [20] })
+    .toBeTruthy();
   await watching.dispose();
   expect(moments.drawn, `${message} only after the tap`).toBeGreaterThan(moments.tapped);
   return { from: moments.tapped, to: moments.drawn };
