@@ -1,3 +1,4 @@
+import { FixedOffsetZone } from 'luxon';
 import { describe, expect, test } from 'vitest';
 
 import { addDatabase } from '../../dev/panel/databases/state';
@@ -42,7 +43,10 @@ describe.each(fullEditionNames)('%s', (edition) => {
     ['backup.list|backup-list.ok', false],
     ['backup.list-file-gone|backup-list.file-gone', true],
   ])('tells whether a file is missing in %s', async (names, isMissing) => {
-    const panel = { ...replaying([recorded(names)]).panel, remember: async () => createClock('utc') };
+    const panel = {
+      ...replaying([recorded(names)]).panel,
+      remember: async () => createClock(FixedOffsetZone.utcInstance),
+    };
     const [row] = await listBackupRows(panel, 'database', 1);
     expect(row).toMatchObject({
       isMissing,

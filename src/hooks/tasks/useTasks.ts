@@ -2,12 +2,12 @@ import { queryKeys } from '../../state/queryKeys';
 import { tasksQuery } from '../../state/tasks/queries';
 import { usePanelQuery } from '../panel/usePanelQuery';
 import { useRefresh } from '../panel/useRefresh';
-import { clockQuery } from '../panel/useServerClock';
+import { useClockQuery } from '../panel/useServerClock';
 
 /** The tasks, once the zone is known in which their times are shown. */
 export function useTasks() {
   const { data, error, isPaused, dataUpdatedAt } = usePanelQuery(tasksQuery);
-  const clock = usePanelQuery(clockQuery, { structuralSharing: false });
+  const clock = useClockQuery();
   const zone = clock.data?.zone;
   return {
     data: data && zone && { tasks: data, zone },

@@ -5,7 +5,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { clientFor } from '../../../test/support/panel';
 import { standInForTest } from '../../../test/support/standInForTest';
 import { sleep } from '../../utils/sleep';
-import { createClock, serverClock } from './clock';
+import { CachedZone, createClock, serverClock } from './clock';
 
 const zones = fc.constantFrom('Europe/Berlin', 'Asia/Shanghai', 'America/New_York', 'Asia/Kolkata');
 const minutes = fc.integer({ min: Date.UTC(2024, 0) / 60_000, max: Date.UTC(2030, 0) / 60_000 });
@@ -13,7 +13,7 @@ const minutes = fc.integer({ min: Date.UTC(2024, 0) / 60_000, max: Date.UTC(2030
 test("a time is read back as the server's clock showed it, with or without its year", () => {
   fc.assert(
     fc.property(zones, minutes, fc.integer({ min: -31, max: 31 }), (zone, minute, daysAway) => {
-      const clock = createClock(IANAZone.create(zone));
+      const clock = createClock(new CachedZone(zone));
       const time = DateTime.fromMillis(minute * 60_000, { zone });
       fc.pre(time.getPossibleOffsets().length === 1);
       expect(clock.parse(time.toFormat('yyyy-MM-dd HH:mm:ss'))).toBe(time.toMillis());
@@ -61,11 +61,18 @@ describe('a clock that was read long ago', () => {
 
 test('every hour of a year is read in its own offset', () => {
   const zone = IANAZone.create('Europe/Berlin');
-  const clock = createClock(zone);
+  const clock = createClock(new CachedZone(zone.name));
   const start = DateTime.fromISO('2026-01-01T00:10', { zone });
   const texts = Array.from({ length: 365 * 24 }, (_, hours) =>
     start.plus({ hours }).toFormat('yyyy-MM-dd HH:mm:ss'),
   );
   const reread = (text) => DateTime.fromMillis(clock.parse(text), { zone }).toFormat('yyyy-MM-dd HH:mm:ss');
   expect(texts.filter((text) => reread(text) !== text)).toEqual([]);
+});
+
+test('a cached zone changes its offset at the very moment that the clocks change', () => {
+  const zone = new CachedZone('Europe/Berlin');
+  const change = Date.UTC(2027, 2, 28, 1);
+  const around = [-30 * 86_400_000, -1, 0, 30 * 86_400_000];
+  expect(around.map((ms) => zone.offset(change + ms))).toEqual([60, 60, 120, 120]);
 });

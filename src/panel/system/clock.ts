@@ -1,6 +1,6 @@
 import { DateTime, FixedOffsetZone, IANAZone, type Zone } from 'luxon';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/durations';
+import { DAY_MS, MINUTE_MS } from '../../utils/durations';
 import { nullIfAbsent, PanelError } from '../client/errors';
 import type { Panel } from '../client/panel';
 import { knownSetup } from './setup';
@@ -19,23 +19,28 @@ export interface ServerClock {
   parseYearless(text: string, near: number): number | null;
 }
 
-export function createClock(zone: Zone, aheadMs = 0): ServerClock {
-  // Looking a named zone up is slow, and a month's chart or a year's backups ask hundreds of times.
-  const offsets = new Map<number, number>();
+/** Every time that a row shows asks for its offset, which a named zone works out anew through Intl. */
+export class CachedZone extends IANAZone {
+  private readonly weekly = new Map<number, number>();
 
-  function offsetAtStartOf(spanMs: number, wallMs: number) {
-    const start = Math.floor(wallMs / spanMs) * spanMs;
-    const offset =
-      offsets.get(start) ??
-      DateTime.fromMillis(start, { zone: 'utc' }).setZone(zone, { keepLocalTime: true }).offset;
-    offsets.set(start, offset);
+  private offsetAtStartOf(week: number) {
+    const offset = this.weekly.get(week) ?? super.offset(week * WEEK_MS);
+    this.weekly.set(week, offset);
     return offset;
   }
 
+  override offset(ms: number) {
+    const week = Math.floor(ms / WEEK_MS);
+    const offset = this.offsetAtStartOf(week);
+    return offset === this.offsetAtStartOf(week + 1) ? offset : super.offset(ms);
+  }
+}
+
+export function createClock(zone: Zone, aheadMs = 0): ServerClock {
   function fromWallTime(wallMs: number) {
-    const weekly = offsetAtStartOf(WEEK_MS, wallMs);
-    const isSteady = weekly === offsetAtStartOf(WEEK_MS, wallMs + WEEK_MS);
-    return wallMs - (isSteady ? weekly : offsetAtStartOf(HOUR_MS, wallMs)) * MINUTE_MS;
+    const before = zone.offset(wallMs - DAY_MS);
+    if (before === zone.offset(wallMs + DAY_MS)) return wallMs - before * MINUTE_MS;
+    return DateTime.fromMillis(wallMs, { zone: 'utc' }).setZone(zone, { keepLocalTime: true }).toMillis();
   }
 
   const numbersIn = (pattern: RegExp, text: string) => pattern.exec(text)?.slice(1).map(Number);
@@ -70,7 +75,7 @@ async function readClock(panel: Panel) {
   if (!now.isValid) throw new PanelError('bad-reply');
 
   // A name knows about summer time, but the file can be left over from an earlier setting.
-  const named = IANAZone.create(zoneName?.trim() ?? '');
+  const named = new CachedZone(zoneName?.trim() ?? '');
   const nameHolds = named.isValid && named.offset(now.toMillis()) === now.offset;
   // In whole minutes, so that a slow reply is not taken for a slow clock.
   const aheadMs = Math.round((now.toMillis() - readAt) / MINUTE_MS) * MINUTE_MS;
