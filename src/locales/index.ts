@@ -41,11 +41,16 @@ const translated = (values: Values = {}) =>
 
 const isMessage = (value: unknown): value is Message => typeof value === 'object' && value !== null;
 
+/** A list asks for the same few labels in every row, and each look-up is slow. */
+const plainTexts = new Map<TextKey, string>();
+i18n.on('languageChanged', () => plainTexts.clear());
+
 let recorded: Message[] | undefined;
 
 /** Components get this from `useText`, so as to follow a change of language. */
 export function t(key: TextKey, values?: Values): string {
-  const text = i18n.t(key, values && translated(values));
+  const text = values ? i18n.t(key, translated(values)) : (plainTexts.get(key) ?? i18n.t(key));
+  if (!values) plainTexts.set(key, text);
   recorded?.push({ key, values, text });
   return text;
 }
