@@ -26,7 +26,7 @@ type SystemRoutes = {
   ApplicationLog: { id: string; name: string };
   DiskUsage: { disk: string } | undefined;
   DiskReview: { disk: string; place: 'logs' | 'backups' };
-  /** Reads a site that is known only by name, and gives way to the `next` screen. */
+  /** Reads a site that is known only by name, and then shows the `next` screen. */
   SiteLookup: { id: number; name: string; next: 'SiteDetail' | 'SiteBackups' };
   Processes: { sortBy: 'cpuPct' | 'memoryPct' } | undefined;
 };

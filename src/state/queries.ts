@@ -8,6 +8,8 @@ export interface PanelQuery<Data> {
   key: QueryKey;
   /** Using `context.signal` makes the call stop when its screen is left: worth it for large replies only. */
   read: (panel: Panel, context: { signal: AbortSignal }) => Promise<Data>;
+  /** How long its data outlasts its screen, where that is shorter than usual. */
+  gcTime?: number;
 }
 
 export interface PagedQuery<Row> {
@@ -20,7 +22,11 @@ export interface PagedQuery<Row> {
 export type AnyQuery = PanelQuery<unknown> | PagedQuery<unknown>;
 
 export const singleRead = <Data>(serverId: string, getPanel: () => Panel, query: PanelQuery<Data>) =>
-  queryOptions({ queryKey: [serverId, ...query.key], queryFn: (context) => query.read(getPanel(), context) });
+  queryOptions({
+    queryKey: [serverId, ...query.key],
+    queryFn: (context) => query.read(getPanel(), context),
+    ...(query.gcTime !== undefined && { gcTime: query.gcTime }),
+  });
 
 export const pagedRead = <Row>(serverId: string, getPanel: () => Panel, query: PagedQuery<Row>) =>
   infiniteQueryOptions({

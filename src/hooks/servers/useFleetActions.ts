@@ -18,12 +18,6 @@ export function useFleetActions() {
         .then(() => health.checkAll(serverId))
         .catch(() => undefined),
 
-    /** The call leaves first, so that the dashboard is built while it is on the wire. */
-    refreshThenOpen(serverId: string, open: () => void) {
-      status.refresh(serverId, 'automatic').catch(() => undefined);
-      setTimeout(open);
-    },
-
     async tryAgain({ id, name }: Server) {
       if (!(await mayCallAgain(questions, connections.statusOf(id).refusals, name))) return;
       await status.refresh(id, 'insisted').catch(() => undefined);

@@ -8,12 +8,14 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Meter } from '../../components/Meter';
 import { Text } from '../../components/Text';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
+import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
 import { useText } from '../../locales/useText';
 import type { Place, Scan } from '../../panel/disks/scan';
 import type { DiskSummary } from '../../panel/disks/summary';
 import type { Disk } from '../../panel/system/status';
 import { usageLevelOf } from '../../panel/system/usage';
 import { binEmptying } from '../../state/files/recycleBin';
+import { backupRowsQuery } from '../../state/disks/queries';
 import { layout } from '../../styles/layout';
 import { space, TOUCH_TARGET } from '../../styles/tokens';
 import { formatBytes, formatPercent } from '../../utils/sizes';
@@ -83,8 +85,13 @@ interface Props {
 export function DiskCard({ disk, summary, places }: Props) {
   const t = useText();
   const navigation = useServerNavigation();
+  const { thenOpen } = useFetchAhead();
   const { usedBytes, totalBytes, usedPct, inodesUsedPct = 0 } = disk;
   const inodeLevel = usageLevelOf(inodesUsedPct);
+  const review = (place: Place) =>
+    thenOpen(place === 'backups' ? [backupRowsQuery] : [], () =>
+      navigation.navigate('DiskReview', { disk: disk.path, place }),
+    );
 
   return (
     <Card flush style={layout.aboveContent}>
@@ -117,7 +124,7 @@ export function DiskCard({ disk, summary, places }: Props) {
               bytes={places[place].bytes}
               action={{
                 label: t('alerts.review'),
-                onPress: () => navigation.navigate('DiskReview', { disk: disk.path, place }),
+                onPress: () => review(place),
               }}
             />
           ),

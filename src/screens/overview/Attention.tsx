@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useToggle } from '../../components/useToggle';
+import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
 import { useServer } from '../../hooks/panel/useServer';
 import { useAlertActions, useAlerts, useRecheckAfterChanges } from '../../hooks/servers/useAlerts';
 import { useReach } from '../../hooks/servers/useServers';
@@ -15,6 +16,7 @@ import { useText } from '../../locales/useText';
 import { keyOf, type Alert } from '../../state/alerts/alert';
 import { space } from '../../styles/tokens';
 import { AlertRow } from '../alerts/AlertRow';
+import { firstReadsOf } from '../alerts/destinations';
 import { useServerNavigation, type Destination } from '../routes';
 
 /** More would push the gauges off the screen. */
@@ -41,6 +43,7 @@ export function Attention() {
   const t = useText();
   const { id } = useServer();
   const navigation = useServerNavigation();
+  const { thenOpen } = useFetchAhead();
   const reach = useReach(id);
   const { active, dismissed, isChecked } = useAlerts(id);
   const actions = useAlertActions(id);
@@ -50,8 +53,8 @@ export function Attention() {
 
   if (active.length === 0 && (reach === 'offline' || reach === 'auth_error')) return null;
   const shown = showsAll.isOn ? active : active.slice(0, SHOWN_AT_FIRST);
-  const open = ({ screen, params }: Destination) =>
-    navigation.dispatch(CommonActions.navigate(screen, params));
+  const open = (to: Destination) =>
+    thenOpen(firstReadsOf(to), () => navigation.dispatch(CommonActions.navigate(to.screen, to.params)));
 
   const rowsWith = (action: 'dismiss' | 'restore', alerts: Alert[]) =>
     alerts.map((alert) => (

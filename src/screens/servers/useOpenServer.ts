@@ -1,6 +1,8 @@
 import { CommonActions } from '@react-navigation/native';
 
-import { useFleetActions } from '../../hooks/servers/useFleetActions';
+import { useRuntime } from '../../hooks/app/useRuntime';
+import { createFetchAhead } from '../../state/fetchAhead';
+import { firstReadsOf } from '../alerts/destinations';
 import { useFleetNavigation, type Destination } from '../routes';
 
 function tabOf({ screen }: Destination) {
@@ -16,11 +18,13 @@ export const dashboardParams = (serverId: string, to?: Destination) => ({
 /** Opens a server from the list: on Overview, or on a screen that has its tab's first screen behind it. */
 export function useOpenServer() {
   const navigation = useFleetNavigation();
-  const { refreshThenOpen } = useFleetActions();
+  const runtime = useRuntime();
 
   return (serverId: string, to?: Destination) => {
-    refreshThenOpen(serverId, () =>
+    createFetchAhead(runtime, serverId).thenOpen(to ? firstReadsOf(to) : [], () =>
       navigation.dispatch(CommonActions.navigate('Dashboard', dashboardParams(serverId, to))),
     );
+    // After the screen's own reads, since after a pause the first call goes alone.
+    runtime.status.refresh(serverId, 'automatic').catch(() => undefined);
   };
 }

@@ -1,5 +1,5 @@
 import type { Zone } from 'luxon';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OverflowMenu } from '../../components/OverflowMenu';
@@ -7,9 +7,11 @@ import { EnabledBadge } from '../../components/EnabledBadge';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Warning } from '../../components/Warning';
+import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
 import { useText } from '../../locales/useText';
 import type { Task } from '../../panel/tasks/list';
 import { nextRun } from '../../panel/tasks/nextRuns';
+import { storedTaskQuery } from '../../state/tasks/queries';
 import { space } from '../../styles/tokens';
 import { formatWhen } from '../../utils/times';
 import { useServerNavigation } from '../routes';
@@ -17,10 +19,11 @@ import { LastOutcome } from './LastOutcome';
 import { taskAppearance } from './taskAppearance';
 import { useTaskActions } from './useTaskActions';
 
-export function TaskRow({ task, zone, now }: { task: Task; zone: Zone; now: number }) {
+export const TaskRow = memo(function TaskRow({ task, zone, now }: { task: Task; zone: Zone; now: number }) {
   const { id, name, enabled, schedule, lastRunAt } = task;
   const t = useText();
   const navigation = useServerNavigation();
+  const { thenOpen } = useFetchAhead();
   const { isChanging, run, toggle, viewLog, edit, remove } = useTaskActions(task);
   const appearance = taskAppearance(task);
   const nextRunAt = useMemo(
@@ -57,10 +60,10 @@ export function TaskRow({ task, zone, now }: { task: Task; zone: Zone; now: numb
         </>
       }
       titleBadge={<EnabledBadge isEnabled={enabled} isChanging={isChanging} />}
-      onPress={() => navigation.navigate('TaskDetail', { taskId: id })}
+      onPress={() => thenOpen([storedTaskQuery(id)], () => navigation.navigate('TaskDetail', { taskId: id }))}
       controls={<OverflowMenu name={name} actions={[run, toggle, viewLog, edit, remove]} />}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ runs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md } });

@@ -32,7 +32,7 @@ function factsOf(task: StoredTask) {
 /** What a task does: its script, its URL, or what it backs up. */
 export function TaskWork({ taskId }: { taskId: number }) {
   const t = useText();
-  const { data: task, error, isPaused, refetch } = usePanelQuery(storedTaskQuery(taskId), { gcTime: 0 });
+  const { data: task, error, isPaused, refetch } = usePanelQuery(storedTaskQuery(taskId));
 
   if (task) {
     const facts = factsOf(task).map((fact) => <Fact key={fact.label} {...fact} />);

@@ -9,10 +9,11 @@ import { queryKeys } from '../queryKeys';
 
 export const tasksQuery = { key: [...queryKeys.tasks, 'list'], read: listTasks };
 
-/** A script or a URL can hold a secret, so read it with `gcTime: 0`. */
+/** A script or a URL can hold a secret, so it goes with its screen. */
 export const storedTaskQuery = (id: number) => ({
   key: [...queryKeys.tasks, 'stored', id],
   read: (panel: Panel) => readTask(panel, id),
+  gcTime: 0,
 });
 
 /** A task's last run is its log's modified time, so a new run has a new key. */
