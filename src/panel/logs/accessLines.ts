@@ -1,5 +1,5 @@
 import type { ServerClock } from '../system/clock';
-import { clientInLine, clientOf, parseLead, sampleLine, type Client } from './clients';
+import { clientInLine, clientOf, parseLead, sampleLine, type Client, type Lead } from './clients';
 import type { ParsedEntry } from './entry';
 import { linesOf, monthNumber, withoutByteEscapes } from './lines';
 
@@ -39,10 +39,12 @@ function splitLine(text: string) {
   const rest = time && AFTER_TIME.exec(text.slice(time.index + time[0].length));
   if (!rest) return null;
   const [, between = '', line = '', status = '', end = ''] = rest;
-  // The size, the referrer and the browser come first. The last two are the visitor's own words.
-  const trailing = [...end.matchAll(FIELD)].slice(3).map(([field, quoted]) => quoted ?? field);
-  return { lead: parseLead(text.slice(0, time.index) + between), time: time[0], line, status, trailing };
+  return { lead: text.slice(0, time.index) + between, time: time[0], line, status, end };
 }
+
+/** The size, the referrer and the browser come first. The last two are the visitor's own words. */
+const addedFields = (end: string) =>
+  [...end.matchAll(FIELD)].slice(3).map(([field, quoted]) => quoted ?? field);
 
 /** The names that nginx's variables and common log shippers give each fact, without punctuation. */
 const jsonNames = {
@@ -82,14 +84,22 @@ function parseJsonLine(text: string, clock: ServerClock) {
 
 /** A line in an unknown format stays as it is, and has no `request`. `format` is the web server's own. */
 export function parseAccessLog(log: string, clock: ServerClock, format = ''): ParsedEntry[] {
-  const sample = splitLine(sampleLine(format))?.lead;
+  // A log's lines start in few ways, and finding the addresses in one is slow.
+  const leads = new Map<string, Lead>();
+  function leadOf(text: string) {
+    const lead = leads.get(text) ?? parseLead(text);
+    leads.set(text, lead);
+    return lead;
+  }
+  const sampled = splitLine(sampleLine(format));
+  const sample = sampled ? parseLead(sampled.lead) : undefined;
 
   return linesOf(log).map((text) => {
     const unread = { time: null, text, summary: text };
     if (text.startsWith('{')) return parseJsonLine(text, clock) ?? unread;
     const parts = splitLine(text);
     if (!parts) return unread;
-    const client = clientInLine(parts.lead, parts.trailing, sample);
+    const client = clientInLine(leadOf(parts.lead), addedFields(parts.end), sample);
     return entryOf(text, parseTime(parts.time, clock), parts.line, parts.status, client);
   });
 }
