@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import { usePalette } from '../styles/theme';
 import type { Tone } from '../styles/tokens';
@@ -12,9 +13,9 @@ interface Props {
   tone?: IconTone;
 }
 
-export function Icon({ name, size = 24, tone = 'icon' }: Props) {
+export const Icon = memo(function Icon({ name, size = 24, tone = 'icon' }: Props) {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
-}
+});
 
 /** Paper's own icons are unnamed images to a screen reader; these are hidden from it. */
 export const paperSettings = {

@@ -8,6 +8,7 @@ import { useText } from '../locales/useText';
 import { layout } from '../styles/layout';
 import { usePalette } from '../styles/theme';
 import { space } from '../styles/tokens';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { useOverlayTapGuard } from './DoubleTapGuard';
 import { Portal } from './Portal';
 import { ToastSlot } from './screen/ToastSlot';
@@ -43,20 +44,23 @@ export function ModalSheet({ label, onDismiss, children, widest, margin, height 
         style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
       >
         <View role="dialog" aria-label={label} style={layout.fill}>
-          <Modal
-            visible
-            theme={clearBackdrop}
-            onDismiss={onDismiss}
-            overlayAccessibilityLabel={t('common.closeDialog')}
-            style={styles.room}
-            contentContainerStyle={[
-              styles.sheet,
-              { width, backgroundColor },
-              height !== undefined && { height },
-            ]}
-          >
-            {children}
-          </Modal>
+          {/* The dialog's reads leave first, and it is built while they are on the wire. */}
+          <AfterFirstFrame>
+            <Modal
+              visible
+              theme={clearBackdrop}
+              onDismiss={onDismiss}
+              overlayAccessibilityLabel={t('common.closeDialog')}
+              style={styles.room}
+              contentContainerStyle={[
+                styles.sheet,
+                { width, backgroundColor },
+                height !== undefined && { height },
+              ]}
+            >
+              {children}
+            </Modal>
+          </AfterFirstFrame>
         </View>
         <View style={{ paddingBottom: bottom }}>
           <ToastSlot inDialog />

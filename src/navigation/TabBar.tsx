@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Icon } from '../components/Icon';
+import { Icon, type IconName } from '../components/Icon';
 import { useIsLow } from '../components/screen/useIsLow';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -12,6 +13,33 @@ import { usePalette } from '../styles/theme';
 import { radius, space } from '../styles/tokens';
 import { frontScreenOfTabs } from './navigationState';
 import { tabs, withoutTabs } from './tabs';
+
+interface FaceProps {
+  icon: IconName;
+  label: string;
+  isCurrent: boolean;
+}
+
+/** The bar redraws whenever any screen opens or closes. */
+const TabFace = memo(function TabFace({ icon, label, isCurrent }: FaceProps) {
+  const palette = usePalette();
+  return (
+    <>
+      {' '}
+      <View style={[styles.pill, { backgroundColor: `${palette.fill}${isCurrent ? '26' : '00'}` }]}>
+        <Icon name={icon} tone={isCurrent ? 'icon' : 'muted'} />
+      </View>
+      <Text
+        variant="caption"
+        strong={isCurrent}
+        tone={isCurrent ? 'accent' : 'muted'}
+        maxFontSizeMultiplier={1.2}
+      >
+        {label}
+      </Text>
+    </>
+  );
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useText();
@@ -48,17 +76,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             onPress={open}
             style={[styles.tab, isLow && styles.lowTab]}
           >
-            <View style={[styles.pill, { backgroundColor: `${palette.fill}${isCurrent ? '26' : '00'}` }]}>
-              <Icon name={icon} tone={isCurrent ? 'icon' : 'muted'} />
-            </View>
-            <Text
-              variant="caption"
-              strong={isCurrent}
-              tone={isCurrent ? 'accent' : 'muted'}
-              maxFontSizeMultiplier={1.2}
-            >
-              {t(label)}
-            </Text>
+            <TabFace icon={icon} label={t(label)} isCurrent={isCurrent} />
           </Touchable>
         );
       })}

@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 
 import { DialogHost } from '../components/DialogHost';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { InFrontProvider } from '../components/screen/InFront';
 import { layout } from '../styles/layout';
 
 export const screenLayout = ({ children }: { children: ReactElement }) => (
   <ErrorBoundary>
-    <DialogHost>{children}</DialogHost>
+    <InFrontProvider>
+      <DialogHost>{children}</DialogHost>
+    </InFrontProvider>
   </ErrorBoundary>
 );
 

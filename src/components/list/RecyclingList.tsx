@@ -1,8 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { createContext, useContext, useLayoutEffect, useRef, type Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { layout } from '../../styles/layout';
+import { useNextFrame } from '../useNextFrame';
+
+/** FlashList's own defaults. */
+const DRAW_DISTANCE = Platform.select({ web: 500, default: 250 });
 
 const RowCount = createContext({ current: 0 });
 
@@ -13,6 +17,7 @@ function Cell({ index, onLayout, ...view }: ViewProps & { index: number }) {
 }
 
 export function RecyclingList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+  const hasDrawnRows = useNextFrame(Boolean(props.data?.length));
   const rowCount = useRef(0);
   useLayoutEffect(() => {
     rowCount.current = props.data?.length ?? 0;
@@ -22,6 +27,8 @@ export function RecyclingList<Item>(props: FlashListProps<Item> & { ref?: Ref<Fl
     <RowCount value={rowCount}>
       <FlashList
         CellRendererComponent={Cell}
+        // The rows in sight are drawn first.
+        drawDistance={hasDrawnRows ? DRAW_DISTANCE : 0}
         // Otherwise a new first row is added above the top of the screen, out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -11,6 +11,7 @@ import { useScreenTapGuard } from '../DoubleTapGuard';
 import { useFrame } from './frame';
 import { Header, type HeaderProps } from './Header';
 import { ToastSlot } from './ToastSlot';
+import { WIDEST_COLUMN } from './useScreenWidth';
 
 interface Props extends HeaderProps {
   children: ReactNode;
@@ -64,6 +65,6 @@ export function Screen({ children, fab, footer, wide, ...header }: Props) {
 }
 
 const styles = StyleSheet.create({
-  column: { ...layout.readable, maxWidth: 960 },
+  column: { ...layout.readable, maxWidth: WIDEST_COLUMN },
   fab: { position: 'absolute', right: space.lg, bottom: space.lg, pointerEvents: 'box-none' },
 });

@@ -1,6 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+
+import { useIsInFront } from './InFront';
 
 /** Takes over Android's Back from whatever took it before; null hands it back. */
 export function useBackOverride(onBack: (() => void) | null) {
@@ -19,4 +20,4 @@ export function useBackOverride(onBack: (() => void) | null) {
 
 /** The same, while this screen is in front. */
 export const useHardwareBack = (onBack: (() => void) | null) =>
-  useBackOverride(useIsFocused() ? onBack : null);
+  useBackOverride(useIsInFront() ? onBack : null);

@@ -8,3 +8,8 @@ export function useScreenWidth() {
   const { left, right } = useSafeAreaInsets();
   return useWindowDimensions().width - left - right - (useIsWide() ? DRAWER_WIDTH : 0);
 }
+
+export const WIDEST_COLUMN = 960;
+
+/** The same, for a `Screen` that is not `wide`. */
+export const useColumnWidth = () => Math.min(useScreenWidth(), WIDEST_COLUMN);

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { useIsInFront } from '../../components/screen/InFront';
 import { useNow } from '../../components/useNow';
 import { queryKeys } from '../../state/queryKeys';
 import { activityRecords, canUndo, newestFirst, type ActivityEntry } from '../../storage/activity';
@@ -37,7 +37,7 @@ export function useUndo(entry: ActivityEntry) {
   useQuery({
     queryKey: [entry.serverId, ...queryKeys.undo, entry.id],
     queryFn: () => changes.checkUndo(entry),
-    subscribed: useIsFocused(),
+    subscribed: useIsInFront(),
     enabled,
   });
   return enabled ? () => void changes.undo(entry.id, { asks: true }) : undefined;

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { Listing } from '../../components/list/List';
+import { useIsInFront } from '../../components/screen/InFront';
 import { pagedRead, type PagedQuery } from '../../state/queries';
 import { usePanelGetter, useServer } from './useServer';
 
@@ -22,7 +22,7 @@ export function usePanelPages<Row extends { id: number | string }>(
   const read = pagedRead(useServer().id, usePanelGetter(), query);
   const result = useInfiniteQuery({
     ...read,
-    subscribed: useIsFocused(),
+    subscribed: useIsInFront(),
     placeholderData: keepPreviousData,
     ...options,
   });

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
+import { useIsInFront } from '../../components/screen/InFront';
 import { singleRead, type PanelQuery } from '../../state/queries';
 import { usePanelGetter, useServer } from './useServer';
 
@@ -20,5 +20,5 @@ type Options<Data> = Pick<
 /** Reads from this screen's server: again whenever the screen comes to the front, and never while hidden. */
 export function usePanelQuery<Data>(query: PanelQuery<Data>, options?: Options<Data>) {
   const read = singleRead(useServer().id, usePanelGetter(), query);
-  return useQuery({ ...read, subscribed: useIsFocused(), ...options });
+  return useQuery({ ...read, subscribed: useIsInFront(), ...options });
 }

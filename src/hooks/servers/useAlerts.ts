@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { useIsInFront } from '../../components/screen/InFront';
 import type { Alert } from '../../state/alerts/alert';
 import { hasAllResults, noAlertsYet, type FleetAlerts } from '../../state/alerts/fleetAlerts';
 import { readingRecords } from '../../storage/readings';
@@ -27,7 +27,7 @@ export const useAlerts = (serverId: string) =>
 export function useRecheckAfterChanges(serverId: string) {
   const { health } = useRuntime();
   const isOutdated = useStored(readingRecords.backups, (servers) => servers[serverId]?.dueAt === 0);
-  const isDue = useIsFocused() && isOutdated;
+  const isDue = useIsInFront() && isOutdated;
   useEffect(() => {
     if (isDue) void health.checkInventory(serverId);
   }, [isDue, health, serverId]);

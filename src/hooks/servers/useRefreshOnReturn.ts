@@ -1,13 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
+import { useIsInFront } from '../../components/screen/InFront';
 import { useIsForeground } from '../app/useLink';
 import { useRuntime } from '../app/useRuntime';
 
 /** Refreshes every server when this screen comes back into sight. Launch has a refresh of its own. */
 export function useRefreshOnReturn() {
   const { status } = useRuntime();
-  const isFocused = useIsFocused();
+  const isFocused = useIsInFront();
   const isInSight = useIsForeground() && isFocused;
   const wasInSight = useRef(isInSight);
 

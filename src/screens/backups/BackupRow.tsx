@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { Warning } from '../../components/Warning';
 import { useServices } from '../../hooks/app/useRuntime';
 import { useIsChanging, useStartChange } from '../../hooks/panel/useChanges';
-import { translate } from '../../locales';
+import type { Message } from '../../locales';
 import { useText } from '../../locales/useText';
 import { canRestore, type Backup } from '../../panel/backups/backup';
 import { isUsable } from '../../panel/backups/backupRows';
@@ -32,8 +32,8 @@ interface Props {
   /** Where Show in Files leads, if not to the folder that the backup is in. */
   folder?: string;
   disabled: boolean;
-  onRestore: () => void;
-  deletion: () => Change;
+  onRestore: (sourceName: Message) => void;
+  deletion: (sourceName: Message) => Change;
 }
 
 /** A backup of a site or of a database. */
@@ -75,15 +75,15 @@ export function BackupRow({ backup, zone, parts, downloads, folder, disabled, on
             <Button
               variant="text"
               label={t('backups.restore.action')}
-              spokenLabel={t('backups.restore.spoken', { source })}
+              spokenLabel={t('backups.restore.spoken', { source: source.text })}
               writes
               disabled={disabled}
-              onPress={onRestore}
+              onPress={() => onRestore(source)}
             />
           )}
           <OverflowMenu
             key={path}
-            name={translate(source)}
+            name={source.text}
             actions={[
               ...(isMissing ? [] : downloads).map((download) => ({
                 label: download.label,
@@ -114,7 +114,7 @@ export function BackupRow({ backup, zone, parts, downloads, folder, disabled, on
                 destructive: true,
                 writes: true,
                 disabled,
-                onPress: () => start(deletion()),
+                onPress: () => start(deletion(source)),
               },
             ]}
           />

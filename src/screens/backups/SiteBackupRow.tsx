@@ -10,7 +10,7 @@ import { siteBackupDeletion } from '../../state/backups/changes';
 import { siteBackupTarget } from '../../state/targets';
 import { BackupRow } from './BackupRow';
 import { SiteRestoreDialog } from './SiteRestoreDialog';
-import { describeParts, nameBackup } from './wording';
+import { describeParts } from './wording';
 
 interface Props {
   site: Site;
@@ -22,7 +22,6 @@ export const SiteBackupRow = memo(function SiteBackupRow({ site, backup, zone }:
   const t = useText();
   const dialog = useDialog();
   const disabled = useIsChanging(siteBackupTarget(site));
-  const sourceName = nameBackup(backup, zone);
   const dumps = backup.dumps.flatMap(({ database: { name }, path }) =>
     path ? { label: t('backups.row.downloadDatabase', { name }), path } : [],
   );
@@ -37,8 +36,10 @@ export const SiteBackupRow = memo(function SiteBackupRow({ site, backup, zone }:
       }
       folder={backup.copyKey && backup.hasFiles ? backup.path : undefined}
       disabled={disabled}
-      onRestore={() => dialog.open(<SiteRestoreDialog site={site} backup={backup} sourceName={sourceName} />)}
-      deletion={() => siteBackupDeletion(site, backup, sourceName)}
+      onRestore={(sourceName) =>
+        dialog.open(<SiteRestoreDialog site={site} backup={backup} sourceName={sourceName} />)
+      }
+      deletion={(sourceName) => siteBackupDeletion(site, backup, sourceName)}
     />
   );
 });

@@ -9,7 +9,6 @@ import type { Database } from '../../panel/databases/list';
 import { databaseBackupDeletion } from '../../state/backups/changes';
 import { databaseTarget } from '../../state/targets';
 import { BackupRow } from '../backups/BackupRow';
-import { nameBackup } from '../backups/wording';
 import { RestoreDialog } from './RestoreDialog';
 
 interface Props {
@@ -23,7 +22,6 @@ export const DatabaseBackupRow = memo(function DatabaseBackupRow({ database, bac
   const t = useText();
   const dialog = useDialog();
   const disabled = useIsChanging(databaseTarget(database));
-  const sourceName = nameBackup(backup, zone);
 
   return (
     <BackupRow
@@ -31,8 +29,10 @@ export const DatabaseBackupRow = memo(function DatabaseBackupRow({ database, bac
       zone={zone}
       downloads={[{ label: t('backups.row.download'), path }]}
       disabled={disabled}
-      onRestore={() => dialog.open(<RestoreDialog database={database} path={path} sourceName={sourceName} />)}
-      deletion={() => databaseBackupDeletion(database, backup, sourceName)}
+      onRestore={(sourceName) =>
+        dialog.open(<RestoreDialog database={database} path={path} sourceName={sourceName} />)
+      }
+      deletion={(sourceName) => databaseBackupDeletion(database, backup, sourceName)}
     />
   );
 });

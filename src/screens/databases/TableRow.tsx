@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Warning } from '../../components/Warning';
@@ -8,7 +10,11 @@ import { formatBytes } from '../../utils/sizes';
 
 export type Table = Contents['tables'][number];
 
-export function TableRow({ table: { name, rows, isEstimate, engine, sizeBytes } }: { table: Table }) {
+export const TableRow = memo(function TableRow({
+  table: { name, rows, isEstimate, engine, sizeBytes },
+}: {
+  table: Table;
+}) {
   const t = useText();
   if (rows === null) {
     const detail = <Warning tone="bad" text={t('databases.tables.unreadable')} />;
@@ -23,4 +29,4 @@ export function TableRow({ table: { name, rows, isEstimate, engine, sizeBytes } 
       badge={<Text mono>{formatBytes(sizeBytes)}</Text>}
     />
   );
-}
+});

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { useDialog } from '../../components/DialogHost';
 import { OverflowMenu, type MenuAction } from '../../components/OverflowMenu';
 import { EnabledBadge } from '../../components/EnabledBadge';
@@ -12,7 +14,7 @@ import { useServerNavigation } from '../routes';
 import { FtpConnectionDialog } from './FtpConnectionDialog';
 import { FtpPasswordDialog } from './FtpPasswordDialog';
 
-export function FtpAccountRow({ account }: { account: FtpAccount }) {
+export const FtpAccountRow = memo(function FtpAccountRow({ account }: { account: FtpAccount }) {
   const { username, path, note, enabled } = account;
   const t = useText();
   const dialog = useDialog();
@@ -72,4 +74,4 @@ export function FtpAccountRow({ account }: { account: FtpAccount }) {
       controls={<OverflowMenu name={username} actions={actions} />}
     />
   );
-}
+});

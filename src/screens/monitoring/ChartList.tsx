@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/list/EmptyState';
 import { Loaded } from '../../components/list/Loaded';
 import { Notice } from '../../components/Notice';
 import { ScrollBody } from '../../components/screen/ScrollBody';
+import { useColumnWidth } from '../../components/screen/useScreenWidth';
 import { Text } from '../../components/Text';
 import { translate } from '../../locales';
 import { monitoringStart } from '../../state/monitoring/changes';
@@ -24,12 +25,12 @@ import { charts } from './charts';
 
 interface Props {
   period: Period;
-  cardWidth: number;
   onRefresh: () => Promise<unknown>;
 }
 
-export function ChartList({ period, cardWidth, onRefresh }: Props) {
+export function ChartList({ period, onRefresh }: Props) {
   const t = useText();
+  const cardWidth = useColumnWidth() - 2 * space.lg;
   const [touched] = useState(() => createStore<number | null>(() => null));
   const histories = useHistories(period);
   const reads = Object.values(histories);
@@ -76,21 +77,20 @@ export function ChartList({ period, cardWidth, onRefresh }: Props) {
             {t('monitoring.sampled', { minutes: step })}
           </Text>
         )}
-        {cardWidth > 0 &&
-          charts.map((chart) => {
-            const { data, error, refetch } = histories[chart.series];
-            return (
-              <ChartCard
-                key={chart.name}
-                chart={chart}
-                history={data}
-                error={error}
-                onRetry={refetch}
-                width={cardWidth}
-                touched={touched}
-              />
-            );
-          })}
+        {charts.map((chart) => {
+          const { data, error, refetch } = histories[chart.series];
+          return (
+            <ChartCard
+              key={chart.name}
+              chart={chart}
+              history={data}
+              error={error}
+              onRetry={refetch}
+              width={cardWidth}
+              touched={touched}
+            />
+          );
+        })}
       </ScrollBody>
     );
 

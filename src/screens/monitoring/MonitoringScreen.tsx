@@ -23,17 +23,12 @@ export function MonitoringScreen() {
   const refreshClock = useRefresh(clockQuery.key);
   const refresh = () => Promise.all([refreshCharts(), refreshClock()]);
   const [period, setPeriod] = useState<Period>('today');
-  const [cardWidth, setCardWidth] = useState(0);
   const chooseRange = () => dialog.open(<RangeDialog shown={period} onChoose={setPeriod} />);
   const isCustom = typeof period === 'object';
 
   return (
     <Screen title={t('monitoring.title')} subtitle={zone && describeServerZone(zone)} onRefresh={refresh}>
-      <View
-        style={layout.aboveContent}
-        // A hidden screen measures 0, and keeps its charts.
-        onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width || cardWidth)}
-      >
+      <View style={layout.aboveContent}>
         <Segments
           label={t('monitoring.range')}
           value={isCustom ? 'custom' : period}
@@ -52,7 +47,7 @@ export function MonitoringScreen() {
           />
         )}
       </View>
-      <ChartList key={JSON.stringify(period)} period={period} cardWidth={cardWidth} onRefresh={refresh} />
+      <ChartList key={JSON.stringify(period)} period={period} onRefresh={refresh} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { OverflowMenu } from '../../components/OverflowMenu';
+import { useIsInFront } from '../../components/screen/InFront';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollBody } from '../../components/screen/ScrollBody';
 import { useNow } from '../../components/useNow';
@@ -28,7 +28,7 @@ export function OverviewScreen() {
   const t = useText();
   const { id, name, edition } = useServer();
   const { refresh } = useFleetActions();
-  const hasGauges = useStatusPoll(id, POLL_MS, useIsFocused());
+  const hasGauges = useStatusPoll(id, POLL_MS, useIsInFront());
   const os = useFromSnapshot(id, (snapshot) => snapshot.os);
   const bootTime = useBootTime(hasGauges);
   const now = useNow(30_000);

@@ -1,3 +1,4 @@
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { useDialog } from '../../components/DialogHost';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { EmptyState } from '../../components/list/EmptyState';
@@ -55,15 +56,18 @@ function SiteDetail({ row }: { row: Site }) {
               <SiteBackupsRow site={site} />
               <AddressRows site={site} />
               <ServingRows site={site} />
-              <DataRows site={site} />
-              <AboutRows site={site} />
-              <Row
-                destructive
-                writes
-                icon="trash-can-outline"
-                title={t('sites.remove.action')}
-                onPress={() => dialog.open(<DeleteSiteDialog site={site} onDeleted={leave} />)}
-              />
+              {/* These start below the fold. */}
+              <AfterFirstFrame>
+                <DataRows site={site} />
+                <AboutRows site={site} />
+                <Row
+                  destructive
+                  writes
+                  icon="trash-can-outline"
+                  title={t('sites.remove.action')}
+                  onPress={() => dialog.open(<DeleteSiteDialog site={site} onDeleted={leave} />)}
+                />
+              </AfterFirstFrame>
             </ScrollBody>
           ) : (
             <EmptyState icon="web-off" tone="muted" title={t('sites.gone')} />

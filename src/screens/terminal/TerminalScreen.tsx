@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { Badge } from '../../components/Badge';
 import { useDialog } from '../../components/DialogHost';
 import { Screen } from '../../components/screen/Screen';
@@ -44,7 +45,14 @@ export function TerminalScreen({ route }: ServerScreenProps<'Terminal'>) {
       badge={phase !== 'idle' && <Badge label={t(`terminal.phases.${phase}`)} tone={tones[phase]} />}
       actions={<TerminalMenu terminal={terminal} onLogIn={logIn} />}
       fab={<CopySelection terminal={terminal} />}
-      footer={(showsOutput || phase === 'connecting') && <InputBar terminal={terminal} onLogIn={logIn} />}
+      // The socket leaves first, and the keys are built while it opens.
+      footer={
+        (showsOutput || phase === 'connecting') && (
+          <AfterFirstFrame>
+            <InputBar terminal={terminal} onLogIn={logIn} />
+          </AfterFirstFrame>
+        )
+      }
     >
       <View style={styles.output}>
         <PageHost key={hostKey} {...hostProps} />
