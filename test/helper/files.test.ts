@@ -283,6 +283,14 @@ onBothHelpers('uploads', {
   },
 });
 
+test('a folder is not moved onto a link to itself', async () => {
+  const server = await realServer();
+  const { move, tree } = filesIn(server, { 'shared/storage/a': 'a' });
+  server.disk.link(`${SITE}/storage`, 'shared/storage');
+  await expect(move('shared', ['storage'], '')).rejects.toThrow('into itself');
+  expect(tree('shared')).toEqual({ 'storage/a': 'a' });
+});
+
 test('Cancel leaves each item either in its place or ready for Undo', async () => {
   const server = await realServer();
   const contents = Object.fromEntries(Array.from({ length: 1000 }, (_, number) => [`${number}@2x.png`, '']));

@@ -27,6 +27,6 @@ export function startSteps(panel, ...list: unknown[][]) {
 
 const killed = defineJob({ name: 'probe.killed', result: z.looseObject({}) });
 
-/** Runs a job that dies at its n-th rename, and lets the helper recover it. */
-export const runKilled = (panel, job: string, params: object, at: number, signal = 'SIGKILL') =>
-  helperWrite(panel, killed, { job, params, at, signal }, watchedJob());
+/** Runs a job that dies at its n-th call of an `os` function, and lets the helper recover it. */
+export const runKilled = (panel, job: string, params: object, at: number, signal = 'SIGKILL', call = 'rename') =>
+  helperWrite(panel, killed, { job, params, at, signal, call }, watchedJob());

@@ -5,7 +5,9 @@ import { expect, test } from 'vitest';
 
 import { entryCreation } from '../../src/state/files/changes';
 import { deletion } from '../../src/state/files/deletions';
+import { binEmptying } from '../../src/state/files/recycleBin';
 import { entryRenaming } from '../../src/state/files/transfers';
+import { runKilled } from '../helper/probe';
 import { filesIn, SITE, textsOf } from '../support/fileActions';
 import { userIds } from '../support/realFolder';
 import { realServer } from '../support/realServer';
@@ -77,6 +79,25 @@ test('a full disk can still be cleared, and its files renamed', async () => {
   await remove([`${SMALL}/logs`], false);
   await restore((await remove([`${SMALL}/c`])).binned);
   expect(Object.keys(tree(SMALL)).sort()).toEqual(['c', 'filler']);
+});
+
+test('with no room even for a journal, a killed delete is finished and new permissions are taken back', async () => {
+  const server = await realServer();
+  const small = mountSmallDisk(server, '/root', { inodes: 8 });
+  const names = ['a', 'b', 'c', 'd', 'e'].map((name) => `/root/app/${name}`);
+  filesIn(server, Object.fromEntries(names.map((name) => [name, ''])));
+  small.fill();
+  server.disk.stat(names[0]).mode = 0o4755;
+  const killed = (job: string, params: object, call: string) =>
+    runKilled(server.panel, job, params, 4, 'SIGKILL', call);
+
+  const permissions = { path: '/root/app', owner: String(userIds.www), isRecursive: true };
+  await expect(killed('files.set_permissions', permissions, 'chown')).rejects.toThrow('was put back');
+  expect(server.disk.stat(names[0])).toMatchObject({ owner: 'root', mode: 0o4755 });
+
+  const deleting = { folder: '/root', items: [{ name: 'app', isDir: true }], toBin: false };
+  await expect(killed('files.delete', deleting, 'unlink')).rejects.toThrow('Each item is whole');
+  expect(fs.readdirSync(server.path('/root'))).toEqual(['filler']);
 });
 
 test('a move to another disk keeps owners, modes, times and links, and says how far it got', async () => {
@@ -170,7 +191,7 @@ test('a file that an administrator locked makes a merge, a delete or new permiss
   const names = ['a', 'b', 'lib/c', 'lib/locked', 'lib/x', 'y', 'z'].map((name) => `app/${name}`);
   const release = zipOf(Object.fromEntries([...names, 'app/new'].map((name) => [name, 'new'])));
   const old = Object.fromEntries(names.map((name) => [name, 'old']));
-  const { server, unpack, remove, setPermissions, tree } = await withLocks(
+  const { server, real, run, unpack, remove, setPermissions, tree } = await withLocks(
     { ...old, '/root/a.zip': release },
     'app/lib/locked',
   );
@@ -181,6 +202,12 @@ test('a file that an administrator locked makes a merge, a delete or new permiss
     `${SITE}/app/lib/locked`,
   );
   expect([tree(), server.disk.stat(`${SITE}/app/a`).mode]).toEqual([old, 0o644]);
+
+  execFileSync('chattr', ['-i', '+a', real('app/lib/locked'), real('app/lib')]);
+  await expect(remove(['app'], false)).rejects.toThrow(`${SITE}/app/lib is locked`);
+  await remove(['app']);
+  await run(binEmptying());
+  expect([tree('/.Recycle_bin'), tree('/root/.pilotlight')]).toEqual([{}, {}]);
 });
 
 test('new entries go to their folder’s owner, and a new owner leaves modes alone', async () => {

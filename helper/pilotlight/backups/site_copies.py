@@ -8,7 +8,6 @@ from pilotlight.core.errors import JobError, Json
 from pilotlight.core.job import Job
 from pilotlight.core.json_files import names_in, read_json, write_json
 from pilotlight.core.paths import open_parent
-from pilotlight.files.locks import unlock_all
 
 FOLDER_PREFIX = '.pilotlight-site-'
 RECORDS = 'site-copies'
@@ -49,11 +48,7 @@ def remove_files(job: Job, path: str) -> None:
         os.rename(path, path + '-deleted')
     parent, name = open_parent(os.path.dirname(path))
     with parent:
-        try:
-            removal.remove(parent, name)
-        except PermissionError:
-            unlock_all(job, parent, name)
-            removal.remove(parent, name)
+        removal.remove(parent, name)
 
 
 def _record_path(job: Job, copy: Json) -> str:

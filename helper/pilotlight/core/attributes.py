@@ -13,6 +13,8 @@ _LONG = struct.calcsize('l')
 FS_IOC_GETFLAGS = 0x80006601 | _LONG << 16
 FS_IOC_SETFLAGS = 0x40006602 | _LONG << 16
 FS_IMMUTABLE_FL = 0x10
+FS_APPEND_FL = 0x20
+LOCKS = FS_IMMUTABLE_FL | FS_APPEND_FL
 FS_IOC_FSGETXATTR = 0x801C581F
 FS_IOC_FSSETXATTR = 0x401C5820
 FS_XFLAG_PROJINHERIT = 0x200
@@ -29,6 +31,10 @@ def _flags(fd: int) -> int:
         return 0
 
 
+def _set_flags(fd: int, flags: int) -> None:
+    fcntl.ioctl(fd, FS_IOC_SETFLAGS, struct.pack('I', flags).ljust(_LONG, b'\0'))
+
+
 def is_immutable(fd: int) -> bool:
     return bool(_flags(fd) & FS_IMMUTABLE_FL)
 
@@ -36,7 +42,16 @@ def is_immutable(fd: int) -> bool:
 def set_immutable(fd: int, immutable: bool) -> None:
     flags = _flags(fd)
     if bool(flags & FS_IMMUTABLE_FL) != immutable:
-        fcntl.ioctl(fd, FS_IOC_SETFLAGS, struct.pack('I', flags ^ FS_IMMUTABLE_FL).ljust(_LONG, b'\0'))
+        _set_flags(fd, flags ^ FS_IMMUTABLE_FL)
+
+
+def is_locked(fd: int) -> bool:
+    """Immutable or append-only. Either keeps even root from deleting it, or from deleting inside it."""
+    return bool(_flags(fd) & LOCKS)
+
+
+def unlock(fd: int) -> None:
+    _set_flags(fd, _flags(fd) & ~LOCKS)
 
 
 @contextmanager

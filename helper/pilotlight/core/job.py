@@ -57,13 +57,16 @@ class Job:
             raise Cancelled()
         self.report(committed=True)
 
-    def journal(self, data: Optional[Json]) -> None:
-        """Syncs what the module's `recover` needs if `run` now raises or dies. None withdraws it."""
+    def journal(self, data: Optional[Json], or_in_memory: bool = False, part: Optional[str] = None) -> None:
+        """Syncs what the module's `recover` needs if `run` now raises or dies. None withdraws it.
+
+        `or_in_memory` lets the job go on when the disk is full, with a journal that a reboot would lose.
+        `part` names another module to recover with, which mends its own step and not the whole job.
+        """
         if data is None:
-            journals.remove(self.folders, self.id)
-        else:
-            entry = {'job': self.name, 'data': data, 'locks': self._locks, 'staging': self.staging_parents}
-            journals.write(self.folders, self.id, entry)
+            return journals.remove(self.folders, self.id)
+        entry = {'job': self.name, 'data': data, 'locks': self._locks, 'staging': self.staging_parents}
+        journals.write(self.folders, self.id, {**entry, 'part': part}, or_in_memory)
 
     def lock(self, name: str, wait_seconds: float = 0.3) -> None:
         """Keeps other jobs, from any phone, off something like 'database:shop' until this one ends."""

@@ -7,27 +7,38 @@ from pilotlight.core.folders import Folders
 from pilotlight.core.json_files import DRAFT_ENDING, names_in, read_json, sync_folder, write_json
 
 
-def _path(folders: Folders, job_id: str) -> str:
-    return os.path.join(folders.home, 'journals', job_id + '.json')
+def _places(folders: Folders) -> List[str]:
+    return [os.path.join(top, 'journals') for top in (folders.run, folders.home)]
+
+
+def _paths(folders: Folders, job_id: str) -> List[str]:
+    return [os.path.join(place, job_id + '.json') for place in _places(folders)]
 
 
 def ids(folders: Folders) -> List[str]:
-    names = names_in(os.path.join(folders.home, 'journals'))
+    names = {name for place in _places(folders) for name in names_in(place)}
     return [name[:-len('.json')] for name in names if name.endswith('.json')]
 
 
 def read(folders: Folders, job_id: str) -> Optional[Json]:
-    return read_json(_path(folders, job_id))
+    return next(filter(None, map(read_json, _paths(folders, job_id))), None)
 
 
-def write(folders: Folders, job_id: str, journal: Json) -> None:
-    folders.private('journals')
-    write_json(_path(folders, job_id), journal, durable=True)
+def write(folders: Folders, job_id: str, journal: Json, or_in_memory: bool) -> None:
+    in_memory, on_disk = _paths(folders, job_id)
+    try:
+        folders.private('journals')
+        write_json(on_disk, journal, durable=True)
+    except OSError:
+        if not or_in_memory:
+            raise
+        os.makedirs(os.path.dirname(in_memory), exist_ok=True)
+        write_json(in_memory, journal)
 
 
 def remove(folders: Folders, job_id: str) -> None:
-    path = _path(folders, job_id)
-    # A job that is killed while it writes leaves a draft.
-    for file in filter(os.path.exists, [path + DRAFT_ENDING, path]):
-        os.unlink(file)
-        sync_folder(os.path.dirname(path))
+    for path in _paths(folders, job_id):
+        # A job that is killed while it writes leaves a draft.
+        for file in filter(os.path.exists, [path + DRAFT_ENDING, path]):
+            os.unlink(file)
+            sync_folder(os.path.dirname(path))

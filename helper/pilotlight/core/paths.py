@@ -2,7 +2,8 @@
 import errno
 import os
 import stat
-from typing import BinaryIO, List, Optional, Tuple
+from contextlib import contextmanager
+from typing import BinaryIO, Iterator, List, Optional, Tuple
 
 from pilotlight.core.errors import JobError
 
@@ -69,6 +70,17 @@ class Folder:
         except OSError as error:
             error.filename = self.path_of(name)
             raise
+
+    @contextmanager
+    def opened(self, name: str, flags: int) -> Iterator[int]:
+        fd = self.open_fd(name, flags)
+        try:
+            yield fd
+        except OSError as error:
+            error.filename = self.path_of(name)
+            raise
+        finally:
+            os.close(fd)
 
     def child(self, name: str) -> 'Folder':
         """Opens a subfolder, and never a link to one."""

@@ -48,8 +48,9 @@ def clear_abandoned(folders: Folders) -> None:
         claim = Claim(folders, name[len(STAGE_PREFIX):].split('-')[0])
         return claim.id.isalnum() and _is_over(claim) and journals.read(folders, claim.id) is None
 
-    links = [os.path.join(folders.run, name) for name in names_in(folders.run) if name.startswith('disk-')]
-    for parent in [folders.home, *(os.readlink(link) for link in links)]:
+    tops = folders.run, folders.home
+    links = [os.path.join(top, name) for top in tops for name in names_in(top) if name.startswith('disk-')]
+    for parent in {folders.home, *map(os.readlink, links)}:
         _clear(parent, is_abandoned)
 
 
@@ -66,8 +67,12 @@ def _parent(folders: Folders, near: Folder) -> str:
     mount = mount_of(near.path)
     if mount == mount_of(os.path.realpath(folders.home)):
         return folders.private()
+    # These tell `clear_abandoned` where to look: the first on a full disk, the second after a reboot.
+    link = f'disk-{zlib.crc32(os.fsencode(mount))}'
     with suppress(FileExistsError):
-        os.symlink(mount, os.path.join(folders.run, f'disk-{zlib.crc32(os.fsencode(mount))}'))
+        os.symlink(mount, os.path.join(folders.run, link))
+    with suppress(OSError):
+        os.symlink(mount, os.path.join(folders.private(), link))
     return mount
 
 

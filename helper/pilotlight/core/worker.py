@@ -48,8 +48,10 @@ def run_request(claim: Claim, request: Json, notify: Notify) -> None:
 def recover_dead(claim: Claim) -> None:
     journal = journals.read(claim.folders, claim.id)
     job = Job(claim, journal['job'] if journal else '', lambda _: None)
-    state = _recover(job, journal, failure('rolledBack')) if journal else failure('interrupted')
-    if not journal:
+    state = failure('interrupted')
+    if journal:
+        state = _recover(job, journal, state if journal.get('part') else failure('rolledBack'))
+    else:
         job.journal(None)
     _finish(claim, job, state, is_read=False)
 
@@ -79,7 +81,7 @@ def _recover(job: Job, journal: Json, if_undone: Json) -> Json:
     def work() -> object:
         for name in journal['locks']:
             job.lock(name, RECOVERY_LOCK_SECONDS)
-        return _module(job.name).recover(job, journal['data'])
+        return _module(journal.get('part') or job.name).recover(job, journal['data'])
 
     job.shield()
     job.staging_parents = sorted({*job.staging_parents, *journal['staging']})

@@ -1,12 +1,12 @@
 """Job: reads a file's exact bytes, whatever its name or encoding."""
 import binascii
-import pwd
 import stat
 
 from pilotlight.core.errors import Json
 from pilotlight.core.job import Job
 from pilotlight.core.paths import open_target
 from pilotlight.editor import snapshot
+from pilotlight.files.owners import user_name
 
 
 def run(job: Job, params: Json) -> Json:
@@ -19,13 +19,6 @@ def run(job: Job, params: Json) -> Json:
         'sizeBytes': max(status.st_size, len(content)),
         'mtime': int(status.st_mtime),
         'perms': f'{stat.S_IMODE(status.st_mode):03o}',
-        'owner': _user_name(status.st_uid),
+        'owner': user_name(status.st_uid),
         'content': binascii.b2a_base64(content, newline=False).decode() if is_whole else None,
     }
-
-
-def _user_name(uid: int) -> str:
-    try:
-        return pwd.getpwuid(uid).pw_name
-    except KeyError:
-        return str(uid)

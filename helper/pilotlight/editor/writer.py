@@ -1,7 +1,6 @@
 """Gives a file new bytes, whole or not at all, in a way that can be taken back without free space."""
 import errno
 import os
-import pwd
 import time
 from contextlib import suppress
 from typing import Optional
@@ -13,6 +12,7 @@ from pilotlight.core.job import Job
 from pilotlight.core.paths import Folder, open_folder, open_parent
 from pilotlight.core.staging import stage
 from pilotlight.editor.snapshot import Snapshot, content_of, stamp_of
+from pilotlight.files.owners import find_user, owner_of
 
 # A file that was changed later than this after its journal is someone else's newer work.
 OWN_WRITE_SECONDS = 30
@@ -94,12 +94,7 @@ class Writer:
             os.fsync(file.fileno())
 
     def _own_as_new(self, fd: int) -> None:
-        try:
-            user = pwd.getpwnam(self.like['owner'] or '')
-            os.fchown(fd, user.pw_uid, user.pw_gid)
-        except KeyError:
-            parent = os.fstat(self.folder.fd)
-            os.fchown(fd, parent.st_uid, parent.st_gid)
+        os.fchown(fd, *(find_user(self.like['owner'] or '') or owner_of(self.folder)))
         os.fchmod(fd, int(self.like['perms'], 8) & 0o777)
 
     def _secure(self, staging: Optional[Folder]) -> None:

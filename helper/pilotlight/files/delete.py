@@ -6,9 +6,9 @@ from typing import List
 from pilotlight.core.errors import JobError, Json
 from pilotlight.core.job import Job
 from pilotlight.core.paths import open_folder
-from pilotlight.core.removal import remove
 from pilotlight.files.batch import in_turn
 from pilotlight.files.entries import require
+from pilotlight.files.erasure import erase
 from pilotlight.files.locks import require_removable
 from pilotlight.files.recycle_bin import BinItem, RecycleBin
 
@@ -32,7 +32,7 @@ def run(job: Job, params: Json) -> Json:
                 binned.append(recycle_bin.add(folder, name))
             else:
                 require_removable(job, folder, name)
-                remove(folder, name)
+                erase(job, folder, name)
 
         return {**in_turn(job, items, delete, folder), 'binned': _selection(binned) if binned else None}
 

@@ -2,9 +2,8 @@
 import os
 import stat
 from contextlib import suppress
-from typing import Iterator, Tuple
 
-from pilotlight.core.attributes import is_immutable, set_immutable
+from pilotlight.core.attributes import is_immutable, is_locked, set_immutable
 from pilotlight.core.disks import mount_points
 from pilotlight.core.errors import JobError
 from pilotlight.core.job import Job
@@ -59,26 +58,18 @@ def refuse_mounts(folder: Folder, name: str) -> None:
 
 
 def require_removable(job: Job, folder: Folder, name: str) -> None:
-    """Finds beforehand what would stop a removal halfway."""
+    """Refuses what holds a mounted disk or an administrator's lock."""
     refuse_mounts(folder, name)
-    for node, _ in _locked(job, folder, name):
-        if node.name != USER_INI:
+    if is_locked(folder.fd):
+        raise JobError('fileLocked', path=folder.path)
+    for node in walk(folder, [name]):
+        job.check_cancelled()
+        if node.name != USER_INI and _is_locked(node):
             raise JobError('fileLocked', path=node.folder.path_of(node.name))
 
 
-def unlock_all(job: Job, folder: Folder, name: str) -> None:
-    for _, fd in _locked(job, folder, name):
-        set_immutable(fd, False)
-
-
-def _locked(job: Job, folder: Folder, name: str) -> Iterator[Tuple[Node, int]]:
-    for node in walk(folder, [name]):
-        job.check_cancelled()
-        if stat.S_ISREG(node.stat.st_mode) or stat.S_ISDIR(node.stat.st_mode):
-            with suppress(FileNotFoundError):
-                fd = node.folder.open_fd(node.name, os.O_RDONLY)
-                try:
-                    if is_immutable(fd):
-                        yield node, fd
-                finally:
-                    os.close(fd)
+def _is_locked(node: Node) -> bool:
+    if stat.S_ISREG(node.stat.st_mode) or stat.S_ISDIR(node.stat.st_mode):
+        with suppress(FileNotFoundError), node.folder.opened(node.name, os.O_RDONLY) as fd:
+            return is_locked(fd)
+    return False

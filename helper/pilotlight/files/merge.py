@@ -8,9 +8,9 @@ from pilotlight.core.disks import mount_points, require_space
 from pilotlight.core.errors import JobError, Json
 from pilotlight.core.job import Job
 from pilotlight.core.paths import Folder, reopen_folder
-from pilotlight.core.removal import remove
 from pilotlight.core.staging import stage
 from pilotlight.files.copier import Copier
+from pilotlight.files.erasure import erase
 from pilotlight.files.locks import is_panels_user_ini, rename, require_removable
 from pilotlight.files.pairs import Pair, kinds
 from pilotlight.files.tree import measure
@@ -56,7 +56,7 @@ def merge(job: Job, pairs: List[Pair], result_if_killed: Optional[Json] = None) 
     for path, names in planner.copied.items():
         with reopen_folder(path) as folder:
             for name in names:
-                remove(folder, name)
+                erase(job, folder, name)
     return planner.kept
 
 

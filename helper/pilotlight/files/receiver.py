@@ -7,10 +7,10 @@ from pilotlight.core.disks import require_space
 from pilotlight.core.errors import Json
 from pilotlight.core.job import Job
 from pilotlight.core.paths import Folder
-from pilotlight.core.removal import remove
 from pilotlight.core.staging import stage
 from pilotlight.files.copier import Copier
 from pilotlight.files.entries import require_free
+from pilotlight.files.erasure import erase
 from pilotlight.files.locks import is_panels_user_ini, rename, require_removable
 from pilotlight.files.merge import merge, prune
 from pilotlight.files.pairs import pair_entries, require_agreed_links
@@ -40,7 +40,7 @@ class Receiver:
         self.place(staged, staged_name, new_name, replace)
         # The copy must have reached its disk before the original goes.
         os.sync()
-        remove(source, name)
+        erase(self._job, source, name)
         # A .user.ini that could not take the place of a site's own goes back.
         if staged.lstat(staged_name):
             Receiver(self._job, source).move(staged, staged_name, name)

@@ -11,7 +11,8 @@ from pilotlight.core.paths import Folder, is_within, open_parent
 from pilotlight.core.removal import remove
 from pilotlight.files.bin_names import parse, stored_name
 from pilotlight.files.entries import is_folder
-from pilotlight.files.locks import refuse_mounts, unlock_all
+from pilotlight.files.erasure import erase
+from pilotlight.files.locks import refuse_mounts
 from pilotlight.files.receiver import Receiver
 
 # The panel skips a name without _t_.
@@ -75,11 +76,7 @@ class RecycleBin:
         return item
 
     def purge(self, item: BinItem) -> None:
-        try:
-            remove(item.folder, item.name)
-        except PermissionError:
-            unlock_all(self._job, item.folder, item.name)
-            remove(item.folder, item.name)
+        erase(self._job, item.folder, item.name)
         self.drop_note(item)
 
     def drop_note(self, item: BinItem) -> None:

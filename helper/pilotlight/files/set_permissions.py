@@ -1,22 +1,22 @@
 """Job: sets the modes, owner or group of an entry, or of all inside it too. What is left out stays."""
 import os
 import stat
-from contextlib import contextmanager, suppress
+from contextlib import ExitStack, suppress
 from itertools import islice
-from typing import Counter, Dict, Iterator, List, NamedTuple, Optional, Tuple
+from typing import Callable, Counter, Dict, Iterator, List, NamedTuple, Optional, Tuple, Type
 
 from pilotlight.core.attributes import unlocked
 from pilotlight.core.errors import JobError, Json
 from pilotlight.core.job import Job
-from pilotlight.core.paths import O_PATH, Folder, open_parent
+from pilotlight.core.paths import O_PATH, Folder, open_parent, reopen_folder
 from pilotlight.files.entries import require, row
 from pilotlight.files.locks import is_panels_user_ini
 from pilotlight.files.owners import find_group, find_user
 from pilotlight.files.tree import Node, walk
 
 MOST_NAMED = 5
-
-Inode = Tuple[int, int]
+SET_ID_BITS = stat.S_ISUID | stat.S_ISGID
+LOCK_SECONDS = 600
 
 
 class Permissions(NamedTuple):
@@ -25,102 +25,137 @@ class Permissions(NamedTuple):
     gid: int
 
 
+# What entries have and what they get, with the keys of those entries.
+Plan = Dict[Tuple[Permissions, Permissions], List[str]]
+# From what an entry has now, had, and was to get: what to give it, if anything.
+Choice = Callable[[Permissions, Permissions, Permissions], Optional[Permissions]]
+
+
+class Scope(NamedTuple):
+    folder: Folder
+    name: str
+    is_recursive: bool
+
+    def nodes(self) -> Iterator[Node]:
+        return islice(walk(self.folder, [self.name]), None if self.is_recursive else 1)
+
+
 def run(job: Job, params: Json) -> Json:
+    """Planned and journalled first, so that a failure, Cancel or a kill gives each entry back what it had."""
+    # One at a time, or taking one back could undo a part of the next.
+    job.lock('permissions', LOCK_SECONDS)
     folder, name = open_parent(params['path'])
     with folder:
         if stat.S_ISLNK(require(folder, name).st_mode):
             raise JobError('permissionsOfLink', name=name)
-        change = _Change(job, params, folder, name)
-        if is_panels_user_ini(folder, name):
-            with unlocked(folder, name):
-                change.apply()
-        else:
-            change.apply()
-        skipped = {'count': len(change.skipped), 'names': change.skipped[:MOST_NAMED]}
+        scope = Scope(folder, name, bool(params.get('isRecursive')))
+        planner = _Planner(scope, params)
+        plan = planner.plan(job)
+        job.journal({'scope': [folder.path, *scope[1:]], 'plan': list(plan.items())}, or_in_memory=True)
+        _apply(job, scope, plan, _forward)
+        skipped = {'count': len(planner.skipped), 'names': planner.skipped[:MOST_NAMED]}
         return {'entry': row(folder, name), 'skipped': skipped}
 
 
-class _Change:
-    def __init__(self, job: Job, params: Json, folder: Folder, name: str) -> None:
+def recover(job: Job, journal: Json) -> None:
+    path, name, is_recursive = journal['scope']
+    plan = {(Permissions(*old), Permissions(*new)): keys for (old, new), keys in journal['plan']}
+    with suppress(FileNotFoundError, NotADirectoryError), reopen_folder(path) as folder:
+        _apply(job, Scope(folder, name, is_recursive), plan, _back, PermissionError)
+
+
+class _Planner:
+    def __init__(self, scope: Scope, params: Json) -> None:
         self.skipped: List[str] = []
-        self._job, self._params, self._folder, self._name = job, params, folder, name
+        self._scope, self._params = scope, params
         self._uid, self._gid = _user_id(params.get('owner')), _group_id(params.get('group'))
-        self._before: Dict[Inode, Permissions] = {}
-        self._names_inside: Counter[Inode] = Counter()
+        self._names_inside: Counter[Tuple[int, int]] = Counter()
 
-    def apply(self) -> None:
-        """After a failure or Cancel, each entry gets back what it had."""
-        try:
-            for count, node in enumerate(self._nodes()):
-                self._job.progress('entries', count)
-                with suppress(FileNotFoundError), _pinned(node) as (path, found):
-                    self._change(node, path, found)
-        except BaseException:
-            for node in self._nodes():
-                with suppress(OSError), _pinned(node) as (path, found):
-                    _set(path, found, self._before.get(_inode(found), _of(found)))
-            raise
+    def plan(self, job: Job) -> Plan:
+        plan: Plan = {}
+        for count, node in enumerate(self._scope.nodes()):
+            job.progress('entries', count)
+            old, new = _of(node.stat), self._allowed(node)
+            if new != old:
+                plan.setdefault((old, new), []).append(_key(node.name, node.stat))
+        return plan
 
-    def _nodes(self) -> Iterator[Node]:
-        return islice(walk(self._folder, [self._name]), None if self._params.get('isRecursive') else 1)
-
-    def _change(self, node: Node, path: str, found: os.stat_result) -> None:
-        old, is_inside = _of(found), node.folder is not self._folder
+    def _allowed(self, node: Node) -> Permissions:
+        old, is_inside = _of(node.stat), node.folder is not self._scope.folder
         if is_inside and is_panels_user_ini(node.folder, node.name):
-            return
-        typed_mode = self._params.get('folderMode' if stat.S_ISDIR(found.st_mode) else 'fileMode')
-        mode = old.mode if typed_mode is None or stat.S_ISLNK(found.st_mode) else int(typed_mode, 8)
-        uid, gid = old.uid if self._uid is None else self._uid, old.gid if self._gid is None else self._gid
-        new = allowed = Permissions(mode, uid, gid)
-        if is_inside and self._has_name_outside(found):
+            return old
+        wanted = allowed = self._wanted(node.stat)
+        if is_inside and self._has_name_outside(node.stat):
             allowed = old
-        elif self._params.get('keepPrivate') and _is_private(found):
-            allowed = old._replace(mode=old.mode & (mode | 0o7000))
-        if allowed != new:
+        elif self._params.get('keepPrivate') and not old.mode & stat.S_IROTH:
+            allowed = old._replace(mode=old.mode & (wanted.mode | 0o7000))
+        if allowed != wanted:
             self.skipped.append(node.relative_path.partition('/')[2] or node.name)
-        if allowed != old:
-            self._before.setdefault(_inode(found), old)
-            _set(path, found, allowed)
+        return allowed
+
+    def _wanted(self, found: os.stat_result) -> Permissions:
+        old = _of(found)
+        uid, gid = old.uid if self._uid is None else self._uid, old.gid if self._gid is None else self._gid
+        typed_mode = self._params.get('folderMode' if stat.S_ISDIR(found.st_mode) else 'fileMode')
+        if typed_mode is not None and not stat.S_ISLNK(found.st_mode):
+            return Permissions(int(typed_mode, 8), uid, gid)
+        # As with chown, a program must not come to run as its new owner.
+        is_handed_over = stat.S_ISREG(found.st_mode) and (uid, gid) != (old.uid, old.gid)
+        return Permissions(old.mode & ~SET_ID_BITS if is_handed_over else old.mode, uid, gid)
 
     def _has_name_outside(self, found: os.stat_result) -> bool:
         """A site can give a system file a second name in its own folder, and wait to be handed it."""
         if not stat.S_ISREG(found.st_mode) or found.st_nlink == 1:
             return False
         if not self._names_inside:
-            self._names_inside.update(_inode(node.stat) for node in self._nodes() if node.stat.st_nlink > 1)
-        return self._names_inside[_inode(found)] < found.st_nlink
+            linked = (node.stat for node in self._scope.nodes() if node.stat.st_nlink > 1)
+            self._names_inside.update((one.st_dev, one.st_ino) for one in linked)
+        return self._names_inside[found.st_dev, found.st_ino] < found.st_nlink
 
 
-def _inode(found: os.stat_result) -> Inode:
-    return found.st_dev, found.st_ino
+def _forward(now: Permissions, old: Permissions, new: Permissions) -> Optional[Permissions]:
+    return new if now == old else None
+
+
+def _back(now: Permissions, old: Permissions, new: Permissions) -> Optional[Permissions]:
+    """After a reboot this may run days later, so what has been changed since stays as it is."""
+    lacks_only_mode = now._replace(mode=now.mode | SET_ID_BITS) == new._replace(mode=old.mode | SET_ID_BITS)
+    return old if now == new or lacks_only_mode else None
+
+
+def _apply(job: Job, scope: Scope, plan: Plan, choose: Choice, *ignored: Type[OSError]) -> None:
+    changes = {key: change for change, keys in plan.items() for key in keys}
+    planned = (node for node in scope.nodes() if _key(node.name, node.stat) in changes)
+    with ExitStack() as relocking:
+        if is_panels_user_ini(scope.folder, scope.name):
+            relocking.enter_context(unlocked(scope.folder, scope.name))
+        for done, node in enumerate(planned):
+            job.progress('items', done, len(changes))
+            # Held open, so that it stays this very entry even if it is a link or is swapped for one.
+            with suppress(FileNotFoundError, *ignored), node.folder.opened(node.name, O_PATH) as fd:
+                found = os.fstat(fd)
+                change = changes.get(_key(node.name, found))
+                chosen = choose(_of(found), *change) if change else None
+                if chosen:
+                    _set(fd, found, chosen)
+
+
+def _set(fd: int, found: os.stat_result, new: Permissions) -> None:
+    path = f'/proc/self/fd/{fd}'
+    if (new.uid, new.gid) != (found.st_uid, found.st_gid):
+        os.chown(path, new.uid, new.gid)
+        found = os.fstat(fd)
+    if new.mode != stat.S_IMODE(found.st_mode):
+        os.chmod(path, new.mode)
+
+
+def _key(name: str, found: os.stat_result) -> str:
+    """Shorter than a path, and without the device, whose number can change at a reboot."""
+    return f'{found.st_ino}/{name}'
 
 
 def _of(found: os.stat_result) -> Permissions:
     return Permissions(stat.S_IMODE(found.st_mode), found.st_uid, found.st_gid)
-
-
-def _is_private(found: os.stat_result) -> bool:
-    return not found.st_mode & stat.S_IROTH
-
-
-@contextmanager
-def _pinned(node: Node) -> Iterator[Tuple[str, os.stat_result]]:
-    """A path that stays with this very entry, even if that is a link or is swapped for one."""
-    fd = node.folder.open_fd(node.name, O_PATH)
-    try:
-        yield f'/proc/self/fd/{fd}', os.fstat(fd)
-    except OSError as error:
-        error.filename = node.folder.path_of(node.name)
-        raise
-    finally:
-        os.close(fd)
-
-
-def _set(path: str, found: os.stat_result, new: Permissions) -> None:
-    if (new.uid, new.gid) != (found.st_uid, found.st_gid):
-        os.chown(path, new.uid, new.gid)
-    if new.mode != stat.S_IMODE(found.st_mode):
-        os.chmod(path, new.mode)
 
 
 def _user_id(name: Optional[str]) -> Optional[int]:

@@ -30,7 +30,7 @@ def walk(folder: Folder, names: Iterable[str], prefix: str = '') -> Iterator[Nod
         if stat.S_ISDIR(found.st_mode):
             try:
                 inner = folder.child(name)
-            except FileNotFoundError:
+            except (FileNotFoundError, NotADirectoryError):
                 continue
             with inner:
                 yield from walk(inner, sorted(inner.names()), f'{prefix}{name}/')

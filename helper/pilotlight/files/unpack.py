@@ -9,6 +9,7 @@ from pilotlight.core.paths import Folder, open_folder, open_parent, open_target
 from pilotlight.core.removal import remove
 from pilotlight.files.create import open_or_make_folder
 from pilotlight.files.entries import MOST_ROWS, is_folder, require_free, row
+from pilotlight.files.locks import require_removable
 from pilotlight.files.merge import merge, undo_merge
 from pilotlight.files.owners import Owner, find_user, owner_of
 from pilotlight.files.pairs import Pair, pair_folders, require_agreed_links
@@ -90,6 +91,7 @@ def _delete(job: Job, params: Json, archive: BinaryIO) -> Optional[Json]:
             if params['deleteArchive'] == 'toBin':
                 RecycleBin(job).add(folder, name)
             else:
+                require_removable(job, folder, name)
                 remove(folder, name)
     except (OSError, JobError) as error:
         return describe(error)

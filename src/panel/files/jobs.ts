@@ -81,8 +81,10 @@ export const fileSteps: JobDefinition<unknown>['steps'] = {
   entries: ({ done }) => msg('files.items', { count: done ?? 0 }),
 };
 
+const jobErrors: ErrorWording = { ...fileErrors, interrupted: () => msg('files.errors.interrupted') };
+
 export const defineFileJob = <Result>(definition: JobDefinition<Result>) =>
-  defineJob({ steps: fileSteps, ...definition, errors: { ...fileErrors, ...definition.errors } });
+  defineJob({ steps: fileSteps, ...definition, errors: { ...jobErrors, ...definition.errors } });
 
 export const runFileJob = <Result>(
   panel: Panel,
@@ -108,7 +110,7 @@ export const unwatchedJob = (): Job => ({
 export const batchSchema = z.object({ done: z.number(), total: z.number(), stop: failureSchema.nullable() });
 
 export function batchResult({ done, total, stop }: z.infer<typeof batchSchema>) {
-  const warnings = stop && stop.code !== 'cancelled' ? [describeFailure(stop, fileErrors)] : [];
+  const warnings = stop && stop.code !== 'cancelled' ? [describeFailure(stop, jobErrors)] : [];
   return { verified: true, warnings, stopped: stop !== null, progress: { done, total } };
 }
 

@@ -1,20 +1,20 @@
-"""Runs another job, and dies just before its n-th rename. Each journal is written by one too."""
+"""Runs another job, and dies just before its n-th rename, or other call. A rename also writes each journal."""
 import os
 import signal
 from importlib import import_module
 
 
 def run(job, params):
-    rename, renames = os.rename, []
+    call, paths, worker = getattr(os, params['call']), [], os.getpid()
 
-    def counted(source, target, **options):
-        if not target.startswith(job.folders.run):
-            renames.append(target)
-        if len(renames) == params['at']:
-            os.kill(os.getpid(), getattr(signal, params['signal']))
-        rename(source, target, **options)
+    def counted(path, *others, **options):
+        if not str(path).startswith(job.folders.run):
+            paths.append(path)
+        if len(paths) == params['at']:
+            os.kill(worker, getattr(signal, params['signal']))
+        call(path, *others, **options)
 
-    os.rename = counted
+    setattr(os, params['call'], counted)
     job.name = params['job']
     result = import_module('pilotlight.' + job.name).run(job, params['params'])
     return {'survived': result}

@@ -55,10 +55,41 @@ test('a move that is killed in its second merge says that the first was done', a
   expect(tree()).toEqual({ 'next/b/x': '2', 'a/x': '2', 'b/x': '1' });
 });
 
-test('a folder is not moved onto a link to itself', async () => {
+const NAMES = ['a', 'b', 'lib/c', 'lib/d'];
+const app = Object.fromEntries(NAMES.map((name) => [`app/${name}`, name]));
+
+test('a permanent delete that is killed leaves a folder whole or gone, and nothing behind', async () => {
   const server = await realServer();
-  const { move, tree } = filesIn(server, { 'shared/storage/a': 'a' });
-  server.disk.link(`${SITE}/storage`, 'shared/storage');
-  await expect(move('shared', ['storage'], '')).rejects.toThrow('into itself');
-  expect(tree('shared')).toEqual({ 'storage/a': 'a' });
+  const { tree } = filesIn(server, app);
+  const params = { folder: SITE, items: [{ name: 'app', isDir: true }], toBin: false };
+  const killedAt = (call: string, at: number) =>
+    runKilled(server.panel, 'files.delete', params, at, 'SIGKILL', call);
+
+  await expect(killedAt('rename', 1)).rejects.toThrow('Each item is whole');
+  expect(tree()).toEqual(app);
+  await expect(killedAt('unlink', 5)).rejects.toThrow('Each item is whole');
+  expect(server.disk.list(SITE)).toEqual([]);
+  await server.idle();
+  expect(server.disk.list('/root/.pilotlight')).toEqual([]);
+});
+
+test('new permissions that a reboot cuts short are taken back, except where they were changed since', async () => {
+  const server = await realServer();
+  const { setPermissions } = filesIn(server, { ...app, other: '' });
+  const modes = () => NAMES.map((name) => server.disk.stat(`${SITE}/app/${name}`).mode.toString(8));
+  server.disk.stat(`${SITE}/app/a`).mode = 0o600;
+  const params = { path: `${SITE}/app`, fileMode: '666', isRecursive: true };
+  const killedBy = (signal: string) =>
+    runKilled(server.panel, 'files.set_permissions', params, 4, signal, 'chmod');
+
+  await expect(killedBy('SIGKILL')).rejects.toThrow('Everything was put back');
+  expect(modes()).toEqual(['600', '644', '644', '644']);
+
+  const stopped = killedBy('SIGSTOP').catch(() => undefined);
+  await expect.poll(modes, { timeout: 10_000 }).toEqual(['666', '666', '666', '644']);
+  server.disk.stat(`${SITE}/app/b`).mode = 0o400;
+  await server.reboot();
+  await stopped;
+  await setPermissions('other', { fileMode: '600' });
+  expect(modes()).toEqual(['600', '400', '644', '644']);
 });
