@@ -9,7 +9,7 @@ import { testPasswords } from '../../dev/testLogins';
 import { checkZipPassword, inspectZip } from '../../src/panel/files/archives';
 import { filesIn, SITE, textsOf } from '../support/fileActions';
 import { onBothHelpers, python, realServer } from '../support/realServer';
-import { lockedZip, windowsZip, zipOf } from '../support/zips';
+import { aesZip, lockedZip, windowsZip, zipOf } from '../support/zips';
 
 onBothHelpers('archives', {
   async 'each format gives back what was packed, and the archive is private'(server) {
@@ -96,6 +96,31 @@ async function realSite(contents = {}) {
   return { ...actions, server, runPython, real: (name: string) => server.path(`${SITE}/${name}`) };
 }
 
+test('a release that several processes share is whole, or refused for one changed byte', async () => {
+  const release = (version: number) =>
+    Object.fromEntries(Array.from({ length: 900 }, (_, n) => [`lib/${n % 7}/${n}`, `${n} of ${version}`]));
+  const damaged = zipOf(release(3));
+  damaged[damaged.indexOf('lib/3/150') + 'lib/3/150'.length + 3] ^= 1;
+  const { server, unpack, tree } = await realSite({
+    ...release(1),
+    '/root/2.zip': zipOf(release(2)),
+    '/root/3.zip': damaged,
+  });
+  await unpack('/root/2.zip', '', { overwrite: true });
+  await expect(unpack('/root/3.zip', '', { overwrite: true })).rejects.toThrow('damaged');
+  expect([tree(), tree('/root/.pilotlight')]).toEqual([release(2), {}]);
+  await server.idle();
+});
+
+test('of two files with one name, the later stays', async () => {
+  const { runPython, unpack, tree } = await realSite();
+  runPython(`
+import zipfile
+with zipfile.ZipFile('a.zip', 'w') as archive: archive.writestr('a', 'earlier'); archive.writestr('./a', 'later')`);
+  await unpack('a.zip', 'out');
+  expect(tree('out')).toEqual({ a: 'later' });
+});
+
 test('unpacks every kind of tar, and a plain gz, by its content', async () => {
   const { runPython, unpack, tree } = await realSite({ 'a/b.txt': 'b' });
   runPython(`
@@ -171,6 +196,18 @@ test('a zip’s password reaches no command line or checkpoint', async () => {
   const { calls } = server.standIn;
   expect(calls.filter(({ params }) => params.f_name?.startsWith('request-'))).toHaveLength(3);
   expect(JSON.stringify(job.checkpoints)).not.toContain(testPasswords.zip);
+});
+
+test('unpacks a zip with AES, and notices a wrong password and a changed byte', async () => {
+  const changed = Buffer.from(aesZip);
+  changed[changed.lastIndexOf('PK\x07\x08') - 11] ^= 1;
+  const { server, unpack, tree } = await realSite({ 'a.zip': aesZip, 'b.zip': changed });
+  const password = testPasswords.zip;
+  await expect(checkZipPassword(server.panel, `${SITE}/a.zip`, { password: 'x' })).rejects.toThrow('is wrong');
+  await checkZipPassword(server.panel, `${SITE}/a.zip`, { password });
+  await expect(unpack('b.zip', 'out', { password })).rejects.toThrow('damaged');
+  await unpack('a.zip', 'out', { password });
+  expect(tree('out')).toEqual({ 'a.txt': 'locked', 'b.txt': 'a line of text\n'.repeat(3000) });
 });
 
 test('unpacks a zip with any password, and one in Deflate64', async () => {

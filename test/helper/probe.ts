@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { verbatim } from '../../src/locales';
+import { defineFileJob } from '../../src/panel/files/jobs';
 import { defineJob, helperWrite } from '../../src/panel/helper';
 import { watchedJob } from '../support/panel';
 
@@ -25,7 +26,7 @@ export function startSteps(panel, ...list: unknown[][]) {
   return { job, ended, cancel: () => canceller.abort(), ticket: () => job.checkpoints[0].data.ticket };
 }
 
-const killed = defineJob({ name: 'probe.killed', result: z.looseObject({}) });
+const killed = defineFileJob({ name: 'probe.killed', result: z.looseObject({}) });
 
 /** Runs a job that dies at its n-th call of an `os` function, and lets the helper recover it. */
 export const runKilled = (panel, job: string, params: object, at: number, signal = 'SIGKILL', call = 'rename') =>

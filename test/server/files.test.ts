@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import * as fs from 'node:fs';
 import { expect, test } from 'vitest';
 
+import { PYTHON } from '../../dev/panel/helper/command';
 import { entryCreation } from '../../src/state/files/changes';
 import { deletion } from '../../src/state/files/deletions';
 import { binEmptying } from '../../src/state/files/recycleBin';
@@ -10,7 +11,7 @@ import { entryRenaming } from '../../src/state/files/transfers';
 import { runKilled } from '../helper/probe';
 import { filesIn, SITE, textsOf } from '../support/fileActions';
 import { userIds } from '../support/realFolder';
-import { realServer } from '../support/realServer';
+import { python, realServer } from '../support/realServer';
 import { runtimeForTest } from '../support/runtimeForTest';
 import { mountSmallDisk } from '../support/smallDisk';
 import { zipOf } from '../support/zips';
@@ -261,4 +262,18 @@ test('a site’s links lead no job to another user’s files', async () => {
   expect(textsOf(result)[0]).toMatch('twin');
   expect(tree('/root/keys')).toEqual({ a: 'secret' });
   expect(server.disk.stat('/root/keys/a')).toMatchObject({ owner: 'root', mode: 0o644 });
+});
+
+test('a Python without lzma unpacks a tar.xz through xz', async () => {
+  const server = await realServer();
+  const { disk } = server;
+  const { unpack, tree } = filesIn(server, { 'a/b': 'b' });
+  execFileSync('tar', ['-cJf', 'a.tar.xz', 'a'], { cwd: server.path(SITE) });
+  disk.write(`${SITE}/cut.tar.xz`, disk.read(`${SITE}/a.tar.xz`).subarray(0, -4));
+  const start = `import runpy, sys; sys.modules['_lzma'] = None; del sys.argv[:5]; runpy.run_path(sys.argv[0])`;
+  fs.unlinkSync(server.path(PYTHON));
+  fs.writeFileSync(server.path(PYTHON), `#!/bin/sh\nexec ${python} -X utf8 -c "${start}" "$@"`, { mode: 0o755, flag: 'wx' });
+  await expect(unpack('cut.tar.xz', 'out')).rejects.toThrow('damaged');
+  await unpack('a.tar.xz', 'out');
+  expect(tree('out')).toEqual({ 'a/b': 'b' });
 });

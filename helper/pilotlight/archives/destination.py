@@ -9,8 +9,7 @@ from pilotlight.core.paths import Folder
 from pilotlight.files.owners import Owner
 
 CHUNK_BYTES = 1024 * 1024
-NEW_FILE = os.O_WRONLY | os.O_CREAT | os.O_EXCL
-FILES_PER_REPORT = 32
+NEW_FILE = os.O_WRONLY | os.O_CREAT | os.O_TRUNC
 LATEST_TIME = 2 ** 33
 
 
@@ -38,7 +37,18 @@ class Destination:
         self._folders[path] = attributes
 
     def add_file(self, name: str, attributes: Attributes, read: Callable[[int], bytes]) -> None:
-        path = self._prepare_file(name)
+        self.write_file(self._free_path(name), attributes, read)
+
+    def reserve_file(self, name: str) -> str:
+        """Returns a path for `write_file`, which another process may call."""
+        path = self._prepare(name)
+        if path in self._folders:
+            raise JobError('unsafeArchive', name=name)
+        self._files.add(path)
+        return path
+
+    def write_file(self, path: str, attributes: Attributes, read: Callable[[int], bytes]) -> None:
+        self.on_progress()
         fd = os.open(path, NEW_FILE, 0o600, dir_fd=self.folder.fd)
         try:
             chunk = read(CHUNK_BYTES)
@@ -60,7 +70,7 @@ class Destination:
             raise JobError('unsafeArchive', name=name)
         # tar lists a file that it was given twice as a link to itself.
         if first != _inner_path(name):
-            os.link(first, self._prepare_file(name), src_dir_fd=self.folder.fd, dst_dir_fd=self.folder.fd)
+            os.link(first, self._free_path(name), src_dir_fd=self.folder.fd, dst_dir_fd=self.folder.fd)
 
     def finish(self) -> int:
         """Returns the number of entries."""
@@ -80,20 +90,16 @@ class Destination:
         return len(self._folders) - 1 + len(self._files) + len(self._links)
 
     def _prepare(self, name: str) -> str:
-        if len(self._files) % FILES_PER_REPORT == 0:
-            self.on_progress()
         path = _inner_path(name)
         self._make_folders(path.rpartition('/')[0])
         return path
 
-    def _prepare_file(self, name: str) -> str:
-        """Of two files with one name, the later stays."""
-        path = self._prepare(name)
-        if path in self._folders:
-            raise JobError('unsafeArchive', name=name)
-        if path in self._files:
+    def _free_path(self, name: str) -> str:
+        """Of two files with one name, the later stays. A hard link to the earlier one keeps its bytes."""
+        count = len(self._files)
+        path = self.reserve_file(name)
+        if len(self._files) == count:
             os.unlink(path, dir_fd=self.folder.fd)
-        self._files.add(path)
         return path
 
     def _make_folders(self, path: str) -> None:

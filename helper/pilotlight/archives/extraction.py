@@ -11,7 +11,8 @@ from pilotlight.core.paths import Folder
 from pilotlight.core.staging import stage
 from pilotlight.files.owners import Owner
 
-MODULES_BY_SIGNATURE = {b'\x1f\x8b\x08': 'gzip', b'BZh': 'bz2', b'\xfd7z': 'lzma'}
+# Each module, and the program for a Python that was built without it.
+DECOMPRESSORS = {b'\x1f\x8b\x08': ('gzip', 'gzip'), b'BZh': ('bz2', 'bzip2'), b'\xfd7z': ('lzma', 'xz')}
 
 
 def extract(
@@ -30,8 +31,6 @@ def extract(
     destination = Destination(folder, owner, lambda: job.progress('unpacking', file.tell(), size))
     try:
         _read(job, file, name, destination, password, encoding)
-    except ImportError as error:
-        raise JobError('noDecompressor', module=error.name)
     except Exception as error:
         raise JobError('damagedArchive') if _is_damage(error) else error
     if not destination.finish():
@@ -57,9 +56,14 @@ def _read(
     from pilotlight.archives.tar_reader import is_tar, read_tar
     if is_tar(file):
         return read_tar(file, destination)
-    if signature not in MODULES_BY_SIGNATURE:
+    if signature not in DECOMPRESSORS:
         raise JobError('damagedArchive')
-    with import_module(MODULES_BY_SIGNATURE[signature]).open(file) as stream:
+    module, program = DECOMPRESSORS[signature]
+    try:
+        stream = import_module(module).open(file)
+    except ImportError:
+        return _read_by_program(job, program, file, destination)
+    with stream:
         if is_tar(stream):
             return read_tar(stream, destination)
         if not name.lower().endswith('.gz') or name.lower().endswith('.tar.gz'):
@@ -67,3 +71,16 @@ def _read(
         found = os.fstat(file.fileno())
         attributes = Attributes(found.st_mode & 0o666, found.st_mtime)
         destination.add_file(os.path.splitext(name)[0], attributes, stream.read)
+
+
+def _read_by_program(job: Job, program: str, file: BinaryIO, destination: Destination) -> None:
+    import subprocess
+    from pilotlight.archives.tar_reader import read_tar
+    from pilotlight.core.programs import start_program
+
+    os.lseek(file.fileno(), 0, os.SEEK_SET)
+    process = start_program(job, [program, '-dc'], stdin=file, stdout=subprocess.PIPE)
+    assert process.stdout
+    read_tar(process.stdout, destination)
+    if process.wait() != 0:
+        raise JobError('damagedArchive')

@@ -1,7 +1,7 @@
 """Reads a tar archive."""
 import stat
 import tarfile
-from typing import BinaryIO
+from typing import IO, BinaryIO
 
 from pilotlight.archives.destination import CHUNK_BYTES, Attributes, Destination
 from pilotlight.core.disks import require_space
@@ -32,9 +32,10 @@ def is_tar(stream: BinaryIO) -> bool:
     return True
 
 
-def read_tar(stream: BinaryIO, destination: Destination) -> None:
+def read_tar(stream: IO[bytes], destination: Destination) -> None:
+    mode = 'r:' if stream.seekable() else 'r|'
     try:
-        with tarfile.TarFile(fileobj=stream, tarinfo=CheckedEntry, encoding='utf-8') as archive:
+        with tarfile.open(None, mode, stream, tarinfo=CheckedEntry, encoding='utf-8') as archive:
             for entry in archive:
                 _read_entry(archive, entry, destination)
     except tarfile.TarError:

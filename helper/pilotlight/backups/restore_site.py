@@ -90,7 +90,7 @@ def _swap_files(job: Job, state: Json) -> None:
     if 'failure' in state:
         _swap(files).back(state['plan'])
         job.journal(state)
-        site_copies.remove_files(job, files['kept'])
+        site_copies.remove_files(files['kept'])
     else:
         state['isPhpUp'] = reload_php(job, state['siteName'])
 
@@ -115,7 +115,7 @@ def _conclude(job: Job, state: Json, restored: Optional[Json]) -> Json:
         site_copies.save(job, copy)
     with suppress(OSError, JobError):
         if files and not copy['filesPath']:
-            site_copies.remove_files(job, files['kept'])
+            site_copies.remove_files(files['kept'])
         if files.get('usedUp'):
             site_copies.remove(job, files['usedUp'])
         prune(job)

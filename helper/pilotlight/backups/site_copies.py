@@ -37,12 +37,12 @@ def find(job: Job, site_id: int, key: str) -> Json:
 
 def remove(job: Job, copy: Json) -> None:
     if copy['filesPath']:
-        remove_files(job, copy['filesPath'])
+        remove_files(copy['filesPath'])
     with suppress(FileNotFoundError):
         os.unlink(_record_path(job, copy))
 
 
-def remove_files(job: Job, path: str) -> None:
+def remove_files(path: str) -> None:
     # Renamed first, so that a half-deleted copy is never offered for a restore.
     with suppress(FileNotFoundError):
         os.rename(path, path + '-deleted')

@@ -103,6 +103,8 @@ class Job:
 
     def report(self, **news: Any) -> None:
         """For the core. A full /run must not stop a job halfway."""
+        if os.getpid() != self._state['pid']:
+            return
         self._state.update(news)
         self._reported_at = time.monotonic()
         with suppress(OSError):

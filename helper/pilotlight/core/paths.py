@@ -3,7 +3,7 @@ import errno
 import os
 import stat
 from contextlib import contextmanager
-from typing import BinaryIO, Iterator, List, Optional, Tuple
+from typing import BinaryIO, Dict, Iterator, List, Optional, Tuple
 
 from pilotlight.core.errors import JobError
 
@@ -42,7 +42,7 @@ class Folder:
         return self._pinned + name
 
     def path_of(self, name: str) -> str:
-        return os.path.normpath(os.path.join(self.path, name))
+        return os.path.normpath(f'{self.path.rstrip("/")}/{name}')
 
     def name_paths(self, error: OSError) -> OSError:
         """Turns the paths from `at` in an error into real ones."""
@@ -54,6 +54,10 @@ class Folder:
 
     def names(self) -> List[str]:
         return os.listdir(self.fd)
+
+    def kinds(self) -> Dict[str, bool]:
+        """Whether each entry is a folder, without a call for each."""
+        return {entry.name: entry.is_dir(follow_symlinks=False) for entry in os.scandir(self._pinned)}
 
     def lstat(self, name: str) -> Optional[os.stat_result]:
         self.at(name)

@@ -1,8 +1,8 @@
 """Job: finds what must be asked before a zip is unpacked: a password, or the encoding of its names."""
 import zipfile
-from typing import List, Optional
+from typing import BinaryIO, List, Optional
 
-from pilotlight.archives.zip_reader import ENCRYPTED, open_zip, set_password, undecoded_names
+from pilotlight.archives.zip_reader import AES, ENCRYPTED, open_zip, seek_data, set_password, undecoded_names
 from pilotlight.core.errors import JobError, Json
 from pilotlight.core.job import Job
 from pilotlight.core.paths import open_target
@@ -19,13 +19,18 @@ def run(job: Job, params: Json) -> Json:
             names = undecoded_names(archive)
             locked = [entry for entry in archive.infolist() if entry.flag_bits & ENCRYPTED]
             if locked and 'password' in params:
-                _try_password(archive, locked[0], params)
+                _try_password(archive, file, locked[0], params)
     samples = [{'encoding': encoding, 'names': _sample(names, encoding)} for encoding in params['encodings']]
     return {'hasPassword': bool(locked), 'samples': [sample for sample in samples if sample['names']]}
 
 
-def _try_password(archive: zipfile.ZipFile, entry: zipfile.ZipInfo, params: Json) -> None:
+def _try_password(archive: zipfile.ZipFile, file: BinaryIO, entry: zipfile.ZipInfo, params: Json) -> None:
     set_password(archive, params['password'], params.get('encoding'))
+    if entry.compress_type == AES:
+        from pilotlight.archives.zip_aes import read_keys
+        seek_data(file, entry)
+        read_keys(file, entry, archive.pwd or b'')
+        return
     # Only its header is read, so a method that zipfile lacks must not matter.
     entry.compress_type = zipfile.ZIP_STORED
     try:

@@ -1,18 +1,19 @@
 """Moves a folder's contents into another by renames, and takes them back if the job fails or dies."""
 import os
 from contextlib import ExitStack, contextmanager, suppress
-from typing import Dict, Iterator, List, NamedTuple, Optional, Set, Tuple
+from itertools import count
+from typing import Dict, Iterator, List, NamedTuple, Optional, Tuple
 
-from pilotlight.core.attributes import quota_of
 from pilotlight.core.disks import mount_points, require_space
 from pilotlight.core.errors import JobError, Json
+from pilotlight.core.exchange import exchange
 from pilotlight.core.job import Job
 from pilotlight.core.paths import Folder, reopen_folder
 from pilotlight.core.staging import stage
 from pilotlight.files.copier import Copier
 from pilotlight.files.erasure import erase
-from pilotlight.files.locks import is_panels_user_ini, rename, require_removable
-from pilotlight.files.pairs import Pair, kinds
+from pilotlight.files.locks import USER_INI, is_panels_user_ini, rename, require_removable
+from pilotlight.files.pairs import Level, Pair, Place, pair_folders
 from pilotlight.files.tree import measure
 
 # A device, a mount point and a quota. A rename needs all three to be the same.
@@ -27,20 +28,23 @@ class Step(NamedTuple):
     aside: str
     # Each entry's name and version, and the name in `aside` of the file that it replaces.
     entries: List[Tuple[str, Optional[str], Optional[str]]]
+    # The source is staged too, so a replaced file may take the new one's place there instead.
+    may_exchange: bool = False
 
 
-def merge(job: Job, pairs: List[Pair], result_if_killed: Optional[Json] = None) -> List[str]:
+def merge(
+    job: Job, pairs: List[Pair], result_if_killed: Optional[Json] = None, may_exchange: bool = False
+) -> List[str]:
     """Folders that exist keep their owner and mode. Returns the paths of the .user.ini files that stayed.
 
-    The job's module must have `undo_merge` as its `recover`.
+    The job's module must have `undo_merge` as its `recover`. `may_exchange` is for a staged source.
     """
-    planner = _Planner(job, {pair.source for pair in pairs})
+    planner = _Planner(job, may_exchange)
     steps: List[Step] = []
     try:
-        # Two pairs can have one target, so each is planned after the one before has been moved.
         for pair in reversed(pairs):
-            with reopen_folder(pair.source) as source, reopen_folder(pair.target) as target:
-                planned = list(planner.plan(source, target))
+            # Two pairs can have one target, so each is looked at again once another has been moved.
+            planned = [planner.step(level) for level in (_levels_now(pair, pairs) if steps else pair.levels)]
             job.journal({'steps': steps + planned, 'result': result_if_killed})
             for step in planned:
                 steps.append(step)
@@ -74,49 +78,45 @@ def prune(folder: Folder, name: str) -> None:
         os.rmdir(folder.at(name))
 
 
+def _levels_now(pair: Pair, agreed: List[Pair]) -> List[Level]:
+    with reopen_folder(pair.source) as source, reopen_folder(pair.target) as target:
+        first, *linked = pair_folders(source, target)
+    for other in linked:
+        if not any(other.source == one.source for one in agreed):
+            raise JobError('otherKind', path=other.link)
+    return first.levels
+
+
 class _Planner:
-    def __init__(self, job: Job, paired_sources: Set[str]) -> None:
+    def __init__(self, job: Job, may_exchange: bool) -> None:
         self.kept: List[str] = []
         # The names, by their folder's path, of what goes to another disk as a copy.
         self.copied: Dict[str, List[str]] = {}
         self._job = job
-        self._paired_sources = paired_sources
+        self._may_exchange = may_exchange
         self._mounts = sorted((os.path.join(path, '') for path in mount_points()), key=len, reverse=True)
         self._asides: Dict[Disk, Folder] = {}
-        self._staged_count = 0
+        self._staged_names = map(str, count())
 
-    def plan(self, source: Folder, target: Folder) -> Iterator[Step]:
-        existing, names = kinds(target), []
-        for name, is_folder in kinds(source).items():
-            if is_folder and name in existing:
-                with source.child(name) as inner:
-                    if existing[name] or (inner.path not in self._paired_sources and inner.names()):
-                        with target.child(name) as inner_target:
-                            yield from self.plan(inner, inner_target)
-            elif existing.get(name):
-                raise JobError('otherKind', path=target.path_of(name))
-            elif is_panels_user_ini(target, name):
-                self.kept.append(target.path_of(name))
-            else:
-                names.append(name)
-        if names:
-            yield self._step(source, names, target, existing)
-
-    def _step(self, source: Folder, names: List[str], target: Folder, existing: Dict[str, bool]) -> Step:
-        disk = self._disk_of(target)
-        if disk not in self._asides:
-            self._asides[disk] = stage(self._job, target)
-        aside = self._asides[disk]
-        is_near = self._disk_of(source) == disk
-        with source.child('.') if is_near else self._copy(source, names, aside) as origin:
-            entries = [
-                (name, _version(origin, name), self._staged_name() if name in existing else None)
-                for name in names
-            ]
-        return Step(origin.path, target.path, aside.path, entries)
+    def step(self, level: Level) -> Step:
+        names, disk = list(level.replaces), self._disk_of(level.target)
+        if disk not in self._asides or level.replaces.get(USER_INI):
+            with reopen_folder(level.target.path) as target:
+                self._asides[disk] = self._asides.get(disk) or stage(self._job, target)
+                if USER_INI in names and is_panels_user_ini(target, USER_INI):
+                    self.kept.append(target.path_of(USER_INI))
+                    names.remove(USER_INI)
+        aside, is_near = self._asides[disk], self._disk_of(level.source) == disk
+        with reopen_folder(level.source.path) as source:
+            with source if is_near else self._copy(source, names, aside) as origin:
+                entries = [
+                    (name, _version(origin, name), next(self._staged_names) if level.replaces[name] else None)
+                    for name in names
+                ]
+        return Step(origin.path, level.target.path, aside.path, entries, self._may_exchange)
 
     def _copy(self, source: Folder, names: List[str], aside: Folder) -> Folder:
-        size, staged_name = measure(self._job, source, names), self._staged_name()
+        size, staged_name = measure(self._job, source, names), next(self._staged_names)
         require_space(aside.path, *size)
         os.mkdir(aside.at(staged_name))
         copier = Copier(self._job, size.bytes)
@@ -127,13 +127,8 @@ class _Planner:
         self.copied[source.path] = names
         return aside.child(staged_name)
 
-    def _disk_of(self, folder: Folder) -> Disk:
-        mount = next(filter((folder.path + '/').startswith, self._mounts), '/')
-        return os.fstat(folder.fd).st_dev, mount, quota_of(folder)
-
-    def _staged_name(self) -> str:
-        self._staged_count += 1
-        return str(self._staged_count)
+    def _disk_of(self, place: Place) -> Disk:
+        return place.device, next(filter((place.path + '/').startswith, self._mounts), '/'), place.quota
 
 
 def _version(folder: Folder, name: str) -> Optional[str]:
@@ -151,6 +146,8 @@ def _move(step: Step) -> None:
     with _folders_of(step) as (source, target, aside):
         for name, _, old_name in step.entries:
             if old_name:
+                if step.may_exchange and exchange(source, target, name):
+                    continue
                 # A live site removes files all the time.
                 with suppress(FileNotFoundError):
                     rename(target, name, aside, old_name)
@@ -162,7 +159,10 @@ def _take_back(steps: List[Step]) -> None:
     for step in reversed(steps):
         with suppress(FileNotFoundError, NotADirectoryError), _folders_of(step) as (source, target, aside):
             for name, version, old_name in step.entries:
-                if version and _version(target, name) == version and not source.lstat(name):
-                    rename(target, name, source, name)
+                if version and _version(target, name) == version:
+                    if not source.lstat(name):
+                        rename(target, name, source, name)
+                    elif step.may_exchange:
+                        rename(source, name, target, name)
                 if old_name and aside.lstat(old_name) and not target.lstat(name):
                     rename(aside, old_name, target, name)

@@ -3,28 +3,39 @@ import os
 import stat
 from typing import Dict, List, NamedTuple, Optional, Sequence
 
+from pilotlight.core.attributes import quota_of
 from pilotlight.core.errors import JobError
 from pilotlight.core.paths import Folder, open_folder
 from pilotlight.files.entries import is_folder
 
 
+class Place(NamedTuple):
+    """A folder that is no longer open."""
+    path: str
+    device: int
+    quota: Optional[int]
+
+
+class Level(NamedTuple):
+    """The entries that go straight from one folder into another, and whether each replaces a file."""
+    source: Place
+    target: Place
+    replaces: Dict[str, bool]
+
+
 class Pair(NamedTuple):
-    """The real paths of two folders. It stands for their subfolders too, other than linked ones."""
+    """The real paths of two folders, with their levels, which stop at links."""
     source: str
     target: str
     # The link that leads to the target.
     link: Optional[str]
+    levels: List[Level]
 
 
 def pair_folders(source: Folder, target: Folder, link: Optional[str] = None) -> List[Pair]:
     """These two, and a pair for each folder inside that meets a link to a folder."""
-    if os.path.samestat(os.fstat(source.fd), os.fstat(target.fd)):
-        raise JobError('intoItself', name=os.path.basename(source.path))
-    entries, existing = kinds(source), kinds(target)
-    pairs = [Pair(source.path, target.path, link if entries else None)]
-    for name in sorted(entries.keys() & existing.keys()):
-        if entries[name] or existing[name]:
-            pairs += [pair for pair in pair_entries(source, name, target, name) if pair.link]
+    pairs = [Pair(source.path, target.path, link if link and source.names() else None, [])]
+    _add_levels(source, target, pairs)
     return pairs
 
 
@@ -50,6 +61,19 @@ def require_agreed_links(pairs: List[Pair], agreed_targets: Sequence[str]) -> No
         raise JobError('linkedFolders', links=links)
 
 
-def kinds(folder: Folder) -> Dict[str, bool]:
-    """Whether each entry is a folder, without a call for each."""
-    return {entry.name: entry.is_dir(follow_symlinks=False) for entry in os.scandir(folder.at())}
+def _add_levels(source: Folder, target: Folder, pairs: List[Pair]) -> None:
+    ours, theirs = os.fstat(source.fd), os.fstat(target.fd)
+    if os.path.samestat(ours, theirs):
+        raise JobError('intoItself', name=os.path.basename(source.path))
+    existing, replaces = target.kinds(), {}
+    for name, brings_folder in sorted(source.kinds().items()):
+        if name not in existing or not (brings_folder or existing[name]):
+            replaces[name] = name in existing
+        elif brings_folder and existing[name]:
+            with source.child(name) as inner, target.child(name) as inner_target:
+                _add_levels(inner, inner_target, pairs)
+        else:
+            pairs += [pair for pair in pair_entries(source, name, target, name) if pair.link]
+    if replaces:
+        origin = Place(source.path, ours.st_dev, quota_of(source))
+        pairs[0].levels.append(Level(origin, Place(target.path, theirs.st_dev, quota_of(target)), replaces))

@@ -37,7 +37,7 @@ def run(job: Job, params: Json) -> Json:
         with open_or_make_folder(params['folder']) as target:
             if owner and target.path != near.path:
                 os.fchown(target.fd, *owner)
-            kept = merge(job, pairs or _check(staged, target, params))
+            kept = merge(job, pairs or _check(staged, target, params), may_exchange=True)
             rows = _rows(params['folder'], target, names)
         refusal = _delete(job, params, file) if params['deleteArchive'] else None
         return {'rows': rows, 'kept': kept, 'archiveKept': refusal}

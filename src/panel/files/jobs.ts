@@ -42,7 +42,6 @@ const ownCodes = [
   'fileChanged',
   'fileLocked',
   'intoItself',
-  'noDecompressor',
   'ontoOwnParent',
   'otherKind',
   'permissionsOfLink',
