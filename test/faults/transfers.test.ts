@@ -3,6 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
+import { PYTHON } from '../../dev/panel/helper/command';
 import { nodeTransport } from '../../dev/transport/nodeTransport';
 import { fileUpload } from '../../src/state/files/changes';
 import { fileDownload } from '../../src/state/files/download';
@@ -179,8 +180,9 @@ describe('a download', () => {
     expect(arrived().equals(newer)).toBe(true);
   });
 
-  test('says so when the file keeps changing', async () => {
+  test('says so when the file keeps changing, and cannot be copied', async () => {
     const { standIn, disk, files, run } = await interrupted();
+    disk.remove(PYTHON);
     standIn.faults.on(() => !disk.write(PATH, randomBytes(SIZE)), {});
     await expect(run()).rejects.toThrow('keeps changing');
     expect([files.shared, files.cached.size]).toEqual([[], 0]);

@@ -219,6 +219,20 @@ onBothHelpers('search', {
     });
   },
 
+  async 'finds a text in files that are not UTF-8'(server) {
+    filesIn(server, {
+      gbk: Buffer.from('\n\xd6\xd0\xce\xc4', 'latin1'),
+      latin: Buffer.from('Herr MÜLLER', 'latin1'),
+      wide: Buffer.from('\ufeff\r\n\r\nMüller 中文', 'utf16le'),
+    });
+    const find = async (text: string) => {
+      const { hits } = await searchFiles(server.panel, { folder: SITE, text, inSubfolders: false, inContents: true });
+      return hits.flatMap(({ lines }) => lines.map(Object.values));
+    };
+    expect(await find('中文')).toEqual([[2, '中文'], [3, 'Müller 中文']]);
+    expect(await find('müller')).toEqual([[1, 'Herr MÜLLER'], [3, 'Müller 中文']]);
+  },
+
   async 'says when it reaches its cap'(server) {
     filesIn(server, Object.fromEntries(Array.from({ length: 201 }, (_, number) => [`page-${number}`, ''])));
     const { hits, limit } = await searchFiles(server.panel, {
@@ -233,7 +247,17 @@ onBothHelpers('search', {
 
 const leftovers = ({ disk }) => disk.list('/root/.pilotlight').map(({ name }) => name);
 
-onBothHelpers('uploads', {
+onBothHelpers('uploads and downloads', {
+  async 'a growing log arrives over a dropping link, from a copy that then goes'(server) {
+    let log = 'a line\n'.repeat(500_000);
+    const { download } = filesIn(server, { log });
+    server.standIn.link.dropsEveryBytes = 2_000_000;
+    server.standIn.faults.on(({ headers }) => 'range' in headers && !server.disk.write(`${SITE}/log`, (log += 'more\n')), {});
+    const arrived = await download('log');
+    expect([arrived.length, log.startsWith(arrived)]).toEqual([3_500_005, true]);
+    await expect.poll(() => leftovers(server), { timeout: 10_000 }).toEqual([]);
+  },
+
   async 'a new file gets mode 644, and one that replaces another gets that one’s'(server) {
     const { upload, tree, job } = filesIn(server, { '.env': 'old' });
     server.disk.stat(`${SITE}/.env`).mode = 0o640;

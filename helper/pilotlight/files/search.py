@@ -1,4 +1,5 @@
 """Job: finds a text in the names, or in the lines, of the files in a folder. Letter case is ignored."""
+import codecs
 import stat
 import time
 from typing import Iterator, List, Optional
@@ -10,6 +11,7 @@ from pilotlight.files.entries import is_folder, row
 from pilotlight.files.tree import Node, walk
 
 SNIFFED_BYTES = 8192
+UTF16_MARKS = codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE
 EXCERPT_BEFORE, EXCERPT_LENGTH = 24, 120
 # The kernel's own, where reading a file can block or have an effect.
 VIRTUAL = ('/proc', '/sys', '/dev')
@@ -50,18 +52,27 @@ def _matching_lines(node: Node, text: str, params: Json) -> Optional[List[Json]]
     try:
         with node.folder.open_file(node.name) as file:
             head = file.read(SNIFFED_BYTES)
-            if b'\0' in head:
+            if b'\0' in head and not head.startswith(UTF16_MARKS):
                 return []
             if node.stat.st_size > params['largestBytes']:
                 return None
-            content = (head + file.read(params['largestBytes'])).decode('utf-8', 'replace')
+            data = head + file.read(params['largestBytes'])
+    except FileNotFoundError:
+        return []
     except (OSError, JobError):
         return None
-    if text not in content.lower():
-        return []
+    content = next((one for one in _readings(data, text, params['encodings']) if text in one.lower()), '')
     lines = enumerate(content.replace('\r\n', '\n').replace('\r', '\n').split('\n'), 1)
     matching = [(number, line) for number, line in lines if text in line.lower()]
     return [_excerpt(number, line.strip(), text) for number, line in matching[:params['mostLines']]]
+
+
+def _readings(data: bytes, text: str, encodings: List[str]) -> Iterator[str]:
+    """A file that declares no encoding is tried in each, unless the text is the same in all of them."""
+    declared = data.decode('utf-16' if data.startswith(UTF16_MARKS) else 'utf-8-sig', 'replace')
+    yield declared
+    if '\ufffd' in declared and len(text.encode('ascii', 'ignore')) < len(text):
+        yield from (data.decode(encoding, 'replace') for encoding in encodings)
 
 
 def _excerpt(number: int, line: str, text: str) -> Json:

@@ -236,7 +236,7 @@ export const files = {
     title: 'Download {{name}}',
     done: 'Downloaded {{name}}',
     keepsChanging:
-      'The download cannot resume, because the file keeps changing. Pack or copy it, and download that.',
+      'The download cannot resume, because the file keeps changing and no copy of it could be made. Check the server’s free space.',
     cannotResume:
       'The connection keeps dropping, and this panel cannot resume a download. Try on a better connection.',
     where: 'Save it to a folder on this phone, or share it with another app.',
@@ -250,7 +250,6 @@ export const files = {
     fileLocked: '{{path}} is locked. Unlock it with chattr -ia, then try again.',
     interrupted: 'This was interrupted on the server. Each item is whole, but check which ones were done.',
     intoItself: '{{name}} cannot go into itself.',
-    noDecompressor: 'The panel’s Python lacks {{module}}, which this archive needs. Use zip or tar.gz.',
     ontoOwnParent: '{{name}} cannot replace a folder that it is inside. Rename it first.',
     otherKind: '{{path}} cannot be replaced, because only one of the two is a folder. Rename one of them.',
     permissionsOfLink: '{{name}} is a link. Set the permissions of its target.',
@@ -259,7 +258,7 @@ export const files = {
     wrongPassword: 'The archive’s password is wrong.',
     zipEncoding: 'The names in this archive are not UTF-8. Unpack it in Files, and choose their encoding.',
     zipMethod:
-      'This zip uses AES or a rare compression method. Pack it again without a password, or with ZipCrypto.',
+      'The server cannot read this zip’s compression or encryption. Pack it again as a plain zip or tar.gz.',
   },
   refused: {
     system: 'The server needs {{path}}, so it cannot be deleted, moved or renamed.',

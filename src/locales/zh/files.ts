@@ -234,7 +234,7 @@ export const files: Translation<typeof english> = {
   download: {
     title: '下载 {{name}}',
     done: '已下载 {{name}}',
-    keepsChanging: '文件一直在变化，无法续传。请先压缩或复制该文件，再下载生成的文件。',
+    keepsChanging: '文件一直在变化，且无法为其创建副本，因此无法续传。请检查服务器的剩余空间。',
     cannotResume: '连接反复中断，而此面板不支持断点续传。请在网络较好时重试。',
     where: '可以保存到此手机的文件夹，或分享给其他应用。',
     share: '分享',
@@ -247,7 +247,6 @@ export const files: Translation<typeof english> = {
     fileLocked: '{{path}} 已被锁定。请用 chattr -ia 解锁后重试。',
     interrupted: '此操作在服务器上被中断。每个项目都是完整的，请检查哪些已完成。',
     intoItself: '不能把 {{name}} 放入其自身。',
-    noDecompressor: '面板的 Python 缺少此压缩包所需的 {{module}}。请改用 zip 或 tar.gz。',
     ontoOwnParent: '{{name}} 不能覆盖它所在的上级目录。请先重命名。',
     otherKind: '无法覆盖 {{path}}：两者中只有一个是目录。请先重命名其中一个。',
     permissionsOfLink: '{{name}} 是软链接，请设置其目标的权限。',
@@ -255,7 +254,7 @@ export const files: Translation<typeof english> = {
     uploadIncomplete: '服务器没有收到完整的文件，请检查其剩余空间。',
     wrongPassword: '压缩包的密码错误。',
     zipEncoding: '此压缩包中的文件名不是 UTF-8 编码。请在“文件”中解压并选择编码。',
-    zipMethod: '此 zip 使用了 AES 或少见的压缩方式。请不加密码或改用 ZipCrypto 重新压缩。',
+    zipMethod: '服务器无法读取此 zip 的压缩或加密方式。请重新压缩为普通的 zip 或 tar.gz。',
   },
   refused: {
     system: '{{path}} 是服务器的关键目录，不能删除、移动或重命名。',

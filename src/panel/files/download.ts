@@ -9,10 +9,13 @@ import { helperWrite } from '../helper';
 import { defineFileJob, unwatchedJob } from './jobs';
 import { isAlteredByPanel } from './paths';
 import { reportTransfer, resuming, type TransferJob, type TransferProgress } from './resuming';
+import { discardSoon } from './upload';
 
 const MOST_RESTARTS = 2;
 
-const linkJob = defineFileJob({ name: 'files.link_download', result: z.object({ path: z.string() }) });
+const result = z.object({ path: z.string() });
+const linkJob = defineFileJob({ name: 'files.link_download', result });
+const copyJob = defineFileJob({ name: 'files.copy_download', result });
 
 /** The path itself, or that of a link to it where `/download` would reach another file or none. */
 async function pathForDownload(panel: Panel, path: string) {
@@ -20,12 +23,20 @@ async function pathForDownload(panel: Panel, path: string) {
   return (await helperWrite(panel, linkJob, { path }, unwatchedJob())).path;
 }
 
+/** Null where none can be made, as on a full disk. */
+const privateCopyOf = (panel: Panel, path: string, signal: AbortSignal) =>
+  helperWrite(panel, copyJob, { path }, { ...unwatchedJob(), signal }).then(
+    (copy) => copy.path,
+    () => null,
+  );
+
 /** The panel makes it from the file's time and size. A proxy that compresses the file adds `W/`. */
 const etagOf = ({ etag }: Reply['headers']) => etag?.replace(/^W\//, '');
 
-/** Resumes after a lost connection, and starts over if the server's file has changed meanwhile. */
+/** Resumes after a lost connection, and starts over from a copy if the file has changed meanwhile. */
 export async function downloadFile(panel: Panel, path: string, fileUri: string, job: TransferJob) {
   const source = await pathForDownload(panel, path);
+  let copy = null as string | null;
   /** What the local file contains. */
   let saved: TransferProgress & { etag?: string } = { done: 0, total: null };
   let hasBegun = false;
@@ -65,7 +76,7 @@ export async function downloadFile(panel: Panel, path: string, fileUri: string, 
     // The transport cuts the file here, whatever the reply is.
     saved = { ...saved, done: offset };
     try {
-      await panel.download(source, fileUri, { resume, signal: stopping.signal, onFile, onProgress });
+      await panel.download(copy ?? source, fileUri, { resume, signal: stopping.signal, onFile, onProgress });
       isJoined = resume !== undefined;
       if (!resume || reply.fits) return;
     } catch (error) {
@@ -74,14 +85,17 @@ export async function downloadFile(panel: Panel, path: string, fileUri: string, 
       stopListening();
     }
     startOver(reply.etag === etag ? 'cannotResume' : 'keepsChanging');
+    if (reply.etag !== etag) copy ??= await privateCopyOf(panel, path, job.signal);
     return fetchRest();
   }
 
   const finish = () => resuming(panel, job, fetchRest, { progress: () => saved, mayRetry: () => hasBegun });
+  try {
   await finish();
   // Asking for the last byte again proves that the file did not change during the last piece either.
   for (let checked = -1; isJoined && checked < restarts;) {
     checked = restarts;
     await finish();
   }
+} finally { if (copy) await discardSoon(panel, copy); }
 }

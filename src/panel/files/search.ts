@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { encodingNames, isUtf16 } from '../../utils/encodings';
 import type { Panel } from '../client/panel';
 import { helperRead } from '../helper';
 import { entryIn, rowSchema } from './entries';
@@ -7,6 +8,9 @@ import { defineFileJob } from './jobs';
 import { joinPath } from './paths';
 
 export const searchLimits = { mostHits: 200, mostLines: 3, seconds: 20, largestBytes: 2 * 1024 * 1024 };
+
+/** The editor's, by names that Python knows. */
+const encodings = encodingNames.filter((name) => !isUtf16(name)).map((name) => name.replace('Windows-', 'cp'));
 
 export interface Search {
   folder: string;
@@ -36,7 +40,8 @@ const searchJob = defineFileJob({
 export async function searchFiles(panel: Panel, search: Search, signal?: AbortSignal) {
   // People search their files for passwords and keys.
   const definition = { ...searchJob, secret: search.inContents };
-  const { hits, ...limits } = await helperRead(panel, definition, { ...search, ...searchLimits }, { signal });
+  const params = { ...search, ...searchLimits, encodings };
+  const { hits, ...limits } = await helperRead(panel, definition, params, { signal });
   const folderOf = (parent: string) => (parent ? joinPath(search.folder, parent) : search.folder);
   return {
     ...limits,

@@ -38,7 +38,7 @@ export async function discardUpload(panel: Panel, stagedPath: string) {
 }
 
 /** Waits only a moment for it, so that a dead link cannot hold up Cancel or an error. */
-const discardSoon = (panel: Panel, stagedPath: string) =>
+export const discardSoon = (panel: Panel, stagedPath: string) =>
   Promise.race([discardUpload(panel, stagedPath), sleep(DISCARD_WAIT_MS)]);
 
 /** Uploads into a root-only folder on the disk of `folder`, and gives the file's path there. */

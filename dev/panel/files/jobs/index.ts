@@ -5,10 +5,11 @@ import { create, list } from './folders';
 import { readPermissions, setPermissions } from './permissions';
 import { search } from './search';
 import { transfer } from './transfer';
-import { beginUpload, discardUpload, linkDownload, placeUpload } from './uploads';
+import { beginUpload, copyDownload, discardUpload, linkDownload, placeUpload } from './uploads';
 
 export const fileJobs: Record<string, JobHandler> = {
   'files.begin_upload': beginUpload,
+  'files.copy_download': copyDownload,
   'files.create': create,
   'files.delete': deleteEntries,
   'files.discard_upload': discardUpload,

@@ -1,6 +1,8 @@
 import { posix } from 'node:path';
 
 import type { Search, searchLimits } from '../../../../src/panel/files/search';
+import { decodeDeclared } from '../../../../src/utils/encodingChoices';
+import { decodeText, encodingNames, isUtf16 } from '../../../../src/utils/encodings';
 import { sizeOf, type Entry } from '../../machine/entries';
 import type { Machine } from '../../machine/machine';
 import { requireFolder, rowOf } from './entries';
@@ -12,12 +14,17 @@ function excerpt(line: string, text: string) {
   return (start ? '…' : '') + line.slice(start, start + 120);
 }
 
+function readingsOf(bytes: Buffer) {
+  const declared = decodeDeclared(bytes);
+  if (declared) return [declared.text];
+  return bytes.includes(0) ? [] : encodingNames.filter((name) => !isUtf16(name)).map((name) => decodeText(bytes, name) ?? '');
+}
+
 /** Null for a text file that is too large. */
 function matchingLines(entry: Entry, text: string, { largestBytes, mostLines }: Params) {
-  if (entry.kind !== 'file' || entry.bytes.includes(0)) return [];
-  if (sizeOf(entry) > largestBytes) return null;
-  return entry.bytes
-    .toString()
+  const readings = entry.kind === 'file' ? readingsOf(entry.bytes) : [];
+  if (readings.length > 0 && sizeOf(entry) > largestBytes) return null;
+  return (readings.find((reading) => reading.toLowerCase().includes(text)) ?? '')
     .split(/\r\n?|\n/)
     .flatMap((line, index) =>
       line.toLowerCase().includes(text) ? { number: index + 1, text: excerpt(line.trim(), text) } : [],

@@ -49,3 +49,11 @@ export function linkDownload({ path }: { path: string }, machine: Machine, job: 
   machine.disk.link(link, path);
   return { path: link };
 }
+
+export function copyDownload({ path }: { path: string }, machine: Machine, job: ActedJob) {
+  const { bytes } = requireFile(machine, path);
+  const params = { folder: posix.dirname(path), key: job.id, sizeBytes: bytes.length };
+  const copy = `${beginUpload(params, machine).partsFolder}/file`;
+  machine.disk.write(copy, bytes, { mode: 0o600 });
+  return { path: copy };
+}
