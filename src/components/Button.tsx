@@ -6,9 +6,9 @@ import { radius, space, TOUCH_TARGET } from '../styles/tokens';
 import type { IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useDisabled, type Availability } from './writable';
+import { useDisabled, usePress, type Action, type Availability } from './writable';
 
-export interface ButtonProps extends Availability {
+export interface ButtonProps extends Availability, Action {
   label: string;
   onPress: () => void;
   variant?: 'filled' | 'outlined' | 'text';
@@ -24,7 +24,6 @@ export interface ButtonProps extends Availability {
 export function Button(props: ButtonProps) {
   const {
     label,
-    onPress,
     variant = 'filled',
     icon,
     destructive,
@@ -34,6 +33,7 @@ export function Button(props: ButtonProps) {
   } = props;
   const palette = usePalette();
   const disabled = useDisabled(props);
+  const press = usePress();
   const filled = destructive
     ? { ground: palette.bad, ink: palette.onBad }
     : { ground: palette.fill, ink: palette.onFill };
@@ -45,7 +45,7 @@ export function Button(props: ButtonProps) {
       aria-label={spokenLabel ?? label}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      onPress={() => press(props)}
       style={[
         styles.button,
         variant === 'filled' && {

@@ -12,9 +12,9 @@ import { IconButton } from './IconButton';
 import { useBackOverride } from './screen/useHardwareBack';
 import { usePending } from './usePending';
 import { useToggle, type Toggle } from './useToggle';
-import { Writable, type Availability } from './writable';
+import { usePress, Writable, type Action, type Availability } from './writable';
 
-export interface MenuAction extends Availability {
+export interface MenuAction extends Availability, Action {
   label: string;
   icon: IconName;
   onPress: () => unknown;
@@ -37,6 +37,7 @@ export function OverflowMenu({ name, actions, button, toggle }: Props) {
   const t = useText();
   const palette = usePalette();
   const isWritable = useContext(Writable);
+  const press = usePress();
   const { isPending, track } = usePending();
   const ownToggle = useToggle();
   const { isOn, turnOn, turnOff } = toggle ?? ownToggle;
@@ -78,7 +79,7 @@ export function OverflowMenu({ name, actions, button, toggle }: Props) {
               disabled={disabled}
               onPress={() => {
                 turnOff();
-                const work = action.onPress();
+                const work = press(action);
                 if (action.showsProgress) track(work);
               }}
             />

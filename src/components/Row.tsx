@@ -8,9 +8,9 @@ import { Icon, type IconName, type IconTone } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useDisabled, type Availability } from './writable';
+import { useDisabled, usePress, type Action, type Availability } from './writable';
 
-export interface RowProps extends Availability {
+export interface RowProps extends Availability, Action {
   title: string;
   icon?: IconName;
   iconTone?: IconTone;
@@ -22,7 +22,6 @@ export interface RowProps extends Availability {
   titleBadge?: ReactNode;
   /** Controls of their own, such as a menu. A pressable row without any gets a chevron. */
   controls?: ReactNode;
-  onPress?: () => void;
   onLongPress?: () => void;
   destructive?: boolean;
   selected?: boolean;
@@ -39,6 +38,7 @@ export function Row(props: RowProps) {
     props;
   const palette = usePalette();
   const disabled = useDisabled(props);
+  const press = usePress();
   const tone = disabled ? 'disabled' : destructive ? 'bad' : undefined;
   const hasControls = controls !== undefined;
   const mainStyle = [styles.main, !!controls && styles.beforeControls];
@@ -80,7 +80,7 @@ export function Row(props: RowProps) {
         <Touchable
           aria-busy={props.busy}
           disabled={disabled}
-          onPress={() => onPress()}
+          onPress={() => press(props)}
           onLongPress={onLongPress}
           style={mainStyle}
         >

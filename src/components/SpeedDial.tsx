@@ -14,10 +14,11 @@ interface Props {
   actions: MenuAction[];
   toggle: Toggle;
   disabled?: boolean;
+  needsHelper?: boolean;
 }
 
 /** A floating button that unfolds several ways to add. Paper's covers the screen, and so cannot rise over a toast. */
-export function SpeedDial({ label, actions, toggle, disabled }: Props) {
+export function SpeedDial({ label, actions, toggle, ...fab }: Props) {
   const t = useText();
   const { isOn, turnOn, turnOff } = toggle;
   useHardwareBack(isOn ? turnOff : null);
@@ -38,7 +39,7 @@ export function SpeedDial({ label, actions, toggle, disabled }: Props) {
       {isOn ? (
         <Fab icon="close" label={t('common.close')} onPress={turnOff} />
       ) : (
-        <Fab writes disabled={disabled} label={label} onPress={turnOn} />
+        <Fab writes {...fab} label={label} onPress={turnOn} />
       )}
     </View>
   );

@@ -282,3 +282,21 @@ test('restores from the recycle bin, and empties it', async ({ page, openServer 
   await expect(page.getByText('The recycle bin is empty')).toBeVisible();
   expect([disk.exists(`${SHOP}/sale.html`), disk.exists(`${SHOP}/logo.png`)]).toEqual([true, false]);
 });
+
+test('a panel too old for the helper says so before any form or question', async ({ page, openServer }) => {
+  await openServer('aapanel-6.3');
+  async function isRefused(...taps: string[]) {
+    await goTo(page, ...taps);
+    await expect(page.getByText('This panel is too old for that.').last()).toBeVisible();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await goTo(page, 'Dismiss');
+  }
+  await isRefused('Files', 'shop.example.test', 'New or upload');
+  await isRefused('Actions for index.php', 'Delete');
+  await goTo(page, 'index.php');
+  await expect(page.getByText('Read-only: this panel is too old')).toBeVisible();
+  await expect(editorText(page)).toHaveAttribute('aria-readonly', 'true');
+  await isRefused('Back', 'Sites', 'shop.example.test', 'PHP limits');
+  await isRefused('More', 'Databases', 'Back up shop_db');
+  await isRefused('shop_db', 'Import');
+});

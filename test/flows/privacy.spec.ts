@@ -10,6 +10,8 @@ import { logIn, output } from '../support/terminalPage';
 
 const PRIVATE_KEY = '-----BEGIN PRIVATE KEY-----';
 
+const readStored = () => JSON.stringify([sessionStorage, localStorage]);
+
 async function readKeptFiles() {
   const texts: string[] = [];
   for (const name of await caches.keys()) {
@@ -17,6 +19,15 @@ async function readKeptFiles() {
   }
   return texts;
 }
+
+test('a draft keeps neither the file nor the typed text readable', async ({ page, openServer }) => {
+  (await openServer()).machine.disk.write(`${SHOP}/.env`, `${PRIVATE_KEY}\n`);
+  await openInEditor(page, '.env');
+  await typeAtEnd(page, 'typedInADraft');
+  await expect.poll(() => page.evaluate(readKeptFiles)).toHaveLength(3);
+  const kept = [await page.evaluate(readStored), ...(await page.evaluate(readKeptFiles))];
+  expect(kept.join()).not.toMatch(/PRIVATE KEY|typedInADraft/);
+});
 
 // Only this edition's terminal always asks for an SSH password.
 test('a walk through the app leaves no secret in storage, logs or error text', async ({
@@ -41,11 +52,7 @@ test('a walk through the app leaves no secret in storage, logs or error text', a
   await goTo(page, 'Cancel', 'shop_ftp', 'Show Password', 'Done');
 
   await openInEditor(page, '.env');
-  await typeAtEnd(page, 'TOKEN=typedInADraft');
-  await expect.poll(() => page.evaluate(readKeptFiles)).toHaveLength(3);
-  said.push(...(await page.evaluate(readKeptFiles)));
-
-  await goTo(page, 'Back', 'Discard', 'Terminal', 'Enter SSH login');
+  await goTo(page, 'Back', 'Terminal', 'Enter SSH login');
   await page.getByRole('switch').click();
   await logIn(page);
   await expect(output(page)).toContainText(':~#');
@@ -66,9 +73,8 @@ test('a walk through the app leaves no secret in storage, logs or error text', a
     DEMO_SSH_PASSWORD,
     PRIVATE_KEY,
     testPasswords.secret,
-    'typedInADraft',
   ];
-  const stored = await page.evaluate(() => JSON.stringify([sessionStorage, localStorage]));
+  const stored = await page.evaluate(readStored);
   const everything = [stored, ...(await page.evaluate(readKeptFiles)), ...said].join('\n');
   expect(stored).toContain('pure-pw failed');
   expect(secrets.filter((secret) => everything.includes(secret))).toEqual([]);

@@ -98,3 +98,14 @@ scenes('editor-history', async ({ page, openServer, capture }) => {
   await goTo(page, 'Save as');
   await capture('save-as');
 });
+
+scenes('old-panel', async ({ page, openServer, capture }) => {
+  await openServer('aapanel-6.3');
+  await openInEditor(page, 'index.php');
+  await capture('editor');
+  await goTo(page, 'Back', 'New or upload');
+  await capture('files');
+  await goTo(page, 'More', 'Databases', 'shop_db', 'More actions', 'Delete database');
+  await expect(page.getByText('with no last backup')).toBeVisible();
+  await capture('delete-database');
+});

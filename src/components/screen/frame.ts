@@ -8,6 +8,8 @@ interface FrameParts {
   toasts?: ReactNode;
   /** Gives the server's context to what a portal draws outside its screens. */
   withServer?: (content: ReactNode) => ReactNode;
+  /** Only where the server cannot run the helper. Says so. */
+  refuseHelperJob?: () => void;
 }
 
 export const Frame = createContext<FrameParts>({});

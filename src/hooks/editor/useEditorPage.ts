@@ -8,6 +8,7 @@ import { useIsDark } from '../../styles/theme';
 import { withoutBom } from '../../utils/edits';
 import { usePage } from '../app/usePage';
 import type { Editing } from '../../state/editor/editing';
+import { useHasHelper } from '../panel/useHelperSocket';
 import { useEditorSettings } from './useEditorSettings';
 
 export type PostToEditor = (message: ToEditor) => void;
@@ -35,18 +36,19 @@ export function useEditorPage(editing: Editing, line?: number) {
     [post, hostKey, isDark, wraps, textSize, label],
   );
 
+  const hasHelper = useHasHelper();
   useEffect(() => {
     function show() {
       const work = editing.state.getState();
       if (!work) return;
       const { revision, base, edits, file } = work;
       const text = withoutBom(base);
-      post({ kind: 'open', revision, text, edits, path: file.path, isReadOnly: file.isLocked });
+      post({ kind: 'open', revision, text, edits, path: file.path, isReadOnly: file.isLocked || !hasHelper });
       if (line !== undefined && revision === 1) post({ kind: 'goToLine', line, focus: false });
     }
     show();
     return editing.state.subscribe((work, before) => work?.revision !== before?.revision && show());
-  }, [post, hostKey, editing, line]);
+  }, [post, hostKey, editing, line, hasHelper]);
 
   return { ...page, matches };
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { helperConnection, warmUpHelper } from '../../panel/helper/connection';
+import { helperConnection, lacksPython, warmUpHelper } from '../../panel/helper/connection';
 import type { Server } from '../../storage/servers';
 import { useIsForeground } from '../app/useLink';
 import { useRuntime } from '../app/useRuntime';
@@ -38,3 +38,6 @@ export function useWarmHelper(isWanted = true) {
     if (isWanted && isForeground && connections.canWrite(id)) warmUpHelper(connections.panelOf(id));
   }, [connections, id, isWanted, isForeground]);
 }
+
+/** False on a panel that is too old to run it. */
+export const useHasHelper = () => !lacksPython(useServer().edition);

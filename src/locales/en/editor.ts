@@ -10,6 +10,7 @@ export const editor = {
   stillBroken: 'It is not in effect yet, because another file was already broken. {{fault}}',
   noHistory: 'The earlier version could not be kept. {{reason}}',
   locked: 'Read-only: the panel’s tamper protection is on for this file.',
+  oldPanel: 'Read-only: this panel is too old to save files. Update the panel to edit here.',
   discardMessage: 'The text goes back to how it was when last opened or saved.',
   restored: 'Your unsaved edits were restored.',
   draftFailed: 'No draft could be kept on this phone, so save before you leave the app.',

@@ -84,6 +84,7 @@ export const databases: Translation<typeof english> = {
     removed: '已同时删除{{what}}。',
     notRemoved: '未能删除{{what}}。{{cause}}',
     noLastBackup: '最后一次备份失败，因此没有删除 {{name}}。{{cause}}',
+    oldPanel: '数据库、其中的全部数据及其用户将被永久删除，且不会做最后一次备份。如需备份，请先更新面板。',
     withoutBackup: {
       action: '不备份直接删除',
       question: '不做最后一次备份，直接删除 {{name}}？',

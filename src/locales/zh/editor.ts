@@ -13,6 +13,7 @@ export const editor: Translation<typeof english> = {
   stillBroken: '尚未生效，因为另一个文件原本就有错误。{{fault}}',
   noHistory: '未能保留历史版本。{{reason}}',
   locked: '只读：此文件已开启面板的防篡改保护。',
+  oldPanel: '只读：面板版本过旧，无法保存文件。更新面板后即可在此编辑。',
   discardMessage: '内容将恢复到上次打开或保存时的状态。',
   restored: '已恢复上次未保存的修改。',
   draftFailed: '无法在此手机上保留草稿，请在离开应用前保存。',

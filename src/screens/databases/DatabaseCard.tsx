@@ -62,6 +62,7 @@ export function DatabaseCard({ database, sizeBytes }: { database: Database; size
           icon="tray-arrow-up"
           label={t('databases.import.action')}
           writes
+needsHelper
           disabled={isChanging}
           onPress={() => navigation.navigate('DatabaseImport', { id, name })}
           style={styles.half}

@@ -4,6 +4,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useTypedNameForm } from '../../hooks/forms/useTypedNameForm';
 import { useStartChange } from '../../hooks/panel/useChanges';
+import { useHasHelper } from '../../hooks/panel/useHelperSocket';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useText } from '../../locales/useText';
 import type { Database } from '../../panel/databases/list';
@@ -13,6 +14,7 @@ export function DeleteDatabaseDialog({ database, onDeleted }: { database: Databa
   const { name } = database;
   const t = useText();
   const start = useStartChange();
+  const backsUp = useHasHelper();
   const dependants = usePanelQuery(dependantsQuery(database), { gcTime: 0 });
   const { tasks = [], copies = 0, siteLabel } = dependants.data ?? {};
   const going = [
@@ -20,7 +22,7 @@ export function DeleteDatabaseDialog({ database, onDeleted }: { database: Databa
     ...(copies > 0 ? [t('databases.delete.copies', { count: copies })] : []),
   ];
   const { form, isTyped } = useTypedNameForm(name, async () => {
-    const outcome = await start(databaseDeletion(database, { tasks, copies }));
+    const outcome = await start(databaseDeletion(database, { tasks, copies }, backsUp));
     if (outcome.kind === 'done') onDeleted();
   });
 
@@ -32,7 +34,7 @@ export function DeleteDatabaseDialog({ database, onDeleted }: { database: Databa
       destructive
       disabled={!isTyped}
     >
-      <Text>{t('databases.delete.message')}</Text>
+      {backsUp ? <Text>{t('databases.delete.message')}</Text> : <Notice tone="warning" text={t('databases.delete.oldPanel')} />}
       {going.length > 0 && <Text>{[t('databases.delete.also'), ...going].join('\n• ')}</Text>}
       {siteLabel !== undefined && (
         <Notice tone="warning" text={t('databases.delete.usedBy', { site: siteLabel })} />

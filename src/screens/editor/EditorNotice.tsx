@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { useDialog } from '../../components/DialogHost';
 import { Notice } from '../../components/Notice';
+import { useHasHelper } from '../../hooks/panel/useHelperSocket';
 import { useText } from '../../locales/useText';
 import type { TextFault } from '../../panel/editor/saveErrors';
 import type { Editing } from '../../state/editor/editing';
@@ -24,6 +25,7 @@ interface Props {
 export function EditorNotice({ editing, fault, onGoToLine, onDismiss, onDiscard }: Props) {
   const t = useText();
   const dialog = useDialog();
+  const hasHelper = useHasHelper();
   const isLocked = useStore(editing.state, (work) => work?.file.isLocked);
   const isRestored = useStore(editing.state, (work) => work?.isRestored);
   const hasOffer = useStore(editing.state, (work) => Boolean(work?.offered && !work.isDirty));
@@ -41,7 +43,10 @@ export function EditorNotice({ editing, fault, onGoToLine, onDismiss, onDiscard 
       </ScrollView>
     );
   }
-  if (isLocked) return <Notice icon="lock-outline" text={t('editor.locked')} style={layout.aboveContent} />;
+  if (isLocked || !hasHelper) {
+    const text = t(isLocked ? 'editor.locked' : 'editor.oldPanel');
+    return <Notice icon="lock-outline" text={text} style={layout.aboveContent} />;
+  }
   if (hasOffer) {
     return (
       <Notice icon="history" text={t('editor.oldDraft.notice')} style={layout.aboveContent}>

@@ -11,6 +11,7 @@ import { useConfirm } from '../../hooks/app/useConfirm';
 import { useEditing } from '../../hooks/editor/useEditing';
 import { useEditorPage } from '../../hooks/editor/useEditorPage';
 import { useSaving } from '../../hooks/editor/useSaving';
+import { useHasHelper } from '../../hooks/panel/useHelperSocket';
 import { useText } from '../../locales/useText';
 import { nameOf } from '../../panel/files/paths';
 import { printable } from '../../panel/helper';
@@ -49,7 +50,7 @@ function Editor({
   const finding = useToggle();
   const goToLine = (number: number) => post({ kind: 'goToLine', line: number, focus: true });
   const rewrite = (text: string) => post({ kind: 'rewrite', text });
-  const isEditable = file?.isLocked === false;
+  const isEditable = useHasHelper() && file?.isLocked === false;
 
   function saveEdits() {
     post({ kind: 'run', command: 'hideKeyboard' });

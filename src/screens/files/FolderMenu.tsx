@@ -30,7 +30,7 @@ export function FolderMenu({ path, onRefresh, onGoTo, onSelect }: Props) {
           onPress: onSelect,
         },
         { label: t('files.openTerminal'), icon: 'console', onPress: () => openTerminal(path) },
-        { label: t('files.bin.title'), icon: 'delete-restore', onPress: openBin },
+        { label: t('files.bin.title'), icon: 'delete-restore', needsHelper: true, onPress: openBin },
       ]}
     />
   );

@@ -53,6 +53,7 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
     label: t('files.upload.action'),
     icon: 'upload-outline',
     writes: true,
+    needsHelper: true,
     onPress: () => uploadInto(path),
   } as const;
   const creating = (type: 'File' | 'Dir') => ({
@@ -83,6 +84,7 @@ export function FolderScreen({ path, order, onSort, openFolder }: Props) {
           <SpeedDial
             label={t('files.create.add')}
             toggle={dial}
+            needsHelper
             disabled={!folder}
             actions={[
               upload,

@@ -7,17 +7,18 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useHardwareBack } from '../../components/screen/useHardwareBack';
-import { useDisabled } from '../../components/writable';
+import { useDisabled, usePress } from '../../components/writable';
 import { useText } from '../../locales/useText';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { radius, space } from '../../styles/tokens';
 
-function BarAction({ label, icon, onPress, destructive, ...availability }: MenuAction) {
-  const disabled = useDisabled(availability);
+function BarAction({ label, icon, destructive, ...action }: MenuAction) {
+  const disabled = useDisabled(action);
+  const press = usePress();
   const tone = disabled ? 'disabled' : destructive ? 'bad' : undefined;
   return (
-    <Touchable disabled={disabled} onPress={() => onPress()} style={styles.action}>
+    <Touchable disabled={disabled} onPress={() => press(action)} style={styles.action}>
       <Icon name={icon} tone={tone} />
       <Text variant="caption" strong tone={tone} maxFontSizeMultiplier={1.4}>
         {label}

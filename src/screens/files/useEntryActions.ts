@@ -18,6 +18,8 @@ interface Parts {
   onActed: () => void;
 }
 
+const change = { writes: true, needsHelper: true };
+
 /** What can be done with one entry or with several. */
 export function useEntryActions({ path, folder, openFolder, onActed }: Parts) {
   const t = useText();
@@ -32,13 +34,13 @@ export function useEntryActions({ path, folder, openFolder, onActed }: Parts) {
     open: { label: t('common.open'), icon: 'open-in-app' },
     details: { label: t('files.details.action'), icon: 'information-outline' },
     download: { label: t('common.download'), icon: 'download-outline' },
-    rename: { label: t('files.rename.action'), icon: 'rename-outline', writes: true },
-    permissions: { label: t('files.permissions.action'), icon: 'lock-outline', writes: true },
-    unpack: { label: t('files.unpack.action'), icon: 'package-variant', writes: true },
-    pack: { label: t('files.pack.action'), icon: 'package-variant-closed', writes: true },
-    copy: { label: t('files.copy.action'), icon: 'content-copy', writes: true },
-    move: { label: t('files.move.action'), icon: 'folder-move-outline', writes: true },
-    delete: { label: t('common.delete'), icon: 'trash-can-outline', writes: true, destructive: true },
+    rename: { label: t('files.rename.action'), icon: 'rename-outline', ...change },
+    permissions: { label: t('files.permissions.action'), icon: 'lock-outline', ...change },
+    unpack: { label: t('files.unpack.action'), icon: 'package-variant', ...change },
+    pack: { label: t('files.pack.action'), icon: 'package-variant-closed', ...change },
+    copy: { label: t('files.copy.action'), icon: 'content-copy', ...change },
+    move: { label: t('files.move.action'), icon: 'folder-move-outline', ...change },
+    delete: { label: t('common.delete'), icon: 'trash-can-outline', ...change, destructive: true },
   } satisfies Record<string, Omit<MenuAction, 'onPress'>>;
 
   function open(entry: FileEntry, line?: number) {

@@ -8,6 +8,7 @@ import { SelectField } from '../../components/form/SelectField';
 import { SwitchRow } from '../../components/form/SwitchRow';
 import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
 import { useNewSiteForm } from '../../hooks/sites/useNewSiteForm';
+import { useHasHelper } from '../../hooks/panel/useHelperSocket';
 import { useText } from '../../locales/useText';
 import type { SiteCreated } from '../../panel/sites/create';
 import type { LoginKind, NewSite } from '../../panel/sites/newSite';
@@ -54,6 +55,7 @@ function OptionalLogin({ control, kind, lacksServer }: LoginProps) {
 function PresetField({ control, onChosen }: { control: Control<NewSite>; onChosen: () => void }) {
   const t = useText();
   const { value, onChange } = useController({ control, name: 'preset' }).field;
+  if (!useHasHelper()) return null;
   return (
     <SelectField
       label={t('sites.presets.title')}

@@ -32,6 +32,7 @@ function PhpLimitsRow({ version }: { version: string }) {
   return (
     <Row
       writes
+      needsHelper
       icon="speedometer"
       title={t('sites.limits.title')}
       detail={summarise(limits, describeLimits)}
@@ -83,6 +84,7 @@ export function ServingRows({ site }: { site: Site }) {
       <Row
         writes
         disabled={isStopped || isFolderStale}
+        needsHelper
         icon="folder-star-outline"
         title={t('sites.folder.title')}
         detail={

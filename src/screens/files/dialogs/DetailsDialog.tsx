@@ -32,7 +32,7 @@ export function DetailsDialog({ entry, onUnpack, onStart }: Props) {
         <>
           <Button variant="text" label={t('common.close')} onPress={dialog.close} />
           {isReachableFile && isArchive(entry) && (
-            <Button variant="text" writes label={t('files.unpack.action')} onPress={onUnpack} />
+            <Button variant="text" writes needsHelper label={t('files.unpack.action')} onPress={onUnpack} />
           )}
           {isReachableFile && (
             <Button
