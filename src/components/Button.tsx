@@ -22,15 +22,7 @@ export interface ButtonProps extends Availability, Action {
 
 /** Keeps its size while it loads and, unlike Paper's, wraps a long label at large text sizes. */
 export function Button(props: ButtonProps) {
-  const {
-    label,
-    variant = 'filled',
-    icon,
-    destructive,
-    loading = false,
-    spokenLabel,
-    style,
-  } = props;
+  const { label, variant = 'filled', icon, destructive, loading = false, spokenLabel, style } = props;
   const palette = usePalette();
   const disabled = useDisabled(props);
   const press = usePress();

@@ -24,5 +24,6 @@ export interface Action {
 
 export function usePress() {
   const { refuseHelperJob } = useFrame();
-  return ({ onPress, needsHelper }: Action) => (needsHelper && refuseHelperJob ? refuseHelperJob() : onPress?.());
+  return ({ onPress, needsHelper }: Action) =>
+    needsHelper && refuseHelperJob ? refuseHelperJob() : onPress?.();
 }

@@ -203,7 +203,9 @@ test('unpacks a zip with AES, and notices a wrong password and a changed byte', 
   changed[changed.lastIndexOf('PK\x07\x08') - 11] ^= 1;
   const { server, unpack, tree } = await realSite({ 'a.zip': aesZip, 'b.zip': changed });
   const password = testPasswords.zip;
-  await expect(checkZipPassword(server.panel, `${SITE}/a.zip`, { password: 'x' })).rejects.toThrow('is wrong');
+  await expect(checkZipPassword(server.panel, `${SITE}/a.zip`, { password: 'x' })).rejects.toThrow(
+    'is wrong',
+  );
   await checkZipPassword(server.panel, `${SITE}/a.zip`, { password });
   await expect(unpack('b.zip', 'out', { password })).rejects.toThrow('damaged');
   await unpack('a.zip', 'out', { password });

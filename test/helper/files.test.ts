@@ -226,11 +226,22 @@ onBothHelpers('search', {
       wide: Buffer.from('\ufeff\r\n\r\nMüller 中文', 'utf16le'),
     });
     const find = async (text: string) => {
-      const { hits } = await searchFiles(server.panel, { folder: SITE, text, inSubfolders: false, inContents: true });
+      const { hits } = await searchFiles(server.panel, {
+        folder: SITE,
+        text,
+        inSubfolders: false,
+        inContents: true,
+      });
       return hits.flatMap(({ lines }) => lines.map(Object.values));
     };
-    expect(await find('中文')).toEqual([[2, '中文'], [3, 'Müller 中文']]);
-    expect(await find('müller')).toEqual([[1, 'Herr MÜLLER'], [3, 'Müller 中文']]);
+    expect(await find('中文')).toEqual([
+      [2, '中文'],
+      [3, 'Müller 中文'],
+    ]);
+    expect(await find('müller')).toEqual([
+      [1, 'Herr MÜLLER'],
+      [3, 'Müller 中文'],
+    ]);
   },
 
   async 'says when it reaches its cap'(server) {
@@ -252,7 +263,10 @@ onBothHelpers('uploads and downloads', {
     let log = 'a line\n'.repeat(500_000);
     const { download } = filesIn(server, { log });
     server.standIn.link.dropsEveryBytes = 2_000_000;
-    server.standIn.faults.on(({ headers }) => 'range' in headers && !server.disk.write(`${SITE}/log`, (log += 'more\n')), {});
+    server.standIn.faults.on(
+      ({ headers }) => 'range' in headers && !server.disk.write(`${SITE}/log`, (log += 'more\n')),
+      {},
+    );
     const arrived = await download('log');
     expect([arrived.length, log.startsWith(arrived)]).toEqual([3_500_005, true]);
     await expect.poll(() => leftovers(server), { timeout: 10_000 }).toEqual([]);

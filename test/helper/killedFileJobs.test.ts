@@ -46,7 +46,10 @@ test('a merge that was journalled without exchanges is still taken back', async 
     [`${source}/between`]: 'new',
   });
   const { ino, mtimeNs } = lstatSync(server.path(`${SITE}/done`), { bigint: true });
-  const entries = [['done', `${ino}-${mtimeNs}`, '1'], ['between', '1-1', '2']];
+  const entries = [
+    ['done', `${ino}-${mtimeNs}`, '1'],
+    ['between', '1-1', '2'],
+  ];
   const data = { steps: [[...[source, SITE, aside].map(server.path), entries]], result: null };
   const journal = { job: 'files.unpack', data, locks: [], staging: [] };
   server.disk.write('/root/.pilotlight/journals/old1.json', JSON.stringify(journal));

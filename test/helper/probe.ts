@@ -29,5 +29,11 @@ export function startSteps(panel, ...list: unknown[][]) {
 const killed = defineFileJob({ name: 'probe.killed', result: z.looseObject({}) });
 
 /** Runs a job that dies at its n-th call of an `os` function, and lets the helper recover it. */
-export const runKilled = (panel, job: string, params: object, at: number, signal = 'SIGKILL', call = 'rename') =>
-  helperWrite(panel, killed, { job, params, at, signal, call }, watchedJob());
+export const runKilled = (
+  panel,
+  job: string,
+  params: object,
+  at: number,
+  signal = 'SIGKILL',
+  call = 'rename',
+) => helperWrite(panel, killed, { job, params, at, signal, call }, watchedJob());

@@ -272,7 +272,11 @@ test('a Python without lzma unpacks a tar.xz through xz', async () => {
   disk.write(`${SITE}/cut.tar.xz`, disk.read(`${SITE}/a.tar.xz`).subarray(0, -4));
   const start = `import runpy, sys; sys.modules['_lzma'] = None; del sys.argv[:5]; runpy.run_path(sys.argv[0])`;
   fs.unlinkSync(server.path(PYTHON));
-  fs.writeFileSync(server.path(PYTHON), `#!/bin/sh\nexec ${python} -X utf8 -c "${start}" "$@"`, { mode: 0o755, flag: 'wx' });
+  fs.writeFileSync(
+    server.path(PYTHON),
+    `#!/bin/sh\n[ -f "$5" ] || exit 2\nexec ${python} -X utf8 -c "${start}" "$@"`,
+    { mode: 0o755, flag: 'wx' },
+  );
   await expect(unpack('cut.tar.xz', 'out')).rejects.toThrow('damaged');
   await unpack('a.tar.xz', 'out');
   expect(tree('out')).toEqual({ 'a/b': 'b' });

@@ -50,7 +50,7 @@ def clear_abandoned(folders: Folders) -> None:
 
     tops = folders.run, folders.home
     links = [os.path.join(top, name) for top in tops for name in names_in(top) if name.startswith('disk-')]
-    for parent in {folders.home, *map(os.readlink, links)}:
+    for parent in {folders.home, *(os.readlink(link) for link in links)}:
         _clear(parent, is_abandoned)
 
 

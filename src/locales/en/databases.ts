@@ -86,7 +86,8 @@ export const databases = {
     removed: 'Also deleted {{what}}.',
     notRemoved: 'Could not delete {{what}}. {{cause}}',
     noLastBackup: '{{name}} was not deleted, because its last backup failed. {{cause}}',
-    oldPanel: 'The database, all its data and its user are deleted permanently, with no last backup. To get one, update the panel first.',
+    oldPanel:
+      'The database, all its data and its user are deleted permanently, with no last backup. To get one, update the panel first.',
     withoutBackup: {
       action: 'Delete without a backup',
       question: 'Delete {{name}} without a last backup?',

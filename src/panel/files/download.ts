@@ -91,11 +91,13 @@ export async function downloadFile(panel: Panel, path: string, fileUri: string, 
 
   const finish = () => resuming(panel, job, fetchRest, { progress: () => saved, mayRetry: () => hasBegun });
   try {
-  await finish();
-  // Asking for the last byte again proves that the file did not change during the last piece either.
-  for (let checked = -1; isJoined && checked < restarts;) {
-    checked = restarts;
     await finish();
+    // Asking for the last byte again proves that the file did not change during the last piece either.
+    for (let checked = -1; isJoined && checked < restarts;) {
+      checked = restarts;
+      await finish();
+    }
+  } finally {
+    if (copy) await discardSoon(panel, copy);
   }
-} finally { if (copy) await discardSoon(panel, copy); }
 }

@@ -10,7 +10,9 @@ import { joinPath } from './paths';
 export const searchLimits = { mostHits: 200, mostLines: 3, seconds: 20, largestBytes: 2 * 1024 * 1024 };
 
 /** The editor's, by names that Python knows. */
-const encodings = encodingNames.filter((name) => !isUtf16(name)).map((name) => name.replace('Windows-', 'cp'));
+const encodings = encodingNames
+  .filter((name) => !isUtf16(name))
+  .map((name) => name.replace('Windows-', 'cp'));
 
 export interface Search {
   folder: string;

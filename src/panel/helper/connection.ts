@@ -12,7 +12,8 @@ import { openSocketChannel, type SocketChannel } from './socketChannel';
 const LINGER_MS = 2000;
 const RETRY_SOCKET_AFTER_MS = 5 * 60_000;
 
-export const lacksPython = (edition: Edition) => isOlderThan(edition, edition.family === 'baota' ? '7.1' : '6.6');
+export const lacksPython = (edition: Edition) =>
+  isOlderThan(edition, edition.family === 'baota' ? '7.1' : '6.6');
 
 const takesSignedSocket = (edition: Edition) =>
   !isOlderThan(edition, edition.family === 'baota' ? '7.9' : '6.8.27');

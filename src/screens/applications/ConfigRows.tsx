@@ -36,7 +36,7 @@ export function ConfigRows({ application }: { application: Application }) {
       {command && application.state === 'running' && (
         <Row
           writes
-needsHelper
+          needsHelper
           busy={isChanging}
           icon="file-refresh-outline"
           title={t('applications.apply.row')}

@@ -37,7 +37,7 @@ export function BackupCard({ facts, remarks, backup, children }: Props) {
         icon="backup-restore"
         label={t('backups.backUp.action')}
         writes
-needsHelper
+        needsHelper
         disabled={isChanging}
         onPress={() => start(backup)}
       />

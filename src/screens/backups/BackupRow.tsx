@@ -77,7 +77,7 @@ export function BackupRow({ backup, zone, parts, downloads, folder, disabled, on
               label={t('backups.restore.action')}
               spokenLabel={t('backups.restore.spoken', { source: source.text })}
               writes
-needsHelper
+              needsHelper
               disabled={disabled}
               onPress={() => onRestore(source)}
             />

@@ -85,7 +85,7 @@ export function ScheduleSwitch({ owner, loss }: Props) {
             variant="text"
             label={t('backups.schedule.replace.action')}
             writes
-needsHelper
+            needsHelper
             loading={isChanging}
             onPress={() => start(lossyTaskReplacement(owner, task))}
           />

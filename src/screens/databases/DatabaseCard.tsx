@@ -62,7 +62,7 @@ export function DatabaseCard({ database, sizeBytes }: { database: Database; size
           icon="tray-arrow-up"
           label={t('databases.import.action')}
           writes
-needsHelper
+          needsHelper
           disabled={isChanging}
           onPress={() => navigation.navigate('DatabaseImport', { id, name })}
           style={styles.half}

@@ -80,7 +80,7 @@ export const DatabaseRow = memo(function DatabaseRow({ database, sizeBytes, fact
           label={t('backups.backUp.short')}
           spokenLabel={t('backups.backUp.title', { name })}
           writes
-needsHelper
+          needsHelper
           disabled={isChanging}
           onPress={() => start(databaseBackup(database))}
         />

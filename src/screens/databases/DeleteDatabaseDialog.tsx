@@ -34,7 +34,11 @@ export function DeleteDatabaseDialog({ database, onDeleted }: { database: Databa
       destructive
       disabled={!isTyped}
     >
-      {backsUp ? <Text>{t('databases.delete.message')}</Text> : <Notice tone="warning" text={t('databases.delete.oldPanel')} />}
+      {backsUp ? (
+        <Text>{t('databases.delete.message')}</Text>
+      ) : (
+        <Notice tone="warning" text={t('databases.delete.oldPanel')} />
+      )}
       {going.length > 0 && <Text>{[t('databases.delete.also'), ...going].join('\n• ')}</Text>}
       {siteLabel !== undefined && (
         <Notice tone="warning" text={t('databases.delete.usedBy', { site: siteLabel })} />

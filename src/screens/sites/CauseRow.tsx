@@ -82,7 +82,14 @@ function PermissionsButton({ path }: { path: string }) {
       whenRead(entryQuery(path), (entry) => dialog.open(<PermissionsDialog entry={entry} onStart={start} />)),
     );
   return (
-    <Button writes needsHelper variant="text" label={t('sites.causes.permissions')} loading={isPending} onPress={open} />
+    <Button
+      writes
+      needsHelper
+      variant="text"
+      label={t('sites.causes.permissions')}
+      loading={isPending}
+      onPress={open}
+    />
   );
 }
 

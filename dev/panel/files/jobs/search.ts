@@ -17,7 +17,9 @@ function excerpt(line: string, text: string) {
 function readingsOf(bytes: Buffer) {
   const declared = decodeDeclared(bytes);
   if (declared) return [declared.text];
-  return bytes.includes(0) ? [] : encodingNames.filter((name) => !isUtf16(name)).map((name) => decodeText(bytes, name) ?? '');
+  return bytes.includes(0)
+    ? []
+    : encodingNames.filter((name) => !isUtf16(name)).map((name) => decodeText(bytes, name) ?? '');
 }
 
 /** Null for a text file that is too large. */
