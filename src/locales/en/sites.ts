@@ -106,6 +106,7 @@ export const sites = {
     rootShared: '{{path}} stays: it shares files with {{site}}.',
     rootUnsafe: '{{path}} stays: the panel cannot safely delete this folder. Use Files.',
     alsoLinked: 'Also linked to this site, and kept: {{names}}',
+    oldPanel: 'This panel would also delete the logs of {{names}}. Update the panel first.',
     backingUp: 'Wait for this site’s backup to finish.',
     changed: 'What belongs to this site has changed, so nothing was deleted. Open Delete again.',
     things: {

@@ -102,6 +102,7 @@ export const sites: Translation<typeof english> = {
     rootShared: '{{path}} 与 {{site}} 共用文件，不能删除。',
     rootUnsafe: '面板无法安全删除 {{path}}，请在“文件”中处理。',
     alsoLinked: '以下项目也关联了该网站，将会保留：{{names}}',
+    oldPanel: '此面板会同时删除 {{names}} 的日志。请先更新面板。',
     backingUp: '请等待该网站备份完成。',
     changed: '该网站的关联项已变化，未删除任何内容。请重新打开删除对话框。',
     things: {

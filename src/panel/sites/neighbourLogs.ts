@@ -10,7 +10,7 @@ import type { SiteRef } from './sites';
 export const keepsOwnLogs = (edition: Edition) => edition.family === 'baota' && !isOlderThan(edition, '11.8');
 
 /** With `shop.test`, the panel deletes every log whose name starts the same way, such as `shop.test.au`'s. */
-export function namesLosingLogs({ edition }: Panel, site: SiteRef, others: SiteRef[]) {
+export function namesLosingLogs({ edition }: Pick<Panel, 'edition'>, site: SiteRef, others: SiteRef[]) {
   const deleted = keepsOwnLogs(edition) ? `${site.name}-` : site.name;
   return others.map(({ name }) => name).filter((name) => name.startsWith(deleted));
 }

@@ -8,11 +8,12 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useChangeForm } from '../../hooks/forms/useChangeForm';
 import { useIsChanging } from '../../hooks/panel/useChanges';
+import { useHasHelper } from '../../hooks/panel/useHelperSocket';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useServer } from '../../hooks/panel/useServer';
 import { translate } from '../../locales';
 import { useText } from '../../locales/useText';
-import { keepsOwnLogs } from '../../panel/sites/neighbourLogs';
+import { keepsOwnLogs, namesLosingLogs } from '../../panel/sites/neighbourLogs';
 import { siteParts, type SitePart } from '../../panel/sites/removalPlan';
 import type { Site } from '../../panel/sites/sites';
 import { siteDeletion } from '../../state/sites/changes';
@@ -27,6 +28,8 @@ export function DeleteSiteDialog({ site, onDeleted }: { site: Site; onDeleted?: 
   const { edition } = useServer();
   const { data: plan, error, isLoading, refetch } = usePanelQuery(removalQuery(site), { gcTime: 0 });
   const isBackingUp = useIsChanging(siteBackupTarget(site));
+  const hasHelper = useHasHelper();
+  const losingLogs = plan && !hasHelper ? namesLosingLogs({ edition }, site, plan.others).join(', ') : '';
 
   const canGo = (part: SitePart) => !!plan?.dependants[part].length && !(part === 'files' && plan.rootStays);
   const form = useChangeForm({
@@ -55,7 +58,7 @@ export function DeleteSiteDialog({ site, onDeleted }: { site: Site; onDeleted?: 
       form={form}
       action={t('sites.remove.action')}
       destructive
-      disabled={isBackingUp || isLoading}
+      disabled={losingLogs !== '' || isBackingUp || isLoading}
     >
       <Text>{t(keepsOwnLogs(edition) ? 'sites.remove.messageKeepingLogs' : 'sites.remove.message')}</Text>
       {siteParts.map((part) => (
@@ -76,6 +79,9 @@ export function DeleteSiteDialog({ site, onDeleted }: { site: Site; onDeleted?: 
       ))}
       {!!plan?.keptDatabases.length && (
         <Notice text={t('sites.remove.alsoLinked', { names: plan.keptDatabases.join(', ') })} />
+      )}
+      {losingLogs !== '' && (
+        <Notice tone="warning" text={t('sites.remove.oldPanel', { names: losingLogs })} />
       )}
       {isBackingUp && <Notice text={t('sites.remove.backingUp')} />}
       {error && (

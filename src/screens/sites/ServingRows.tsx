@@ -123,6 +123,7 @@ export function ServingRows({ site }: { site: Site }) {
       />
       <Row
         writes
+        needsHelper={vhost.data?.protection === 'off'}
         icon="form-textbox-password"
         title={t('sites.password.title')}
         detail={summarise(vhost, ({ protection }) =>
