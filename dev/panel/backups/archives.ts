@@ -1,5 +1,7 @@
 import { posix } from 'node:path';
 
+import type { DateTime } from 'luxon';
+
 import type { Handler } from '../area';
 import { orCrash } from '../core/call';
 import { success } from '../core/replies';
@@ -36,13 +38,18 @@ export function readArchive({ disk }: Machine, path: string) {
   return clone(folder);
 }
 
-/** As the panel does. Without a root there is no archive, yet the row is added and the call succeeds. */
-export function backUpSite(machine: Machine, site: Site, time = machine.now()) {
+export function addBackupRow(machine: Machine, site: Site, time: DateTime) {
   const name = `${site.name}_${time.toFormat('yyyyMMdd_HHmmss')}.${machine.isBaota ? 'tar.gz' : 'zip'}`;
   const filename = `/www/backup/site/${machine.isBaota ? `${site.name}/` : ''}${name}`;
-  writeArchive(machine, site.path, filename);
   const ps = machine.say('No', '手动备份');
   return machine.backups.add({ type: 0, pid: site.id, name, filename, addtime: machine.localTime(time), ps });
+}
+
+/** As the panel does. Without a root there is no archive, yet the row is added and the call succeeds. */
+export function backUpSite(machine: Machine, site: Site, time = machine.now()) {
+  const row = addBackupRow(machine, site, time);
+  writeArchive(machine, site.path, row.filename);
+  return row;
 }
 
 export const backupRoutes: Record<string, Handler> = {

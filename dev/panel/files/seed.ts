@@ -31,8 +31,8 @@ const page = (title: string) => `<!doctype html>\n<title>${title}</title>\n<h1>$
 const contents: [path: string, content: string | Buffer | number, hoursOld: number][] = [
   ['shop.example.test/assets/app.css', 'body {\n  margin: 0;\n  font-family: system-ui;\n}\n', 73],
   ['shop.example.test/assets/app.js', "document.documentElement.classList.add('ready');\n", 73],
-  ['shop.example.test/uploads/banner.jpg', 212 * KB, 50],
-  ['shop.example.test/uploads/price list.pdf', 96 * KB, 28],
+  ['shop.example.test/uploads/banner.jpg', 24 * KB, 50],
+  ['shop.example.test/uploads/price list.pdf', 11 * KB, 28],
   ['shop.example.test/uploads/stock.csv', 'sku,count\nA-100,14\nA-101,0\nB-220,37\n', 1],
   ['shop.example.test/.env', 'APP_ENV=production\nDB_NAME=shop_db\nDB_HOST=localhost\nMAINTENANCE=0\n', 129],
   ['shop.example.test/composer.json', `${JSON.stringify(composer, null, 4)}\n`, 129],

@@ -28,6 +28,7 @@ export const PASSWORD_GUESSER = '203.0.113.99';
 
 /** The crawl that the charts show, a fault in the checkout that is still there, and someone guessing passwords. */
 function troubleAtTheShop(machine: Machine): Visit[] {
+  const now = machine.now().toUnixInteger();
   const crawlStart = storyOf(machine).crawl.toUnixInteger() - 300;
   const crawl = [200, 200, 200, 504, 200, 504, 504, 502, 502, 502].map((status, index) => ({
     time: crawlStart + 47 * index,
@@ -36,13 +37,13 @@ function troubleAtTheShop(machine: Machine): Visit[] {
     status,
   }));
   const checkouts = [410, 26].map((secondsAgo) => ({
-    time: machine.now().toUnixInteger() - secondsAgo,
+    time: now - secondsAgo,
     address: '198.51.100.23',
     request: 'POST /checkout',
     status: 500,
   }));
   const guesses = Array.from({ length: 140 }, (_, index) => ({
-    time: machine.now().toUnixInteger() - 2 - 4 * index,
+    time: now - 2 - 4 * index,
     address: PASSWORD_GUESSER,
     request: 'POST /login',
     status: 401,

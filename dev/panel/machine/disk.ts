@@ -15,6 +15,8 @@ import {
 const MOST_LINK_HOPS = 40;
 
 const namesIn = (path: string) => posix.resolve('/', path).split('/').filter(Boolean);
+const childOf = (entry: Entry | undefined, name: string) =>
+  entry?.kind === 'folder' ? entry.children.get(name) : undefined;
 
 /** What the system would refuse. Like the real panel, a handler that does not catch it crashes. */
 export class DiskError extends PanelCrash {}
@@ -44,13 +46,15 @@ export class Disk {
 
   /** Where a path leads once its links are followed, whether or not anything is there. */
   realPath(path: string, hopsLeft = MOST_LINK_HOPS): string {
-    return namesIn(path).reduce((folder, name) => {
-      const here = posix.join(folder, name);
-      const entry = this.at(here);
-      return entry?.kind === 'link' && hopsLeft > 0
-        ? this.realPath(posix.resolve(folder, entry.target), hopsLeft - 1)
-        : here;
-    }, '/');
+    const names = namesIn(path);
+    let entry: Entry | undefined = this.root;
+    for (const [depth, name] of names.entries()) {
+      entry = childOf(entry, name);
+      if (entry?.kind !== 'link' || hopsLeft === 0) continue;
+      const [above, below] = [names.slice(0, depth), names.slice(depth + 1)];
+      return this.realPath(posix.resolve('/', ...above, entry.target, ...below), hopsLeft - 1);
+    }
+    return `/${names.join('/')}`;
   }
 
   read(path: string): Buffer | undefined {
@@ -144,10 +148,7 @@ export class Disk {
   }
 
   private at(realPath: string): Entry | undefined {
-    return namesIn(realPath).reduce<Entry | undefined>(
-      (entry, name) => (entry?.kind === 'folder' ? entry.children.get(name) : undefined),
-      this.root,
-    );
+    return namesIn(realPath).reduce(childOf, this.root);
   }
 
   private place(path: string, entry: Entry): void {

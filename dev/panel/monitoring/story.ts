@@ -3,8 +3,9 @@ import { machineState } from '../machine/state';
 
 /** What happened on a demo server before it started. The charts and the logs both tell of it. */
 export const storyOf = machineState((machine: Machine) => {
+  const today = machine.now().startOf('day');
   const at = (daysAgo: number, hour: number, minute: number) =>
-    machine.now().startOf('day').minus({ days: daysAgo }).set({ hour, minute });
+    today.minus({ days: daysAgo }).set({ hour, minute });
   return {
     at,
     /** A crawler floods the shop's search until PHP falls over. */
