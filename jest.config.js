@@ -1,12 +1,13 @@
 // Published as ES modules or as source, which Jest cannot load as they are.
 const untranspiled = [
-  'react-native',
+  'react-native/',
+  'react-native-(chart-kit|drawer-layout|reanimated|worklets)',
+  'react-native-[\\w-]+/jest',
   '@react-native',
   'expo',
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@shopify/flash-list',
   '@noble',
   '@exodus',
   'color',
@@ -19,9 +20,9 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
-  testMatch: ['**/*.test.tsx'],
+  testMatch: ['**/*.test.tsx', `**/*.test.${platform}.tsx`],
   transformIgnorePatterns: [
-    `/node_modules/(?!(${untranspiled.join('|')}))`,
+    `/node_modules/(?!.*/node_modules/|${untranspiled.join('|')}).*\\.js$`,
     '/node_modules/@react-native/babel-preset/',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],

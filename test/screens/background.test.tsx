@@ -1,41 +1,24 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { AppState, RefreshControl } from 'react-native';
 
 import { SETTINGS_ID, defaultSettings, settingsRecords } from '../../src/storage/settings';
 import { createStorage } from '../../src/storage/storage';
 import { sleep } from '../../src/utils/sleep';
 import { createMemoryServices } from '../support/memoryServices';
-import { renderApp, renderServer, startPanel } from '../support/renderApp';
-
-function moveApp(state) {
-  for (const [event, listener] of AppState.addEventListener.mock.calls)
-    if (event === 'change') listener(state);
-}
-
-test('a pull to refresh finds that a server has gone offline', async () => {
-  const standIn = await startPanel();
-  await renderApp([standIn]);
-  await screen.findByText('online');
-  // The last alert shows that no check is still on the wire.
-  await screen.findByText(/has no backup|\+\d more/);
-  await standIn.stop();
-  screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
-  expect(await screen.findByText(/^Last updated/)).toBeOnTheScreen();
-  expect(screen.getByText('offline')).toBeOnTheScreen();
-});
+import { moveAppTo } from '../support/phoneEvents';
+import { renderApp, renderServer } from '../support/renderApp';
 
 test('Overview sends nothing in the background, and polls again on return', async () => {
   const { standIn } = await renderServer();
   const polls = () => standIn.calls.filter(({ action }) => action === 'GetNetWork').length;
   await screen.findByText(/up 41 days/);
 
-  moveApp('background');
+  moveAppTo('background');
   await sleep(1000);
   const before = polls();
   await sleep(4000);
   expect(polls()).toBe(before);
 
-  moveApp('active');
+  moveAppTo('active');
   await waitFor(() => expect(polls()).toBeGreaterThan(before + 1));
 });
 
@@ -53,11 +36,11 @@ test('the app locks in the background, and stays mounted behind its cover', asyn
   await screen.findByText('No servers yet');
   expect(unlock.hideFromTaskSwitcher).toHaveBeenLastCalledWith(true);
 
-  moveApp('background');
+  moveAppTo('background');
   await screen.findByText('Pilotlight is locked');
   expect(screen.queryByText('No servers yet')).toBeNull();
   expect(screen.getByText('No servers yet', { includeHiddenElements: true })).toBeTruthy();
 
-  moveApp('active');
+  moveAppTo('active');
   expect(await screen.findByText('No servers yet')).toBeOnTheScreen();
 });
