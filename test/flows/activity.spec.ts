@@ -1,7 +1,7 @@
 import { databaseNamed } from '../../dev/panel/databases/state';
 import { openActivity, startRestore } from '../support/activity';
-import { confirmByName, dialogButton } from '../support/databaseFlow';
-import { card, control, expect, goTo, test } from '../support/flow';
+import { confirmByName } from '../support/databaseFlow';
+import { card, confirm, control, expect, goTo, test } from '../support/flow';
 
 const ENV = '/www/wwwroot/shop.example.test/.env';
 const undoButton = (page) => page.getByRole('button', { name: /^Undo: / });
@@ -23,7 +23,7 @@ test('a delete is undone from Activity after a restart, and the entries follow t
   await openActivity(page);
   await undoButton(page).click();
   await expect(page.getByRole('dialog')).toContainText('On Shop');
-  await dialogButton(page, 'Undo').click();
+  await confirm(page, 'Undo');
   await expect(page.getByText(/Shop · [\d:]+ · undone/)).toBeVisible();
   expect(disk.readText(ENV)).toBe(original);
 

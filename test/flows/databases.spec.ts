@@ -6,13 +6,12 @@ import { fullEditionNames } from '../../dev/panel/editions';
 import { testPasswords } from '../../dev/testLogins';
 import {
   confirmByName,
-  dialogButton,
   OLD_HOST_DUMP,
   pickImport,
   restoreButtons,
   topmostRestore,
 } from '../support/databaseFlow';
-import { control, expect, goTo, test } from '../support/flow';
+import { confirm, control, dialogButton, expect, goTo, test } from '../support/flow';
 
 for (const edition of fullEditionNames) {
   test(`backs up, restores by the typed name and undoes, on ${edition}`, async ({ page, openServer }) => {
@@ -149,7 +148,7 @@ test('shows what a file contains, imports it, and downloads and deletes the safe
   expect(download.suggestedFilename()).toMatch(/^wiki_db_.*\.sql\.gz$/);
   await menu.click();
   await goTo(page, 'Delete backup');
-  await dialogButton(page, 'Delete backup').click();
+  await confirm(page, 'Delete backup');
   await expect(page.getByText('No backups yet')).toBeVisible();
 });
 
@@ -190,7 +189,7 @@ test('says that the site goes down for a remote restore, and follows it through 
   held.release();
   await goTo(page, 'Undo');
   await confirmByName(page, 'shop_db', 'Undo');
-  await dialogButton(page, 'Restore').click();
+  await confirm(page, 'Restore');
   await expect(page.getByText('Put shop_db back as it was')).toBeVisible();
   expect(shop.contents.rows).toBe('as they are now');
 });

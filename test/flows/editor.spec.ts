@@ -2,7 +2,7 @@ import iconv from 'iconv-lite';
 
 import { fullEditionNames } from '../../dev/panel/editions';
 import { editorFrame, editorText, openInEditor, SHOP, SHOWN_EDITOR, typeAtEnd } from '../support/editorPage';
-import { card, control, expect, goTo, test } from '../support/flow';
+import { card, control, dialogButton, expect, goTo, test } from '../support/flow';
 
 const ENV = `${SHOP}/.env`;
 const keptFiles = (page) => page.evaluate(async () => (await (await caches.open('server-1')).keys()).length);
@@ -179,7 +179,7 @@ test('a file that is gone can be created again, or saved under another name', as
   disk.remove(ENV);
   await goTo(page, 'Save', 'Save as');
   const path = page.getByLabel('Path of the new file');
-  const save = page.getByRole('dialog').getByRole('button', { name: 'Save' });
+  const save = dialogButton(page, 'Save');
   await path.fill(`${SHOP}/index.php`);
   await save.click();
   await expect(page.getByText('This name is already taken.')).toBeVisible();

@@ -5,11 +5,10 @@ import { fullEditionNames } from '../../dev/panel/editions';
 import { BIN_SWITCH, zipPasswordsOf } from '../../dev/panel/files/state';
 import { testPasswords } from '../../dev/testLogins';
 import { editorText } from '../support/editorPage';
-import { control, expect, goTo, test } from '../support/flow';
+import { confirm, control, expect, field, goTo, test } from '../support/flow';
 import { windowsZip, zipOf } from '../support/zips';
 
 const SHOP = '/www/wwwroot/shop.example.test';
-const field = (page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 for (const edition of fullEditionNames) {
   test(`packs a selected folder as zip, and unpacks it into a new folder, on ${edition}`, async ({
@@ -276,7 +275,7 @@ test('restores from the recycle bin, and empties it', async ({ page, openServer 
   await goTo(page, 'Files', 'shop.example.test', 'Actions for logo.png', 'Delete', 'Delete');
   await expect(control(page, 'Undo')).toBeVisible();
   await goTo(page, 'More actions', 'Recycle bin', 'Restore sale.html');
-  await page.getByRole('dialog').getByRole('button', { name: 'Restore' }).click();
+  await confirm(page, 'Restore');
   await expect(page.getByText('Restored sale.html')).toBeVisible();
   await goTo(page, 'Empty the recycle bin', 'Delete permanently');
   await expect(page.getByText('The recycle bin is empty')).toBeVisible();

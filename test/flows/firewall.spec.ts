@@ -2,7 +2,7 @@ import { latestEditionNames } from '../../dev/panel/editions';
 import { firewallOf, reaches } from '../../dev/panel/firewall/state';
 import { CDN_CONFIG } from '../../dev/panel/logs/formats';
 import { PASSWORD_GUESSER } from '../../dev/panel/logs/seed';
-import { card, control, expect, goTo, test } from '../support/flow';
+import { card, confirm, control, expect, goTo, test } from '../support/flow';
 import { segment } from '../support/pickers';
 
 for (const edition of latestEditionNames) {
@@ -25,7 +25,7 @@ for (const edition of latestEditionNames) {
     await page.reload();
     await goTo(page, 'Open menu', 'Activity');
     await page.getByRole('button', { name: /^Undo/ }).click();
-    await page.getByRole('dialog').getByRole('button', { name: 'Undo' }).click();
+    await confirm(page, 'Undo');
     await expect.poll(() => reaches(standIn.machine, PASSWORD_GUESSER, 443)).toBe(true);
   });
 }

@@ -2,11 +2,10 @@ import { ftpAccountsOf } from '../../dev/panel/ftp/accounts';
 import { siteNamed } from '../../dev/panel/sites/state';
 import { testPasswords } from '../../dev/testLogins';
 import { openInEditor, SHOP as SHOP_ROOT, typeAtEnd } from '../support/editorPage';
-import { card, control, expect, goTo, test } from '../support/flow';
+import { card, confirm, control, expect, field, goTo, test } from '../support/flow';
 import { holdCalls } from '../support/heldCalls';
 import { SHOP } from '../support/sites';
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const ftpAccount = (machine, wanted) => ftpAccountsOf(machine).all.find(({ name }) => name === wanted);
 const discard = (page) => goTo(page, 'Close', 'Discard');
 const GOES_ON = 'was already sent and continues';
@@ -45,7 +44,7 @@ const deleteSite = {
   },
   submit: (page) => goTo(page, 'Delete site'),
   // Its progress toast has a Cancel too.
-  cancel: (page) => page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click(),
+  cancel: (page) => confirm(page, 'Cancel'),
   write: 'DeleteSite',
   result: `Deleted ${SHOP}`,
   isDone: (machine) => !siteNamed(machine, SHOP),

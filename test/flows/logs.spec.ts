@@ -6,7 +6,7 @@ import { accessLogPath, logVisits } from '../../dev/panel/logs/visits';
 import { siteNamed, sitesOf } from '../../dev/panel/sites/state';
 import { editorFrame } from '../support/editorPage';
 import { segment } from '../support/pickers';
-import { control, expect, goTo, test } from '../support/flow';
+import { confirm, control, expect, goTo, test } from '../support/flow';
 
 for (const edition of latestEditionNames) {
   test(`all six logs on ${edition}`, async ({ page, openServer }) => {
@@ -117,7 +117,7 @@ test('a JSON log shows both addresses, and an unknown format gives no all-clear'
 
   await segment(page, '4xx').click();
   await page.getByText('203.0.113.5 via 192.0.2.1').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Block 192.0.2.1' }).click();
+  await confirm(page, 'Block 192.0.2.1');
   await expect(page.getByText('may be a proxy or CDN')).toBeVisible();
 });
 

@@ -1,6 +1,6 @@
 import { databaseNamed } from '../../dev/panel/databases/state';
-import { confirmByName, dialogButton, restoreButtons, topmostRestore } from '../support/databaseFlow';
-import { card, control, expect, goTo, test } from '../support/flow';
+import { confirmByName, restoreButtons, topmostRestore } from '../support/databaseFlow';
+import { card, confirm, control, dialogButton, expect, goTo, test } from '../support/flow';
 
 const SHOP = 'shop.example.test';
 const INDEX = `/www/wwwroot/${SHOP}/index.php`;
@@ -70,7 +70,7 @@ test('replaces the panel’s task, which leaves the database out', async ({ page
   const loss = page.getByText('This task’s backups lack shop_db.');
   await expect(loss).toBeVisible();
   await goTo(page, 'Replace');
-  await dialogButton(page, 'Replace').click();
+  await confirm(page, 'Replace');
   await expect(loss).toBeHidden();
   await expect(page.getByText('keeps 4 copies')).toBeVisible();
 });

@@ -4,12 +4,11 @@ import { addSite, redirectsOfSite, siteNamed } from '../../dev/panel/sites/state
 import { configPath, rewritePath, servedPath } from '../../dev/panel/sites/vhost';
 import { configInfo } from '../../dev/panel/system/configInfo';
 import { editorFrame, editorText, typeAtEnd } from '../support/editorPage';
-import { confirm, control, expect, goTo, test } from '../support/flow';
+import { confirm, control, expect, field, goTo, test } from '../support/flow';
 
 const WIKI = 'wiki.example.test';
 const INDEX = `/www/wwwroot/${WIKI}/index.php`;
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const shown = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 test('a site whose PHP has crashed is listed as down, and Start brings it back', async ({

@@ -3,11 +3,10 @@ import { latestEditionNames } from '../../dev/panel/editions';
 import { addSite, domainsOfSite, proxiesOfSite, siteNamed } from '../../dev/panel/sites/state';
 import { configPath, readSetting, rewritePath } from '../../dev/panel/sites/vhost';
 import { editorText, typeAtEnd } from '../support/editorPage';
-import { control, expect, goTo, test } from '../support/flow';
+import { confirm, control, expect, field, goTo, test } from '../support/flow';
 import { SHOP } from '../support/sites';
 import { output } from '../support/terminalPage';
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const flip = (page, name) => page.getByRole('switch', { name }).click();
 const shown = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
@@ -59,7 +58,7 @@ test('changes every setting, and the panel has each', async ({ page, openServer 
   const { machine } = await openServer();
   const site = siteNamed(machine, SHOP)!;
   await goTo(page, 'Sites', SHOP, 'Stop');
-  await page.getByRole('dialog').getByRole('button', { name: 'Stop' }).click();
+  await confirm(page, 'Stop');
   await expect.poll(() => site.status).toBe('0');
   await goTo(page, 'Start');
   await shown(page, `Started ${SHOP}`);

@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 import { logRun, runNow } from '../../dev/panel/tasks/running';
 import { addTask, tasksOf } from '../../dev/panel/tasks/state';
 import { backupScript } from '../../src/panel/backups/script';
-import { control, expect, goTo, test } from '../support/flow';
+import { confirm, control, expect, goTo, test } from '../support/flow';
 
 test('a disabled task shows disabled after a refresh', async ({ page, openServer }) => {
   const { machine } = await openServer();
@@ -54,7 +54,7 @@ test('a script is added, edited, run and deleted', async ({ page, openServer }) 
   await goTo(page, 'Save');
   await expect(page.getByText('echo second')).toBeVisible();
   await goTo(page, 'Run now');
-  await page.getByRole('dialog').getByRole('button', { name: 'Run now' }).click();
+  await confirm(page, 'Run now');
   await expect(page.getByText('Run “Nightly”: accepted by the panel')).toBeVisible();
   await goTo(page, 'View log');
   await expect(page.getByText(/^second/)).toBeVisible();

@@ -1,9 +1,7 @@
 import { addNodeProject } from '../../dev/panel/sites/nodeProjects';
 import { sitesOf } from '../../dev/panel/sites/state';
 import { rewritePath } from '../../dev/panel/sites/vhost';
-import { control, expect, goTo, scenes } from '../support/scenes';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+import { control, expect, field, goTo, scenes } from '../support/scenes';
 
 scenes('sites', async ({ page, startPanel, openServer, capture }) => {
   const standIn = await startPanel();

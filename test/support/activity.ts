@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { confirmByName, restoreButtons } from './databaseFlow';
-import { control, goTo } from './flow';
-import { openDrawer } from './scenes';
+import { control, goTo, openDrawer } from './flow';
 
 export async function openActivity(page: Page) {
   if (await control(page, 'Overview').isVisible()) await goTo(page, 'Overview');

@@ -1,15 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { goTo } from './flow';
+import { confirm, goTo } from './flow';
 
 export const restoreButtons = (page: Page) => page.getByRole('button', { name: /^Restore the / });
 
-export const dialogButton = (page: Page, name: string) =>
-  page.getByRole('dialog').getByRole('button', { name, exact: true });
-
 export async function confirmByName(page: Page, name: string, action: string) {
   await page.getByLabel(`Type ${name} to confirm`).fill(name);
-  await dialogButton(page, action).click();
+  await confirm(page, action);
 }
 
 /** The list recycles its rows, so the first in the page need not be the first on screen. */

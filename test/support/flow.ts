@@ -72,6 +72,12 @@ export function control(page: Page, name: string) {
   return byRole('tab').or(byRole('button')).or(byRole('menuitem')).or(row);
 }
 
+/** For a button whose name the screen behind its dialog has too. */
+export const dialogButton = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true });
+
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
 export const card = (page: Page, serverName: string) => page.getByTestId(`card ${serverName}`);
 
 /** Taps each in turn: `goTo(page, 'More', 'Databases')`. */
@@ -83,6 +89,9 @@ export async function goTo(page: Page, ...names: string[]) {
   }
 }
 
-/** Taps a dialog's button, where the screen behind it has one of the same name. */
-export const confirm = (page: Page, name: string) =>
-  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+export const confirm = (page: Page, name: string) => dialogButton(page, name).click();
+
+/** On a tablet it is always open. */
+export async function openDrawer(page: Page) {
+  if (await control(page, 'Open menu').isVisible()) await goTo(page, 'Open menu');
+}

@@ -3,19 +3,14 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 
-import { control, expect, goTo, test as flowTest } from './flow';
+import { expect, test as flowTest } from './flow';
 import { scaleText, settle, switchLanguage } from './inPage';
 
-export { card, control, expect, goTo } from './flow';
+export { card, control, expect, field, goTo, openDrawer } from './flow';
 
 const picturesFolder = join(__dirname, '../../build/screenshots');
 /** A phone detaches the other tabs; in a browser they only lie behind the current one. */
 const SCREENS_BEHIND = '[style*="z-index: -1"]';
-
-/** On a tablet it is always open. */
-export async function openDrawer(page: Page) {
-  if (await control(page, 'Open menu').isVisible()) await goTo(page, 'Open menu');
-}
 
 async function seriousFindings(page: Page) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
