@@ -87,7 +87,6 @@ describe.each(['upload', 'download'])('an interrupted %s', (way) => {
     const { files } = services;
     onTestFinished(() => files.cached.forEach(files.discard));
     const request = vi.spyOn(nodeTransport, 'request');
-    onTestFinished(() => request.mockRestore());
     standIn.faults.on('GetNetWork', 'hang');
     const change =
       way === 'upload' ? fileUpload(files.stage('video.mp4', content), SHOP) : fileDownload(files, PATH);
@@ -121,13 +120,12 @@ describe('an upload', () => {
   test('is put in place though the link is lost just after its last part', async () => {
     const { standIn, run, arrived } = await setUp('upload');
     const { upload } = nodeTransport;
-    const spy = vi.spyOn(nodeTransport, 'upload').mockImplementation(async (request) => {
+    vi.spyOn(nodeTransport, 'upload').mockImplementation(async (request) => {
       const reply = await upload(request);
       if (request.part.offset + request.part.length === SIZE)
         await standIn.stop().then(() => setTimeout(200));
       return reply;
     });
-    onTestFinished(() => spy.mockRestore());
     await run(standIn.start);
     expect(arrived().equals(content)).toBe(true);
   });

@@ -43,7 +43,6 @@ describe('a socket', () => {
   async function watchedSockets() {
     const { standIn, actions } = await actedServer();
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
-    onTestFinished(() => void vi.useRealTimers());
     const { transport } = createMemoryServices();
     const sockets = [];
     function openSocket(request, listener) {

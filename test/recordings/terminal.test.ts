@@ -1,12 +1,10 @@
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import type { EditionName } from '../../dev/panel/editions';
 import type { SocketListener } from '../../src/panel/client/transport';
 import { clientFor } from '../support/panel';
 import { recording, recordings, replayTransport } from '../support/recordings';
 import { eventually, SAMPLE_KEY, sshLogin, watchedTerminal } from '../support/terminal';
-
-afterEach(() => vi.useRealTimers());
 
 /** Opens the client on a socket that plays a recording, with the login that the recording used. */
 async function playing(id: string, { redeem = 'redeem', version = '' } = {}) {

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import type { Match } from '../../dev/panel/core/faults';
 import type { EditionName } from '../../dev/panel/editions';
@@ -108,7 +108,6 @@ export function writesSurviveFaults(writes: Write[]) {
 
     test('is neither sent nor kept for later while offline', async () => {
       const { app, start, seen } = await prepare(write);
-      onTestFinished(() => onlineManager.setOnline(true));
       onlineManager.setOnline(false);
       expect(await start()).toMatchObject({ kind: 'failed' });
       onlineManager.setOnline(true);

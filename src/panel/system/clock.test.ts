@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { DateTime, IANAZone } from 'luxon';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { clientFor } from '../../../test/support/panel';
 import { standInForTest } from '../../../test/support/standInForTest';
@@ -34,7 +34,6 @@ describe('a clock that was read long ago', () => {
     const panel = clientFor(standIn);
     const first = await serverClock(panel);
     vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 11 * 60_000 });
-    onTestFinished(() => void vi.useRealTimers());
     const renewal = () => vi.waitFor(async () => expect(await serverClock(panel)).not.toBe(first), 4000);
     const reads = () => standIn.calls.filter(({ action }) => action === 'GetConcifInfo').length;
     return { standIn, panel, first, renewal, reads };

@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { makeHealthy } from '../../../dev/demo/stories';
 import { addDatabase } from '../../../dev/panel/databases/state';
@@ -39,7 +39,6 @@ async function healthyServer(edition?) {
 
 function skipTime(ms: number) {
   vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + ms, shouldAdvanceTime: true });
-  onTestFinished(() => void vi.useRealTimers());
 }
 
 test.each(['aapanel-8.10', 'baota-11.7', 'aapanel-6.8'])(

@@ -1,4 +1,4 @@
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 
 import { CLEAR_LINE } from '../../panel/terminal/keys';
@@ -71,7 +71,6 @@ describe('a line', () => {
 
   test('is sent once for a double tap, and a later bare Enter still goes', async () => {
     vi.useFakeTimers();
-    onTestFinished(() => void vi.useRealTimers());
     const { change, submit, sent } = setUp();
     change('apt upgrade');
     await submit();
