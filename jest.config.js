@@ -1,29 +1,41 @@
-// Published as ES modules or as source, which Jest cannot load as they are.
-const untranspiled = [
+// Published as source, or in need of Expo's Babel plugins.
+const forBabel = [
   'react-native/',
-  'react-native-(chart-kit|drawer-layout|reanimated|worklets)',
+  'react-native-(drawer-layout|reanimated|worklets)',
   'react-native-[\\w-]+/jest',
   '@react-native',
-  'expo',
-  '@expo',
+  '@?expo',
+].join('|');
+
+// Published as ES modules, which Jest cannot load as they are.
+const forSwc = [
   '@react-navigation',
   'standard-navigation',
+  'react-native-chart-kit',
   '@noble',
   '@exodus',
   'color',
   'entities',
   'p-queue',
   'p-timeout',
-];
+].join('|');
+
+// Many times quicker than Babel, which keeps the folders that have worklets.
+const swc = ['@swc/jest', { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } }];
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch: ['**/*.test.tsx', `**/*.test.${platform}.tsx`],
+  transform: {
+    [`/node_modules/(${forSwc}).*\\.js$`]: swc,
+    '^(?!.*/(node_modules|src/components|src/navigation)/).*\\.tsx?$': swc,
+  },
   transformIgnorePatterns: [
-    `/node_modules/(?!.*/node_modules/|${untranspiled.join('|')}).*\\.js$`,
+    `/node_modules/(?!.*/node_modules/|${forBabel}|${forSwc}).*\\.js$`,
     '/node_modules/@react-native/babel-preset/',
+    '/node_modules/react-native/Libraries/Renderer/implementations/',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.js'],
