@@ -13,6 +13,21 @@ const chromiumOnPath = PATH.split(delimiter)
   .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)))
   .find((path) => existsSync(path));
 
+const launchWith = (...flags: string[]) => ({
+  executablePath: CHROMIUM ?? chromiumOnPath,
+  args: ['--disable-gpu', '--disable-quic', ...flags],
+});
+
+const forFlows = {
+  sharesContext: true,
+  // Tabs and frames share a process, and with it compiled code. None lasts long enough to repay V8's optimiser.
+  launchOptions: launchWith(
+    '--process-per-site',
+    '--disable-site-isolation-trials',
+    '--js-flags=--no-turbofan --min-semi-space-size=32',
+  ),
+};
+
 // Colours are the same in every layout, so only the phone is captured in both schemes.
 const layouts = {
   phone: { deviceScaleFactor: 2, capturesDark: true },
@@ -43,10 +58,10 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     permissions: ['clipboard-read', 'clipboard-write'],
-    launchOptions: { executablePath: CHROMIUM ?? chromiumOnPath, args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: launchWith(),
   },
   projects: [
-    { name: 'flows', testDir: 'test/flows', testMatch: '*.spec.ts' },
+    { name: 'flows', testDir: 'test/flows', testMatch: '*.spec.ts', use: forFlows },
     // These mostly wait on the emulated link, so two cores keep one from slowing another.
     { ...bench, name: 'bench', testDir: 'test/bench', testIgnore: 'helper/*', workers: '50%' },
     { ...bench, name: 'bench-helper', testDir: 'test/bench/helper', workers: 1, dependencies: ['bench'] },

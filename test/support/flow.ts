@@ -1,10 +1,11 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { demoKeyMark } from '../../dev/browser/stores';
 import type { EditionName } from '../../dev/panel/editions';
 import type { StandIn, StandInOptions } from '../../dev/panel/standIn';
 import { createPanelPool, saveStandIns, type TestServer } from './fleet';
 import { memoryKeyStore, memoryTextStore } from './memoryServices';
+import { test as base } from './sharedContext';
 
 export { expect };
 
