@@ -1,8 +1,9 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
+import { configPath } from '../../dev/panel/sites/vhost';
 import { panelRecords } from '../support/panelRecords';
 import { realServer } from '../support/realServer';
-import { realSiteOn, ROOT } from '../support/siteServer';
+import { realSiteOn, ROOT, shopSite } from '../support/siteServer';
 import { mountSmallDisk } from '../support/smallDisk';
 
 const SITE = `
@@ -26,33 +27,102 @@ async function openSite(prepare = (_server) => {}) {
 }
 
 // Each is the command that the panel itself runs.
-test.each([
+const archives = [
   ['aaPanel’s zip', 'a.zip', 'zip -q $F -x .user.ini -r ./'],
   ['a task’s archive', 'web_a.tar.gz', 'cd ..; tar zchf $F shop.example.test'],
   ['an older task’s archive', 'web_a.tar.gz', 'cd ..; tar zcf $F shop.example.test'],
-  ['BaoTa’s archive', 'a.tar.gz', 'tar -zcf $F --exclude=.user.ini ./'],
+  ['BaoTa’s archive', 'shop/a.tar.gz', 'tar -zcf $F --exclude=.user.ini ./'],
   [
     'aaPanel’s full backup',
     'full_a.tar.gz',
     'mkdir -p $TOP/full/configs; cd $TOP/full; tar -zcf files.tar.gz -C $ROOT .; echo {} > meta.json; tar -zcf $F .',
   ],
   ['our own', null, ''],
-])('%s restores with the right owners, modes, links, ACLs and locks', async (_kind, name, command) => {
-  const site = await openSite();
-  site.shell(`F=$BACKUPS/${name}; ${command}`);
-  const path = name ? `/www/backup/${name}` : (await site.backUp()).details[0].text;
-  site.shell('chattr -i .user.ini; echo open_basedir=new > .user.ini; chattr +i .user.ini');
-  const whole = () => [site.tree(), site.shell(LOCKS_AND_ACLS)];
-  const backedUp = whole();
-  expect(backedUp[1]).toMatch(/^i\ni\n.*default:user:daemon/s);
-  site.shell(DAMAGE);
-  const damaged = whole();
+];
 
-  const restored = await site.restore(path);
-  expect(whole()).toEqual(backedUp);
-  await restored.undo();
-  expect(whole()).toEqual(damaged);
-  await site.expectNoStagedFiles();
+async function archived(site, name: string | null, command: string) {
+  site.shell(`mkdir -p $BACKUPS/site/shop; F=$BACKUPS/site/${name}; ${command}`);
+  return name ? `/www/backup/site/${name}` : (await site.backUp()).details[0].text;
+}
+
+test.each(archives)(
+  '%s restores with the right owners, modes, links, ACLs and locks',
+  async (_kind, name, command) => {
+    const site = await openSite();
+    const path = await archived(site, name, command);
+    site.shell('chattr -i .user.ini; echo open_basedir=new > .user.ini; chattr +i .user.ini');
+    const whole = () => [site.tree(), site.shell(LOCKS_AND_ACLS)];
+    const backedUp = whole();
+    expect(backedUp[1]).toMatch(/^i\ni\n.*default:user:daemon/s);
+    site.shell(DAMAGE);
+    const damaged = whole();
+
+    const restored = await site.restore(path);
+    expect(whole()).toEqual(backedUp);
+    await restored.undo();
+    expect(whole()).toEqual(damaged);
+    await site.expectNoStagedFiles();
+  },
+);
+
+describe('a deleted root', () => {
+  const DELETE = 'find . -name .user.ini -exec chattr -i {} +; rm -r $ROOT';
+  const [zip, task, , baotas, , own] = archives;
+  const serve = (site, path: string) =>
+    site.disk.write(configPath(shopSite.name), `server { root ${site.path(path)}; }`);
+  const userIniIn = (site, folder: string) =>
+    site.shell(`cd ./${folder}; stat -c '%U:%G %a' .user.ini; lsattr .user.ini | cut -c5; cat .user.ini`);
+  const panelsLine = (site) => `open_basedir=${site.path(ROOT)}/:/tmp/`;
+
+  test.each(archives)(
+    'gets its locked .user.ini back from %s, wherever it is served from',
+    async (_kind, name, command) => {
+      const site = await openSite();
+      site.shell(
+        `F='.user.ini public/.user.ini'; chattr -i $F; printf ${panelsLine(site)} | tee $F; chattr +i $F`,
+      );
+      const path = await archived(site, name, command);
+      for (const folder of ['', '/public']) {
+        serve(site, ROOT + folder);
+        site.shell(DELETE);
+        await site.restore(path);
+        expect(userIniIn(site, folder)).toBe(`root:root 644\ni\n${panelsLine(site)}`);
+      }
+    },
+  );
+
+  test.each([
+    ['stopped on aaPanel', zip, '/www/server/stop/public', {}],
+    ['stopped on BaoTa', baotas, '/www/server/stop', { php_run_path: '/public' }],
+    ['served through a link', baotas, `${ROOT}/current`, {}],
+  ])(
+    'gets it when it is %s, and the panel has made it again empty',
+    async (_how, [, name, command], served, notes) => {
+      const site = await openSite();
+      site.shell('ln -s $ROOT/public current');
+      const path = await archived(site, name, command);
+      serve(site, served);
+      panelRecords(site)(`update sites set project_config = '${JSON.stringify(notes)}'`);
+      site.shell(`${DELETE}; mkdir $ROOT`);
+      await site.restore(path);
+      expect(userIniIn(site, 'public')).toMatch(/^root:root 644\ni\nopen_basedir=/);
+      expect(site.shell('stat -c %U .')).toBe('www-data\n');
+    },
+  );
+
+  test.each([task, own, zip])(
+    'that had the setting off does not get it from %s',
+    async (_kind, name, command) => {
+      const site = await openSite();
+      serve(site, ROOT);
+      site.shell('chattr -i .user.ini public/.user.ini; rm .user.ini');
+      const path = await archived(site, name, command);
+      // Only the live folder can show that for a zip.
+      if (name !== 'a.zip') site.shell('rm -r $ROOT');
+      await site.restore(path);
+      expect(site.disk.exists(`${ROOT}/.user.ini`)).toBe(false);
+    },
+  );
 });
 
 test('a root that is a mount point has its children swapped, and its safety copy stays private', async () => {

@@ -18,6 +18,8 @@ class StagedFiles(NamedTuple):
     has_links: bool = True
     has_acls: bool = False
     is_by_task: bool = False
+    # Otherwise the panel left the file out.
+    has_user_ini: bool = True
 
 
 class SiteArchive:
@@ -60,12 +62,14 @@ class SiteArchive:
         if os.pread(file.fileno(), 2, 0) == b'PK':
             from pilotlight.archives.extraction import extract
             folder = extract(self._job, file, self._name, self._near, encoding='utf-8')
-            return StagedFiles(folder, made_at, has_owners=False, has_links=False)
+            return StagedFiles(folder, made_at, has_owners=False, has_links=False, has_user_ini=False)
 
         starts_at_root = next(inflate(file)).startswith((b'./\0', b'.\0'))
         folder = untar(self._job, file, self._near)
         if starts_at_root:
-            return StagedFiles(folder, made_at)
+            # BaoTa's are in a folder for each site, unlike ours and aaPanel's.
+            is_baotas = os.path.basename(os.path.dirname(self._path)) != 'site'
+            return StagedFiles(folder, made_at, has_user_ini=not is_baotas)
         # A scheduled task's archive wraps the files in a folder named like the root.
         names = folder.names()
         if len(names) != 1 or not stat.S_ISDIR(os.lstat(folder.at(names[0])).st_mode):

@@ -1,6 +1,6 @@
 """A site's root as the panel records it, and what lies inside it without belonging to the site."""
 import os
-from typing import Iterator, List, Set
+from typing import Iterator, List, Optional, Set
 
 from pilotlight.core import panel_records
 from pilotlight.core.disks import mount_points
@@ -9,6 +9,8 @@ from pilotlight.core.job import Job
 from pilotlight.core.json_files import names_in
 from pilotlight.core.paths import Folder, is_within, open_folder, open_target
 from pilotlight.mysql.backup_rows import backup_folder
+from pilotlight.sites.notes import notes_of
+from pilotlight.sites.vhost import served_path
 
 # Found at the top of a disk, which a root can be.
 DISK_ENTRIES = ('.pilotlight-', '.Recycle_bin', 'lost+found')
@@ -21,6 +23,7 @@ class SiteRoot:
         if row is None:
             raise JobError('siteGone')
         self._job = job
+        self._row = row
         self._others = [one for one in rows if one is not row and one['path']]
         self.id: int = row['id']
         self.name: str = row['name']
@@ -38,6 +41,20 @@ class SiteRoot:
         """Whether the entry exists, with no link on the way to it."""
         path = os.path.join(self.path, inner)
         return os.path.lexists(path) and os.path.realpath(os.path.dirname(path)) == os.path.dirname(path)
+
+    def has_files_in(self, inner: str) -> bool:
+        path = os.path.join(self.path, inner)
+        return os.path.isdir(path) and any(not name.startswith(DISK_ENTRIES) for name in os.listdir(path))
+
+    def served_folder(self) -> Optional[str]:
+        """Relative to the root. None if the site has no config, or serves some other place."""
+        served, stop_page = served_path(self._job, self.name), os.path.join(self._job.folders.server, 'stop')
+        if served and is_within(os.path.normpath(served), stop_page):
+            # While a site is stopped, aaPanel keeps the folder's name in the path, and BaoTa in its notes.
+            noted = notes_of(self._row).get('php_run_path', '')
+            served = self.recorded_path + (served[len(stop_page):] or noted)
+        inner = os.path.relpath(served or '/', self.recorded_path)
+        return None if inner.startswith('..') else inner
 
     def open_nearest(self) -> Folder:
         """A folder on the root's disk, also where the root itself has been deleted."""

@@ -7,6 +7,7 @@ from pilotlight.backups.carry_over import carry_over
 from pilotlight.backups.exclusions import excluded_paths
 from pilotlight.backups.site_archive import SiteArchive, StagedFiles
 from pilotlight.backups.site_root import SiteRoot
+from pilotlight.backups.user_ini import restore_user_ini
 from pilotlight.backups.zip_owners import give_owners
 from pilotlight.core.disks import mount_of, require_space
 from pilotlight.core.errors import Json
@@ -35,8 +36,11 @@ def stage_site(job: Job, root: SiteRoot, near: Folder, archive: Optional[SiteArc
 
     live = near if root.exists() else None
     if not files.has_owners:
-        give_owners(job, live, files.folder)
+        # The panel makes a deleted root again, empty and as root.
+        give_owners(job, live if root.has_files_in('.') else None, files.folder)
     flattened = carry_over(job, live, files) if live else []
+    if not used_up:
+        restore_user_ini(root, files)
     if not (live and live.lstat(USER_INI)):
         lock_user_ini(files.folder, USER_INI)
     return {

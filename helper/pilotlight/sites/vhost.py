@@ -1,7 +1,11 @@
 """What a site's nginx file says. The panel keeps that file up to date under every web server."""
 import os
 import re
+from contextlib import suppress
 from typing import List, NamedTuple, Optional
+
+from pilotlight.core.job import Job
+from pilotlight.webserver import config
 
 LISTEN = r'(?:(?P<address>[\d.]+|\[[\da-f:]+\]|\*):)?(?P<port>\d+)$'
 ON_LOOPBACK = {None: '127.0.0.1', '*': '127.0.0.1', '0.0.0.0': '127.0.0.1', '[::]': '::1'}
@@ -37,6 +41,16 @@ def read_vhost(path: str) -> Vhost:
         documents=next(iter(directives('index')), ['index.html']),
         error_logs=[words[0] for words in directives('error_log')],
     )
+
+
+def served_path(job: Job, name: str) -> Optional[str]:
+    """From the file of the web server that is installed, since an edit by hand changes only that one."""
+    for server in (config.vhost_folder(job), 'nginx'):
+        path = os.path.join(job.folders.panel, 'vhost', server, name + '.conf')
+        with suppress(FileNotFoundError), open(path, 'rb') as file:
+            found = re.search(r'(?m)^\s*(?:DocumentRoot|vhRoot)\s+(.*\S)', os.fsdecode(file.read()))
+            return found.group(1).strip('"') if found else read_vhost(path).root
+    return None
 
 
 def _listener(words: List[str]) -> Optional[Listener]:

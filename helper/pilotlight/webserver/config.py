@@ -14,6 +14,7 @@ from pilotlight.core.programs import run_program
 TEST_SECONDS = 60
 RELOAD_SECONDS = 30
 OPEN_FILES = 65535
+LITESPEED = '/usr/local/lsws/bin/lswsctrl'
 
 NGINX_FAULT = r'\[(?:emerg|alert|crit)\] (?:\d+#\d+: )?(?P<reason>.*?)(?: in (?P<file>/.*):(?P<line>\d+))?$'
 # An included file's fault comes last, after the places that include it.
@@ -39,6 +40,12 @@ def installed(job: Job) -> List[WebServer]:
     return [server for server in known if os.path.exists(server.test_argv[0])]
 
 
+def vhost_folder(job: Job) -> str:
+    """The folder under the panel's `vhost` that is in use."""
+    others = ['openlitespeed'] if os.path.exists(job.folders.path(LITESPEED)) else []
+    return next(iter([server.name.lower() for server in installed(job)] + others), 'nginx')
+
+
 def test(job: Job, options: Optional[Json] = None) -> Optional[Json]:
     """The first fault, as `{program, reason, file, line}`; None if the config loads."""
     _allow_many_logs()
@@ -58,7 +65,14 @@ def test(job: Job, options: Optional[Json] = None) -> Optional[Json]:
 
 def apply(job: Job, options: Optional[Json] = None) -> bool:
     """Reloads a config that has passed `test`, and waits for new workers. False if no server is running."""
-    return any([_reload(job, server) for server in installed(job)])
+    return any([*(_reload(job, server) for server in installed(job)), _reload_litespeed(job)])
+
+
+def _reload_litespeed(job: Job) -> bool:
+    """Untested, as by the panel. The command starts no server that is stopped."""
+    argv = [job.folders.path(LITESPEED), 'reload']
+    is_in_use = vhost_folder(job) == 'openlitespeed'
+    return is_in_use and run_program(job, argv, timeout=RELOAD_SECONDS, check=False).status == 0
 
 
 def _allow_many_logs() -> None:
