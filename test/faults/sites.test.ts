@@ -141,7 +141,7 @@ writesSurviveFaults([
     call: `${command}_project`,
     async change({ standIn: { machine }, panel }) {
       addNodeProject(machine, 'worker', 3100);
-      if (command === 'start') await controlNodeProject(panel, 'worker', 'stop');
+      if (command === 'start') await controlNodeProject(panel, 'worker', 'stop', watchedJob());
       return nodeCommand({ ...siteNamed(machine, 'worker'), label: 'worker' }, command);
     },
     tookEffect({ machine }) {

@@ -2,9 +2,9 @@ import { breakWiki } from '../../dev/demo/siteStories';
 import { addNodeProject } from '../../dev/panel/sites/nodeProjects';
 import { addSite, redirectsOfSite, siteNamed } from '../../dev/panel/sites/state';
 import { configPath, rewritePath, servedPath } from '../../dev/panel/sites/vhost';
-import { configInfo } from '../../dev/panel/system/configInfo';
 import { editorFrame, editorText, typeAtEnd } from '../support/editorPage';
 import { confirm, control, expect, field, goTo, test } from '../support/flow';
+import { lockedOnApache } from '../support/lockedOnApache';
 
 const WIKI = 'wiki.example.test';
 const INDEX = `/www/wwwroot/${WIKI}/index.php`;
@@ -180,12 +180,21 @@ test('a proxy to a stopped Node project is down until that is started', async ({
   await shown(page, 'Answers 200');
 });
 
-test('Apache’s proxies have no Host header', async ({ page, startPanel, openServer }) => {
+test('on Apache, a password from the panel can be fixed, and proxies have no Host header', async ({
+  page,
+  startPanel,
+  openServer,
+}) => {
   const standIn = await startPanel();
-  const body = JSON.stringify({ ...configInfo(standIn.machine), webserver: 'apache' });
-  standIn.faults.on('GetConcifInfo', { reply: { body } }, { times: Infinity });
+  lockedOnApache(standIn.machine, 'api.example.test');
   await openServer(standIn);
-  await goTo(page, 'Sites', 'api.example.test', 'Reverse proxies', 'Add proxy');
+  await goTo(page, 'Sites', 'api.example.test');
+  await shown(page, 'The password does not cover the whole site');
+  await goTo(page, 'Fix');
+  await shown(page, 'Fixed the password');
+  await expect(control(page, 'Fix')).toHaveCount(0);
+
+  await goTo(page, 'Reverse proxies', 'Add proxy');
   await expect(field(page, 'Path')).toBeVisible();
   await expect(page.getByText(/Host( header|:)/)).toHaveCount(0);
 });

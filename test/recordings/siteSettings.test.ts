@@ -7,7 +7,7 @@ import { readPhpLimits } from '../../src/panel/sites/phpLimits';
 import { readableSource } from '../../src/panel/sites/redirectRules';
 import { listRedirects, redirectSetting } from '../../src/panel/sites/redirects';
 import { addSite } from '../../dev/panel/sites/state';
-import { clientFor, replaying } from '../support/panel';
+import { clientFor, replaying, watchedJob } from '../support/panel';
 import { expectRecordedShape, recordings } from '../support/recordings';
 import { listedSite, set, typedRedirect } from '../support/sites';
 import { standInForTest } from '../support/standInForTest';
@@ -57,7 +57,7 @@ test.each(recorded('php.read(-unlimited)?'))(
 
 test('a Node project that cannot start gives the program’s own error', async () => {
   const { panel } = replaying(recorded('8.29.*node.(list-stopped|start-crashes)'));
-  await expect(controlNodeProject(panel, 'api', 'start')).rejects.toThrow('throw new Error(1)');
+  await expect(controlNodeProject(panel, 'api', 'start', watchedJob())).rejects.toThrow('throw new Error(1)');
 });
 
 test.each(recordings('siteSettings', /(?<!start-crashes|list|list-running|list-stopped)$/))(

@@ -1,6 +1,7 @@
 import { addNodeProject } from '../../dev/panel/sites/nodeProjects';
 import { sitesOf } from '../../dev/panel/sites/state';
 import { rewritePath } from '../../dev/panel/sites/vhost';
+import { lockedOnApache } from '../support/lockedOnApache';
 import { control, expect, field, goTo, scenes } from '../support/scenes';
 
 scenes('sites', async ({ page, startPanel, openServer, capture }) => {
@@ -108,6 +109,16 @@ scenes('sites-down', async ({ page, openServer, capture }) => {
   await goTo(page, 'Check again');
   await expect(page.getByText('PHP fatal error')).toBeVisible();
   await capture('errors');
+});
+
+scenes('sites-apache', async ({ page, startPanel, openServer, capture }) => {
+  const standIn = await startPanel();
+  lockedOnApache(standIn.machine, 'api.example.test');
+  await openServer(standIn);
+  await goTo(page, 'Sites', 'api.example.test');
+  await expect(page.getByText('Behind a password')).toBeVisible();
+  await expect(control(page, 'Fix')).toBeVisible();
+  await capture('password-gap');
 });
 
 scenes('sites-redirects', async ({ page, openServer, capture }) => {

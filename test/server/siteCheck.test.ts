@@ -1,54 +1,80 @@
 import { chmodSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
-import { configPath, rewritePath } from '../../dev/panel/sites/vhost';
+import { editVhost, rewritePath } from '../../dev/panel/sites/vhost';
 import { answerText, checkSite } from '../../src/panel/sites/check';
-import { isRoot, realServer } from '../support/realServer';
-import { listedSite, SHOP } from '../support/sites';
-import { freePort, startApache, startNginx, startPhp } from '../support/webStack';
+import { servedFolderSetting } from '../../src/panel/sites/servedFolder';
+import { isRoot } from '../support/realServer';
+import { servedSite } from '../support/servedSite';
+import { SHOP } from '../support/sites';
+import { freePort } from '../support/webStack';
 
 const ROOT = `/www/wwwroot/${SHOP}`;
 const INDEX = `${ROOT}/index.php`;
 const CERTIFICATE = join(__dirname, '../../dev/certificates/self-signed');
 
-async function serving(script: string, directives = '') {
-  const server = await realServer();
-  const [nginx, php] = await Promise.all([startNginx(server), startPhp(server)]);
-  await nginx.addSite(SHOP, directives);
+async function serving(kind: string, script: string, directives = '') {
+  const server = await servedSite(kind, directives);
   server.disk.write(INDEX, `<?php\n${script}\n`);
-  const site = await listedSite(server.panel);
   async function check() {
-    const result = await checkSite(server.panel, site);
+    const result = await checkSite(server.panel, server.site);
     return { ...result, text: answerText(result).text };
   }
-  return { ...server, nginx, php, check };
+  return { ...server, check };
 }
 
-test('a site answers until PHP or nginx stops', async () => {
-  const { nginx, php, check } = await serving('echo "Hello";');
-  expect(await check()).toMatchObject({ text: expect.stringMatching(/^Answers 200 · \d+ ms$/), fault: null });
-  await php.stop();
-  expect(await check()).toMatchObject({ text: 'Down · 502 Bad Gateway', clue: null, pathFault: null });
-  await nginx.stop();
-  expect(await check()).toMatchObject({ state: 'down', text: 'Down · connection refused' });
-});
-
-test('a fatal error is found with its file and line, and only while it happens', async () => {
-  const { disk, check } = await serving('\nmissing();');
-  expect(await check()).toMatchObject({
-    text: 'Down · 500 Internal Server Error',
-    clue: { kind: 'php', file: INDEX, line: 3, message: expect.stringMatching(/function missing\(\)$/) },
+describe.each([
+  ['nginx', '502 Bad Gateway'],
+  ['Apache', '503 Service Unavailable'],
+])('on %s', (kind, withoutPhp) => {
+  test('a site answers until PHP or the web server stops', async () => {
+    const { web, php, check } = await serving(kind, 'echo "Hello";');
+    expect(await check()).toMatchObject({
+      text: expect.stringMatching(/^Answers 200 · \d+ ms$/),
+      fault: null,
+    });
+    await php.stop();
+    expect(await check()).toMatchObject({ text: `Down · ${withoutPhp}`, clue: null, pathFault: null });
+    await web.stop();
+    expect(await check()).toMatchObject({ state: 'down', text: 'Down · connection refused' });
   });
-  disk.write(`${ROOT}/my plugin.php`, '<?php\necho "a" "b";\n');
-  disk.write(INDEX, '<?php require "my plugin.php";');
-  expect((await check()).clue).toMatchObject({ file: `${ROOT}/my plugin.php`, line: 2 });
-  disk.write(INDEX, '<?php http_response_code(500);');
-  expect(await check()).toMatchObject({ state: 'down', clue: null });
+
+  test('a fatal error is found with its file and line, and only while it happens', async () => {
+    const { disk, check } = await serving(kind, '\nmissing();');
+    expect(await check()).toMatchObject({
+      text: 'Down · 500 Internal Server Error',
+      clue: { kind: 'php', file: INDEX, line: 3, message: expect.stringMatching(/function missing\(\)$/) },
+    });
+    disk.write(`${ROOT}/my 插件.php`, '<?php\necho "a" "b";\n');
+    disk.write(INDEX, '<?php require "my 插件.php";');
+    expect((await check()).clue).toMatchObject({ file: `${ROOT}/my 插件.php`, line: 2 });
+    disk.write(INDEX, '<?php http_response_code(500);');
+    expect(await check()).toMatchObject({ state: 'down', clue: null });
+  });
+
+  test('a missing document or folder is named', async () => {
+    const { disk, check } = await serving(kind, '');
+    disk.remove(INDEX);
+    expect(await check()).toMatchObject({ state: 'refusing', pathFault: { kind: 'noDocument', path: ROOT } });
+    disk.remove(ROOT);
+    expect(await check()).toMatchObject({ state: 'down', pathFault: { kind: 'missing', path: ROOT } });
+  });
+
+  test.runIf(isRoot)('the first thing that the web server’s user cannot read is named', async () => {
+    const { path, check } = await serving(kind, 'echo "Hello";');
+    chmodSync(path(INDEX), 0o600);
+    expect(await check()).toMatchObject({ state: 'down', pathFault: { kind: 'denied', path: INDEX } });
+    chmodSync(path(ROOT), 0o700);
+    expect(await check()).toMatchObject({ state: 'down', pathFault: { kind: 'denied', path: ROOT } });
+  });
 });
 
 test('a fatal error that PHP shows under status 200 is down, and a quoted one is not', async () => {
-  const { disk, check } = await serving('ini_set("display_errors", "1");\nthrow new Exception("a <b>");');
+  const { disk, check } = await serving(
+    'nginx',
+    'ini_set("display_errors", "1");\nthrow new Exception("a <b>");',
+  );
   expect(await check()).toMatchObject({
     text: 'Down · PHP error',
     clue: { file: INDEX, line: 3, message: expect.stringContaining('Uncaught Exception: a') },
@@ -60,6 +86,7 @@ test('a fatal error that PHP shows under status 200 is down, and a quoted one is
 test('a redirect to https is followed to the page behind it', async () => {
   const port = await freePort();
   const { php, check } = await serving(
+    'nginx',
     'echo "Hello";',
     `listen 127.0.0.1:${port} ssl;
     ssl_certificate ${CERTIFICATE}.crt;
@@ -77,46 +104,40 @@ test.each([
   ['header("WWW-Authenticate: Basic", true, 401);', 'Behind a password'],
   ['http_response_code(404);', 'Answers 404 Not Found'],
 ])('%s gives "%s"', async (script, text) => {
-  expect((await (await serving(script)).check()).text).toBe(text);
+  expect((await (await serving('nginx', script)).check()).text).toBe(text);
 });
 
 test('a proxy target that is not listening is named', async () => {
   const target = `127.0.0.1:${await freePort()}`;
-  const { check } = await serving('', `location ^~ / { proxy_pass http://${target}; }`);
+  const { check } = await serving('nginx', '', `location ^~ / { proxy_pass http://${target}; }`);
   expect(await check()).toMatchObject({ state: 'down', clue: { kind: 'proxy', target } });
 });
 
 test('a config that does not load is reported although the site still answers', async () => {
-  const { disk, check } = await serving('echo "Hello";');
+  const { disk, check } = await serving('nginx', 'echo "Hello";');
   disk.write(rewritePath(SHOP), '\nproxy_nosuch on;\n');
   expect(await check()).toMatchObject({ state: 'up', fault: { file: rewritePath(SHOP), line: 2 } });
 });
 
-test('a missing document or folder is named', async () => {
-  const { disk, check } = await serving('');
-  disk.remove(INDEX);
-  expect(await check()).toMatchObject({ state: 'refusing', pathFault: { kind: 'noDocument', path: ROOT } });
-  disk.remove(ROOT);
-  expect(await check()).toMatchObject({ state: 'down', pathFault: { kind: 'missing', path: ROOT } });
-});
-
-test.runIf(isRoot)('the first thing that the web server’s user cannot read is named', async () => {
-  const { path, check } = await serving('echo "Hello";');
-  chmodSync(path(INDEX), 0o600);
-  expect(await check()).toMatchObject({ state: 'down', pathFault: { kind: 'denied', path: INDEX } });
-  chmodSync(path(ROOT), 0o700);
-  expect(await check()).toMatchObject({ state: 'down', pathFault: { kind: 'denied', path: ROOT } });
-});
-
-test('an nginx rule in Apache’s .htaccess is named as the cause', async () => {
-  const server = await realServer();
-  const { port } = await startApache(server);
-  const log = server.path('/www/wwwlogs/error_log');
-  server.disk.write(configPath(SHOP), `server { listen ${port}; server_name ${SHOP}; error_log ${log}; }`);
-  server.disk.write('/www/wwwroot/.htaccess', 'location / { try_files $uri /index.php; }\n');
-  expect(await checkSite(server.panel, await listedSite(server.panel))).toMatchObject({
+test('on Apache, a bad .htaccess, a closed proxy target and a root that was set by hand are named', async () => {
+  const { panel, standIn, disk, site, reload, check } = await serving('Apache', '');
+  async function edit(from: RegExp, to: string) {
+    editVhost(standIn.machine, SHOP, (text) => text.replace(from, to), 'apache');
+    await reload();
+  }
+  disk.write(`${ROOT}/.htaccess`, 'location / { try_files $uri /index.php; }\n');
+  expect(await check()).toMatchObject({
     state: 'down',
     fault: null,
-    clue: { kind: 'rules', file: '/www/wwwroot/.htaccess', message: expect.stringMatching(/'location'/) },
+    clue: { kind: 'rules', file: `${ROOT}/.htaccess`, message: expect.stringMatching(/'location'/) },
   });
+  disk.remove(`${ROOT}/.htaccess`);
+
+  await edit(/(?<=DocumentRoot ".*)"/, '/web"');
+  expect(await check()).toMatchObject({ state: 'down', pathFault: { kind: 'missing', path: `${ROOT}/web` } });
+  expect(await servedFolderSetting.read(panel, site)).toBe('/web');
+
+  const target = `127.0.0.1:${await freePort()}`;
+  await edit(/#DENY FILES/, `ProxyPass / http://${target}/ retry=0`);
+  expect(await check()).toMatchObject({ state: 'down', clue: { kind: 'proxy', target } });
 });

@@ -4,6 +4,7 @@ import type { Handler } from '../area';
 import { orCrash, PanelCrash } from '../core/call';
 import { failure, success } from '../core/replies';
 import type { Machine } from '../machine/machine';
+import { bindInApache, unbindInApache } from './apache';
 import { bindDomain, domainsOf, domainsOfSite, type Site, sitesOf } from './state';
 import { refusalIfBroken } from './vhost';
 
@@ -37,8 +38,10 @@ export function tryToBind(machine: Machine, site: Site, text: string) {
     );
   }
   const refusal = refusalOfPort(machine, port);
-  if (!refusal) bindDomain(machine, site, name, port);
-  return refusal ?? success(machine.say('Successfully added site!', '添加成功'));
+  if (refusal) return refusal;
+  bindDomain(machine, site, name, port);
+  bindInApache(machine, site, name, port);
+  return success(machine.say('Successfully added site!', '添加成功'));
 }
 
 const addDomains: Handler = (call, machine) => {
@@ -67,6 +70,7 @@ const removeDomain: Handler = (call, machine) => {
   if (!domain) return refuse('Domain record not found', '未查询到指定域名，无法删除');
   if (bound.length === 1) return refuse('Last domain cannot be deleted!', '最后一个域名不能删除!');
   domainsOf(machine).remove(domain.id);
+  unbindInApache(machine, call.need('webname'), domain.name, domain.port);
   return success(machine.say('Successfully deleted', '删除成功'));
 };
 

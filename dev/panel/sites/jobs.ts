@@ -5,10 +5,16 @@ import type { Machine } from '../machine/machine';
 import { machineState } from '../machine/state';
 import { testNginx } from '../webServer/nginxTest';
 import { checkSite } from './check';
+import { programsOf } from './nodeProjects';
 import { sitesOf } from './state';
 
 interface ConfigChange {
-  edits: { path: string; before: string | null; after: string | null }[];
+  edits: {
+    path: string;
+    before: string | null;
+    after: string | null;
+    like?: { owner: string; perms: string };
+  }[];
   folders: string[];
   reload: boolean;
 }
@@ -41,7 +47,10 @@ async function writeConfigs({ edits, folders, reload }: ConfigChange, machine: M
   job.commit();
   for (const path of folders.filter((one) => !disk.exists(one)))
     disk.makeFolder(path, ownerOfParent(machine, path));
-  for (const { path, after } of edits) write(machine, path, after);
+  for (const { path, after, like } of edits) {
+    write(machine, path, after);
+    if (like) Object.assign(disk.stat(path) ?? {}, { owner: like.owner, mode: parseInt(like.perms, 8) });
+  }
 
   const fault = reload && testNginx(machine);
   if (!fault) return {};
@@ -61,6 +70,21 @@ export const siteJobs = {
     delete sitesOf(machine).get(id)?.notedRunPath;
     return {};
   },
+
+  'sites.pause_autostart'({ name, isPaused }: { name: string; isPaused: boolean }, machine: Machine) {
+    Object.assign(programsOf(machine).get(name) ?? {}, { isAutostartPaused: isPaused || undefined });
+    return {};
+  },
+
+  'sites.find_user_inis': ({ path: root }: { path: string }, { disk }: Machine) =>
+    disk
+      .walk(root)
+      .filter(({ name }) => name === '.user.ini')
+      .map(({ path, entry }) => ({
+        path,
+        text: disk.readText(path),
+        like: { owner: entry.owner, perms: entry.mode.toString(8) },
+      })),
 
   'sites.keep_logs'({ folder, prefixes }: { folder: string; prefixes: string[] }, machine: Machine) {
     for (const { name, path } of machine.disk.list(folder)) {

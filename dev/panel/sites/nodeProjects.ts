@@ -12,6 +12,7 @@ interface Program {
   log: string;
   /** It starts, as far as the panel can tell, and then dies. */
   crashes?: boolean;
+  isAutostartPaused?: boolean;
 }
 
 export const programsOf = machineState(() => new Map<string, Program>());
@@ -73,13 +74,18 @@ const calls: Record<string, Handler> = {
     if (machine.edition === 'aapanel-8.10' && !call.isV2) return undefined;
     const projects = sitesOf(machine).all.filter((site) => site.project_type === 'Node');
     const data = projects.map(({ rname: _, ...row }) => {
-      const { pid, port } = programsOf(machine).get(row.name) ?? {};
+      const { pid, port, isAutostartPaused } = programsOf(machine).get(row.name) ?? {};
       const state = pid ? { listen: [port], load_info: { [pid]: { pid } } } : { listen: [], load_info: {} };
       return {
         ...row,
         ...state,
         run: Boolean(pid),
-        project_config: { port, run_user: 'www', is_power_on: 1 },
+        project_config: {
+          port,
+          run_user: 'www',
+          is_power_on: isAutostartPaused ? 0 : 1,
+          pilotlight_paused: isAutostartPaused,
+        },
       };
     });
     return call.isV2 ? envelope(machine, { data }) : { data };

@@ -1,6 +1,9 @@
+import { createHash } from 'node:crypto';
+
 import type { Handler } from '../area';
 import { failure, success } from '../core/replies';
 import type { Machine } from '../machine/machine';
+import { lockApache, unlockApache, withoutPassword } from './apache';
 import { siteOf } from './state';
 import { configPath, editVhost } from './vhost';
 
@@ -9,7 +12,6 @@ const MARKER = '#error_page 404/404.html;';
 const passwordPath = (name: string) => `/www/server/pass/${name}.pass`;
 
 const saved = (machine: Machine) => success(machine.say('Setup successfully!', '设置成功'));
-const unlocked = (text: string) => text.replace(/\n\s*#AUTH_START[^]{1,200}#AUTH_END/, '');
 
 export const passwordRoutes: Record<string, Handler> = {
   '/site?action=GetHasPwd': (call, machine) =>
@@ -28,15 +30,18 @@ export const passwordRoutes: Record<string, Handler> = {
     const file = passwordPath(name);
     const lines = [MARKER, '#AUTH_START', 'auth_basic "Authorization";', `auth_basic_user_file ${file};`];
     editVhost(machine, name, (text) =>
-      unlocked(text).replace(MARKER, [...lines, '#AUTH_END'].join('\n    ')),
+      withoutPassword(text).replace(MARKER, [...lines, '#AUTH_END'].join('\n    ')),
     );
-    // A real panel stores a hash.
-    machine.disk.write(file, `${username}:{PLAIN}${password}`);
+    lockApache(machine, name, file, username);
+    // A real panel uses crypt or bcrypt.
+    machine.disk.write(file, `${username}:{SHA}${createHash('sha1').update(password).digest('base64')}`);
     return saved(machine);
   },
 
   '/site?action=CloseHasPwd'(call, machine) {
-    editVhost(machine, siteOf(call, machine).name, unlocked);
+    const { name } = siteOf(call, machine);
+    editVhost(machine, name, withoutPassword);
+    unlockApache(machine, name);
     return saved(machine);
   },
 };

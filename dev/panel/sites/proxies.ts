@@ -1,6 +1,7 @@
 import type { Handler } from '../area';
 import { PanelCrash } from '../core/call';
 import { failure, success } from '../core/replies';
+import { addApacheRule, removeApacheRule } from './apache';
 import { proxiesOf, proxiesOfSite } from './state';
 import { configError, ruleFolder, rulePath, writeSetting } from './vhost';
 
@@ -50,6 +51,8 @@ export const proxyRoutes: Record<string, Handler> = {
     if (machine.release === 'baota-11.8' && !machine.disk.exists(ruleFolder('proxy', proxy.sitename)))
       throw new PanelCrash();
     machine.disk.write(rulePath('proxy', proxy.sitename, proxy.proxyname), proxyRule(proxy));
+    const apacheRule = `ProxyPass ${proxy.proxydir} ${proxy.proxysite}/\n`;
+    addApacheRule(machine, 'proxy', proxy.sitename, proxy.proxyname, apacheRule);
     if (proxy.proxydir === '/') writeSetting(machine, proxy.sitename, 'php', '00');
     return success(machine.say('Setup successfully!', '添加成功'));
   },
@@ -61,6 +64,7 @@ export const proxyRoutes: Record<string, Handler> = {
     if (!proxy) return null;
     proxiesOf(machine).delete(proxy);
     machine.disk.remove(rulePath('proxy', proxy.sitename, proxy.proxyname));
+    removeApacheRule(machine, 'proxy', proxy.sitename, proxy.proxyname);
     return success(machine.say('Successfully deleted', '删除成功'));
   },
 };

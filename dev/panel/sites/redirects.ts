@@ -3,6 +3,7 @@ import type { Call } from '../core/call';
 import { failure, success } from '../core/replies';
 import type { Machine } from '../machine/machine';
 import { testNginx } from '../webServer/nginxTest';
+import { addApacheRule, apacheRedirect, removeApacheRule } from './apache';
 import { type Redirect, redirectsOf, redirectsOfSite, type Site } from './state';
 import { configPath, editVhost, refusalIfBroken, ruleFolder, rulePath } from './vhost';
 
@@ -51,6 +52,7 @@ export function addRedirect(machine: Machine, rule: Redirect) {
   const include = `#SSL-END\n    #referenced redirect rule\n    include ${ruleFolder('redirect', name)}/*.conf;`;
   if (!before.includes('/redirect/')) editVhost(machine, name, (text) => text.replace('#SSL-END', include));
   if (rule.type === 1) machine.disk.write(rulePath('redirect', name, redirectname), nginxRule(rule));
+  if (rule.type === 1) addApacheRule(machine, 'redirect', name, redirectname, apacheRedirect(rule));
   // Only the site's own file is put back, and the failure is not reported.
   if (testNginx(machine)) editVhost(machine, name, () => before);
   return success(machine.say('Successfully created file!', '创建成功'));
@@ -69,6 +71,7 @@ export const redirectRoutes: Record<string, Handler> = {
     if (!rule) return null;
     redirectsOf(machine).delete(rule);
     machine.disk.remove(rulePath('redirect', name, rule.redirectname));
+    removeApacheRule(machine, 'redirect', name, rule.redirectname);
     // Whatever else stands between the marker and the include goes with it.
     const withoutInclude = (text: string) => text.replace(/#SSL-END[^]*\/redirect\/.*\*\.conf;/, '#SSL-END');
     if (rules.length === 1) editVhost(machine, name, withoutInclude);

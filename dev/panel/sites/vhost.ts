@@ -6,13 +6,14 @@ import { testNginx } from '../webServer/nginxTest';
 
 const VHOSTS = '/www/server/panel/vhost';
 export const TEMPLATE_FOLDER = '/www/server/panel/rewrite/nginx';
-export const configPath = (name: string) => `${VHOSTS}/nginx/${name}.conf`;
+export const configPath = (name: string, server = 'nginx') => `${VHOSTS}/${server}/${name}.conf`;
 export const rewritePath = (name: string) => `${VHOSTS}/rewrite/${name}.conf`;
 
-type RuleKind = 'proxy' | 'redirect';
-export const ruleFolder = (kind: RuleKind, name: string) => `${VHOSTS}/nginx/${kind}/${name}`;
-export const rulePath = (kind: RuleKind, name: string, ruleName: string) =>
-  `${ruleFolder(kind, name)}/${createHash('md5').update(ruleName).digest('hex')}_${name}.conf`;
+export type RuleKind = 'proxy' | 'redirect';
+export const ruleFolder = (kind: RuleKind, name: string, server = 'nginx') =>
+  `${VHOSTS}/${server}/${kind}/${name}`;
+export const rulePath = (kind: RuleKind, name: string, ruleName: string, server?: string) =>
+  `${ruleFolder(kind, name, server)}/${createHash('md5').update(ruleName).digest('hex')}_${name}.conf`;
 
 /** As on a real panel, these settings live in the site's nginx file and nowhere else. */
 const settings = {
@@ -45,9 +46,9 @@ export function writeVhost(
 }
 
 /** The panel changes a site by replacing text in its file, and says nothing if there is none. */
-export function editVhost({ disk }: Machine, name: string, edit: (text: string) => string) {
-  const text = disk.readText(configPath(name));
-  if (text) disk.write(configPath(name), edit(text));
+export function editVhost({ disk }: Machine, name: string, edit: (text: string) => string, server?: string) {
+  const text = disk.readText(configPath(name, server));
+  if (text) disk.write(configPath(name, server), edit(text));
 }
 
 export const readSetting = (machine: Machine, name: string, setting: Setting) =>

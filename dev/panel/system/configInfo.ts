@@ -17,11 +17,17 @@ const describe = ({ installed, version, seemsRunning }: Service) => ({
   status: seemsRunning,
 });
 
+/** The panel goes by which program is there. Only a test installs one other than nginx. */
+function webServerOf({ disk }: Machine) {
+  if (disk.exists('/www/server/apache/bin/apachectl')) return 'apache';
+  return disk.exists('/usr/local/lsws/bin/lswsctrl') ? 'openlitespeed' : 'nginx';
+}
+
 /** Like the real reply, it gives away the MySQL root password and the security entrance. */
 export function configInfo(machine: Machine) {
   const { services, gate, profile } = machine;
   return {
-    webserver: 'nginx',
+    webserver: webServerOf(machine),
     sites_path: '/www/wwwroot',
     backup_path: '/www/backup',
     status: machine.isBaota ? 0 : 1,

@@ -7,7 +7,7 @@ from pilotlight.core.errors import JobError, Json
 from pilotlight.core.job import Job
 from pilotlight.core.paths import open_target
 from pilotlight.sites.access import find_path_fault
-from pilotlight.sites.vhost import read_vhost
+from pilotlight.sites.vhost import read_vhost, served_path
 from pilotlight.sites.visit import visit
 from pilotlight.webserver import config
 
@@ -17,13 +17,14 @@ MOST_LOG_BYTES = 6000
 def run(job: Job, params: Json) -> Json:
     vhost = read_vhost(params['config'])
     logs = list(_open_at_end(job, [*vhost.error_logs, *params['errorLogs']]))
-    answer = visit(vhost)
+    answer = visit(vhost, params.get('address'))
     has_failed = answer.get('status', 0) >= 400
+    root = served_path(job, os.path.basename(params['config'])[:-len('.conf')]) if has_failed else None
     return {
         'answer': answer,
         # Only what this visit added, so that an old error is never blamed.
         'logged': ''.join(_news_in(log) for log in logs),
-        'pathFault': find_path_fault(vhost.root, vhost.documents) if has_failed and vhost.root else None,
+        'pathFault': find_path_fault(root, vhost.documents) if root else None,
         'fault': config.test(job),
     }
 

@@ -1,4 +1,4 @@
-"""Asks this server, and never another, for a site's front page."""
+"""Asks this server, and never another, for a site's front page, or another of its addresses."""
 import re
 import socket
 import time
@@ -20,10 +20,10 @@ USUAL_PORTS = {'http': 80, 'https': 443}
 HEADERS = {'User-Agent': 'Mozilla/5.0 (compatible; Pilotlight)', 'Accept': 'text/html,*/*'}
 
 
-def visit(vhost: Vhost) -> Json:
+def visit(vhost: Vhost, address: Optional[str]) -> Json:
     """Follows redirects for as long as they stay on this site, since one to https says nothing of PHP."""
-    url = _front_page(vhost)
-    listener = vhost.listeners[0]
+    url = address if address and _listener_for(vhost, address) else _front_page(vhost)
+    listener = _listener_for(vhost, url) or vhost.listeners[0]
     cookies: Dict[str, str] = {}
     deadline = time.monotonic() + PATIENCE_SECONDS
     try:

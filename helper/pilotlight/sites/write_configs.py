@@ -32,7 +32,7 @@ def run(job: Job, params: Json) -> Json:
         _make_folder(path)
     for edit in edits:
         job.journal({'edits': edits})
-        _write(job, edit['path'], edit['after'])
+        _write(job, edit['path'], edit['after'], edit.get('like'))
     if params['reload']:
         job.journal({'edits': edits})
         fault = config.test(job)
@@ -63,7 +63,7 @@ def _make_folder(path: str) -> None:
             os.fchmod(folder.fd, 0o755)
 
 
-def _write(job: Job, path: str, text: Optional[str]) -> None:
+def _write(job: Job, path: str, text: Optional[str], like: Optional[Json] = None) -> None:
     folder, name = open_target(path)
     with folder:
         if text is None:
@@ -71,7 +71,7 @@ def _write(job: Job, path: str, text: Optional[str]) -> None:
                 os.unlink(folder.at(name))
             return
         old = snapshot.take(folder, name) if folder.lstat(name) else None
-        like = {'owner': 'root' if name == USER_INI and not old else None, 'perms': '644'}
+        like = like or {'owner': 'root' if name == USER_INI and not old else None, 'perms': '644'}
         Writer(job, folder, name, old, like).write(os.fsencode(text))
         # The lock goes with open_basedir, which a site must not be able to lift.
         is_confining = BASEDIR in text

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { Site } from '../../panel/sites/sites';
 import { applicationsQuery } from '../../state/applications/queries';
 import { causesOf } from '../../state/sites/causes';
-import { siteCheckQuery } from '../../state/sites/queries';
+import { siteCheckQuery, vhostQuery } from '../../state/sites/queries';
 import { useRuntime } from '../app/useRuntime';
 import { usePanelQuery } from '../panel/usePanelQuery';
 import { useRefresh } from '../panel/useRefresh';
@@ -15,6 +15,7 @@ export function useSiteCheck(site: Site) {
   const serverId = useServer().id;
   const check = usePanelQuery(siteCheckQuery(site));
   const applications = usePanelQuery(applicationsQuery);
+  const gap = usePanelQuery(vhostQuery(site)).data?.passwordGap;
   const refreshCheck = useRefresh(siteCheckQuery(site).key);
   const refreshApplications = useRefresh(applicationsQuery.key);
 
@@ -33,7 +34,7 @@ export function useSiteCheck(site: Site) {
   const result = check.error ? undefined : check.data;
   return {
     result,
-    causes: causesOf(result, site, applications.data ?? []),
+    causes: causesOf(result, site, applications.data ?? []).concat(gap ? { kind: 'password', gap } : []),
     error: check.error,
     isChecking: check.isFetching,
     isPaused: check.isPaused,

@@ -5,7 +5,6 @@ export const nodeProjects = {
   copyLog: 'Copy log',
   emptyLog: 'The program has printed nothing.',
   died: '{{name}} did not start, or stopped by itself. See its log.',
-  autostartOff: 'Its automatic start is now off, so that it stays stopped. Turn that on again in the panel.',
   start: {
     action: 'Start',
     job: 'Start {{name}}',

@@ -46,7 +46,7 @@ export const siteSettings = {
     job: 'Switch {{name}} to {{value}}',
     done: 'Switched {{name}} to {{value}}',
     question: 'Turn PHP off for {{name}}?',
-    message: 'Its PHP pages stop working, and anyone can download their source, with any passwords in it.',
+    message: 'Its PHP pages stop working.',
     action: 'Turn off',
   },
   documents: {
@@ -70,6 +70,7 @@ export const siteSettings = {
   config: {
     title: 'Web server config',
     about: 'Tested before it takes effect',
+    untested: 'The site is checked after each save',
     missing: 'The site’s config is missing: {{path}}',
   },
   ssl: {
@@ -125,8 +126,7 @@ export const siteSettings = {
     sentHostHint: '$host passes on the visitor’s domain',
     pathTaken: 'There is already a proxy on {{path}}.',
     removeNamed: 'Remove the proxy on {{path}}',
-    phpHint:
-      'Applied before the proxy is removed. With Static, anyone can download the source of .php files.',
+    phpHint: 'Applied before the proxy is removed',
     phpUnconfirmed: 'The proxy was kept, because PHP could not be confirmed to be on again.',
     add: {
       job: 'Proxy {{path}} of {{name}} to {{target}}',

@@ -55,11 +55,15 @@ export const sites = {
     open: 'Open site',
     unchecked: 'The new site could not be read back, so its database, FTP account and preset may be missing.',
     ownerFailed: 'The root could not be given to www, so PHP cannot write in it. {{reason}}',
+    userIniFailed:
+      'The panel deleted the folder’s .user.ini files, and they could not be put back. {{reason}}',
+    sourceFailed:
+      'Visitors can download the site’s .php files. Choose a PHP version, or stop the site. {{reason}}',
     presetFailed:
       'The preset was not applied. Set the rewrite rules and the served folder yourself. {{reason}}',
     usedRootQuestion: 'Use a folder that contains files?',
     usedRootMessage:
-      'The new site will serve what is in {{path}}. The panel may delete the .user.ini files in it and in its subfolders, and adds pages such as index.html and 404.html where they are missing.',
+      'The new site will serve what is in {{path}}. The panel adds pages such as index.html and 404.html where they are missing.',
     usedRootAction: 'Use this folder',
   },
   database: {

@@ -8,7 +8,6 @@ export const nodeProjects: Translation<typeof english> = {
   copyLog: '复制日志',
   emptyLog: '程序还没有任何输出。',
   died: '{{name}} 未能启动，或启动后自行退出，请查看日志。',
-  autostartOff: '为保持停止状态，已关闭其自动启动。可在面板中重新开启。',
   start: {
     action: '启动',
     job: '启动 {{name}}',

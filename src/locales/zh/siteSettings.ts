@@ -47,7 +47,7 @@ export const siteSettings: Translation<typeof english> = {
     job: '将 {{name}} 切换为 {{value}}',
     done: '{{name}} 已切换为 {{value}}',
     question: '关闭 {{name}} 的 PHP？',
-    message: 'PHP 页面将无法运行，任何人都能下载其源码，包括其中的密码。',
+    message: 'PHP 页面将无法运行。',
     action: '关闭 PHP',
   },
   documents: {
@@ -70,6 +70,7 @@ export const siteSettings: Translation<typeof english> = {
   config: {
     title: '配置文件',
     about: '通过检测后才会生效',
+    untested: '每次保存后会检查网站',
     missing: '网站的配置文件不存在：{{path}}',
   },
   ssl: {
@@ -122,7 +123,7 @@ export const siteSettings: Translation<typeof english> = {
     sentHostHint: '$host 表示沿用访客请求的域名',
     pathTaken: '{{path}} 上已有反向代理。',
     removeNamed: '删除 {{path}} 的反向代理',
-    phpHint: '会在删除代理前先行设置。选择纯静态时，任何人都能下载 .php 文件的源码。',
+    phpHint: '会在删除代理前先行设置',
     phpUnconfirmed: '无法确认 PHP 已重新启用，因此保留了反向代理。',
     add: {
       job: '将 {{name}} 的 {{path}} 代理到 {{target}}',

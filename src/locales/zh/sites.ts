@@ -56,10 +56,11 @@ export const sites: Translation<typeof english> = {
     open: '进入网站',
     unchecked: '无法读取新网站的信息，其数据库、FTP 账号和预设可能缺失。',
     ownerFailed: '无法把根目录的所有者改为 www，PHP 将无法写入。{{reason}}',
+    userIniFailed: '面板删除了该目录中的 .user.ini 文件，且未能恢复。{{reason}}',
+    sourceFailed: '访客可以下载该网站的 .php 文件。请选择 PHP 版本，或停止该网站。{{reason}}',
     presetFailed: '预设未能应用，请手动设置伪静态和运行目录。{{reason}}',
     usedRootQuestion: '使用已有文件的目录？',
-    usedRootMessage:
-      '{{path}} 中的内容将可通过新网站访问。面板可能会删除该目录及其子目录中的 .user.ini 文件，并补上缺少的 index.html、404.html 等页面。',
+    usedRootMessage: '{{path}} 中的内容将可通过新网站访问。面板会补上缺少的 index.html、404.html 等页面。',
     usedRootAction: '使用此目录',
   },
   database: {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { msg, type Message } from '../../locales';
 import type { Panel } from '../client/panel';
 import { defineJob, helperRead } from '../helper';
+import { withoutByteEscapes } from '../logs/lines';
 import { configFaultSchema, type ConfigFault } from '../webServer/config';
 import { findClue, findShownError, type Clue } from './clues';
 import { LOGS_FOLDER, vhostPath } from './configFiles';
@@ -52,11 +53,16 @@ function stateOf({ answer, clue, pathFault }: Omit<SiteCheck, 'state'>): SiteChe
   return pathFault && pathFault.kind !== 'noDocument' ? 'down' : 'refusing';
 }
 
-/** Has the server ask itself for the site's front page. */
-export async function checkSite(panel: Panel, site: Pick<Site, 'id' | 'name'>): Promise<SiteCheck> {
+/** Has the server ask itself for the site's front page, or for `address` if that is on the site. */
+export async function checkSite(
+  panel: Panel,
+  site: Pick<Site, 'id' | 'name'>,
+  address?: string,
+): Promise<SiteCheck> {
   const { name } = site;
   const params = {
     config: vhostPath(site),
+    address,
     // Apache's and OpenLiteSpeed's. The config names nginx's.
     errorLogs: [`${LOGS_FOLDER}/${name}-error_log`, `${LOGS_FOLDER}/${name}_ols.error_log`],
   };
@@ -69,7 +75,9 @@ export async function checkSite(panel: Panel, site: Pick<Site, 'id' | 'name'>): 
 
   // While a visit succeeds, whatever is logged comes from other visitors.
   const hasFailed = 'failure' in answer || answer.status > 401;
-  const clue = ('ending' in answer && findShownError(answer.ending)) || (hasFailed ? findClue(logged) : null);
+  const clue =
+    ('ending' in answer && findShownError(answer.ending)) ||
+    (hasFailed ? findClue(withoutByteEscapes(logged)) : null);
   const facts = { answer, clue, pathFault: hasFailed ? pathFault : null, fault };
   return { state: stateOf(facts), ...facts };
 }

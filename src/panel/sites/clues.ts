@@ -27,6 +27,7 @@ export function findShownError(pageEnding: string) {
 
 const deniedPath = [
   /"(\/[^"]+)" (?:failed|is forbidden) \(13: Permission denied\)/,
+  /AH00529: (\/.+?) pcfg_openfile/,
   /Unable to open primary script: (\/.+?) \(Permission denied\)/,
   /(?:require|require_once)\((\/.+?)\): [Ff]ailed to open stream: Permission denied/,
 ];

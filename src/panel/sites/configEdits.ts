@@ -11,6 +11,8 @@ export interface ConfigEdit {
   path: string;
   before: string | null;
   after: string | null;
+  /** For a file that is not there yet. */
+  like?: { owner: string; perms: string };
 }
 
 const reading = defineJob({
@@ -42,8 +44,10 @@ export async function readConfigs<Name extends string>(panel: Panel, paths: Reco
   return Object.fromEntries(files) as Record<Name, ConfigEdit>;
 }
 
+export type TextEdit = (text: string) => string;
+
 /** A file that does not exist stays so. */
-export const edited = (file: ConfigEdit, edit: (text: string) => string): ConfigEdit => ({
+export const edited = (file: ConfigEdit, edit: TextEdit): ConfigEdit => ({
   ...file,
   after: file.after && edit(file.after),
 });
@@ -60,4 +64,15 @@ export async function writeConfigs(panel: Panel, change: ConfigChange, job: Job)
   const { folders = [], reload = false } = change;
   const edits = change.edits?.filter(({ before, after }) => before !== after) ?? [];
   if (edits.length + folders.length > 0) await helperWrite(panel, writing, { edits, folders, reload }, job);
+}
+
+export async function editConfig(
+  panel: Panel,
+  path: string,
+  edit: TextEdit,
+  job: Job,
+  { reload = true } = {},
+) {
+  const { file } = await readConfigs(panel, { file: path });
+  await writeConfigs(panel, { edits: [edited(file, edit)], reload }, job);
 }

@@ -13,6 +13,11 @@ export const LOGS_FOLDER = '/www/wwwlogs';
 export const vhostPath = ({ name }: Pick<Site, 'name'>, folder = 'nginx') =>
   `${PANEL_FOLDER}/vhost/${folder}/${name}.conf`;
 
+export type RuleKind = 'proxy' | 'redirect';
+
+export const ruleFolder = ({ name }: Pick<Site, 'name'>, kind: RuleKind, webServer = 'nginx') =>
+  `${PANEL_FOLDER}/vhost/${webServer}/${kind}/${name}`;
+
 export async function findConfigFile(panel: Panel, site: Site) {
   const { webServer } = await knownSetup(panel);
   return vhostPath(site, webServer === 'openlitespeed' ? 'openlitespeed/detail' : webServer);

@@ -1,7 +1,7 @@
 import { msg, t, type Message } from '../../locales';
 import { isOlderThan } from '../client/edition';
 import { FieldError, PanelError, reasonOf } from '../client/errors';
-import type { Job } from '../client/job';
+import { agreeOrCancel, type Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
 import type { Changed } from '../client/writeAndVerify';
@@ -10,18 +10,21 @@ import { LOCALHOST } from '../databases/rules';
 import { findFolder, statPath } from '../files/listing';
 import { setPermissions } from '../files/permissions';
 import { realPath } from '../files/realPath';
-import { agreeOrCancel } from '../client/job';
 import { isBarredToSites } from '../files/systemFolders';
 import { createFtpAccount } from '../ftp/manage';
+import { editConfig } from './configEdits';
+import { vhostPath } from './configFiles';
 import { formatDomain, isSameDomain, readableDomain, readableName, type Domain } from './domainNames';
 import { domainsMissing, listDomains, refuseTakenDomains } from './domains';
 import { listLogins, readLinks } from './links';
 import { testBeforeWriting, writeLive } from './live';
 import { loginKinds, newSiteRule, type Login, type LoginKind, type NewSite } from './newSite';
+import { withSourceHidden } from './phpSource';
 import { applyPreset } from './presets';
 import { deleteSite } from './remove';
 import { domainsIn, mainDomainIn } from './rules';
-import { searchSites, writeSite, type Site } from './sites';
+import { searchSites, STATIC, writeSite, type Site } from './sites';
+import { findUserInis, returnUserInis } from './userIni';
 
 const CHARSET = 'utf8mb4';
 
@@ -84,16 +87,6 @@ async function giveRootToWww(panel: Panel, path: string, job: Job) {
   await setPermissions(panel, { path, owner: 'www', group: 'www' }, job);
 }
 
-/** Gives a warning for each step that fails, since the site is there by now. */
-async function setUp(panel: Panel, site: Site, { preset }: NewSite, isNewRoot: boolean, job: Job) {
-  const warnings: Message[] = [];
-  const warnOf = (step: 'owner' | 'preset') => (error: unknown) =>
-    warnings.push(msg(`sites.create.${step}Failed`, { reason: reasonOf(error) }));
-  if (isNewRoot) await giveRootToWww(panel, site.path, job).catch(warnOf('owner'));
-  if (preset !== 'none') await applyPreset(panel, site, preset, job).catch(warnOf('preset'));
-  return warnings;
-}
-
 function warningsOfParts(asked: NewSite, made: MadeSite) {
   const warnings = missingLogins(asked, made).map((kind) =>
     msg(`sites.${kind}.missing`, { name: asked[kind].name }),
@@ -127,6 +120,12 @@ export async function createSite(panel: Panel, typed: NewSite, job: Job): Promis
       destructive: true,
     });
   }
+  const userInis = root.isEmpty ? [] : await findUserInis(panel, site.path);
+
+  // A step that fails from here on is a warning, since the site is there by then.
+  const setupWarnings: Message[] = [];
+  const warnOf = (step: 'userIni' | 'owner' | 'source' | 'preset') => (error: unknown) =>
+    setupWarnings.push(msg(`sites.create.${step}Failed`, { reason: reasonOf(error) }));
   const created = await writeLive(panel, job, {
     config,
     send: () => writeSite(panel, 'AddSite', requestFor(site, main)),
@@ -135,16 +134,18 @@ export async function createSite(panel: Panel, typed: NewSite, job: Job): Promis
       const { site: newest, links } = await readNewSite(panel, site.domains);
       if (!namesakes.some(({ id }) => id === newest.id)) await deleteSite(panel, newest, links, job);
     },
-  });
+  }).finally(() => returnUserInis(panel, userInis, job).catch(warnOf('userIni')));
 
   const made = await readNewSite(panel, site.domains).catch(() => undefined);
   if (!made || namesakes.some(({ id }) => id === made.site.id)) {
-    return { verified: false, warnings: [msg('sites.create.unchecked')] };
+    return { verified: false, warnings: [msg('sites.create.unchecked'), ...setupWarnings] };
   }
-  const setupWarnings = [
-    ...(created.warnings ?? []),
-    ...(await setUp(panel, made.site, site, root.isNew, job)),
-  ];
+  setupWarnings.push(...(created.warnings ?? []));
+  if (root.isNew) await giveRootToWww(panel, site.path, job).catch(warnOf('owner'));
+  if (!root.isEmpty && site.phpVersion === STATIC) {
+    await editConfig(panel, vhostPath(made.site), withSourceHidden, job).catch(warnOf('source'));
+  }
+  if (site.preset !== 'none') await applyPreset(panel, made.site, site.preset, job).catch(warnOf('preset'));
   return { ...created, made, setupWarnings, warnings: [...warningsOfParts(site, made), ...setupWarnings] };
 }
 

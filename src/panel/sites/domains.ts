@@ -8,6 +8,7 @@ import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
 import { plainText } from '../client/text';
 import type { Changed } from '../client/writeAndVerify';
+import { editApache, runsApache, withHostLast, withSettingsOn } from './apache';
 import {
   formatDomain,
   HTTP_PORT,
@@ -17,6 +18,7 @@ import {
   type Domain,
 } from './domainNames';
 import { testBeforeWriting, writeLive } from './live';
+import { updateCover } from './passwordCover';
 import { refuseBusyPorts } from './ports';
 import { domainListRule, domainsIn } from './rules';
 import type { Setting } from './setting';
@@ -70,8 +72,27 @@ export async function sendDomains(panel: Panel, site: SiteRef, domains: Domain[]
   if (refusals.length > 0) throw new PanelError('rejected', verbatim(refusals.join('\n')));
 }
 
-const sendRemoval = (panel: Panel, site: SiteRef, { name, port }: Domain) =>
-  writeSite(panel, 'DelDomain', { id: site.id, webname: site.name, domain: name, port });
+async function bindDomains(panel: Panel, site: SiteRef, domains: Domain[], job: Job) {
+  if (!(await runsApache(panel))) return sendDomains(panel, site, domains);
+  const oldPorts = (await listDomains(panel, site)).map(({ port }) => port);
+  const newPorts = domains.map(({ port }) => port).filter((port) => !oldPorts.includes(port));
+  // Also after a refusal, which leaves the domains before it in place.
+  await sendDomains(panel, site, domains).finally(async () => {
+    if (newPorts.length === 0) return;
+    await updateCover(panel, site, job);
+    await editApache(panel, site, withSettingsOn(site, newPorts), job);
+  });
+}
+
+async function sendRemoval(panel: Panel, site: SiteRef, domain: Domain, job: Job) {
+  await editApache(panel, site, withHostLast(domain), job);
+  await writeSite(panel, 'DelDomain', {
+    id: site.id,
+    webname: site.name,
+    domain: domain.name,
+    port: domain.port,
+  });
+}
 
 export interface DomainsAdded extends Changed {
   added: Domain[];
@@ -102,13 +123,13 @@ export async function addDomains(
     config,
     // A refusal of one domain leaves those before it in place.
     send: () =>
-      sendDomains(panel, site, free).catch(async (error: unknown) => {
+      bindDomains(panel, site, free, job).catch(async (error: unknown) => {
         if (!hasCode(error, 'rejected') || !(await hasAddedSome())) throw error;
         warnings.push(error.reason);
       }),
     readBack: hasAddedSome,
     async takeBack() {
-      for (const domain of domainsMissing(free, missing)) await sendRemoval(panel, site, domain);
+      for (const domain of domainsMissing(free, missing)) await sendRemoval(panel, site, domain, job);
     },
   });
   const left = [...taken, ...missing].map(readableDomain).join(', ');
@@ -126,9 +147,9 @@ export const domainSetting: Setting<{ site: SiteRef; domain: Domain }, boolean> 
   read: async (panel, { site, domain }) =>
     (await listDomains(panel, site)).some((one) => isSameDomain(domain, one)),
   async prepare(panel, { site, domain }, isWanted) {
-    if (!isWanted) return () => sendRemoval(panel, site, domain);
+    if (!isWanted) return (job) => sendRemoval(panel, site, domain, job);
     await Promise.all([requireSite(panel, site), refuseTakenDomains(panel, [domain])]);
-    return () => sendDomains(panel, site, [domain]);
+    return (job) => bindDomains(panel, site, [domain], job);
   },
   isRemoval: (isWanted) => !isWanted,
 };

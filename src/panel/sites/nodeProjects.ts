@@ -3,8 +3,10 @@ import { z } from 'zod';
 import { msg } from '../../locales';
 import { PanelError } from '../client/errors';
 import { flag, numeric, optionalText, text } from '../client/fields';
+import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { writeAndVerify, type Changed } from '../client/writeAndVerify';
+import { defineJob, helperWrite } from '../helper';
 
 export const NODE = 'Node';
 
@@ -21,7 +23,11 @@ const projectRow = z
     run: flag,
     listen: z.array(numeric).catch([]),
     load_info: z.record(z.string(), z.unknown()).catch({}),
-    project_config: z.object({ run_user: optionalText, is_power_on: flag.catch(false) }),
+    project_config: z.object({
+      run_user: optionalText,
+      is_power_on: flag.catch(false),
+      pilotlight_paused: flag.catch(false),
+    }),
   })
   .transform((row) => ({
     name: row.name,
@@ -30,6 +36,7 @@ const projectRow = z
     pids: Object.keys(row.load_info),
     user: row.project_config.run_user,
     startsItself: row.project_config.is_power_on,
+    isAutostartPaused: row.project_config.pilotlight_paused,
   }));
 
 export type NodeProject = z.infer<typeof projectRow>;
@@ -56,7 +63,14 @@ const logReply = z
 export const readNodeLog = (panel: Panel, name: string) =>
   panel.read(route(panel, 'get_project_log'), asData({ project_name: name }), logReply);
 
-export async function controlNodeProject(panel: Panel, name: string, wanted: NodeCommand): Promise<Changed> {
+const autostartPause = defineJob({ name: 'sites.pause_autostart', result: z.object({}) });
+
+export async function controlNodeProject(
+  panel: Panel,
+  name: string,
+  wanted: NodeCommand,
+  job: Job,
+): Promise<Changed> {
   const read = async () => (await listNodeProjects(panel)).find((project) => project.name === name);
   const before = await read();
   if (!before) throw new PanelError('failed', msg('sites.gone'));
@@ -65,19 +79,23 @@ export async function controlNodeProject(panel: Panel, name: string, wanted: Nod
   if (before.status === status && wanted !== 'restart') return { verified: true };
   const command = before.status === 'stopped' ? 'start' : wanted;
 
-  // aaPanel's watchdog would start it again. To a stop, `is_power_on=1` means "turn that off".
-  const endsAutostart = command === 'stop' && before.startsItself && panel.edition.hasV2;
-  const params = asData({ project_name: name, ...(endsAutostart && { is_power_on: 1 }) });
+  // aaPanel's watchdog would start it again, so its automatic start is off from Stop until Start.
+  const isPaused = command === 'stop';
+  const changesAutostart = isPaused ? before.startsItself && panel.edition.hasV2 : before.isAutostartPaused;
   const died = msg('sites.node.died', { name });
   const changed = await writeAndVerify({
     noEffect: command === 'stop' ? undefined : died,
-    send: () => panel.write(route(panel, `${command}_project`), params, { timeoutMs: 60_000 }),
+    async send() {
+      await panel.write(route(panel, `${command}_project`), asData({ project_name: name }), {
+        timeoutMs: 60_000,
+      });
+      if (changesAutostart) await helperWrite(panel, autostartPause, { name, isPaused }, job);
+    },
     async readBack() {
       const now = await read();
       return now?.status === status && !now.pids.some((pid) => before.pids.includes(pid));
     },
   });
-  if (endsAutostart) return { ...changed, warnings: [msg('sites.node.autostartOff')] };
 
   const hasDied = async () => (await read().catch(() => undefined))?.status === 'stopped' || undefined;
   if (status === 'running' && changed.verified && (await panel.poll(hasDied, staysUp))) {

@@ -7,25 +7,22 @@ import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { parseOrThrow, typedText } from '../client/rules';
 import type { Changed } from '../client/writeAndVerify';
-import { knownSetup } from '../system/setup';
 import { readSystemFile } from '../system/systemFile';
 import { checkSite } from './check';
 import { testBeforeWriting, writeLive } from './live';
-import { listProxies } from './proxies';
+import {
+  findPasswordGap,
+  hasPassword,
+  holdCover,
+  passwordPath,
+  updateCover,
+  withOpenChallenges,
+} from './passwordCover';
 import { writeSite, type SiteRef } from './sites';
-import { directivesIn, prepareVhostEdit, readVhost, withMarker } from './vhost';
+import { directivesIn, prepareVhostEdit, readVhost, readVhosts, withMarker, type Vhosts } from './vhost';
 
 const MARKER = '#error_page 404/404.html;';
-const panelsBlock = /#AUTH_START[^]*?#AUTH_END/;
-
-const challengeBlock = /location ~ \\\.well-known\s*\{/;
-
-/** Without this, the password also shuts out the authority that renews the site's certificate. */
-const withOpenChallenges = (vhost: string) =>
-  vhost.replace(
-    new RegExp(`${challengeBlock.source}(?![^}]*auth_basic)`, 'g'),
-    '$&\n        auth_basic off;',
-  );
+const panelsBlock = /#AUTH_START[^]*?#AUTH_END/g;
 
 /** These hash with DES and the password as its own salt: 8 characters count, and most symbols lock everyone out. */
 export const hasShortPasswords = (edition: Edition) =>
@@ -45,44 +42,39 @@ export const siteLoginRule = (edition: Edition) =>
 export type SiteLogin = z.infer<ReturnType<typeof siteLoginRule>>;
 
 /** `manual` is an `auth_basic` line written by hand, beside which the panel's would break nginx. */
-export function protectionIn(vhost: string): 'on' | 'off' | 'manual' {
-  if (directivesIn(vhost.replace(new RegExp(panelsBlock, 'g'), ''), 'auth_basic').length > 0) return 'manual';
-  return panelsBlock.test(vhost) ? 'on' : 'off';
+export function protectionIn({ webServer, nginx }: Vhosts): 'on' | 'off' | 'manual' | 'unsupported' {
+  if (webServer === 'openlitespeed') return 'unsupported';
+  if (directivesIn(nginx.replace(panelsBlock, ''), 'auth_basic').length > 0) return 'manual';
+  return hasPassword(nginx) ? 'on' : 'off';
 }
 
-const readPasswordFile = (panel: Panel, { name }: SiteRef) =>
-  readSystemFile(panel, `/www/server/pass/${name}.pass`);
+const readProtection = async (panel: Panel, site: SiteRef) => {
+  const [vhosts, file] = await Promise.all([
+    readVhosts(panel, site),
+    readSystemFile(panel, passwordPath(site)),
+  ]);
+  return { protection: protectionIn(vhosts), gap: findPasswordGap(vhosts, site), file };
+};
 
 /** The file also holds the password's hash, which stops here. */
 export async function readSitePassword(panel: Panel, site: SiteRef) {
-  const [vhost, file, { webServer }] = await Promise.all([
-    readVhost(panel, site),
-    readPasswordFile(panel, site),
-    knownSetup(panel),
-  ]);
-  const protection = protectionIn(vhost);
-  return {
-    protection,
-    username: (protection === 'on' && file?.split(':')[0]) || '',
-    blocksRenewal: webServer !== 'nginx' || !challengeBlock.test(vhost),
-  };
+  const { protection, file } = await readProtection(panel, site);
+  return { protection, username: (protection === 'on' && file?.split(':')[0]) || '' };
 }
 
-async function isFrontPageOpen(panel: Panel, site: SiteRef) {
-  const { state, answer } = await checkSite(panel, site);
-  return state === 'up' && 'status' in answer && answer.status < 300;
-}
-
-/** Apache's password covers only the site's folder, and a line such as `satisfy any` lifts nginx's. */
-async function findOpenPaths(panel: Panel, site: SiteRef) {
-  const [{ webServer }, proxies, seemsOpen] = await Promise.all([
-    knownSetup(panel),
-    listProxies(panel, site),
-    isFrontPageOpen(panel, site),
-  ]);
+/** A line such as `satisfy any` lifts a password, and only a visit shows that. */
+async function confirmByVisit(panel: Panel, site: SiteRef, changed: Changed): Promise<Changed> {
+  async function isOpen() {
+    const { state, answer } = await checkSite(panel, site);
+    return state === 'up' && 'status' in answer && answer.status < 300;
+  }
+  if (!changed.verified) return changed;
   // An old worker can still answer just after the reload.
-  if (seemsOpen && (await isFrontPageOpen(panel, site))) return ['/'];
-  return webServer === 'apache' ? proxies.filter(({ isOn }) => isOn).map(({ path }) => path) : [];
+  const staysOpen = await isOpen()
+    .then((seemsOpen) => seemsOpen && isOpen())
+    .catch(() => null);
+  if (staysOpen) return { verified: false, warnings: [msg('sites.password.lifted')] };
+  return { ...changed, verified: staysOpen !== null };
 }
 
 export async function setSitePassword(
@@ -92,37 +84,59 @@ export async function setSitePassword(
   job: Job,
 ): Promise<Changed> {
   const login = parseOrThrow(siteLoginRule(panel.edition), typed);
-  const [vhost, oldFile, prepareConfig, config] = await Promise.all([
-    readVhost(panel, site),
-    readPasswordFile(panel, site),
+  const [before, prepareNginx, config] = await Promise.all([
+    readProtection(panel, site),
     prepareVhostEdit(panel, site, (text) => withOpenChallenges(withMarker(MARKER)(text))),
     testBeforeWriting(panel),
   ]);
-  const before = protectionIn(vhost);
-  if (before === 'manual') throw new PanelError('invalid', msg('sites.password.manualMessage'));
+  if (before.protection === 'unsupported')
+    throw new PanelError('unsupported', msg('sites.password.unsupported'));
+  if (before.protection === 'manual') throw new PanelError('invalid', msg('sites.password.manualMessage'));
 
-  let isNew = before === 'off';
+  let isNew = before.protection === 'off';
   const changed = await writeLive(panel, job, {
     config,
-    send: () => prepareConfig(job).then(() => writeSite(panel, 'SetHasPwd', { id: site.id, ...login })),
-    async readBack() {
-      const [text, file] = await Promise.all([readVhost(panel, site), readPasswordFile(panel, site)]);
-      isNew ||= file !== oldFile;
-      return panelsBlock.test(text) && Boolean(file?.startsWith(`${login.username}:`));
+    async send() {
+      await prepareNginx(job);
+      await holdCover(panel, site, job);
+      await writeSite(panel, 'SetHasPwd', { id: site.id, ...login }).catch(async (error: unknown) => {
+        await updateCover(panel, site, job).catch(() => undefined);
+        throw error;
+      });
+      await updateCover(panel, site, job);
     },
-    takeBack: before === 'off' ? () => writeSite(panel, 'CloseHasPwd', { id: site.id }) : undefined,
+    async readBack() {
+      const { protection, gap, file } = await readProtection(panel, site);
+      isNew ||= file !== before.file;
+      return protection === 'on' && !gap && Boolean(file?.startsWith(`${login.username}:`));
+    },
+    takeBack: before.protection === 'off' ? () => sendRemoval(panel, site, job) : undefined,
   });
   // The same hash as before may be the same password, or a write that did nothing.
-  if (!changed.verified || !isNew) return { ...changed, verified: false };
+  return confirmByVisit(panel, site, { ...changed, verified: changed.verified && isNew });
+}
 
-  const open = await findOpenPaths(panel, site).catch(() => null);
-  if (!open?.length) return { ...changed, verified: open !== null };
-  return { verified: false, warnings: [msg('sites.password.staysOpen', { paths: open.join(', ') })] };
+/** Closes what `findPasswordGap` found, and keeps the login. */
+export async function fixSitePassword(panel: Panel, site: SiteRef, job: Job) {
+  const [openChallenges, config] = await Promise.all([
+    prepareVhostEdit(panel, site, withOpenChallenges),
+    testBeforeWriting(panel),
+  ]);
+  return writeLive(panel, job, {
+    config,
+    send: () => openChallenges(job).then(() => updateCover(panel, site, job)),
+    readBack: async () => !findPasswordGap(await readVhosts(panel, site), site),
+  });
+}
+
+async function sendRemoval(panel: Panel, site: SiteRef, job: Job) {
+  await writeSite(panel, 'CloseHasPwd', { id: site.id });
+  await updateCover(panel, site, job);
 }
 
 export const removeSitePassword = async (panel: Panel, site: SiteRef, job: Job) =>
   writeLive(panel, job, {
     config: await testBeforeWriting(panel, { isRemoval: true }),
-    send: () => writeSite(panel, 'CloseHasPwd', { id: site.id }),
-    readBack: async () => !panelsBlock.test(await readVhost(panel, site)),
+    send: () => sendRemoval(panel, site, job),
+    readBack: async () => !hasPassword(await readVhost(panel, site)),
   });

@@ -5,7 +5,7 @@ import { PanelError } from '../client/errors';
 import { text } from '../client/fields';
 import type { Panel } from '../client/panel';
 import { phpVersionRule } from './rules';
-import type { Setting } from './setting';
+import type { Write } from './setting';
 import { requireSite, STATIC, writeSite, type SiteRef } from './sites';
 
 const versionsReply = z.array(z.object({ version: text })).transform((rows) =>
@@ -33,16 +33,12 @@ const siteVersionReply = z.object({ phpversion: text }).transform(({ phpversion 
 export const readPhpVersion = (panel: Panel, site: SiteRef) =>
   panel.read('/site?action=GetSitePHPVersion', { siteName: site.name }, siteVersionReply);
 
-export const phpSetting: Setting<SiteRef, string> = {
-  rule: phpVersionRule,
-  read: readPhpVersion,
-  async prepare(panel, site, version) {
-    // The call goes by name, which a newer site may have taken over.
-    const [installed] = await Promise.all([listPhpVersions(panel), requireSite(panel, site)]);
-    // The panel accepts a version that is not installed, and the site then answers 502.
-    if (!installed.includes(version)) {
-      throw new PanelError('invalid', msg('sites.php.notInstalled', { php: phpLabel(version) }));
-    }
-    return () => writeSite(panel, 'SetPHPVersion', { siteName: site.name, version });
-  },
-};
+export async function preparePhpVersion(panel: Panel, site: SiteRef, version: string): Promise<Write> {
+  // The call goes by name, which a newer site may have taken over.
+  const [installed] = await Promise.all([listPhpVersions(panel), requireSite(panel, site)]);
+  // The panel accepts a version that is not installed, and the site then answers 502.
+  if (!installed.includes(version)) {
+    throw new PanelError('invalid', msg('sites.php.notInstalled', { php: phpLabel(version) }));
+  }
+  return () => writeSite(panel, 'SetPHPVersion', { siteName: site.name, version });
+}

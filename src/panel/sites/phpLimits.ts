@@ -17,6 +17,7 @@ const LEAST_MEMORY_MB = 16;
 const MOST_MB = 1_048_576;
 const MOST_SECONDS = 86_400;
 const NGINX_CONFIG = '/www/server/nginx/conf/nginx.conf';
+const APACHE_CONFIG = '/www/server/apache/conf/extra/httpd-default.conf';
 
 const megabytes: Record<string, number> = { '': 1 / 1024 ** 2, k: 1 / 1024, m: 1, g: 1024 };
 const seconds: Record<string, number> = { '': 1, s: 1, m: 60, h: 3600, d: 86_400 };
@@ -72,22 +73,33 @@ const raiseInFpm = (config: string, limit = 0) =>
     amountOf(value, seconds) < limit ? lead + limit : line,
   );
 
+const proxyTimeout = /^[ \t]*ProxyTimeout[ \t]+(\d+)/im;
+
+/** Apache reaches PHP-FPM as a proxy. */
+const apacheSeconds = (config: string) =>
+  Number((proxyTimeout.exec(config) ?? /^[ \t]*Timeout[ \t]+(\d+)/im.exec(config))?.[1] ?? 60);
+
+function raiseInApache(config: string, limit = 0) {
+  if (apacheSeconds(config) >= limit) return config;
+  const line = `ProxyTimeout ${limit}`;
+  return proxyTimeout.test(config) ? config.replace(proxyTimeout, line) : `${config.trimEnd()}\n${line}\n`;
+}
+
 const iniReply = z
   .array(z.object({ name: text, value: optionalText }))
   .min(1)
   .transform((rows) => Object.fromEntries(rows.map(({ name, value }) => [name, value])));
 
-const runsNginx = async (panel: Panel) => (await knownSetup(panel)).webServer === 'nginx';
-
-/** The limits that a request meets, which are the lowest of PHP's, PHP-FPM's and nginx's. */
+/** The limits that a request meets, which are the lowest of PHP's, PHP-FPM's and the web server's. */
 export async function readPhpLimits(panel: Panel, version: string): Promise<PhpLimits> {
-  const [ini, fpm, config, hasNginx] = await Promise.all([
+  const [ini, fpm, config, { webServer }] = await Promise.all([
     panel.read('/config?action=GetPHPConf', { version }, iniReply),
     readSystemFile(panel, fpmConfig(version)),
     readSystemFile(panel, NGINX_CONFIG),
-    runsNginx(panel),
+    knownSetup(panel),
   ]);
-  const nginx = hasNginx ? config : null;
+  const nginx = webServer === 'nginx' ? config : null;
+  const apache = webServer === 'apache' && (await readSystemFile(panel, APACHE_CONFIG));
   const lowest = (...limits: number[]) => (Math.min(...limits) === Infinity ? NO_LIMIT : Math.min(...limits));
   const fpmLimits = [...(fpm ?? '').matchAll(fpmTimeout)].map(([, , value]) => amountOf(value, seconds));
   return {
@@ -100,6 +112,7 @@ export async function readPhpLimits(panel: Panel, version: string): Promise<PhpL
     seconds: lowest(
       amountOf(ini.max_execution_time, seconds),
       nginxLimit(nginx, 'fastcgi_read_timeout'),
+      apache ? apacheSeconds(apache) : Infinity,
       ...fpmLimits,
       MOST_SECONDS,
     ),
@@ -125,10 +138,10 @@ export const phpLimitsSetting: Setting<string, PhpLimits> = {
   rule: phpLimitsRule,
   read: readPhpLimits,
   async prepare(panel, version, limits) {
-    const [current, files, hasNginx] = await Promise.all([
+    const [current, files, { webServer }] = await Promise.all([
       readPhpLimits(panel, version),
-      readConfigs(panel, { fpm: fpmConfig(version), nginx: NGINX_CONFIG }),
-      runsNginx(panel),
+      readConfigs(panel, { fpm: fpmConfig(version), nginx: NGINX_CONFIG, apache: APACHE_CONFIG }),
+      knownSetup(panel),
       refuseBrokenPhp(panel, version),
     ]);
     const ifChanged = (name: keyof PhpLimits) => (limits[name] === current[name] ? undefined : limits[name]);
@@ -145,8 +158,10 @@ export const phpLimitsSetting: Setting<string, PhpLimits> = {
         wanted.seconds,
       ),
     );
+    const apache = edited(files.apache, (config) => raiseInApache(config, wanted.seconds));
+    const edits = [fpm].concat({ nginx, apache }[webServer] ?? []);
     return async (job) => {
-      await writeConfigs(panel, { edits: hasNginx ? [fpm, nginx] : [fpm], reload: true }, job);
+      await writeConfigs(panel, { edits, reload: true }, job);
       await panel.write(
         '/config?action=SetPHPConf',
         { version, ...iniValues(wanted) },

@@ -10,13 +10,17 @@ import { writeAndVerify } from '../client/writeAndVerify';
 import { findFolder } from '../files/listing';
 import type { Setup } from '../system/setup';
 import { readSystemFile } from '../system/systemFile';
+import { editApache, runsApache, withoutRules, withRules } from './apache';
 import { writeConfigs } from './configEdits';
-import { PANEL_FOLDER } from './configFiles';
-import { phpSetting, readPhpVersion } from './php';
+import { PANEL_FOLDER, ruleFolder } from './configFiles';
+import { updateCover } from './passwordCover';
+import { preparePhpVersion, readPhpVersion } from './php';
+import { withoutSourceGuard, withSourceHidden } from './phpSource';
 import type { NewProxy } from './proxyRules';
 import { phpVersionRule } from './rules';
-import type { Setting, Write } from './setting';
+import { inOrder, type Setting, type Write } from './setting';
 import { requireRunning, STATIC, writeSite, type Site, type SiteRef } from './sites';
+import { prepareVhostEdit } from './vhost';
 
 /** Undo stores this, and so is not offered for a target with a login in it. */
 export const proxySchema = z.object({
@@ -88,13 +92,16 @@ interface ProxySubject {
   phpVersion: string;
 }
 
-const ruleFolder = ({ name }: SiteRef) => `${PANEL_FOLDER}/vhost/nginx/proxy/${name}`;
-
 /** Without that folder, this release lists the proxy and then crashes before it writes the rule. */
 const needsRuleFolder = ({ edition }: Panel) => edition.family === 'baota' && !isOlderThan(edition, '11.8');
 
 async function prepareAddition(panel: Panel, { site, proxy, phpVersion }: ProxySubject): Promise<Write> {
-  const [others, current] = await Promise.all([listProxies(panel, site), requireRunning(panel, site)]);
+  const [others, current, isApache, passOnPhp] = await Promise.all([
+    listProxies(panel, site),
+    requireRunning(panel, site),
+    runsApache(panel),
+    coversSite(proxy) ? prepareVhostEdit(panel, site, withoutSourceGuard) : undefined,
+  ]);
   if (others.some(({ path }) => path === proxy.path)) {
     throw new FieldError('path', msg('sites.proxies.pathTaken', { path: proxy.path }));
   }
@@ -106,31 +113,39 @@ async function prepareAddition(panel: Panel, { site, proxy, phpVersion }: ProxyS
     sitename: site.name,
     proxyname: proxy.name,
     proxydir: proxy.path,
-    proxysite: proxy.target,
+    // The panel adds a slash for Apache, even after another.
+    proxysite: isApache ? proxy.target.replace(/\/$/, '') : proxy.target,
     todomain: proxy.sentHost,
     type: Number(proxy.isOn),
     advanced: coversSite(proxy) ? 0 : 1,
   };
   return async (job) => {
-    if (needsRuleFolder(panel)) await writeConfigs(panel, { folders: [ruleFolder(site)] }, job);
+    if (needsRuleFolder(panel)) await writeConfigs(panel, { folders: [ruleFolder(site, 'proxy')] }, job);
+    await updateCover(panel, site, job);
     await writeSite(panel, 'CreateProxy', params);
+    await passOnPhp?.(job);
+    await editApache(panel, site, withRules(site, 'proxy'), job);
   };
 }
 
 async function prepareRemoval(panel: Panel, { site, proxy, phpVersion }: ProxySubject): Promise<Write> {
-  const remove = () => writeSite(panel, 'RemoveProxy', { sitename: site.name, proxyname: proxy.name });
-  if (!coversSite(proxy) || phpVersion === STATIC || (await readPhpVersion(panel, site)) !== STATIC)
-    return remove;
+  const remove: Write = async (job) => {
+    const isLast = (await runsApache(panel)) && (await listProxies(panel, site)).length === 1;
+    if (isLast) await editApache(panel, site, withoutRules('proxy'), job);
+    await writeSite(panel, 'RemoveProxy', { sitename: site.name, proxyname: proxy.name });
+  };
+  if (!coversSite(proxy) || (await readPhpVersion(panel, site)) !== STATIC) return remove;
 
   // Without PHP, the web server would hand out `.php` files as source from the moment the proxy is gone.
-  const restorePhp = await phpSetting.prepare(panel, site, parseOrThrow(phpVersionRule, phpVersion));
+  if (phpVersion === STATIC) return inOrder(await prepareVhostEdit(panel, site, withSourceHidden), remove);
+  const restorePhp = await preparePhpVersion(panel, site, parseOrThrow(phpVersionRule, phpVersion));
   return async (job) => {
     const restored = await writeAndVerify({
       send: () => restorePhp(job),
       readBack: async () => (await readPhpVersion(panel, site)) === phpVersion,
     });
     if (!restored.verified) throw new PanelError('failed', msg('sites.proxies.phpUnconfirmed'));
-    await remove();
+    await remove(job);
   };
 }
 
@@ -145,7 +160,7 @@ export const proxySetting: Setting<ProxySubject, boolean> = {
     if (!needsRuleFolder(panel)) return undefined;
     const [proxies, rules] = await Promise.all([
       listProxies(panel, site),
-      findFolder(panel, ruleFolder(site)),
+      findFolder(panel, ruleFolder(site, 'proxy')),
     ]);
     const hasEveryRule = (rules?.total ?? 0) >= proxies.filter(({ isOn }) => isOn).length;
     return hasEveryRule ? undefined : msg('sites.proxies.notApplied');

@@ -5,13 +5,15 @@ import { isOlderThan } from '../client/edition';
 import { FieldError } from '../client/errors';
 import { flag, numeric, optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
+import { editApache, editApacheFile, includesRules, runsApache, withoutRules, withRules } from './apache';
 import { checkSite } from './check';
+import { ruleFolder } from './configFiles';
 import { readBindings } from './domains';
 import { makesLoop, type Routing } from './redirectLoops';
 import { readableSource, splitAddress, type Redirect } from './redirectRules';
-import type { Setting, Write } from './setting';
+import { inOrder, type Setting, type Write } from './setting';
 import { requireRunning, searchSites, writeSite, type SiteRef } from './sites';
-import { directivesIn, prepareVhostEdit, readVhost, withMarker } from './vhost';
+import { directivesIn, prepareVhostEdit, readVhosts, withMarker, type Vhosts } from './vhost';
 
 const MARKER = '#SSL-END';
 
@@ -42,12 +44,16 @@ const redirectRow = z
     return row.errorpage ? [] : [redirect];
   });
 
-export const listRedirects = async (panel: Panel, site: SiteRef) =>
-  (await panel.read('/site?action=GetRedirectList', { sitename: site.name }, z.array(redirectRow))).flat();
+const readRows = (panel: Panel, site: SiteRef) =>
+  panel.read('/site?action=GetRedirectList', { sitename: site.name }, z.array(redirectRow));
 
-/** Without this line in the site's config, its redirects are listed and do nothing. */
-export const includesRedirects = (vhost: string) =>
-  directivesIn(vhost, 'include').some(({ value }) => value.includes('/redirect/'));
+export const listRedirects = async (panel: Panel, site: SiteRef) => (await readRows(panel, site)).flat();
+
+/** Without an include in the site's config, its redirects are listed and do nothing. */
+export const includesRedirects = ({ webServer, nginx, live }: Vhosts) =>
+  webServer === 'apache'
+    ? includesRules(live, 'redirect')
+    : directivesIn(nginx, 'include').some(({ value }) => value.includes('/redirect/'));
 
 /** With the last redirect, the panel deletes all from its marker to its include, so the two go side by side first. */
 const withIncludeAtMarker = (vhost: string) =>
@@ -56,6 +62,21 @@ const withIncludeAtMarker = (vhost: string) =>
     (whole, marker: string, between: string, include: string) =>
       /^(\s*#(?!include).*)?\s*$/.test(between) ? whole : marker + include + between,
   );
+
+/** In the panel's rule, Apache takes a target's `%2` for a variable, encodes its `%` and `#`, and misses a domain with a port. */
+function mendedForApache(rule: string, { domains, target, keepsPath }: Redirect) {
+  const onAnyPort = rule.replaceAll('%{HTTP_HOST}', '%{SERVER_NAME}');
+  if (!/[%#]/.test(target)) return onAnyPort;
+  const literal = target.replaceAll('%', '\\%');
+  if (!keepsPath) return onAnyPort.replaceAll(` ${target} [`, () => ` ${literal} [NE,`);
+  if (domains.length === 0) return rule;
+  // With NE, the visitor's path has to come from the request line, where it is still encoded.
+  const encodedPath = String.raw`RewriteCond %{THE_REQUEST} \s(/[^?\s]*)`;
+  return onAnyPort.replaceAll(
+    `RewriteRule ^(.*) ${target}$1 [`,
+    () => `${encodedPath}\n\t\tRewriteRule ^ ${literal}%1 [NE,`,
+  );
+}
 
 /** This site's routing, and that of the site on this server that the target belongs to. */
 async function readRoutings(panel: Panel, site: SiteRef, target: string): Promise<[Routing, ...Routing[]]> {
@@ -78,9 +99,10 @@ export async function prepareAddition(
   redirect: Redirect,
   replaced: Redirect[] = [],
 ) {
-  const [[own, ...others], restoreMarker] = await Promise.all([
+  const [[own, ...others], restoreMarker, hash] = await Promise.all([
     readRoutings(panel, site, redirect.target),
     prepareVhostEdit(panel, site, withMarker(MARKER)),
+    panel.md5(redirect.name),
     requireRunning(panel, site),
   ]);
   const staying = own.redirects.filter(({ name }) => !replaced.some((gone) => gone.name === name));
@@ -103,21 +125,29 @@ export async function prepareAddition(
     holdpath: Number(redirect.keepsPath),
     type: Number(redirect.isOn),
   };
-  return ((job) => restoreMarker(job).then(() => writeSite(panel, 'CreateRedirect', params))) as Write;
+  const apacheRule = `${ruleFolder(site, 'redirect', 'apache')}/${hash}_${site.name}.conf`;
+  return inOrder(
+    restoreMarker,
+    () => writeSite(panel, 'CreateRedirect', params),
+    (job) => editApacheFile(panel, apacheRule, (rule) => mendedForApache(rule, redirect), job),
+    (job) => editApache(panel, site, withRules(site, 'redirect'), job),
+  );
 }
 
 export async function prepareRemoval(panel: Panel, site: SiteRef, { name }: Redirect): Promise<Write> {
   const keepOwnLines = await prepareVhostEdit(panel, site, withIncludeAtMarker);
-  return (job) =>
-    keepOwnLines(job).then(() =>
-      writeSite(panel, 'DeleteRedirect', { sitename: site.name, redirectname: name }),
-    );
+  return async (job) => {
+    await keepOwnLines(job);
+    const isLast = (await runsApache(panel)) && (await readRows(panel, site)).length === 1;
+    if (isLast) await editApache(panel, site, withoutRules('redirect'), job);
+    await writeSite(panel, 'DeleteRedirect', { sitename: site.name, redirectname: name });
+  };
 }
 
 /** The site's own program can redirect too, as WordPress does to its one address, and only a visit shows that. */
-export async function findRedirectHarm(panel: Panel, { site }: { site: SiteRef }) {
-  const [vhost, { answer }] = await Promise.all([readVhost(panel, site), checkSite(panel, site)]);
-  if (!includesRedirects(vhost)) return msg('sites.redirects.notApplied');
+export async function findRedirectHarm(panel: Panel, site: SiteRef, target: string) {
+  const [vhosts, { answer }] = await Promise.all([readVhosts(panel, site), checkSite(panel, site, target)]);
+  if (!includesRedirects(vhosts)) return msg('sites.redirects.notApplied');
   return 'failure' in answer && answer.failure === 'loop' ? msg('sites.redirects.loopsWithSite') : undefined;
 }
 
@@ -129,5 +159,5 @@ export const redirectSetting: Setting<{ site: SiteRef; redirect: Redirect }, boo
   prepare: (panel, { site, redirect }, isWanted) =>
     isWanted ? prepareAddition(panel, site, redirect) : prepareRemoval(panel, site, redirect),
   isRemoval: (isWanted) => !isWanted,
-  findHarm: findRedirectHarm,
+  findHarm: (panel, { site, redirect }) => findRedirectHarm(panel, site, redirect.target),
 };

@@ -10,12 +10,13 @@ import { isWithin } from '../files/paths';
 import { realPath } from '../files/realPath';
 import { isBarredToSites } from '../files/systemFolders';
 import { defineJob, helperWrite } from '../helper';
-import { knownSetup } from '../system/setup';
-import { edited, readConfigs, writeConfigs, type ConfigEdit } from './configEdits';
+import { withRoot } from './apache';
+import { edited, readConfigs, writeConfigs } from './configEdits';
 import { vhostPath } from './configFiles';
 import type { Setting } from './setting';
 import { requireRunning, type SiteRef } from './sites';
-import { directivesIn, readVhost, replaceDirectives } from './vhost';
+import { moveUserIni } from './userIni';
+import { plainPath, readVhosts, replaceDirectives, rootIn } from './vhost';
 
 /** The panel finds this in the config by pattern and unquoted, so with any other character it cannot stop the site. */
 const folderRule = typedText
@@ -30,8 +31,6 @@ export const servedFolderRule = ({ path }: SiteRef) =>
     .overwrite((typed) => folderWithin(path, tidy(typed)) ?? typed)
     .pipe(folderRule);
 
-const plainPath = (written: string) => written.replace(/^["']|\/*["']?$/g, '');
-
 function folderWithin(root: string, written: string) {
   const [top, path] = [plainPath(root), plainPath(written)];
   return isWithin(path, top) ? path.slice(top.length) || '/' : null;
@@ -40,20 +39,7 @@ function folderWithin(root: string, written: string) {
 export const servedPath = ({ path }: SiteRef, folder: string) => plainPath(plainPath(path) + folder);
 
 /** Null while the site is stopped, or where its config was pointed outside its root by hand. */
-export const servedFolderIn = (vhost: string, { path }: SiteRef) =>
-  folderWithin(path, directivesIn(vhost, 'root')[0]?.value ?? '');
-
-const keyOf = (line: string) => /^\s*([\w.]+)\s*=/.exec(line)?.[1];
-
-/** PHP reads `.user.ini` from the served folder. Its lines follow, and the new folder's own lines stay. */
-function moveUserIni(from: ConfigEdit, to: ConfigEdit): ConfigEdit[] {
-  const lines = from.before?.split('\n').filter((line) => line.trim()) ?? [];
-  const own = to.before?.split('\n').map(keyOf) ?? [];
-  const added = lines.filter((line) => keyOf(line) && !own.includes(keyOf(line)));
-  const merged = `${[to.before?.trimEnd(), ...added].filter(Boolean).join('\n')}\n`;
-  const isPanelsOwn = lines.length > 0 && lines.every((line) => keyOf(line) === 'open_basedir');
-  return [added.length > 0 ? { ...to, after: merged } : to, isPanelsOwn ? { ...from, after: null } : from];
-}
+export const servedFolderIn = (vhost: string, { path }: SiteRef) => folderWithin(path, rootIn(vhost));
 
 /** Unlike the panel's SetSiteRunPath, these leave alone every other path in a config that was edited by hand. */
 export async function servedFolderEdits(panel: Panel, site: SiteRef, from: string, to: string) {
@@ -62,19 +48,18 @@ export async function servedFolderEdits(panel: Panel, site: SiteRef, from: strin
   const files = await readConfigs(panel, {
     nginx: vhostPath(site),
     apache: vhostPath(site, 'apache'),
+    openLiteSpeed: vhostPath(site, 'openlitespeed'),
     oldIni: `${oldPath}/.user.ini`,
     newIni: `${newPath}/.user.ini`,
   });
   const moved = (written: string) => (plainPath(written) === oldPath ? newPath : written);
-  const inApache = /((?:DocumentRoot|<Directory)\s+")([^"]+)/g;
-  const isOneFolder = files.newIni.before !== null && files.newIni.before === files.oldIni.before;
   return [
     edited(files.nginx, (text) => replaceDirectives(text, 'root', moved)),
-    edited(files.apache, (text) =>
-      text.replace(inApache, (_, lead: string, path: string) => lead + moved(path)),
+    edited(files.apache, withRoot(oldPath, newPath)),
+    edited(files.openLiteSpeed, (text) =>
+      text.replace(/^([ \t]*vhRoot[ \t]+)(\S+)/m, (_, lead: string, path: string) => lead + moved(path)),
     ),
-    // Through a link, both paths can lead to the same file.
-    ...(isOneFolder ? [] : moveUserIni(files.oldIni, files.newIni)),
+    ...moveUserIni(files.oldIni, files.newIni),
   ];
 }
 
@@ -90,19 +75,14 @@ export async function forgetServedFolder(panel: Panel, { id, name }: SiteRef, jo
 }
 
 async function readServedFolder(panel: Panel, site: SiteRef) {
-  const [vhost] = await Promise.all([readVhost(panel, site), requireRunning(panel, site)]);
-  const folder = servedFolderIn(vhost, site);
+  const [{ live }] = await Promise.all([readVhosts(panel, site), requireRunning(panel, site)]);
+  const folder = servedFolderIn(live, site);
   if (folder === null) throw new PanelError('invalid', msg('sites.folder.outside'));
   return folder;
 }
 
 async function inspectFolder(panel: Panel, site: SiteRef, path: string) {
-  const [listed, real, { webServer }] = await Promise.all([
-    findFolder(panel, path),
-    realPath(panel, path),
-    knownSetup(panel),
-  ]);
-  if (webServer === 'openlitespeed') throw new PanelError('unsupported', msg('sites.folder.openLiteSpeed'));
+  const [listed, real] = await Promise.all([findFolder(panel, path), realPath(panel, path)]);
   if (!listed) throw new FieldError('folder', msg('sites.folder.missing', { path }));
   if (isBarredToSites(real) && !isWithin(real, site.path)) {
     throw new FieldError('folder', msg('sites.rules.systemFolder'));

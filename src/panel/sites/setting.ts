@@ -9,6 +9,12 @@ import { testBeforeWriting, writeLive } from './live';
 
 export type Write = (job: Job) => Promise<unknown>;
 
+export const inOrder =
+  (...writes: Write[]): Write =>
+  async (job) => {
+    for (const write of writes) await write(job);
+  };
+
 /** A value on the server that can be read and replaced, and so also put back. */
 export interface Setting<Subject, Value> {
   rule: z.ZodType<Value>;
@@ -20,7 +26,7 @@ export interface Setting<Subject, Value> {
   /** A removal may be what fixes a config that does not load, so it is allowed then too. */
   isRemoval?(value: Value): boolean;
   /** Asked once the value is live. A message is a reason to take it back. */
-  findHarm?(panel: Panel, subject: Subject): Promise<Message | undefined>;
+  findHarm?(panel: Panel, subject: Subject, value: Value): Promise<Message | undefined>;
 }
 
 export interface SettingChanged<Value> extends Changed {
@@ -48,7 +54,7 @@ export async function changeSetting<Subject, Value>(
 
   const send = () => write(job);
   const readBack = async () => isSameValue(await setting.read(panel, subject), after);
-  const findHarm = async () => (isRemoval ? undefined : setting.findHarm?.(panel, subject));
+  const findHarm = async () => (isRemoval ? undefined : setting.findHarm?.(panel, subject, after));
   const takeBack = async () => (await setting.prepare(panel, subject, before))(job);
   const changed = config
     ? await writeLive(panel, job, { config, send, readBack, findHarm, takeBack })

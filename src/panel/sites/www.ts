@@ -65,5 +65,6 @@ export const wwwSetting: Setting<{ site: SiteRef; pair: WwwPair }, WwwChoice> = 
     };
   },
   isRemoval: (choice) => choice === 'both',
-  findHarm: findRedirectHarm,
+  findHarm: (panel, { site, pair }, choice) =>
+    findRedirectHarm(panel, site, (choice === 'www' ? pair.www : pair.bare).origin),
 };

@@ -5,6 +5,7 @@ import { PanelError } from '../client/errors';
 import type { Job } from '../client/job';
 import type { Panel } from '../client/panel';
 import { defineJob, helperRead, helperWrite, valuesOf, type ErrorWording } from '../helper';
+import { knownSetup } from '../system/setup';
 
 /** Why a program's config does not load. Some faults, such as a missing certificate, name no place. */
 export const configFaultSchema = z.object({
@@ -51,3 +52,9 @@ export const testWebServerConfig = (panel: Panel, options?: { signal?: AbortSign
 
 /** Tests first, and throws a ConfigError for a fault. `isReloaded` is false if the server is not running. */
 export const reloadWebServer = (panel: Panel, job: Job) => helperWrite(panel, reload, {}, job);
+
+/** For a file that has just been saved. OpenLiteSpeed reads even `.htaccess` only once. */
+export async function reloadOpenLiteSpeedFor(panel: Panel, path: string, job: Job) {
+  const isItsFile = /\/\.htaccess$|\/vhost\/openlitespeed\//.test(path);
+  if (isItsFile && (await knownSetup(panel)).webServer === 'openlitespeed') await reloadWebServer(panel, job);
+}

@@ -14,6 +14,7 @@ import { printable } from '../../panel/helper';
 import type { Site } from '../../panel/sites/sites';
 import type { Cause } from '../../state/sites/causes';
 import { entryQuery } from '../../state/sites/queries';
+import { passwordFix } from '../../state/sites/settingChanges';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { radius, space, TOUCH_TARGET } from '../../styles/tokens';
@@ -93,6 +94,16 @@ function PermissionsButton({ path }: { path: string }) {
   );
 }
 
+function FixPasswordButton({ site }: { site: Site }) {
+  const t = useText();
+  const start = useStartChange();
+  const { isPending, track } = usePending();
+  const fix = () => track(start(passwordFix(site)));
+  return (
+    <Button writes variant="text" label={t('sites.passwordFix.action')} loading={isPending} onPress={fix} />
+  );
+}
+
 const serviceIcons: Partial<Record<string, IconName>> = { php: 'language-php', database: 'database-outline' };
 
 /** A reason for which a site fails, with what fixes it. */
@@ -169,6 +180,12 @@ export function CauseRow({ site, cause }: { site: Site; cause: Cause }) {
       return (
         <Well icon="folder-alert-outline" title={t('sites.causes.noDocument')} place={cause.path}>
           {link(t('sites.causes.openFolder'), () => navigation.navigate('Files', { path: cause.path }))}
+        </Well>
+      );
+    case 'password':
+      return (
+        <Well icon="lock-alert-outline" title={t(`sites.passwordFix.${cause.gap}`)}>
+          <FixPasswordButton site={site} />
         </Well>
       );
     case 'unknown':

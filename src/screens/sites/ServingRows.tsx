@@ -124,6 +124,7 @@ export function ServingRows({ site }: { site: Site }) {
       <Row
         writes
         needsHelper={vhost.data?.protection === 'off'}
+        disabled={vhost.data?.protection === 'unsupported'}
         icon="form-textbox-password"
         title={t('sites.password.title')}
         detail={summarise(vhost, ({ protection }) =>
@@ -136,7 +137,7 @@ export function ServingRows({ site }: { site: Site }) {
       <Row
         icon="file-cog-outline"
         title={t('sites.config.title')}
-        detail={t('sites.config.about')}
+        detail={t(vhost.data?.webServer === 'openlitespeed' ? 'sites.config.untested' : 'sites.config.about')}
         onPress={editConfig}
       />
     </>

@@ -3,7 +3,6 @@ import { FormDialog } from '../../components/form/FormDialog';
 import { FormField } from '../../components/form/FormField';
 import { PasswordField } from '../../components/form/PasswordField';
 import { Text } from '../../components/Text';
-import { Warning } from '../../components/Warning';
 import { usePasswordGenerator } from '../../hooks/app/usePasswordGenerator';
 import { useEditForm } from '../../hooks/forms/useEditForm';
 import { useStartChange } from '../../hooks/panel/useChanges';
@@ -44,9 +43,6 @@ export function SitePasswordDialog({ site }: { site: Site }) {
         hint={isShort ? t('sites.password.shortHint') : undefined}
         generate={() => generate().slice(0, isShort ? 8 : undefined)}
       />
-      {site.certificate && form.current?.blocksRenewal && (
-        <Warning text={t('sites.password.blocksRenewal')} />
-      )}
       {isProtected && (
         <Button writes destructive variant="outlined" label={t('sites.unlock.action')} onPress={remove} />
       )}

@@ -5,6 +5,7 @@ import { locateFile } from '../../panel/editor/read';
 import { revertFromHistory, revertSave, type Saved } from '../../panel/editor/save';
 import { nameOf } from '../../panel/files/paths';
 import { printable } from '../../panel/helper';
+import { reloadOpenLiteSpeedFor } from '../../panel/webServer/config';
 import type { Change } from '../../runtime/change';
 import { defineUndo } from '../../runtime/undo';
 import { queryKeys } from '../queryKeys';
@@ -15,7 +16,11 @@ function reverting(path: string, run: Change['run']): Change {
   return {
     touches: [pathTarget(path)],
     title: msg('editor.reverting', named),
-    run,
+    async run(panel, job) {
+      const reverted = await run(panel, job);
+      await reloadOpenLiteSpeedFor(panel, path, job);
+      return reverted;
+    },
     done: () => msg('editor.reverted', named),
     refresh: [queryKeys.editor, queryKeys.files, queryKeys.sites],
   };

@@ -1,12 +1,14 @@
 import type { Application } from '../../panel/applications/list';
 import type { PathFault, SiteCheck } from '../../panel/sites/check';
 import type { Clue } from '../../panel/sites/clues';
+import type { PasswordGap } from '../../panel/sites/passwordCover';
 import type { Site } from '../../panel/sites/sites';
 import type { ConfigFault } from '../../panel/webServer/config';
 
 export type Cause =
   | { kind: 'service'; application: Application }
   | { kind: 'config'; fault: ConfigFault }
+  | { kind: 'password'; gap: PasswordGap }
   | { kind: 'loop' | 'unknown' }
   | Clue
   | PathFault;

@@ -92,7 +92,7 @@ export function nodeCommand(project: SiteRef, command: NodeCommand): Change {
       action: t(`sites.node.${command}.action`),
       destructive: command === 'stop',
     },
-    run: (panel) => controlNodeProject(panel, project.name, command),
+    run: (panel, job) => controlNodeProject(panel, project.name, command, job),
     done: () => msg(`sites.node.${command}.done`, words),
     refresh: [nodeProjectsQuery.key, queryKeys.siteParts(project.id)],
   };

@@ -10,6 +10,7 @@ import { listLogins } from '../../panel/sites/links';
 import { loginKinds } from '../../panel/sites/newSite';
 import { listNodeProjects, readNodeLog } from '../../panel/sites/nodeProjects';
 import { protectionIn } from '../../panel/sites/password';
+import { findPasswordGap } from '../../panel/sites/passwordCover';
 import { listPhpVersions } from '../../panel/sites/php';
 import { readPhpLimits } from '../../panel/sites/phpLimits';
 import { listHiddenProjects } from '../../panel/sites/projects';
@@ -20,7 +21,7 @@ import { listSites } from '../../panel/sites/search';
 import { listServableFolders, servedFolderIn } from '../../panel/sites/servedFolder';
 import { readDocuments } from '../../panel/sites/settings';
 import { listAllSites, readSite, type Site } from '../../panel/sites/sites';
-import { readVhost } from '../../panel/sites/vhost';
+import { readVhosts } from '../../panel/sites/vhost';
 import { knownSetup } from '../../panel/system/setup';
 import type { AnyQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
@@ -99,11 +100,13 @@ export const nodeLogQuery = partOfSite('log', (panel, { name }) => readNodeLog(p
 
 /** The settings that live only in the site's config. */
 export const vhostQuery = partOfSite('vhost', async (panel, site) => {
-  const vhost = await readVhost(panel, site);
+  const vhosts = await readVhosts(panel, site);
   return {
-    servedFolder: servedFolderIn(vhost, site),
-    protection: protectionIn(vhost),
-    appliesRedirects: includesRedirects(vhost),
+    webServer: vhosts.webServer,
+    servedFolder: servedFolderIn(vhosts.live, site),
+    protection: protectionIn(vhosts),
+    passwordGap: findPasswordGap(vhosts, site),
+    appliesRedirects: includesRedirects(vhosts),
   };
 });
 

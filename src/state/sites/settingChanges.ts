@@ -1,7 +1,13 @@
 import { msg, t, type Message } from '../../locales';
-import { removeSitePassword, setSitePassword, type SiteLogin } from '../../panel/sites/password';
-import { phpLabel, phpSetting } from '../../panel/sites/php';
+import {
+  fixSitePassword,
+  removeSitePassword,
+  setSitePassword,
+  type SiteLogin,
+} from '../../panel/sites/password';
+import { phpLabel } from '../../panel/sites/php';
 import { phpLimitsSetting } from '../../panel/sites/phpLimits';
+import { phpSetting } from '../../panel/sites/phpSetting';
 import { phpVersionRule } from '../../panel/sites/rules';
 import { servedFolderSetting, servedPath } from '../../panel/sites/servedFolder';
 import { changeSetting } from '../../panel/sites/setting';
@@ -14,7 +20,17 @@ import { applicationTarget, pathTarget, siteTarget } from '../targets';
 import { configTargets, defineSettingChange, reloadTargets } from './defineSettingChange';
 import { phpLimitsQuery } from './queries';
 
-type Name = 'start' | 'stop' | 'php' | 'documents' | 'folder' | 'expiry' | 'note' | 'password' | 'unlock';
+type Name =
+  | 'start'
+  | 'stop'
+  | 'php'
+  | 'documents'
+  | 'folder'
+  | 'expiry'
+  | 'note'
+  | 'password'
+  | 'passwordFix'
+  | 'unlock';
 
 function described(site: SiteRef, name: Name, value: string | Message = '') {
   const words = { name: site.label, value };
@@ -99,7 +115,11 @@ export const phpLimitsChange = defineSettingChange({
   describe: (version) => ({
     touches: [
       applicationTarget({ id: `php-fpm-${version}` }),
-      ...[`/www/server/php/${version}/etc`, '/www/server/nginx/conf/nginx.conf'].map(pathTarget),
+      ...[
+        `/www/server/php/${version}/etc`,
+        '/www/server/nginx/conf/nginx.conf',
+        '/www/server/apache/conf',
+      ].map(pathTarget),
       ...reloadTargets('limits'),
     ],
     title: msg('sites.limits.job', { php: phpLabel(version) }),
@@ -112,6 +132,11 @@ export const phpLimitsChange = defineSettingChange({
 export const passwordChange = (site: SiteRef, login: SiteLogin): Change => ({
   ...described(site, 'password'),
   run: (panel, job) => setSitePassword(panel, site, login, job),
+});
+
+export const passwordFix = (site: SiteRef): Change => ({
+  ...described(site, 'passwordFix'),
+  run: (panel, job) => fixSitePassword(panel, site, job),
 });
 
 export const passwordRemoval = (site: SiteRef): Change => ({
