@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 
 import { readHistory } from '../../src/panel/editor/history';
 import { openFile, openText } from '../../src/panel/editor/open';
+import { locateFile } from '../../src/panel/editor/read';
 import { saveFile } from '../../src/panel/editor/save';
 import { Conflict } from '../../src/panel/editor/saveErrors';
 import { createEntry } from '../../src/panel/files/create';
@@ -49,6 +50,7 @@ contract('editor', ({ reads, writes }) => {
         await expect(
           saveFile(panel, empty, { ...empty, text: 'stale' }, watchedJob()),
         ).rejects.toBeInstanceOf(Conflict);
+        expect((await locateFile(panel, path)).stamp).not.toBeNull();
         expect((await readHistory(panel, path)).versions).toHaveLength(2);
       } finally {
         await deletion([{ path, isDir: false }], false).run(panel, watchedJob());

@@ -1,9 +1,9 @@
 import { expect, vi } from 'vitest';
 
-import { archiveFormats, pack, unpack } from '../../src/panel/files/archives';
+import { archiveFormats, inspectZip, pack, unpack } from '../../src/panel/files/archives';
 import { createEntry } from '../../src/panel/files/create';
 import { findFolder, listFolder, statPath } from '../../src/panel/files/listing';
-import { setPermissions, websiteDefaults } from '../../src/panel/files/permissions';
+import { readPermissions, setPermissions, websiteDefaults } from '../../src/panel/files/permissions';
 import { purge, readBin, restoreItems, selectionOf } from '../../src/panel/files/recycleBin';
 import { searchFiles } from '../../src/panel/files/search';
 import { uploadFile } from '../../src/panel/files/upload';
@@ -33,6 +33,8 @@ contract('files', ({ reads, writes, onStandIn }) => {
   reads('lists the root, and takes neither a missing path nor a file for a folder', async (panel) => {
     expect(await statPath(panel, '/etc')).toMatchObject({ path: '/etc', isDir: true, owner: 'root' });
     expect(await findFolder(panel, `${SITES}/no-such-folder`)).toBeNull();
+    expect(await findFolder(panel, `${SITES}/no->such`)).toBeNull();
+    expect(await readPermissions(panel, '/etc')).toMatchObject({ owner: 'root' });
     expect(await findFolder(panel, '/etc/hosts')).toBeNull();
   });
 
@@ -65,6 +67,7 @@ contract('files', ({ reads, writes, onStandIn }) => {
         expect(await entry(`all.${format}`)).toMatchObject({ perms: '600', owner: 'root' });
         await unpack(panel, { archive, folder: `${folder}/${format}` }, job);
       }
+      expect(await inspectZip(panel, `${folder}/all.zip`)).toEqual({ hasPassword: false, samples: [] });
       const { hits } = await searchFiles(panel, { folder, text: '二', inSubfolders: true, inContents: true });
       for (const hit of hits) await fileDownload(files, hit.entry.path).run(panel, job);
       expect(files.shared.map(({ content }) => String(content))).toEqual(Array(3).fill('one\r\n二'));

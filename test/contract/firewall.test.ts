@@ -7,6 +7,7 @@ import { blockAddress, blocksOf, listAddressRules, unblockAddress } from '../../
 import { closePort, listPortRules, openPort, openProtocols } from '../../src/panel/firewall/ports';
 import { coversPort } from '../../src/panel/firewall/portSpans';
 import { readProtected } from '../../src/panel/firewall/protected';
+import { listSiteBlocks } from '../../src/panel/firewall/siteBlocks';
 import { readFirewallState } from '../../src/panel/firewall/state';
 import { contract } from '../support/contract';
 
@@ -31,6 +32,10 @@ contract(
         for (const list of [whitelist, sshPorts, panelPorts]) expect(list.length).toBeGreaterThan(0);
       },
     );
+
+    reads('the visitors that sites block are listed', async (panel) => {
+      expect(await listSiteBlocks(panel)).toBeInstanceOf(Array);
+    });
 
     writes('an unused port is opened and closed, for anyone and for one address', async (panel) => {
       const rules = (await listPortRules(panel).catch(nullIfAbsent)) ?? [];

@@ -23,9 +23,14 @@ import { set, typedRedirect, withSite } from '../support/sites';
 const done = async (work) => expect(await work).toMatchObject({ verified: true });
 const stateOf = async (panel, site) => (await checkSite(panel, site)).state;
 
+function addWorker({ machine }) {
+  addNodeProject(machine, 'worker', 3100);
+  return 'worker';
+}
+
 contract(
   'site settings',
-  ({ reads, writes, onStandIn }) => {
+  ({ reads, writes, writesOn, onStandIn }) => {
     reads('each PHP has limits, and each running Node project a log', async (panel) => {
       for (const version of (await listPhpVersions(panel)).filter(isPanelPhp)) {
         expect((await readPhpLimits(panel, version)).seconds).toBeGreaterThan(0);
@@ -84,9 +89,11 @@ contract(
       }),
     );
 
-    // The one write on something that it did not create: one more megabyte, which is then taken back.
-    writes('PHP’s memory limit is set and put back', async (panel) => {
-      for (const version of (await listPhpVersions(panel)).filter(isPanelPhp).slice(0, 1)) {
+    writesOn(
+      'PANEL_PHP',
+      () => '83',
+      'PHP’s memory limit is raised by 1 MB and put back',
+      async (panel, version) => {
         const limits = await readPhpLimits(panel, version);
         try {
           await done(
@@ -98,20 +105,44 @@ contract(
         } finally {
           await done(set(panel, phpLimitsSetting, version, limits));
         }
-      }
-    });
+      },
+    );
+
+    writesOn(
+      'PANEL_NODE_PROJECT',
+      addWorker,
+      'a Node project restarts, stops and starts as it was',
+      async (panel, name) => {
+        const read = async () => (await listNodeProjects(panel)).find((project) => project.name === name);
+        const run = (command) => done(controlNodeProject(panel, name, command, watchedJob()));
+        const { status, startsItself } = (await read()) ?? {};
+        expect(status, `${name} must be a running Node project`).toBe('running');
+        try {
+          await run('restart');
+          expect(await readNodeLog(panel, name)).toBeTypeOf('string');
+          await run('stop');
+          expect(await read()).toMatchObject({
+            status: 'stopped',
+            startsItself: startsItself && !panel.edition.hasV2,
+          });
+        } finally {
+          await run('start');
+        }
+        expect(await read()).toMatchObject({ status, startsItself });
+      },
+    );
 
     onStandIn(
-      'a Node project restarts, stops, and is not called started if it dies',
+      'a running Node project is not started twice, nor called started if it dies',
       async (panel, { machine }) => {
         const program = addNodeProject(machine, 'worker', 3100);
+        const run = (command) => controlNodeProject(panel, 'worker', command, watchedJob());
         const { pid } = program;
-        await done(controlNodeProject(panel, 'worker', 'start'));
+        await done(run('start'));
         expect(program.pid).toBe(pid);
-        for (const command of ['restart', 'stop', 'restart'] as const)
-          await done(controlNodeProject(panel, 'worker', command));
+        for (const command of ['stop', 'restart']) await done(run(command));
         program.crashes = true;
-        await expect(controlNodeProject(panel, 'worker', 'restart')).rejects.toThrow('stopped by itself');
+        await expect(run('restart')).rejects.toThrow('stopped by itself');
         expect(await readNodeLog(panel, 'worker')).toMatch(/^> node[^]*Cannot find module/);
       },
     );

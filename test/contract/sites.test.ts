@@ -2,20 +2,25 @@ import { domainToASCII } from 'node:url';
 import { expect } from 'vitest';
 
 import { addSite } from '../../dev/panel/sites/state';
+import { statPath } from '../../src/panel/files/listing';
 import { findConfigFile, findRewriteFiles } from '../../src/panel/sites/configFiles';
-import { addLogin } from '../../src/panel/sites/create';
+import { addLogin, createSite } from '../../src/panel/sites/create';
 import { addDomains, addressOf, domainSetting, listDomains } from '../../src/panel/sites/domains';
-import { listPhpVersions, readPhpVersion, phpSetting } from '../../src/panel/sites/php';
+import { listPhpVersions, readPhpVersion } from '../../src/panel/sites/php';
+import { phpSetting } from '../../src/panel/sites/phpSetting';
+import { refuseBusyPorts } from '../../src/panel/sites/ports';
 import { listProxiedSites, listProxies, phpVersionBefore } from '../../src/panel/sites/proxies';
 import { planRemoval } from '../../src/panel/sites/removalPlan';
+import { deleteSite } from '../../src/panel/sites/remove';
 import { listSites } from '../../src/panel/sites/search';
 import { documentsSetting, expirySetting, noteSetting, statusSetting } from '../../src/panel/sites/settings';
 import { listAllSites, readSite } from '../../src/panel/sites/sites';
 import { readSystemFile } from '../../src/panel/system/systemFile';
+import { deletion } from '../../src/state/files/deletions';
 import { proxyAddition, proxyRemoval } from '../../src/state/sites/routingChanges';
 import { contract } from '../support/contract';
 import { watchedJob } from '../support/panel';
-import { listedSite, login, set, SHOP, withSite } from '../support/sites';
+import { listedSite, login, set, SHOP, siteForm, withSite } from '../support/sites';
 
 const DONE = { verified: true };
 const wholeSite = { target: '3999', path: '/', sentHost: '' };
@@ -48,6 +53,19 @@ contract('sites', ({ reads, writes, onStandIn }) => {
       const [template] = (await findRewriteFiles(panel, site)).templates;
       expect(await readSystemFile(panel, template.path)).not.toBeNull();
     });
+  });
+
+  writes('a site is made around another and deleted, and that one keeps its .user.ini', (panel, name) => {
+    const outer = `/www/wwwroot/${name}.example.test`;
+    // With this name, its logs have to be kept too.
+    const inner = { domains: `${name}.example.test-eu.test`, path: `${outer}/eu` };
+    return withSite(panel, name, inner, async ({ site }) => {
+      const { made } = await createSite(panel, siteForm(`${name}.example.test`), watchedJob());
+      const deleted = await deleteSite(panel, made.site, {}, watchedJob());
+      expect(deleted).toMatchObject({ ...DONE, warnings: [] });
+      expect(await readSystemFile(panel, `${site.path}/.user.ini`)).toContain(`open_basedir=${site.path}/`);
+      await refused(refuseBusyPorts(panel, [80]), /listens on port 80/);
+    }).finally(async () => deletion([await statPath(panel, outer)], false).run(panel, watchedJob()));
   });
 
   writes('each setting is read back', (panel, name) =>

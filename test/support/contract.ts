@@ -37,6 +37,13 @@ interface Clauses {
   reads(title: string, check: (panel: Panel) => Promise<unknown>): void;
   /** Works only on things that it creates under `uniqueName`, and removes them however it ends. */
   writes(title: string, check: (panel: Panel, uniqueName: string) => Promise<unknown>): void;
+  /** Changes the thing that the runner names in `variable`, and puts it back. `make` names the stand-in's. */
+  writesOn(
+    variable: string,
+    make: (standIn: StandIn) => string,
+    title: string,
+    check: (panel: Panel, name: string) => Promise<unknown>,
+  ): void;
   /** Never runs on a real panel. */
   onStandIn(title: string, check: (panel: Panel, standIn: StandIn) => Promise<unknown>): void;
 }
@@ -56,6 +63,17 @@ export function contract(
         test.runIf(!isLive || PANEL_WRITE === '1')(title, { timeout: 180_000 }, async () => {
           await check(await connect(), `pl${randomBytes(5).toString('hex')}`);
         }),
+      writesOn: (variable, make, title, check) =>
+        test.runIf(!isLive || (PANEL_WRITE === '1' && process.env[variable]))(
+          title,
+          { timeout: 180_000 },
+          async () => {
+            const standIn = edition && (await standInForTest(edition));
+            await (standIn
+              ? check(clientFor(standIn), make(standIn))
+              : check(await connect(), process.env[variable]));
+          },
+        ),
       onStandIn: (title, check) =>
         test.runIf(edition)(title, async () => {
           const standIn = await standInForTest(edition!);
