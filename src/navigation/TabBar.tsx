@@ -25,7 +25,6 @@ const TabFace = memo(function TabFace({ icon, label, isCurrent }: FaceProps) {
   const palette = usePalette();
   return (
     <>
-      {' '}
       <View style={[styles.pill, { backgroundColor: `${palette.fill}${isCurrent ? '26' : '00'}` }]}>
         <Icon name={icon} tone={isCurrent ? 'icon' : 'muted'} />
       </View>
