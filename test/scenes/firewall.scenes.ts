@@ -1,9 +1,20 @@
 import { firewallOf } from '../../dev/panel/firewall/state';
+import { editVhost } from '../../dev/panel/sites/vhost';
 import { segment } from '../support/pickers';
 import { expect, goTo, scenes } from '../support/scenes';
 
 scenes('firewall', async ({ page, openServer, capture }) => {
-  const firewall = firewallOf((await openServer('baota-11.8')).machine);
+  const { machine } = await openServer('baota-11.8');
+  const firewall = firewallOf(machine);
+  machine.disk.write(
+    '/etc/ufw/user.rules',
+    '### tuple ### allow tcp 25 0.0.0.0/0 any 0.0.0.0/0 Postfix - in',
+  );
+  editVhost(
+    machine,
+    'shop.example.test',
+    (text) => `#PILOTLIGHT-BLOCK-START 192.0.2.9 $remote_addr\n${text}`,
+  );
   firewall.set.push({ Address: '192.0.2.200', Strategy: 'drop', brief: '' });
   await goTo(page, 'More', 'Firewall');
   await expect(page.getByText('8888 · Panel')).toBeAttached();
@@ -13,7 +24,7 @@ scenes('firewall', async ({ page, openServer, capture }) => {
   await capture('open');
   await goTo(page, 'Cancel');
 
-  await segment(page, 'Blocked 3').click();
+  await segment(page, 'Blocked 4').click();
   await capture('blocked');
   await goTo(page, 'Block address');
   await page.getByLabel('IP address').fill('2001:db8::7');

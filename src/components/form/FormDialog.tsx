@@ -16,6 +16,7 @@ export function FormDialog({
     <Dialog
       title={title}
       onDismiss={form.dismiss}
+      showsEnd={form.rootError !== undefined}
       buttons={
         <>
           <Button

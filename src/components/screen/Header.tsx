@@ -13,8 +13,10 @@ import { useFrame } from './frame';
 import { HeaderSearch, type Search } from './HeaderSearch';
 import { useIsLow } from './useIsLow';
 import { useIsWide } from './useIsWide';
+import { useScreenWidth } from './useScreenWidth';
 
 const SHORT_SUBTITLE_LENGTH = 9;
+const ROOMY_WIDTH = 500;
 
 export interface HeaderProps {
   title: string;
@@ -60,7 +62,7 @@ export function Header({ title, subtitle, badge, isForm, leading, search, onRefr
   const { serverName } = useFrame();
   const [isSearching, setSearching] = useStateFor(search?.subject, false);
   const secondLine = [serverName !== title && serverName, subtitle].filter(Boolean).join(' · ');
-  const hasLongSubtitle = (subtitle?.length ?? 0) > SHORT_SUBTITLE_LENGTH;
+  const isCrowded = useScreenWidth() < ROOMY_WIDTH && (subtitle?.length ?? 0) > SHORT_SUBTITLE_LENGTH;
   const barStyle = [styles.header, useIsLow() && styles.low];
   const refresh = usePending();
 
@@ -83,7 +85,7 @@ export function Header({ title, subtitle, badge, isForm, leading, search, onRefr
               >
                 {title}
               </Text>
-              {hasLongSubtitle && badge}
+              {isCrowded && badge}
             </View>
             {secondLine !== '' && (
               <Text variant="caption" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
@@ -91,7 +93,7 @@ export function Header({ title, subtitle, badge, isForm, leading, search, onRefr
               </Text>
             )}
           </View>
-          {!hasLongSubtitle && badge}
+          {!isCrowded && badge}
           {search && (
             <IconButton icon="magnify" label={t('common.search')} onPress={() => setSearching(true)} />
           )}

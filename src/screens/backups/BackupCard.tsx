@@ -33,20 +33,25 @@ export function BackupCard({ facts, remarks, backup, children }: Props) {
         ))}
       </View>
       {remarks}
-      <Button
-        icon="backup-restore"
-        label={t('backups.backUp.action')}
-        writes
-        needsHelper
-        disabled={isChanging}
-        onPress={() => start(backup)}
-      />
-      {children}
+      <View style={layout.wrap}>
+        <Button
+          icon="backup-restore"
+          label={t('backups.backUp.action')}
+          writes
+          needsHelper
+          disabled={isChanging}
+          onPress={() => start(backup)}
+          style={styles.main}
+        />
+        {children}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  // Too wide to share its line on an upright phone.
+  main: { flexGrow: 1, flexBasis: 320 },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -49,7 +49,7 @@ export function DatabaseCard({ database, sizeBytes }: { database: Database; size
       }
       backup={databaseBackup(database)}
     >
-      <View style={layout.wrap}>
+      <View style={[layout.wrap, styles.pair]}>
         <Button
           variant="outlined"
           icon="key-outline"
@@ -72,4 +72,7 @@ export function DatabaseCard({ database, sizeBytes }: { database: Database; size
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({
+  pair: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  half: { flexGrow: 1, minWidth: '45%' },
+});

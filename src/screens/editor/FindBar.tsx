@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { asTyped } from '../../components/form/asTyped';
 import { IconButton } from '../../components/IconButton';
 import { useHardwareBack } from '../../components/screen/useHardwareBack';
+import { useIsLow } from '../../components/screen/useIsLow';
 import { Text } from '../../components/Text';
 import type { PostToEditor } from '../../hooks/editor/useEditorPage';
 import { useText } from '../../locales/useText';
@@ -46,6 +47,9 @@ export function FindBar({ post, matches, canReplace, onClose }: Props) {
   const t = useText();
   const palette = usePalette();
   const [query, setQuery] = useState<Query>({ search: '', replace: '', caseSensitive: false });
+  // On its side, a phone has height for only one row above its keyboard.
+  const isLow = useIsLow();
+  const row = [styles.row, isLow && styles.half];
   const update = (news: Partial<Query>) => setQuery({ ...query, ...news });
   const run = (command: Command) => () => post({ kind: 'run', command });
   const counted = query.search === '' ? undefined : matches;
@@ -57,8 +61,10 @@ export function FindBar({ post, matches, canReplace, onClose }: Props) {
   useHardwareBack(onClose);
 
   return (
-    <View style={[styles.bar, { backgroundColor: palette.card, borderColor: palette.line }]}>
-      <View style={styles.row}>
+    <View
+      style={[styles.bar, isLow && styles.row, { backgroundColor: palette.card, borderColor: palette.line }]}
+    >
+      <View style={row}>
         <Field
           label={t('editor.find.search')}
           autoFocus
@@ -89,7 +95,7 @@ export function FindBar({ post, matches, canReplace, onClose }: Props) {
         <IconButton icon="close" label={t('common.closeSearch')} onPress={onClose} />
       </View>
       {canReplace && (
-        <View style={styles.row}>
+        <View style={row}>
           <Field
             label={t('editor.find.replaceWith')}
             value={query.replace}
@@ -113,6 +119,7 @@ export function FindBar({ post, matches, canReplace, onClose }: Props) {
 const styles = StyleSheet.create({
   bar: { gap: 6, paddingVertical: 6, paddingLeft: space.sm, paddingRight: space.xs, borderTopWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
+  half: { flex: 1 },
   field: { flex: 1, flexDirection: 'row', alignItems: 'center', borderRadius: radius.field },
   input: {
     ...monoText,

@@ -1,4 +1,4 @@
-import { IconButton } from '../../components/IconButton';
+import { Button } from '../../components/Button';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -39,11 +39,11 @@ export function BinRow({ item }: { item: BinItem }) {
       }
       controls={
         <>
-          <IconButton
+          <Button
             writes
-            icon="delete-restore"
-            tone="icon"
-            label={t('files.bin.restoreTitle', { name })}
+            variant="text"
+            label={t('files.bin.restore')}
+            spokenLabel={t('files.bin.restoreTitle', { name })}
             onPress={() => start(restorationFromBin(selection))}
           />
           <OverflowMenu

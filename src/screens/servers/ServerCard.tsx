@@ -70,7 +70,7 @@ export const ServerCard = memo(function ServerCard({ server, canMoveUp, canMoveD
         testID={`card ${name}`}
         onPress={() => openServer(serverId)}
         onLongPress={menu.turnOn}
-        style={styles.content}
+        style={[styles.content, isLive && alerts.length === 0 && styles.whole]}
       >
         <View style={styles.heading}>
           <View style={layout.fill}>
@@ -129,7 +129,8 @@ export const ServerCard = memo(function ServerCard({ server, canMoveUp, canMoveD
 const styles = StyleSheet.create({
   card: { flexGrow: 1, margin: 6 },
   greyed: { borderWidth: 1, boxShadow: 'none' },
-  content: { flexGrow: 1, padding: space.lg, paddingVertical: 14, gap: space.md },
+  whole: { flexGrow: 1 },
+  content: { padding: space.lg, paddingVertical: 14, gap: space.md },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
