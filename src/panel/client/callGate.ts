@@ -8,6 +8,8 @@ const MOST_IN_FLIGHT = 4;
 /** One place always stays free for a screen's own reads. */
 const MOST_LONG = MOST_IN_FLIGHT - 1;
 const MOST_UNAWAITED = MOST_IN_FLIGHT - 1;
+/** Checks cannot take all of those places, so a read fetched ahead never waits for one to end. */
+const MOST_IN_LANE = MOST_UNAWAITED - 1;
 /** After this long without an answer, the phone's address may have changed unnoticed. */
 export const PAUSE_MS = 60_000;
 
@@ -34,11 +36,10 @@ export function createCallGate(initialBlock: Problem | null, onContact: (problem
   const calls = new PQueue({ concurrency: 1 });
   // Places of their own, so that slow reads cannot hold a change up.
   const changeCalls = new PQueue({ concurrency: MOST_IN_FLIGHT });
-  // Neither of its lanes can fill it, so a read fetched ahead never waits for a check to end.
   const unawaited = new PQueue({ concurrency: MOST_UNAWAITED });
   const lanes = {
-    background: new PQueue({ concurrency: MOST_UNAWAITED - 1 }),
-    check: new PQueue({ concurrency: MOST_UNAWAITED - 1 }),
+    background: new PQueue({ concurrency: MOST_IN_LANE }),
+    check: new PQueue({ concurrency: MOST_IN_LANE }),
     long: new PQueue({ concurrency: MOST_LONG }),
   };
   let block = initialBlock;
@@ -52,6 +53,9 @@ export function createCallGate(initialBlock: Problem | null, onContact: (problem
     calls.concurrency = isInDoubt() ? 1 + lanes.long.pending : MOST_IN_FLIGHT;
   }
   lanes.long.on('next', resize);
+  // Checks give a place up, since many screens open with two reads.
+  lanes.background.on('add', () => (lanes.check.concurrency = 1));
+  lanes.background.on('idle', () => (lanes.check.concurrency = MOST_IN_LANE));
 
   function doubt() {
     lastAnswerAt = 0;

@@ -125,6 +125,8 @@ test.each(['background', 'forChecks'])('a %s read that times out leaves the serv
   expect(contacts).toEqual([]);
 });
 
+const summariesSent = ({ calls }) => calls.filter(({ action }) => action === 'GetSystemTotal').length;
+
 async function withHeldChecks() {
   const standIn = await standInForTest();
   const panel = clientFor(standIn);
@@ -132,7 +134,7 @@ async function withHeldChecks() {
   const held = holdCalls(standIn, 'GetSystemTotal');
   void twelve(() => readSummary(panel.forChecks));
   await held.arrived;
-  return { panel, sent: () => standIn.calls.filter(({ action }) => action === 'GetSystemTotal').length };
+  return { panel, sent: () => summariesSent(standIn) };
 }
 
 test('reads fetched ahead pass slow checks, also one whose result a check asked for first', async () => {
@@ -148,6 +150,20 @@ test('slow checks and slow reads fetched ahead leave a place for a screen’s ow
   await expect.poll(sent).toBe(3);
   await listAllSites(panel);
   expect(sent()).toBe(3);
+});
+
+test('checks go one at a time beside a read fetched ahead, and two once it is answered', async () => {
+  const standIn = await standInForTest();
+  const panel = clientFor(standIn);
+  await readSnapshot(panel);
+  const ahead = holdCalls(standIn, 'getData');
+  const checks = holdCalls(standIn, 'GetSystemTotal');
+  const sites = listAllSites(panel.background);
+  void twelve(() => readSummary(panel.forChecks));
+  await Promise.all([ahead.arrived, checks.arrived, readSnapshot(panel)]);
+  expect(summariesSent(standIn)).toBe(1);
+  await Promise.all([ahead.release(), sites]);
+  await expect.poll(() => summariesSent(standIn)).toBe(2);
 });
 
 test('a late answer to a call sent before the connection was lost does not mean online', async () => {
