@@ -62,8 +62,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'test/flows', testMatch: '*.spec.ts', use: forFlows },
-    // These mostly wait on the emulated link, so two cores keep one from slowing another.
-    { ...bench, name: 'bench', testDir: 'test/bench', testIgnore: 'helper/*', workers: '50%' },
+    // The screens' rows mostly wait on the emulated link. The helper's load the disk, so they run alone.
+    { ...bench, name: 'bench', testDir: 'test/bench', testIgnore: 'helper/*', workers: '75%' },
     { ...bench, name: 'bench-helper', testDir: 'test/bench/helper', workers: 1, dependencies: ['bench'] },
     ...Object.entries(layouts).map(([name, use]) => ({
       name,
