@@ -8,6 +8,7 @@ import { Processes } from './processes';
 import { defaultProfile, type Profile } from './profile';
 import { Rows } from './rows';
 import { createServices } from './services';
+import { zoneNamed } from './zone';
 
 interface Backup {
   id: number;
@@ -78,12 +79,12 @@ export class Machine {
 
   /** The server's clock, in the server's zone. */
   now(): DateTime {
-    return DateTime.fromMillis(this.nowMs(), { zone: this.profile.zone, locale: 'en-US' });
+    return DateTime.fromMillis(this.nowMs(), { zone: zoneNamed(this.profile.zone), locale: 'en-US' });
   }
 
   /** A time as the panel writes it in rows: `2027-01-07 19:16:02`. */
   localTime(time = this.now()): string {
-    return time.setZone(this.profile.zone).toFormat('yyyy-MM-dd HH:mm:ss');
+    return time.setZone(zoneNamed(this.profile.zone)).toFormat('yyyy-MM-dd HH:mm:ss');
   }
 
   /** Adds a row to the panel's operation log. */
