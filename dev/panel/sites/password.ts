@@ -5,7 +5,7 @@ import { failure, success } from '../core/replies';
 import type { Machine } from '../machine/machine';
 import { lockApache, unlockApache, withoutPassword } from './apache';
 import { siteOf } from './state';
-import { configPath, editVhost } from './vhost';
+import { editVhost } from './vhost';
 
 const MARKER = '#error_page 404/404.html;';
 
@@ -14,9 +14,6 @@ const passwordPath = (name: string) => `/www/server/pass/${name}.pass`;
 const saved = (machine: Machine) => success(machine.say('Setup successfully!', '设置成功'));
 
 export const passwordRoutes: Record<string, Handler> = {
-  '/site?action=GetHasPwd': (call, machine) =>
-    machine.disk.readText(configPath(siteOf(call, machine).name))?.includes('#AUTH_START') ?? false,
-
   '/site?action=SetHasPwd'(call, machine) {
     const { name } = siteOf(call, machine);
     const [username, password] = [call.need('username'), call.need('password')];

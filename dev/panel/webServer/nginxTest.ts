@@ -1,6 +1,6 @@
 import type { Machine } from '../machine/machine';
 
-export const MAIN_CONFIG = '/www/server/nginx/conf/nginx.conf';
+const MAIN_CONFIG = '/www/server/nginx/conf/nginx.conf';
 const INCLUDED_FOLDERS = ['/www/server/panel/vhost/nginx', '/www/server/panel/vhost/rewrite'];
 const token = /#.*|"(?:\\.|[^"\\])*"|'(?:\\.|[^'\\])*'|[;{}\n]|[^\s;{}]+/g;
 const directive =
