@@ -15,6 +15,11 @@ const knowNoPanel = {
 };
 const shipsWithoutDev = { target: ['./src', './index.ts', './modules'], from: ['./dev', './test'] };
 
+const withoutReact = ['src/panel/**', 'src/storage/**', 'src/runtime/**', 'src/state/**'];
+const reactRules = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((name) => name.startsWith('react'));
+
 const noWordsInMessages = {
   selector:
     'CallExpression[callee.name=/^(msg|verbatim)$/] ' +
@@ -96,6 +101,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // The React Compiler's checks parse each file again.
+    files: [...withoutReact, 'dev/panel/**', 'test/**/*.ts'],
+    rules: Object.fromEntries(reactRules.map((name) => [name, 'off'])),
+  },
+  {
     files: ['**/*.ts', '**/*.tsx'],
     rules: typescript.configs.strict.at(-1).rules,
   },
@@ -111,7 +121,12 @@ module.exports = defineConfig([
     files: ['{src,modules,dev}/**/*.{ts,tsx}', 'index.ts'],
     ignores: ['**/*.test.*'],
     languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
-    rules: { '@typescript-eslint/no-floating-promises': 'error' },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      // The type check covers these.
+      '@typescript-eslint/no-redeclare': 'off',
+      'import/no-unresolved': 'off',
+    },
   },
   {
     // The pages run in a web view.
@@ -120,7 +135,7 @@ module.exports = defineConfig([
     rules: hermesLacks,
   },
   {
-    files: ['src/panel/**', 'src/storage/**', 'src/runtime/**', 'src/state/**'],
+    files: withoutReact,
     rules: {
       'no-restricted-imports': ['error', { patterns: [{ regex: '^(react|expo|@expo|@react-)' }] }],
     },
