@@ -9,6 +9,8 @@ const { CI, CHROMIUM, PATH = '', PORT, SKIP_BUILD } = process.env;
 // Not 8081, where any React Native project's Metro may be running.
 const port = PORT || '18081';
 
+const cores = Math.min(4, availableParallelism());
+
 const chromiumOnPath = PATH.split(delimiter)
   .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)))
   .find((path) => existsSync(path));
@@ -45,7 +47,8 @@ export default defineConfig({
   outputDir: 'build/test-results',
   fullyParallel: true,
   forbidOnly: Boolean(CI),
-  workers: Math.min(4, availableParallelism()),
+  // A flow spends part of its time waiting for the app's timers.
+  workers: Math.floor(1.5 * cores),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -70,6 +73,7 @@ export default defineConfig({
       testDir: 'test/scenes',
       testMatch: '*.scenes.ts',
       timeout: 600_000,
+      workers: cores,
       use,
     })),
   ],

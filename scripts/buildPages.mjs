@@ -1,9 +1,11 @@
 // Bundles each src/pages/<name>/main.ts into one HTML string, for a web view that has no network.
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { build } from 'esbuild';
+
+import { writeIfChanged } from './writeIfChanged.mjs';
 
 const pagesFolder = join(import.meta.dirname, '../src/pages');
 const outputFolder = join(pagesFolder, 'generated');
@@ -34,9 +36,8 @@ async function buildPage(name) {
 </head>
 <body><script>${script}</script></body>
 </html>`;
-  await writeFile(join(outputFolder, `${name}.ts`), `export const html: string = ${JSON.stringify(html)};\n`);
+  writeIfChanged(join(outputFolder, `${name}.ts`), `export const html: string = ${JSON.stringify(html)};\n`);
 }
 
-await mkdir(outputFolder, { recursive: true });
 const names = (await readdir(pagesFolder)).filter((name) => existsSync(entryOf(name)));
 await Promise.all(names.map(buildPage));

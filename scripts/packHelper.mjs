@@ -1,8 +1,10 @@
 // Packs helper/ into one Python file, held in a module since Metro cannot import a file as text.
 import { createHash } from 'node:crypto';
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { deflateSync } from 'node:zlib';
+
+import { writeIfChanged } from './writeIfChanged.mjs';
 
 const root = join(import.meta.dirname, '..');
 // A checkout on Windows can have CRLF line ends, which would change the hash.
@@ -25,10 +27,8 @@ export function packHelper(...moreFolders) {
 }
 
 if (process.argv[1] === import.meta.filename) {
-  const folder = join(root, 'src/panel/helper/generated');
-  mkdirSync(folder, { recursive: true });
-  writeFileSync(
-    join(folder, 'program.ts'),
+  writeIfChanged(
+    join(root, 'src/panel/helper/generated/program.ts'),
     `export const program: { text: string; hash: string } = ${JSON.stringify(packHelper())};\n`,
   );
 }

@@ -1,8 +1,8 @@
 import { fullEditionNames } from '../../dev/panel/editions';
 import { editorText, typeAtEnd } from '../support/editorPage';
-import { confirm, control, expect, goTo, test } from '../support/flow';
+import { confirm, control, expect, goTo, repeatedOn, test } from '../support/flow';
 
-for (const edition of fullEditionNames) {
+for (const edition of repeatedOn(fullEditionNames)) {
   test(`restarts the web server on ${edition}`, async ({ page, openServer }) => {
     const standIn = await openServer(edition);
     await goTo(page, 'More', 'Applications', 'Actions for nginx', 'Restart');

@@ -11,9 +11,9 @@ import {
   restoreButtons,
   topmostRestore,
 } from '../support/databaseFlow';
-import { confirm, control, dialogButton, expect, goTo, test } from '../support/flow';
+import { confirm, control, dialogButton, expect, goTo, repeatedOn, test } from '../support/flow';
 
-for (const edition of fullEditionNames) {
+for (const edition of repeatedOn(fullEditionNames)) {
   test(`backs up, restores by the typed name and undoes, on ${edition}`, async ({ page, openServer }) => {
     const shop = databaseNamed((await openServer(edition)).machine, 'shop_db')!;
     await goTo(page, 'More', 'Databases', 'shop_db');

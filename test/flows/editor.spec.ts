@@ -2,12 +2,12 @@ import iconv from 'iconv-lite';
 
 import { fullEditionNames } from '../../dev/panel/editions';
 import { editorFrame, editorText, openInEditor, SHOP, SHOWN_EDITOR, typeAtEnd } from '../support/editorPage';
-import { card, control, dialogButton, expect, goTo, test } from '../support/flow';
+import { card, control, dialogButton, expect, goTo, repeatedOn, test } from '../support/flow';
 
 const ENV = `${SHOP}/.env`;
 const keptFiles = (page) => page.evaluate(async () => (await (await caches.open('server-1')).keys()).length);
 
-for (const edition of fullEditionNames) {
+for (const edition of repeatedOn(fullEditionNames)) {
   test(`a file changed on the server offers Overwrite and Reload on ${edition}`, async ({
     page,
     openServer,

@@ -5,12 +5,12 @@ import { fullEditionNames } from '../../dev/panel/editions';
 import { BIN_SWITCH, zipPasswordsOf } from '../../dev/panel/files/state';
 import { testPasswords } from '../../dev/testLogins';
 import { editorText } from '../support/editorPage';
-import { confirm, control, expect, field, goTo, test } from '../support/flow';
+import { confirm, control, expect, field, goTo, repeatedOn, test } from '../support/flow';
 import { windowsZip, zipOf } from '../support/zips';
 
 const SHOP = '/www/wwwroot/shop.example.test';
 
-for (const edition of fullEditionNames) {
+for (const edition of repeatedOn(fullEditionNames)) {
   test(`packs a selected folder as zip, and unpacks it into a new folder, on ${edition}`, async ({
     page,
     openServer,

@@ -2,10 +2,10 @@ import { latestEditionNames } from '../../dev/panel/editions';
 import { firewallOf, reaches } from '../../dev/panel/firewall/state';
 import { CDN_CONFIG } from '../../dev/panel/logs/formats';
 import { PASSWORD_GUESSER } from '../../dev/panel/logs/seed';
-import { card, confirm, control, expect, goTo, test } from '../support/flow';
+import { card, confirm, control, expect, goTo, repeatedOn, test } from '../support/flow';
 import { segment } from '../support/pickers';
 
-for (const edition of latestEditionNames) {
+for (const edition of repeatedOn(latestEditionNames)) {
   test(`a password guesser is found and blocked in six taps on ${edition}`, async ({
     page,
     startPanel,

@@ -1,9 +1,9 @@
 import { latestEditionNames } from '../../dev/panel/editions';
 import { addFtpAccount, ftpAccountsOf } from '../../dev/panel/ftp/accounts';
 import { testPasswords } from '../../dev/testLogins';
-import { control, expect, goTo, test } from '../support/flow';
+import { control, expect, goTo, repeatedOn, test } from '../support/flow';
 
-for (const edition of latestEditionNames) {
+for (const edition of repeatedOn(latestEditionNames)) {
   test(`an account is created, edited, disabled and deleted on ${edition}`, async ({ page, openServer }) => {
     const { machine } = await openServer(edition);
     const stored = () => ftpAccountsOf(machine).all.find(({ name }) => name === 'designer');

@@ -6,9 +6,9 @@ import { accessLogPath, logVisits } from '../../dev/panel/logs/visits';
 import { siteNamed, sitesOf } from '../../dev/panel/sites/state';
 import { editorFrame } from '../support/editorPage';
 import { segment } from '../support/pickers';
-import { confirm, control, expect, goTo, test } from '../support/flow';
+import { confirm, control, expect, goTo, repeatedOn, test } from '../support/flow';
 
-for (const edition of latestEditionNames) {
+for (const edition of repeatedOn(latestEditionNames)) {
   test(`all six logs on ${edition}`, async ({ page, openServer }) => {
     const { machine } = await openServer(edition);
     machine.log('File manager', 'Saved [<b>it&#x27;s</b>]');

@@ -1,5 +1,5 @@
 import { fullEditionNames } from '../../dev/panel/editions';
-import { card, control, expect, goTo, test } from '../support/flow';
+import { card, control, expect, goTo, repeatedOn, test } from '../support/flow';
 
 async function testConnection(page, url, key) {
   await page.getByLabel('Display name').fill('Shop');
@@ -8,7 +8,7 @@ async function testConnection(page, url, key) {
   await goTo(page, 'Test Connection');
 }
 
-for (const edition of fullEditionNames) {
+for (const edition of repeatedOn(fullEditionNames)) {
   test(`an empty start, a wrong key, a saved server and an offline one on ${edition}`, async ({
     page,
     startPanel,

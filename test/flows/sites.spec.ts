@@ -3,14 +3,14 @@ import { latestEditionNames } from '../../dev/panel/editions';
 import { addSite, domainsOfSite, proxiesOfSite, siteNamed } from '../../dev/panel/sites/state';
 import { configPath, readSetting, rewritePath } from '../../dev/panel/sites/vhost';
 import { editorText, typeAtEnd } from '../support/editorPage';
-import { confirm, control, expect, field, goTo, test } from '../support/flow';
+import { confirm, control, expect, field, goTo, repeatedOn, test } from '../support/flow';
 import { SHOP } from '../support/sites';
 import { output } from '../support/terminalPage';
 
 const flip = (page, name) => page.getByRole('switch', { name }).click();
 const shown = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
-for (const edition of latestEditionNames) {
+for (const edition of repeatedOn(latestEditionNames)) {
   test(`creates a site with a database in four taps on ${edition}`, async ({ page, openServer }) => {
     const { machine } = await openServer(edition);
     await goTo(page, 'Sites', 'Create Site');

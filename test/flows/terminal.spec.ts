@@ -3,10 +3,13 @@ import { sshdOf } from '../../dev/panel/terminal/sshd';
 import { card, control, expect, goTo, test } from '../support/flow';
 import { commandField, logIn, openShell, output, outputFrame, run } from '../support/terminalPage';
 
+const socketsOf = ({ calls }) => calls.filter(({ headers }) => headers.upgrade);
 const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 
 for (const edition of editionNames) {
   test(`runs uptime, stops ping with Ctrl-C and reconnects on ${edition}`, async ({ page, openServer }) => {
+    const rejoins = edition === 'aapanel-6.3';
+    if (rejoins) await page.clock.install();
     const standIn = await openServer(edition, { certificate: 'self-signed' });
     await openShell(page, standIn);
     await run(page, 'uptime');
@@ -19,8 +22,13 @@ for (const edition of editionNames) {
 
     standIn.dropConnections();
     await expect(control(page, 'Send')).toBeDisabled();
-    expect(standIn.calls.filter(({ headers }) => headers.upgrade)).toHaveLength(1);
+    expect(socketsOf(standIn)).toHaveLength(1);
     await goTo(page, 'Disconnected – Reconnect');
+    // Only six silent seconds tell that its old shell was joined.
+    if (rejoins) {
+      await expect.poll(() => socketsOf(standIn)).toHaveLength(2);
+      await page.clock.fastForward(6000);
+    }
     await run(page, 'echo “你好” again');
     await expect(output(page)).toContainText(/packets transmitted.*你好 again/);
   });

@@ -64,6 +64,10 @@ export const test = base.extend<Fixtures>({
   },
 });
 
+/** For a flow whose screens are alike on these editions: the first, or with `REPEATS` all. */
+export const repeatedOn = (editions: readonly EditionName[]) =>
+  process.env.REPEATS ? editions : editions.slice(0, 1);
+
 /** The tab, button or menu item with exactly this name, or the row with this title. */
 export function control(page: Page, name: string) {
   const byRole = (role) => page.getByRole(role, { name, exact: true });
