@@ -47,7 +47,7 @@ const project = (platform) => ({
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
-  // One for each platform. More would compile the same files at the same time.
+  // With an empty cache, each further worker compiles the same files again.
   maxWorkers: 2,
   // With an empty cache, a file's first test also compiles the libraries that it draws with.
   testTimeout: 300_000,
