@@ -1,8 +1,10 @@
 """Our dump: mysqldump's tables and then our own text for the objects, compressed and checked as it goes."""
 
+import fcntl
 import gzip
 import os
 import re
+from contextlib import suppress
 from typing import Dict, Iterator, List, NamedTuple
 
 from pilotlight.core.errors import JobError
@@ -19,10 +21,11 @@ from pilotlight.mysql.space import Need, SpaceWatch
 from pilotlight.sql.contents import OWN_HEADER, TRAILER
 
 # Twice as fast as gzip's default, for a file that is a few percent larger.
-COMPRESSION_LEVEL = 4
+COMPRESSION_LEVEL = 3
 # Less than a dump usually takes, since a guess must not refuse work that would fit.
 LEAST_SHARE_OF_DATA = 0.1
 CHUNK_BYTES = 1024 * 1024
+F_SETPIPE_SZ = 1031
 TABLE_START = b'\nCREATE TABLE '
 # Each release of mysqldump knows only some of the loose ones.
 OPTIONS = (
@@ -110,10 +113,7 @@ def _tables_sql(
     arguments = [*OPTIONS, option, locks, '--', schema, *names]
     process = start_client(job, database.server.login, 'mysqldump', *arguments)
     found, end = 0, b''
-    while process.stdout:
-        chunk = os.read(process.stdout.fileno(), CHUNK_BYTES)
-        if not chunk:
-            break
+    for chunk in _read_pipe(process.stdout.fileno()) if process.stdout else ():
         found += (end[1 - len(TABLE_START):] + chunk).count(TABLE_START)
         end = (end + chunk[-200:])[-200:]
         yield chunk
@@ -122,6 +122,13 @@ def _tables_sql(
     is_whole = TRAILER.encode() in end and found >= sum(not table.is_sequence for table in tables)
     if process.returncode or not is_whole:
         raise JobError('dumpFailed', reason=errors[:400])
+
+
+def _read_pipe(fd: int) -> Iterator[bytes]:
+    """With room for a whole INSERT in the pipe, mysqldump makes the next while this one is compressed."""
+    with suppress(PermissionError):
+        fcntl.fcntl(fd, F_SETPIPE_SZ, CHUNK_BYTES)
+    return iter(lambda: os.read(fd, CHUNK_BYTES), b'')
 
 
 def _object_sql(one: StoredObject, collation: str) -> str:
