@@ -1,17 +1,17 @@
 import { DateTime } from 'luxon';
 import { useMemo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { DatePickerModalContent } from 'react-native-paper-dates';
 
 import { space } from '../../styles/tokens';
 import { formatDate } from '../../utils/times';
 import { useDialog } from '../DialogHost';
 import { ModalSheet } from '../ModalSheet';
-import { useIsLow } from '../screen/useIsLow';
 import { PickerField, type PickerFieldProps } from './PickerField';
 import { pickerLocale } from './pickerLocale';
 
 const HEIGHT = 568;
+const SYSTEM_BARS = 96;
 
 /** Days are written `2027-01-07`, and belong to no time zone. */
 interface Props extends Pick<PickerFieldProps, 'label' | 'hint' | 'error'> {
@@ -23,9 +23,10 @@ interface Props extends Pick<PickerFieldProps, 'label' | 'hint' | 'error'> {
 
 const midnightOf = (day: string) => DateTime.fromISO(day).toJSDate();
 
-/** The calendar cannot shrink, so on a phone held sideways it scrolls. */
+/** The calendar cannot shrink, so on a low screen it scrolls. */
 function Room({ children }: { children: ReactNode }) {
-  return useIsLow() ? <ScrollView contentContainerStyle={styles.whole}>{children}</ScrollView> : children;
+  const fits = useWindowDimensions().height >= HEIGHT + SYSTEM_BARS;
+  return fits ? children : <ScrollView contentContainerStyle={styles.whole}>{children}</ScrollView>;
 }
 
 function CalendarDialog({ label, value, onChange, earliest, latest }: Props) {
