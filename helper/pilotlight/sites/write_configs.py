@@ -3,6 +3,7 @@
 Each edit has a `path`, and its text `before` and `after`. None stands for no file.
 """
 import os
+import pwd
 from contextlib import suppress
 from typing import Optional
 
@@ -18,6 +19,7 @@ from pilotlight.sites.read_configs import text_of
 from pilotlight.webserver import config
 
 BASEDIR = 'open_basedir'
+OURSELVES = pwd.getpwuid(os.geteuid()).pw_name
 
 
 def run(job: Job, params: Json) -> Json:
@@ -71,7 +73,7 @@ def _write(job: Job, path: str, text: Optional[str], like: Optional[Json] = None
                 os.unlink(folder.at(name))
             return
         old = snapshot.take(folder, name) if folder.lstat(name) else None
-        like = like or {'owner': 'root' if name == USER_INI and not old else None, 'perms': '644'}
+        like = like or {'owner': OURSELVES if name == USER_INI and not old else None, 'perms': '644'}
         Writer(job, folder, name, old, like).write(os.fsencode(text))
         # The lock goes with open_basedir, which a site must not be able to lift.
         is_confining = BASEDIR in text
