@@ -48,7 +48,7 @@ const project = (platform) => ({
 module.exports = {
   projects: ['ios', 'android'].map(project),
   // With an empty cache, each further worker compiles the same files again.
-  maxWorkers: 2,
+  maxWorkers: process.env.REPEATS ? 2 : 1,
   // With an empty cache, a file's first test also compiles the libraries that it draws with.
   testTimeout: 300_000,
   // An app is never shut down, so its cache's timers outlive the test that mounted it.

@@ -25,6 +25,7 @@ const forFlows = {
   // Tabs and frames share a process, and with it compiled code. None lasts long enough to repay V8's optimiser.
   launchOptions: launchWith(
     '--process-per-site',
+    '--renderer-process-limit=1',
     '--disable-site-isolation-trials',
     '--js-flags=--no-turbofan --min-semi-space-size=32',
   ),
@@ -48,7 +49,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(CI),
   // A flow spends part of its time waiting for the app's timers.
-  workers: Math.floor(1.5 * cores),
+  workers: cores + 1,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
