@@ -4,8 +4,7 @@ import { useText } from '../../locales/useText';
 import { layout } from '../../styles/layout';
 import { errorMessage } from '../../utils/errorMessage';
 import { formatAgo } from '../../utils/times';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { RetryNotice } from '../RetryNotice';
 import { Text } from '../Text';
 import { useNow } from '../useNow';
 import { Writable } from '../writable';
@@ -27,8 +26,11 @@ export function DataAge({ query }: { query: Loadable<unknown> }) {
     );
   }
   return (
-    <Notice tone="warning" text={`${errorMessage(query.error)}\n${age}`} style={layout.aboveContent}>
-      <Button variant="text" label={t('common.retry')} onPress={query.refetch} />
-    </Notice>
+    <RetryNotice
+      tone="warning"
+      text={`${errorMessage(query.error)}\n${age}`}
+      style={layout.aboveContent}
+      onRetry={query.refetch}
+    />
   );
 }

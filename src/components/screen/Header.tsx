@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useText } from '../../locales/useText';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
+import { joinFacts } from '../../utils/joinFacts';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { usePending } from '../usePending';
@@ -61,7 +62,7 @@ export function Header({ title, subtitle, badge, isForm, leading, search, onRefr
   const t = useText();
   const { serverName } = useFrame();
   const [isSearching, setSearching] = useStateFor(search?.subject, false);
-  const secondLine = [serverName !== title && serverName, subtitle].filter(Boolean).join(' · ');
+  const secondLine = joinFacts([serverName !== title && serverName, subtitle]);
   const isCrowded = useScreenWidth() < ROOMY_WIDTH && (subtitle?.length ?? 0) > SHORT_SUBTITLE_LENGTH;
   const barStyle = [styles.header, useIsLow() && styles.low];
   const refresh = usePending();

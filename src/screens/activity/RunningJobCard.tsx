@@ -11,6 +11,7 @@ import { useText } from '../../locales/useText';
 import type { RunningJob } from '../../runtime/runningJobs';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
+import { joinFacts } from '../../utils/joinFacts';
 import { formatPercent } from '../../utils/sizes';
 import { formatSpan } from '../../utils/times';
 
@@ -68,7 +69,7 @@ export function RunningJobCard({ job }: { job: RunningJob & { serverName: string
             {title}
           </Text>
           <Text variant="caption" tone="muted">
-            {[job.serverName, note].filter(Boolean).join(' · ')}
+            {joinFacts([job.serverName, note])}
           </Text>
         </View>
         {job.cancel && (

@@ -14,6 +14,7 @@ import type { Alert } from '../../state/alerts/alert';
 import { layout } from '../../styles/layout';
 import { space, TOUCH_TARGET } from '../../styles/tokens';
 import { MINUTE_MS } from '../../utils/durations';
+import { joinFacts } from '../../utils/joinFacts';
 import { formatAgo } from '../../utils/times';
 import { StartButton } from '../applications/StartButton';
 import type { Destination } from '../routes';
@@ -67,7 +68,7 @@ export function AlertRow({ alert, onOpen, note, children }: Props) {
   const open = () => destination && onOpen(destination);
   const age =
     checkedAt && now - checkedAt > OLD_MS && t('alerts.checked', { ago: formatAgo(checkedAt, now) });
-  const caption = [detail, age, note].filter(Boolean).join(' · ');
+  const caption = joinFacts([detail, age, note]);
   const label = t('path' in alert ? 'alerts.freeSpace' : 'alerts.review');
   const Main = destination ? Touchable : View;
 

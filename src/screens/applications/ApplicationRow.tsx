@@ -4,6 +4,7 @@ import { useFetchAhead } from '../../hooks/panel/useFetchAhead';
 import { useText } from '../../locales/useText';
 import type { Application } from '../../panel/applications/list';
 import { applicationLogQuery } from '../../state/applications/queries';
+import { joinFacts } from '../../utils/joinFacts';
 import { useServerNavigation } from '../routes';
 import { StateBadge } from './StateBadge';
 import { useApplicationActions } from './useApplicationActions';
@@ -27,7 +28,7 @@ export function ApplicationRow({ application }: { application: Application }) {
     <Row
       icon={kindIcons[kind]}
       title={name}
-      detail={[t(`applications.kind.${kind}`), version].filter(Boolean).join(' · ')}
+      detail={joinFacts([t(`applications.kind.${kind}`), version])}
       badge={<StateBadge application={application} />}
       onPress={() =>
         fetchAhead.thenOpen([applicationLogQuery(id)], () =>

@@ -17,6 +17,7 @@ import type { Change } from '../../runtime/change';
 import { backupNoteEdit } from '../../state/backups/changes';
 import { fileDownload } from '../../state/files/download';
 import { pathTarget } from '../../state/targets';
+import { joinFacts } from '../../utils/joinFacts';
 import { formatBytes } from '../../utils/sizes';
 import { formatDay, formatWhen } from '../../utils/times';
 import { useServerNavigation } from '../routes';
@@ -49,23 +50,26 @@ export function BackupRow({ backup, zone, parts, downloads, folder, disabled, on
   const trouble = !isUsable(backup) && t(isMissing ? 'backups.row.missing' : 'backups.row.failed');
   const size = isMissing ? t('backups.row.inCloud') : formatBytes(backup.sizeBytes);
   const expiry = expiresAt && t('backups.row.expires', { day: formatDay(expiresAt, zone) });
-  const joined = (...facts: unknown[]) => facts.filter(Boolean).join(' · ');
 
   return (
     <Row
       icon={trouble ? 'archive-alert-outline' : isSafetyCopy ? 'shield-check-outline' : 'archive-outline'}
       iconTone={trouble ? 'bad' : undefined}
-      title={joined(formatWhen(backup.madeAt, zone), isSafetyCopy && t('backups.row.beforeRestore'), note)}
+      title={joinFacts([
+        formatWhen(backup.madeAt, zone),
+        isSafetyCopy && t('backups.row.beforeRestore'),
+        note,
+      ])}
       wraps
       busy={isBusy}
       detail={
         trouble ? (
           <Warning tone="bad" text={trouble} />
         ) : parts || expiry ? (
-          joined(parts, size, expiry)
+          joinFacts([parts, size, expiry])
         ) : (
           <Text variant="caption" tone="muted" oneLine>
-            {joined(size, backup.fileName)}
+            {joinFacts([size, backup.fileName])}
           </Text>
         )
       }

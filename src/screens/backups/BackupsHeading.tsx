@@ -6,6 +6,7 @@ import { Warning } from '../../components/Warning';
 import { useText } from '../../locales/useText';
 import { layout } from '../../styles/layout';
 import { errorMessage } from '../../utils/errorMessage';
+import { joinFacts } from '../../utils/joinFacts';
 
 interface Props {
   usableCount: number;
@@ -24,7 +25,7 @@ export function BackupsHeading({ usableCount, copyCount, copiesError, clock }: P
 
   return (
     <>
-      {counts.length > 0 && <SectionTitle>{[...counts, clock].filter(Boolean).join(' · ')}</SectionTitle>}
+      {counts.length > 0 && <SectionTitle>{joinFacts([...counts, clock])}</SectionTitle>}
       <View style={layout.margins}>
         {copyCount > 0 && (
           <Text variant="caption" tone="muted">

@@ -17,6 +17,7 @@ import { taskSwitch } from '../../state/tasks/changes';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { errorMessage } from '../../utils/errorMessage';
+import { joinFacts } from '../../utils/joinFacts';
 import { useServerNavigation } from '../routes';
 import { ScheduleDialog } from './ScheduleDialog';
 
@@ -47,7 +48,7 @@ export function ScheduleSwitch({ owner, loss }: Props) {
       isShared && t(`backups.schedule.shared.${task.ownBackup ? 'withSite' : owner.kind}`),
       enabled.length > 1 && t('backups.schedule.more', { count: enabled.length - 1 }),
     ];
-    return facts.filter(Boolean).join(' · ');
+    return joinFacts(facts);
   }
 
   function toggle() {

@@ -13,6 +13,7 @@ import { databaseBackupsQuery } from '../../state/backups/queries';
 import { databaseBackup } from '../../state/databases/backup';
 import { accessQuery, databaseQuery } from '../../state/databases/queries';
 import { databaseTarget } from '../../state/targets';
+import { joinFacts } from '../../utils/joinFacts';
 import { formatBytes } from '../../utils/sizes';
 import { formatAgo } from '../../utils/times';
 import { useServerNavigation } from '../routes';
@@ -66,7 +67,7 @@ export const DatabaseRow = memo(function DatabaseRow({ database, sizeBytes, fact
       detail={
         <>
           <Text variant="caption" tone="muted" numberOfLines={1}>
-            {about.filter(Boolean).join(' · ')}
+            {joinFacts(about)}
           </Text>
           <Text variant="caption" tone="muted">
             {sizeBytes !== undefined && `${formatBytes(sizeBytes)} · `}

@@ -11,6 +11,7 @@ import type { ImportSource } from '../../state/databases/import';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { space } from '../../styles/tokens';
+import { joinFacts } from '../../utils/joinFacts';
 import { formatBytes } from '../../utils/sizes';
 
 interface Props {
@@ -48,7 +49,7 @@ export function ImportFileCard({ source, file, readFraction, onClear }: Props) {
       version && t('databases.import.madeOn', { version }),
       formatBytes(sizeBytes),
     ];
-    return facts.filter(Boolean).join(' · ');
+    return joinFacts(facts);
   }
 
   return (

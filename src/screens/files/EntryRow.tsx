@@ -8,14 +8,13 @@ import { useText } from '../../locales/useText';
 import type { FileEntry } from '../../panel/files/listing';
 import { shown } from '../../panel/files/names';
 import { pathTarget } from '../../state/targets';
+import { joinFacts } from '../../utils/joinFacts';
 import { formatBytes } from '../../utils/sizes';
 import { formatWhen } from '../../utils/times';
 import { iconOf, isBrokenLink } from './kinds';
 
 const factsOf = ({ isDir, sizeBytes, modifiedAt, perms, owner }: FileEntry) =>
-  [!isDir && formatBytes(sizeBytes), formatWhen(modifiedAt), `${perms}\u00a0${owner}`]
-    .filter(Boolean)
-    .join(' · ');
+  joinFacts([!isDir && formatBytes(sizeBytes), formatWhen(modifiedAt), `${perms}\u00a0${owner}`]);
 
 function LinkDetail({ entry }: { entry: FileEntry }) {
   const t = useText();

@@ -2,6 +2,7 @@ import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { useToggle } from '../../components/useToggle';
 import { usePicture } from '../../hooks/files/usePicture';
 import { useText } from '../../locales/useText';
@@ -24,11 +25,7 @@ export function PicturePreview({ entry: { name, path, sizeBytes } }: { entry: Fi
 
   if (undrawable.isOn) return <Notice text={t('files.details.noPicture')} />;
   if (error) {
-    return (
-      <Notice tone="bad" text={errorMessage(error)}>
-        <Button variant="text" label={t('common.retry')} onPress={load} />
-      </Notice>
-    );
+    return <RetryNotice tone="bad" text={errorMessage(error)} onRetry={load} />;
   }
   return (
     <View style={[styles.frame, { backgroundColor: palette.tint.muted }]}>

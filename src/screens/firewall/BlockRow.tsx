@@ -9,6 +9,7 @@ import type { AddressRule } from '../../panel/firewall/addresses';
 import { addressBlock, addressUnblock } from '../../state/firewall/changes';
 import { addressTarget } from '../../state/targets';
 import { isIpv4 } from '../../utils/addresses';
+import { joinFacts } from '../../utils/joinFacts';
 
 export function BlockRow({ rule }: { rule: AddressRule }) {
   const { address, note, place, until, isWeak } = rule;
@@ -24,9 +25,7 @@ export function BlockRow({ rule }: { rule: AddressRule }) {
   const facts =
     place === 'fail2ban'
       ? t('firewall.byFail2ban')
-      : [!isWeak && t('firewall.allPorts'), note, until && t('firewall.until', { time: until })]
-          .filter(Boolean)
-          .join(' · ');
+      : joinFacts([!isWeak && t('firewall.allPorts'), note, until && t('firewall.until', { time: until })]);
 
   const controls =
     isWeak && isIpv4(address) ? (

@@ -5,6 +5,7 @@ import { useText } from '../../locales/useText';
 import { matcherFor } from '../../panel/client/search';
 import type { PortRule } from '../../panel/firewall/ports';
 import { protectionOf } from '../../panel/firewall/protected';
+import { joinFacts } from '../../utils/joinFacts';
 import { portAppearance } from './portAppearance';
 import { PortRow } from './PortRow';
 import { UnreadNotice } from './UnreadNotice';
@@ -44,9 +45,11 @@ export function PortList({ firewall, search }: { firewall: Firewall; search: str
             <Row
               icon="check-network-outline"
               title={t('firewall.allPorts')}
-              detail={[t('firewall.only', { source: rule.address }), rule.note, t('firewall.setInPanel')]
-                .filter(Boolean)
-                .join(' · ')}
+              detail={joinFacts([
+                t('firewall.only', { source: rule.address }),
+                rule.note,
+                t('firewall.setInPanel'),
+              ])}
             />
           )
         }

@@ -7,6 +7,7 @@ import type { PortRule } from '../../panel/firewall/ports';
 import { protectionOf, type Protected } from '../../panel/firewall/protected';
 import { portClosing } from '../../state/firewall/changes';
 import { portTarget } from '../../state/targets';
+import { joinFacts } from '../../utils/joinFacts';
 import { portAppearance } from './portAppearance';
 
 /** Until `guarded` is known, no rule can be closed. */
@@ -35,7 +36,7 @@ export function PortRow({ rule, guarded }: { rule: PortRule; guarded: Protected 
       icon={allows ? icon : 'cancel'}
       iconTone={allows ? 'icon' : 'muted'}
       title={title}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={joinFacts(facts)}
       busy={isChanging}
       badge={isLocked && <Icon name="lock-outline" size={20} tone="muted" />}
       controls={

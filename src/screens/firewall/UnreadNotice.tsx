@@ -1,6 +1,5 @@
-import { Button } from '../../components/Button';
 import type { Loadable } from '../../components/list/loadable';
-import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { useText } from '../../locales/useText';
 import { layout } from '../../styles/layout';
 import { errorMessage } from '../../utils/errorMessage';
@@ -15,8 +14,11 @@ export function UnreadNotice({ query: { data, error, refetch }, text }: Props) {
   const t = useText();
   if (data !== undefined || !error) return null;
   return (
-    <Notice tone="warning" text={t(text, { reason: errorMessage(error) })} style={layout.aboveContent}>
-      <Button variant="text" label={t('common.retry')} onPress={() => void refetch()} />
-    </Notice>
+    <RetryNotice
+      tone="warning"
+      text={t(text, { reason: errorMessage(error) })}
+      style={layout.aboveContent}
+      onRetry={refetch}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import type { IconName } from '../../components/Icon';
 import { t } from '../../locales';
+import { joinFacts } from '../../utils/joinFacts';
 
 interface Service {
   name: string;
@@ -46,5 +47,5 @@ export function portAppearance(ports: string, protection?: 'ssh' | 'panel' | nul
   const { name, icon = 'lan' }: Partial<Service> = protection
     ? { name: t(`firewall.names.${protection}`), icon: 'shield-lock-outline' }
     : (usualService(ports) ?? {});
-  return { icon, title: [ports.replace(/-/g, '–').replace(/,/g, ', '), name].filter(Boolean).join(' · ') };
+  return { icon, title: joinFacts([ports.replace(/-/g, '–').replace(/,/g, ', '), name]) };
 }

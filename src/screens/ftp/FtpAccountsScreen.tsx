@@ -6,6 +6,7 @@ import { Screen } from '../../components/screen/Screen';
 import { useFtpAccounts } from '../../hooks/ftp/useFtpAccounts';
 import { useFtpServer } from '../../hooks/ftp/useFtpServer';
 import { useText } from '../../locales/useText';
+import { joinFacts } from '../../utils/joinFacts';
 import { useServerNavigation, type ServerScreenProps } from '../routes';
 import { FtpAccountRow } from './FtpAccountRow';
 import { FtpServerNotice } from './FtpServerNotice';
@@ -29,7 +30,7 @@ export function FtpAccountsScreen({ route }: ServerScreenProps<'FtpAccounts'>) {
   return (
     <Screen
       title={t('ftp.title')}
-      subtitle={[site?.label, count].filter(Boolean).join(' · ')}
+      subtitle={joinFacts([site?.label, count])}
       search={{ label: t('ftp.search'), onSearch: setSearch }}
       onRefresh={refresh}
       fab={!server.isMissing && accounts.total !== 0 && <Fab {...create} />}

@@ -1,7 +1,7 @@
-import { Button } from '../../components/Button';
 import { ConnectionDialog } from '../../components/ConnectionDialog';
 import { Fact } from '../../components/Fact';
 import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { ftpLoginQuery } from '../../state/ftp/queries';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { useServer } from '../../hooks/panel/useServer';
@@ -27,11 +27,7 @@ export function FtpConnectionDialog({ account }: { account: FtpAccount }) {
   return (
     <ConnectionDialog title={t('ftp.connection')} details={details} isPartial={!login}>
       {!login && !error && <Notice text={t(isPaused ? 'common.waitingForLink' : 'common.loading')} />}
-      {error && (
-        <Notice tone="bad" text={errorMessage(error)}>
-          <Button variant="text" label={t('common.retry')} onPress={refetch} />
-        </Notice>
-      )}
+      {error && <RetryNotice tone="bad" text={errorMessage(error)} onRetry={refetch} />}
       <Fact mono label={t('ftp.path')} value={account.path} />
       {!account.enabled && <Notice tone="warning" text={t('ftp.disabledLogin')} />}
     </ConnectionDialog>

@@ -12,6 +12,7 @@ import { useText } from '../../locales/useText';
 import type { LogEntry } from '../../panel/logs/entry';
 import type { LogKind } from '../../panel/logs/logs';
 import type { RequestFilter } from '../../panel/logs/traffic';
+import { joinFacts } from '../../utils/joinFacts';
 import { describeServerZone, formatExact } from '../../utils/times';
 import { useServerNavigation } from '../routes';
 import { RequestFacts } from './RequestFacts';
@@ -45,10 +46,7 @@ export function EntryDialog({ entry, kind, zone, siteName, onFilter }: Props) {
       }
     >
       {time !== null && (
-        <Fact
-          label={[t('logs.time'), clockName].filter(Boolean).join(' · ')}
-          value={formatExact(time, zone)}
-        />
+        <Fact label={joinFacts([t('logs.time'), clockName])} value={formatExact(time, zone)} />
       )}
       {request && !!visitor && (
         <RequestFacts

@@ -14,6 +14,7 @@ import type { LogEntry } from '../../panel/logs/entry';
 import type { LogSource } from '../../panel/logs/logs';
 import { allRequests, type RequestFilter } from '../../panel/logs/traffic';
 import { firstLog } from '../../state/logs/queries';
+import { joinFacts } from '../../utils/joinFacts';
 import { serverZoneName } from '../../utils/times';
 import type { ServerScreenProps } from '../routes';
 import { LogList } from './LogList';
@@ -60,7 +61,7 @@ export function LogsScreen({ route }: ServerScreenProps<'Logs'>) {
   return (
     <Screen
       title={t('logs.title')}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinFacts(facts)}
       badge={isFollowing && <Badge label={t(`logs.following.${following}`)} tone={followTones[following]} />}
       search={{
         label: t('logs.search'),

@@ -14,6 +14,7 @@ import { summariseTraffic, type RequestFilter } from '../../panel/logs/traffic';
 import { layout } from '../../styles/layout';
 import { space, TOUCH_TARGET } from '../../styles/tokens';
 import { MINUTE_MS } from '../../utils/durations';
+import { joinFacts } from '../../utils/joinFacts';
 import { formatSpan } from '../../utils/times';
 import { BlockButton } from './BlockButton';
 
@@ -91,9 +92,7 @@ export function TopTraffic({ entries, siteName, onFilter }: Props) {
           icon={forwards ? 'swap-horizontal' : 'account-outline'}
           name={address}
           count={count}
-          detail={[isForwarded && t('logs.top.forwarded'), forwards && t('logs.top.proxy'), path]
-            .filter(Boolean)
-            .join(' · ')}
+          detail={joinFacts([isForwarded && t('logs.top.forwarded'), forwards && t('logs.top.proxy'), path])}
           warning={isSuspect ? t('logs.top.suspect') : undefined}
           onPress={() => onFilter({ address })}
         >

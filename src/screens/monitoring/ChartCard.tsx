@@ -1,9 +1,9 @@
 import { memo, useMemo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { Text } from '../../components/Text';
 import { useText } from '../../locales/useText';
 import type { History } from '../../panel/monitoring/history';
@@ -78,9 +78,7 @@ export const ChartCard = memo(function ChartCard({ chart, history, error, onRetr
         ))}
       </View>
       {!history && error ? (
-        <Notice tone="bad" text={errorMessage(error)} style={styles.notice}>
-          <Button variant="text" label={t('common.retry')} onPress={onRetry} />
-        </Notice>
+        <RetryNotice tone="bad" text={errorMessage(error)} style={styles.notice} onRetry={onRetry} />
       ) : history?.points.length === 0 ? (
         <Notice tone="muted" text={t('monitoring.noneInRange')} style={styles.notice} />
       ) : (

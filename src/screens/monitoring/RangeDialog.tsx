@@ -13,6 +13,7 @@ import { useServerClock } from '../../hooks/panel/useServerClock';
 import { useText } from '../../locales/useText';
 import { MOST_DAYS, rangeOf, rangeRule, type Period, type Range } from '../../panel/monitoring/range';
 import { layout } from '../../styles/layout';
+import { joinFacts } from '../../utils/joinFacts';
 import { describeServerZone } from '../../utils/times';
 
 interface MomentProps {
@@ -79,7 +80,7 @@ function RangeForm({ shown, zone, onChoose }: Props & { zone: Zone }) {
         />
       ))}
       <Text variant="caption" tone="muted">
-        {[t('monitoring.limit', { days: MOST_DAYS }), describeServerZone(zone)].filter(Boolean).join(' · ')}
+        {joinFacts([t('monitoring.limit', { days: MOST_DAYS }), describeServerZone(zone)])}
       </Text>
       {error?.message !== undefined && <Notice tone="bad" text={error.message} />}
     </FormDialog>

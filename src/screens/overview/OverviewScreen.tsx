@@ -14,6 +14,7 @@ import { useStatusPoll } from '../../hooks/servers/useStatusPoll';
 import { useText } from '../../locales/useText';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
+import { joinFacts } from '../../utils/joinFacts';
 import { formatSpan } from '../../utils/times';
 import { DestinationRow } from '../more/DestinationRow';
 import { ReachBadge } from '../servers/ReachBadge';
@@ -41,7 +42,7 @@ export function OverviewScreen() {
   return (
     <Screen
       title={name}
-      subtitle={[os, panel, uptime].filter(Boolean).join(' · ')}
+      subtitle={joinFacts([os, panel, uptime])}
       badge={<ReachBadge serverId={id} />}
       actions={
         <OverflowMenu

@@ -11,6 +11,7 @@ import { processTarget } from '../../state/targets';
 import { useText } from '../../locales/useText';
 import { isVital, type Process } from '../../panel/processes/processes';
 import { space } from '../../styles/tokens';
+import { joinFacts } from '../../utils/joinFacts';
 import { toneOf } from '../servers/readings';
 
 export function ProcessRow({ process, percent }: { process: Process; percent: number }) {
@@ -25,7 +26,7 @@ export function ProcessRow({ process, percent }: { process: Process; percent: nu
       icon={isProtected ? 'shield-outline' : 'application-cog-outline'}
       title={name}
       busy={useIsChanging(processTarget(process))}
-      detail={[`PID ${pid}`, user, isProtected && t('processes.protected')].filter(Boolean).join(' · ')}
+      detail={joinFacts([`PID ${pid}`, user, isProtected && t('processes.protected')])}
       badge={
         <View style={styles.use}>
           <Text mono strong style={styles.figure}>{`${percent.toFixed(1)}%`}</Text>

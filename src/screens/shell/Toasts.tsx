@@ -9,6 +9,7 @@ import { translate } from '../../locales';
 import { useText } from '../../locales/useText';
 import type { RunningJob } from '../../runtime/runningJobs';
 import { space } from '../../styles/tokens';
+import { joinFacts } from '../../utils/joinFacts';
 
 interface JobToastProps {
   job: RunningJob;
@@ -31,7 +32,7 @@ function JobToast({ job, title, others }: JobToastProps) {
   ];
   return (
     <ToastBar
-      text={facts.filter(Boolean).join(' · ')}
+      text={joinFacts(facts)}
       progress={job.current?.fraction ?? 'unknown'}
       actions={[...cancel, { label: t('common.hide'), onPress: hide }]}
     />

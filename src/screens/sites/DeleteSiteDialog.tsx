@@ -1,10 +1,10 @@
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '../../components/Button';
 import { FormDialog } from '../../components/form/FormDialog';
 import { SwitchRow } from '../../components/form/SwitchRow';
 import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { Text } from '../../components/Text';
 import { useChangeForm } from '../../hooks/forms/useChangeForm';
 import { useIsChanging } from '../../hooks/panel/useChanges';
@@ -84,11 +84,7 @@ export function DeleteSiteDialog({ site, onDeleted }: { site: Site; onDeleted?: 
         <Notice tone="warning" text={t('sites.remove.oldPanel', { names: losingLogs })} />
       )}
       {isBackingUp && <Notice text={t('sites.remove.backingUp')} />}
-      {error && (
-        <Notice tone="warning" text={errorMessage(error)}>
-          <Button variant="text" label={t('common.retry')} onPress={refetch} />
-        </Notice>
-      )}
+      {error && <RetryNotice tone="warning" text={errorMessage(error)} onRetry={refetch} />}
     </FormDialog>
   );
 }

@@ -20,6 +20,7 @@ import { siteTarget } from '../../state/targets';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/tokens';
 import { errorMessage } from '../../utils/errorMessage';
+import { joinFacts } from '../../utils/joinFacts';
 import { useSiteActions } from './useSiteActions';
 import { statusBadge, summarise } from './wording';
 
@@ -38,7 +39,7 @@ function ProjectCard({ site, project: { status, ports, user } }: { site: Site; p
       <View style={layout.wrap}>
         <Badge {...statusBadge(status)} />
         <Text variant="caption" tone="muted">
-          {facts.filter(Boolean).join(' · ')}
+          {joinFacts(facts)}
         </Text>
       </View>
       <Text mono selectable variant="caption" tone="muted">

@@ -1,10 +1,9 @@
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { Button } from '../../components/Button';
 import type { FormFieldProps } from '../../components/form/FormField';
 import { SelectField } from '../../components/form/SelectField';
 import type { Loadable } from '../../components/list/loadable';
-import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { useText } from '../../locales/useText';
 import { phpName } from '../../panel/sites/php';
 import { errorMessage } from '../../utils/errorMessage';
@@ -24,9 +23,11 @@ export function PhpField<Values extends FieldValues, Output>({
 
   if (versions.error && !versions.data) {
     return (
-      <Notice tone="bad" text={`${t('sites.php.unlisted')}\n${errorMessage(versions.error)}`}>
-        <Button variant="text" label={t('common.retry')} onPress={versions.refetch} />
-      </Notice>
+      <RetryNotice
+        tone="bad"
+        text={`${t('sites.php.unlisted')}\n${errorMessage(versions.error)}`}
+        onRetry={versions.refetch}
+      />
     );
   }
   return (

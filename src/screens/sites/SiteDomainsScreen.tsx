@@ -14,6 +14,7 @@ import { formatDomain, readableName, type Domain } from '../../panel/sites/domai
 import { isCovered } from '../../panel/sites/domains';
 import { isWildcard } from '../../panel/sites/rules';
 import type { Site } from '../../panel/sites/sites';
+import { joinFacts } from '../../utils/joinFacts';
 import type { ServerScreenProps } from '../routes';
 import { AddDomainsDialog } from './AddDomainsDialog';
 import { useSiteActions } from './useSiteActions';
@@ -37,7 +38,7 @@ function DomainRow({ site, domain, isLast }: { site: Site; domain: Domain; isLas
       title={title}
       wraps
       busy={isPending}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={joinFacts(facts)}
       controls={
         <OverflowMenu
           name={title}

@@ -21,6 +21,7 @@ import { describeWww } from '../../state/sites/edits';
 import { domainsQuery, redirectsQuery, vhostQuery } from '../../state/sites/queries';
 import { redirectChange } from '../../state/sites/routingChanges';
 import { layout } from '../../styles/layout';
+import { joinFacts } from '../../utils/joinFacts';
 import type { ServerScreenProps } from '../routes';
 import { AddRedirectDialog } from './AddRedirectDialog';
 import { RemoveButton } from './RemoveButton';
@@ -46,7 +47,7 @@ function RedirectRow({ site, redirect }: { site: Site; redirect: Redirect }) {
             {`→\u00a0${redirect.target}`}
           </Text>
           <Text variant="caption" tone="muted">
-            {facts.filter(Boolean).join(' · ')}
+            {joinFacts(facts)}
           </Text>
         </>
       }

@@ -1,7 +1,6 @@
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
-import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { Text } from '../../components/Text';
 import { usePanelQuery } from '../../hooks/panel/usePanelQuery';
 import { storedTaskQuery } from '../../state/tasks/queries';
@@ -50,9 +49,7 @@ export function TaskWork({ taskId }: { taskId: number }) {
     );
   }
   return error ? (
-    <Notice tone="warning" text={errorMessage(error)}>
-      <Button variant="text" label={t('common.retry')} onPress={refetch} />
-    </Notice>
+    <RetryNotice tone="warning" text={errorMessage(error)} onRetry={refetch} />
   ) : (
     <Card>
       <Text tone="muted">{t(isPaused ? 'common.waitingForLink' : 'common.loading')}</Text>

@@ -1,6 +1,7 @@
 import { t, translate } from '../../locales';
 import { matcherFor } from '../../panel/client/search';
 import type { ActivityEntry } from '../../storage/activity';
+import { joinFacts } from '../../utils/joinFacts';
 import { formatNearDay, formatTime } from '../../utils/times';
 
 export type PastChange = ActivityEntry & { serverName: string };
@@ -25,14 +26,12 @@ export function factsOf(entry: PastChange) {
   const outcome = outcomeOf(entry);
   const isInHeadline = outcome === 'done' || outcome === 'stopped' || outcome === 'failed';
   const [warning] = entry.warnings ?? [];
-  return [
+  return joinFacts([
     entry.serverName,
     formatTime(entry.startedAt),
     !isInHeadline && t(`activity.outcome.${outcome}`),
     causeOf(entry) ?? (warning && translate(warning)),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 /** The entries that match a search, each day's under its heading. */
