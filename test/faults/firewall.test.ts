@@ -175,6 +175,18 @@ test("a block of BaoTa's own kind, which loses to open ports, is replaced by one
   expect([reaches(machine, VISITOR, 80), firewall.set]).toEqual([false, []]);
 });
 
+test('a temporary block comes back, for the time that it had left, if its replacement is refused', async () => {
+  const { standIn, machine, firewall, start, written } = await setUp('baota-11.8');
+  const expiry_date = machine.localTime(machine.now().plus({ minutes: 10 }));
+  firewall.set.push({ ...rule('drop', VISITOR), expiry_date });
+  standIn.faults.on('set_ip_rule', 'refuse', { skip: 1 });
+
+  const outcome = await start(block(VISITOR));
+  expect(outcome).toMatchObject({ kind: 'failed', message: expect.not.stringContaining('earlier block') });
+  expect(firewall.set).toMatchObject([{ Address: VISITOR }]);
+  expect(Number(written().at(-1).params.timeout)).toBeCloseTo(600, -2);
+});
+
 test('a block from a shell, which comes after the open ports, is replaced too', async () => {
   const { machine, firewall, start } = await setUp();
   firewall.rules.push({ ...rule('drop', VISITOR), addtime: '--' });

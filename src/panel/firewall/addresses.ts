@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import { msg } from '../../locales';
 import { networkContains, parseNetwork } from '../../utils/addresses';
-import { FieldError, hasCode, PanelError, reasonOf } from '../client/errors';
+import { FieldError, hasCode, PanelError } from '../client/errors';
 import { escapedText, optionalText, text } from '../client/fields';
 import type { Panel } from '../client/panel';
 import { parseOrThrow } from '../client/rules';
 import { writeAndVerify, type Changed } from '../client/writeAndVerify';
+import { serverClock } from '../system/clock';
 import { readRuleRows, sendRule } from './calls';
 import { addressProtection, readProtected } from './protected';
 import { blockRule, type Block } from './rules';
@@ -68,6 +69,7 @@ const sendDrop = (
   { program }: FirewallState,
   operation: 'add' | 'remove',
   { address, note, place }: Block & Pick<AddressRule, 'place'>,
+  timeout?: number,
 ) =>
   sendRule(panel, 'set_ip_rule', {
     operation,
@@ -76,6 +78,7 @@ const sendDrop = (
     family: address.includes(':') ? 'ipv6' : 'ipv4',
     brief: note,
     stype: places.indexOf(place),
+    ...(timeout && { timeout }),
     // ufw applies a rule at once, so its slow reload can be left out. firewalld needs it.
     reload: program === 'ufw' && place === 'firewall' ? 0 : 1,
   });
@@ -90,6 +93,16 @@ async function removeBlocks(panel: Panel, state: FirewallState, blocks: AddressR
     verified &&= changed.verified;
   }
   return { verified };
+}
+
+async function restoreBlocks(panel: Panel, state: FirewallState, blocks: AddressRule[]) {
+  const clock = await serverClock(panel);
+  for (const block of blocks) {
+    const endsAt = clock.parse(block.until);
+    const seconds =
+      endsAt === null ? undefined : Math.max(1, Math.ceil((endsAt - clock.aheadMs - Date.now()) / 1000));
+    await sendDrop(panel, state, 'add', block, seconds);
+  }
 }
 
 function reasonNotToBlock(address: string, rules: AddressRule[]) {
@@ -119,9 +132,15 @@ export async function blockAddress(panel: Panel, input: Block): Promise<Changed>
   return writeAndVerify({
     send: () => sendDrop(panel, state, 'add', { ...block, place: 'firewall' }),
     readBack: async () => blocksOf(await listAddressRules(panel), address).some((rule) => !rule.isWeak),
-  }).catch((error: unknown) => {
-    if (replaced.length > 0 && error instanceof PanelError)
-      throw new PanelError(error.code, msg('firewall.block.earlierLost', { reason: reasonOf(error) }));
+  }).catch(async (error: unknown) => {
+    if (replaced.length > 0 && error instanceof PanelError) {
+      await writeAndVerify({
+        send: () => restoreBlocks(panel, state, replaced),
+        readBack: async () => blocksOf(await listAddressRules(panel), address).length > 0,
+      }).catch(() => {
+        throw new PanelError(error.code, msg('firewall.block.earlierLost', { reason: error.reason }));
+      });
+    }
     if (hasCode(error, 'rejected') && /own ip|自己的ip/i.test(error.message))
       throw new FieldError('address', msg('firewall.block.refused.caller', { address }));
     throw error;
