@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Params } from '../client/http';
 import type { Panel } from '../client/panel';
 import { unescapeText } from '../client/text';
-import { linesOf } from '../logs/lines';
+import { linesOf, standsForEmpty } from '../logs/lines';
 import { phpVersionOf } from './mainProcess';
 
 const logFiles: Record<string, string> = {
@@ -33,6 +33,5 @@ export async function readApplicationLog(panel: Panel, id: string) {
   const call = logCallOf(id);
   const log = call && (await panel.read(...call, logReply, { falseIsData: true }));
   if (log === null) return null;
-  // Some releases translate an empty log into the header of their translation file.
-  return log.startsWith('Project-Id-Version:') ? [] : linesOf(unescapeText(log));
+  return standsForEmpty(log) ? [] : linesOf(unescapeText(log));
 }

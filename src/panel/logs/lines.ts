@@ -1,5 +1,8 @@
 export const linesOf = (log: string) => log.split(/\r?\n/).filter((line) => line.trim() !== '');
 
+/** Some releases translate an empty log into the header of their translation file. */
+export const standsForEmpty = (log: string) => log.startsWith('Project-Id-Version:');
+
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 /** Web servers name months in English, whatever the server's language. */

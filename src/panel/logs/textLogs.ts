@@ -7,12 +7,12 @@ import type { Panel } from '../client/panel';
 import { rejection } from '../client/rejection';
 import { parseOrThrow } from '../client/rules';
 import { unescapeText } from '../client/text';
+import { standsForEmpty } from './lines';
 
 const logReply = z.object({ status: z.boolean(), msg: z.string() });
 
-/** A log that is missing or empty comes as a refusal, or as the header of the panel's translation file. */
+/** A log that is missing or empty can come as a refusal. */
 const EMPTY_REFUSAL = /^(log is empty|logs emptied|(当前)?日志为空|没有找到运行日志)/i;
-const EMPTY_TRANSLATION = 'Project-Id-Version:';
 
 /** A crash report or a proxy's access line can quote a signature, which is as good as the key. */
 const withoutSignatures = (log: string) => log.replace(/(request_token.{1,24}?)[0-9a-f]{32}/g, '$1•••');
@@ -20,7 +20,7 @@ const withoutSignatures = (log: string) => log.replace(/(request_token.{1,24}?)[
 async function readText(panel: Panel, route: string, params: Params = {}) {
   const { status, msg: text } = await panel.read(route, params, logReply, { falseIsData: true });
   if (!status && !EMPTY_REFUSAL.test(text)) throw rejection(text, params);
-  return status && !text.startsWith(EMPTY_TRANSLATION) ? withoutSignatures(stripAnsi(text)) : '';
+  return status && !standsForEmpty(text) ? withoutSignatures(stripAnsi(text)) : '';
 }
 
 /** `&` is not escaped along with these, so any other entity is the log's own text. */
