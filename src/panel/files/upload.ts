@@ -41,12 +41,22 @@ export async function discardUpload(panel: Panel, stagedPath: string) {
 export const discardSoon = (panel: Panel, stagedPath: string) =>
   Promise.race([discardUpload(panel, stagedPath), sleep(DISCARD_WAIT_MS)]);
 
-/** Uploads into a root-only folder on the disk of `folder`, and gives the file's path there. */
-export async function stageUpload(panel: Panel, file: LocalFile, folder: string, job: Job) {
+/**
+ * Uploads into a root-only folder on the disk of `folder`, and gives the file's path there. `beforeSending`
+ * runs once that folder is ready, and can stop the upload by throwing.
+ */
+export async function stageUpload(
+  panel: Panel,
+  file: LocalFile,
+  folder: string,
+  job: Job,
+  beforeSending?: () => Promise<unknown>,
+) {
   const key = `${Date.now()}-${Math.random().toString(16).slice(2)}`;
   const { partsFolder } = await helperWrite(panel, beginJob, { folder, key, sizeBytes: file.sizeBytes }, job);
   const stagedPath = joinPath(partsFolder, 'file');
   try {
+    await beforeSending?.();
     await sendParts(panel, file, stagedPath, job);
   } catch (error) {
     await discardSoon(panel, stagedPath);
@@ -55,9 +65,12 @@ export async function stageUpload(panel: Panel, file: LocalFile, folder: string,
   return stagedPath;
 }
 
+const findEntry = async (panel: Panel, path: string) =>
+  entryNamed(await listFolder(panel, parentOf(path), nameOf(path)), nameOf(path));
+
 /** The file to replace, if any: for a link, the one that it leads to. Throws if the user declines. */
-async function agreeToReplace(panel: Panel, path: string, job: Job) {
-  const old = entryNamed(await listFolder(panel, parentOf(path), nameOf(path)), nameOf(path));
+async function agreeToReplace(panel: Panel, path: string, job: Job, finding = findEntry(panel, path)) {
+  const old = await finding;
   if (!old) return null;
   if (old.isDir) throw new PanelError('invalid', msg('files.errors.otherKind', { path: shown(path) }));
   const replaced = old.linkTarget === null ? path : await realPath(panel, path);
@@ -77,8 +90,13 @@ export async function uploadFile(
   }
   if (job.ticket) return place({});
 
-  const replace = await agreeToReplace(panel, path, job);
-  const stagedPath = await stageUpload(panel, file, parentOf(path), job);
+  // The name is looked up while the private folder is being made.
+  const finding = findEntry(panel, path);
+  finding.catch(() => undefined);
+  let replace: string | null = null;
+  const stagedPath = await stageUpload(panel, file, parentOf(path), job, async () => {
+    replace = await agreeToReplace(panel, path, job, finding);
+  });
   const placeStaged = (agreed: string | null) =>
     resuming(panel, job, () => place({ stagedPath, replace: agreed }), {
       progress: () => ({ done: file.sizeBytes, total: file.sizeBytes }),
