@@ -9,7 +9,7 @@ import { useServerNavigation } from '../routes';
 /** A few frames, in which the gauges are drawn undisturbed. */
 const HEAD_START_MS = 50;
 
-/** Fetches what the other tabs open with, and builds the one that is slow to build. */
+/** Fetches what the other tabs open with, and builds the two that are slow to build. */
 export function useTabsAhead(isDue: boolean) {
   const navigation = useServerNavigation();
   const { inBackground } = useFetchAhead();
@@ -18,7 +18,7 @@ export function useTabsAhead(isDue: boolean) {
     if (!isDue) return;
     const timer = setTimeout(() => {
       [...firstReads.Sites(), ...firstReads.Files(), clockQuery].forEach(inBackground);
-      navigation.dispatch(CommonActions.preload('FilesTab'));
+      for (const tab of ['SitesTab', 'FilesTab']) navigation.dispatch(CommonActions.preload(tab));
     }, HEAD_START_MS);
     return () => clearTimeout(timer);
   }, [isDue, inBackground, navigation]);
