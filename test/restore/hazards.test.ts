@@ -63,6 +63,16 @@ onEachEngine((open, engine) => {
     shop.expectNoLeftovers();
   });
 
+  test('replaces a table whose values differ only in what their text hides', async () => {
+    const holding = (latitude: number, choice: number) => `${pluginTables(10)}
+      create table places (latitude float); insert into places values (${latitude});
+      create table answers (choice enum('yes', '')); insert ignore into answers values (${choice});`;
+    const shop = await open({ contents: holding(51.50736, 0) });
+
+    await shop.import(holding(51.50738, 2));
+    expect(shop.sql('select round(latitude, 5), choice + 0 from places, answers')).toBe('51.50738\t2');
+  });
+
   test.each([
     [
       'a named key',

@@ -20,6 +20,8 @@ MOST_ROWS = 500
 MOST_BYTES = 256 * 1024
 # These hold their own rows.
 ENGINES = ('InnoDB', 'MyISAM', 'Aria')
+# As text, a FLOAT has only six digits, and an invalid ENUM looks like an empty member.
+READ_AS_NUMBERS = ('float', 'enum', 'set')
 
 
 @contextmanager
@@ -81,7 +83,7 @@ def _digests(session: Session, database: str, layouts: catalog.Layouts) -> Dict[
     """Leaves out a table that turns out to be large. One statement, since a lock may be waiting for it."""
     queries = []
     for place, (table, layout) in enumerate(layouts.items()):
-        columns = [quote_name(column[0]) for column in layout]
+        columns = [_exact_value(name, column_type) for name, column_type, _ in layout]
         length = ' + '.join(f'IFNULL(LENGTH({column}), 0)' for column in columns)
         row = ', '.join(f"IFNULL(SHA2({column}, 256), '-')" for column in columns)
         queries.append(
@@ -93,3 +95,7 @@ def _digests(session: Session, database: str, layouts: catalog.Layouts) -> Dict[
     rows = session.rows_if_allowed(' UNION ALL '.join(queries)) if queries else []
     names = [*layouts]
     return {names[int(place)]: digest for place, is_small, digest in rows if is_small == '1'}
+
+
+def _exact_value(column: str, column_type: str) -> str:
+    return quote_name(column) + (' + 0e0' if column_type.startswith(READ_AS_NUMBERS) else '')
