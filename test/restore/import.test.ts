@@ -76,6 +76,28 @@ onEachEngine((open, engine) => {
     },
   );
 
+  test('imports a dump that ends in a migration in place as it does by a swap', async () => {
+    const tables = `create table people (id int primary key); insert into people values (1);
+      create table toys (owner int, foreign key (owner) references people (id));
+      create table pets (owner int, vet int, constraint pets_chk_1 check (owner > 0),
+        constraint pets_ibfk_1 foreign key (owner) references people (id));`;
+    const rebuilt = 'create table newer (id int primary key, age int); drop table people;';
+    const shop = await open({ contents: '' });
+    for (const migration of [
+      'alter table pets add foreign key (vet) references people (id)',
+      'alter table pets add check (vet > 0)',
+      'alter table toys drop foreign key toys_ibfk_1',
+      `${rebuilt} rename table newer to people; insert into toys select id from people`,
+      `${rebuilt} alter table newer rename to people; insert into people values (2, 30)`,
+      ...(shop.mysql.engine.name.startsWith('MySQL 8') ? ['insert into toys table people'] : []),
+    ]) {
+      expect(await shop.import(tables + migration)).toMatchObject({ way: 'swap' });
+      const swapped = shop.state();
+      await shop.import(tables + migration, { way: 'inPlace' });
+      expect(shop.state(), migration).toBe(swapped);
+    }
+  });
+
   test('shows what a file holds and what will be adapted, and changes nothing', async () => {
     const shop = await open({ contents: 'create table orders (id int); create table notes (id int)' });
     const before = shop.state();

@@ -40,7 +40,7 @@ class Curtain:
         self._file = file
         self._engine = file.engine
         self._skipped = skipped & file.contents.tables
-        self.aliases = new_aliases(file.contents.tables - skipped)
+        self.aliases = new_aliases(file.contents.tables - file.contents.renamed_tables - skipped)
         self._hidden = dict(self.aliases)
         self._guarded = file.contents.trigger_tables | {one.table for one in live_objects}
         keys = file.contents.objects | {one.key for one in live_objects}
@@ -52,11 +52,15 @@ class Curtain:
         tokens = Outline(adapted.dialect, adapted.statement.text).tokens()
         if not PLAIN.match(' '.join(tokens.words[:4])) or CODE_WORDS & {*tokens.words}:
             return True
-        tables = {self._table_at(tokens, at) for at in _table_places(tokens)}
+        places = [*_table_places(tokens)]
+        tables = {self._table_at(tokens, at) for at in places}
         is_write = tokens.word(0) not in ('ALTER', 'CREATE', 'LOCK')
         return bool(
             {name.lower() for name in tokens.names_before('(')} & self._functions
             or {*map(self._engine.fold, tokens.names_before('.'))} & tables
+            # MySQL 8's short form of SELECT.
+            or places and 'TABLE' in tokens.words[min(places):]
+            or _relies_on_derived_names(tokens)
             # While the file runs, these are the tables of the triggers so far.
             or is_write and tables & self._file.contents.trigger_tables
         )
@@ -112,6 +116,15 @@ def _guards(tables: Iterator[str]) -> List[str]:
         for table in tables
         for write in ('INSERT', 'UPDATE', 'DELETE')
     ]
+
+
+def _relies_on_derived_names(tokens: Tokens) -> bool:
+    """MySQL numbers an unnamed key or check after those that start with its table's present name."""
+    return tokens.word(0) == 'ALTER' and any(
+        word in ('FOREIGN', 'CHECK') and tokens.word(at - 2) != 'CONSTRAINT'
+        or word == 'CONSTRAINT' and tokens.word(at - 1) in ('DROP', 'ALTER')
+        for at, word in enumerate(tokens.words)
+    )
 
 
 def _table_places(tokens: Tokens) -> Iterator[int]:

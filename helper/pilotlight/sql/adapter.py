@@ -13,7 +13,7 @@ from pilotlight.sql.qualifiers import find_qualifiers, set_name
 from pilotlight.sql.reader import Reader, Statement
 from pilotlight.sql.settings import Settings, adapt_collation
 from pilotlight.sql.source import Source
-from pilotlight.sql.targets import find_sources, find_targets
+from pilotlight.sql.targets import find_renames, find_sources, find_targets
 from pilotlight.sql.tokens import Tokens
 
 SERVER_WIDE = re.compile(
@@ -200,7 +200,9 @@ class Adapter:
                     self.contents.note_adaptation('generated', table)
         for at in find_sources(tokens):
             if tokens.word(at + 1) != '.' or tokens.value(at) in self.contents.databases:
-                self.contents.note_used(self._engine.fold(tokens.value(tokens.last_part(at))))
+                self.contents.note_used(self._table_at(tokens, at))
+        for old, new in find_renames(tokens):
+            self.contents.note_renamed(self._table_at(tokens, old), self._table_at(tokens, new))
         return places
 
     def _place(self, tokens: Tokens, at: int) -> str:
@@ -209,6 +211,9 @@ class Adapter:
         self._note_database(tokens.value(at) if is_qualified else self.contents.current_database)
         if is_qualified:
             set_name(tokens, at, self._into)
+        return self._table_at(tokens, at)
+
+    def _table_at(self, tokens: Tokens, at: int) -> str:
         return self._engine.fold(tokens.value(tokens.last_part(at)))
 
     def _note_database(self, name: str) -> None:

@@ -43,6 +43,8 @@ class Contents:
         self.current_database = target
         self.databases: List[str] = []
         self.tables: Set[str] = set()
+        # Those of them that get their name by a rename.
+        self.renamed_tables: Set[str] = set()
         self.trigger_tables: Set[str] = set()
         self.objects: Set[Key] = set()
         self.statements = 0
@@ -106,6 +108,11 @@ class Contents:
             self.tables.add(table)
             # An installer's IF NOT EXISTS means to keep the table's rows. An export's is only a habit.
             self._needs_live_tables |= spares_existing and table not in self._dropped and not self.tool
+
+    def note_renamed(self, old: str, new: str) -> None:
+        if old in self.tables:
+            self.tables.add(new)
+            self.renamed_tables.add(new)
 
     def note_dropped(self, name: str) -> None:
         self._dropped.add(name)

@@ -40,6 +40,17 @@ def find_sources(tokens: Tokens) -> Iterator[int]:
                 yield at + 1
 
 
+def find_renames(tokens: Tokens) -> Iterator[Tuple[int, int]]:
+    """The places of each renamed table's old name and new name."""
+    places = [at for _, at in find_targets(tokens)] if 'RENAME' in tokens.words else []
+    if tokens.word(0) == 'RENAME':
+        yield from zip(places[::2], places[1::2])
+    elif tokens.word(0) == 'ALTER' and places:
+        for at, word in enumerate(tokens.words):
+            if word == 'RENAME' and tokens.word(at + 1) not in ('COLUMN', 'INDEX', 'KEY'):
+                yield places[0], tokens.skip(at + 1, 'TO', 'AS')
+
+
 def _of_table_statement(tokens: Tokens, at: int) -> Iterator[Tuple[str, int]]:
     verb = tokens.word(0)
     if verb == 'CREATE':
