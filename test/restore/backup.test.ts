@@ -11,6 +11,8 @@ import { watchedJob } from '../support/panel';
 import { failure, onEachEngine, SHOP } from './shopServer';
 
 const DAY_SECONDS = 24 * 3600;
+/** The rows of the first are read by mysqldump, and those of the second by the helper. */
+const TYPES = ['int', 'float'];
 
 onEachEngine((open, engine) => {
   test.each(['gbk', 'utf8'])(
@@ -35,9 +37,9 @@ onEachEngine((open, engine) => {
     },
   );
 
-  test('a backup is of one moment, and neither waits for a writer nor holds one up', async () => {
+  test.each(TYPES)('a backup of %s is of one moment, and neither it nor a writer waits', async (type) => {
     const shop = await open({
-      contents: 'create table a (id int); create table m (id int); create table z (id int)',
+      contents: `create table a (id int); create table m (id int); create table z (id ${type})`,
     });
     const before = shop.state();
     const unfinished = await shop.holdOpen('begin; insert into a values (1)');
@@ -77,8 +79,8 @@ onEachEngine((open, engine) => {
     shop.expectNoLeftovers();
   });
 
-  test('a backup that is cut off, cancelled or killed midway leaves no file and no row', async () => {
-    const shop = await open({ contents: 'create table orders (id int)' });
+  test.each(TYPES)('a backup of %s that is cut off, cancelled or killed leaves nothing', async (type) => {
+    const shop = await open({ contents: `create table orders (id ${type})` });
     const waiting = () =>
       shop.sql("select id from information_schema.processlist where state like 'Waiting for table%'");
     async function interrupted(interrupt: (canceller: AbortController) => unknown) {
@@ -110,6 +112,7 @@ onEachEngine((open, engine) => {
     expect(contents).toMatchObject({
       charset: 'gbk',
       columnCharsets: ['gbk', 'utf8mb4'],
+      hasFloats: false,
       counts: { views: 1, triggers: 1, routines: 2, events: 1 },
       tables: ['audit', 'customers', 'orders'].map((name) => ({
         name,

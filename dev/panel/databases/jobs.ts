@@ -111,6 +111,7 @@ export const databaseJobs = {
       counts: { views: 0, triggers: contents.triggers.length, routines: 0, events: 0 },
       charset,
       columnCharsets: contents.tables.length > 0 ? ['utf8mb4'] : [],
+      hasFloats: false,
     };
   },
 

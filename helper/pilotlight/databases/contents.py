@@ -4,7 +4,7 @@ from typing import Dict, List, Optional
 
 from pilotlight.core.errors import Json
 from pilotlight.core.job import Job
-from pilotlight.mysql.catalog import Table, read_collation, read_tables
+from pilotlight.mysql.catalog import Table, read_collation, read_tables, tables_with_floats
 from pilotlight.mysql.database import Database, open_database
 from pilotlight.mysql.objects import count_kinds, list_objects
 from pilotlight.mysql.session import MysqlError
@@ -29,6 +29,7 @@ def run(job: Job, params: Json) -> Json:
         'counts': count_kinds(row[0] for row in list_objects(server, name)),
         'charset': collation.partition('_')[0],
         'columnCharsets': sorted(row[0] for row in charsets),
+        'hasFloats': bool(tables_with_floats(server, name, tables)),
     }
 
 

@@ -13,6 +13,8 @@ READABLE_ENGINE = (
     "IF(engine IN ('InnoDB', 'MyISAM') AND data_length + index_length = 0 AND table_comment <> '',"
     " '', IFNULL(engine, ''))"
 )
+# MySQL prints such a column to six digits, of the nine that it can take to tell two values apart.
+IS_ROUNDED = "data_type = 'float' AND numeric_scale IS NULL"
 
 # Each table's columns, with their types.
 Layouts = Dict[str, List[List[str]]]
@@ -98,6 +100,15 @@ def read_layouts(server: Server, database: str) -> Layouts:
     ):
         layouts.setdefault(table, []).append(column)
     return layouts
+
+
+def tables_with_floats(server: Server, database: str, tables: Iterable[Table]) -> Set[str]:
+    """Those of the tables whose values mysqldump would round."""
+    rows = server.query(
+        'SELECT table_name FROM information_schema.columns'
+        f' WHERE table_schema = {quote_text(database)} AND {IS_ROUNDED}'
+    )
+    return {name for (name,) in rows} & {table.name for table in tables}
 
 
 def refuse_unreadable(tables: Iterable[Table]) -> None:

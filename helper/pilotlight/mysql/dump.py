@@ -15,6 +15,7 @@ from pilotlight.mysql import catalog
 from pilotlight.mysql.aliases import Aliases, with_real_names
 from pilotlight.mysql.catalog import Table
 from pilotlight.mysql.database import Database
+from pilotlight.mysql.exact_rows import reading_rows
 from pilotlight.mysql.login import start_client
 from pilotlight.mysql.objects import StoredObject, in_creation_order, read_objects
 from pilotlight.mysql.space import Need, SpaceWatch
@@ -93,24 +94,34 @@ def _sql(job: Job, database: Database, holdings: Holdings) -> Iterator[bytes]:
     yield os.fsencode(OWN_HEADER.format(collation=holdings.collation, name=database.name))
     yield b'SET NAMES utf8mb4;\n'
     for schema, tables in holdings.tables.items():
-        # MyISAM tables can only be locked. They go first, so that the snapshot starts as their lock ends.
-        for has_snapshots, option in ((False, '--lock-tables'), (True, '--single-transaction')):
-            group = [table for table in tables if table.has_snapshots == has_snapshots]
-            if group:
-                sql = _tables_sql(job, database, schema, group, option)
-                yield from with_real_names(sql, holdings.aliases) if holdings.aliases else sql
+        sql = _tables_sql(job, database, schema, tables)
+        yield from with_real_names(sql, holdings.aliases) if holdings.aliases else sql
     for one in in_creation_order([one for one in holdings.objects if not one.is_hidden]):
         yield os.fsencode(_object_sql(one, holdings.collation))
     yield f'\n{TRAILER}\n'.encode()
 
 
-def _tables_sql(
-    job: Job, database: Database, schema: str, tables: List[Table], option: str
+def _tables_sql(job: Job, database: Database, schema: str, tables: List[Table]) -> Iterator[bytes]:
+    with_floats = catalog.tables_with_floats(database.server, schema, tables)
+    # MyISAM tables can only be locked. They go first, so that the snapshot starts as their lock ends.
+    for has_snapshots, option in ((False, '--lock-tables'), (True, '--single-transaction')):
+        group = [table for table in tables if table.has_snapshots == has_snapshots]
+        if any(table.name in with_floats for table in group):
+            # Two connections cannot share a snapshot, so ours reads the whole group.
+            with reading_rows(job, database.server, schema, group) as rows:
+                yield from _mysqldump(job, database, schema, group, '--no-data', '--skip-lock-tables')
+                yield from rows
+        elif group:
+            yield from _mysqldump(job, database, schema, group, option)
+
+
+def _mysqldump(
+    job: Job, database: Database, schema: str, tables: List[Table], *options: str
 ) -> Iterator[bytes]:
     names = [table.name for table in tables]
     # MariaDB cannot fill a locked table whose default uses a sequence.
     locks = '--skip-add-locks' if any(table.is_sequence for table in tables) else '--add-locks'
-    arguments = [*OPTIONS, option, locks, '--', schema, *names]
+    arguments = [*OPTIONS, *options, locks, '--', schema, *names]
     process = start_client(job, database.server.login, 'mysqldump', *arguments)
     found, end = 0, b''
     for chunk in _read_pipe(process.stdout.fileno()) if process.stdout else ():

@@ -5,7 +5,7 @@ import re
 import select
 import subprocess
 from contextlib import suppress
-from typing import Callable, Iterable, List, Optional, Sequence, TypeVar, Union
+from typing import Callable, Iterable, Iterator, List, Optional, Sequence, TypeVar, Union
 
 from pilotlight.core.errors import JobError
 from pilotlight.core.job import Job
@@ -84,6 +84,22 @@ class Session:
             self._keeps_output = False
         return [[_unescape(field) for field in line.split('\t')] for line in lines]
 
+    def stream(self, statement: Sql) -> Iterator[bytes]:
+        """Its rows as the client prints them, in pieces. They end without an error only if all have come."""
+        self.wait()
+        end = self._mark + b'\n'
+        self._keeps_output = True
+        try:
+            self.send(statement)
+            self._ask_for_mark()
+            while self._output != end:
+                if not self._output.endswith(end):
+                    self._exchange(memoryview(b''))
+                yield bytes(self._output[: -len(end)])
+                del self._output[: -len(end)]
+        finally:
+            self._keeps_output, self._output = False, bytearray()
+
     def allows(self, *statements: Sql) -> bool:
         return bool(self.rows_if_allowed(*statements, 'SELECT 1'))
 
@@ -107,11 +123,14 @@ class Session:
 
     def wait(self) -> bytes:
         """Until all that was sent has run."""
-        self.send(b"SELECT '%s' LIMIT 1" % self._mark)
+        self._ask_for_mark()
         while not self._output.endswith(self._mark + b'\n'):
             self._exchange(memoryview(b''))
         output, self._output = bytes(self._output), bytearray()
         return output
+
+    def _ask_for_mark(self) -> None:
+        self.send(b"SELECT '%s' LIMIT 1" % self._mark)
 
     def _connect(self) -> None:
         self._process = start_client(

@@ -176,7 +176,7 @@ export const backups = {
   loss: {
     triggers: 'This task’s backups lack the triggers.',
     characters: 'This task’s backups turn emoji and some other characters into “?”.',
-    both: 'This task’s backups lack the triggers, and turn emoji into “?”.',
+    digits: 'This task’s backups round FLOAT values to six digits.',
     database: 'This task’s backups lack {{names}}.',
   },
   errors: {

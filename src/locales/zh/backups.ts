@@ -170,7 +170,7 @@ export const backups: Translation<typeof english> = {
   loss: {
     triggers: '此任务的备份不包含触发器。',
     characters: '此任务的备份会把表情符号等字符变成“?”。',
-    both: '此任务的备份不包含触发器，还会把表情符号变成“?”。',
+    digits: '此任务的备份会把 FLOAT 数值舍入到 6 位有效数字。',
     database: '此任务的备份不包含 {{names}}。',
   },
   errors: {

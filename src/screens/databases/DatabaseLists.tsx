@@ -54,13 +54,13 @@ export function DatabaseLists({
     [contents.data],
   );
   const tables = useLocalPages(contents, largestFirst);
-  const [loss, secondLoss] = contents.data?.panelTaskLosses ?? [];
+  const losses = contents.data?.panelTaskLosses.map((loss) => t(`backups.loss.${loss}`));
   const owner = databaseOwner(database);
 
   const header = (
     <>
       <DatabaseCard database={database} sizeBytes={contents.data?.sizeBytes} />
-      <ScheduleSwitch owner={owner} loss={loss && t(`backups.loss.${secondLoss ? 'both' : loss}`)} />
+      <ScheduleSwitch owner={owner} loss={losses?.join('\n') || undefined} />
       <FaultNotice owner={owner} />
       <View style={styles.choice}>
         <Segments

@@ -24,3 +24,8 @@ test.each([
     );
   },
 );
+
+test.each(Object.keys(editions))("%s's task loses a FLOAT's digits", (edition) => {
+  const contents = { counts: { triggers: 0 }, charset: 'utf8mb4', columnCharsets: [], hasFloats: true };
+  expect(panelTaskLosses(editions[edition], contents)).toEqual(['digits']);
+});

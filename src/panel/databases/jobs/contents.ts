@@ -27,6 +27,8 @@ const contentsSchema = z.object({
   counts: objectCountsSchema,
   charset: z.string(),
   columnCharsets: names,
+  /** It has a FLOAT column that mysqldump rounds to six digits. */
+  hasFloats: z.boolean(),
 });
 export type Contents = z.infer<typeof contentsSchema>;
 
@@ -45,7 +47,7 @@ function losesCharacters({ hasV2 }: Edition, { charset, columnCharsets }: Conten
   return !hasV2 && charset !== 'utf8mb4' && columnCharsets.some((column) => BEYOND_UTF8MB3.includes(column));
 }
 
-export type Loss = 'triggers' | 'characters';
+export type Loss = 'triggers' | 'characters' | 'digits';
 
 /** What the panel's scheduled backup of this database would lack. */
 export function panelTaskLosses(edition: Edition, contents: Contents): Loss[] {
@@ -53,5 +55,6 @@ export function panelTaskLosses(edition: Edition, contents: Contents): Loss[] {
   const losses: Loss[] = [];
   if (contents.counts.triggers > 0 && !keepsTriggers) losses.push('triggers');
   if (losesCharacters(edition, contents)) losses.push('characters');
+  if (contents.hasFloats) losses.push('digits');
   return losses;
 }
