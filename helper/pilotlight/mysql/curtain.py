@@ -45,6 +45,8 @@ class Curtain:
         self._guarded = file.contents.trigger_tables | {one.table for one in live_objects}
         keys = file.contents.objects | {one.key for one in live_objects}
         self._functions = {name for kind, name in keys if kind == 'FUNCTION'}
+        # A MERGE table cannot be opened until the tables that it unites have their names.
+        self._merges: Set[str] = set()
         self.has_new_tables = False
 
     def is_in_the_way(self, adapted: Adapted) -> bool:
@@ -60,6 +62,7 @@ class Curtain:
             or {*map(self._engine.fold, tokens.names_before('.'))} & tables
             # MySQL 8's short form of SELECT.
             or places and 'TABLE' in tokens.words[min(places):]
+            or tables & self._merges
             or _relies_on_derived_names(tokens)
             # While the file runs, these are the tables of the triggers so far.
             or is_write and tables & self._file.contents.trigger_tables
@@ -71,6 +74,8 @@ class Curtain:
         places = {at: self._table_at(tokens, at) for at in _table_places(tokens)}
         if places and places[min(places)] in self._skipped:
             return None
+        if tokens.word(0) == 'CREATE' and 'UNION' in tokens.words and 'SELECT' not in tokens.words:
+            self._merges.update(places.values())
         for at, table in places.items():
             if 'SEQUENCE' in tokens.words[:at]:
                 # A column's default goes on naming a sequence that is renamed.
@@ -86,7 +91,8 @@ class Curtain:
         ready = catalog.aliases_in_use(server, live, self._hidden)
         # Before these releases, a guard would take the place of the table's own trigger.
         if server.is_at_least(mysql=50702, mariadb=100203):
-            server.query(use(live), *_guards(ready[table] for table in self._guarded & {*ready}))
+            guarded = self._guarded & {*ready} - self._merges
+            server.query(use(live), *_guards(ready[table] for table in guarded))
         named = catalog.table_names(server, live) & {*former_aliases} if former_aliases else set()
         paths = [
             [name for name in (ready.get(table, table), former_aliases.get(table), table) if name]

@@ -17,9 +17,11 @@ from pilotlight.mysql.catalog import Table
 from pilotlight.mysql.database import Database
 from pilotlight.mysql.exact_rows import reading_rows
 from pilotlight.mysql.login import start_client
+from pilotlight.mysql.merges import Merges
 from pilotlight.mysql.objects import StoredObject, in_creation_order, read_objects
 from pilotlight.mysql.space import Need, SpaceWatch
 from pilotlight.sql.contents import OWN_HEADER, TRAILER
+from pilotlight.sql.dialect import quote_name
 
 # Twice as fast as gzip's default, for a file that is a few percent larger.
 COMPRESSION_LEVEL = 3
@@ -48,6 +50,8 @@ class Holdings(NamedTuple):
     tables: Dict[str, List[Table]]
     objects: List[StoredObject]
     aliases: Aliases = {}
+    # Written as they are, since they hold no rows.
+    merges: Merges = {}
 
     @property
     def data_bytes(self) -> int:
@@ -96,6 +100,10 @@ def _sql(job: Job, database: Database, holdings: Holdings) -> Iterator[bytes]:
     for schema, tables in holdings.tables.items():
         sql = _tables_sql(job, database, schema, tables)
         yield from with_real_names(sql, holdings.aliases) if holdings.aliases else sql
+    for name, definition in holdings.merges.items():
+        if definition:
+            creation = f"\nSET sql_mode = '';\nDROP TABLE IF EXISTS {quote_name(name)};\n{definition};\n"
+            yield from with_real_names([os.fsencode(creation)], holdings.aliases)
     for one in in_creation_order([one for one in holdings.objects if not one.is_hidden]):
         yield os.fsencode(_object_sql(one, holdings.collation))
     yield f'\n{TRAILER}\n'.encode()

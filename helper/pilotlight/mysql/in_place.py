@@ -8,8 +8,9 @@ from pilotlight.mysql import catalog, safety_copies
 from pilotlight.mysql.aliases import Aliases, is_alias, new_aliases, renaming
 from pilotlight.mysql.carry_over import Before, Loaded, carry_over, read_before
 from pilotlight.mysql.curtain import Curtain, give_names
-from pilotlight.mysql.dump import read_holdings, write_dump
+from pilotlight.mysql.dump import Holdings, write_dump
 from pilotlight.mysql.in_place_loader import InPlaceLoader
+from pilotlight.mysql.merges import Merges, detached, read_merges
 from pilotlight.mysql.objects import StoredObject, read_objects
 from pilotlight.mysql.on_live import OnLive
 from pilotlight.mysql.reconcile import reconcile
@@ -68,6 +69,10 @@ class InPlace(OnLive):
         # A column's default goes on naming a sequence that is renamed.
         sequences = {table.name for table in catalog.read_tables(server, live).values() if table.is_sequence}
         aliases = new_aliases(leaving - sequences)
+        merges = read_merges(server, live)
+        with blaming_safety_copy():
+            if detached(merges):
+                raise JobError('unreadableTables', names=detached(merges))
         self.note(aliases=aliases)
 
         def withdraw() -> None:
@@ -77,11 +82,15 @@ class InPlace(OnLive):
 
         patiently(self.job, withdraw)
         with blaming_safety_copy():
-            self._copy(objects, path)
+            self._copy(objects, merges, path)
         return {aliases.get(name, name) for name in leaving}
 
-    def _copy(self, objects: List[StoredObject], path: str) -> None:
-        holdings = read_holdings(self.database)._replace(objects=objects, aliases=self._present_aliases)
+    def _copy(self, objects: List[StoredObject], merges: Merges, path: str) -> None:
+        name, server = self.database.name, self.server
+        aliases = self._present_aliases
+        rowless = {*merges, *map(aliases.get, merges)}
+        tables = [table for table in catalog.read_tables(server, name).values() if table.name not in rowless]
+        holdings = Holdings(catalog.read_collation(server, name), {name: tables}, objects, aliases, merges)
         write_dump(self.job, self.database, holdings, path, 'saving')
 
     def _roll_back(self, path: str) -> Optional[Json]:
@@ -92,7 +101,8 @@ class InPlace(OnLive):
         untouched = set() if self.state.get('hasRunCode') else kept
         if kept != untouched or time.time() - self.state.get('failedAt', 0) > PROMPT_SECONDS:
             objects = [one for one in before.objects if not is_alias(one.name)]
-            self._copy(objects, safety_copies.new_path(self.job, self.database.row))
+            merges = read_merges(server, name)
+            self._copy(objects, merges, safety_copies.new_path(self.job, self.database.row))
         try:
             copy = SqlFile(self.job, self.database, path, is_import=False, must_be_complete=True)
             copy.survey('rollingBack')
@@ -113,7 +123,9 @@ class InPlace(OnLive):
         keeps_others = self.keeps_others and file.is_import
         collation = file.collation or catalog.read_collation(server, name)
         spared = [one for one in before.objects if _is_spared(one, file.contents, kept, keeps_others)]
-        protected = {one.key for one in reconcile(server, name, spared, collation)}
+        out_of_reach = detached(read_merges(server, name))
+        in_reach = [one for one in spared if one.table not in out_of_reach]
+        protected = {one.key for one in reconcile(server, name, in_reach, collation)}
         protected |= {one.key for one in spared if one.table}
         curtain = Curtain(file, before.objects, skipped=kept)
         self.note(newAliases=curtain.aliases)

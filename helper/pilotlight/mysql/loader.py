@@ -26,7 +26,7 @@ UNWANTED_MODES = {'NO_ZERO_DATE', 'NO_ZERO_IN_DATE', 'TRADITIONAL', 'NO_BACKSLAS
 REMEMBERED_STATEMENTS = 8192
 EXCERPT_BYTES = 200
 # A view's table, column, function or database is not there.
-MISSING_SOURCE_ERRORS = (1049, 1054, 1146, 1305, 1356, 1630)
+MISSING_SOURCE_ERRORS = (1049, 1054, 1146, 1168, 1305, 1356, 1630)
 NOT_PREPARABLE = 1295
 READ_CONTEXT = 'SELECT @@character_set_client, @@collation_connection, @@sql_mode, @@time_zone LIMIT 1'
 

@@ -4,9 +4,10 @@ import os
 from typing import Dict, Iterable, List, NamedTuple, Set
 
 from pilotlight.core.errors import JobError
+from pilotlight.mysql.merges import DETACHED_ERROR, detached, read_merges
 from pilotlight.mysql.old_client import refuse_commands
 from pilotlight.mysql.server import PLAIN_CONTEXT, Server
-from pilotlight.mysql.session import charset_switch
+from pilotlight.mysql.session import MysqlError, Rows, charset_switch
 from pilotlight.sql.definition import Definition, Key, key_of, parse_definition
 from pilotlight.sql.dialect import dialect_of, quote_name, quote_text
 from pilotlight.sql.tokens import Tokens
@@ -105,7 +106,18 @@ def count_kinds(kinds: Iterable[str]) -> Dict[str, int]:
 
 
 def read_objects(server: Server, database: str) -> List[StoredObject]:
+    """Leaves out the triggers of a MERGE table that cannot be opened."""
     listed = list_objects(server, database)
+    try:
+        return _show(server, database, listed)
+    except MysqlError as error:
+        if error.number != DETACHED_ERROR:
+            raise
+    out_of_reach = detached(read_merges(server, database))
+    return _show(server, database, [row for row in listed if row[2] not in out_of_reach])
+
+
+def _show(server: Server, database: str, listed: Rows) -> List[StoredObject]:
     shown = (
         server.query(use(database), *(f'SHOW CREATE {kind} {quote_name(name)}' for kind, name, _ in listed))
         if listed
