@@ -2,7 +2,7 @@ import { control, expect, goTo, test } from '../support/flow';
 
 /** The second tap waits for `opened`, yet is stamped 150 ms after the first, as on a busy phone. */
 async function doubleTap(page, target, opened) {
-  await target.hover();
+  await target.click({ trial: true });
   const { x, y, width, height } = await target.boundingBox();
   const device = await page.context().newCDPSession(page);
   const send = (type, timestamp, ...touchPoints) =>
@@ -16,7 +16,7 @@ async function doubleTap(page, target, opened) {
   await page.waitForTimeout(500);
   const now = Date.now() / 1000;
   await tap(now);
-  await opened.hover();
+  await opened.click({ trial: true });
   await tap(now + 0.15);
   await page.waitForTimeout(500);
 }

@@ -43,7 +43,7 @@ test('a refusal shows once, clear of its dialog, and goes when a retry works', a
   standIn.faults.on('setPs', 'refuse');
   await goTo(page, 'Save');
   const toast = page.getByRole('alert');
-  await toast.hover();
+  await toast.click({ trial: true });
   await expect(toast).toHaveCount(1);
   await expect(page.getByRole('dialog').getByRole('alert')).toBeHidden();
   await expect(note(page)).toHaveValue('Mine');

@@ -85,12 +85,20 @@ export const field = (page: Page, name: string) => page.getByRole('textbox', { n
 
 export const card = (page: Page, serverName: string) => page.getByTestId(`card ${serverName}`);
 
+/** A screen opens one timer after its tap, so that its reads leave first. A menu's items move while it grows. */
+async function awaitOpening() {
+  await new Promise((resolve) => setTimeout(resolve));
+  const menu = document.querySelector<HTMLElement>('[role=menu]');
+  while (menu && menu.getBoundingClientRect().height < menu.offsetHeight - 1)
+    await new Promise(requestAnimationFrame);
+}
+
 /** Taps each in turn: `goTo(page, 'More', 'Databases')`. */
 export async function goTo(page: Page, ...names: string[]) {
+  await page.evaluate(awaitOpening);
   for (const name of names) {
     await control(page, name).click();
-    // A screen opens one timer after its tap, so that its reads leave first.
-    await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+    await page.evaluate(awaitOpening);
   }
 }
 

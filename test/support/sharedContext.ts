@@ -8,7 +8,7 @@ interface Shared {
 }
 
 /** A fake clock and going offline last as long as their context. */
-const isUntouched = () => navigator.onLine && Date.toString().includes('[native code]');
+const isUntouched = () => navigator.onLine && setTimeout.toString().includes('[native code]');
 
 async function clearStorage() {
   localStorage.clear();
